@@ -1,0 +1,43 @@
+import type { Mode, Network } from '@/lib/strikes/model'
+import { OPERATORS } from './operatorTable'
+
+/** The hours in which an operator normally keeps running during a strike. */
+export type UsualWindows = {
+  modes: Mode[]
+  network?: Network
+  provinceCodes?: string[]
+  lineIds?: string[]
+  /** "HH:mm-HH:mm" in Italian time. None means a list of guaranteed services instead of windows. */
+  hours: string[]
+  /** On Sundays and national holidays. */
+  holidayHours?: string[]
+  exceptMonths?: number[]
+  /** Thinly sourced: mentioned, never drawn. */
+  weak?: true
+  source: string
+}
+
+export type Operator = {
+  id: string
+  name: string
+  modes: Mode[]
+  /** Part of the national railway, as opposed to local transport. */
+  mainline?: true
+  /** None means nationwide. */
+  regionCodes: string[]
+  matchNames: string[]
+  /** Names that other companies have too, which match only around `homeProvinceCodes`. */
+  sharedNames?: string[]
+  homeProvinceCodes?: string[]
+  /** Other companies whose names contain a match name. */
+  lookalikes?: string[]
+  website?: string
+  usualWindows: UsualWindows[]
+}
+
+const BY_ID = new Map(OPERATORS.map((operator) => [operator.id, operator]))
+
+export const operatorWithId = (id: string): Operator | undefined => BY_ID.get(id)
+
+export const operatorsWithIds = (ids: readonly string[]): Operator[] =>
+  ids.flatMap((id) => BY_ID.get(id) ?? [])

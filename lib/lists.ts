@@ -1,0 +1,34 @@
+export const unique = <T>(items: readonly T[]): T[] => (items.length < 2 ? [...items] : [...new Set(items)])
+
+export const intersects = <T>(first: readonly T[], second: readonly T[]): boolean =>
+  first.some((item) => second.includes(item))
+
+export const common = <T>(first: readonly T[], second: readonly T[]): T[] =>
+  first.filter((item) => second.includes(item))
+
+export const without = <T>(items: readonly T[], unwanted: readonly T[]): T[] =>
+  items.filter((item) => !unwanted.includes(item))
+
+export const toggled = <T>(items: readonly T[], item: T): T[] =>
+  items.includes(item) ? without(items, [item]) : [...items, item]
+
+export type Group<T> = [T, ...T[]]
+
+/** Groups in order of first appearance. Hermes has no Map.groupBy. */
+export function groupBy<T>(items: readonly T[], keyOf: (item: T) => string | number): Group<T>[] {
+  const groups = new Map<string | number, Group<T>>()
+  for (const item of items) {
+    const key = keyOf(item)
+    const group = groups.get(key)
+    if (group) group.push(item)
+    else groups.set(key, [item])
+  }
+  return [...groups.values()]
+}
+
+/** The whole numbers from `first` to `last`, both included. */
+export function range(first: number, last: number): number[] {
+  const numbers = []
+  for (let number = first; number <= last; number++) numbers.push(number)
+  return numbers
+}

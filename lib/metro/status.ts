@@ -1,0 +1,117 @@
+import type { MetroLine } from '@/constants/metroLines'
+import type { Strike } from '@/lib/strikes/model'
+import {
+  followed,
+  isWindow,
+  nextDayOf,
+  segmentAt,
+  segmentsOn,
+  type Edge,
+  type Segment,
+} from '@/lib/strikes/timeline'
+import type { Day, Instant } from '@/lib/time/days'
+import { romeDay, romeMinutes } from '@/lib/time/rome'
+import { matchLine, type LineStrike } from './match'
+
+/** A line's status, with its reason and the moment at which it next changes. */
+export type LinePhase =
+  | { status: 'runs'; reason: 'quiet' | 'lastNight' }
+  | { status: 'runs'; reason: 'ended'; at: Instant }
+  | { status: 'strike'; reason: 'notBegun' | 'atRisk' | 'hoursUnknown'; until: Edge; thenGuaranteed: boolean }
+  | { status: 'guaranteed'; reason: 'stated' | 'usual'; until: Edge; thenAtRisk: boolean }
+  | { status: 'revoked'; reason: 'calledOff' }
+
+export type LineState = {
+  line: MetroLine
+  phase: LinePhase
+  day: Day
+  segments: Segment[]
+  /** Today's scheduled strikes. */
+  today: LineStrike[]
+  /** The next day with a strike, and its hours. */
+  next: { day: Day; segments: Segment[] } | null
+}
+
+/** The last trains of a day run until about this time on the next. */
+const NIGHT_ENDS = 3 * 60
+
+const lanes = (matches: LineStrike[]) => matches.map((match) => match.lane)
+
+/** Every strike that reaches a line between two days, revoked ones included. */
+export function strikesOnLine(
+  strikes: readonly Strike[],
+  line: MetroLine,
+  first: Day,
+  last: Day,
+): LineStrike[] {
+  const matches = []
+  for (const strike of strikes) {
+    const match = strike.lastDay >= first && strike.firstDay <= last ? matchLine(strike, line) : null
+    if (match) matches.push(match)
+  }
+  return matches
+}
+
+const touching = (matches: LineStrike[], day: Day) =>
+  matches.filter(
+    ({ strike, lane }) =>
+      strike.firstDay <= day && strike.lastDay >= day && segmentsOn([lane], day).length > 0,
+  )
+
+function strikePhase(scheduled: LineStrike[], segments: Segment[], now: Instant): LinePhase {
+  const current = segmentAt(segments, now)
+  if (!current) {
+    const coming = segments.find((segment) => segment.start > now)
+    if (!coming) return { status: 'runs', reason: 'ended', at: segments.at(-1)!.end }
+    return {
+      status: 'strike',
+      reason: 'notBegun',
+      until: { at: coming.start, inWords: false },
+      thenGuaranteed: isWindow(coming),
+    }
+  }
+  // Stated and usual windows can adjoin, and so can known and unknown hours.
+  const { next, ...until } = followed(
+    lanes(scheduled),
+    current,
+    (other) => isWindow(other) === isWindow(current),
+  )
+  if (isWindow(current)) {
+    return {
+      status: 'guaranteed',
+      reason: current.kind === 'usual' ? 'usual' : 'stated',
+      until,
+      thenAtRisk: next !== null,
+    }
+  }
+  return {
+    status: 'strike',
+    reason: current.kind === 'unknown' ? 'hoursUnknown' : 'atRisk',
+    until,
+    thenGuaranteed: next !== null,
+  }
+}
+
+function nextStrikeDay(scheduled: LineStrike[], today: Day): LineState['next'] {
+  const day = nextDayOf(lanes(scheduled), today)
+  return day === Infinity ? null : { day, segments: segmentsOn(lanes(scheduled), day) }
+}
+
+export function lineState(strikes: readonly Strike[], line: MetroLine, now: Instant): LineState {
+  const day = romeDay(now)
+  const matches = strikesOnLine(strikes, line, day - 1, Infinity)
+  const scheduled = matches.filter(({ strike }) => strike.status === 'scheduled')
+  const today = touching(scheduled, day)
+  const segments = segmentsOn(lanes(today), day)
+
+  let phase: LinePhase =
+    today.length > 0 ? strikePhase(scheduled, segments, now) : { status: 'runs', reason: 'quiet' }
+  if (today.length === 0) {
+    const revoked = matches.filter(({ strike }) => strike.status === 'revoked')
+    const lastNight =
+      romeMinutes(now) < NIGHT_ENDS && segmentsOn(lanes(scheduled), day - 1).at(-1)?.toServiceEnd
+    if (lastNight) phase = { status: 'runs', reason: 'lastNight' }
+    else if (touching(revoked, day).length > 0) phase = { status: 'revoked', reason: 'calledOff' }
+  }
+  return { line, phase, day, segments, today, next: nextStrikeDay(scheduled, day) }
+}

@@ -1,0 +1,32 @@
+/** A trie of word sequences, for matching names and phrases as whole words. */
+export type Phrases<Value> = { value?: Value; next: Map<string, Phrases<Value>> }
+
+export const noPhrases = <Value>(): Phrases<Value> => ({ next: new Map() })
+
+/** The node for a sequence of words, made if it is new. */
+export function phraseNode<Value>(root: Phrases<Value>, words: readonly string[]): Phrases<Value> {
+  let node = root
+  for (const word of words) {
+    const child = node.next.get(word) ?? noPhrases<Value>()
+    node.next.set(word, child)
+    node = child
+  }
+  return node
+}
+
+/** The longest phrase that starts at `start`. An empty word is a filler, and is skipped inside a phrase. */
+export function longestPhrase<Value>(
+  root: Phrases<Value>,
+  words: readonly string[],
+  start: number,
+): { value: Value; end: number } | undefined {
+  let found
+  let node = root.next.get(words[start]!)
+  for (let at = start + 1; node; at++) {
+    if (node.value !== undefined) found = { value: node.value, end: at }
+    if (node.next.size === 0) break
+    while (words[at] === '') at++
+    node = node.next.get(words[at]!)
+  }
+  return found
+}

@@ -1,0 +1,73 @@
+import { unique } from '@/lib/lists'
+import type { Span, Strike } from '@/lib/strikes/model'
+import { extentOf, isWholeDays } from '@/lib/strikes/spans'
+import { romeDay, romeIso, romeTime } from '@/lib/time/rome'
+import { safeLink } from './links'
+import { readArea } from './places'
+import type { Row } from './rows'
+import { MAX_TEXT_LENGTH, readText } from './text'
+import { allDays } from './text/schedule'
+import { readTrade } from './trade'
+
+/** One oversized field must not fill the phone's storage. The official notice has the whole of it. */
+const bounded = (text: string) =>
+  text.length > MAX_TEXT_LENGTH ? `${text.slice(0, MAX_TEXT_LENGTH)}…` : text.trim()
+
+function unionsOf(published: string): string {
+  if (!/[:|\n]/.test(published)) return published
+  const names = published.split(/proclamante:|aderente:|[|,\n]/i).map((name) => name.trim())
+  return unique(names.filter(Boolean)).join(', ')
+}
+
+const asClockTimes = (window: Span) => ({ start: romeTime(window.start), end: romeTime(window.end) })
+
+/** Null for a notice that stops no passenger service. */
+export function rowToStrike(row: Row, readAt: string): Strike | null {
+  const companyName = bounded(row.azienda)
+  const area = readArea(bounded(row.ambito_geografico))
+  const trade = readTrade(row.settore, companyName, area)
+  if (!trade) return null
+  const noticeText = bounded(row.modalita ?? '')
+  const text = readText(noticeText, { trade, area, days: row })
+  if (text.modes.length === 0 && trade.sector !== 'general') return null
+
+  const spans =
+    text.services.length > 0 ? text.services.flatMap((service) => service.spans) : allDays(row, true).spans
+  const { start, end } = extentOf(spans)
+  const hoursKnown = spans.some((span) => span.known)
+  return {
+    id: row.id,
+    sector: trade.sector,
+    companyName,
+    companyId: trade.operatorIds[0] ?? null,
+    unions: unionsOf(bounded(row.sindacato ?? '')),
+    scope: area.scope,
+    regionCodes: area.regionCodes,
+    provinceCodes: area.provinceCodes,
+    startAt: romeIso(start),
+    endAt: romeIso(end),
+    allDay: hoursKnown && isWholeDays(spans[0]!),
+    guaranteeWindows: text.services[0]?.windows.map(asClockTimes) ?? [],
+    status: row.revocato ? 'revoked' : 'scheduled',
+    revokedAt: null,
+    noticeUrl: safeLink(row.dettagli_link),
+    announcedAt: null,
+    sourceUpdatedAt: readAt,
+    modes: text.modes,
+    hoursKnown,
+    firstDay: romeDay(start),
+    lastDay: romeDay(end - 1),
+    noticeText,
+    placeNames: area.placeNames,
+    unplaced: area.unplaced,
+    operatorIds: trade.operatorIds,
+    namesOtherCompany: trade.namesOtherCompany,
+    sectorWide: trade.sectorWide,
+    mainline: trade.mainline,
+    indirect: trade.indirect && !text.namesCrew,
+    limitedTo: text.limitedTo,
+    exclusionText: text.exclusionText,
+    exclusions: text.exclusions,
+    services: text.services,
+  }
+}

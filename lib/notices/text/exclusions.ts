@@ -1,0 +1,59 @@
+// What a list after "except" leaves out. An item that is not fully understood leaves out nothing.
+import type { Codes } from '@/lib/strikes/area'
+import type { Mode, Target } from '@/lib/strikes/model'
+import { EVERYONE, namesPlaceOrCompany, readSubject, type Subject } from './subjects'
+import type { Meaning, Word } from './words'
+
+const PLAIN_KINDS: Meaning['kind'][] = ['mode', 'place', 'operator', 'line']
+
+function intoItems(words: Word[]): Word[][] {
+  const items: Word[][] = [[]]
+  let isAside = false
+  for (const word of words) {
+    const { kind } = word.meaning
+    if (kind === 'comma' || kind === 'and' || kind === 'exclude') {
+      items.push([])
+      isAside = false
+    } else if (kind === 'because') isAside = true
+    else if (!isAside) items.at(-1)!.push(word)
+  }
+  return items
+}
+
+const isOnlyPlaces = (subject: Subject) =>
+  subject.kinds.length > 0 && subject.kinds.every((kind) => kind === 'place')
+
+function targetOf(subject: Subject): Target | null {
+  const { modes, operatorIds, lineIds, regionCodes, provinceCodes, kinds } = subject
+  const isPlain = kinds.every((kind) => PLAIN_KINDS.includes(kind))
+  if (!isPlain || (kinds.includes('operator') && operatorIds.length === 0)) return null
+  if (kinds.includes('line') && lineIds.length === 0) return null
+  // Part of a mode, such as its interurban routes, leaves the mode on strike.
+  if (subject.modeWords.some((entry) => entry.network)) return null
+  if (modes.length === 0 && !namesPlaceOrCompany(subject)) return null
+  return { modes, operatorIds, lineIds, regionCodes, provinceCodes }
+}
+
+export function readExclusions(lists: Word[][], area: Codes): { modes: Mode[]; targets: Target[] } {
+  const targets: Target[] = []
+  for (const list of lists) {
+    let previous = EVERYONE
+    for (const item of intoItems(list)) {
+      let subject = readSubject(item, area)
+      // In "i voli per Palermo e Venezia", Venice is excluded on the same terms as Palermo.
+      if (
+        isOnlyPlaces(subject) &&
+        (previous.regionCodes.length > 0 || (previous.modes.length > 0 && previous.kinds.includes('unknown')))
+      ) {
+        subject = { ...previous, regionCodes: subject.regionCodes, provinceCodes: subject.provinceCodes }
+      }
+      const target = targetOf(subject)
+      if (target) targets.push(target)
+      previous = subject
+    }
+  }
+  return {
+    modes: targets.filter((target) => !namesPlaceOrCompany(target)).flatMap((target) => target.modes),
+    targets: targets.filter(namesPlaceOrCompany),
+  }
+}

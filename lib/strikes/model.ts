@@ -1,0 +1,101 @@
+import * as z from 'zod'
+
+export const MODES = ['train', 'metro', 'bus', 'tram', 'flight', 'ferry', 'taxi'] as const
+export type Mode = (typeof MODES)[number]
+
+export const LOCAL_MODES: Mode[] = ['metro', 'bus', 'tram']
+
+export const modeSchema = z.enum(MODES)
+export const clockTimeSchema = z.string().regex(/^(?:(?:[01]\d|2[0-3]):[0-5]\d|24:00)$/)
+
+const networkSchema = z.enum(['urban', 'interurban', 'funicular'])
+export type Network = z.infer<typeof networkSchema>
+
+const texts = z.array(z.string())
+const dateTime = z.iso.datetime({ offset: true })
+
+/** A stretch of time that excludes its end, and recurs at the same clock times on `days` days in a row. */
+const spanSchema = z.object({
+  start: z.number(),
+  end: z.number(),
+  days: z.number(),
+  known: z.boolean(),
+  fromServiceStart: z.boolean(),
+  toServiceEnd: z.boolean(),
+})
+export type Span = z.infer<typeof spanSchema>
+
+/** Part of Italy's transport. An empty list puts no limit on it. */
+const targetSchema = z.object({
+  modes: z.array(modeSchema),
+  operatorIds: texts,
+  lineIds: texts,
+  regionCodes: texts,
+  provinceCodes: texts,
+})
+export type Target = z.infer<typeof targetSchema>
+
+/** The part of a strike that shares one set of hours. */
+const serviceSchema = targetSchema.extend({
+  /** The notice's own words for it, or null for everything that it does not single out. */
+  label: z.string().nullable(),
+  network: networkSchema.nullable(),
+  spans: z.array(spanSchema),
+  /** Guaranteed windows that the notice states. */
+  windows: z.array(spanSchema),
+  takesUsualWindows: z.boolean(),
+})
+export type Service = z.infer<typeof serviceSchema>
+
+/** The specification's own record, which a feed may also hold as a JSON array. */
+export const recordSchema = z.object({
+  id: z.string().min(1),
+  sector: z.enum([...MODES, 'general', 'other']),
+  companyName: z.string(),
+  companyId: z.string().nullable(),
+  unions: z.string(),
+  scope: z.enum(['national', 'regional', 'provincial', 'local']),
+  regionCodes: texts,
+  provinceCodes: texts,
+  startAt: dateTime,
+  endAt: dateTime,
+  allDay: z.boolean(),
+  guaranteeWindows: z.array(z.object({ start: clockTimeSchema, end: clockTimeSchema })),
+  status: z.enum(['scheduled', 'revoked', 'postponed']),
+  revokedAt: dateTime.nullable(),
+  noticeUrl: z.string().nullable(),
+  announcedAt: z.union([z.iso.date(), dateTime]).nullable(),
+  sourceUpdatedAt: dateTime,
+})
+export type StrikeRecord = z.infer<typeof recordSchema>
+
+export const strikeSchema = recordSchema.extend({
+  modes: z.array(modeSchema),
+  hoursKnown: z.boolean(),
+  /** The Italian calendar days that `startAt` to `endAt` touches. */
+  firstDay: z.number(),
+  lastDay: z.number(),
+  noticeText: z.string(),
+  /** Provinces and municipalities as published. */
+  placeNames: texts,
+  /** Some of its area was not recognised, so it is shown in every region. */
+  unplaced: z.boolean(),
+  operatorIds: texts,
+  /** It names a company that the operator table lacks. */
+  namesOtherCompany: z.boolean(),
+  /** Called for every company of its sector, or of all sectors. */
+  sectorWide: z.boolean(),
+  /** Its trains are the national railway's. */
+  mainline: z.boolean(),
+  /** Support staff only: delays rather than cancellations. */
+  indirect: z.boolean(),
+  /** The notice's words for the staff, depot or line that it is confined to. */
+  limitedTo: z.string().nullable(),
+  exclusionText: z.string().nullable(),
+  exclusions: z.array(targetSchema),
+  services: z.array(serviceSchema),
+})
+export type Strike = z.infer<typeof strikeSchema>
+
+/** What the user travels on, as far as the rules need to know. */
+export type Filters = { regionCodes: string[]; sectors: Mode[]; followedLineIds: string[] }

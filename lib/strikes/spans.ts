@@ -1,0 +1,34 @@
+import type { Instant } from '@/lib/time/days'
+import { addRomeDays, romeDay, romeMinutes } from '@/lib/time/rome'
+import type { Span } from './model'
+
+export type Interval = { start: Instant; end: Instant }
+
+/** From the first start to the last end of some spans. */
+export function extentOf(spans: readonly Span[]): Interval {
+  let start = Infinity
+  let end = -Infinity
+  for (const span of spans) {
+    start = Math.min(start, span.start)
+    end = Math.max(end, addRomeDays(span.end, span.days - 1))
+  }
+  return { start, end }
+}
+
+export const isWholeDays = (span: Interval): boolean =>
+  romeMinutes(span.start) === 0 && romeMinutes(span.end) === 0
+
+/** The recurrences of some spans that touch an interval. The work grows with the interval, not with the spans. */
+export function occurrences(spans: readonly Span[], within: Interval): Span[] {
+  const found: Span[] = []
+  for (const span of spans) {
+    const firstStep = span.days > 1 ? Math.max(romeDay(within.start) - romeDay(span.end), 0) : 0
+    for (let step = firstStep; step < span.days; step++) {
+      const start = addRomeDays(span.start, step)
+      if (start >= within.end) break
+      const end = addRomeDays(span.end, step)
+      if (end > within.start) found.push(span.days === 1 ? span : { ...span, start, end, days: 1 })
+    }
+  }
+  return found
+}
