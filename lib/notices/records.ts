@@ -55,6 +55,7 @@ function recordToStrike(record: StrikeRecord): Strike[] {
       operatorIds: unique(operators.map((operator) => operator.id)),
       namesOtherCompany: operators.length === 0,
       sectorWide: sector === 'general' || (company.isPhrase && operators.length === 0),
+      companyIsPhrase: false,
       mainline: modes.includes('train'),
       indirect: false,
       limitedTo: null,

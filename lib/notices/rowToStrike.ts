@@ -63,6 +63,7 @@ export function rowToStrike(row: Row, readAt: string): Strike | null {
     operatorIds: trade.operatorIds,
     namesOtherCompany: trade.namesOtherCompany,
     sectorWide: trade.sectorWide,
+    companyIsPhrase: trade.sectorWide,
     mainline: trade.mainline,
     indirect: trade.indirect && !text.namesCrew,
     limitedTo: text.limitedTo,

@@ -1,24 +1,53 @@
 // Strikes by day and by region, for Upcoming and the map.
+import type { MetroLine } from '@/constants/metroLines'
 import { REGION_CODES, type RegionCode } from '@/constants/regions'
 import { intersects, range } from '@/lib/lists'
+import { memoByObject } from '@/lib/memo'
+import { strikesOnLine } from '@/lib/metro/status'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { modesInRegion } from './area'
+import { isStillListed, isVisible } from './concern'
 import { lanesOf } from './lanes'
 import type { Filters, Mode, Strike } from './model'
-import { stoppageKey, stoppagesOn, strikesOn, type Stoppage } from './stoppages'
-import { segmentsOn } from './timeline'
+import { stoppageKey, stoppagesAmong, stoppagesByDay, strikesOn, type Stoppage } from './stoppages'
+import { nextDayOf, segmentsOn } from './timeline'
 
 export const UPCOMING_DAYS = 60
+export const LINE_DAYS = 30
 
-export type DayOfStoppages = { day: Day; stoppages: Stoppage[] }
+/** The user's filters under Upcoming's chips. With no transport chip chosen, their own types hold. */
+export function narrowedFilters(filters: Filters, modes: Mode[], allRegions: boolean): Filters {
+  if (modes.length === 0 && !allRegions) return filters
+  return {
+    regionCodes: allRegions ? REGION_CODES : filters.regionCodes,
+    sectors: modes.length > 0 ? modes : filters.sectors,
+    followedLineIds: modes.length === 0 || modes.includes('metro') ? filters.followedLineIds : [],
+  }
+}
 
-/** The coming days that have a visible strike. A strike of several days is on each of them. */
-export function upcomingDays(strikes: readonly Strike[], filters: Filters, now: Instant): DayOfStoppages[] {
+/** The visible stoppages of the coming days, by day. A strike of several days is on each of them. */
+export function upcomingStoppages(strikes: readonly Strike[], filters: Filters, now: Instant): Stoppage[] {
   const today = romeDay(now)
-  return range(today, today + UPCOMING_DAYS)
-    .map((day) => ({ day, stoppages: stoppagesOn(strikes, filters, day, now) }))
-    .filter(({ stoppages }) => stoppages.length > 0)
+  const visible = strikes.filter((strike) => isVisible(strike, filters, now))
+  return range(today, today + UPCOMING_DAYS).flatMap((day) =>
+    stoppagesAmong(strikesOn(visible, day), filters, day),
+  )
+}
+
+const onlyLine = memoByObject((line: MetroLine): Filters => ({
+  regionCodes: [],
+  sectors: [],
+  followedLineIds: [line.id],
+}))
+
+/** A line's coming stoppages, each once, on the first day that it has left. */
+export function lineStoppages(strikes: readonly Strike[], line: MetroLine, now: Instant): Stoppage[] {
+  const today = romeDay(now)
+  const dated = strikesOnLine(strikes, line, today, today + LINE_DAYS)
+    .map(({ strike, lane }) => ({ strike, day: nextDayOf([lane], today - 1) }))
+    .filter(({ strike, day }) => day !== Infinity && isStillListed(strike, now))
+  return stoppagesByDay(dated, onlyLine(line))
 }
 
 export type RegionDay = { code: RegionCode; strikes: Strike[]; count: number }
@@ -44,3 +73,6 @@ export function regionsOn(strikes: readonly Strike[], modes: Mode[], day: Day): 
     }
   })
 }
+
+export const regionStoppages = ({ code, strikes }: RegionDay, modes: Mode[], day: Day): Stoppage[] =>
+  stoppagesAmong(strikes, { regionCodes: [code], sectors: modes, followedLineIds: [] }, day)

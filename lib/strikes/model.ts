@@ -85,6 +85,8 @@ export const strikeSchema = recordSchema.extend({
   namesOtherCompany: z.boolean(),
   /** Called for every company of its sector, or of all sectors. */
   sectorWide: z.boolean(),
+  /** `companyName` is a phrase such as "all companies", and no name. */
+  companyIsPhrase: z.boolean(),
   /** Its trains are the national railway's. */
   mainline: z.boolean(),
   /** Support staff only: delays rather than cancellations. */

@@ -105,3 +105,11 @@ export function stoppagesOn(
   const visible = strikesOn(strikes, day).filter((strike) => isVisible(strike, filters, now))
   return stoppagesAmong(visible, filters, day)
 }
+
+export type DatedStrike = { strike: Strike; day: Day }
+
+/** The stoppages of strikes that are each taken on one day, earliest first. */
+export const stoppagesByDay = (dated: readonly DatedStrike[], filters: Filters): Stoppage[] =>
+  groupBy(dated, ({ day }) => day)
+    .sort(([a], [b]) => a.day - b.day)
+    .flatMap((group) => stoppagesAmong(unique(group.map(({ strike }) => strike)), filters, group[0].day))

@@ -1,0 +1,48 @@
+import type { ExpoConfig } from 'expo/config'
+import { withEntitlementsPlist } from 'expo/config-plugins'
+import { version } from './package.json'
+
+const APP_ID = 'app.italystrikecalendar'
+const BACKGROUND = '#120905'
+const mapKey = process.env.GOOGLE_MAPS_ANDROID_KEY
+
+const config: ExpoConfig = {
+  name: 'Italy Strike Calendar',
+  slug: 'italy-strike-calendar',
+  scheme: 'italystrikes',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND,
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BACKGROUND },
+    // Without this, Android 12 and later deliver reminders late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'ACCESS_WIFI_STATE',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-background-task',
+    ['expo-localization', { supportedLocales: ['en', 'it', 'fr', 'de', 'uk'] }],
+    ['expo-notifications', { icon: './assets/notification.png', color: '#e69c3a' }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BACKGROUND }],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapKey }],
+  ],
+  experiments: { typedRoutes: true },
+  extra: { hasMapKey: Boolean(mapKey) },
+}
+
+// Reminders are local, but expo-notifications adds the push entitlement. The first mod added runs last.
+export default withEntitlementsPlist(config, (mod) => {
+  delete mod.modResults['aps-environment']
+  return mod
+})

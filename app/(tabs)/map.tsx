@@ -1,0 +1,78 @@
+import { Suspense, lazy, useMemo, useState } from 'react'
+import { View } from 'react-native'
+import { MapKey } from '@/components/map/MapKey'
+import { RegionMap } from '@/components/map/RegionMap'
+import { Chip, Strip } from '@/components/ui/Chip'
+import { layout } from '@/components/ui/layout'
+import { Note } from '@/components/ui/Note'
+import { TabScreen, useContentStyle } from '@/components/ui/Screen'
+import { DoubtNote, NoData } from '@/components/widgets/DataNotes'
+import type { RegionCode } from '@/constants/regions'
+import { useFreshness, useStrikes } from '@/lib/hooks/useFeed'
+import { useToday } from '@/lib/hooks/useLive'
+import { usePreference } from '@/lib/hooks/usePreferences'
+import { useWording } from '@/lib/hooks/useWording'
+import { range } from '@/lib/lists'
+import { regionStoppages, regionsOn } from '@/lib/strikes/calendar'
+import { dayName } from '@/lib/wording/dates'
+
+// The sheet brings Reanimated and the gesture handler, which no other screen needs.
+const RegionSheet = lazy(() => import('@/components/map/RegionSheet'))
+
+const DAYS_AHEAD = 14
+
+export default function MapScreen() {
+  const wording = useWording()
+  const { t } = wording
+  const strikes = useStrikes()
+  const modes = usePreference('sectors')
+  const freshness = useFreshness()
+  const today = useToday()
+  const contentStyle = useContentStyle()
+  const [chosenDay, setDay] = useState(today)
+  const [selected, setSelected] = useState<RegionCode | null>(null)
+  const day = Math.min(Math.max(chosenDay, today), today + DAYS_AHEAD)
+  const regions = useMemo(() => regionsOn(strikes, modes, day), [strikes, modes, day])
+  if (!freshness) {
+    return (
+      <TabScreen title={t('tabs.map')}>
+        <NoData />
+      </TabScreen>
+    )
+  }
+
+  const isBeyond = day > freshness.knownUntil
+  const region = regions.find(({ code }) => code === selected)
+  return (
+    <View style={layout.screen}>
+      <View style={[contentStyle, layout.fill]}>
+        <Strip>
+          {range(today, today + DAYS_AHEAD).map((option) => (
+            <Chip
+              key={option}
+              label={dayName(wording, option, today)}
+              selected={option === day}
+              onPress={() => setDay(option)}
+            />
+          ))}
+        </Strip>
+        {isBeyond ? <Note text={t('map.beyond')} /> : <DoubtNote />}
+        <View style={[layout.fill, layout.bleed]}>
+          <RegionMap regions={regions} selected={selected} onSelect={setSelected} />
+        </View>
+        <MapKey regions={regions} onSelect={setSelected} />
+      </View>
+      {region && (
+        <Suspense>
+          <RegionSheet
+            title={t(`region.${region.code}`)}
+            subtitle={dayName(wording, day, today, 'long')}
+            stoppages={regionStoppages(region, modes, day)}
+            emptyText={t(isBeyond ? 'map.beyond' : 'map.none')}
+            onClosed={() => setSelected(null)}
+          />
+        </Suspense>
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,43 @@
+import { router } from 'expo-router'
+import { LanguagePicker } from '@/components/pickers/LanguagePicker'
+import { ReminderSettings } from '@/components/pickers/ReminderSettings'
+import { About } from '@/components/shell/About'
+import { Card, SectionLabel } from '@/components/ui/Card'
+import { Row } from '@/components/ui/Row'
+import { TabScreen } from '@/components/ui/Screen'
+import { StorageNote } from '@/components/widgets/DataNotes'
+import { usePreferences } from '@/lib/hooks/usePreferences'
+import { useWording } from '@/lib/hooks/useWording'
+import { modesText, regionNames } from '@/lib/wording/names'
+import { shortList } from '@/lib/wording/wording'
+
+export default function SettingsScreen() {
+  const wording = useWording()
+  const { t } = wording
+  const { regionCodes, sectors } = usePreferences()
+  return (
+    <TabScreen title={t('tabs.settings')}>
+      <StorageNote />
+      <SectionLabel>{t('settings.travel')}</SectionLabel>
+      <Card>
+        <Row
+          icon="place"
+          title={t('filters.regions')}
+          subtitle={shortList(regionNames(wording, regionCodes), 4) || t('filters.none')}
+          onPress={() => router.push('/filters?only=regions')}
+        />
+        <Row
+          icon="train"
+          title={t('filters.transport')}
+          subtitle={modesText(wording, sectors) || t('filters.none')}
+          onPress={() => router.push('/filters?only=transport')}
+        />
+      </Card>
+      <SectionLabel>{t('reminders.title')}</SectionLabel>
+      <ReminderSettings />
+      <SectionLabel>{t('settings.language')}</SectionLabel>
+      <LanguagePicker />
+      <About />
+    </TabScreen>
+  )
+}

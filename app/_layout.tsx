@@ -1,0 +1,58 @@
+import { Stack } from 'expo-router'
+import { hide, preventAutoHideAsync } from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect } from 'react'
+import { RefreshToast } from '@/components/shell/RefreshToast'
+import { Themes } from '@/components/shell/Themes'
+import { IconButton } from '@/components/ui/Button'
+import { colours, type } from '@/constants/theme'
+import { useAppLifecycle } from '@/lib/hooks/useAppLifecycle'
+import { useNotificationTaps } from '@/lib/hooks/useNotificationTaps'
+import { useWording } from '@/lib/hooks/useWording'
+import { closeScreen } from '@/lib/navigation'
+import { useFontStyles } from '@/lib/platform/fonts'
+import { setPageLanguage } from '@/lib/platform/pageLanguage'
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen'
+
+void preventAutoHideAsync()
+
+function Screens() {
+  const { t, language } = useWording()
+  const { fontFamily } = useFontStyles().semibold
+  useNotificationTaps()
+  useEffect(() => hide(), [])
+  useEffect(() => setPageLanguage(language), [language])
+
+  const modal = (title: string) => ({
+    title,
+    presentation: 'modal' as const,
+    headerShown: true,
+    headerTitleAlign: 'center' as const,
+    headerTitleStyle: { fontFamily, fontSize: type.headline.fontSize, color: colours.text },
+    headerShadowVisible: false,
+    headerLeft: () => <IconButton icon="close" label={t('action.close')} onPress={closeScreen} />,
+  })
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="onboarding" />
+      <Stack.Screen name="strike/[id]" options={modal(t('strike.title'))} />
+      <Stack.Screen name="notice/[id]" options={modal(t('notice.title'))} />
+      <Stack.Screen name="line/[id]" options={modal(t('tabs.metro'))} />
+      <Stack.Screen name="filters" options={modal(t('filters.title'))} />
+      <Stack.Screen name="+not-found" options={modal(t('app.name'))} />
+    </Stack>
+  )
+}
+
+export default function RootLayout() {
+  const isLoaded = useAppLifecycle()
+  return (
+    <Themes>
+      <StatusBar style="light" />
+      {isLoaded && <Screens />}
+      <RefreshToast />
+    </Themes>
+  )
+}

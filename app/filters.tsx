@@ -1,0 +1,31 @@
+import { useLocalSearchParams } from 'expo-router'
+import { RegionPicker, TransportPicker } from '@/components/pickers/FilterPickers'
+import { Button } from '@/components/ui/Button'
+import { SectionLabel } from '@/components/ui/Card'
+import { ModalScreen } from '@/components/ui/Screen'
+import { StorageNote } from '@/components/widgets/DataNotes'
+import { useWording } from '@/lib/hooks/useWording'
+import { closeScreen } from '@/lib/navigation'
+
+export default function FiltersScreen() {
+  const { t } = useWording()
+  const { only } = useLocalSearchParams<{ only?: string }>()
+  return (
+    <ModalScreen>
+      <StorageNote />
+      {only !== 'transport' && (
+        <>
+          <SectionLabel>{t('filters.regions')}</SectionLabel>
+          <RegionPicker />
+        </>
+      )}
+      {only !== 'regions' && (
+        <>
+          <SectionLabel>{t('filters.transport')}</SectionLabel>
+          <TransportPicker />
+        </>
+      )}
+      <Button label={t('action.done')} onPress={closeScreen} primary />
+    </ModalScreen>
+  )
+}

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native'
+import { Snackbar } from 'react-native-paper'
+import { useStore } from 'zustand'
+import { Text } from '@/components/ui/Text'
+import { colours, radius } from '@/constants/theme'
+import { useWording } from '@/lib/hooks/useWording'
+import { refreshFailureStore } from '@/lib/sync/refresh'
+
+const ABOVE_TABS = 56
+const SHOWN_FOR = 6000
+
+const dismiss = () => refreshFailureStore.setState(null, true)
+
+export function RefreshToast() {
+  const { t } = useWording()
+  const fault = useStore(refreshFailureStore)
+  if (!fault) return null
+  return (
+    <Snackbar
+      visible
+      duration={SHOWN_FOR}
+      onDismiss={dismiss}
+      elevation={0}
+      wrapperStyle={styles.place}
+      style={styles.toast}
+    >
+      <View role="alert">
+        <Text variant="row" colour={colours.background}>
+          {t('data.updateFailed')}
+        </Text>
+        <Text variant="caption" colour={colours.background}>
+          {t(`fault.${fault}`)}
+        </Text>
+      </View>
+    </Snackbar>
+  )
+}
+
+const styles = StyleSheet.create({
+  place: { bottom: ABOVE_TABS },
+  toast: { backgroundColor: colours.text, borderRadius: radius.card },
+})

@@ -1,0 +1,116 @@
+import { memo, useCallback } from 'react'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import Svg, { Rect } from 'react-native-svg'
+import { MAX_WIDTH, colours, space, type } from '@/constants/theme'
+import { Text } from '@/components/ui/Text'
+import { useLive } from '@/lib/hooks/useLive'
+import { edgeLabels, fractionOf, hourTicks, type Mark } from '@/lib/strikes/barMarks'
+import type { Segment } from '@/lib/strikes/timeline'
+import type { Day } from '@/lib/time/days'
+import { romeDay } from '@/lib/time/rome'
+import { SegmentShape } from './Shapes'
+
+const LABEL_WIDTH = 34
+/** The screen's gutters and the card's padding. */
+const MARGINS = 4 * space.gutter
+
+const percent = (fraction: number) => `${Number((fraction * 100).toFixed(3))}%` as const
+
+function NowMark({ day }: { day: Day }) {
+  const fraction = useLive(useCallback((now) => (romeDay(now) === day ? fractionOf(now, day) : null), [day]))
+  return fraction === null ? null : (
+    <View testID="now-mark" style={[styles.now, { left: percent(fraction) }]} />
+  )
+}
+
+/** Labels sit centred on their marks, and stay inside the bar at its two ends. */
+function Labels({
+  marks,
+  width,
+  barWidth,
+  muted,
+}: {
+  marks: Mark[]
+  width: number
+  barWidth: number
+  muted?: boolean
+}) {
+  const half = width / 2 / barWidth
+  return (
+    <View style={{ height: (type.tick.lineHeight * width) / LABEL_WIDTH }}>
+      {marks.map(({ at, text }) => {
+        const place =
+          at < half
+            ? styles.first
+            : at > 1 - half
+              ? styles.last
+              : { left: percent(at), marginLeft: -width, width: 2 * width, textAlign: 'center' as const }
+        return (
+          <Text key={at} variant="tick" muted={muted} style={[styles.label, place]}>
+            {text}
+          </Text>
+        )
+      })}
+    </View>
+  )
+}
+
+type Props = { day: Day; segments: Segment[]; compact?: boolean; faded?: boolean }
+
+/** One Italian day, 23 to 25 hours long. Screen readers skip it: the words beside it say the same. */
+export const DayBar = memo(function DayBar({ day, segments, compact, faded }: Props) {
+  const { width, fontScale } = useWindowDimensions()
+  const sizes = { width: LABEL_WIDTH * fontScale, barWidth: Math.min(width, MAX_WIDTH) - MARGINS }
+  const height = compact ? 14 : 26
+  const ticks = hourTicks(day)
+  return (
+    <View aria-hidden style={styles.bar} testID="day-bar">
+      {!compact && <Labels marks={edgeLabels(segments, day, sizes.width / sizes.barWidth)} {...sizes} />}
+      <View>
+        <Svg width="100%" height={height + 4}>
+          <Rect y={height / 2 - 1.5} width="100%" height={3} fill={colours.track} />
+          {segments.map(({ kind, start, end }) => (
+            <SegmentShape
+              key={start}
+              kind={kind}
+              x={percent(fractionOf(start, day))}
+              width={percent(fractionOf(end, day) - fractionOf(start, day))}
+              height={height}
+              faded={faded}
+            />
+          ))}
+          {ticks.map(({ at }) => (
+            <Rect
+              key={at}
+              x={percent(Math.min(at, 0.997))}
+              y={height + 1}
+              width={1}
+              height={3}
+              fill={colours.outline}
+            />
+          ))}
+        </Svg>
+        <NowMark day={day} />
+      </View>
+      <Labels marks={ticks} {...sizes} muted />
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  bar: { gap: space.hair },
+  label: { position: 'absolute' },
+  first: { left: 0 },
+  last: { right: 0 },
+  now: {
+    position: 'absolute',
+    top: -3,
+    bottom: 1,
+    width: 5,
+    marginLeft: -2.5,
+    borderRadius: 2.5,
+    borderWidth: 1,
+    borderColor: colours.background,
+    backgroundColor: colours.white,
+  },
+})

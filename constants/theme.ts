@@ -1,0 +1,70 @@
+// Every colour, size and type style of the app. LOOK.md says how they are used.
+
+export const colours = {
+  background: '#120905',
+  card: '#1f130c',
+  raised: '#2b1f16',
+  bars: '#170d08',
+  accent: '#e69c3a',
+  text: '#ece3d6',
+  muted: '#a39582',
+  hairline: 'rgba(255,255,255,0.08)',
+  outline: '#7d6d5b',
+  track: '#3a2c20',
+  frost: 'rgba(18,9,5,0.45)',
+  frostEdge: 'rgba(255,255,255,0.16)',
+  scenery: 'rgba(18,9,5,0.35)',
+  fade: 'rgba(18,9,5,0.75)',
+  clear: 'rgba(18,9,5,0)',
+  white: '#ffffff',
+  black: '#000000',
+} as const
+
+/** `solid` fills shapes, `text` is light enough to read on `tint`, and `sky` is the banner's gradient. */
+export const tones = {
+  green: { solid: '#22c55e', text: '#4ade80', tint: '#1d2c16', sky: ['#14532d', '#12301a'] },
+  amber: { solid: '#f59e0b', text: '#fbbf24', tint: '#3b260c', sky: ['#744108', '#3d2208'] },
+  red: { solid: '#ef4444', text: '#fca5a5', tint: '#421a15', sky: ['#8f1d1d', '#45110d'] },
+  grey: { solid: '#a39582', text: '#cfc4b4', tint: '#2b1f16', sky: ['#4a4038', '#261c15'] },
+} as const
+export type Tone = keyof typeof tones
+
+/** A region with no strike, with one, with two, and with three or more. Each is lighter than the last. */
+export const mapShades = ['#2b1f16', '#96402a', '#e0703a', '#fcd08a'] as const
+
+export const space = { hair: 2, tight: 4, small: 8, gap: 12, gutter: 16, section: 20 } as const
+export const radius = { badge: 6, tile: 8, card: 12, stat: 14, chip: 22 } as const
+export const HAIRLINE = 0.5
+export const MIN_TARGET = 44
+/** On wide windows the app keeps a phone's proportions. */
+export const MAX_WIDTH = 640
+
+export type Weight = 'light' | 'regular' | 'semibold'
+
+export const type = {
+  hero: { fontSize: 38, lineHeight: 44, weight: 'light' },
+  title: { fontSize: 22, lineHeight: 28, weight: 'semibold' },
+  headline: { fontSize: 17, lineHeight: 22, weight: 'semibold' },
+  cardTitle: { fontSize: 15, lineHeight: 20, weight: 'semibold' },
+  lead: { fontSize: 15, lineHeight: 21, weight: 'regular' },
+  row: { fontSize: 14, lineHeight: 20, weight: 'semibold' },
+  body: { fontSize: 14, lineHeight: 20, weight: 'regular' },
+  caption: { fontSize: 12, lineHeight: 17, weight: 'regular' },
+  pill: { fontSize: 12, lineHeight: 16, weight: 'semibold' },
+  tick: { fontSize: 11, lineHeight: 14, weight: 'regular' },
+  overline: {
+    fontSize: 10,
+    lineHeight: 14,
+    weight: 'semibold',
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
+} as const satisfies Record<string, { weight: Weight; [property: string]: unknown }>
+
+/** Black or white, whichever reads better on a colour. One of them always reaches 4.5 to 1. */
+export function inkOn(hex: string): string {
+  const [red, green, blue] = [1, 3, 5].map(
+    (at) => ((parseInt(hex.slice(at, at + 2), 16) / 255 + 0.055) / 1.055) ** 2.4,
+  )
+  return 0.2126 * red! + 0.7152 * green! + 0.0722 * blue! > 0.179 ? colours.black : colours.white
+}

@@ -1,0 +1,2 @@
+import '@/lib/sync/backgroundSync'
+import 'expo-router/entry'

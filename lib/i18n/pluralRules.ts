@@ -1,0 +1,2 @@
+// Hermes has no Intl.PluralRules, which Ukrainian needs.
+import 'intl-pluralrules'

@@ -1,0 +1,98 @@
+// When each strike's reminders fire.
+import type { DeviceZone } from '@/lib/clock'
+import { range } from '@/lib/lists'
+import type { Preferences } from '@/lib/storage/preferences'
+import { UPCOMING_DAYS } from '@/lib/strikes/calendar'
+import { concernOf, stopsTravel, travelLanes } from '@/lib/strikes/concern'
+import { lanesOf } from '@/lib/strikes/lanes'
+import type { Filters, Strike } from '@/lib/strikes/model'
+import { extentOf } from '@/lib/strikes/spans'
+import { siblingsOf } from '@/lib/strikes/stoppages'
+import { segmentsOn } from '@/lib/strikes/timeline'
+import { MINUTE, parseMinutes, type Day, type Instant } from '@/lib/time/days'
+import type { Reminder, SavedReminders } from './model'
+
+/** The user's own lanes, or all of them for a strike that the user picked although it misses them. */
+function remindedLanes(strike: Strike, filters: Filters) {
+  const own = travelLanes(concernOf(strike, filters))
+  return own.length > 0 ? own : lanesOf(strike)
+}
+
+export function endForUser(strike: Strike, filters: Filters): Instant {
+  const spans = remindedLanes(strike, filters).flatMap((lane) => lane.service.spans)
+  return spans.length > 0 ? extentOf(spans).end : Date.parse(strike.endAt)
+}
+
+/** A choice made on one notice holds for the other notices of its stoppage, later ones too. */
+export function hasDefaultReminders(
+  strike: Strike,
+  strikes: readonly Strike[],
+  preferences: Preferences,
+  choices: SavedReminders['choices'],
+): boolean {
+  const siblings = choices.length > 0 ? [strike, ...siblingsOf(strike, strikes)] : []
+  const choice = siblings.flatMap(({ id }) => choices.find((one) => one.strikeId === id) ?? [])[0]
+  return (
+    choice?.on ??
+    (preferences.onboarded && preferences.defaultRemindersOn && stopsTravel(concernOf(strike, preferences)))
+  )
+}
+
+function reminderFor(
+  strike: Strike,
+  kind: Reminder['kind'],
+  name: number,
+  fireAt: Instant,
+  strikeDay = strike.firstDay,
+): Reminder {
+  return {
+    id: `${strike.id}:${kind}:${name}`,
+    strikeId: strike.id,
+    kind,
+    fireAt: new Date(fireAt).toISOString(),
+    offsetMinutes: kind === 'beforeStart' ? name : null,
+    notificationId: null,
+    enabled: false,
+    strikeDay,
+  }
+}
+
+export const customReminder = (strike: Strike, fireAt: Instant): Reminder =>
+  reminderFor(strike, 'custom', fireAt, fireAt)
+
+export const beforeStartReminder = (strike: Strike, minutes: number): Reminder =>
+  reminderFor(strike, 'beforeStart', minutes, Date.parse(strike.startAt) - minutes * MINUTE)
+
+/** The evening and morning reminders for each day that a strike disrupts, from today on. */
+export function defaultReminders(
+  strike: Strike,
+  preferences: Preferences,
+  zone: DeviceZone,
+  today: Day,
+): Reminder[] {
+  const lanes = remindedLanes(strike, preferences)
+  const end = endForUser(strike, preferences)
+  return range(Math.max(strike.firstDay, today), Math.min(strike.lastDay, today + UPCOMING_DAYS))
+    .filter((day) => lanes.length === 0 || segmentsOn(lanes, day).length > 0)
+    .flatMap((day) => [
+      reminderFor(
+        strike,
+        'evening',
+        day,
+        zone.instantAt(day - 1, parseMinutes(preferences.eveningTime)),
+        day,
+      ),
+      reminderFor(strike, 'morning', day, zone.instantAt(day, parseMinutes(preferences.morningTime)), day),
+    ])
+    .filter((reminder) => Date.parse(reminder.fireAt) < end)
+}
+
+/** A reminder that the user set, after its strike may have moved. A custom one keeps its time of day. */
+export function rescheduled(reminder: Reminder, strike: Strike, zone: DeviceZone): Reminder {
+  if (reminder.offsetMinutes !== null) return beforeStartReminder(strike, reminder.offsetMinutes)
+  const days = strike.firstDay - reminder.strikeDay
+  const fireAt = Date.parse(reminder.fireAt)
+  return days === 0
+    ? reminder
+    : customReminder(strike, zone.instantAt(zone.dayAt(fireAt) + days, zone.minutesAt(fireAt)))
+}

@@ -1,0 +1,73 @@
+// What the user has set. It cannot be downloaded again, so it is kept twice and never written over blind.
+import type * as z from 'zod'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+import { serial } from '@/lib/serial'
+import { readRecord, writeRecord, type Read } from './records'
+
+export type StorageProblem = 'unreadable' | 'newer' | 'damaged' | 'unsaved'
+
+export type UserState<Value> = { value: Value; loaded: boolean; problem: StorageProblem | null }
+
+export type UserStore<Value> = StoreApi<UserState<Value>> & {
+  /** Reads the record once, and tries again whatever failed before. */
+  load(): Promise<void>
+  /** Applies a change at once. Resolves to whether it has reached storage. */
+  update(change: (value: Value) => Value): Promise<boolean>
+}
+
+export function createUserStore<Value>(key: string, schema: z.ZodType<Value>): UserStore<Value> {
+  const copyKey = `${key}.copy`
+  const store = createStore<UserState<Value>>(() => ({
+    value: schema.parse({}),
+    loaded: false,
+    problem: null,
+  }))
+  let changesBeforeLoad: ((value: Value) => Value)[] = []
+
+  const isRead = () => store.getState().loaded && store.getState().problem !== 'unreadable'
+
+  const save = serial(async () => {
+    const { value, problem } = store.getState()
+    if (!isRead() || problem === 'newer') return false
+    try {
+      await writeRecord(key, value)
+      await writeRecord(copyKey, value)
+      if (problem === 'unsaved') store.setState({ problem: null })
+      return true
+    } catch {
+      store.setState({ problem: 'unsaved' })
+      return false
+    }
+  })
+
+  async function readEither(): Promise<Read<Value>> {
+    const main = await readRecord(key, schema)
+    if (main.status !== 'damaged') return main
+    const copy = await readRecord(copyKey, schema)
+    return copy.status === 'absent' ? main : copy
+  }
+
+  const load = serial(async () => {
+    if (!isRead()) {
+      const { status, value = schema.parse({}) } = await readEither()
+      const problem = status === 'ok' || status === 'absent' ? null : status
+      store.setState({
+        value: changesBeforeLoad.reduce((changed, change) => change(changed), value),
+        loaded: true,
+        problem,
+      })
+    }
+    if (isRead() && (changesBeforeLoad.length > 0 || store.getState().problem === 'unsaved')) {
+      changesBeforeLoad = []
+      await save()
+    }
+  })
+
+  function update(change: (value: Value) => Value): Promise<boolean> {
+    if (!isRead()) changesBeforeLoad.push(change)
+    store.setState({ value: change(store.getState().value) })
+    return save()
+  }
+
+  return { ...store, load, update }
+}

@@ -1,0 +1,34 @@
+// Where things go on a day's bar, as fractions of its width.
+import { memoByKey } from '@/lib/memo'
+import type { Day, Instant } from '@/lib/time/days'
+import { romeInstant, romeTime } from '@/lib/time/rome'
+import { dayInterval, type Segment } from './timeline'
+
+export type Mark = { at: number; text: string }
+
+/** By elapsed time, so that a day of 23 or 25 hours fills the bar too. */
+export function fractionOf(instant: Instant, day: Day): number {
+  const { start, end } = dayInterval(day)
+  return (instant - start) / (end - start)
+}
+
+export const hourTicks = memoByKey((day: Day): Mark[] =>
+  [0, 6, 12, 18, 24].map((hour) => ({
+    at: fractionOf(romeInstant(day, hour * 60), day),
+    text: String(hour),
+  })),
+)
+
+/** The times at the edges of segments, less any that would run into the one before. */
+export function edgeLabels(segments: Segment[], day: Day, labelWidth: number): Mark[] {
+  const marks: Mark[] = []
+  let free = 0
+  for (const edge of segments.flatMap(({ start, end }) => [start, end])) {
+    const at = fractionOf(edge, day)
+    const left = Math.min(Math.max(at - labelWidth / 2, 0), 1 - labelWidth)
+    if (at <= 0 || at >= 1 || left < free) continue
+    marks.push({ at, text: romeTime(edge) })
+    free = left + labelWidth
+  }
+  return marks
+}

@@ -1,0 +1,33 @@
+// Facts about a notice itself, rather than about its hours.
+import { intersects } from '@/lib/lists'
+import { parseDay } from '@/lib/time/days'
+import { concernOf, stopsTravel } from './concern'
+import type { Filters, Strike } from './model'
+
+/** The notice that the law asks for. */
+export const DAYS_OF_NOTICE = 10
+
+export const isShortNotice = ({ announcedAt, firstDay }: Strike): boolean =>
+  announcedAt !== null && firstDay - parseDay(announcedAt.slice(0, 10)) < DAYS_OF_NOTICE
+
+function stopsSameService(a: Strike, b: Strike, filters: Filters): boolean {
+  const sameDays = a.firstDay <= b.lastDay && b.firstDay <= a.lastDay
+  const sameArea =
+    a.scope === 'national' || b.scope === 'national' || intersects(a.regionCodes, b.regionCodes)
+  if (!sameDays || !sameArea || !intersects(a.modes, b.modes)) return false
+  if (a.companyName.toUpperCase() === b.companyName.toUpperCase() || intersects(a.operatorIds, b.operatorIds))
+    return true
+  // A sector's strike overlaps many others, and only the user's own are worth naming.
+  return (a.sectorWide || b.sectorWide) && stopsTravel(concernOf(b, filters))
+}
+
+/** The scheduled notices that keep the services of some revoked ones on strike. */
+export const stillOnAfter = (
+  revoked: readonly Strike[],
+  strikes: readonly Strike[],
+  filters: Filters,
+): Strike[] =>
+  strikes.filter(
+    (other) =>
+      other.status === 'scheduled' && revoked.some((strike) => stopsSameService(strike, other, filters)),
+  )

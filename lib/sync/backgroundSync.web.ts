@@ -1,0 +1,3 @@
+import { createLocalBackgroundSync } from './localBackgroundSync'
+
+export const backgroundSync = createLocalBackgroundSync()

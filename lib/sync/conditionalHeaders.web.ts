@@ -1,0 +1,2 @@
+/** An extra header needs a preflight, which the feed's host refuses. The browser revalidates by itself. */
+export const conditionalHeaders = (): Record<string, string> => ({})

@@ -1,0 +1,26 @@
+import { format } from 'date-fns/format'
+import { de } from 'date-fns/locale/de'
+import { enUS } from 'date-fns/locale/en-US'
+import { fr } from 'date-fns/locale/fr'
+import { it } from 'date-fns/locale/it'
+import { uk } from 'date-fns/locale/uk'
+import type { DeviceZone } from '@/lib/clock'
+import { formatMinutes, localNoon, type Day, type Instant } from '@/lib/time/days'
+import { capitalised, type Wording } from './wording'
+
+const LOCALES = { it, en: enUS, fr, de, uk }
+
+type Length = 'short' | 'medium' | 'long' | 'full'
+
+export const dayText = ({ t, language }: Wording, day: Day, length: Length = 'medium'): string =>
+  format(localNoon(day), t(`date.${length}`), { locale: LOCALES[language] })
+
+/** "Today", "Tomorrow" or the date, to stand alone. */
+export function dayName(wording: Wording, day: Day, today: Day, length: Length = 'short'): string {
+  if (day === today) return wording.t('date.today')
+  return day === today + 1 ? wording.t('date.tomorrow') : capitalised(dayText(wording, day, length))
+}
+
+/** A moment on the device's own clock. */
+export const deviceTimeText = (wording: Wording, instant: Instant, zone: DeviceZone): string =>
+  `${dayText(wording, zone.dayAt(instant), 'short')}, ${formatMinutes(zone.minutesAt(instant))}`

@@ -1,0 +1,110 @@
+// Notifications answer the question by themselves: who, which lines, the hours and the windows.
+import hash from '@emotion/hash'
+import { unique } from '@/lib/lists'
+import type { Message, Reminder } from '@/lib/reminders/model'
+import type { Revocations } from '@/lib/reminders/news'
+import type { Filters, Strike } from '@/lib/strikes/model'
+import { stoppagesByDay, type DatedStrike } from '@/lib/strikes/stoppages'
+import type { Day, Instant } from '@/lib/time/days'
+import { romeDay } from '@/lib/time/rome'
+import { dayText } from './dates'
+import { rangeText } from './hours'
+import { placeText, strikeName } from './names'
+import { stoppageSentences, type Sentence } from './stoppages'
+import { capitalised, type Wording } from './wording'
+
+const MAX_LINES = 5
+
+/** The id changes with the text, so that a changed notification is scheduled anew. */
+function message({ t }: Wording, name: string, title: string, lines: string[], strikeId: string): Message {
+  const more = lines.length > MAX_LINES ? [t('notification.more', { more: lines.length - MAX_LINES })] : []
+  const body = [...lines.slice(0, MAX_LINES), ...more].join('\n')
+  return { id: `${name}:${hash(`${title}${body}${strikeId}`)}`, title, body, strikeId }
+}
+
+function withWindows(wording: Wording, { text, segments }: Sentence): string {
+  const windows = (['guaranteed', 'usual'] as const).flatMap((kind) => {
+    const hours = segments
+      .filter((segment) => segment.kind === kind)
+      .map((segment) => rangeText(wording, segment))
+    return hours.length > 0 ? wording.t(`notification.${kind}`, { hours: hours.join(', ') }) : []
+  })
+  return [text, ...windows].join(' ')
+}
+
+/** A line for each stoppage. Those not on `impliedDay` start with their date. */
+function describe(wording: Wording, dated: DatedStrike[], filters: Filters, impliedDay: Day | null) {
+  const stoppages = stoppagesByDay(dated, filters)
+  const lines = stoppages.flatMap((stoppage) => {
+    const date =
+      stoppage.day === impliedDay ? '' : `${capitalised(dayText(wording, stoppage.day, 'short'))} · `
+    return stoppageSentences(wording, stoppage).map((sentence) => date + withWindows(wording, sentence))
+  })
+  return { lines, strikeId: stoppages[0]!.strikes[0].id }
+}
+
+const fromNow = (strike: Strike, now: Instant): DatedStrike => ({
+  strike,
+  day: Math.max(strike.firstDay, romeDay(now)),
+})
+
+export function reminderMessage(
+  wording: Wording,
+  due: { reminder: Reminder; strike: Strike }[],
+  filters: Filters,
+  fireAt: Instant,
+  deviceDay: Day,
+): Message {
+  const { t } = wording
+  const dated = due.map(({ reminder, strike }) =>
+    reminder.kind === 'custom' ? fromNow(strike, fireAt) : { strike, day: reminder.strikeDay },
+  )
+  const day = Math.min(...dated.map((one) => one.day))
+  const { lines, strikeId } = describe(wording, dated, filters, day)
+  const when = day === deviceDay ? 'today' : day === deviceDay + 1 ? 'tomorrow' : 'later'
+  return message(
+    wording,
+    `reminder:${fireAt}`,
+    t(`notification.${when}`, { day: dayText(wording, day) }),
+    lines,
+    strikeId,
+  )
+}
+
+export function lateMessage(wording: Wording, strikes: Strike[], filters: Filters, now: Instant): Message {
+  const { lines, strikeId } = describe(
+    wording,
+    strikes.map((strike) => fromNow(strike, now)),
+    filters,
+    null,
+  )
+  return message(wording, 'late', wording.t('notification.late'), lines, strikeId)
+}
+
+export function revocationMessage(
+  wording: Wording,
+  { revoked, stillOn }: Revocations,
+  filters: Filters,
+  now: Instant,
+): Message {
+  const { t } = wording
+  const calledOff = unique(
+    revoked.map((strike) =>
+      t('notification.calledOff', {
+        strike: `${strikeName(wording, strike)} (${stillOn.length > 0 ? strike.unions : placeText(wording, strike, 2)})`,
+        day: dayText(wording, strike.firstDay, 'short'),
+      }),
+    ),
+  )
+  const name = `revoked:${revoked[0]!.id}`
+  if (stillOn.length === 0)
+    return message(wording, name, t('notification.revoked'), calledOff, revoked[0]!.id)
+  const { lines, strikeId } = describe(
+    wording,
+    stillOn.map((strike) => fromNow(strike, now)),
+    filters,
+    null,
+  )
+  const continuing = lines.slice(0, 2).map((strike) => t('notification.continues', { strike }))
+  return message(wording, name, t('notification.stillOn'), [...continuing, ...calledOff], strikeId)
+}

@@ -1,0 +1,25 @@
+import type { TFunction } from 'i18next'
+
+/** Each language under its own name, which is how a picker must show it. */
+export const LANGUAGE_NAMES = {
+  it: 'Italiano',
+  en: 'English',
+  fr: 'Français',
+  de: 'Deutsch',
+  uk: 'Українська',
+}
+export type Language = keyof typeof LANGUAGE_NAMES
+
+export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[]
+
+export const isLanguage = (code: string | null): code is Language =>
+  LANGUAGES.some((language) => language === code)
+
+/** What turns facts into words, for screens and notifications alike. */
+export type Wording = { t: TFunction; language: Language }
+
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1)
+
+/** The first few items, and how many are left out. */
+export const shortList = (items: string[], most: number): string =>
+  items.length > most + 1 ? `${items.slice(0, most).join(', ')} +${items.length - most}` : items.join(', ')

@@ -1,0 +1,53 @@
+import { spawn } from 'node:child_process'
+import { existsSync, readdirSync, statSync } from 'node:fs'
+import { createRequire } from 'node:module'
+import { join } from 'node:path'
+
+const CLI = createRequire(__filename).resolve('expo/bin/cli')
+
+/** Runs the Expo CLI with no need for Expo's servers. */
+export function expo(args: string[], env: Record<string, string> = {}, cwd?: string): Promise<void> {
+  const child = spawn(process.execPath, [CLI, ...args], {
+    cwd,
+    stdio: 'inherit',
+    env: { EXPO_OFFLINE: '1', ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
+  })
+  return new Promise((resolve, reject) =>
+    child.on('exit', (code) => (code ? reject(new Error(`expo ${args[0]} failed`)) : resolve())),
+  )
+}
+
+const SOURCES =
+  'app assets components constants generated lib public index.ts app.config.ts babel.config.js metro.config.js'
+
+function lastChange(path: string): number {
+  const stats = statSync(path)
+  return Math.max(
+    stats.mtimeMs,
+    ...(stats.isDirectory() ? readdirSync(path).map((name) => lastChange(join(path, name))) : []),
+  )
+}
+
+export function isStale(folder: string): boolean {
+  const marker = join(folder, 'metadata.json')
+  return (
+    !existsSync(marker) || SOURCES.split(' ').some((source) => lastChange(source) > statSync(marker).mtimeMs)
+  )
+}
+
+export function exportBundle(
+  platform: string,
+  folder: string,
+  env: Record<string, string> = {},
+): Promise<void> {
+  // Hermes has no compiler for Linux on Arm.
+  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []
+  const native = platform === 'web' ? [] : ['--source-maps', ...bytecode]
+  // Metro caches EXPO_PUBLIC_ values, so without --clear the demo's feed address would reach the next build.
+  return expo(['export', '--platform', platform, '--output-dir', folder, '--clear', ...native], env)
+}
+
+export async function ensureWebBuild(): Promise<string> {
+  if (isStale('dist/web')) await exportBundle('web', 'dist/web')
+  return 'dist/web'
+}
