@@ -1,7 +1,9 @@
 export const unique = <T>(items: readonly T[]): T[] => (items.length < 2 ? [...items] : [...new Set(items)])
 
-export const intersects = <T>(first: readonly T[], second: readonly T[]): boolean =>
-  first.some((item) => second.includes(item))
+export function intersects<T>(first: readonly T[], second: readonly T[]): boolean {
+  for (let at = 0; at < first.length; at++) if (second.includes(first[at]!)) return true
+  return false
+}
 
 export const common = <T>(first: readonly T[], second: readonly T[]): T[] =>
   first.filter((item) => second.includes(item))

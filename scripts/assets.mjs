@@ -8,7 +8,7 @@ const require = createRequire(import.meta.url)
 /** The app's name for each icon: its Material icon, and its SF Symbol for iOS. */
 const ICONS = {
   train: ['mdiTrain', 'train.side.front.car'],
-  metro: ['mdiSubwayVariant', 'tram.fill.tunnel'],
+  metro: ['mdiAlphaMBox', 'm.square.fill'],
   bus: ['mdiBus', 'bus.fill'],
   tram: ['mdiTram', 'tram.fill'],
   flight: ['mdiAirplane', 'airplane'],

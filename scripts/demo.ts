@@ -21,7 +21,9 @@ function demoPage(label: string, shift: number): string {
   const head = `<script>if (localStorage.demoRun !== ${run}) { localStorage.removeItem('feed'); localStorage.demoRun = ${run} }
     ${clockShiftScript(shift)}</script><style>body{display:flex;flex-direction:column}#root{min-height:0}</style>`
   const ribbon = `<header style="padding:4px;text-align:center;font:600 12px system-ui;background:${colours.accent};color:${colours.background}">${label}</header>`
-  return readFileSync(`${FOLDER}/index.html`, 'utf8').replace('</head>', `${head}</head>`).replace('<body>', `<body>${ribbon}`)
+  return readFileSync(`${FOLDER}/index.html`, 'utf8')
+    .replace('</head>', `${head}</head>`)
+    .replace('<body>', `<body>${ribbon}`)
 }
 
 function openBrowser(url: string): void {
@@ -31,13 +33,18 @@ function openBrowser(url: string): void {
 }
 
 runCommand(async () => {
-  const { values } = parseArgs({ options: { feed: { type: 'string' }, at: { type: 'string' }, port: { type: 'string' } } })
+  const { values } = parseArgs({
+    options: { feed: { type: 'string' }, at: { type: 'string' }, port: { type: 'string' } },
+  })
   const at = values.at ? parseInstant(values.at) : Date.now()
   const feed = values.feed ? readFileSync(userPath(values.feed), 'utf8') : toFeed(sampleNotices(romeDay(at)))
   if (isStale(FOLDER)) await exportBundle('web', FOLDER, { EXPO_PUBLIC_FEED_URL: FEED_PATH })
 
   const source = values.feed ? 'Demo: notices from a file' : 'Sample notices: these strikes are not real'
-  const page = demoPage(values.at ? `${source} · from ${romeIso(at).slice(0, 16).replace('T', ' ')}` : source, values.at ? at - Date.now() : 0)
+  const page = demoPage(
+    values.at ? `${source} · from ${romeIso(at).slice(0, 16).replace('T', ' ')}` : source,
+    values.at ? at - Date.now() : 0,
+  )
   const files = staticFiles(FOLDER)
   const serve = (port: number) =>
     listen((request, response) => {

@@ -1,7 +1,9 @@
-import { Suspense, lazy, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { MapKey } from '@/components/map/MapKey'
 import { RegionMap } from '@/components/map/RegionMap'
+import { RegionSheet } from '@/components/map/RegionSheet'
+import { onceShown } from '@/components/shell/onceShown'
 import { Chip, Strip } from '@/components/ui/Chip'
 import { layout } from '@/components/ui/layout'
 import { Note } from '@/components/ui/Note'
@@ -16,12 +18,9 @@ import { range } from '@/lib/lists'
 import { regionStoppages, regionsOn } from '@/lib/strikes/calendar'
 import { dayName } from '@/lib/wording/dates'
 
-// The sheet brings Reanimated and the gesture handler, which no other screen needs.
-const RegionSheet = lazy(() => import('@/components/map/RegionSheet'))
-
 const DAYS_AHEAD = 14
 
-export default function MapScreen() {
+function MapScreen() {
   const wording = useWording()
   const { t } = wording
   const strikes = useStrikes()
@@ -63,16 +62,16 @@ export default function MapScreen() {
         <MapKey regions={regions} onSelect={setSelected} />
       </View>
       {region && (
-        <Suspense>
-          <RegionSheet
-            title={t(`region.${region.code}`)}
-            subtitle={dayName(wording, day, today, 'long')}
-            stoppages={regionStoppages(region, modes, day)}
-            emptyText={t(isBeyond ? 'map.beyond' : 'map.none')}
-            onClosed={() => setSelected(null)}
-          />
-        </Suspense>
+        <RegionSheet
+          title={t(`region.${region.code}`)}
+          subtitle={dayName(wording, day, today, 'long')}
+          stoppages={regionStoppages(region, modes, day)}
+          emptyText={t(isBeyond ? 'map.beyond' : 'map.none')}
+          onClose={() => setSelected(null)}
+        />
       )}
     </View>
   )
 }
+
+export default onceShown(MapScreen)

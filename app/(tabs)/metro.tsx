@@ -1,10 +1,11 @@
 import { LinePicker } from '@/components/pickers/LinePicker'
+import { onceShown } from '@/components/shell/onceShown'
 import { TabScreen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import { DoubtNote, StorageNote } from '@/components/widgets/DataNotes'
 import { useWording } from '@/lib/hooks/useWording'
 
-export default function MetroScreen() {
+function MetroScreen() {
   const { t } = useWording()
   return (
     <TabScreen title={t('tabs.metro')}>
@@ -15,3 +16,5 @@ export default function MetroScreen() {
     </TabScreen>
   )
 }
+
+export default onceShown(MetroScreen)

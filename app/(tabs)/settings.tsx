@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { LanguagePicker } from '@/components/pickers/LanguagePicker'
 import { ReminderSettings } from '@/components/pickers/ReminderSettings'
 import { About } from '@/components/shell/About'
+import { onceShown } from '@/components/shell/onceShown'
 import { Card, SectionLabel } from '@/components/ui/Card'
 import { Row } from '@/components/ui/Row'
 import { TabScreen } from '@/components/ui/Screen'
@@ -11,7 +12,7 @@ import { useWording } from '@/lib/hooks/useWording'
 import { modesText, regionNames } from '@/lib/wording/names'
 import { shortList } from '@/lib/wording/wording'
 
-export default function SettingsScreen() {
+function SettingsScreen() {
   const wording = useWording()
   const { t } = wording
   const { regionCodes, sectors } = usePreferences()
@@ -41,3 +42,5 @@ export default function SettingsScreen() {
     </TabScreen>
   )
 }
+
+export default onceShown(SettingsScreen)

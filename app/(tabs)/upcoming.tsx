@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from 'react'
 import { FlatList, View } from 'react-native'
+import { onceShown } from '@/components/shell/onceShown'
 import { SectionLabel } from '@/components/ui/Card'
 import { Chip, Strip } from '@/components/ui/Chip'
 import { EmptyState } from '@/components/ui/EmptyState'
@@ -17,7 +18,7 @@ import { narrowedFilters, upcomingStoppages } from '@/lib/strikes/calendar'
 import { MODES, type Mode } from '@/lib/strikes/model'
 import { dayName, dayText } from '@/lib/wording/dates'
 
-export default function UpcomingScreen() {
+function UpcomingScreen() {
   const wording = useWording()
   const { t } = wording
   const strikes = useStrikes()
@@ -97,3 +98,5 @@ export default function UpcomingScreen() {
     </TabFrame>
   )
 }
+
+export default onceShown(UpcomingScreen)

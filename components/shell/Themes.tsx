@@ -1,6 +1,6 @@
 import { DarkTheme, ThemeProvider as NavigationTheme } from 'expo-router'
 import { useMemo, type ReactNode } from 'react'
-import { MD3DarkTheme, ThemeProvider as PaperTheme } from 'react-native-paper'
+import { ThemeProvider as PaperTheme, useTheme } from 'react-native-paper'
 import { colours } from '@/constants/theme'
 import { useReducedMotion } from '@/lib/hooks/useReducedMotion'
 
@@ -17,7 +17,6 @@ const navigation = {
 }
 
 const paperColours = {
-  ...MD3DarkTheme.colors,
   primary: colours.accent,
   onPrimary: colours.background,
   background: colours.background,
@@ -28,7 +27,12 @@ const paperColours = {
 /** Gives the navigator and Paper the app's own colours. */
 export function Themes({ children }: { children: ReactNode }) {
   const scale = useReducedMotion() ? 0 : 1
-  const paper = useMemo(() => ({ ...MD3DarkTheme, colors: paperColours, animation: { scale } }), [scale])
+  // Built on Paper's default, since importing its dark theme would bundle all of Paper.
+  const base = useTheme()
+  const paper = useMemo(
+    () => ({ ...base, dark: true, colors: { ...base.colors, ...paperColours }, animation: { scale } }),
+    [base, scale],
+  )
   return (
     <NavigationTheme value={navigation}>
       <PaperTheme theme={paper}>{children}</PaperTheme>

@@ -11,11 +11,11 @@ const arches = range(0, MAX_WIDTH / SPAN - 1).map(
 )
 const carriages = range(0, 2).map(
   (index) =>
-    `M${372 + index * 50} 30v-13a4 4 0 0 1 4-4h${index === 2 ? '30q12 2 14 17' : '40a4 4 0 0 1 4 4v13'}z`,
+    `M${180 + index * 50} 30v-13a4 4 0 0 1 4-4h${index === 2 ? '30q12 2 14 17' : '40a4 4 0 0 1 4 4v13'}z`,
 )
 const windows = range(0, 10)
   .filter((index) => index % 4 < 3)
-  .map((index) => `M${379 + index * 12.5} 17h9v6h-9z`)
+  .map((index) => `M${187 + index * 12.5} 17h9v6h-9z`)
 const SHAPE = [`M0 32h${MAX_WIDTH}v${HEIGHT}h-${MAX_WIDTH}z`, ...arches, ...carriages, ...windows].join('')
 
 /** The banner's scenery: a train on a Roman aqueduct. */

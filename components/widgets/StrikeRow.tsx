@@ -32,6 +32,7 @@ export const StrikeRow = memo(function StrikeRow({
   const wording = useWording()
   const { strikes, modes, lanes, segments, day, miss } = stoppage
   const [strike] = strikes
+  const remarks = stoppageRemarks(wording, stoppage)
   const isOff = strike.status !== 'scheduled'
   const where = [laneModesText(wording, lanes, modes), placeText(wording, strike)].filter(Boolean).join(' · ')
   return (
@@ -64,9 +65,7 @@ export const StrikeRow = memo(function StrikeRow({
         </View>
       )}
       {withTimeline && !isOff && segments.length > 0 && <DayBar day={day} segments={segments} compact />}
-      {stoppageRemarks(wording, stoppage).map((remark) => (
-        <Footnote key={remark}>{remark}</Footnote>
-      ))}
+      {remarks.length > 0 && <Footnote>{remarks.join('\n')}</Footnote>}
     </Touchable>
   )
 })

@@ -1,5 +1,5 @@
 // Which strikes reach a metro line, and with which hours.
-import { CITIES, type MetroLine } from '@/constants/metroLines'
+import { CITIES, METRO_LINES, type MetroLine } from '@/constants/metroLines'
 import { operatorWithId } from '@/constants/operators'
 import { intersects } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
@@ -8,6 +8,7 @@ import { laneOf, railWindows, takesOperatorWindows, type Lane } from '@/lib/stri
 import { LOCAL_MODES, type Mode, type Service, type Strike, type Target } from '@/lib/strikes/model'
 
 export type LineStrike = {
+  line: MetroLine
   strike: Strike
   lane: Lane
   /** False where the notice is about another part of the line's company, such as a bus depot. */
@@ -16,19 +17,17 @@ export type LineStrike = {
 
 const modeOf = (line: MetroLine): Mode => (line.railway ? 'train' : 'metro')
 
-function fits(target: Target, line: MetroLine): boolean {
-  const allows = (list: string[], item: string) => list.length === 0 || list.includes(item)
-  return (
-    allows(target.modes, modeOf(line)) &&
-    allows(target.operatorIds, line.operatorId) &&
-    allows(target.lineIds, line.id) &&
-    holdsProvince(target, CITIES[line.city].provinceCode)
-  )
-}
+const allows = (list: string[], item: string) => list.length === 0 || list.includes(item)
+
+const fits = (target: Target, line: MetroLine): boolean =>
+  allows(target.modes, modeOf(line)) &&
+  allows(target.operatorIds, line.operatorId) &&
+  allows(target.lineIds, line.id) &&
+  holdsProvince(target, CITIES[line.city].provinceCode)
 
 function reaches(strike: Strike, line: MetroLine): boolean {
   const { regionCode, provinceCode } = CITIES[line.city]
-  if (strike.indirect || !namesRegion(strike, regionCode)) return false
+  if (!namesRegion(strike, regionCode)) return false
   const isNamed = line.railway
     ? strike.modes.includes('train') && intersects(strike.operatorIds, [line.operatorId, 'rfi'])
     : strike.operatorIds.includes(line.operatorId) && intersects(strike.modes, LOCAL_MODES)
@@ -70,7 +69,7 @@ export const lineWindows = memoByObject(
     ) ?? null,
 )
 
-export function matchLine(strike: Strike, line: MetroLine): LineStrike | null {
+function matchLine(strike: Strike, line: MetroLine): LineStrike | null {
   if (!reaches(strike, line)) return null
   let own: Service | undefined
   for (const service of strike.services) {
@@ -82,9 +81,21 @@ export function matchLine(strike: Strike, line: MetroLine): LineStrike | null {
   // A line shows its company's status, so a notice for another part of that company still counts.
   const service = own ?? (strike.operatorIds.length > 0 ? strike.services[0] : undefined)
   if (!service) return null
-  const lane = {
-    ...laneOf(service, [modeOf(line)], usualWindowsFor(strike, service, line)),
-    lineIds: [line.id],
-  }
-  return { strike, lane, aimedAtLine: own !== undefined || strike.noticeText === '' }
+  const lane = laneOf(service, [modeOf(line)], usualWindowsFor(strike, service, line))
+  lane.lineIds = [line.id]
+  return { line, strike, lane, aimedAtLine: own !== undefined || strike.noticeText === '' }
 }
+
+const LINE_OPERATORS = ['rfi', ...METRO_LINES.map((line) => line.operatorId)]
+
+/** Every line that a strike reaches. Support firms are not the operator, and reach none. */
+export const linesReached = memoByObject((strike: Strike): LineStrike[] => {
+  const matches: LineStrike[] = []
+  if (strike.indirect || (!strike.sectorWide && !intersects(strike.operatorIds, LINE_OPERATORS)))
+    return matches
+  for (const line of METRO_LINES) {
+    const match = matchLine(strike, line)
+    if (match) matches.push(match)
+  }
+  return matches
+})

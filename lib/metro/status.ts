@@ -1,4 +1,6 @@
 import type { MetroLine } from '@/constants/metroLines'
+import { groupBy } from '@/lib/lists'
+import { memoByObject } from '@/lib/memo'
 import type { Strike } from '@/lib/strikes/model'
 import {
   followed,
@@ -6,12 +8,13 @@ import {
   nextDayOf,
   segmentAt,
   segmentsOn,
+  strikesOnDay,
   type Edge,
   type Segment,
 } from '@/lib/strikes/timeline'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeMinutes } from '@/lib/time/rome'
-import { matchLine, type LineStrike } from './match'
+import { linesReached, type LineStrike } from './match'
 
 /** A line's status, with its reason and the moment at which it next changes. */
 export type LinePhase =
@@ -28,7 +31,7 @@ export type LineState = {
   segments: Segment[]
   /** Today's scheduled strikes. */
   today: LineStrike[]
-  /** The next day with a strike, and its hours. */
+  /** The next day with a strike, with its hours if that is tomorrow. */
   next: { day: Day; segments: Segment[] } | null
 }
 
@@ -37,28 +40,26 @@ const NIGHT_ENDS = 3 * 60
 
 const lanes = (matches: LineStrike[]) => matches.map((match) => match.lane)
 
+const matchesByLine = memoByObject((strikes: readonly Strike[]) => {
+  const groups = groupBy(strikes.flatMap(linesReached), ({ line }) => line.id)
+  return new Map(groups.map((group) => [group[0].line.id, group]))
+})
+
 /** Every strike that reaches a line between two days, revoked ones included. */
-export function strikesOnLine(
+export const strikesOnLine = (
   strikes: readonly Strike[],
   line: MetroLine,
   first: Day,
   last: Day,
-): LineStrike[] {
-  const matches = []
-  for (const strike of strikes) {
-    const match = strike.lastDay >= first && strike.firstDay <= last ? matchLine(strike, line) : null
-    if (match) matches.push(match)
-  }
-  return matches
-}
+): LineStrike[] =>
+  matchesByLine(strikes)
+    .get(line.id)
+    ?.filter(({ strike }) => strike.lastDay >= first && strike.firstDay <= last) ?? []
 
 const touching = (matches: LineStrike[], day: Day) =>
-  matches.filter(
-    ({ strike, lane }) =>
-      strike.firstDay <= day && strike.lastDay >= day && segmentsOn([lane], day).length > 0,
-  )
+  matches.filter(({ strike, lane }) => strikesOnDay(strike, lane, day))
 
-function strikePhase(scheduled: LineStrike[], segments: Segment[], now: Instant): LinePhase {
+function strikePhase(runningOn: LineStrike[], segments: Segment[], now: Instant): LinePhase {
   const current = segmentAt(segments, now)
   if (!current) {
     const coming = segments.find((segment) => segment.start > now)
@@ -72,7 +73,8 @@ function strikePhase(scheduled: LineStrike[], segments: Segment[], now: Instant)
   }
   // Stated and usual windows can adjoin, and so can known and unknown hours.
   const { next, ...until } = followed(
-    lanes(scheduled),
+    lanes(runningOn),
+    segments,
     current,
     (other) => isWindow(other) === isWindow(current),
   )
@@ -94,7 +96,8 @@ function strikePhase(scheduled: LineStrike[], segments: Segment[], now: Instant)
 
 function nextStrikeDay(scheduled: LineStrike[], today: Day): LineState['next'] {
   const day = nextDayOf(lanes(scheduled), today)
-  return day === Infinity ? null : { day, segments: segmentsOn(lanes(scheduled), day) }
+  if (day === Infinity) return null
+  return { day, segments: day === today + 1 ? segmentsOn(lanes(touching(scheduled, day)), day) : [] }
 }
 
 export function lineState(strikes: readonly Strike[], line: MetroLine, now: Instant): LineState {
@@ -104,8 +107,9 @@ export function lineState(strikes: readonly Strike[], line: MetroLine, now: Inst
   const today = touching(scheduled, day)
   const segments = segmentsOn(lanes(today), day)
 
+  const runningOn = scheduled.filter(({ strike }) => strike.lastDay > day && strike.firstDay <= day + 1)
   let phase: LinePhase =
-    today.length > 0 ? strikePhase(scheduled, segments, now) : { status: 'runs', reason: 'quiet' }
+    today.length > 0 ? strikePhase(runningOn, segments, now) : { status: 'runs', reason: 'quiet' }
   if (today.length === 0) {
     const revoked = matches.filter(({ strike }) => strike.status === 'revoked')
     const lastNight =

@@ -3,7 +3,7 @@ import type { Instant } from '@/lib/time/days'
 import { FeedError, MAX_FEED_BYTES } from './feedError'
 import { readRecords } from './records'
 import { readRows, type DayRange, type Rows } from './rows'
-import { rowToStrike } from './rowToStrike'
+import { rowsToStrikes } from './strikes'
 
 /** Raise this whenever the same file would give other strikes, so that saved ones are read again. */
 export const READER_VERSION = 1
@@ -34,10 +34,6 @@ export function readFeed(file: string, now: Instant, range = ALL_DAYS): FeedRead
     }
   }
   const { rows, ...facts } = readRows(text, range)
-  const readAt = new Date(now).toISOString()
-  return {
-    format: 'calendar',
-    strikes: rows.flatMap((row) => rowToStrike(row, readAt) ?? []).sort(byStart),
-    ...facts,
-  }
+  const strikes = rowsToStrikes(rows, new Date(now).toISOString())
+  return { format: 'calendar', strikes: strikes.sort(byStart), ...facts }
 }

@@ -44,5 +44,5 @@ export function operatorsNamed(words: string[], area: Codes): Operator[] {
     if (name) candidates.push(...name.value)
     at = name?.end ?? at + 1
   }
-  return operatorsAmong(candidates, area)
+  return candidates.length > 0 ? operatorsAmong(candidates, area) : []
 }

@@ -7,6 +7,8 @@ import { noticeNumber } from './links'
 import { mayConcernPassengers } from './trade'
 
 const MAX_INVALID_SHARE = 0.05
+/** Far more than 32 MB of real rows, and a bound on the work for a file of tiny lines. */
+const MAX_LINES = 500_000
 
 const rowSchema = z.object({
   settore: z.string(),
@@ -18,6 +20,8 @@ const rowSchema = z.object({
   revocato: z.union([z.boolean(), z.stringbool()]),
 })
 
+/** The id is a number wherever it can be, since sets of numbers are much faster. */
+type Header = { id: string | number; first: Day; last: Day }
 export type Row = z.infer<typeof rowSchema> & { id: string; first: Day; last: Day }
 export type DayRange = { from: Day; to: Day }
 
@@ -55,50 +59,85 @@ const dayIn = memoByKey((field: unknown): Day =>
     : NaN,
 )
 
+function headerOf(fields: Fields): Header {
+  const id = typeof fields.dettagli_link === 'string' ? noticeNumber(fields.dettagli_link) : ''
+  return {
+    id: String(+id) === id ? +id : id,
+    first: dayIn(fields.data_dal_iso),
+    last: dayIn(fields.data_al_iso),
+  }
+}
+
+const [OPEN_BRACE, CLOSE_BRACE, QUOTE, RETURN] = [0x7b, 0x7d, 0x22, 0x0d]
+
+/** The day of the `"key": "YYYY-MM-DD"` pair that comes after `from`, or NaN. */
+function dayAfter(line: string, key: string, from: number): Day {
+  const at = line.indexOf(key, from) + key.length
+  const start = at + (line.charCodeAt(at) === QUOTE ? 1 : 2)
+  return at > from ? parseDay(line.slice(start, start + 10)) : NaN
+}
+
+/**
+ * Nine rows in ten ended long ago, and need only their link and dates, which are found without parsing them.
+ * Any other line gives null and is parsed whole: one that is cut off, joined to another or laid out differently too.
+ */
+function skim(line: string, range: DayRange): Header | null {
+  const link = line.indexOf('_link":')
+  if (link < 0) return null
+  const linkEnd = line.indexOf('",', link)
+  const last = dayAfter(line, '_al_iso":', linkEnd)
+  const first = last < range.from ? last : dayAfter(line, '_dal_iso":', linkEnd)
+  if (!(last < range.from || (first > range.to && first <= last))) return null
+  const end = line.length - (line.charCodeAt(line.length - 1) === RETURN ? 2 : 1)
+  if (line.charCodeAt(0) !== OPEN_BRACE || line.charCodeAt(end) !== CLOSE_BRACE || line.includes('{', 1))
+    return null
+  const id = +line.slice(line.lastIndexOf('/', linkEnd) + 1, linkEnd)
+  return id > 0 ? { id, first, last } : null
+}
+
 export function readRows(text: string, range: DayRange): Rows {
-  const lines = text.split('\n')
-  const settled = new Set<string>()
+  const lines = text.split('\n', MAX_LINES + 1)
+  if (lines.length > MAX_LINES) throw new FeedError('invalidRows', `over ${MAX_LINES} lines`)
+  const settled = new Set<Header['id']>()
   const rows: Row[] = []
+  const invalidLines: number[] = []
   let count = 0
-  let skipped = 0
   let lastNoticeDay = -Infinity
   let nextUnreadDay = Infinity
-  let firstInvalidLine = 0
+
+  /** Null for an invalid row. A passenger notice in the range is added to `rows`. */
+  function readWhole(line: string, lineNumber: number): Header | null {
+    const fields = parseLine(line, lineNumber)
+    const header = headerOf(fields)
+    const { id, first, last } = header
+    if (id === '' || !(first <= last)) return null
+    const isOtherTrade = typeof fields.settore === 'string' && !mayConcernPassengers(fields.settore)
+    if (isOtherTrade || last < range.from || first > range.to || settled.has(id)) return header
+    const { data } = rowSchema.safeParse(fields)
+    if (data) rows.push(Object.assign(data, { id: String(id), first, last }))
+    return data ? header : null
+  }
 
   // Backwards, so that the first valid row met for a notice is the one that wins.
   for (let index = lines.length - 1; index >= 0; index--) {
     const line = lines[index]!
-    if (line.length < 200 && line.trim() === '') continue
+    const skimmed = skim(line, range)
+    if (!skimmed && line.trim() === '') continue
     count++
-    const fields = parseLine(line, index + 1)
-    const id = typeof fields.dettagli_link === 'string' ? noticeNumber(fields.dettagli_link) : ''
-    const first = dayIn(fields.data_dal_iso)
-    const last = dayIn(fields.data_al_iso)
-    let isValid = id !== '' && first <= last
-    if (isValid && settled.has(id)) continue
-
-    const isInRange = last >= range.from && first <= range.to
-    if (
-      isValid &&
-      isInRange &&
-      (typeof fields.settore !== 'string' || mayConcernPassengers(fields.settore))
-    ) {
-      const { data } = rowSchema.safeParse(fields)
-      if (data) rows.push(Object.assign(data, { id, first, last }))
-      else isValid = false
-    }
-    if (!isValid) {
-      skipped++
-      firstInvalidLine = index + 1
+    const header = skimmed ?? readWhole(line, index + 1)
+    if (!header) {
+      invalidLines.push(index + 1)
       continue
     }
-    settled.add(id)
-    if (first > range.to) nextUnreadDay = Math.min(nextUnreadDay, first)
-    else if (first > lastNoticeDay) lastNoticeDay = first
+    settled.add(header.id)
+    const { first } = header
+    if (first > range.to && first < nextUnreadDay) nextUnreadDay = first
+    if (first <= range.to && first > lastNoticeDay) lastNoticeDay = first
   }
 
+  const skipped = invalidLines.length
   if (skipped > count * MAX_INVALID_SHARE) {
-    throw new FeedError('invalidRows', `${skipped} of ${count}, the first on line ${firstInvalidLine}`)
+    throw new FeedError('invalidRows', `${skipped} of ${count}, the first on line ${invalidLines.at(-1)}`)
   }
   const orNull = (day: Day) => (Number.isFinite(day) ? day : null)
   return { rows, skipped, lastNoticeDay: orNull(lastNoticeDay), nextUnreadDay: orNull(nextUnreadDay) }

@@ -26,13 +26,15 @@ export type LocalNotification = {
 }
 
 export type LocalScheduler = NotificationScheduler & {
-  permission: Permission
+  /** Stands for the user's answer in the system's settings. */
+  setPermission(permission: Permission): void
   pending(): LocalNotification[]
   fired(): LocalNotification[]
 }
 
 /** Keeps notifications in memory. They fire as the clock that it is given passes them. */
 export function createLocalScheduler(now: () => Instant): LocalScheduler {
+  let permission: Permission = 'granted'
   let pending: LocalNotification[] = []
   const fired: LocalNotification[] = []
 
@@ -42,21 +44,23 @@ export function createLocalScheduler(now: () => Instant): LocalScheduler {
     return pending
   }
 
-  const scheduler: LocalScheduler = {
+  return {
     rings: false,
-    permission: 'granted',
+    setPermission(answer) {
+      permission = answer
+    },
     pending: fireDue,
     fired() {
       fireDue()
       return fired
     },
-    getPermission: async () => scheduler.permission,
+    getPermission: async () => permission,
     async requestPermission() {
-      if (scheduler.permission === 'undetermined') scheduler.permission = 'granted'
-      return scheduler.permission
+      if (permission === 'undetermined') permission = 'granted'
+      return permission
     },
     async schedule(id, fireAt, title, body, strikeId) {
-      if (scheduler.permission !== 'granted') return
+      if (permission !== 'granted') return
       pending = [
         ...fireDue().filter((other) => other.id !== id),
         { id, fireAt: fireAt ?? now(), title, body, strikeId },
@@ -71,5 +75,4 @@ export function createLocalScheduler(now: () => Instant): LocalScheduler {
     listPending: async () => fireDue().map(({ id }) => id),
     onTap: () => () => {},
   }
-  return scheduler
 }

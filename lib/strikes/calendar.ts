@@ -11,7 +11,7 @@ import { isStillListed, isVisible } from './concern'
 import { lanesOf } from './lanes'
 import type { Filters, Mode, Strike } from './model'
 import { stoppageKey, stoppagesAmong, stoppagesByDay, strikesOn, type Stoppage } from './stoppages'
-import { nextDayOf, segmentsOn } from './timeline'
+import { nextDayOf, strikesOnDay } from './timeline'
 
 export const UPCOMING_DAYS = 60
 export const LINE_DAYS = 30
@@ -61,7 +61,7 @@ export function regionsOn(strikes: readonly Strike[], modes: Mode[], day: Day): 
       key: stoppageKey(strike),
       // General strikes pass the transport filter, as they do everywhere.
       stopped: lanesOf(strike)
-        .flatMap((lane) => (segmentsOn([lane], day).length > 0 ? lane.modes : []))
+        .flatMap((lane) => (strikesOnDay(strike, lane, day) ? lane.modes : []))
         .filter((mode) => strike.sector === 'general' || modes.includes(mode)),
     }))
   return REGION_CODES.map((code) => {

@@ -1,8 +1,7 @@
 // What one strike means for one user.
-import { linesWithIds, type MetroLine } from '@/constants/metroLines'
 import { common, intersects, unique } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
-import { matchLine, type LineStrike } from '@/lib/metro/match'
+import { linesReached, type LineStrike } from '@/lib/metro/match'
 import { DAY, type Instant } from '@/lib/time/days'
 import { modesInRegion, namesRegion } from './area'
 import { lanesOf, type Lane } from './lanes'
@@ -18,7 +17,7 @@ export type Concern = {
   modesNearby: Mode[]
   /** The lanes of the user's own modes and regions. */
   lanes: Lane[]
-  lines: (LineStrike & { line: MetroLine })[]
+  lines: LineStrike[]
 }
 
 function modesNearby(strike: Strike, { regionCodes }: Filters): Mode[] {
@@ -36,12 +35,8 @@ function ownLanes(strike: Strike, modes: Mode[], { regionCodes }: Filters): Lane
   return near.length > 0 ? near : lanes
 }
 
-function readConcern(strike: Strike, filters: Filters, followed: MetroLine[]): Concern {
-  const lines = []
-  for (const line of followed) {
-    const match = matchLine(strike, line)
-    if (match) lines.push({ ...match, line })
-  }
+function readConcern(strike: Strike, filters: Filters): Concern {
+  const lines = linesReached(strike).filter(({ line }) => filters.followedLineIds.includes(line.id))
   const nearby = modesNearby(strike, filters)
   const isInArea =
     strike.scope === 'national' || filters.regionCodes.some((code) => namesRegion(strike, code))
@@ -57,10 +52,9 @@ function readConcern(strike: Strike, filters: Filters, followed: MetroLine[]): C
   }
 }
 
-const concernsFor = memoByObject((filters: Filters) => {
-  const followed = linesWithIds(filters.followedLineIds)
-  return memoByObject((strike: Strike) => readConcern(strike, filters, followed))
-})
+const concernsFor = memoByObject((filters: Filters) =>
+  memoByObject((strike: Strike) => readConcern(strike, filters)),
+)
 
 export const concernOf = (strike: Strike, filters: Filters): Concern => concernsFor(filters)(strike)
 

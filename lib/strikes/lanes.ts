@@ -3,7 +3,7 @@ import { operatorsWithIds, operatorWithId, type Operator, type UsualWindows } fr
 import { common, groupBy, unique, without } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { holdsProvince } from './area'
-import type { Mode, Network, Service, Strike, Target } from './model'
+import { MODES, type Mode, type Network, type Service, type Strike, type Target } from './model'
 import { isWholeDays } from './spans'
 
 export type Lane = Omit<Target, 'operatorIds'> & {
@@ -110,5 +110,7 @@ function mergedWhereAlike(lanes: Lane[]): Lane[] {
 }
 
 export const lanesOf = memoByObject((strike: Strike): Lane[] =>
-  strike.services.flatMap((service) => serviceLanes(strike, service)),
+  strike.services
+    .flatMap((service) => serviceLanes(strike, service))
+    .sort((a, b) => MODES.indexOf(a.modes[0]!) - MODES.indexOf(b.modes[0]!)),
 )

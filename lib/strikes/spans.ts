@@ -4,13 +4,15 @@ import type { Span } from './model'
 
 export type Interval = { start: Instant; end: Instant }
 
+export const lastEnd = (span: Span): Instant => addRomeDays(span.end, span.days - 1)
+
 /** From the first start to the last end of some spans. */
 export function extentOf(spans: readonly Span[]): Interval {
   let start = Infinity
   let end = -Infinity
   for (const span of spans) {
     start = Math.min(start, span.start)
-    end = Math.max(end, addRomeDays(span.end, span.days - 1))
+    end = Math.max(end, lastEnd(span))
   }
   return { start, end }
 }
@@ -18,7 +20,7 @@ export function extentOf(spans: readonly Span[]): Interval {
 export const isWholeDays = (span: Interval): boolean =>
   romeMinutes(span.start) === 0 && romeMinutes(span.end) === 0
 
-/** The recurrences of some spans that touch an interval. The work grows with the interval, not with the spans. */
+/** The recurrences of some spans that touch an interval, in order. Work grows with the interval, not with their length. */
 export function occurrences(spans: readonly Span[], within: Interval): Span[] {
   const found: Span[] = []
   for (const span of spans) {
@@ -30,5 +32,5 @@ export function occurrences(spans: readonly Span[], within: Interval): Span[] {
       if (end > within.start) found.push(span.days === 1 ? span : { ...span, start, end, days: 1 })
     }
   }
-  return found
+  return spans.length > 1 ? found.sort((a, b) => a.start - b.start) : found
 }

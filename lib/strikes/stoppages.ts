@@ -5,7 +5,7 @@ import type { Day, Instant } from '@/lib/time/days'
 import { concernOf, isVisible, travelLanes, type Concern } from './concern'
 import { lanesOf, type Lane } from './lanes'
 import { MODES, type Filters, type Mode, type Strike } from './model'
-import { segmentsOn, type Segment } from './timeline'
+import { segmentsOn, strikesOnDay, type Segment } from './timeline'
 
 /** Why a visible strike does not stop the user's own travel. */
 export type Miss = 'indirect' | 'noTransport' | 'elsewhere' | 'limited' | 'otherModes'
@@ -41,13 +41,10 @@ function missOf({ strike, modesNearby, lines }: Concern): Miss {
   return strike.limitedTo ? 'limited' : 'otherModes'
 }
 
-const touches = (lanes: Lane[], day: Day) => lanes.length > 0 && segmentsOn(lanes, day).length > 0
-
 /** The stoppage that some notices make on a day, for a user. */
 export function stoppageOf(strikes: Group<Strike>, filters: Filters, day: Day): Stoppage {
   const concerns = strikes.map((strike) => concernOf(strike, filters))
-  const onThisDay = (strike: Strike, lanes: Lane[]) =>
-    strike.firstDay === strike.lastDay ? lanes : lanes.filter((lane) => touches([lane], day))
+  const onThisDay = (strike: Strike, lanes: Lane[]) => lanes.filter((lane) => strikesOnDay(strike, lane, day))
   const own = concerns
     .map((concern) => ({ concern, lanes: onThisDay(concern.strike, travelLanes(concern)) }))
     .sort(

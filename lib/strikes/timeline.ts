@@ -1,15 +1,16 @@
 // What happens when: lanes become ordered segments that never overlap.
 import type { UsualWindows } from '@/constants/operators'
-import { memoByKey } from '@/lib/memo'
+import { memoByKey, memoByObject } from '@/lib/memo'
 import { parseMinutes, partsOf, type Day, type Instant } from '@/lib/time/days'
 import { isSundayOrHoliday } from '@/lib/time/holidays'
-import { romeDay, romeInstant } from '@/lib/time/rome'
+import { romeDay, romeInstant, romeMinutes } from '@/lib/time/rome'
 import type { Lane } from './lanes'
-import { extentOf, occurrences, type Interval } from './spans'
+import type { Service, Strike } from './model'
+import { extentOf, lastEnd, occurrences, type Interval } from './spans'
 
-/** From the safest to the worst, which is the one that shows where strikes overlap. */
-const KINDS = ['guaranteed', 'usual', 'unknown', 'risk'] as const
-export type SegmentKind = (typeof KINDS)[number]
+/** Where strikes overlap, the most severe one shows. */
+const SEVERITY = { guaranteed: 0, usual: 1, unknown: 2, risk: 3 }
+export type SegmentKind = keyof typeof SEVERITY
 
 export type Segment = Interval & {
   kind: SegmentKind
@@ -36,7 +37,7 @@ export function usualHoursOn(usual: UsualWindows, day: Day): string[] {
 }
 
 function windowsOf({ service, usual }: Lane, within: Interval): Interval[] {
-  if (!usual) return occurrences(service.windows, within).sort((a, b) => a.start - b.start)
+  if (!usual) return occurrences(service.windows, within)
   const windows = []
   for (let day = romeDay(within.start), last = romeDay(within.end - 1); day <= last; day++) {
     for (const hours of usualHoursOn(usual, day)) {
@@ -58,7 +59,9 @@ function laneSegments(lane: Lane, within: Interval, segments: Segment[]): void {
         start: cursor,
         end: until,
         kind,
-        fromServiceStart: span.fromServiceStart && cursor === span.start,
+        // A usual window from 00:00 is one from the start of service.
+        fromServiceStart:
+          (span.fromServiceStart && cursor === span.start) || (kind === 'usual' && romeMinutes(cursor) === 0),
         toServiceEnd: span.toServiceEnd && until === span.end,
         runsOn: until === within.end && span.end > until,
       })
@@ -79,37 +82,46 @@ function union(segments: Segment[]): Segment[] {
   const edges = new Set<Instant>()
   for (const { start, end } of segments) edges.add(start).add(end)
   const ordered = [...edges].sort((a, b) => a - b)
+  const worstFirst = segments.sort((a, b) => SEVERITY[b.kind] - SEVERITY[a.kind])
   const result: Segment[] = []
+  let last: Segment | undefined
   for (let index = 1; index < ordered.length; index++) {
     const start = ordered[index - 1]!
     const end = ordered[index]!
-    let worst: Segment | undefined
-    for (const segment of segments) {
-      if (segment.start > start || segment.end < end) continue
-      if (!worst || KINDS.indexOf(segment.kind) > KINDS.indexOf(worst.kind)) worst = segment
-    }
+    const worst = worstFirst.find((segment) => segment.start <= start && segment.end >= end)
     if (!worst) continue
-    const toServiceEnd = worst.toServiceEnd && worst.end === end
-    const runsOn = segments.some((segment) => segment.runsOn && segment.end === end)
-    const last = result.at(-1)
-    if (last?.end === start && last.kind === worst.kind) Object.assign(last, { end, toServiceEnd, runsOn })
-    else
-      result.push({
-        start,
-        end,
-        kind: worst.kind,
-        fromServiceStart: worst.fromServiceStart && worst.start === start,
-        toServiceEnd,
-        runsOn,
-      })
+    if (last?.end !== start || last.kind !== worst.kind) {
+      const fromServiceStart = worst.fromServiceStart && worst.start === start
+      result.push(
+        (last = { start, end, kind: worst.kind, fromServiceStart, toServiceEnd: false, runsOn: false }),
+      )
+    }
+    last.end = end
+    last.toServiceEnd = worst.toServiceEnd && worst.end === end
   }
+  if (last && segments.some((segment) => segment.runsOn))
+    Object.assign(last, { runsOn: true, toServiceEnd: false })
   return result
+}
+
+const hoursKey = memoByObject(({ spans, windows }: Service) => JSON.stringify([spans, windows]))
+
+/** The notices of one stoppage mostly have the same hours, which need working out only once. */
+function distinct(lanes: readonly Lane[]): readonly Lane[] {
+  if (lanes.length < 3) return lanes
+  const seen = new Map<string, Lane['usual'][]>()
+  return lanes.filter(({ service, usual }) => {
+    const key = hoursKey(service)
+    const usuals = seen.get(key)
+    if (usuals?.includes(usual)) return false
+    return usuals ? usuals.push(usual) : seen.set(key, [usual])
+  })
 }
 
 /** The union of some lanes within an interval. Windows appear only inside a strike. */
 export function segmentsIn(lanes: readonly Lane[], within: Interval): Segment[] {
   const segments: Segment[] = []
-  for (const lane of lanes) laneSegments(lane, within, segments)
+  for (const lane of distinct(lanes)) laneSegments(lane, within, segments)
   const isPlain = segments.every((segment, index) => {
     const before = segments[index - 1]
     return (
@@ -120,6 +132,11 @@ export function segmentsIn(lanes: readonly Lane[], within: Interval): Segment[] 
 }
 
 export const segmentsOn = (lanes: readonly Lane[], day: Day): Segment[] => segmentsIn(lanes, dayInterval(day))
+
+export const strikesOnDay = (strike: Strike, lane: Lane, day: Day): boolean =>
+  strike.firstDay <= day &&
+  day <= strike.lastDay &&
+  (strike.firstDay === strike.lastDay || occurrences(lane.service.spans, dayInterval(day)).length > 0)
 
 export const lanesExtent = (lanes: readonly Lane[]): Interval =>
   extentOf(lanes.flatMap((lane) => lane.service.spans))
@@ -132,39 +149,34 @@ export type Edge = { at: Instant; inWords: boolean }
 
 const DAYS_FOLLOWED = 7
 
-/** Follows a segment through those that adjoin it and are `alike`, past midnight too. */
+/** Follows one of a day's segments through those that adjoin it and are `alike`, past midnight too. */
 export function followed(
   lanes: readonly Lane[],
+  ofDay: Segment[],
   from: Segment,
   alike: (next: Segment) => boolean,
 ): Edge & { next: Segment | null } {
   const day = romeDay(from.start)
+  const reachesMidnight = ofDay.at(-1)?.end === romeInstant(day + 1)
+  const ahead = reachesMidnight ? segmentsIn(lanes, dayInterval(day + 1, day + DAYS_FOLLOWED)) : []
   let last = from
-  for (const within of [dayInterval(day), dayInterval(day + 1, day + DAYS_FOLLOWED)]) {
-    for (const next of segmentsIn(lanes, within)) {
-      if (next.end <= last.end) continue
-      const adjoins = next.start === last.end && !last.toServiceEnd
-      if (!adjoins || !alike(next))
-        return { at: last.end, inWords: last.toServiceEnd, next: adjoins ? next : null }
-      last = next
-    }
-    if (last.end < within.end || last.toServiceEnd) break
+  for (const next of [...ofDay, ...ahead]) {
+    if (next.end <= last.end) continue
+    const adjoins = next.start === last.end && !last.toServiceEnd
+    if (!adjoins || !alike(next))
+      return { at: last.end, inWords: last.toServiceEnd, next: adjoins ? next : null }
+    last = next
   }
   return { at: last.runsOn ? lanesExtent(lanes).end : last.end, inWords: last.toServiceEnd, next: null }
 }
 
-export function strikeEnd(lanes: readonly Lane[], from: Segment): Edge {
-  const { at, inWords } = followed(lanes, from, () => true)
-  return { at, inWords }
-}
-
 /** The first day after `today` on which some lanes strike, or Infinity. */
 export function nextDayOf(lanes: readonly Lane[], today: Day): Day {
+  const tomorrow = romeInstant(today + 1)
   let day = Infinity
   for (const lane of lanes) {
     for (const span of lane.service.spans) {
-      if (romeDay(extentOf([span]).end - 1) > today)
-        day = Math.min(day, Math.max(romeDay(span.start), today + 1))
+      if (lastEnd(span) > tomorrow) day = Math.min(day, Math.max(romeDay(span.start), today + 1))
     }
   }
   return day

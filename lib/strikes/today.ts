@@ -5,8 +5,9 @@ import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import { concernOf, stopsTravel, travelLanes } from './concern'
 import { LOCAL_MODES, MODES, type Filters, type Mode, type Strike } from './model'
+import { occurrences } from './spans'
 import { isScheduled, stoppagesOn, type Stoppage } from './stoppages'
-import { isWindow, nextDayOf, segmentsOn, strikeEnd, type Edge, type Segment } from './timeline'
+import { followed, isWindow, nextDayOf, segmentsOn, type Edge, type Segment } from './timeline'
 
 export type Verdict =
   | { kind: 'none' }
@@ -56,7 +57,8 @@ function verdictOf(scheduled: Stoppage[], day: Day, now: Instant): Verdict {
   const direct = unfinished.filter((stoppage) => !stoppage.miss)
   const stoppages = direct.length > 0 ? direct : unfinished
   const lanes = stoppages.flatMap((stoppage) => stoppage.lanes)
-  const run = runAround(segmentsOn(lanes, day), now)
+  const segments = stoppages.length > 1 ? segmentsOn(lanes, day) : stoppages[0]!.segments
+  const run = runAround(segments, now)
   const [first] = run
   const last = run.at(-1)
   const [lead] = stoppages
@@ -67,21 +69,20 @@ function verdictOf(scheduled: Stoppage[], day: Day, now: Instant): Verdict {
     hoursKnown: run.length > 0 && !run.some((segment) => segment.kind === 'unknown'),
     start: { at: first?.start ?? now, inWords: first?.fromServiceStart ?? false },
     hasBegun: (first?.start ?? now) <= now,
-    until: last ? strikeEnd(lanes, last) : { at: now, inWords: false },
+    until: last ? followed(lanes, segments, last, () => true) : { at: now, inWords: false },
     window: leadSegments.find((segment) => isWindow(segment) && segment.end > now) ?? null,
   }
 }
 
 function modeStates(scheduled: Stoppage[], filters: Filters, day: Day, now: Instant): Today['modes'] {
+  const restOfDay = { start: now, end: romeInstant(day + 1) }
   const stateOf = (mode: Mode): ModeState => {
     const own = scheduled.filter(({ miss, modes }) => (!miss || miss === 'indirect') && modes.includes(mode))
-    const unfinished = own.filter(({ lanes }) => {
-      const segments = segmentsOn(
-        lanes.filter((lane) => lane.modes.includes(mode)),
-        day,
-      )
-      return (segments.at(-1)?.end ?? 0) > now
-    })
+    const unfinished = own.filter(({ lanes }) =>
+      lanes.some(
+        (lane) => lane.modes.includes(mode) && occurrences(lane.service.spans, restOfDay).length > 0,
+      ),
+    )
     if (unfinished.length > 0) return unfinished.some(({ miss }) => !miss) ? 'strike' : 'delays'
     if (own.length > 0) return 'ended'
     const isWatched =

@@ -29,10 +29,11 @@ async function refreshed(saved: SavedFeed | undefined): Promise<SavedFeed> {
 
 async function sync(): Promise<SavedFeed> {
   await loadFeed()
+  // After the clock is set back, the library would take its own data for fresh and skip the fetch.
+  await queryClient.invalidateQueries({ queryKey: FEED_KEY, refetchType: 'none' })
   const feed = await queryClient.fetchQuery({
     queryKey: FEED_KEY,
     queryFn: () => refreshed(currentFeed()),
-    staleTime: 0,
   })
   await saveFeed()
   return feed

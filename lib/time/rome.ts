@@ -1,9 +1,11 @@
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset'
 import { memoByKey } from '@/lib/memo'
-import { DAY, HOUR, MINUTE, formatMinutes, isoDate, localNoon, type Day, type Instant } from './days'
+import { DAY, HOUR, MINUTE, formatMinutes, isoDate, type Day, type Instant } from './days'
 
-// Asked at noon, because the library reads the date through the device's own zone.
-const offsetAtNoon = memoByKey((day: Day) => getTimezoneOffset('Europe/Rome', localNoon(day)))
+// Asked at noon UTC: near a clock change, the library's answer depends on the device's own zone.
+const offsetAtNoon = memoByKey((day: Day) =>
+  getTimezoneOffset('Europe/Rome', new Date(day * DAY + 12 * HOUR)),
+)
 
 /** Italy changes its clocks at 01:00 UTC, so an offset holds from then for a whole day. */
 export const romeOffset = (instant: Instant): number => offsetAtNoon(Math.floor((instant - HOUR) / DAY))
@@ -14,11 +16,13 @@ export const romeDay = (instant: Instant): Day => Math.floor((instant + romeOffs
 export const romeMinutes = (instant: Instant): number =>
   Math.floor(((((instant + romeOffset(instant)) % DAY) + DAY) % DAY) / MINUTE)
 
-/** When Italian clocks show `minutes` past midnight on `day`. A repeated hour gives its first pass. */
+/** When Italian clocks show `minutes` past midnight on `day`. A repeated hour gives its first pass, a skipped one its end. */
 export function romeInstant(day: Day, minutes = 0): Instant {
   const wall = day * DAY + minutes * MINUTE
   const asSummer = wall - 2 * HOUR
-  return romeOffset(asSummer) === 2 * HOUR ? asSummer : wall - HOUR
+  if (romeOffset(asSummer) === 2 * HOUR) return asSummer
+  const asWinter = wall - HOUR
+  return romeOffset(asWinter) === HOUR ? asWinter : Math.floor(asWinter / HOUR) * HOUR
 }
 
 /** The same Italian clock time, some days later. */
@@ -27,5 +31,9 @@ export const addRomeDays = (instant: Instant, days: number): Instant =>
 
 export const romeTime = (instant: Instant): string => formatMinutes(romeMinutes(instant))
 
-export const romeIso = (instant: Instant): string =>
-  `${isoDate(romeDay(instant))}T${romeTime(instant)}:00+0${romeOffset(instant) / HOUR}:00`
+export function romeIso(instant: Instant): string {
+  const offset = romeOffset(instant)
+  const day = Math.floor((instant + offset) / DAY)
+  const minutes = Math.floor((instant + offset - day * DAY) / MINUTE)
+  return `${isoDate(day)}T${formatMinutes(minutes)}:00+0${offset / HOUR}:00`
+}

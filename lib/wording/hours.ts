@@ -2,7 +2,7 @@ import type { UsualWindows } from '@/constants/operators'
 import { unique } from '@/lib/lists'
 import type { Lane } from '@/lib/strikes/lanes'
 import type { Span, Strike } from '@/lib/strikes/model'
-import { extentOf, isWholeDays } from '@/lib/strikes/spans'
+import { isWholeDays, lastEnd } from '@/lib/strikes/spans'
 import type { Edge, Segment } from '@/lib/strikes/timeline'
 import { MINUTE, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeMinutes, romeTime } from '@/lib/time/rome'
@@ -18,8 +18,13 @@ export function rangeText({ t }: Wording, segment: Segment): string {
   return `${from}–${segment.toServiceEnd ? t('hours.serviceEnd') : endTime(segment.end)}`
 }
 
-export const segmentSentence = (wording: Wording, segment: Segment): string =>
-  capitalised(wording.t(`timeline.${segment.kind}`, { hours: rangeText(wording, segment) }))
+export function segmentSentence(wording: Wording, segment: Segment): string {
+  const { t } = wording
+  const form = segment.toServiceEnd || isWholeDays(segment) ? 'afterWords' : 'afterTimes'
+  return capitalised(
+    t(`timeline.${form}`, { hours: rangeText(wording, segment), state: t(`timeline.${segment.kind}`) }),
+  )
+}
 
 /** The strike hours of a day in a few words. Usual windows do not break them up, since the notice has none. */
 export function hoursText(wording: Wording, segments: Segment[]): string {
@@ -95,7 +100,7 @@ export function boundsText(wording: Wording, strike: Strike): { start: string; e
   const [start, end] = [Date.parse(strike.startAt), Date.parse(strike.endAt)]
   const spans = strike.services.flatMap((service) => service.spans)
   const opening = spans.find((span) => span.start === start)
-  const closing = spans.find((span) => extentOf([span]).end === end)
+  const closing = spans.find((span) => lastEnd(span) === end)
   const on = (day: Day, span: Span | undefined, time: string) =>
     capitalised(`${dayText(wording, day)}, ${(span?.known ?? true) ? time : t('hours.unknown')}`)
   return {

@@ -1,5 +1,6 @@
 // A stoppage, and the whole of today, in sentences.
 import { groupBy, unique } from '@/lib/lists'
+import type { Lane } from '@/lib/strikes/lanes'
 import { shapeOf } from '@/lib/strikes/schedule'
 import type { Stoppage } from '@/lib/strikes/stoppages'
 import { segmentsOn, type Segment } from '@/lib/strikes/timeline'
@@ -12,65 +13,71 @@ function missText({ t }: Wording, { miss, strikes }: Stoppage): string | null {
   return miss && t(`miss.${miss}`, { part: strikes[0].limitedTo ?? '' })
 }
 
+export type Sentence = { text: string; segments: Segment[] }
+
+/** A stoppage's followed lines, grouped by their hours. */
+function lineHours(wording: Wording, { lines, day }: Stoppage) {
+  const byLine = lines.map(({ line, lanes }) => ({ line, segments: segmentsOn(lanes, day) }))
+  return groupBy(byLine, ({ segments }) => shapeOf(segments)).map((group) => ({
+    names: linesText(
+      wording,
+      group.map(({ line }) => line),
+    ),
+    hours: hoursText(wording, group[0].segments),
+    segments: group[0].segments,
+  }))
+}
+
 /** The small print of a strike's row. */
 export function stoppageRemarks(wording: Wording, stoppage: Stoppage): string[] {
   const { t } = wording
-  const { strikes, lanes, day, miss } = stoppage
+  const { strikes, lanes, segments, day, miss } = stoppage
   const [strike] = strikes
-  const unions = shortList(
-    unique(strikes.flatMap((notice) => notice.unions.split(',').map((union) => union.trim()))).filter(
-      Boolean,
-    ),
-    12,
-  )
-  const source = [strikes.length > 1 && t('strike.notices', { count: strikes.length }), unions]
-    .filter(Boolean)
-    .join(' · ')
+  const unions = unique(strikes.flatMap((notice) => notice.unions.split(',').map((union) => union.trim())))
+  const notices = strikes.length > 1 && t('strike.notices', { count: strikes.length })
+  const source = [notices, shortList(unions.filter(Boolean), 12)].filter(Boolean).join(' · ')
   if (strike.status !== 'scheduled') return source ? [source] : []
-  const isLimited = miss !== 'limited' && strikes.every((notice) => notice.limitedTo)
-  const hoursDiffer = new Set(lanes.map((lane) => hoursText(wording, segmentsOn([lane], day)))).size > 1
+
+  const overall = hoursText(wording, segments)
+  const differs = (lane: Lane) => hoursText(wording, segmentsOn([lane], day)) !== overall
+  const ownHours = lineHours(wording, stoppage).filter(({ hours }) => hours !== overall)
   return [
+    ...ownHours.map(({ names, hours }) => `${names}: ${hours}`),
+    ownHours.length === 0 && strike.services.length > 1 && lanes.some(differs) && t('strike.hoursDiffer'),
     missText(wording, stoppage),
-    isLimited && t('miss.limited', { part: strike.limitedTo }),
-    hoursDiffer && t('strike.hoursDiffer'),
+    miss !== 'limited' &&
+      strikes.every((notice) => notice.limitedTo) &&
+      t('miss.limited', { part: strike.limitedTo }),
     source,
   ].flatMap((remark) => remark || [])
 }
 
-export type Sentence = { text: string; segments: Segment[] }
-
 /** Who, where and when: followed lines with their own hours first, then the user's other transport. */
 export function stoppageSentences(wording: Wording, stoppage: Stoppage): Sentence[] {
-  const [strike] = stoppage.strikes
-  const name = strikeName(wording, strike)
-  const byLine = stoppage.lines.map(({ line, lanes }) => ({
-    line,
-    segments: segmentsOn(lanes, stoppage.day),
+  const { strikes, lanes, segments } = stoppage
+  const name = strikeName(wording, strikes[0])
+  const who = `${name} (${placeText(wording, strikes[0], 2)})`
+  const hours = hoursText(wording, segments)
+  const lines = lineHours(wording, stoppage)
+  const sentences = lines.map((line) => ({
+    text: `${line.names}: ${name}, ${line.hours}.`,
+    segments: line.segments,
   }))
-  const sentences = groupBy(byLine, ({ segments }) => shapeOf(segments)).map((group) => ({
-    text: `${linesText(
-      wording,
-      group.map(({ line }) => line),
-    )}: ${name}, ${hoursText(wording, group[0].segments)}.`,
-    segments: group[0].segments,
-  }))
-  const otherModes = stoppage.modes.filter((mode) => mode !== 'metro')
-  if (sentences.length > 0 && (!strike.sectorWide || otherModes.length === 0)) return sentences
+  const modes =
+    lines.length > 0 && !strikes[0].sectorWide
+      ? stoppage.modes.filter((mode) => mode !== 'metro')
+      : stoppage.modes
+  const addsNothing =
+    modes.every((mode) => mode === 'metro') || (!strikes[0].sectorWide && lines[0]?.hours === hours)
+  if (lines.length > 0 && addsNothing) return sentences
 
-  const who = `${name} (${placeText(wording, strike, 2)})`
-  const what =
-    stoppage.modes.length > 0
-      ? `${laneModesText(wording, stoppage.lanes, stoppage.modes)}: ${who}, ${hoursText(wording, stoppage.segments)}.`
-      : `${who}.`
-  return [
-    ...sentences,
-    { text: [what, missText(wording, stoppage)].filter(Boolean).join(' '), segments: stoppage.segments },
-  ]
+  const what = modes.length > 0 ? `${laneModesText(wording, lanes, modes)}: ${who}, ${hours}.` : `${who}.`
+  return [...sentences, { text: [what, missText(wording, stoppage)].filter(Boolean).join(' '), segments }]
 }
 
 const STOPPAGES_IN_BANNER = 2
 
-/** Lines with the same strike hours share a sentence, even where their usual windows differ. */
+/** Lines of several operators would fill the banner. Their cards say the same. */
 function bannerSentences(wording: Wording, stoppage: Stoppage): string[] {
   const isSpread = new Set(stoppage.lines.map(({ line }) => line.operatorId)).size > 1
   return stoppageSentences(wording, isSpread ? { ...stoppage, lines: [] } : stoppage).map(({ text }) => text)

@@ -2,7 +2,11 @@
 import type { BrowserContext } from '@playwright/test'
 import type { Preferences } from '@/lib/storage/preferences'
 
-export const MILAN_COMMUTER: Partial<Preferences> = { onboarded: true, regionCodes: ['03'], followedLineIds: ['milan-m1'] }
+export const MILAN_COMMUTER: Partial<Preferences> = {
+  onboarded: true,
+  regionCodes: ['03'],
+  followedLineIds: ['milan-m1'],
+}
 
 /** Sends the app's requests for the real calendar to a local server. Unlike a route, this keeps CORS and going offline real. */
 export async function redirectFeed(context: BrowserContext, feedUrl: string): Promise<void> {
@@ -15,9 +19,14 @@ export async function redirectFeed(context: BrowserContext, feedUrl: string): Pr
 }
 
 /** Saves preferences as an earlier visit would have, unless some are there. */
-export async function seedPreferences(context: BrowserContext, preferences: Partial<Preferences>): Promise<void> {
+export async function seedPreferences(
+  context: BrowserContext,
+  preferences: Partial<Preferences>,
+): Promise<void> {
   const record = JSON.stringify(JSON.stringify({ version: 1, data: preferences }))
-  await context.addInitScript(`if (location.host && !localStorage.preferences) localStorage.preferences = ${record}`)
+  await context.addInitScript(
+    `if (location.host && !localStorage.preferences) localStorage.preferences = ${record}`,
+  )
 }
 
 /** A page script that moves the clock by a fixed amount and lets it run. */

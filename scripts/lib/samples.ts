@@ -30,7 +30,8 @@ export function sampleRow({ id, first, last = first, ...sample }: Sample) {
   }
 }
 
-export const toFeed = (samples: Sample[]): string => samples.map((sample) => `${JSON.stringify(sampleRow(sample))}\n`).join('')
+export const toFeed = (samples: Sample[]): string =>
+  samples.map((sample) => `${JSON.stringify(sampleRow(sample))}\n`).join('')
 
 const written = (day: Day) => isoDate(day).split('-').slice(1).reverse().join('/')
 
@@ -38,19 +39,64 @@ const written = (day: Day) => isoDate(day).split('-').slice(1).reverse().join('/
 export function sampleNotices(today: Day): Sample[] {
   const rail = { sector: 'Trasporto ferroviario', area: 'NAZIONALE' }
   const air = { sector: 'Trasporto aereo', area: 'NAZIONALE' }
-  const general = { sector: 'Generale nazionale', company: 'TUTTI I SETTORI PUBBLICI E PRIVATI', area: 'NAZIONALE', first: today + 8 }
+  const general = {
+    sector: 'Generale nazionale',
+    company: 'TUTTI I SETTORI PUBBLICI E PRIVATI',
+    area: 'NAZIONALE',
+    first: today + 8,
+  }
   const samples: Omit<Sample, 'id'>[] = [
-    { first: today, text: 'metropolitana dalle 8.45 alle 15.00 e dalle 18.00 a fine servizio; superficie dalle 8.45 alle 15.00' },
-    { ...air, first: today, company: 'ESEMPIO AIRWAYS', text: 'dalle ore 12.00 alle ore 16.00, esclusi i voli da e per Bari' },
+    {
+      first: today,
+      text: 'metropolitana dalle 8.45 alle 15.00 e dalle 18.00 a fine servizio; superficie dalle 8.45 alle 15.00',
+    },
+    {
+      ...air,
+      first: today,
+      company: 'ESEMPIO AIRWAYS',
+      text: 'dalle ore 12.00 alle ore 16.00, esclusi i voli da e per Bari',
+    },
     { first: today, company: 'ATAC', area: 'ROMA', text: 'dalle ore 8.30 alle ore 12.30', revoked: true },
     { first: today, company: 'GTT', area: 'TORINO', text: '4 ore, con orari da stabilire' },
-    { ...rail, first: today + 1, last: today + 2, company: 'TRENITALIA', text: `dalle ore 21.00 del ${written(today + 1)} alle ore 21.00 del ${written(today + 2)}` },
+    {
+      ...rail,
+      first: today + 1,
+      last: today + 2,
+      company: 'TRENITALIA',
+      text: `dalle ore 21.00 del ${written(today + 1)} alle ore 21.00 del ${written(today + 2)}`,
+    },
     { first: today + 1, company: 'ANM', area: 'NAPOLI', text: '24 ore' },
-    { sector: 'Trasporto marittimo', first: today + 3, company: 'TRAGHETTI ESEMPIO', area: 'SICILIA', text: 'tutta la giornata, servizio garantito 6.00-9.00 e 18.00-21.00' },
-    { ...air, first: today + 4, company: 'ESEMPIO HANDLING', area: 'VENEZIA', text: 'dalle 11.00 alle 15.00' },
-    { sector: 'Taxi', first: today + 5, last: today + 7, company: 'TAXI', area: 'FIRENZE', text: 'dalle 10.00 alle 14.00' },
-    { ...general, text: `intera giornata; ferrovie dalle 21.00 del ${written(today + 7)} alle 21.00 del ${written(today + 8)}; escluso il trasporto aereo` },
-    { ...general, unions: 'Unione Campione', text: 'intera giornata, tranne il trasporto aereo e ferroviario' },
+    {
+      sector: 'Trasporto marittimo',
+      first: today + 3,
+      company: 'TRAGHETTI ESEMPIO',
+      area: 'SICILIA',
+      text: 'tutta la giornata, servizio garantito 6.00-9.00 e 18.00-21.00',
+    },
+    {
+      ...air,
+      first: today + 4,
+      company: 'ESEMPIO HANDLING',
+      area: 'VENEZIA',
+      text: 'dalle 11.00 alle 15.00',
+    },
+    {
+      sector: 'Taxi',
+      first: today + 5,
+      last: today + 7,
+      company: 'TAXI',
+      area: 'FIRENZE',
+      text: 'dalle 10.00 alle 14.00',
+    },
+    {
+      ...general,
+      text: `intera giornata; ferrovie dalle 21.00 del ${written(today + 7)} alle 21.00 del ${written(today + 8)}; escluso il trasporto aereo`,
+    },
+    {
+      ...general,
+      unions: 'Unione Campione',
+      text: 'intera giornata, tranne il trasporto aereo e ferroviario',
+    },
     { ...rail, first: today + 16, company: 'TRENORD', area: 'LOMBARDIA', text: 'dalle 9.01 alle 17.00' },
     { sector: 'Scuola', first: today + 28, company: 'SCUOLE ESEMPIO', area: 'NAZIONALE' },
   ]

@@ -8,7 +8,9 @@ export type LocalServer = { url: string; close(): Promise<void> }
 
 export async function listen(handler: RequestListener, port = 0): Promise<LocalServer> {
   const server = createServer(handler)
-  await new Promise<void>((resolve, reject) => server.once('error', reject).listen(port, '127.0.0.1', resolve))
+  await new Promise<void>((resolve, reject) =>
+    server.once('error', reject).listen(port, '127.0.0.1', resolve),
+  )
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     close() {
@@ -22,10 +24,16 @@ export async function listen(handler: RequestListener, port = 0): Promise<LocalS
 export function sendFeed(request: IncomingMessage, response: ServerResponse, text: string): void {
   if (request.method !== 'GET') return void response.writeHead(403).end()
   const etag = `"${createHash('sha1').update(text).digest('hex')}"`
-  const headers = { etag, 'access-control-allow-origin': '*', 'cache-control': 'no-cache', 'content-type': 'text/plain; charset=utf-8' }
+  const headers = {
+    etag,
+    'access-control-allow-origin': '*',
+    'cache-control': 'no-cache',
+    'content-type': 'text/plain; charset=utf-8',
+  }
   if (request.headers['if-none-match'] === etag) response.writeHead(304, headers).end()
   else response.writeHead(200, headers).end(text)
 }
 
 /** A plain static server that falls back to index.html. */
-export const staticFiles = (folder: string): RequestListener => sirv(folder, { single: true, ignores: false, etag: true })
+export const staticFiles = (folder: string): RequestListener =>
+  sirv(folder, { single: true, ignores: false, etag: true })

@@ -22,7 +22,6 @@ export const en = {
     ferry: 'Ferries',
     taxi: 'Taxis',
     all: 'All transport',
-    other: 'Other transport',
   },
   network: { urban: 'urban', interurban: 'interurban', funicular: 'Funicular' },
   region: {
@@ -158,7 +157,6 @@ export const en = {
     revoked: 'Revoked',
     postponed: 'Postponed',
     ended: 'Ended',
-    indirect: 'May cause delays',
     shortNotice: 'Short notice',
     notices_one: '{{count}} notice',
     notices_other: '{{count}} notices',
@@ -168,7 +166,6 @@ export const en = {
   detail: {
     start: 'Start',
     end: 'End',
-    area: 'Area',
     unions: 'Unions',
     hours: 'When service is at risk',
     revokedHours: 'Hours that were planned',
@@ -189,10 +186,12 @@ export const en = {
     failed: 'The notice could not be loaded.',
   },
   timeline: {
-    risk: '{{hours}} service at risk',
-    unknown: '{{hours}} may be at risk, exact hours unknown',
-    guaranteed: '{{hours}} guaranteed',
-    usual: '{{hours}} usually guaranteed',
+    risk: 'service at risk',
+    unknown: 'may be at risk, exact hours unknown',
+    guaranteed: 'guaranteed',
+    usual: 'usually guaranteed',
+    afterTimes: '{{hours}} {{state}}',
+    afterWords: '{{hours}}: {{state}}',
     now: 'Now',
     everyDay: 'Every day, {{first}} – {{last}}',
     goesOn: 'The strike goes on until {{day}}.',
@@ -210,7 +209,6 @@ export const en = {
     unsure: 'Not known',
   },
   line: {
-    name: 'Line {{code}}',
     metro: '{{city}} metro',
     cardTitle: 'Your metro lines',
     invite: 'Follow a metro line',

@@ -1,4 +1,5 @@
 // Stage 3: hours and the words around them become clauses, each a subject with its hours, and exclusions.
+import { MINUTES_PER_DAY } from '@/lib/time/days'
 import type { Hours, Item } from './hours'
 import type { Meaning, Word } from './words'
 
@@ -53,7 +54,8 @@ function intoRuns(items: Item[]): { runs: Run[]; rest: Word[] } {
       continue
     }
     const last = runs.at(-1)
-    const continues = !words.some((word) => saysWho(word) || word.meaning.kind === 'guarantee')
+    const isExcepted = item.hours.kind === 'range' && has(words, 'exclude')
+    const continues = !isExcepted && !words.some((word) => saysWho(word) || word.meaning.kind === 'guarantee')
     const resumes =
       item.hours.kind === 'range' && has(words, 'strike') && last && has(last.before, 'guarantee')
     if (last && continues && !resumes) last.hours.push(item.hours)
@@ -139,38 +141,62 @@ function guaranteeIn(words: Word[]): 'stated' | 'denied' | null {
   return not >= 0 && !lead.slice(not).some((word) => saysWho(word) || isBreak(word)) ? 'denied' : 'stated'
 }
 
+const lastOf = (words: Word[], kind: Kind) => lastIndexWhere(words, (word) => word.meaning.kind === kind)
+const isRange = (hours: Hours) => hours.kind === 'range'
+
+/** The clause that some words introduce. Exclusions among them are moved to `exclusions`. */
+function clauseAfter(lead: Word[], hours: Hours[], isFirst: boolean, exclusions: Word[][]): Clause {
+  const guarantee = guaranteeIn(lead)
+  const lastWho = lastIndexWhere(lead, saysWho)
+  const exception = lastOf(lead.slice(0, Math.max(lastWho, 0)), 'exclude')
+  // An exception that gets strike hours of its own is a subject, and excludes nobody.
+  const excludes = exception >= 0 && (isFirst || guarantee !== null)
+  const subject = excludes ? takeExclusions(lead, exclusions) : lead.slice(exception + 1)
+  const isGuaranteed = guarantee === 'stated' && lastOf(lead, 'guarantee') > lastOf(lead, 'strike')
+  // "intera giornata, tranne dalle 6 alle 9" excepts hours rather than anyone.
+  const exceptsHours = !isFirst && lastOf(lead, 'exclude') > lastWho
+  return {
+    subject,
+    hours,
+    guaranteed: (isGuaranteed || exceptsHours) && hours.some(isRange),
+    leads: subject.some(saysWho),
+  }
+}
+
+/** "24 ore, dalle 6 alle 9 il servizio è garantito". A mention of "fasce" there is only the usual formula. */
+function withClosingGuarantee(clause: Clause, after: Word[]): Clause[] {
+  const [first, ...ranges] = clause.hours
+  const isWholeDay =
+    first?.kind === 'wholeDay' || (first?.kind === 'length' && first.minutes === MINUTES_PER_DAY)
+  const applies = isWholeDay && ranges.length > 0 && ranges.every(isRange) && guaranteeIn(after) === 'stated'
+  if (!applies || after.some((word) => /fasc|minim/i.test(word.text))) return [clause]
+  return [
+    { ...clause, hours: [first] },
+    { subject: [], hours: ranges, guaranteed: true, leads: false },
+  ]
+}
+
 export function readClauses(items: Item[]): Sentences {
   const { runs, rest } = intoRuns(items)
   const clauses: Clause[] = []
   const exclusions: Word[][] = []
-  let deniesWindows = guaranteeIn(rest) === 'denied'
-  const closing = trailingSubject(takeExclusions(rest, exclusions))
+  const closingExclusions: Word[][] = []
+  const closing = trailingSubject(takeExclusions(rest, closingExclusions))
   const subjectsFollow =
     closing.some(saysWho) && runs[0]?.hours[0]?.kind === 'range' && !runs[0].before.some(saysWho)
+  let deniesWindows = guaranteeIn(rest) === 'denied'
 
   for (const { before, hours } of runs) {
     const previous = clauses.at(-1)
-    const awaitsSubject = previous !== undefined && !previous.subject.some(saysWho)
     const split = previous
-      ? boundary(before, awaitsSubject && previous.hours.some((one) => one.kind === 'range'), subjectsFollow)
+      ? boundary(before, !previous.leads && previous.hours.some(isRange), subjectsFollow)
       : Math.max(lastIndexWhere(before, isBreak), 0)
     const trailing = trailingSubject(takeExclusions(before.slice(0, split), exclusions))
     previous?.subject.push(...trailing)
-    // An exception that gets hours of its own is a subject, and excludes nobody.
-    const lead = before.slice(split)
-    const guarantee = guaranteeIn(lead)
-    if (guaranteeIn(before) === 'denied' && !(guarantee === 'denied' && hours[0]?.kind === 'range'))
-      deniesWindows = true
-    const lastWho = lastIndexWhere(lead, saysWho)
-    const exception = lastIndexWhere(lead, (word, at) => word.meaning.kind === 'exclude' && at < lastWho)
-    const isExcluded = exception >= 0 && (!previous || guarantee !== null)
-    const subject = isExcluded ? takeExclusions(lead, exclusions) : lead.slice(exception + 1)
-    const resumesStrike =
-      lastIndexWhere(lead, (word) => word.meaning.kind === 'strike') >
-      lastIndexWhere(lead, (word) => word.meaning.kind === 'guarantee')
-    const guaranteed = guarantee === 'stated' && !resumesStrike && hours.some((one) => one.kind === 'range')
-    clauses.push({ subject, hours, guaranteed, leads: subject.some(saysWho) })
+    if (guaranteeIn(before) === 'denied') deniesWindows = true
+    clauses.push(clauseAfter(before.slice(split), hours, !previous, exclusions))
   }
-  clauses.at(-1)?.subject.push(...closing)
-  return { clauses, exclusions, deniesWindows }
+  const last = clauses.pop()
+  if (last) clauses.push(...withClosingGuarantee({ ...last, subject: [...last.subject, ...closing] }, rest))
+  return { clauses, exclusions: [...exclusions, ...closingExclusions], deniesWindows }
 }

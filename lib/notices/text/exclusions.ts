@@ -36,6 +36,7 @@ function targetOf(subject: Subject): Target | null {
 
 export function readExclusions(lists: Word[][], area: Codes): { modes: Mode[]; targets: Target[] } {
   const targets: Target[] = []
+  if (lists.length === 0) return { modes: [], targets }
   for (const list of lists) {
     let previous = EVERYONE
     for (const item of intoItems(list)) {

@@ -116,7 +116,7 @@ function datedMomentAt(words: Word[], start: number): Found<Moment | null> {
 }
 
 const OPENERS: Kind[] = ['from', 'to', 'hour', 'comma']
-const BEFORE_LINK: Kind[] = ['filler', 'stop', 'comma']
+const BEFORE_LINK: Kind[] = ['filler', 'stop', 'comma', 'day', 'of']
 const LINKS: Kind[] = ['to', 'dash', 'slash', 'hour']
 
 function rangeAt(words: Word[], start: number, context: Context): Found<Hours> {
@@ -141,6 +141,8 @@ function rangeAt(words: Word[], start: number, context: Context): Found<Hours> {
     kindAt(words, link) === 'and' && (between || ['to', 'end'].includes(kindAt(words, link + 1) ?? ''))
   if (joined) link++
   if (kindAt(words, link) === 'end') link++
+  const isMistyped = introduced && kindAt(words, link) === 'unknown' && words[link]!.stem.length < 7
+  if (isMistyped && kindAt(words, link + 1) === 'hour') link++
   // "dalle 9 dalle 13" is a slip for "alle", unless the second one opens a range of its own.
   const slipped = opener.kind === 'from' && kindAt(words, link) === 'from'
   const afterLink = slipped ? link + 1 : skip(words, link, LINKS)
@@ -162,7 +164,7 @@ function rangeAt(words: Word[], start: number, context: Context): Found<Hours> {
 function lengthAt(words: Word[], at: number): Found<Hours> {
   const count = wholeNumberAt(words, at)
   const unit = kindAt(words, at + 1)
-  if (count === null || (unit !== 'hour' && unit !== 'minutes')) return null
+  if (count === null || count > 999 || (unit !== 'hour' && unit !== 'minutes')) return null
   return { value: { kind: 'length', minutes: unit === 'hour' ? count * 60 : count }, end: at + 2 }
 }
 

@@ -1,6 +1,6 @@
 import { without } from '@/lib/lists'
 import type { Strike } from '@/lib/strikes/model'
-import { readClauses } from './clauses'
+import { readClauses, type Sentences } from './clauses'
 import { readExclusions } from './exclusions'
 import { readHours } from './hours'
 import { modesWithText, readServices, type Notice } from './services'
@@ -34,12 +34,14 @@ function limitOf(statements: Statement[], { trade }: Notice): string | null {
   return isPart ? label : null
 }
 
-/** Reads `modalita`, the free text that holds a notice's hours, guarantees and exclusions. */
-export function readText(text: string, notice: Notice): TextReading {
+/** The stages that depend on nothing but `modalita`, the free text of hours, guarantees and exclusions. */
+export const parseText = (text: string): Sentences =>
+  readClauses(readHours(text.length > MAX_TEXT_LENGTH ? [] : readWords(text)))
+
+/** What a parsed text means for one notice. */
+export function readText({ clauses, exclusions, deniesWindows }: Sentences, notice: Notice): TextReading {
   const { trade, area } = notice
   const isGeneral = trade.sector === 'general'
-  const words = text.length > MAX_TEXT_LENGTH ? [] : readWords(text)
-  const { clauses, exclusions, deniesWindows } = readClauses(readHours(words))
   const statements = readStatements(clauses, area, isGeneral)
   const excluded = readExclusions(exclusions, area)
   const modes = without(modesWithText(trade, statements), excluded.modes)

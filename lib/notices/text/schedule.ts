@@ -19,10 +19,13 @@ export type Schedule = { spans: Span[]; windows: Span[] }
 
 const dayOf = (minutes: number) => Math.floor(minutes / MINUTES_PER_DAY)
 const instantOf = (minutes: number) => romeInstant(0, minutes)
-const toSpan = (stretch: Stretch): Span => ({
-  ...stretch,
-  start: instantOf(stretch.start),
-  end: instantOf(stretch.end),
+const toSpan = ({ start, end, days, known, fromServiceStart, toServiceEnd }: Stretch): Span => ({
+  start: instantOf(start),
+  end: instantOf(end),
+  days,
+  known,
+  fromServiceStart,
+  toServiceEnd,
 })
 
 function plain(start: number, end: number, known = true, days = 1): Stretch {
@@ -97,10 +100,18 @@ function completed(
   row: RowDays,
 ): Range | null {
   const { from, to } = hours
-  // Midnight opens a day as well as closing it.
-  if (from && to) return { from: from.minutes === MINUTES_PER_DAY ? at(0, from.date) : from, to, known: true }
+  if (from && to) {
+    // Midnight opens a day as well as closing it, unless its date says which.
+    const opensDay = from.minutes === MINUTES_PER_DAY && !(from.date && to.date)
+    return { from: opensDay ? at(0, from.date) : from, to, known: true }
+  }
   if (previous) return { from: at(previous.to.minutes), to: at(MINUTES_PER_DAY), known: false }
-  if (from && length) return { from, to: at(from.minutes + length), known: true }
+  if (from && length) {
+    const daysAfter = Math.floor((from.minutes + length - 1) / MINUTES_PER_DAY)
+    const end = from.minutes + length - daysAfter * MINUTES_PER_DAY
+    if (daysAfter === 0) return { from, to: at(end), known: true }
+    return { from: { ...from, date: from.date ?? { daysAfter: 0 } }, to: at(end, { daysAfter }), known: true }
+  }
   if (from) return { from, to: at(MINUTES_PER_DAY, from.date && partsOf(row.last)), known: false }
   return to && { from: at(0, to.date && partsOf(row.first)), to, known: false }
 }
@@ -111,8 +122,15 @@ function placeRanges(hours: Hours[], setting: Setting): Stretch[] {
   let heading: WrittenDate | null = null
   for (const one of hours) {
     if (one.kind === 'dates') heading = one.dates.length === 1 ? one.dates[0]! : null
-    const range = one.kind === 'range' ? completed(one, ranges.at(-1), length, setting) : null
-    if (range)
+    const previous = ranges.at(-1)
+    const range = one.kind === 'range' ? completed(one, previous, length, setting) : null
+    if (!range) continue
+    // "dalle 22 alle 24 e dalle 0 alle 2" over two days is one night.
+    const passesMidnight =
+      previous?.to.minutes === MINUTES_PER_DAY && range.from.minutes <= 1 && setting.last > setting.first
+    if (passesMidnight && !heading && !previous.from.date && range.to.minutes <= previous.from.minutes)
+      previous.to = range.to
+    else
       ranges.push(heading && !range.from.date ? { ...range, from: { ...range.from, date: heading } } : range)
   }
   // In "dalle 9 alle 13 e dalle 15 alle 18 del 5/3", the date at the end holds for both.
@@ -138,14 +156,14 @@ function roundedToWholeDays(stretch: Stretch): Stretch {
   return { ...stretch, start, end: end + (stretch.days - 1) * MINUTES_PER_DAY, days: 1 }
 }
 
+const byStart = (a: Stretch, b: Stretch) => a.start - b.start
+const hasLength = ({ start, end }: Stretch) => end > start
+
 /** Ranges on one day make one strike, and the gaps between them are its guaranteed windows. */
 function joined(stretches: Stretch[]): Schedule {
   const spans: Stretch[] = []
   const windows: Stretch[] = []
-  for (const next of stretches
-    .filter(({ start, end }) => end > start)
-    .map(roundedToWholeDays)
-    .sort((a, b) => a.start - b.start)) {
+  for (const next of stretches.filter(hasLength).map(roundedToWholeDays).sort(byStart)) {
     const last = spans.at(-1)
     const touches = last && (next.start <= last.end || dayOf(next.start) === dayOf(last.end - 1))
     if (!last || !touches || last.known !== next.known) {
@@ -157,8 +175,11 @@ function joined(stretches: Stretch[]): Schedule {
     // "alle 12.59 e dalle 13.00" leaves no window.
     if (next.start - last.end > 1) windows.push(plain(last.end, next.start, true, last.days))
     if (next.end > last.end) Object.assign(last, { end: next.end, toServiceEnd: next.toServiceEnd })
+    if (last.days > 1) Object.assign(last, roundedToWholeDays(last))
   }
-  return { spans: spans.map(toSpan), windows: windows.map(toSpan) }
+  // Hours that recur, and together last more than a day, would overlap themselves: the text cannot mean that.
+  const overlaps = spans.some(({ days }) => days > 1) && spans.at(-1)!.end - spans[0]!.start > MINUTES_PER_DAY
+  return { spans: overlaps ? [] : spans.map(toSpan).filter(hasLength), windows: windows.map(toSpan) }
 }
 
 export function readSchedule(hours: Hours[], setting: Setting): Schedule {

@@ -8,7 +8,7 @@ import type { Area } from '../places'
 import type { Trade } from '../trade'
 import type { Hours } from './hours'
 import { allDays, readSchedule, readWindows, type RowDays, type Schedule } from './schedule'
-import { isDefault, type Statement } from './statements'
+import { hasRange, isDefault, type Statement } from './statements'
 import { EVERYONE, namesPlaceOrCompany, type Subject } from './subjects'
 
 export type Notice = { trade: Trade; area: Area; days: RowDays }
@@ -82,6 +82,25 @@ function leavesPlacesOut(statements: Statement[], area: Area): boolean {
   return area.scope === 'national' || !area.regionCodes.every(isNamed)
 }
 
+function scheduleOf(statement: Statement, main: Statement | undefined, { trade, days }: Notice): Schedule {
+  const isMain = statement === main
+  const hours = isMain
+    ? statement.hours
+    : statement.hours
+      ? closedBy(main?.hours, statement.hours)
+      : main?.hours
+  const mayStartOnEve = !isMain && (trade.sector === 'general' || main !== undefined)
+  const own = hours
+    ? readSchedule(hours, { first: days.first, last: days.last, mayStartOnEve })
+    : allDays(days, true)
+  // The main clause's windows also hold for a service that has no clock times of its own.
+  const inherits = !isMain && statement.windows.length === 0 && !hasRange(statement.hours)
+  const windows = inherits ? (main?.windows ?? []) : statement.windows
+  return windows.length > 0
+    ? { spans: own.spans, windows: [...own.windows, ...readWindows(windows, days)] }
+    : own
+}
+
 export function readServices(
   statements: Statement[],
   modes: Mode[],
@@ -89,52 +108,31 @@ export function readServices(
   hasExceptions: boolean,
 ): Service[] {
   const { trade, area, days } = notice
+  if (modes.length === 0) return []
   const isGeneral = trade.sector === 'general'
   const main = statements.find(isDefault)
-  const named = statements.filter((statement) => statement !== main)
-
-  const scheduleOf = (statement: Statement): Schedule => {
-    const hours = statement.hours
-      ? closedBy(statement === main ? null : main?.hours, statement.hours)
-      : main?.hours
-    const own = hours
-      ? readSchedule(hours, {
-          ...days,
-          mayStartOnEve: statement !== main && (isGeneral || main !== undefined),
-        })
-      : allDays(days, true)
-    const inherited = statement.hours?.some((one) => one.kind === 'range') ? [] : (main?.windows ?? [])
-    const stated = readWindows(statement.windows.length > 0 ? statement.windows : inherited, days)
-    return stated.length > 0 ? { spans: own.spans, windows: [...own.windows, ...stated] } : own
-  }
-
   const services: Service[] = []
   let remaining = modes
-  for (const statement of named) {
+  for (const statement of statements) {
     const { subject } = statement
-    if (isGeneral && subject.modes.length > 0 && !intersects(subject.modes, modes)) continue
+    const isExcluded = isGeneral && subject.modes.length > 0 && !intersects(subject.modes, modes)
+    if (statement === main || isExcluded) continue
+    const metroIsTaken = services.some((other) => other.modes.includes('metro'))
     const service = serviceOf(
       subject,
-      modesOf(
-        subject,
-        modes,
-        trade,
-        services.some((other) => other.modes.includes('metro')),
-      ),
-      scheduleOf(statement),
+      modesOf(subject, modes, trade, metroIsTaken),
+      scheduleOf(statement, main, notice),
     )
     services.push(service)
     // A company's windows place by place describe all of it.
-    if (singlesOutAMode(subject) || (!statement.hours && !trade.sectorWide))
-      remaining = without(remaining, service.modes)
+    const takesModes = singlesOutAMode(subject) || (!statement.hours && !trade.sectorWide)
+    if (takesModes) remaining = without(remaining, service.modes)
   }
+  if (remaining.length === 0) return services
+  if (main) return [serviceOf(EVERYONE, remaining, scheduleOf(main, main, notice)), ...services]
 
-  const namesFewerPlaces = !isGeneral && trade.sectorWide && leavesPlacesOut(named, area)
-  if (main) {
-    services.unshift(serviceOf(EVERYONE, remaining, scheduleOf(main)))
-  } else if (isGeneral || named.length === 0 || namesFewerPlaces) {
-    const wholeDay = !namesFewerPlaces && (hasExceptions || named.length > 0)
-    services.unshift(serviceOf(EVERYONE, remaining, allDays(days, wholeDay)))
-  }
-  return services.filter((service) => service.modes.length > 0)
+  const namesFewerPlaces = !isGeneral && trade.sectorWide && leavesPlacesOut(statements, area)
+  if (!isGeneral && !namesFewerPlaces && services.length > 0) return services
+  // A text that gives only exceptions means the whole day for the rest.
+  return [serviceOf(EVERYONE, remaining, allDays(days, hasExceptions && !namesFewerPlaces)), ...services]
 }

@@ -14,7 +14,8 @@ export type Statement = {
 }
 
 const namesTransport = (subject: Subject) => subject.modeWords.length > 0 || subject.operatorIds.length > 0
-const hasRange = (hours: Hours[] | null) => hours?.some((one) => one.kind === 'range') ?? false
+export const hasRange = (hours: Hours[] | null): boolean =>
+  hours?.some((one) => one.kind === 'range') ?? false
 
 function isOtherTrade(subject: Subject, isGeneral: boolean): boolean {
   if (subject.modeWords.some((entry) => !entry.vague)) return false
@@ -58,7 +59,10 @@ export function readStatements(clauses: Clause[], area: Codes, isGeneral: boolea
     const continuesList = listsWindows && subject.kinds.length > 0 && !subject.kinds.includes('otherTrade')
     if (!((clause.guaranteed || continuesList) && couldBeWindows(clause.hours))) {
       listsWindows = false
-      if (clause.hours.some((one) => one.kind !== 'dates'))
+      // Ranges too long to be windows spell out the strike that was just announced.
+      if (previous?.hours && subject === EVERYONE && (clause.guaranteed || isDefault(previous)))
+        previous.hours = [...previous.hours, ...clause.hours]
+      else if (clause.hours.some((one) => one.kind !== 'dates'))
         all.push({ subject, hours: clause.hours, windows: [] })
       continue
     }

@@ -28,8 +28,8 @@ export const NUMBER_WORDS: Record<string, number> = {
 
 /** Words that shape a sentence. */
 export const CUES = {
-  from: 'dalle, dalla, dall, dale, dallle, dalel, dal, da, a partire, a decorrere, tra, inizierà, decorrenza',
-  to: 'alle, alla, all, ale, allle, alel, al, a, ad, fino, sino, terminerà',
+  from: 'dalle, dalla, dall, dale, dallle, dalel, dalleore, dal, da, a partire, a decorrere, tra, inizierà, decorrenza',
+  to: 'alle, alla, all, ale, allle, alel, alleore, al, a, ad, fino, sino, terminerà',
   hour: 'ore, ora, h, or',
   minutes: 'minuti',
   and: 'e, ed, oltre, oltre a, oltre alle, oltre al, nonché, ovvero, o, oppure',
@@ -39,7 +39,7 @@ export const CUES = {
   end: 'fine, termine, chiusura',
   serviceStart: 'inizio servizio, inizio serv, inizio turno, inizio giornata, inizio esercizio, prima corsa',
   serviceEnd: `fine servizio, fine serv, fine turno, fine esercizio, termine servizio, termine serv, termine turno,
-    termine esercizio, ultima corsa, cessato servizio`,
+    termine esercizio, ultima corsa, cessato servizio, f s`,
   midnight: 'mezzanotte, fine giornata, termine giornata',
   noon: 'mezzogiorno',
   day: 'giorno, data, lunedì, martedì, mercoledì, giovedì, venerdì, sabato, domenica',

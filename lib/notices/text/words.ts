@@ -20,7 +20,9 @@ export type Meaning =
 /** `text` is as published, with the space before it, so that words join back into a quotation. */
 export type Word = { text: string; stem: string; meaning: Meaning }
 
-const PIECE = / ?(?:\d\d?\.\d\d?\.20\d\d|\d+(?:[.:,;']\d\d(?!\d))?|[mb]\d\b|[a-zà-ÿ\u0300-\u036f]+|[^ ])/gi
+// A dotted date, a time with a slip in its separator, any other number, a line such as M1, a word, or one mark.
+const PIECE =
+  / ?(?:\d\d?\.\d\d?\.20\d\d|\d\d?(?:[.:] |[.:,]{2})(?:00|15|30|45|59)(?![.:,/]?\d)|\d+(?:[.:,;']\d\d(?!\d))?|[mb]\d\b|[a-zà-ÿ\u0300-\u036f]+|[^ ])/gi
 const MARKS: Record<string, 'comma' | 'stop' | 'dash' | 'slash'> = {
   ',': 'comma',
   '.': 'stop',
@@ -47,7 +49,7 @@ function stemOf(word: string): string {
 }
 
 function numberMeaning(text: string): Meaning {
-  const [whole = '', fraction, year] = text.split(/\D/)
+  const [whole = '', fraction, year] = text.split(/\D+/)
   if (year) return { kind: 'date', date: Number(whole), month: Number(fraction) }
   return {
     kind: 'number',

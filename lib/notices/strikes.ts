@@ -1,17 +1,23 @@
 import { unique } from '@/lib/lists'
+import { memoByKey } from '@/lib/memo'
 import type { Span, Strike } from '@/lib/strikes/model'
 import { extentOf, isWholeDays } from '@/lib/strikes/spans'
+import { dayFrom, type Day } from '@/lib/time/days'
 import { romeDay, romeIso, romeTime } from '@/lib/time/rome'
 import { safeLink } from './links'
 import { readArea } from './places'
 import type { Row } from './rows'
-import { MAX_TEXT_LENGTH, readText } from './text'
+import { MAX_TEXT_LENGTH, parseText, readText } from './text'
 import { allDays } from './text/schedule'
 import { readTrade } from './trade'
 
 /** One oversized field must not fill the phone's storage. The official notice has the whole of it. */
 const bounded = (text: string) =>
   text.length > MAX_TEXT_LENGTH ? `${text.slice(0, MAX_TEXT_LENGTH)}…` : text.trim()
+
+/** A mistyped year must still give dates that can be written and saved. */
+const onCalendar = (day: Day) => Math.min(Math.max(day, 0), LAST_DAY)
+const LAST_DAY = dayFrom(9990, 1, 1)
 
 function unionsOf(published: string): string {
   if (!/[:|\n]/.test(published)) return published
@@ -21,18 +27,18 @@ function unionsOf(published: string): string {
 
 const asClockTimes = (window: Span) => ({ start: romeTime(window.start), end: romeTime(window.end) })
 
-/** Null for a notice that stops no passenger service. */
-export function rowToStrike(row: Row, readAt: string): Strike | null {
+function rowToStrike(row: Row, readAt: string, parse: typeof parseText): Strike | null {
   const companyName = bounded(row.azienda)
   const area = readArea(bounded(row.ambito_geografico))
   const trade = readTrade(row.settore, companyName, area)
   if (!trade) return null
+  const days = { first: onCalendar(row.first), last: onCalendar(row.last) }
   const noticeText = bounded(row.modalita ?? '')
-  const text = readText(noticeText, { trade, area, days: row })
+  const text = readText(parse(noticeText), { trade, area, days })
   if (text.modes.length === 0 && trade.sector !== 'general') return null
 
-  const spans =
-    text.services.length > 0 ? text.services.flatMap((service) => service.spans) : allDays(row, true).spans
+  const [main = allDays(days, true)] = text.services
+  const spans = text.services.length > 1 ? text.services.flatMap((service) => service.spans) : main.spans
   const { start, end } = extentOf(spans)
   const hoursKnown = spans.some((span) => span.known)
   return {
@@ -47,7 +53,7 @@ export function rowToStrike(row: Row, readAt: string): Strike | null {
     startAt: romeIso(start),
     endAt: romeIso(end),
     allDay: hoursKnown && isWholeDays(spans[0]!),
-    guaranteeWindows: text.services[0]?.windows.map(asClockTimes) ?? [],
+    guaranteeWindows: main.windows.map(asClockTimes),
     status: row.revocato ? 'revoked' : 'scheduled',
     revokedAt: null,
     noticeUrl: safeLink(row.dettagli_link),
@@ -71,4 +77,11 @@ export function rowToStrike(row: Row, readAt: string): Strike | null {
     exclusions: text.exclusions,
     services: text.services,
   }
+}
+
+/** Notices that stop no passenger service are left out. */
+export function rowsToStrikes(rows: Row[], readAt: string): Strike[] {
+  // Half the notices of a file repeat another's wording.
+  const parse = memoByKey(parseText)
+  return rows.map((row) => rowToStrike(row, readAt, parse)).filter((strike) => strike !== null)
 }

@@ -1,0 +1,50 @@
+import type { ComponentType } from 'react'
+import { StyleSheet, View, type FlatListProps } from 'react-native'
+import { IconButton } from '@/components/ui/Button'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { layout } from '@/components/ui/layout'
+import { useContentStyle } from '@/components/ui/Screen'
+import { Text } from '@/components/ui/Text'
+import { StrikeRow } from '@/components/widgets/StrikeRow'
+import { space } from '@/constants/theme'
+import { useWording } from '@/lib/hooks/useWording'
+import type { Stoppage } from '@/lib/strikes/stoppages'
+
+export type SheetProps = {
+  title: string
+  subtitle: string
+  stoppages: Stoppage[]
+  emptyText: string
+  onClose(): void
+}
+
+type Props = SheetProps & { List: ComponentType<FlatListProps<Stoppage>>; onOpen?(id: string): void }
+
+/** What the region sheet holds. */
+export function RegionStrikes({ title, subtitle, stoppages, emptyText, onClose, onOpen, List }: Props) {
+  const { t } = useWording()
+  return (
+    <>
+      <View style={[layout.row, layout.column, styles.header]}>
+        <View style={layout.fill}>
+          <Text variant="title" heading={2}>
+            {title}
+          </Text>
+          <Text muted>{subtitle}</Text>
+        </View>
+        <IconButton icon="close" label={t('action.close')} onPress={onClose} />
+      </View>
+      <List
+        testID="region-sheet"
+        data={stoppages}
+        keyExtractor={(stoppage) => stoppage.key}
+        renderItem={({ item }) => <StrikeRow stoppage={item} onOpen={onOpen} />}
+        ListEmptyComponent={<EmptyState icon="calendar" text={emptyText} />}
+        contentContainerStyle={useContentStyle(true)}
+        initialNumToRender={5}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ header: { paddingLeft: space.gutter, paddingRight: space.small } })

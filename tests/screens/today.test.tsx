@@ -1,0 +1,138 @@
+import { act, screen, within } from '@testing-library/react-native'
+import * as strikeRules from '@/lib/strikes/today'
+import * as sentences from '@/lib/wording/stoppages'
+import { flip, launch, press, relaunch, returnToApp, settle, waitUntil } from '../support/app'
+import { calendar, savePreferences, saved } from '../support/device'
+import { FRIDAY, GENERAL, WITH_WINDOW, at, feedOf, freshFeedOf } from '../support/notices'
+import { phone, setOnline } from '../support/phone'
+
+const M1 = { followedLineIds: ['milan-m1'] }
+const banner = () => screen.getByTestId('today-banner')
+
+afterEach(() => jest.restoreAllMocks())
+
+test('it turns to the new day at midnight in Rome', async () => {
+  savePreferences()
+  calendar.answer = freshFeedOf({})
+  await launch(at('23:58', FRIDAY - 1))
+  expect(banner()).toHaveTextContent(/^No strike today/)
+  expect(screen.getByText('Strike tomorrow')).toBeOnTheScreen()
+  await settle(2 * 60_000)
+  expect(banner()).toHaveTextContent(/^Strike today/)
+})
+
+test('the saved answer shows while the network hangs', async () => {
+  savePreferences()
+  calendar.answer = freshFeedOf({})
+  await launch(at('06:00'))
+  let answer
+  calendar.answer = () => new Promise((resolve) => (answer = resolve))
+  await relaunch(at('10:00'))
+  expect(banner()).toHaveTextContent(/^Strike today/)
+
+  answer(freshFeedOf({ revoked: true }))
+  await settle()
+  expect(banner()).toHaveTextContent(/^No strike today/)
+})
+
+test('it refreshes on return only after 15 minutes, and when the network is back', async () => {
+  savePreferences()
+  await launch(at('10:00'))
+  await returnToApp(at('10:14'))
+  expect(calendar.requests).toBe(1)
+  await act(async () => setOnline(false))
+  await returnToApp(at('10:16'))
+  await act(async () => setOnline(true))
+  await settle()
+  expect(calendar.requests).toBe(3)
+  expect(screen.queryByText('Offline')).toBeNull()
+})
+
+test('the hint leads to a picker, whose choice shows at once', async () => {
+  savePreferences({ regionCodes: [] })
+  calendar.answer = freshFeedOf({})
+  await launch()
+  expect(banner()).toHaveTextContent(/^No strike today/)
+  for (const label of ['Add your regions', 'Lombardy', 'Done']) await press(label)
+  expect(banner()).toHaveTextContent(/^Strike today/)
+  expect(screen.queryByText('Add your regions')).toBeNull()
+})
+
+test('a line followed on the Metro tab is saved, and shows whatever the filters are', async () => {
+  savePreferences({ regionCodes: ['12'], sectors: ['flight'] })
+  calendar.answer = freshFeedOf(WITH_WINDOW)
+  await launch(at('16:00'), '/metro')
+  expect(screen.getAllByTestId(/^line-toggle-/)[0].props.testID).toBe('line-toggle-rome-a')
+  await flip(screen.getByTestId('line-toggle-milan-m3'))
+  expect(saved('preferences').followedLineIds).toEqual(['milan-m3'])
+
+  await relaunch(at('16:00'))
+  expect(banner()).toHaveTextContent(/M3: ATM MILANO/)
+  await press(screen.getByTestId('line-card-milan-m3'))
+  expect(screen.getByText('15:00–18:00 guaranteed')).toBeOnTheScreen()
+  expect(screen.getByText('Start of service–08:45, 15:00–18:00')).toBeOnTheScreen()
+})
+
+test('notices of one stoppage share a card that lists their unions, and each can be reached', async () => {
+  savePreferences()
+  calendar.answer = freshFeedOf({ ...GENERAL, unions: 'Uno' }, { ...GENERAL, unions: 'Due' })
+  await launch()
+  await press('2 notices · Uno, Due')
+  await press('Due')
+  expect(screen).toHavePathname('/strike/2')
+})
+
+test('after a month offline it says that it does not know, and no line is green', async () => {
+  savePreferences(M1)
+  calendar.answer = freshFeedOf()
+  await launch()
+  expect(screen.getByTestId('line-status-milan-m1')).toHaveTextContent('Runs')
+  phone.isOnline = false
+  await relaunch(at('10:00', FRIDAY + 31))
+  expect(banner()).toHaveTextContent(/^Today is not known.*does not cover today/)
+  expect(screen.getByTestId('line-status-milan-m1')).toHaveTextContent('Not known')
+  expect(within(screen.getByTestId('stat-train')).getByText('Not known')).toBeOnTheScreen()
+})
+
+test('a stalled source and unreadable notices are both reported', async () => {
+  savePreferences()
+  calendar.answer = `${feedOf(...Array(30).fill({ first: FRIDAY - 1 }))}{}`
+  await launch()
+  expect(banner()).toHaveTextContent(/^No strike today.*The source may be out of date/)
+  expect(screen.getByText('1 notice could not be read.')).toBeOnTheScreen()
+})
+
+test('a tick redraws the countdown, and not the banner or the rows', async () => {
+  savePreferences(M1)
+  calendar.answer = freshFeedOf(WITH_WINDOW)
+  await launch(at('17:30'))
+  const redraws = [jest.spyOn(sentences, 'bannerLines'), jest.spyOn(sentences, 'stoppageRemarks')]
+  await waitUntil(at('17:35'))
+  expect(screen.getByText('Guaranteed until 18:00 · 25 min left')).toBeOnTheScreen()
+  for (const redraw of redraws) expect(redraw).not.toHaveBeenCalled()
+  await waitUntil(at('18:00'))
+  expect(redraws[0]).toHaveBeenCalled()
+})
+
+test('a crash offers a way on', async () => {
+  savePreferences()
+  jest.spyOn(console, 'error').mockImplementation(() => {})
+  const readToday = jest.spyOn(strikeRules, 'readToday').mockImplementation(() => {
+    throw new Error('broken')
+  })
+  await launch()
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen()
+  readToday.mockRestore()
+  await press('Retry')
+  expect(banner()).toBeOnTheScreen()
+})
+
+test('settings that cannot be read are reported, with no first run in their place', async () => {
+  savePreferences(M1)
+  phone.canRead = false
+  await launch()
+  expect(screen.getByText(/^Your saved settings could not be read/)).toBeOnTheScreen()
+  phone.canRead = true
+  await press('Retry')
+  expect(screen.getByTestId('line-status-milan-m1')).toBeOnTheScreen()
+})

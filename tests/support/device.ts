@@ -1,0 +1,61 @@
+import { AxiosError } from 'axios'
+import { now } from '@/lib/clock'
+import { createLocalScheduler } from '@/lib/reminders/localScheduler'
+import { deliveryStore } from '@/lib/reminders/reconcile'
+import { scheduler } from '@/lib/reminders/scheduler'
+import { remindersStore } from '@/lib/reminders/store'
+import { preferencesStore } from '@/lib/storage/preferences'
+import { offlineStore } from '@/lib/sync/connection'
+import { feedClient } from '@/lib/sync/download'
+import { feedCacheStore, queryClient } from '@/lib/sync/feedCache'
+import { refreshFailureStore } from '@/lib/sync/refresh'
+import { phone } from './phone'
+
+/** The feed's stand-in: its text, or a function that returns or throws. */
+export const calendar = { answer: '[]', requests: 0 }
+
+async function answerRequest(config) {
+  calendar.requests++
+  if (!phone.isOnline) throw new AxiosError('Network Error', 'ERR_NETWORK')
+  const data = typeof calendar.answer === 'function' ? await calendar.answer() : calendar.answer
+  return { status: 200, statusText: 'OK', headers: {}, config, data }
+}
+
+/** Forgets what the app holds in memory, as being killed does. */
+export function restartApp() {
+  queryClient.clear()
+  for (const store of [
+    preferencesStore,
+    remindersStore,
+    feedCacheStore,
+    deliveryStore,
+    offlineStore,
+    refreshFailureStore,
+  ]) {
+    store.setState(store.getInitialState(), true)
+  }
+}
+
+export function resetDevice() {
+  Object.assign(phone, {
+    language: 'en',
+    isOnline: true,
+    canRead: true,
+    writesLeft: Infinity,
+    disk: new Map(),
+  })
+  Object.assign(calendar, { answer: '[]', requests: 0 })
+  // No test may reach the real calendar.
+  Object.assign(feedClient.defaults, { baseURL: 'http://127.0.0.1:1/', adapter: answerRequest })
+  Object.assign(scheduler, createLocalScheduler(now), { rings: true })
+  restartApp()
+}
+
+export function savePreferences(preferences = {}) {
+  phone.disk.set(
+    'preferences',
+    JSON.stringify({ version: 1, data: { onboarded: true, regionCodes: ['03'], ...preferences } }),
+  )
+}
+
+export const saved = (key) => JSON.parse(phone.disk.get(key)).data
