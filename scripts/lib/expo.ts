@@ -9,7 +9,8 @@ const CLI = createRequire(__filename).resolve('expo/bin/cli')
 export function expo(args: string[], env: Record<string, string> = {}, cwd?: string): Promise<void> {
   const child = spawn(process.execPath, [CLI, ...args], {
     cwd,
-    stdio: 'inherit',
+    // Only `start` talks to the user. The output of a build must not mix with a script's own.
+    stdio: args[0] === 'start' ? 'inherit' : ['ignore', 2, 2],
     env: { EXPO_OFFLINE: '1', ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
   })
   return new Promise((resolve, reject) =>

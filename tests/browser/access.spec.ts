@@ -7,6 +7,7 @@ async function everyScreen(page, open, preferences, check) {
   for (const path of ROUTES) {
     await open(path, { preferences })
     await page.evaluate(() => document.fonts.ready)
+    expect(await page.locator('[dir=auto]').count(), 'the checks below find text by this').toBeGreaterThan(1)
     await check(path)
     for (const step of path === '/onboarding' ? [2, 3, 4] : []) {
       await page.getByTestId('onboarding-skip').click()
