@@ -1,5 +1,6 @@
 import { LinePicker } from '@/components/pickers/LinePicker'
 import { onceShown } from '@/components/shell/onceShown'
+import { BelowFold } from '@/components/ui/BelowFold'
 import { TabScreen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import { DoubtNote, StorageNote } from '@/components/widgets/DataNotes'
@@ -12,7 +13,9 @@ function MetroScreen() {
       <Text muted>{t('line.intro')}</Text>
       <DoubtNote />
       <StorageNote />
-      <LinePicker withStatus />
+      <BelowFold>
+        <LinePicker withStatus />
+      </BelowFold>
     </TabScreen>
   )
 }

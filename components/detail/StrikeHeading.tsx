@@ -11,7 +11,7 @@ import { useStrikes } from '@/lib/hooks/useFeed'
 import { useLive } from '@/lib/hooks/useLive'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { isShortNotice, stillOnAfter } from '@/lib/strikes/notices'
+import { isKeptOn, isShortNotice } from '@/lib/strikes/notices'
 import type { Strike } from '@/lib/strikes/model'
 import { modesText, placeText, strikeName } from '@/lib/wording/names'
 import { capitalised } from '@/lib/wording/wording'
@@ -23,6 +23,7 @@ export function StrikeHeading({ strike }: { strike: Strike }) {
   const preferences = usePreferences()
   const hasEnded = useLive(useCallback((now) => now >= Date.parse(strike.endAt), [strike]))
   const isOff = strike.status !== 'scheduled'
+  const sparesTransport = strike.modes.length === 0
   const isOver = isOff || hasEnded
   return (
     <>
@@ -30,7 +31,7 @@ export function StrikeHeading({ strike }: { strike: Strike }) {
         <Tag
           solid
           label={t(`strike.${!isOff && hasEnded ? 'ended' : strike.status}`)}
-          tone={isOver ? 'grey' : strike.indirect ? 'amber' : 'red'}
+          tone={isOver ? 'grey' : strike.indirect || sparesTransport ? 'amber' : 'red'}
           icon={isOff ? 'revoked' : hasEnded ? 'finish' : 'warning'}
         />
         {isShortNotice(strike) && <Tag label={t('strike.shortNotice')} tone="amber" icon="clock" />}
@@ -49,13 +50,9 @@ export function StrikeHeading({ strike }: { strike: Strike }) {
         </View>
       </View>
       {strike.companyIsPhrase && <Footnote>{strike.companyName}</Footnote>}
-      {strike.status === 'revoked' &&
-        (stillOnAfter([strike], strikes, preferences).length > 0 ? (
-          <Note text={t('detail.stillOn')} />
-        ) : (
-          <Note text={t('detail.revokedNote')} tone="grey" />
-        ))}
-      {strike.modes.length === 0 && <Note text={t('miss.noTransport')} tone="grey" />}
+      {strike.status === 'revoked' && <Note text={t('detail.revokedNote')} tone="grey" />}
+      {sparesTransport && <Note text={t('miss.noTransport')} tone="grey" />}
+      {isKeptOn(strike, strikes, preferences) && <Note text={t('detail.stillOn')} />}
       {strike.indirect && <Note text={t('miss.indirect')} tone="grey" />}
       {strike.limitedTo && <Note text={t('miss.limited', { part: strike.limitedTo })} tone="grey" />}
     </>

@@ -10,7 +10,7 @@ import type { Day } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { SegmentShape } from './Shapes'
 
-const LABEL_WIDTH = 34
+const LABEL_WIDTH = 35
 /** The screen's gutters and the card's padding. */
 const MARGINS = 4 * space.gutter
 

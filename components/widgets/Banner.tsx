@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient'
-import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import type { IconName } from '@/components/ui/icons'
 import { layout } from '@/components/ui/layout'
@@ -52,7 +52,6 @@ export function Banner({ today, freshness }: { today: Today; freshness: Freshnes
   const wording = useWording()
   const { t } = wording
   const hasRegions = usePreference('regionCodes').length > 0
-  const { width, fontScale } = useWindowDimensions()
   const isQuiet = today.verdict.kind === 'none'
   const isUnknown = isQuiet && freshness.doubt === 'cannotCover'
   const { tone, icon } = LOOKS[isQuiet && freshness.doubt ? 'unsure' : today.verdict.kind]
@@ -88,7 +87,7 @@ export function Banner({ today, freshness }: { today: Today; freshness: Freshnes
           </Text>
         )}
       </View>
-      <View style={[styles.facts, width / fontScale < 300 && styles.stacked]}>
+      <View style={styles.facts}>
         {bannerFacts(wording, today, freshness).map(({ label, value }) => (
           <View key={label} accessible style={[styles.frosted, styles.fact]}>
             <Text variant="tick" style={layout.centred}>
@@ -121,7 +120,6 @@ const styles = StyleSheet.create({
   },
   pill: { gap: space.tight, paddingHorizontal: space.small, paddingVertical: space.tight },
   dot: { width: 6, height: 6, borderRadius: 3 },
-  facts: { flexDirection: 'row', gap: space.small, marginTop: 32 },
-  stacked: { flexDirection: 'column' },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small, marginTop: 32 },
   fact: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: space.hair, padding: space.small },
 })

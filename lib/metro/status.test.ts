@@ -68,7 +68,7 @@ test.each([
   [
     'at one depot',
     [{ text: 'dalle 15 alle 19 rimessa di Sarca' }],
-    'strike | Service at risk until 19:00 | The notice is about another part of ATM Milano: “rimessa di Sarca”.',
+    'strike | Service at risk until 19:00 | The notice is about another part of ATM Milano (Buses, Trams): “rimessa di Sarca”.',
   ],
   [
     'with other hours for other lines',

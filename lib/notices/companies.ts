@@ -40,7 +40,7 @@ for (const [trait, phrases] of Object.entries(TRAIT_WORDS)) {
 }
 
 const STANDS_FOR_MANY =
-  /^(?:$|(?:le |tutt. |inter. )|aziende\b|azienda (?:settore|comparto)|societa (?:settore|comparto)|imprese\b|compart|settor|categori|personale\b|lavoratori\b|(?:servizio )?taxi$|tpl$|trasporto (?:pubblico locale|aereo|ferroviario|marittimo)$)/
+  /^(?:$|(?:le |tutt. |inter. )|aziende\b|azienda (?:settore|comparto)|societa (?:settore|comparto)|imprese\b|compart|settor|categori|varie\b|autoferrotranvieri$|(?:personale|lavoratori) (?:settore|comparto|aziende|trasporto|tpl$)|(?:servizio )?taxi$|tpl$|trasporto (?:pubblico locale|aereo|ferroviario|marittimo)$)/
 const WORD_FOR_EVERYONE =
   /^(?:tutt.|l.|il?|gli|categori.|settor.|compart.|aziende|aree|lavor\w+|pubblic\w+|privat.|cooperativ.|produttiv.|personale|dipendenti)$/
 
@@ -53,10 +53,11 @@ const readName = memoByKey((name: string) => {
     if (phrase) traits.push(phrase.value)
   }
   const isPhrase = STANDS_FOR_MANY.test(words.join(' '))
+  const says = (start: string) => words.some((word) => word.startsWith(start))
+  const isPlainlyEveryone =
+    words.every((word) => WORD_FOR_EVERYONE.test(word)) && (says('tutt') || says('privat'))
   const isEveryone =
-    isPhrase &&
-    words.every((word) => WORD_FOR_EVERYONE.test(word)) &&
-    words.some((word) => /^(?:tutt|privat)/.test(word))
+    isPhrase && (isPlainlyEveryone || (says('tutt') && says('privat') && traits.length === 0))
   return { words, traits, isPhrase, isEveryone }
 })
 

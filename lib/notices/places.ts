@@ -14,7 +14,7 @@ const province = (provinceCode: string): Place => ({
   provinceCode,
 })
 
-/** Every name of a region or a province, those of abolished provinces included. */
+/** Every name of a region or a province, with abolished provinces and well-known places that are no municipality. */
 export const namedPlaces = lazily((): [string, Place][] => [
   ...REGION_CODES.map((code): [string, Place] => [REGION_NAMES[code], region(code)]),
   ...Object.entries(PROVINCES).map(([code, { name }]): [string, Place] => [name, province(code)]),
@@ -29,6 +29,9 @@ export const namedPlaces = lazily((): [string, Place][] => [
   ['Forlì', province('040')],
   ['Cesena', province('040')],
   ['Verbania', province('103')],
+  ['Malpensa', province('012')],
+  ['Linate', province('015')],
+  ['Mestre', province('027')],
   ['BAT', province('110')],
   ['Olbia-Tempio', province('090')],
   ['Ogliastra', province('091')],

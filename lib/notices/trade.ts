@@ -1,4 +1,4 @@
-import { intersects, unique } from '@/lib/lists'
+import { common, intersects, unique } from '@/lib/lists'
 import { memoByKey } from '@/lib/memo'
 import type { Codes } from '@/lib/strikes/area'
 import { LOCAL_MODES, MODES, type Mode, type Strike } from '@/lib/strikes/model'
@@ -53,13 +53,19 @@ const isWholeAirOrSea = (company: Company) =>
   company.isPhrase && (is(company, 'aviation') || is(company, 'maritime'))
 
 function carriesPassengers(company: Company, tags: Tag[]): boolean {
-  if (is(company, 'freight') && !is(company, 'passengers')) return false
+  // A coach firm may well be called "Autostradale" or "Trasporti e Logistica".
+  const isLocal = tags.includes('local') && !tags.includes('rail')
+  if (is(company, 'freight') && !is(company, 'passengers') && !isLocal) return false
   if (!tags.includes('contractors')) return true
   return !is(company, 'support') && (is(company, 'railway') || company.operators.length > 0)
 }
 
 function modesOf(company: Company, tags: Tag[]): Mode[] {
-  if (company.operators.length > 0) return company.operators.flatMap((operator) => operator.modes)
+  if (company.operators.length > 0) {
+    const own = company.operators.flatMap((operator) => operator.modes)
+    // A local operator that is tagged as a railway alone strikes on its rails.
+    return tags.includes('rail') && !tags.includes('local') ? ['train', ...common<Mode>(own, ['metro'])] : own
+  }
   if (company.isPhrase && is(company, 'railway')) return ['train']
   const modes: Mode[] = []
   if (tags.includes('rail')) modes.push('train')
@@ -101,14 +107,21 @@ function isGeneral(whole: Company, tags: Tag[]): boolean {
 /** Null for a strike that carries no passengers. */
 export function readTrade(sectors: string, companyField: string, area: Codes): Trade | null {
   const tags = tagsOf(sectors)
-  const whole = readCompany(companyField, area)
+  // The operator table is of land transport, so a ferry company of the railway group is no railway.
+  const isOffLand = intersects(tags, ['air', 'sea', 'taxi']) && !intersects(tags, ['rail', 'local'])
+  const read = (name: string) =>
+    isOffLand ? { ...readCompany(name, area), operators: [] } : readCompany(name, area)
+  const whole = read(companyField)
   const listed = companyField.includes(',')
-    ? companyField.split(',').map((name) => readCompany(name, area))
+    ? companyField
+        .split(',')
+        .filter((name) => name.trim())
+        .map(read)
     : [whole]
   if (isGeneral(whole, tags)) return GENERAL
 
   // A phrase can hold commas of its own: "comparto aereo, aeroportuale e indotto".
-  const isOnePhrase = listed[0]!.isPhrase && whole.operators.length === 0
+  const isOnePhrase = listed[0]?.isPhrase && whole.operators.length === 0
   const companies = (isOnePhrase ? [whole] : listed).filter((company) => carriesPassengers(company, tags))
   const direct = companies.filter((company) => !isIndirect(company, tags))
   const striking = direct.length > 0 ? direct : companies

@@ -19,15 +19,19 @@ export const hourTicks = memoByKey((day: Day): Mark[] =>
   })),
 )
 
-/** The times at the edges of segments, less any that would run into the one before. */
+/** How far a label may move aside and still be read as its edge's. */
+const MAX_NUDGE = 0.3
+
+/** The times at the edges of segments. One that would run into the one before moves a little, or is left out. */
 export function edgeLabels(segments: Segment[], day: Day, labelWidth: number): Mark[] {
   const marks: Mark[] = []
   let free = 0
   for (const edge of segments.flatMap(({ start, end }) => [start, end])) {
     const at = fractionOf(edge, day)
-    const left = Math.min(Math.max(at - labelWidth / 2, 0), 1 - labelWidth)
-    if (at <= 0 || at >= 1 || left < free) continue
-    marks.push({ at, text: romeTime(edge) })
+    const centred = Math.min(Math.max(at - labelWidth / 2, 0), 1 - labelWidth)
+    const left = Math.max(centred, free)
+    if (at <= 0 || at >= 1 || left - centred > labelWidth * MAX_NUDGE || left > 1 - labelWidth) continue
+    marks.push({ at: left + labelWidth / 2, text: romeTime(edge) })
     free = left + labelWidth
   }
   return marks

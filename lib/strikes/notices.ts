@@ -3,6 +3,7 @@ import { intersects } from '@/lib/lists'
 import { parseDay } from '@/lib/time/days'
 import { concernOf, stopsTravel } from './concern'
 import type { Filters, Strike } from './model'
+import { siblingsOf } from './stoppages'
 
 /** The notice that the law asks for. */
 export const DAYS_OF_NOTICE = 10
@@ -31,3 +32,9 @@ export const stillOnAfter = (
     (other) =>
       other.status === 'scheduled' && revoked.some((strike) => stopsSameService(strike, other, filters)),
   )
+
+/** Whether a notice that reads as good news, being revoked or sparing transport, is overruled by another. */
+export function isKeptOn(strike: Strike, strikes: readonly Strike[], filters: Filters): boolean {
+  if (strike.status === 'revoked') return stillOnAfter([strike], strikes, filters).length > 0
+  return strike.modes.length === 0 && siblingsOf(strike, strikes).some(({ modes }) => modes.length > 0)
+}

@@ -112,7 +112,7 @@ describe('the days that are drawn', () => {
   })
 })
 
-test('edge times that would overlap are left out', () => {
-  const segments = segmentsOn(lanesOf(strikeOf({ text: 'dalle 9 alle 10 e dalle 15 alle 24' })), FRIDAY)
-  expect(edgeLabels(segments, FRIDAY, 0.13).map(({ text }) => text)).toEqual(['09:00', '15:00'])
+test('edge times that would overlap move a little, or are left out', () => {
+  const segments = segmentsOn(lanesOf(strikeOf({ text: 'dalle 9 alle 10 e dalle 15 alle 18' })), FRIDAY)
+  expect(edgeLabels(segments, FRIDAY, 0.13).map(({ text }) => text)).toEqual(['09:00', '15:00', '18:00'])
 })

@@ -1,4 +1,5 @@
 // The banner's three chips.
+import type { Stoppage } from '@/lib/strikes/stoppages'
 import type { Edge } from '@/lib/strikes/timeline'
 import type { Today } from '@/lib/strikes/today'
 import type { Freshness } from '@/lib/sync/freshness'
@@ -6,6 +7,7 @@ import type { Day } from '@/lib/time/days'
 import { romeDay, romeTime } from '@/lib/time/rome'
 import { dayName, dayText } from './dates'
 import { endTime, rangeText } from './hours'
+import { linesText, modesText } from './names'
 import { capitalised, type Wording } from './wording'
 
 export type Fact = { label: string; value: string }
@@ -14,6 +16,13 @@ function endText(wording: Wording, { at, inWords }: Edge, today: Day): string {
   const time = inWords ? wording.t('hours.serviceEnd') : endTime(at)
   const day = romeDay(at - 1)
   return day === today ? time : `${dayName(wording, day, today)} ${time}`
+}
+
+/** The window is one line's or one stoppage's, and must not read as a promise for the rest. */
+function windowOwner(wording: Wording, stoppages: Stoppage[]): string | null {
+  const { lines, modes } = stoppages[0]!
+  if (lines[0]) return linesText(wording, [lines[0].line])
+  return stoppages.length > 1 ? modesText(wording, modes) : null
 }
 
 function factsOf(wording: Wording, { verdict, next, day }: Today, { doubt, knownUntil }: Freshness): Fact[] {
@@ -26,7 +35,12 @@ function factsOf(wording: Wording, { verdict, next, day }: Today, { doubt, known
       { label: t(hasBegun ? 'banner.since' : 'banner.starts'), value: hoursKnown ? startText : unknown },
       { label: t('banner.until'), value: hoursKnown ? endText(wording, until, day) : unknown },
       {
-        label: t(window?.kind === 'usual' ? 'banner.usual' : 'banner.guaranteed'),
+        label: [
+          window && windowOwner(wording, verdict.stoppages),
+          t(window?.kind === 'usual' ? 'banner.usual' : 'banner.guaranteed'),
+        ]
+          .filter(Boolean)
+          .join(' · '),
         value: window ? rangeText(wording, window) : t('banner.noWindow'),
       },
     ]

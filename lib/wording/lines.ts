@@ -3,8 +3,10 @@ import { operatorWithId } from '@/constants/operators'
 import type { MetroLine } from '@/constants/metroLines'
 import { unique } from '@/lib/lists'
 import type { LinePhase, LineState } from '@/lib/metro/status'
+import { laneOf } from '@/lib/strikes/lanes'
 import { dayText } from './dates'
 import { endTime, hoursText, untilText, usualWindowsNote } from './hours'
+import { laneTitle } from './names'
 import type { Wording } from './wording'
 
 export type ShownStatus = LinePhase['status'] | 'unsure'
@@ -44,7 +46,13 @@ export function lineNotes(wording: Wording, state: LineState): string[] {
   if ('until' in phase) {
     if (today.every(({ strike }) => strike.sectorWide)) notes.push(t('line.notNamed', { operator }))
     const limits = today.map(({ strike, lane, aimedAtLine }) => {
-      if (!aimedAtLine) return t('line.otherPart', { operator, part: lane.service.label ?? '' })
+      if (!aimedAtLine) {
+        const part = laneOf(lane.service, lane.service.modes, null)
+        return t('line.otherPart', {
+          operator: `${operator} (${laneTitle(wording, [part])})`,
+          part: lane.service.label ?? '',
+        })
+      }
       return strike.limitedTo && t('line.limited', { part: strike.limitedTo })
     })
     if (limits.every(Boolean)) notes.push(...limits)

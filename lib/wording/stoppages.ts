@@ -71,7 +71,9 @@ export function stoppageSentences(wording: Wording, stoppage: Stoppage): Sentenc
     modes.every((mode) => mode === 'metro') || (!strikes[0].sectorWide && lines[0]?.hours === hours)
   if (lines.length > 0 && addsNothing) return sentences
 
-  const what = modes.length > 0 ? `${laneModesText(wording, lanes, modes)}: ${who}, ${hours}.` : `${who}.`
+  // The lines' sentence has already named the company.
+  const rest = lines.length > 0 && !strikes[0].sectorWide ? hours : `${who}, ${hours}`
+  const what = modes.length > 0 ? `${laneModesText(wording, lanes, modes)}: ${rest}.` : `${who}.`
   return [...sentences, { text: [what, missText(wording, stoppage)].filter(Boolean).join(' '), segments }]
 }
 

@@ -70,6 +70,11 @@ describe('a strike', () => {
     expect(screen.queryByText('Add custom reminder')).toBeNull()
   })
 
+  test('that spares transport says when another notice of the same day does not', async () => {
+    await open(freshFeedOf({ ...GENERAL, text: '24 ore, esclusi i trasporti' }, GENERAL))
+    shows('Transport is excluded.', 'Another notice keeps this service on strike.')
+  })
+
   test('announced late and with no link has the tag, and no notice button', async () => {
     await open(recordsOf({ announcedAt: '2027-03-08', noticeUrl: null }), '/strike/s-1')
     shows('Short notice')

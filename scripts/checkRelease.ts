@@ -1,0 +1,52 @@
+// Checks what would ship: the bundles in dist/, and the native projects that `expo prebuild` writes.
+import assert from 'node:assert/strict'
+import { cpSync, readFileSync, readdirSync, rmSync } from 'node:fs'
+import { runCommand } from './lib/command'
+import { expo } from './lib/expo'
+
+const SCRATCH = 'dist/prebuild'
+const NOT_FOR_RELEASE = ['ESEMPIO', 'Sample notices', '/feed.jsonl', '127.0.0.1', 'example.org/calendario']
+
+function checkBundle(platform: string): void {
+  const folder = `dist/${platform}/_expo/static/js/${platform}`
+  const code = readdirSync(folder)
+    .filter((name) => !name.endsWith('.map'))
+    .map((name) => readFileSync(`${folder}/${name}`, 'latin1'))
+    .join('')
+  assert(
+    code.includes('ondata/liberiamoli-tutti/main/scioperi'),
+    `the ${platform} bundle lacks the calendar's address`,
+  )
+  for (const text of NOT_FOR_RELEASE) assert(!code.includes(text), `the ${platform} bundle holds "${text}"`)
+}
+
+async function checkNativeProjects(): Promise<void> {
+  // Prebuild edits package.json, so it runs on a copy.
+  rmSync(SCRATCH, { recursive: true, force: true })
+  for (const name of ['app.config.ts', 'package.json', 'assets'])
+    cpSync(name, `${SCRATCH}/${name}`, { recursive: true })
+  await expo(['prebuild', '--no-install'], { EXPO_NO_GIT_STATUS: '1' }, SCRATCH)
+  const read = (path: string) => readFileSync(`${SCRATCH}/${path}`, 'utf8')
+
+  const permissions = [
+    ...read('android/app/src/main/AndroidManifest.xml').matchAll(
+      /<uses-permission [^>]*?permission\.(\w+)[^>]*>/g,
+    ),
+  ]
+    .filter(([tag]) => !tag.includes('tools:node="remove"'))
+    .map(([, name]) => name)
+  assert.deepEqual(permissions.sort(), ['INTERNET', 'SCHEDULE_EXACT_ALARM', 'VIBRATE'])
+  assert.doesNotMatch(read('ios/ItalyStrikeCalendar/ItalyStrikeCalendar.entitlements'), /aps-environment/)
+  const info = read('ios/ItalyStrikeCalendar/Info.plist')
+  assert.doesNotMatch(info, /UsageDescription|remote-notification/)
+  assert.match(info, /BGTaskSchedulerPermittedIdentifiers/)
+  rmSync(SCRATCH, { recursive: true })
+}
+
+runCommand(async () => {
+  for (const platform of ['web', 'ios', 'android']) checkBundle(platform)
+  await checkNativeProjects()
+  console.log(
+    'The bundles hold no sample or local address, and the native projects ask only for what is used.',
+  )
+})

@@ -1,0 +1,36 @@
+// Regenerates the README's screenshots from the web build, on sample notices.
+import { chromium } from '@playwright/test'
+import { parseDay } from '@/lib/time/days'
+import { romeInstant } from '@/lib/time/rome'
+import { MILAN_COMMUTER, redirectFeed, seedPreferences } from './lib/appPage'
+import { launchOptions } from './lib/chromium'
+import { runCommand } from './lib/command'
+import { ensureWebBuild } from './lib/expo'
+import { sampleNotices, toFeed } from './lib/samples'
+import { listen, sendFeed, staticFiles } from './lib/servers'
+
+const DAY = parseDay('2027-03-12')
+const SCREENS = { today: '/', strike: '/strike/9005', upcoming: '/upcoming', map: '/map' }
+
+runCommand(async () => {
+  const app = await listen(staticFiles(await ensureWebBuild()))
+  const calendar = await listen((request, response) =>
+    sendFeed(request, response, toFeed(sampleNotices(DAY))),
+  )
+  const browser = await chromium.launch(launchOptions)
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 1.5,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Rome',
+  })
+  await redirectFeed(context, calendar.url)
+  await seedPreferences(context, MILAN_COMMUTER)
+  await context.clock.setFixedTime(romeInstant(DAY, 17 * 60 + 35))
+  const page = await context.newPage()
+  for (const [name, path] of Object.entries(SCREENS)) {
+    await page.goto(app.url + path, { waitUntil: 'networkidle' })
+    await page.screenshot({ path: `docs/screenshots/${name}.png` })
+  }
+  await Promise.all([browser.close(), app.close(), calendar.close()])
+})
