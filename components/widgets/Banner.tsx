@@ -121,5 +121,12 @@ const styles = StyleSheet.create({
   pill: { gap: space.tight, paddingHorizontal: space.small, paddingVertical: space.tight },
   dot: { width: 6, height: 6, borderRadius: 3 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small, marginTop: 32 },
-  fact: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: space.hair, padding: space.small },
+  fact: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    gap: space.hair,
+    paddingHorizontal: space.tight,
+    paddingVertical: space.small,
+  },
 })

@@ -34,6 +34,10 @@ test("the age is the data's, and strikes are known no further than its last noti
   expect(freshnessOf(saved(recordsOf({})), NOW).knownUntil).toBe(FRIDAY + 30)
 })
 
+test('a file that is old when first fetched is not called fresh', () => {
+  expect(freshnessOf(saved(feedOf({ first: FRIDAY - 50 })), NOW).ageInDays).toBe(60)
+})
+
 test('a refresh is due after 15 minutes, and after the clock is set back', () => {
   expect([15, 16, -1].map((minutes) => isDue(saved('[]'), NOW + minutes * MINUTE))).toEqual([
     false,

@@ -17,7 +17,7 @@ export type Freshness = {
   doubt: Doubt | null
   /** The last day for which the absence of a strike means something. */
   knownUntil: Day
-  /** Whole days since the file last changed, as far as this device has seen. */
+  /** Whole days since the file last changed, as far as this device can tell. */
   ageInDays: number
 }
 
@@ -46,11 +46,13 @@ export function freshnessOf({ snapshot, sync }: SavedFeed, now: Instant): Freshn
   ) {
     doubt = 'sourceStalled'
   }
+  // A file that was already old when first seen gives its age away: a fresh one always looks some days ahead.
+  const latestPossibleDay = (snapshot.lastNoticeDay ?? Infinity) - DAYS_OF_NOTICE
   const horizon = romeDay(isCalendar ? changedAt : fetchedAt) + DAYS_PUBLISHED_AHEAD
   return {
     doubt,
     knownUntil: Math.min(horizon, isCalendar ? (snapshot.lastNoticeDay ?? snapshot.readOn) : Infinity),
-    ageInDays: Math.max(today - romeDay(changedAt), 0),
+    ageInDays: Math.max(today - Math.min(romeDay(changedAt), latestPossibleDay), 0),
   }
 }
 
