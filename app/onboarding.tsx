@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button'
 import { layout } from '@/components/ui/layout'
 import { TabFrame, Title, useContentStyle } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
+import { StorageNote } from '@/components/widgets/DataNotes'
 import { colours, space } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
 import { askPermission } from '@/lib/reminders/actions'
@@ -52,6 +53,7 @@ export default function OnboardingScreen() {
         </Text>
         <Title>{t(`onboarding.${name}Title`)}</Title>
         <Text muted>{t(`onboarding.${name}Hint`)}</Text>
+        <StorageNote />
         <Picker />
       </ScrollView>
       <View style={[layout.divided, styles.bar, { paddingBottom: bottom + space.gap }]}>

@@ -7,7 +7,7 @@ export default function TabsLayout() {
   // Preferences that failed to load do not make a first run: Today says what happened.
   const isFirstRun = useStore(
     preferencesStore,
-    ({ value, problem }) => !value.onboarded && (problem === null || problem === 'unsaved'),
+    ({ value, problem }) => !value.onboarded && problem !== 'unreadable' && problem !== 'newer',
   )
   return isFirstRun ? <Redirect href="/onboarding" /> : <AppTabs />
 }

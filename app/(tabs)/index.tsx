@@ -66,7 +66,14 @@ export default function TodayScreen() {
         maxToRenderPerBatch={4}
         ListHeaderComponent={header}
         ListFooterComponent={
-          freshness && <NextStrike next={today.next} day={today.day} knownUntil={freshness.knownUntil} />
+          freshness && (
+            <NextStrike
+              next={today.next}
+              asideTomorrow={today.asideTomorrow}
+              day={today.day}
+              knownUntil={freshness.knownUntil}
+            />
+          )
         }
         contentContainerStyle={useContentStyle()}
         refreshControl={usePullToRefresh()}

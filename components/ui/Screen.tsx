@@ -1,7 +1,7 @@
 import { BlurView } from 'expo-blur'
 import { LinearGradient } from 'expo-linear-gradient'
 import { useState, type ReactNode } from 'react'
-import { RefreshControl, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { RefreshControl, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colours, space } from '@/constants/theme'
 import { tapFeedback } from '@/lib/platform/haptics'
@@ -10,13 +10,14 @@ import { layout } from './layout'
 import { Text } from './Text'
 
 /** Padding that keeps scrolled content clear of the system's bars. A header already clears the top one. */
-export function useContentStyle(hasHeader = false): StyleProp<ViewStyle> {
+export function useContentStyle(hasHeader = false): ViewStyle {
   const { top, bottom } = useSafeAreaInsets()
-  return [
+  // One object, since the bottom sheet's list throws on an array of three.
+  return StyleSheet.flatten([
     layout.column,
     layout.content,
     { paddingTop: (hasHeader ? 0 : top) + space.gutter, paddingBottom: bottom + space.section },
-  ]
+  ])
 }
 
 export function usePullToRefresh() {

@@ -3,32 +3,39 @@ import { Card } from '@/components/ui/Card'
 import { Row } from '@/components/ui/Row'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
+import type { Stoppage } from '@/lib/strikes/stoppages'
 import type { Today } from '@/lib/strikes/today'
 import type { Day } from '@/lib/time/days'
 import { dayText } from '@/lib/wording/dates'
 import { stoppageSentences } from '@/lib/wording/stoppages'
 
-export const NextStrike = memo(function NextStrike({
-  next,
-  day,
-  knownUntil,
-}: Pick<Today, 'next' | 'day'> & { knownUntil: Day }) {
+function ComingRow({ stoppage, today }: { stoppage: Stoppage; today: Day }) {
   const wording = useWording()
   const { t } = wording
-  if (!next && knownUntil <= day) return null
+  const isTomorrow = stoppage.day === today + 1
+  return (
+    <Row
+      icon={stoppage.miss ? 'info' : isTomorrow ? 'warning' : 'calendar'}
+      title={isTomorrow ? t('today.tomorrow') : t('today.next', { day: dayText(wording, stoppage.day) })}
+      subtitle={stoppageSentences(wording, stoppage)
+        .map(({ text }) => text)
+        .slice(0, 2)
+        .join('\n')}
+      onPress={() => openStrike(stoppage.strikes[0].id)}
+    />
+  )
+}
+
+type Props = Pick<Today, 'next' | 'asideTomorrow' | 'day'> & { knownUntil: Day }
+
+export const NextStrike = memo(function NextStrike({ next, asideTomorrow, day, knownUntil }: Props) {
+  const wording = useWording()
   return (
     <Card>
-      {next ? (
-        <Row
-          icon={next.day === day + 1 ? 'warning' : 'calendar'}
-          title={
-            next.day === day + 1 ? t('today.tomorrow') : t('today.next', { day: dayText(wording, next.day) })
-          }
-          subtitle={stoppageSentences(wording, next)[0]?.text}
-          onPress={() => openStrike(next.strikes[0].id)}
-        />
-      ) : (
-        <Row icon="calendar" title={t('today.noneAhead', { day: dayText(wording, knownUntil) })} />
+      {asideTomorrow && <ComingRow stoppage={asideTomorrow} today={day} />}
+      {next && <ComingRow stoppage={next} today={day} />}
+      {!next && knownUntil > day && (
+        <Row icon="calendar" title={wording.t('today.noneAhead', { day: dayText(wording, knownUntil) })} />
       )}
     </Card>
   )

@@ -82,6 +82,13 @@ test.each([
   ],
 ])('at 16:00, a strike %s', (_name, samples, text) => expect(card(samples, '16:00')).toBe(text))
 
+test("last night's strike is mentioned until 03:00, also before today's", () => {
+  const samples = [{ ...WITH_WINDOW, first: FRIDAY - 1 }, { text: 'dalle 18 alle 22' }]
+  expect(card(samples, '00:20')).toBe(
+    'strike | Running until 18:00 | Last night’s strike may still affect it.',
+  )
+})
+
 test('unknown hours are said to be so', () => {
   expect(card([{ text: '4 ore' }], '10:00')).toMatch(
     /^strike \| Exact hours unknown: may be at risk until 15:00/,
@@ -112,6 +119,7 @@ describe('the lines that a strike reaches', () => {
     ["Brescia's metro", { company: 'METRO BRESCIA SRL', area: 'BRESCIA' }, 'brescia-m'],
     ["an operator's cleaners", { ...ATAC, company: 'APPALTO PULIZIE ATAC' }, ''],
     ['ATAC less its metro', { ...ATAC, text: '24 ore, esclusa la metropolitana' }, ''],
+    ['ATAC less its metro lines', { ...ATAC, text: '24 ore, escluse le linee metropolitane' }, ''],
     ['ATAC less two lines', { ...ATAC, text: '24 ore, escluse la metro C e la linea B1' }, 'rome-a rome-b'],
     ['Trenitalia', RAIL, 'naples-2'],
     ['RFI', { ...RAIL, company: 'RFI' }, 'naples-2'],

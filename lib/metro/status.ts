@@ -31,6 +31,8 @@ export type LineState = {
   segments: Segment[]
   /** Today's scheduled strikes. */
   today: LineStrike[]
+  /** Yesterday's strike ran to the end of service, which may not have come yet. */
+  lastNight: boolean
   /** The next day with a strike, with its hours if that is tomorrow. */
   next: { day: Day; segments: Segment[] } | null
 }
@@ -108,14 +110,12 @@ export function lineState(strikes: readonly Strike[], line: MetroLine, now: Inst
   const segments = segmentsOn(lanes(today), day)
 
   const runningOn = scheduled.filter(({ strike }) => strike.lastDay > day && strike.firstDay <= day + 1)
-  let phase: LinePhase =
-    today.length > 0 ? strikePhase(runningOn, segments, now) : { status: 'runs', reason: 'quiet' }
-  if (today.length === 0) {
-    const revoked = matches.filter(({ strike }) => strike.status === 'revoked')
-    const lastNight =
-      romeMinutes(now) < NIGHT_ENDS && segmentsOn(lanes(scheduled), day - 1).at(-1)?.toServiceEnd
-    if (lastNight) phase = { status: 'runs', reason: 'lastNight' }
-    else if (touching(revoked, day).length > 0) phase = { status: 'revoked', reason: 'calledOff' }
-  }
-  return { line, phase, day, segments, today, next: nextStrikeDay(scheduled, day) }
+  const lastNight =
+    romeMinutes(now) < NIGHT_ENDS && segmentsOn(lanes(scheduled), day - 1).at(-1)?.toServiceEnd === true
+  const isCalledOff = () => touching(matches, day).some(({ strike }) => strike.status === 'revoked')
+
+  let phase: LinePhase = { status: 'runs', reason: lastNight ? 'lastNight' : 'quiet' }
+  if (today.length > 0) phase = strikePhase(runningOn, segments, now)
+  else if (!lastNight && isCalledOff()) phase = { status: 'revoked', reason: 'calledOff' }
+  return { line, phase, day, segments, today, lastNight, next: nextStrikeDay(scheduled, day) }
 }

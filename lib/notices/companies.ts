@@ -51,6 +51,7 @@ const readName = memoByKey((name: string) => {
   for (let at = 0; at < starts.length; at++) {
     const phrase = longestPhrase(traitPhrases, starts, at)
     if (phrase) traits.push(phrase.value)
+    else if (words[at]!.includes('cargo')) traits.push('freight')
   }
   const isPhrase = STANDS_FOR_MANY.test(words.join(' '))
   const says = (start: string) => words.some((word) => word.startsWith(start))

@@ -55,6 +55,7 @@ describe('who strikes', () => {
 
   test.each([
     [rail, 'ESEMPIO CARGO'],
+    ['Trasporto aereo', 'ESEMPIOCARGO'],
     ['Trasporto aereo', 'ESEMPIO TRAVEL RETAIL'],
     ['Elicotteri', 'ESEMPIO'],
     ['Appalti ferroviari', 'ESEMPIO'],

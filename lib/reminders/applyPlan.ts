@@ -1,6 +1,6 @@
 import type { Instant } from '@/lib/time/days'
 import type { NotificationScheduler } from './localScheduler'
-import type { Message } from './model'
+import { reminderName, type Message } from './model'
 import { MAX_PENDING, type Plan } from './plan'
 
 /**
@@ -14,13 +14,16 @@ export async function matchPending(
   rearm = false,
 ): Promise<void> {
   const pending = await scheduler.listPending()
-  const kept = wanted.filter(({ id, fireAt }) => fireAt > now || pending.includes(id)).slice(0, MAX_PENDING)
+  // One that the system is late with stays. If its text has changed meanwhile, the new text is shown at once.
+  const isWaiting = (fireAt: Instant) => pending.some((id) => id.startsWith(`${reminderName(fireAt)}:`))
+  const kept = wanted.filter(({ fireAt }) => fireAt > now || isWaiting(fireAt)).slice(0, MAX_PENDING)
   for (const id of pending) {
     if (!kept.some((notification) => notification.id === id)) await scheduler.cancel(id)
   }
   for (const { id, fireAt, title, body, strikeId } of kept) {
-    if (fireAt > now && (rearm || !pending.includes(id)))
-      await scheduler.schedule(id, fireAt, title, body, strikeId)
+    const isDue = fireAt <= now
+    if (!pending.includes(id) || (rearm && !isDue))
+      await scheduler.schedule(id, isDue ? null : fireAt, title, body, strikeId)
   }
 }
 

@@ -27,11 +27,17 @@ export const savedRemindersSchema = z.object({
   removed: z
     .array(z.object({ strikeId: z.string(), kind: reminderSchema.shape.kind, strikeDay: z.int() }))
     .default([]),
-  /** The strikes of the last plan, each with its first day. Null before the first plan. */
-  seen: z.array(z.string()).nullable().default(null),
+  /** The scheduled strikes of the last plan, and how far each reached. Null before the first plan. */
+  seen: z
+    .array(z.object({ id: z.string(), start: z.number(), end: z.number(), modes: z.number() }))
+    .nullable()
+    .default(null),
   /** News that is saved before it is shown, so that a kill in between cannot lose it. */
   outbox: z.array(messageSchema).default([]),
 })
 export type SavedReminders = z.infer<typeof savedRemindersSchema>
 
 export const isDefault = ({ kind }: Reminder): boolean => kind === 'evening' || kind === 'morning'
+
+/** What the id of a reminder's notification starts with, before the hash of its text. */
+export const reminderName = (fireAt: number): string => `reminder:${fireAt}`

@@ -1,13 +1,20 @@
 // What the user must hear at once: strikes called off, and strikes that arrived after their reminders.
 import type { Filters, Strike } from '@/lib/strikes/model'
 import { stillOnAfter } from '@/lib/strikes/notices'
-import { stoppageKey } from '@/lib/strikes/stoppages'
+import { siblingsOf } from '@/lib/strikes/stoppages'
 import type { Instant } from '@/lib/time/days'
-import { isDefault, type Reminder } from './model'
-import { endForUser } from './times'
+import { romeDay } from '@/lib/time/rome'
+import { isDefault, type Reminder, type SavedReminders } from './model'
+import { dayForUser, disruptsRestOfDay, endForUser } from './times'
 
-/** A strike that moves to another day is as new as one never seen. */
-export const seenKey = (strike: Strike): string => `${strike.id}@${strike.firstDay}`
+type Seen = NonNullable<SavedReminders['seen']>
+
+export const seenAs = ({ id, startAt, endAt, modes }: Strike): Seen[number] => ({
+  id,
+  start: Date.parse(startAt),
+  end: Date.parse(endAt),
+  modes: modes.length,
+})
 
 export type Revocations = { revoked: Strike[]; stillOn: Strike[] }
 
@@ -27,25 +34,35 @@ export function revocations(
   return { revoked, stillOn: stillOnAfter(revoked, strikes, filters).filter(isUnfinished) }
 }
 
-/** New, unfinished strikes with default reminders of which none is still to come. */
+/** Another union's notice, or an edit, is news only if it adds hours or transport. */
+function isKnown(strike: Strike, strikes: Strike[], seen: Seen): boolean {
+  const { start, end, modes } = seenAs(strike)
+  const ids = siblingsOf(strike, strikes).map(({ id }) => id)
+  return seen.some(
+    (one) => ids.includes(one.id) && one.start <= start && one.end >= end && one.modes >= modes,
+  )
+}
+
+/** New, unfinished strikes with no default reminder still to come for their next day. */
 export function lateStrikes(
   withDefaults: Strike[],
   reminders: Reminder[],
-  seen: string[] | null,
+  seen: Seen | null,
   filters: Filters,
   now: Instant,
 ): Strike[] {
   if (!seen) return []
-  const known = new Set(seen)
-  // Another union's notice for a stoppage that the user has heard of is no news.
-  const knownStoppages = new Set(withDefaults.filter((strike) => known.has(seenKey(strike))).map(stoppageKey))
-  return withDefaults.filter(
-    (strike) =>
-      !knownStoppages.has(stoppageKey(strike)) &&
-      endForUser(strike, filters) > now &&
-      !reminders.some(
-        (reminder) =>
-          reminder.strikeId === strike.id && isDefault(reminder) && Date.parse(reminder.fireAt) > now,
-      ),
-  )
+  const today = romeDay(now)
+  return withDefaults.filter((strike) => {
+    if (strike.firstDay > today + 1 || endForUser(strike, filters) <= now) return false
+    const day = dayForUser(strike, filters, disruptsRestOfDay(strike, filters, now) ? today : today + 1)
+    const willRing = reminders.some(
+      (reminder) =>
+        reminder.strikeId === strike.id &&
+        isDefault(reminder) &&
+        reminder.strikeDay === day &&
+        Date.parse(reminder.fireAt) > now,
+    )
+    return !willRing && !isKnown(strike, withDefaults, seen)
+  })
 }

@@ -22,6 +22,7 @@ import { beforeStartReminder, customReminder } from './times'
 
 const MONDAY = at('10:00', FRIDAY - 4)
 const M1 = { followedLineIds: ['milan-m1'] }
+const EVE = { ...GENERAL, text: "24 ore, ferrovie dalle 21 dell'11/3 alle 21 del 12/3" }
 
 function plan(samples, { preferences, saved, ...rest } = {}) {
   return planReminders({
@@ -49,7 +50,6 @@ const times = ({ notifications }) =>
 const news = ({ saved }) => saved.outbox.map(({ title, body }) => `${title}\n${body}`)
 
 describe('default reminders', () => {
-  const EVE = { ...GENERAL, text: "24 ore, ferrovie dalle 21 dell'11/3 alle 21 del 12/3" }
   test.each([
     ['the evening before and the morning', [{}], {}, ['-1 20:00', '0 07:00']],
     ["the user's own times", [{}], { eveningTime: '18:30', morningTime: '06:15' }, ['-1 18:30', '0 06:15']],
@@ -105,6 +105,12 @@ describe('default reminders', () => {
     })
   })
 
+  test('the evening before its second day, an overnight strike says that it starts tonight', () => {
+    const { title, body } = plan([{ ...RAIL, last: FRIDAY + 1, text: 'dalle 21 alle 21' }]).notifications[2]
+    expect(title).toBe('Strike today')
+    expect(body).toMatch(/^Trains: TRENITALIA \(all Italy\), from 21:00\.\nSat 13 Mar · Trains/)
+  })
+
   test('without permission they are saved as disabled', () => {
     const { notifications, saved } = plan([{}], { permitted: false })
     expect([notifications, saved.reminders.map(({ enabled }) => enabled)]).toEqual([[], [false, false]])
@@ -126,6 +132,28 @@ describe("the user's own reminders", () => {
     expect(
       times(plan([{ first: FRIDAY + 21, text: 'dalle 11 alle 15' }], { preferences: off, saved })),
     ).toEqual(['19 18:00', '21 10:30'])
+  })
+
+  test("stay put when a general strike only gains its trains' eve, and speak of the user's own day", () => {
+    const own = { reminders: [customReminder(strikesOf(GENERAL)[0], at('12:00', FRIDAY - 1))] }
+    const result = plan([EVE], { preferences: { ...off, ...M1, sectors: ['metro'] }, saved: own })
+    expect(times(result)).toEqual(['-1 12:00'])
+    expect(result.notifications[0]).toMatchObject({
+      title: 'Strike tomorrow',
+      body: expect.stringMatching(/^M1: General strike/),
+    })
+  })
+
+  test('are not moved into the past', () => {
+    expect(
+      times(
+        plan([{ first: FRIDAY - 2, text: 'dalle 19 alle 23' }], {
+          preferences: off,
+          saved,
+          now: at('20:00', FRIDAY - 4),
+        }),
+      ),
+    ).toEqual(['-2 18:00', '-2 18:30'])
   })
 
   test('wait silently while their strike is out of the feed', () => {
@@ -177,10 +205,40 @@ describe('news', () => {
     expect(news(first)).toEqual([
       'Strike just announced\nFri 12 Mar · Metro, Buses, Trams: ATM MILANO (Milan), 09:00–13:00.',
     ])
-    expect(news(plan([ATAC, {}, {}], { ...options, saved: { ...first.saved, outbox: [] } }))).toEqual([])
+    expect(
+      news(
+        plan([ATAC, { text: 'dalle 9 alle 12' }, { text: 'dalle 9 alle 13' }], {
+          ...options,
+          saved: { ...first.saved, outbox: [] },
+        }),
+      ),
+    ).toEqual([])
   })
 
-  test('but not at the first sync, with a reminder to come, or after its end', () => {
+  test.each([
+    [
+      'another notice with later hours',
+      [{ text: 'dalle 8 alle 12' }],
+      [{ text: 'dalle 8 alle 12' }, { text: 'dalle 18 alle 22' }],
+    ],
+    ['an edit that moves the hours', [{ text: 'dalle 8 alle 12' }], [{ text: 'dalle 18 alle 22' }]],
+    ['an edit that drops an exclusion', [{ ...GENERAL, text: '24 ore, esclusi i trasporti' }], [GENERAL]],
+    [
+      'a strike that starts before its next reminder',
+      [ATAC],
+      [ATAC, { last: FRIDAY + 1, text: 'dalle 14 alle 14' }],
+    ],
+  ])('so is %s', (_name, before, samples) =>
+    expect(news(after(before, samples, { now: at('13:00') }))).toHaveLength(1),
+  )
+
+  test('a traveller hears that the strike is still on, in a region that they do not follow', () => {
+    const sector = { company: 'AZIENDE DEL SETTORE', area: 'LAZIO' }
+    const { saved } = plan([ATAC, sector], { saved: { choices: [{ strikeId: '1', on: true }] } })
+    expect(news(plan([{ ...ATAC, revoked: true }, sector], { saved }))[0]).toMatch(/^Strike still on/)
+  })
+
+  test('a new strike is no news at the first sync, with a reminder to come, or after its end', () => {
     expect(news(plan([{}], { now: at('07:30') }))).toEqual([])
     expect(news(after([ATAC], [ATAC, {}], { now: at('06:30') }))).toEqual([])
     expect(news(after([ATAC], [ATAC, { text: 'dalle 5 alle 7' }], { now: at('07:30') }))).toEqual([])
@@ -209,6 +267,14 @@ describe('pending notifications', () => {
     for (const now of [MONDAY, at('20:30', FRIDAY - 1)])
       await matchPending(scheduler, plan([{}], { now }).notifications, now)
     for (const call of calls) expect(call).not.toHaveBeenCalled()
+  })
+
+  test('that are overdue, and whose text has changed, are shown at once', async () => {
+    const scheduler = createLocalScheduler(() => MONDAY)
+    await matchPending(scheduler, plan([{}]).notifications, MONDAY)
+    const now = at('07:10')
+    await matchPending(scheduler, plan([{}, AIR], { now }).notifications, now)
+    expect([scheduler.pending(), scheduler.fired().map(({ title }) => title)]).toEqual([[], ['Strike today']])
   })
 
   test('are replaced when the language changes', async () => {

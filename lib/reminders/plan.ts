@@ -9,7 +9,7 @@ import { romeDay } from '@/lib/time/rome'
 import { lateMessage, reminderMessage, revocationMessage } from '@/lib/wording/notifications'
 import type { Wording } from '@/lib/wording/wording'
 import { isDefault, type Message, type Reminder, type SavedReminders } from './model'
-import { lateStrikes, revocations, seenKey } from './news'
+import { lateStrikes, revocations, seenAs } from './news'
 import { defaultReminders, hasDefaultReminders, rescheduled } from './times'
 
 /** iOS keeps only 64 pending notifications for an app. */
@@ -52,7 +52,7 @@ function wantedReminders(
   const chosen = saved.reminders.flatMap((reminder) => {
     const strike = byId.get(reminder.strikeId)
     if (isDefault(reminder) || strike?.status === 'revoked') return []
-    return strike ? rescheduled(reminder, strike, zone) : reminder
+    return strike ? rescheduled(reminder, strike, zone, now) : reminder
   })
   const nameOf = (strike: Strike | undefined, { kind, strikeDay }: Pick<Reminder, 'kind' | 'strikeDay'>) =>
     strike && `${stoppageKey(strike)}|${kind}|${strikeDay}`
@@ -113,7 +113,7 @@ export function planReminders(input: PlanInput): Plan {
       reminders,
       choices: withRecentOrphans(saved.choices, byId),
       removed: withRecentOrphans(saved.removed, byId),
-      seen: strikes.map(seenKey),
+      seen: strikes.filter(({ status }) => status === 'scheduled').map(seenAs),
       outbox: permitted ? [...saved.outbox, ...news] : [],
     },
   }

@@ -22,17 +22,26 @@ async function ensureChannel(): Promise<void> {
   })
 }
 
-function permissionFrom({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): Permission {
-  if (granted) return 'granted'
-  return canAskAgain ? 'undetermined' : 'denied'
+// Android reports "never asked" and a first "Don't allow" alike, so the app remembers a refusal itself.
+let wasRefused = false
+
+async function getPermission(): Promise<Permission> {
+  const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync()
+  if (!granted) return canAskAgain && !wasRefused ? 'undetermined' : 'denied'
+  const channel =
+    process.env.EXPO_OS === 'android' ? await Notifications.getNotificationChannelAsync(CHANNEL) : null
+  return status === 'granted' && channel?.importance !== Notifications.AndroidImportance.NONE
+    ? 'granted'
+    : 'denied'
 }
 
 export const scheduler: NotificationScheduler = {
   rings: true,
-  getPermission: async () => permissionFrom(await Notifications.getPermissionsAsync()),
+  getPermission,
   async requestPermission() {
     await ensureChannel()
-    return permissionFrom(await Notifications.requestPermissionsAsync())
+    wasRefused = !(await Notifications.requestPermissionsAsync()).granted
+    return getPermission()
   },
   async schedule(id, fireAt, title, body, strikeId) {
     await ensureChannel()

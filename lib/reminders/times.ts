@@ -8,8 +8,9 @@ import { lanesOf } from '@/lib/strikes/lanes'
 import type { Filters, Strike } from '@/lib/strikes/model'
 import { extentOf } from '@/lib/strikes/spans'
 import { siblingsOf } from '@/lib/strikes/stoppages'
-import { segmentsOn } from '@/lib/strikes/timeline'
+import { isWindow, nextDayOf, segmentsOn } from '@/lib/strikes/timeline'
 import { MINUTE, parseMinutes, type Day, type Instant } from '@/lib/time/days'
+import { romeDay } from '@/lib/time/rome'
 import type { Reminder, SavedReminders } from './model'
 
 /** The user's own lanes, or all of them for a strike that the user picked although it misses them. */
@@ -17,6 +18,18 @@ function remindedLanes(strike: Strike, filters: Filters) {
   const own = travelLanes(concernOf(strike, filters))
   return own.length > 0 ? own : lanesOf(strike)
 }
+
+/** The first day from `today` on which a strike disrupts the user. */
+export function dayForUser(strike: Strike, filters: Filters, today: Day): Day {
+  const day = nextDayOf(remindedLanes(strike, filters), today - 1)
+  return day === Infinity ? Math.min(Math.max(strike.firstDay, today), strike.lastDay) : day
+}
+
+/** Whether a strike still disrupts the user between an instant and that day's midnight. */
+export const disruptsRestOfDay = (strike: Strike, filters: Filters, from: Instant): boolean =>
+  segmentsOn(remindedLanes(strike, filters), romeDay(from)).some(
+    (segment) => segment.end > from && !isWindow(segment),
+  )
 
 export function endForUser(strike: Strike, filters: Filters): Instant {
   const spans = remindedLanes(strike, filters).flatMap((lane) => lane.service.spans)
@@ -38,12 +51,15 @@ export function hasDefaultReminders(
   )
 }
 
+/** A general strike that gains or loses its trains' eve has not moved. */
+const mainDay = (strike: Strike) => (strike.sector === 'general' ? strike.lastDay : strike.firstDay)
+
 function reminderFor(
   strike: Strike,
   kind: Reminder['kind'],
   name: number,
   fireAt: Instant,
-  strikeDay = strike.firstDay,
+  strikeDay = mainDay(strike),
 ): Reminder {
   return {
     id: `${strike.id}:${kind}:${name}`,
@@ -88,11 +104,12 @@ export function defaultReminders(
 }
 
 /** A reminder that the user set, after its strike may have moved. A custom one keeps its time of day. */
-export function rescheduled(reminder: Reminder, strike: Strike, zone: DeviceZone): Reminder {
+export function rescheduled(reminder: Reminder, strike: Strike, zone: DeviceZone, now: Instant): Reminder {
   if (reminder.offsetMinutes !== null) return beforeStartReminder(strike, reminder.offsetMinutes)
-  const days = strike.firstDay - reminder.strikeDay
+  const days = mainDay(strike) - reminder.strikeDay
+  if (days === 0) return reminder
   const fireAt = Date.parse(reminder.fireAt)
-  return days === 0
-    ? reminder
-    : customReminder(strike, zone.instantAt(zone.dayAt(fireAt) + days, zone.minutesAt(fireAt)))
+  const moved = zone.instantAt(zone.dayAt(fireAt) + days, zone.minutesAt(fireAt))
+  // Moving it into the past would silence it.
+  return customReminder(strike, moved > now ? moved : fireAt)
 }

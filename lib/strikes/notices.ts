@@ -14,12 +14,19 @@ export const isShortNotice = ({ announcedAt, firstDay }: Strike): boolean =>
 function stopsSameService(a: Strike, b: Strike, filters: Filters): boolean {
   const sameDays = a.firstDay <= b.lastDay && b.firstDay <= a.lastDay
   const sameArea =
-    a.scope === 'national' || b.scope === 'national' || intersects(a.regionCodes, b.regionCodes)
+    [a, b].some(({ scope, unplaced }) => scope === 'national' || unplaced) ||
+    intersects(a.regionCodes, b.regionCodes)
   if (!sameDays || !sameArea || !intersects(a.modes, b.modes)) return false
   if (a.companyName.toUpperCase() === b.companyName.toUpperCase() || intersects(a.operatorIds, b.operatorIds))
     return true
+  if (
+    b.sectorWide &&
+    !b.indirect &&
+    !b.exclusions.some(({ operatorIds }) => intersects(operatorIds, a.operatorIds))
+  )
+    return true
   // A sector's strike overlaps many others, and only the user's own are worth naming.
-  return (a.sectorWide || b.sectorWide) && stopsTravel(concernOf(b, filters))
+  return a.sectorWide && stopsTravel(concernOf(b, filters))
 }
 
 /** The scheduled notices that keep the services of some revoked ones on strike. */

@@ -41,16 +41,18 @@ function missOf({ strike, modesNearby, lines }: Concern): Miss {
   return strike.limitedTo ? 'limited' : 'otherModes'
 }
 
+/** Direct notices on the user's own lanes lead a stoppage, then indirect ones. */
+const weight = ({ concern, lanes }: { concern: Concern; lanes: Lane[] }) =>
+  lanes.length === 0 ? 0 : concern.strike.indirect ? 1 : 2
+
 /** The stoppage that some notices make on a day, for a user. */
 export function stoppageOf(strikes: Group<Strike>, filters: Filters, day: Day): Stoppage {
   const concerns = strikes.map((strike) => concernOf(strike, filters))
   const onThisDay = (strike: Strike, lanes: Lane[]) => lanes.filter((lane) => strikesOnDay(strike, lane, day))
   const own = concerns
     .map((concern) => ({ concern, lanes: onThisDay(concern.strike, travelLanes(concern)) }))
-    .sort(
-      (a, b) =>
-        b.lanes.length - a.lanes.length || b.concern.strike.modes.length - a.concern.strike.modes.length,
-    )
+
+    .sort((a, b) => weight(b) - weight(a) || b.concern.strike.modes.length - a.concern.strike.modes.length)
   const lead = own[0]!
   const isOwn = lead.lanes.length > 0
   const lanes = isOwn

@@ -127,6 +127,25 @@ describe('the banner', () => {
     expect(until({ last: FRIDAY + 40 })).toBe(at('24:00', FRIDAY + 40))
   })
 
+  test('it promises no window that another strike takes away', () => {
+    const window = (...samples) => readToday(strikesOf(...samples), filtersOf(M1), at('15:30')).verdict.window
+    expect(window(WITH_WINDOW)).toMatchObject({ end: at('18:00') })
+    expect(window(WITH_WINDOW, { ...ALL_LOCAL, text: 'dalle 14 alle 19 senza fasce di garanzia' })).toBeNull()
+  })
+
+  test('a direct notice outranks an indirect one of the same company', () => {
+    const firm = { ...AIR, company: 'VOLAESEMPIO' }
+    expect(banner([firm, { ...firm, text: '24 ore dei piloti' }], {})).toMatch(/^direct/)
+  })
+
+  test("tomorrow's indirect strike is not passed over", () => {
+    const strikes = strikesOf({ ...AIR, company: 'ESEMPIO HANDLING', first: FRIDAY + 1 })
+    expect(readToday(strikes, filtersOf(), at('10:00'))).toMatchObject({
+      next: null,
+      asideTomorrow: { miss: 'indirect' },
+    })
+  })
+
   test('a postponed record is listed, but raises no banner', () => {
     const { strikes } = readFeed(recordsOf({ status: 'postponed' }), 0)
     expect(readToday(strikes, filtersOf(M1), at('10:00'))).toMatchObject({

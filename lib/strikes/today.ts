@@ -1,9 +1,11 @@
 // Everything that the Today screen says, from saved strikes, the user's filters and the time.
 import { linesWithIds } from '@/constants/metroLines'
+import { intersects } from '@/lib/lists'
 import { lineState, type LineState } from '@/lib/metro/status'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import { concernOf, stopsTravel, travelLanes } from './concern'
+import type { Lane } from './lanes'
 import { LOCAL_MODES, MODES, type Filters, type Mode, type Strike } from './model'
 import { occurrences } from './spans'
 import { isScheduled, stoppagesOn, type Stoppage } from './stoppages'
@@ -36,6 +38,8 @@ export type Today = {
   modes: { mode: Mode; state: ModeState }[]
   /** The next stoppage that stops the user's travel. */
   next: Stoppage | null
+  /** Tomorrow's first stoppage, if all of them are indirect or miss the user. */
+  asideTomorrow: Stoppage | null
 }
 
 const endOf = (stoppage: Stoppage) => stoppage.segments.at(-1)?.end ?? romeInstant(stoppage.day + 1)
@@ -47,6 +51,12 @@ function runAround(segments: Segment[], now: Instant): Segment[] {
   while (first > 0 && segments[first - 1]!.end === segments[first]!.start) first--
   while (last >= 0 && segments[last + 1]?.start === segments[last]!.end) last++
   return segments.slice(first, last + 1)
+}
+
+/** A window holds only if no other strike stops the same line, or the same transport. */
+function lanesLike({ lines: [own], modes }: Stoppage, all: Stoppage[]): Lane[] {
+  if (!own) return all.flatMap(({ lanes }) => lanes.filter((lane) => intersects(lane.modes, modes)))
+  return all.flatMap(({ lines }) => lines.find(({ line }) => line === own.line)?.lanes ?? [])
 }
 
 function verdictOf(scheduled: Stoppage[], day: Day, now: Instant): Verdict {
@@ -61,8 +71,6 @@ function verdictOf(scheduled: Stoppage[], day: Day, now: Instant): Verdict {
   const run = runAround(segments, now)
   const [first] = run
   const last = run.at(-1)
-  const [lead] = stoppages
-  const leadSegments = lead!.lines[0] ? segmentsOn(lead!.lines[0].lanes, day) : lead!.segments
   return {
     kind: direct.length > 0 ? 'direct' : 'aside',
     stoppages,
@@ -70,7 +78,10 @@ function verdictOf(scheduled: Stoppage[], day: Day, now: Instant): Verdict {
     start: { at: first?.start ?? now, inWords: first?.fromServiceStart ?? false },
     hasBegun: (first?.start ?? now) <= now,
     until: last ? followed(lanes, segments, last, () => true) : { at: now, inWords: false },
-    window: leadSegments.find((segment) => isWindow(segment) && segment.end > now) ?? null,
+    window:
+      segmentsOn(lanesLike(stoppages[0]!, stoppages), day).find(
+        (segment) => isWindow(segment) && segment.end > now,
+      ) ?? null,
   }
 }
 
@@ -121,12 +132,15 @@ export function readToday(strikes: readonly Strike[], filters: Filters, now: Ins
   const day = romeDay(now)
   const stoppages = stoppagesOn(strikes, filters, day, now)
   const scheduled = stoppages.filter(isScheduled)
+  const next = nextStoppage(strikes, filters, day, now)
   return {
     day,
     verdict: verdictOf(scheduled, day, now),
     stoppages,
     lines: linesWithIds(filters.followedLineIds).map((line) => lineState(strikes, line, now)),
     modes: modeStates(scheduled, filters, day, now),
-    next: nextStoppage(strikes, filters, day, now),
+    next,
+    asideTomorrow:
+      next?.day === day + 1 ? null : (stoppagesOn(strikes, filters, day + 1, now).find(isScheduled) ?? null),
   }
 }

@@ -25,7 +25,11 @@ function windowOwner(wording: Wording, stoppages: Stoppage[]): string | null {
   return stoppages.length > 1 ? modesText(wording, modes) : null
 }
 
-function factsOf(wording: Wording, { verdict, next, day }: Today, { doubt, knownUntil }: Freshness): Fact[] {
+function factsOf(
+  wording: Wording,
+  { verdict, next, asideTomorrow, day }: Today,
+  { doubt, knownUntil }: Freshness,
+): Fact[] {
   const { t } = wording
   const unknown = t('banner.notKnown')
   if (verdict.kind === 'direct') {
@@ -48,7 +52,14 @@ function factsOf(wording: Wording, { verdict, next, day }: Today, { doubt, known
   return [
     {
       label: t('date.tomorrow'),
-      value: next?.day === day + 1 ? t('banner.someStrike') : doubt ? unknown : t('banner.noStrike'),
+      value:
+        next?.day === day + 1
+          ? t('banner.someStrike')
+          : asideTomorrow
+            ? t('banner.asideStrike')
+            : doubt
+              ? unknown
+              : t('banner.noStrike'),
     },
     {
       label: t('banner.nextStrike'),

@@ -41,6 +41,7 @@ export function lineNotes(wording: Wording, state: LineState): string[] {
   const { phase, today, line, next, day } = state
   const operator = operatorName(line)
   const notes = []
+  if (state.lastNight && phase.reason === 'notBegun') notes.push(`${t('line.lastNight')}.`)
   if (phase.status === 'guaranteed' && phase.thenAtRisk) notes.push(t('line.thenAtRisk'))
   if (phase.status === 'strike' && phase.thenGuaranteed) notes.push(t('line.thenGuaranteed'))
   if ('until' in phase) {

@@ -1,8 +1,9 @@
 // Notifications answer the question by themselves: who, which lines, the hours and the windows.
 import hash from '@emotion/hash'
 import { unique } from '@/lib/lists'
-import type { Message, Reminder } from '@/lib/reminders/model'
+import { isDefault, reminderName, type Message, type Reminder } from '@/lib/reminders/model'
 import type { Revocations } from '@/lib/reminders/news'
+import { dayForUser, disruptsRestOfDay } from '@/lib/reminders/times'
 import type { Filters, Strike } from '@/lib/strikes/model'
 import { stoppagesByDay, type DatedStrike } from '@/lib/strikes/stoppages'
 import type { Day, Instant } from '@/lib/time/days'
@@ -43,9 +44,9 @@ function describe(wording: Wording, dated: DatedStrike[], filters: Filters, impl
   return { lines, strikeId: stoppages[0]!.strikes[0].id }
 }
 
-const fromNow = (strike: Strike, now: Instant): DatedStrike => ({
+const fromNow = (strike: Strike, filters: Filters, now: Instant): DatedStrike => ({
   strike,
-  day: Math.max(strike.firstDay, romeDay(now)),
+  day: dayForUser(strike, filters, romeDay(now)),
 })
 
 export function reminderMessage(
@@ -56,15 +57,20 @@ export function reminderMessage(
   deviceDay: Day,
 ): Message {
   const { t } = wording
-  const dated = due.map(({ reminder, strike }) =>
-    reminder.kind === 'custom' ? fromNow(strike, fireAt) : { strike, day: reminder.strikeDay },
-  )
+  const dated = due.flatMap(({ reminder, strike }) => {
+    if (!isDefault(reminder)) return fromNow(strike, filters, fireAt)
+    // At 20:00, "tomorrow, 00:00–21:00" alone would make tonight's trains look safe.
+    const days = disruptsRestOfDay(strike, filters, fireAt)
+      ? [romeDay(fireAt), reminder.strikeDay]
+      : [reminder.strikeDay]
+    return days.map((day) => ({ strike, day }))
+  })
   const day = Math.min(...dated.map((one) => one.day))
   const { lines, strikeId } = describe(wording, dated, filters, day)
   const when = day === deviceDay ? 'today' : day === deviceDay + 1 ? 'tomorrow' : 'later'
   return message(
     wording,
-    `reminder:${fireAt}`,
+    reminderName(fireAt),
     t(`notification.${when}`, { day: dayText(wording, day) }),
     lines,
     strikeId,
@@ -74,7 +80,7 @@ export function reminderMessage(
 export function lateMessage(wording: Wording, strikes: Strike[], filters: Filters, now: Instant): Message {
   const { lines, strikeId } = describe(
     wording,
-    strikes.map((strike) => fromNow(strike, now)),
+    strikes.map((strike) => fromNow(strike, filters, now)),
     filters,
     null,
   )
@@ -101,7 +107,7 @@ export function revocationMessage(
     return message(wording, name, t('notification.revoked'), calledOff, revoked[0]!.id)
   const { lines, strikeId } = describe(
     wording,
-    stillOn.map((strike) => fromNow(strike, now)),
+    stillOn.map((strike) => fromNow(strike, filters, now)),
     filters,
     null,
   )

@@ -13,7 +13,7 @@ jest.mock('expo-notifications/build/NotificationScheduler', () => {
 
 jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
   __esModule: true,
-  default: { setNotificationChannelAsync: jest.fn() },
+  default: { setNotificationChannelAsync: jest.fn(), getNotificationChannelAsync: async () => null },
 }))
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}))
 jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}))
@@ -56,7 +56,8 @@ test('pending ones are listed and cancelled by id', async () => {
 })
 
 test.each([
-  [{ granted: true, canAskAgain: true }, 'granted'],
+  [{ granted: true, status: 'granted' }, 'granted'],
+  [{ granted: true, status: 'denied' }, 'denied'],
   [{ granted: false, canAskAgain: true }, 'undetermined'],
   [{ granted: false, canAskAgain: false }, 'denied'],
 ])('%j is %s', async (status, permission) => {
@@ -64,6 +65,13 @@ test.each([
     .spyOn(require('expo-notifications/build/NotificationPermissions'), 'getPermissionsAsync')
     .mockResolvedValue(status)
   expect(await scheduler.getPermission()).toBe(permission)
+})
+
+test('a refusal is a denial, even where the system would ask again', async () => {
+  const permissions = require('expo-notifications/build/NotificationPermissions')
+  for (const call of ['getPermissionsAsync', 'requestPermissionsAsync'])
+    jest.spyOn(permissions, call).mockResolvedValue({ granted: false, canAskAgain: true })
+  expect([await scheduler.requestPermission(), await scheduler.getPermission()]).toEqual(['denied', 'denied'])
 })
 
 test('the tap that started the app is reported, and then cleared', () => {

@@ -100,6 +100,7 @@ export const de: Translation = {
     knownUntil: 'Bekannt bis',
     noStrike: 'Kein Streik',
     someStrike: 'Streik',
+    asideStrike: 'Siehe unten',
     noneAnnounced: 'Keiner',
   },
   miss: {

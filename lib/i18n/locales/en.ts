@@ -98,6 +98,7 @@ export const en = {
     knownUntil: 'Known until',
     noStrike: 'No strike',
     someStrike: 'Strike',
+    asideStrike: 'See below',
     noneAnnounced: 'None',
   },
   miss: {

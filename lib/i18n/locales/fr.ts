@@ -100,6 +100,7 @@ export const fr: Translation = {
     knownUntil: 'Connu jusqu’au',
     noStrike: 'Pas de grève',
     someStrike: 'Grève',
+    asideStrike: 'Voir plus bas',
     noneAnnounced: 'Aucune',
   },
   miss: {

@@ -80,6 +80,7 @@ export const it: Translation = {
     knownUntil: 'Dati fino a',
     noStrike: 'Nessuno',
     someStrike: 'Sciopero',
+    asideStrike: 'Vedi sotto',
     noneAnnounced: 'Nessuno',
   },
   miss: {

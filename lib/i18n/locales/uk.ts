@@ -102,6 +102,7 @@ export const uk: Translation = {
     knownUntil: 'Відомо до',
     noStrike: 'Без страйку',
     someStrike: 'Страйк',
+    asideStrike: 'Див. нижче',
     noneAnnounced: 'Немає',
   },
   miss: {

@@ -54,13 +54,25 @@ function intoRuns(items: Item[]): { runs: Run[]; rest: Word[] } {
       continue
     }
     const last = runs.at(-1)
+    const namesNobody = !words.some((word) => saysWho(word) && word.meaning.kind !== 'unknown')
+    // "24 ore, ridotto con ordinanza a 4 ore" and "dalle 13 alle 17 anziché dalle 10" keep the newer hours alone.
+    if (
+      last &&
+      namesNobody &&
+      item.hours.kind !== 'dates' &&
+      (has(words, 'reduced') || has(words, 'insteadOf'))
+    ) {
+      if (has(words, 'reduced')) last.hours = [item.hours]
+      words = []
+      continue
+    }
     const isExcepted = item.hours.kind === 'range' && has(words, 'exclude')
     const continues = !isExcepted && !words.some((word) => saysWho(word) || word.meaning.kind === 'guarantee')
     const resumes =
       item.hours.kind === 'range' && has(words, 'strike') && last && has(last.before, 'guarantee')
     if (last && continues && !resumes) last.hours.push(item.hours)
     // A date inside a subject or an exclusion is part of its wording.
-    else if (item.hours.kind === 'dates' && has(words, 'exclude')) continue
+    else if (item.hours.kind === 'dates' && (has(words, 'exclude') || has(words, 'reduced'))) continue
     else runs.push({ before: words, hours: [item.hours] })
     words = []
   }

@@ -27,9 +27,11 @@ function targetOf(subject: Subject): Target | null {
   const { modes, operatorIds, lineIds, regionCodes, provinceCodes, kinds } = subject
   const isPlain = kinds.every((kind) => PLAIN_KINDS.includes(kind))
   if (!isPlain || (kinds.includes('operator') && operatorIds.length === 0)) return null
-  if (kinds.includes('line') && lineIds.length === 0) return null
+  // "le linee metropolitane" is a mode, but "la linea 14" is one route of it.
+  const namesMode = subject.modeWords.length > 0 && subject.modeWords.every((entry) => !entry.vague)
+  if (kinds.includes('line') && lineIds.length === 0 && !namesMode) return null
   // Part of a mode, such as its interurban routes, leaves the mode on strike.
-  if (subject.modeWords.some((entry) => entry.network)) return null
+  if (subject.modeWords.some((entry) => entry.network ?? entry.partial)) return null
   if (modes.length === 0 && !namesPlaceOrCompany(subject)) return null
   return { modes, operatorIds, lineIds, regionCodes, provinceCodes }
 }

@@ -129,12 +129,19 @@ function rangeAt(words: Word[], start: number, context: Context): Found<Hours> {
     introduced && /^ ?(?:dal|al)$/i.test(words[at - 1]!.text) && dateAt(words, at) !== null
   const from = opensWithDate ? datedMomentAt(words, at) : momentAt(words, at, context.datesLead)
   if (!from) return null
-  const isBareNumber = wholeNumberAt(words, at) !== null
+  const numberAt = skip(words, at, MOMENT_LEAD)
+  const isBareNumber = wholeNumberAt(words, numberAt) !== null
+  // "alla l. 146/90" cites a law. Only "dalle" and "ore" can lead to a bare number through other words.
+  if (isBareNumber && numberAt > at && opener.kind === 'to') return null
   if (isBareNumber && !opensWithDate && kindAt(words, at + 1) === 'hour' && opener.kind !== 'from')
     return null
   if (isBareNumber && !introduced && !context.expectsHours && kindAt(words, at + 1) !== 'dash') return null
 
   let link = skip(words, from.end, BEFORE_LINK)
+  // A word or two may follow a time: "dalle 13 lt alle 17".
+  const afterAside = skip(words, link, ['unknown', 'neutral', 'hour', 'filler'])
+  if (opener.kind === 'from' && afterAside <= link + 3 && kindAt(words, afterAside) === 'to')
+    link = afterAside
   // "tra le 9 e le 13", "dalle 9 e fino alle 13".
   const between = opener.kind === 'from' && words[start]!.stem === 'tra'
   const joined =
@@ -154,9 +161,10 @@ function rangeAt(words: Word[], start: number, context: Context): Found<Hours> {
     if (!introduced && (!from.value || !to.value)) return null
     return { value: { kind: 'range', from: from.value, to: to.value }, end: to.end }
   }
-  // Half a range needs a clock time: "a fine turno" alone ties the hours to shifts.
-  if (!from.value || from.value.inWords) return null
-  if (isBareNumber && !/^(?:ore|d?alle)$/i.test(words[at - 1]?.text.trim() ?? '')) return null
+  // Half a range needs a clock time or the end of service: "a fine turno" alone ties the hours to shifts.
+  const isServiceEnd = opener.kind === 'to' && /serv/i.test(words[numberAt]?.text ?? '')
+  if (!from.value || (from.value.inWords && !isServiceEnd)) return null
+  if (isBareNumber && !/^(?:ore|d?alle|le)$/i.test(words[numberAt - 1]?.text.trim() ?? '')) return null
   if (opener.kind === 'to') return { value: { kind: 'range', from: null, to: from.value }, end: from.end }
   return introduced ? { value: { kind: 'range', from: from.value, to: null }, end: from.end } : null
 }

@@ -30,6 +30,12 @@ function isOtherTrade(subject: Subject, isGeneral: boolean): boolean {
 
 const isOffices = ({ kinds }: Subject) => kinds.includes('offices') && !kinds.includes('operating')
 
+/** An unknown group that strikes by shifts works in an office: those who run services get clock times. */
+const isShiftWork = ({ subject, hours }: Statement) =>
+  subject.kinds.length > 0 &&
+  subject.kinds.every((kind) => kind === 'unknown') &&
+  hours?.every(({ kind }) => kind === 'byShift')
+
 const isStaff = (kind: string) => kind === 'operating' || kind === 'offices' || kind === 'remainingStaff'
 
 /** Staff words alone ("personale viaggiante") single out no service. */
@@ -82,6 +88,6 @@ export function readStatements(clauses: Clause[], area: Codes, isGeneral: boolea
       statement === first && !statement.subject.kinds.includes('otherTrade') && !clauses[0]!.leads
     return isRemark ? { ...statement, subject: EVERYONE } : []
   })
-  const operating = passenger.filter(({ subject }) => !isOffices(subject))
+  const operating = passenger.filter((statement) => !isOffices(statement.subject) && !isShiftWork(statement))
   return operating.length > 0 ? operating : passenger
 }

@@ -4,13 +4,14 @@ import { LOCAL_MODES, MODES, type Mode, type Network } from '@/lib/strikes/model
 
 /** Articles and prepositions that carry no meaning of their own. */
 export const FILLERS = `il lo la l i gli le un una uno di d in nel nell nella nello nei nelle negli su sul sull sulla
-  sui sulle con ai agli allo presso si è ( ) [ ] " ' ’ ‘ “ ” :`
+  sui sulle con ai agli allo presso quello quella quelli quelle circa si è ( ) [ ] " ' ’ ‘ “ ” :`
 
 /** "Of the": a filler too, but one that marks the number after it as a date. */
 export const OF_THE = 'del dell della dello dei degli delle derl dek'
 
 /** A full stop after one of these, or after a single letter, ends no sentence. */
-export const ABBREVIATIONS = 'serv lav coop art min pers soc dip div prov az dir reg sett op ex ca'
+export const ABBREVIATIONS =
+  'serv lav escl trasp ferr coop art min pers soc dip div prov az dir reg sett op ex ca'
 
 export const MONTHS =
   'gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre'
@@ -28,7 +29,7 @@ export const NUMBER_WORDS: Record<string, number> = {
 
 /** Words that shape a sentence. */
 export const CUES = {
-  from: 'dalle, dalla, dall, dale, dallle, dalel, dalleore, dal, da, a partire, a decorrere, tra, inizierà, decorrenza',
+  from: 'dalle, dalla, dall, dale, dallle, dalel, dalleore, dal, da, dopo, a partire, a decorrere, tra, inizierà, decorrenza',
   to: 'alle, alla, all, ale, allle, alel, alleore, al, a, ad, fino, sino, terminerà',
   hour: 'ore, ora, h, or',
   minutes: 'minuti',
@@ -49,13 +50,19 @@ export const CUES = {
   shift: `intero turno, intera prestazione, turno lavoro, prestazione lavorativa, ogni turno, mezzo turno,
     metà turno, mezza giornata, straordinario, prestazioni straordinarie`,
   guarantee: `garanzia, garantito, garantendo, garantire, assicurato, fasce protette, fasce orarie protette,
-    fasce tutelate, fasce rispetto, rispetto fasce, salvaguardia, servizi minimi, servizio regolare, regolarmente`,
+    fasce tutelate, fasce rispetto, rispetto fasce, salvaguardia, servizi minimi, servizio regolare, regolarmente,
+    effettuate corse, corse effettuate, corse saranno effettuate, servizio effettuato, servizio sarà effettuato,
+    servizio attivo, servizio sarà attivo, circoleranno`,
   not: 'non, senza, nessuna',
-  exclude: `escluso, esclusione, escludono, escludendo, eccezione, ad eccezione, a eccezione, ad esclusione,
+  exclude: `escluso, escl, esclusione, escludono, escludendo, eccezione, ad eccezione, a eccezione, ad esclusione,
     a esclusione, eccetto, tranne, salvo, esonerato, esentato, esente, non riguarda, non interessa, non interesserà,
-    non coinvolge, non aderisce, non aderiscono, non partecipa`,
+    non coinvolge, non aderisce, non aderiscono, non partecipa, revocato per, revocato per solo,
+    revocato limitatamente`,
   include: 'compreso, incluso',
-  because: 'in quanto, quanto, poiché, perché, già, a seguito, come, causa, a causa',
+  because: `quanto, poiché, perché, a seguito, come, causa, a causa, concomitanza, rarefazione, precettazione,
+    motivi, ottemperanza`,
+  reduced: 'ridotto, riduzione, rimodulato',
+  insteadOf: 'anziché, luogo, inizialmente, originariamente',
   which: 'che, cui, quale',
   strike: 'sciopero, scioperano, sciopererà, astensione, fermo',
 }
@@ -68,8 +75,8 @@ export const NEUTRAL = `personale, pers, lavoratori, lavoratrici, lav ri, lav, d
   articolazione, articolato, oraria, fascia, modalità, concordata, decise, diverse, previste, aziendale, accordi,
   rispetto, fatte, sono, sarà, saranno, verrà, verranno, viene, resta, restano, ogni, ciascun, lavoro,
   lavorativa, pubblico, privato, categorie, passeggeri, viaggiatori, operante, impiegato, durata, nazionale, stesso,
-  ridotto, limitato, prime, ultime, turno, regolamento, appartenenza, ccnl, riguarda, concerne, tutto, giornata,
-  singolo, proprio, programmato, diurno, varie, locale, relativo, effettuato, svolgerà, proclamato`
+  limitato, prime, ultime, turno, regolamento, appartenenza, ccnl, riguarda, concerne, tutto, giornata,
+  singolo, proprio, programmato, diurno, varie, locale, relativo, effettuato, svolgerà, proclamato, soc, az, sett, reg, prov, dip`
 
 export type ModeWords = {
   words: string
@@ -77,14 +84,20 @@ export type ModeWords = {
   network?: Network
   /** Gives way to a more exact word of the same clause, and never adds a mode to a strike. */
   vague?: true
+  /** Only some of its mode's services, so that excluding it leaves the mode on strike. */
+  partial?: true
 }
 
 export const MODE_WORDS: ModeWords[] = [
   {
     modes: ['train'],
-    words: `ferroviario, ferrovie, treni, trenino, trasporto ferroviario, circolazione ferroviaria, tpl ferroviario,
-      ferroviarie tpl, ferroviarie trasporto pubblico locale, ferroviario merci e viaggiatori, linee vesuviane,
-      linee flegree, circumvesuviana, cumana, metromare`,
+    words: `ferroviario, ferrovie, treni, trasporto ferroviario, circolazione ferroviaria, tpl ferroviario,
+      ferroviarie tpl, ferroviarie trasporto pubblico locale, ferroviario merci e viaggiatori, trasp ferroviario`,
+  },
+  {
+    modes: ['train'],
+    partial: true,
+    words: 'linee vesuviane, linee flegree, circumvesuviana, cumana, metromare, trenino',
   },
   { modes: ['metro'], words: 'metro, metropolitana, metroferro, metroferroviario' },
   {
@@ -95,12 +108,16 @@ export const MODE_WORDS: ModeWords[] = [
     modes: ['tram'],
     words: 'tram, tranvia, tramvia, tranviario, tramviario, metrotranviario, metro tranviario',
   },
-  { modes: ['flight'], words: 'aereo, trasporto aereo' },
-  { modes: ['ferry'], words: 'marittimo, trasporto marittimo, traghetto, navigazione, vaporetti' },
+  { modes: ['flight'], words: 'aereo, trasporto aereo, trasp aereo' },
+  {
+    modes: ['ferry'],
+    words: 'marittimo, trasporto marittimo, trasp marittimo, traghetto, navigazione, vaporetti',
+  },
   { modes: ['taxi'], words: 'taxi, tassisti' },
   {
     modes: LOCAL_MODES,
-    words: 'tpl, t p l, trasporto pubblico locale, trasporto locale, trasporto pubblico, autoferrotranvieri',
+    words:
+      'tpl, t p l, trasporto pubblico locale, trasporto locale, trasporto pubblico, pubblico locale, trasp pubblico locale, autoferrotranvieri',
   },
   { modes: ['flight'], vague: true, words: 'voli, da e per, aeroporto, aeroportuale' },
   { modes: ['bus', 'tram'], vague: true, words: 'superficie, rimessa, capolinea' },
@@ -124,7 +141,7 @@ export const GROUPS = {
     appalti, appalti ferroviari, autonomie locali, enti locali, polizia, poste, credito, elettrico, telecomunicazioni,
     trasporto scolastico, portuali, porti`,
   offices: `impianti fissi, officine, uffici, amministrativo, normalista, non turnista, non viaggiante, biglietterie,
-    impiegatizio, manutenzione, operai, giornaliero`,
+    impiegatizio, call center, magazzini, manutenzione, operai, giornaliero`,
   operating: `viaggiante, turnista, personale linea e, personale mobile, esercizio, movimento, guida, conducenti,
     macchinisti, circolazione, agenti stazione`,
   remainingStaff: 'restante personale, rimanente personale, altro personale, resto personale',

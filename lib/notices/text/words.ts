@@ -38,7 +38,7 @@ const MARKS: Record<string, 'comma' | 'stop' | 'dash' | 'slash'> = {
 const setOf = (words: string) => new Set(words.split(/\s+/))
 const fillers = setOf(vocabulary.FILLERS)
 const ofThe = setOf(vocabulary.OF_THE)
-const abbreviations = setOf(vocabulary.ABBREVIATIONS)
+const abbreviations = new Set([...setOf(vocabulary.ABBREVIATIONS)].map(stemOf))
 
 /** Italian marks gender and number in the last vowels. The dash keeps a stem apart from a short word. */
 function stemOf(word: string): string {
