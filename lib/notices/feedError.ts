@@ -1,4 +1,4 @@
-export const FEED_FAULTS = {
+const FEED_FAULTS = {
   empty: 'the file is empty',
   tooLarge: 'the file is over 32 MB',
   notJson: 'the file is not JSON',

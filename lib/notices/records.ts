@@ -9,7 +9,7 @@ import { romeDay } from '@/lib/time/rome'
 import { readCompany } from './companies'
 import { FeedError } from './feedError'
 import { safeLink } from './links'
-import { dailyWindow } from './text/schedule'
+import { dailyWindow } from './text/windows'
 
 const recordsSchema = z.array(
   recordSchema.refine(({ startAt, endAt }) => Date.parse(startAt) < Date.parse(endAt), {

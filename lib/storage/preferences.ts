@@ -3,7 +3,7 @@ import { toggled } from '@/lib/lists'
 import { MODES, clockTimeSchema, modeSchema, type Filters } from '@/lib/strikes/model'
 import { createUserStore } from './userStore'
 
-export const preferencesSchema = z.object({
+const preferencesSchema = z.object({
   regionCodes: z.array(z.string()).default([]),
   sectors: z.array(modeSchema).default([...MODES]),
   followedLineIds: z.array(z.string()).default([]),

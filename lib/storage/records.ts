@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import * as z from 'zod'
 
-export const FORMAT_VERSION = 1
+const FORMAT_VERSION = 1
 
 export type Read<Value> =
   | { status: 'ok'; value: Value }

@@ -20,6 +20,18 @@ export function extentOf(spans: readonly Span[]): Interval {
 export const isWholeDays = (span: Interval): boolean =>
   romeMinutes(span.start) === 0 && romeMinutes(span.end) === 0
 
+/** Windows may overlap as written, and so may recurrences around a clock change. */
+function disjoint(spans: Span[]): Span[] {
+  let free = -Infinity
+  return spans
+    .sort((a, b) => a.start - b.start)
+    .flatMap((span) => {
+      const start = Math.max(span.start, free)
+      free = Math.max(span.end, free)
+      return span.end <= start ? [] : start === span.start ? span : { ...span, start }
+    })
+}
+
 /** The recurrences of some spans that touch an interval, in order. Work grows with the interval, not with their length. */
 export function occurrences(spans: readonly Span[], within: Interval): Span[] {
   const found: Span[] = []
@@ -29,8 +41,10 @@ export function occurrences(spans: readonly Span[], within: Interval): Span[] {
       const start = addRomeDays(span.start, step)
       if (start >= within.end) break
       const end = addRomeDays(span.end, step)
-      if (end > within.start) found.push(span.days === 1 ? span : { ...span, start, end, days: 1 })
+      // An hour that a clock change skips leaves nothing.
+      if (end > within.start && end > start)
+        found.push(span.days === 1 ? span : { ...span, start, end, days: 1 })
     }
   }
-  return spans.length > 1 ? found.sort((a, b) => a.start - b.start) : found
+  return found.length > 1 ? disjoint(found) : found
 }

@@ -46,7 +46,7 @@ const weight = ({ concern, lanes }: { concern: Concern; lanes: Lane[] }) =>
   lanes.length === 0 ? 0 : concern.strike.indirect ? 1 : 2
 
 /** The stoppage that some notices make on a day, for a user. */
-export function stoppageOf(strikes: Group<Strike>, filters: Filters, day: Day): Stoppage {
+function stoppageOf(strikes: Group<Strike>, filters: Filters, day: Day): Stoppage {
   const concerns = strikes.map((strike) => concernOf(strike, filters))
   const onThisDay = (strike: Strike, lanes: Lane[]) => lanes.filter((lane) => strikesOnDay(strike, lane, day))
   const own = concerns

@@ -74,6 +74,16 @@ describe('clock changes', () => {
     ])
   })
 
+  test('hours that the change skips leave nothing on that day', () => {
+    const first = parseDay('2027-03-27')
+    const strike = strikeOf({ ...BUSES, first, last: first + 2, text: 'dalle 2 alle 3' })
+    expect([0, 1, 2].map((day) => hoursOf(strike, 'bus', first + day))).toEqual([
+      '02:00-03:00',
+      '',
+      '02:00-03:00',
+    ])
+  })
+
   test('repeated hours keep their clock times across one', () => {
     const first = parseDay('2027-03-27')
     const strike = strikeOf({ ...BUSES, first, last: first + 2, text: 'dalle 9 alle 13' })

@@ -31,7 +31,7 @@ export const dayInterval = (first: Day, last = first): Interval => ({
 const minutesOf = memoByKey((hours: string) => [parseMinutes(hours), parseMinutes(hours.slice(6))] as const)
 
 /** The "HH:mm-HH:mm" windows that can be relied on for a day. */
-export function usualHoursOn(usual: UsualWindows, day: Day): string[] {
+function usualHoursOn(usual: UsualWindows, day: Day): string[] {
   if (usual.weak || usual.exceptMonths?.includes(partsOf(day).month)) return []
   return usual.holidayHours && isSundayOrHoliday(day) ? usual.holidayHours : usual.hours
 }

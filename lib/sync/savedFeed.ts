@@ -46,7 +46,7 @@ export const savedFeedSchema = z.object({
 export type SavedFeed = z.infer<typeof savedFeedSchema>
 
 // A strike can run a day past its row's last date, and trains can stop a day before its first.
-export const DAYS_KEPT_BEHIND = REVOKED_DAYS_SHOWN + 1
+const DAYS_KEPT_BEHIND = REVOKED_DAYS_SHOWN + 1
 const DAYS_KEPT_AHEAD = UPCOMING_DAYS + 1
 
 /** Whether reading the same file again, today and with this reader, would add nothing. */

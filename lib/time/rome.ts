@@ -8,7 +8,7 @@ const offsetAtNoon = memoByKey((day: Day) =>
 )
 
 /** Italy changes its clocks at 01:00 UTC, so an offset holds from then for a whole day. */
-export const romeOffset = (instant: Instant): number => offsetAtNoon(Math.floor((instant - HOUR) / DAY))
+const romeOffset = (instant: Instant): number => offsetAtNoon(Math.floor((instant - HOUR) / DAY))
 
 export const romeDay = (instant: Instant): Day => Math.floor((instant + romeOffset(instant)) / DAY)
 

@@ -13,7 +13,7 @@ export type Sample = {
   revoked?: boolean
 }
 
-export function sampleRow({ id, first, last = first, ...sample }: Sample) {
+function sampleRow({ id, first, last = first, ...sample }: Sample) {
   return {
     data: isoDate(first).split('-').reverse().join('-'),
     settore: sample.sector ?? 'Trasporto pubblico locale',

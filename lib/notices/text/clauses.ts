@@ -1,7 +1,8 @@
 // Stage 3: hours and the words around them become clauses, each a subject with its hours, and exclusions.
 import { MINUTES_PER_DAY } from '@/lib/time/days'
 import type { Hours, Item } from './hours'
-import type { Meaning, Word } from './words'
+import type { Kind } from './scanning'
+import type { Word } from './words'
 
 export type Clause = {
   subject: Word[]
@@ -20,7 +21,6 @@ export type Sentences = {
   deniesWindows: boolean
 }
 
-type Kind = Meaning['kind']
 const kindOf = (word: Word | undefined) => word?.meaning.kind
 
 const SUBJECT_KINDS = new Set<Kind>([
@@ -31,6 +31,7 @@ const SUBJECT_KINDS = new Set<Kind>([
   'offices',
   'operating',
   'remainingStaff',
+  'everyoneElse',
   'crew',
   'part',
   'line',
@@ -103,6 +104,12 @@ function boundary(words: Word[], firstAwaitsSubject: boolean, subjectsFollow: bo
     if (separates(tail) || has(tail, 'guarantee')) return lastWho + 1
     return Math.max(lastInside('for'), lastInside('comma'), exclusion)
   }
+  // "tpl con le fasce di garanzia, vigili del fuoco dalle 9": the first subject has had its say.
+  const afterRemark = lastIndexWhere(
+    words,
+    (word, at) => word.meaning.kind === 'comma' && at > firstWho && at < lastWho && !saysWho(words[at - 1]!),
+  )
+  if (afterRemark >= 0) return afterRemark
   if (separates(words.slice(0, firstWho))) return 0
   // "… per la Lombardia e dalle 19.30": the next hours follow with no subject before them.
   if (separates(tail)) return lastWho + 1
@@ -125,14 +132,15 @@ function takeExclusions(words: Word[], exclusions: Word[][]): Word[] {
     }
     let end = at + 1
     while (end < words.length && !isBreak(words[end]!) && kindOf(words[end]) !== 'include') end++
-    const excluded = words.slice(at + 1, end)
-    if (excluded.some(saysWho) && !has(excluded, 'guarantee'))
-      exclusions.push(
-        excluded.slice(excluded.findIndex((one) => saysWho(one) || one.meaning.kind === 'neutral')),
-      )
-    // "il trasporto aereo è escluso".
-    else if (!has(excluded, 'guarantee') && kept.slice(sentenceStart).some(saysWho))
-      exclusions.push(kept.splice(sentenceStart))
+    const after = words.slice(at + 1, end)
+    const firstWho = after.findIndex(saysWho)
+    const namesSomeone = firstWho >= 0 && !has(after.slice(0, firstWho), 'because')
+    if (!has(after, 'guarantee')) {
+      const start = after.findIndex((one) => saysWho(one) || one.meaning.kind === 'neutral')
+      if (namesSomeone) exclusions.push(after.slice(start))
+      // "il trasporto aereo è escluso".
+      else if (kept.slice(sentenceStart).some(saysWho)) exclusions.push(kept.splice(sentenceStart))
+    }
     at = end - 1
   }
   return kept

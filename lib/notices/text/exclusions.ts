@@ -6,6 +6,11 @@ import type { Meaning, Word } from './words'
 
 const PLAIN_KINDS: Meaning['kind'][] = ['mode', 'place', 'operator', 'line']
 
+/** "il tpl, già interessato da…" gives a reason, but "le aziende già interessate da…" picks some of them. */
+const picksSome = (item: Word[]) =>
+  item.some((word) => /aziende|imprese|bacini|regioni|lavoratori/i.test(word.text)) &&
+  !item.some(({ meaning }) => meaning.kind === 'operator' || meaning.kind === 'place')
+
 function intoItems(words: Word[]): Word[][] {
   const items: Word[][] = [[]]
   let isAside = false
@@ -14,8 +19,9 @@ function intoItems(words: Word[]): Word[][] {
     if (kind === 'comma' || kind === 'and' || kind === 'exclude') {
       items.push([])
       isAside = false
-    } else if (kind === 'because') isAside = true
-    else if (!isAside) items.at(-1)!.push(word)
+    } else if (kind === 'because' || (kind === 'affected' && !picksSome(items.at(-1)!))) isAside = true
+    else if (!isAside)
+      items.at(-1)!.push(kind === 'affected' ? { ...word, meaning: { kind: 'unknown' } } : word)
   }
   return items
 }

@@ -1,9 +1,9 @@
 // Stage 2: runs of words that tell a time become hours: a range, a length, a whole day or a date.
 import { MINUTES_PER_DAY } from '@/lib/time/days'
+import { dateAt, datesAt, type Dates, type WrittenDate } from './dates'
+import { kindAt, skip, wholeNumberAt, type Found, type Kind } from './scanning'
 import type { Meaning, Word } from './words'
 
-/** A date as written. Its year, and maybe its month, come from the row. */
-export type WrittenDate = { date: number; month: number | null } | { daysAfter: number }
 export type Moment = { minutes: number; inWords: boolean; date: WrittenDate | null }
 
 export type Hours =
@@ -12,64 +12,9 @@ export type Hours =
   | { kind: 'length'; minutes: number }
   | { kind: 'wholeDay' }
   | { kind: 'byShift' }
-  | { kind: 'dates'; dates: WrittenDate[] }
+  | Dates
 
 export type Item = Word | { text: string; hours: Hours }
-
-type Kind = Meaning['kind']
-type Found<Value> = { value: Value; end: number } | null
-
-const kindAt = (words: Word[], at: number) => words[at]?.meaning.kind
-
-// Bounded, so that a text of nothing but fillers is still read in linear time.
-const MAX_SKIP = 8
-
-function skip(words: Word[], start: number, kinds: Kind[]): number {
-  let at = start
-  while (at < words.length && at < start + MAX_SKIP && kinds.includes(words[at]!.meaning.kind)) at++
-  return at
-}
-
-function wholeNumberAt(words: Word[], at: number): number | null {
-  const meaning = words[at]?.meaning
-  return meaning?.kind === 'number' && meaning.fraction === null ? meaning.whole : null
-}
-
-const isDate = (date: number, month: number) => date >= 1 && date <= 31 && month >= 1 && month <= 12
-const isLink = (kind: Kind | undefined) => kind === 'dash' || kind === 'slash'
-
-const DATE_LEAD: Kind[] = ['of', 'filler', 'day']
-
-function dateAt(words: Word[], start: number): Found<WrittenDate> {
-  const at = skip(words, start, DATE_LEAD)
-  const meaning = words[at]?.meaning
-  if (meaning?.kind === 'nextDay') return { value: { daysAfter: 1 }, end: at + 1 }
-  if (meaning?.kind === 'previousDay') return { value: { daysAfter: -1 }, end: at + 1 }
-  if (meaning?.kind === 'date') return { value: meaning, end: at + 1 }
-  if (meaning?.kind !== 'number') return null
-
-  const date = meaning.whole
-  const lead = at > start ? kindAt(words, at - 1) : undefined
-  const announced = lead === 'of' || lead === 'day' || (lead === 'filler' && kindAt(words, at - 2) === 'of')
-  if (meaning.fraction !== null) {
-    const isDotted = announced && isDate(date, meaning.fraction) && !isLink(kindAt(words, at + 1))
-    return isDotted ? { value: { date, month: meaning.fraction }, end: at + 1 } : null
-  }
-  const next = words[at + 1]?.meaning
-  if (next?.kind === 'month') {
-    const hasYear = (wholeNumberAt(words, at + 2) ?? 0) > 2000
-    return { value: { date, month: next.month }, end: at + (hasYear ? 3 : 2) }
-  }
-  const month = wholeNumberAt(words, at + 2)
-  const isJoined = next?.kind === 'slash' || (announced && (next?.kind === 'dash' || next?.kind === 'stop'))
-  if (isJoined && month !== null && isDate(date, month)) {
-    const hasYear = kindAt(words, at + 3) === next.kind && wholeNumberAt(words, at + 4) !== null
-    return { value: { date, month }, end: at + (hasYear ? 5 : 3) }
-  }
-  return announced && isDate(date, 1) && next?.kind !== 'hour'
-    ? { value: { date, month: null }, end: at + 1 }
-    : null
-}
 
 const MOMENT_WORDS: Partial<Record<Kind, Omit<Moment, 'date'>>> = {
   start: { minutes: 0, inWords: true },
@@ -174,16 +119,6 @@ function lengthAt(words: Word[], at: number): Found<Hours> {
   const unit = kindAt(words, at + 1)
   if (count === null || count > 999 || (unit !== 'hour' && unit !== 'minutes')) return null
   return { value: { kind: 'length', minutes: unit === 'hour' ? count * 60 : count }, end: at + 2 }
-}
-
-function datesAt(words: Word[], start: number): Found<Hours> {
-  const date = dateAt(words, skip(words, start, ['from', 'to']))
-  if (!date || ('month' in date.value && date.value.month === null)) return null
-  const second = dateAt(words, skip(words, date.end, ['and', 'to']))
-  return {
-    value: { kind: 'dates', dates: second ? [date.value, second.value] : [date.value] },
-    end: (second ?? date).end,
-  }
 }
 
 type Context = {

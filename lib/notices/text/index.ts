@@ -26,7 +26,7 @@ function limitOf(statements: Statement[], { trade }: Notice): string | null {
   // After a whole sector's hours, words about one company are a remark.
   if (trade.sectorWide && !narrowsModes) return null
   const isPart =
-    kinds.some((kind) => kind === 'part' || kind === 'crew' || kind === 'line') ||
+    kinds.some((kind) => kind === 'part' || kind === 'crew' || kind === 'line' || kind === 'otherTrade') ||
     (kinds.includes('offices') && !kinds.includes('operating')) ||
     lineIds.length > 0 ||
     (network !== null && network !== 'urban') ||

@@ -7,9 +7,11 @@ import type { Mode, Service } from '@/lib/strikes/model'
 import type { Area } from '../places'
 import type { Trade } from '../trade'
 import type { Hours } from './hours'
-import { allDays, readSchedule, readWindows, type RowDays, type Schedule } from './schedule'
+import { allDays, readSchedule, type Schedule } from './schedule'
 import { hasRange, isDefault, type Statement } from './statements'
+import type { RowDays } from './stretches'
 import { EVERYONE, namesPlaceOrCompany, type Subject } from './subjects'
+import { readWindows } from './windows'
 
 export type Notice = { trade: Trade; area: Area; days: RowDays }
 

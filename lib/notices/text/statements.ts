@@ -1,10 +1,13 @@
 // Clauses become statements about passenger services: other trades' and offices' hours drop out,
 // and guaranteed windows join the strike hours that they belong to.
 import type { Codes } from '@/lib/strikes/area'
+import { MODES } from '@/lib/strikes/model'
+import { MINUTES_PER_DAY } from '@/lib/time/days'
 import type { Clause } from './clauses'
 import type { Hours } from './hours'
-import { couldBeWindows } from './schedule'
+import { spellsOut } from './schedule'
 import { EVERYONE, namesPlaceOrCompany, readSubject, type Subject } from './subjects'
+import { couldBeWindows } from './windows'
 
 export type Statement = {
   subject: Subject
@@ -13,7 +16,13 @@ export type Statement = {
   windows: Hours[]
 }
 
-const namesTransport = (subject: Subject) => subject.modeWords.length > 0 || subject.operatorIds.length > 0
+/** "trasporto" before a word that the reader does not know may be any kind of transport, or none. */
+const namesTransport = ({ modeWords, operatorIds, kinds }: Subject) =>
+  operatorIds.length > 0 ||
+  modeWords.some((entry) => entry.modes.length < MODES.length || !kinds.includes('unknown'))
+
+const isUnknown = ({ kinds }: Subject) => kinds.length > 0 && kinds.every((kind) => kind === 'unknown')
+
 export const hasRange = (hours: Hours[] | null): boolean =>
   hours?.some((one) => one.kind === 'range') ?? false
 
@@ -24,7 +33,7 @@ function isOtherTrade(subject: Subject, isGeneral: boolean): boolean {
   return (
     isGeneral &&
     !namesTransport(subject) &&
-    subject.kinds.some((kind) => kind !== 'place' && kind !== 'remainingStaff')
+    subject.kinds.some((kind) => kind !== 'place' && kind !== 'remainingStaff' && kind !== 'everyoneElse')
   )
 }
 
@@ -32,15 +41,14 @@ const isOffices = ({ kinds }: Subject) => kinds.includes('offices') && !kinds.in
 
 /** An unknown group that strikes by shifts works in an office: those who run services get clock times. */
 const isShiftWork = ({ subject, hours }: Statement) =>
-  subject.kinds.length > 0 &&
-  subject.kinds.every((kind) => kind === 'unknown') &&
-  hours?.every(({ kind }) => kind === 'byShift')
+  isUnknown(subject) &&
+  hours?.every((one) => one.kind === 'byShift' || (one.kind === 'length' && one.minutes < MINUTES_PER_DAY))
 
 const isStaff = (kind: string) => kind === 'operating' || kind === 'offices' || kind === 'remainingStaff'
 
 /** Staff words alone ("personale viaggiante") single out no service. */
 export const isDefault = ({ subject }: Statement): boolean =>
-  subject.kinds.every(isStaff) && subject.modeWords.length === 0
+  subject.kinds.every((kind) => isStaff(kind) || kind === 'everyoneElse') && subject.modeWords.length === 0
 
 /** "ferrovie: impianti fissi …, restante personale …": a group of staff is read against the one before it. */
 function afterPrevious(subject: Subject, previous: Subject | undefined): Subject {
@@ -55,6 +63,12 @@ function afterPrevious(subject: Subject, previous: Subject | undefined): Subject
     : { ...subject, kinds }
 }
 
+/** Whether a clause only spells out the strike that the one before it announced: "4 ore, per ordinanza: dalle 9…". */
+function givesHoursOf(previous: Statement, subject: Subject, clause: Clause): boolean {
+  if (subject === EVERYONE) return clause.guaranteed || isDefault(previous)
+  return isUnknown(subject) && isDefault(previous) && spellsOut(previous.hours ?? [], clause.hours)
+}
+
 export function readStatements(clauses: Clause[], area: Codes, isGeneral: boolean): Statement[] {
   const all: Statement[] = []
   let listsWindows = false
@@ -65,11 +79,10 @@ export function readStatements(clauses: Clause[], area: Codes, isGeneral: boolea
     const continuesList = listsWindows && subject.kinds.length > 0 && !subject.kinds.includes('otherTrade')
     if (!((clause.guaranteed || continuesList) && couldBeWindows(clause.hours))) {
       listsWindows = false
-      // Ranges too long to be windows spell out the strike that was just announced.
-      if (previous?.hours && subject === EVERYONE && (clause.guaranteed || isDefault(previous)))
-        previous.hours = [...previous.hours, ...clause.hours]
-      else if (clause.hours.some((one) => one.kind !== 'dates'))
-        all.push({ subject, hours: clause.hours, windows: [] })
+      const { hours } = clause
+      if (previous?.hours && givesHoursOf(previous, subject, clause))
+        previous.hours = [...previous.hours, ...hours]
+      else if (hours.some((one) => one.kind !== 'dates')) all.push({ subject, hours, windows: [] })
       continue
     }
     const statement: Statement = { subject, hours: null, windows: clause.hours }
@@ -89,5 +102,6 @@ export function readStatements(clauses: Clause[], area: Codes, isGeneral: boolea
     return isRemark ? { ...statement, subject: EVERYONE } : []
   })
   const operating = passenger.filter((statement) => !isOffices(statement.subject) && !isShiftWork(statement))
-  return operating.length > 0 ? operating : passenger
+  // A company's strike with no other hours keeps those that it has, whoever they are for.
+  return [operating, passenger].find(({ length }) => length > 0) ?? (isGeneral ? [] : all)
 }

@@ -58,6 +58,13 @@ describe('the hours of one service on one day', () => {
     ['dalle 8 alle 12 e fino a fine servizio', '08:00-12:00 ?12:00-24:00'],
     ['24 ore, saranno effettuate le corse dalle 6 alle 9 e dalle 12 alle 15', WINDOWS],
     ['lo sciopero sarà effettuato dalle 9 alle 13', '09:00-13:00'],
+    ['4 ore per decisione del prefetto: dalle 9 alle 13', '09:00-13:00'],
+    ['dalle 9 alle 13; parcheggi ultime 4 ore del turno', '09:00-13:00'],
+    [
+      '24 ore, servizio garantito fino alle 8 e dalle 14 alle 17',
+      '+00:00-08:00 08:00-14:00 +14:00-17:00 17:00-24:00',
+    ],
+    ['dalle 9 alle 13 per le linee delle scuole', '09:00-13:00'],
     ['da mezzogiorno a mezzanotte', '12:00-24:00'],
     ['dalle 9.00 alle 12.59 e dalle 13.00 alle 17.00', '09:00-17:00'],
     ['dalle 8.30 alle 17.00 e dalle 20.00 a fine servizio', SPLIT],
@@ -162,6 +169,27 @@ describe('dates, on a row that starts on Friday 12 March', () => {
     expect([hoursOf(strike), hoursOf(strike, 'bus', FRIDAY + 1)]).toEqual(['09:00-13:00', '14:00-18:00'])
   })
 
+  test.each(['nei giorni 12 marzo e 19 marzo dalle 9 alle 13', 'dalle 9 alle 13 del 12/3 e del 19/3'])(
+    '%j strikes on those days alone',
+    (text) => {
+      const strike = strikeOf({ ...BUSES, last: FRIDAY + 7, text })
+      expect([0, 3, 7].map((day) => hoursOf(strike, 'bus', FRIDAY + day))).toEqual([
+        '09:00-13:00',
+        '',
+        '09:00-13:00',
+      ])
+    },
+  )
+
+  test.each([
+    'dalle 9 alle 13 dei giorni 12 e 13 marzo',
+    'il 12 e 13 marzo dalle 9 alle 13',
+    'dalle 9 alle 13 del 12 e 13/3',
+  ])('%j strikes on both days', (text) => {
+    const strike = strikeOf({ ...BUSES, last: FRIDAY + 1, text })
+    expect([hoursOf(strike), hoursOf(strike, 'bus', FRIDAY + 1)]).toEqual(['09:00-13:00', '09:00-13:00'])
+  })
+
   test('24 hours over two dates are unknown, and cover both', () => {
     expect(strikeOf({ ...BUSES, last: FRIDAY + 1, text: '24 ore' })).toMatchObject({
       hoursKnown: false,
@@ -229,6 +257,14 @@ describe('who the hours are for', () => {
     expect([hoursOf(strike, 'taxi', FRIDAY - 1), hoursOf(strike, 'taxi')]).toEqual(['', ALL_DAY])
   })
 
+  test.each([
+    'intera giornata, tpl e taxi con le fasce di garanzia, vigili del fuoco dalle 10 alle 14',
+    'intera giornata, trasporto funebre dalle 10 alle 14',
+    'vv.ff. dalle 8 alle 14; altri settori intera giornata',
+  ])("another trade's hours never shorten a general strike: %j", (text) =>
+    expect(hoursOf(strikeOf({ ...GENERAL, text }), 'taxi')).toBe(ALL_DAY),
+  )
+
   test('one mode of a general strike can have unknown hours', () => {
     const strike = strikeOf({
       ...GENERAL,
@@ -276,6 +312,7 @@ describe('who the hours are for', () => {
       'solo deposito di Portonaccio superficie',
     ],
     ['dalle 20 alle 24 personale della linea 8', 'personale della linea 8'],
+    ['dalle 20 alle 24 deposito di Porta Maggiore', 'deposito di Porta Maggiore'],
     ['dalle 20 alle 24 personale viaggiante', null],
     ['dalle 20 alle 24 per tutti i lavoratori di atac spa', null],
   ])('%j is limited to %j', (text, part) => expect(strikeOf({ ...ATAC, text }).limitedTo).toBe(part))
@@ -299,6 +336,9 @@ describe('exclusions', () => {
     ['escluso il trasporto aereo per concomitanza con altri scioperi', 'train metro bus tram ferry taxi'],
     ['escluse le aziende del tpl già interessate da altri scioperi', ALL],
     ['escluse le linee vesuviane', ALL],
+    ['escluso anche il trasporto aereo già interessato da altri scioperi', 'train metro bus tram ferry taxi'],
+    ['il comparto aereo non è interessato dallo sciopero', 'train metro bus tram ferry taxi'],
+    ['il trasporto aereo è escluso a seguito di una delibera', 'train metro bus tram ferry taxi'],
     ['esclusa la sanità, compresi i trasporti', ALL],
     ['escluso il trasporto merci e gli appalti ferroviari', ALL],
     ['escluso il trasporto scolastico', ALL],

@@ -4,14 +4,14 @@ import { LOCAL_MODES, MODES, type Mode, type Network } from '@/lib/strikes/model
 
 /** Articles and prepositions that carry no meaning of their own. */
 export const FILLERS = `il lo la l i gli le un una uno di d in nel nell nella nello nei nelle negli su sul sull sulla
-  sui sulle con ai agli allo presso quello quella quelli quelle circa si è ( ) [ ] " ' ’ ‘ “ ” :`
+  sui sulle con ai agli allo presso quello quella quelli quelle circa anche inoltre altresì comunque pertanto si è ( ) [ ] " ' ’ ‘ “ ” :`
 
 /** "Of the": a filler too, but one that marks the number after it as a date. */
 export const OF_THE = 'del dell della dello dei degli delle derl dek'
 
 /** A full stop after one of these, or after a single letter, ends no sentence. */
 export const ABBREVIATIONS =
-  'serv lav escl trasp ferr coop art min pers soc dip div prov az dir reg sett op ex ca'
+  'vv ff serv lav escl trasp ferr coop art min pers soc dip div prov az dir reg sett op ex ca'
 
 export const MONTHS =
   'gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre'
@@ -56,11 +56,13 @@ export const CUES = {
   not: 'non, senza, nessuna',
   exclude: `escluso, escl, esclusione, escludono, escludendo, eccezione, ad eccezione, a eccezione, ad esclusione,
     a esclusione, eccetto, tranne, salvo, esonerato, esentato, esente, non riguarda, non interessa, non interesserà,
-    non coinvolge, non aderisce, non aderiscono, non partecipa, revocato per, revocato per solo,
+    non coinvolge, non aderisce, non aderiscono, non partecipa, non partecipano, non interessato, non coinvolto,
+    revocato per, revocato per solo,
     revocato limitatamente`,
   include: 'compreso, incluso',
   because: `quanto, poiché, perché, a seguito, come, causa, a causa, concomitanza, rarefazione, precettazione,
     motivi, ottemperanza`,
+  affected: 'già, interessato, coinvolto, colpito, oggetto',
   reduced: 'ridotto, riduzione, rimodulato',
   insteadOf: 'anziché, luogo, inizialmente, originariamente',
   which: 'che, cui, quale',
@@ -108,7 +110,7 @@ export const MODE_WORDS: ModeWords[] = [
     modes: ['tram'],
     words: 'tram, tranvia, tramvia, tranviario, tramviario, metrotranviario, metro tranviario',
   },
-  { modes: ['flight'], words: 'aereo, trasporto aereo, trasp aereo' },
+  { modes: ['flight'], words: 'aereo, aero, trasporto aereo, trasporto aero, trasp aereo' },
   {
     modes: ['ferry'],
     words: 'marittimo, trasporto marittimo, trasp marittimo, traghetto, navigazione, vaporetti',
@@ -138,13 +140,15 @@ export const GROUPS = {
   otherTrade: `vvf, vv f, vv ff, vvff, vigili fuoco, autostrade, autostradale, sanità, sanitario, ssn, medici, scuola,
     istruzione, università, igiene ambientale, ministeri, elicotteri, merci, trasporto merci, merci rotaia, merci gomma,
     trasporto merci rotaia, trasporto merci gomma, ferroviario merci, trasporto ferroviario merci, cargo, logistica,
-    appalti, appalti ferroviari, autonomie locali, enti locali, polizia, poste, credito, elettrico, telecomunicazioni,
-    trasporto scolastico, portuali, porti`,
+    appalti, appalti ferroviari, autonomie locali, enti locali, polizia, credito, elettrico, telecomunicazioni,
+    trasporto scolastico, portuali`,
   offices: `impianti fissi, officine, uffici, amministrativo, normalista, non turnista, non viaggiante, biglietterie,
     impiegatizio, call center, magazzini, manutenzione, operai, giornaliero`,
   operating: `viaggiante, turnista, personale linea e, personale mobile, esercizio, movimento, guida, conducenti,
-    macchinisti, circolazione, agenti stazione`,
+    macchinisti, circolazione, agenti stazione, agenti linea, macchina, bordo, capitreno, equipaggi`,
   remainingStaff: 'restante personale, rimanente personale, altro personale, resto personale',
+  everyoneElse:
+    'altri settori, restanti settori, rimanenti settori, altre categorie, restanti categorie, altri comparti',
   crew: 'navigante, piloti, assistenti volo',
   part: 'solo, soltanto, esclusivamente, deposito, reparto, divisione, unità, terra, front line, autisti, appalto',
   line: 'linea',
@@ -153,4 +157,4 @@ export type Group = keyof typeof GROUPS
 
 /** Words long and telling enough to be recognised with one letter wrong. */
 export const TYPO_TARGETS = `servizio giornata garanzia garantite termine esclusione personale ferroviario extraurbano
-  trasporto metropolitana sciopero viaggiante`
+  trasporto metropolitana marittimo sciopero viaggiante`
