@@ -4,6 +4,7 @@ import { MapKey } from '@/components/map/MapKey'
 import { RegionMap } from '@/components/map/RegionMap'
 import { RegionSheet } from '@/components/map/RegionSheet'
 import { onceShown } from '@/components/shell/onceShown'
+import { Deferred } from '@/components/ui/Deferred'
 import { Chip, Strip } from '@/components/ui/Chip'
 import { layout } from '@/components/ui/layout'
 import { Note } from '@/components/ui/Note'
@@ -57,7 +58,9 @@ function MapScreen() {
         </Strip>
         {isBeyond ? <Note text={t('map.beyond')} /> : <DoubtNote />}
         <View style={[layout.fill, layout.bleed]}>
-          <RegionMap regions={regions} selected={selected} onSelect={setSelected} />
+          <Deferred>
+            <RegionMap regions={regions} selected={selected} onSelect={setSelected} />
+          </Deferred>
         </View>
         <MapKey regions={regions} onSelect={setSelected} />
       </View>

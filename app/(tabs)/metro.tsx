@@ -1,6 +1,6 @@
 import { LinePicker } from '@/components/pickers/LinePicker'
 import { onceShown } from '@/components/shell/onceShown'
-import { BelowFold } from '@/components/ui/BelowFold'
+import { Deferred } from '@/components/ui/Deferred'
 import { TabScreen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import { DoubtNote, StorageNote } from '@/components/widgets/DataNotes'
@@ -13,9 +13,9 @@ function MetroScreen() {
       <Text muted>{t('line.intro')}</Text>
       <DoubtNote />
       <StorageNote />
-      <BelowFold>
+      <Deferred>
         <LinePicker withStatus />
-      </BelowFold>
+      </Deferred>
     </TabScreen>
   )
 }

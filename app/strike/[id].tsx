@@ -3,7 +3,7 @@ import { StrikeFacts, StrikeSources } from '@/components/detail/StrikeFacts'
 import { StrikeHeading } from '@/components/detail/StrikeHeading'
 import { WithStrike } from '@/components/detail/WithStrike'
 import { StrikeTimeline } from '@/components/timeline/StrikeTimeline'
-import { BelowFold } from '@/components/ui/BelowFold'
+import { Deferred } from '@/components/ui/Deferred'
 import { Footnote } from '@/components/ui/Note'
 import { ModalScreen } from '@/components/ui/Screen'
 import { useWording } from '@/lib/hooks/useWording'
@@ -16,12 +16,12 @@ export default function StrikeScreen() {
         <ModalScreen>
           <StrikeHeading strike={strike} />
           <StrikeTimeline strike={strike} />
-          <BelowFold>
+          <Deferred>
             <StrikeFacts strike={strike} />
             <StrikeSources strike={strike} />
             <ReminderControls strike={strike} />
             <Footnote>{t('detail.disclaimer')}</Footnote>
-          </BelowFold>
+          </Deferred>
         </ModalScreen>
       )}
     </WithStrike>
