@@ -133,6 +133,15 @@ describe('the banner', () => {
     expect(window(WITH_WINDOW, { ...ALL_LOCAL, text: 'dalle 14 alle 19 senza fasce di garanzia' })).toBeNull()
   })
 
+  test('windows that differ by service are said to vary, and not to be missing', () => {
+    const verdict = (text) => readToday(strikesOf({ text }), filtersOf(), at('10:00')).verdict
+    expect(verdict('metro 9-15 e 18-22, bus dalle 9 alle 22')).toMatchObject({
+      window: null,
+      windowsVary: true,
+    })
+    expect(verdict('dalle 9 alle 22')).toMatchObject({ window: null, windowsVary: false })
+  })
+
   test('a direct notice outranks an indirect one of the same company', () => {
     const firm = { ...AIR, company: 'VOLAESEMPIO' }
     expect(banner([firm, { ...firm, text: '24 ore dei piloti' }], {})).toMatch(/^direct/)

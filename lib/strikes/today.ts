@@ -25,6 +25,8 @@ export type Verdict =
       until: Edge
       /** The current or next window of the stoppage that matters most. */
       window: Segment | null
+      /** Some services have a window, but none that they all share. */
+      windowsVary: boolean
     }
 
 /** `unset` is local transport for a user with no region, where nothing can be promised. */
@@ -71,6 +73,10 @@ function verdictOf(scheduled: Stoppage[], day: Day, now: Instant): Verdict {
   const run = runAround(segments, now)
   const [first] = run
   const last = run.at(-1)
+  const leadLanes = lanesLike(stoppages[0]!, stoppages)
+  const nextWindow = (of: Lane[]) =>
+    segmentsOn(of, day).find((segment) => isWindow(segment) && segment.end > now)
+  const window = nextWindow(leadLanes) ?? null
   return {
     kind: direct.length > 0 ? 'direct' : 'aside',
     stoppages,
@@ -78,10 +84,8 @@ function verdictOf(scheduled: Stoppage[], day: Day, now: Instant): Verdict {
     start: { at: first?.start ?? now, inWords: first?.fromServiceStart ?? false },
     hasBegun: (first?.start ?? now) <= now,
     until: last ? followed(lanes, segments, last, () => true) : { at: now, inWords: false },
-    window:
-      segmentsOn(lanesLike(stoppages[0]!, stoppages), day).find(
-        (segment) => isWindow(segment) && segment.end > now,
-      ) ?? null,
+    window,
+    windowsVary: !window && stoppages[0]!.lines.length === 0 && leadLanes.some((lane) => nextWindow([lane])),
   }
 }
 

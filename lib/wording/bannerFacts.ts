@@ -45,7 +45,9 @@ function factsOf(
         ]
           .filter(Boolean)
           .join(' · '),
-        value: window ? rangeText(wording, window) : t('banner.noWindow'),
+        value: window
+          ? rangeText(wording, window)
+          : t(verdict.windowsVary ? 'banner.windowsVary' : 'banner.noWindow'),
       },
     ]
   }

@@ -36,7 +36,13 @@ jest.mock('@gorhom/bottom-sheet', () => {
     useImperativeHandle(ref, () => ({ close: onClose }))
     return children
   }
-  return { __esModule: true, default: Sheet, BottomSheetFlatList: require('react-native').FlatList }
+  const { FlatList } = require('react-native')
+  function List(props) {
+    // The real list passes an array's items to StyleSheet.compose, which takes only two.
+    if (props.contentContainerStyle.length > 2) throw new Error('too many styles')
+    return <FlatList {...props} />
+  }
+  return { __esModule: true, default: Sheet, BottomSheetFlatList: List }
 })
 
 beforeEach(resetDevice)

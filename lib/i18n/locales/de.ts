@@ -94,6 +94,7 @@ export const de: Translation = {
     until: 'Bis',
     guaranteed: 'Garantiert',
     usual: 'Meist garantiert',
+    windowsVary: 'Je nach Linie',
     noWindow: 'Nichts bekannt',
     notKnown: 'Unbekannt',
     nextStrike: 'Nächster Streik',

@@ -92,6 +92,7 @@ export const en = {
     until: 'Until',
     guaranteed: 'Guaranteed',
     usual: 'Usually guaranteed',
+    windowsVary: 'Varies',
     noWindow: 'None known',
     notKnown: 'Unknown',
     nextStrike: 'Next strike',

@@ -94,6 +94,7 @@ export const fr: Translation = {
     until: 'Fin',
     guaranteed: 'Garanti',
     usual: 'Garanti d’ordinaire',
+    windowsVary: 'Variable',
     noWindow: 'Rien de connu',
     notKnown: 'Inconnu',
     nextStrike: 'Prochaine',

@@ -74,6 +74,7 @@ export const it: Translation = {
     until: 'Fine',
     guaranteed: 'Garantito',
     usual: 'Di solito garantito',
+    windowsVary: 'Variabile',
     noWindow: 'Non risulta',
     notKnown: 'Non noto',
     nextStrike: 'Prossimo',

@@ -96,6 +96,7 @@ export const uk: Translation = {
     until: 'Кінець',
     guaranteed: 'Гарантовано',
     usual: 'Зазвичай гарантовано',
+    windowsVary: 'По-різному',
     noWindow: 'Невідомо',
     notKnown: 'Невідомо',
     nextStrike: 'Наступний',
