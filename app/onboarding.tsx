@@ -64,7 +64,6 @@ export default function OnboardingScreen() {
             <Button
               label={t(isLast ? 'action.done' : 'action.next')}
               onPress={() => advance(false)}
-              testID="onboarding-next"
               primary
             />
           </View>

@@ -36,6 +36,7 @@ export const space = { hair: 2, tight: 4, small: 8, gap: 12, gutter: 16, section
 export const radius = { badge: 6, tile: 8, card: 12, stat: 14, chip: 22 } as const
 export const HAIRLINE = 0.5
 export const MIN_TARGET = 44
+export const TAB_BAR_HEIGHT = 56
 /** On wide windows the app keeps a phone's proportions. */
 export const MAX_WIDTH = 640
 

@@ -1,7 +1,7 @@
 // Writes release bundles to dist/<platform>.
 import { parseArgs } from 'node:util'
 import { runCommand } from './lib/command'
-import { exportBundle, isStale } from './lib/expo'
+import { ensureBuild, exportBundle } from './lib/expo'
 
 runCommand(async () => {
   const { values, positionals } = parseArgs({
@@ -9,6 +9,6 @@ runCommand(async () => {
     options: { 'if-stale': { type: 'boolean' } },
   })
   for (const platform of positionals) {
-    if (!values['if-stale'] || isStale(`dist/${platform}`)) await exportBundle(platform, `dist/${platform}`)
+    await (values['if-stale'] ? ensureBuild(platform) : exportBundle(platform, `dist/${platform}`))
   }
 })

@@ -1,17 +1,15 @@
 // Checks what would ship: the bundles in dist/, and the native projects that `expo prebuild` writes.
 import assert from 'node:assert/strict'
-import { cpSync, readFileSync, readdirSync, rmSync } from 'node:fs'
+import { cpSync, readFileSync, rmSync } from 'node:fs'
 import { runCommand } from './lib/command'
-import { expo } from './lib/expo'
+import { bundleFiles, expo } from './lib/expo'
 
 const SCRATCH = 'dist/prebuild'
 const NOT_FOR_RELEASE = ['ESEMPIO', 'Sample notices', '/feed.jsonl', '127.0.0.1', 'example.org/calendario']
 
 function checkBundle(platform: string): void {
-  const folder = `dist/${platform}/_expo/static/js/${platform}`
-  const code = readdirSync(folder)
-    .filter((name) => !name.endsWith('.map'))
-    .map((name) => readFileSync(`${folder}/${name}`, 'latin1'))
+  const code = bundleFiles(platform)
+    .map((file) => readFileSync(file, 'latin1'))
     .join('')
   assert(
     code.includes('ondata/liberiamoli-tutti/main/scioperi'),

@@ -5,7 +5,7 @@ import { romeInstant } from '@/lib/time/rome'
 import { MILAN_COMMUTER, redirectFeed, seedPreferences } from './lib/appPage'
 import { launchOptions } from './lib/chromium'
 import { runCommand } from './lib/command'
-import { ensureWebBuild } from './lib/expo'
+import { ensureBuild } from './lib/expo'
 import { sampleNotices, toFeed } from './lib/samples'
 import { listen, sendFeed, staticFiles } from './lib/servers'
 
@@ -13,7 +13,7 @@ const DAY = parseDay('2027-03-12')
 const SCREENS = { today: '/', strike: '/strike/9005', upcoming: '/upcoming', map: '/map' }
 
 runCommand(async () => {
-  const app = await listen(staticFiles(await ensureWebBuild()))
+  const app = await listen(staticFiles(await ensureBuild('web')))
   const calendar = await listen((request, response) =>
     sendFeed(request, response, toFeed(sampleNotices(DAY))),
   )

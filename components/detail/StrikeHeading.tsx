@@ -1,4 +1,3 @@
-import { useCallback } from 'react'
 import { View } from 'react-native'
 import { layout } from '@/components/ui/layout'
 import { Footnote, Note } from '@/components/ui/Note'
@@ -8,7 +7,7 @@ import { Text } from '@/components/ui/Text'
 import { sectorIcon } from '@/components/widgets/StrikeRow'
 import { colours } from '@/constants/theme'
 import { useStrikes } from '@/lib/hooks/useFeed'
-import { useLive } from '@/lib/hooks/useLive'
+import { useHasEnded } from '@/lib/hooks/useLive'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { isKeptOn, isShortNotice } from '@/lib/strikes/notices'
@@ -21,7 +20,7 @@ export function StrikeHeading({ strike }: { strike: Strike }) {
   const { t } = wording
   const strikes = useStrikes()
   const preferences = usePreferences()
-  const hasEnded = useLive(useCallback((now) => now >= Date.parse(strike.endAt), [strike]))
+  const hasEnded = useHasEnded(strike)
   const isOff = strike.status !== 'scheduled'
   const sparesTransport = strike.modes.length === 0
   const isOver = isOff || hasEnded

@@ -1,12 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/Icon'
-import { colours, type } from '@/constants/theme'
+import { TAB_BAR_HEIGHT, colours, type } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
 import { useFontStyles } from '@/lib/platform/fonts'
 import { TABS } from './tabs'
-
-const BAR_HEIGHT = 56
 
 export function AppTabs() {
   const { t } = useWording()
@@ -26,7 +24,7 @@ export function AppTabs() {
           marginHorizontal: -4,
         },
         tabBarStyle: {
-          height: BAR_HEIGHT + bottom,
+          height: TAB_BAR_HEIGHT + bottom,
           backgroundColor: colours.bars,
           borderTopColor: colours.hairline,
         },

@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { useStore } from 'zustand'
 import { Text } from '@/components/ui/Text'
-import { colours, radius } from '@/constants/theme'
+import { TAB_BAR_HEIGHT, colours, radius } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
 import { refreshFailureStore } from '@/lib/sync/refresh'
 
-const ABOVE_TABS = 56
 const SHOWN_FOR = 6000
 
 const dismiss = () => refreshFailureStore.setState(null, true)
@@ -37,6 +36,6 @@ export function RefreshToast() {
 }
 
 const styles = StyleSheet.create({
-  place: { bottom: ABOVE_TABS },
+  place: { bottom: TAB_BAR_HEIGHT },
   toast: { backgroundColor: colours.text, borderRadius: radius.card },
 })

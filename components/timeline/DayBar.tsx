@@ -18,9 +18,7 @@ const percent = (fraction: number) => `${Number((fraction * 100).toFixed(3))}%` 
 
 function NowMark({ day }: { day: Day }) {
   const fraction = useLive(useCallback((now) => (romeDay(now) === day ? fractionOf(now, day) : null), [day]))
-  return fraction === null ? null : (
-    <View testID="now-mark" style={[styles.now, { left: percent(fraction) }]} />
-  )
+  return fraction === null ? null : <View style={[styles.now, { left: percent(fraction) }]} />
 }
 
 /** Labels sit centred on their marks, and stay inside the bar at its two ends. */

@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query'
-import { useMemo, useSyncExternalStore } from 'react'
+import { useCallback, useMemo, useSyncExternalStore } from 'react'
 import { screenClock } from '@/lib/clock'
+import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 
@@ -20,3 +21,6 @@ export function useLive<Value>(compute: (now: Instant) => Value): Value {
 }
 
 export const useToday = (): Day => useLive(romeDay)
+
+export const useHasEnded = ({ endAt }: Strike): boolean =>
+  useLive(useCallback((now) => now >= Date.parse(endAt), [endAt]))

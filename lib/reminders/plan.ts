@@ -31,7 +31,7 @@ export type PlanInput = {
 
 export type Plan = {
   saved: SavedReminders
-  /** Nearest first. Those already due may stay pending, but are never scheduled. */
+  /** Nearest first. Those already due count only while the system still holds one for their time. */
   notifications: (Message & { fireAt: Instant })[]
 }
 

@@ -4,6 +4,7 @@ import { deviceZone, now } from '@/lib/clock'
 import { currentWording } from '@/lib/i18n'
 import { serial } from '@/lib/serial'
 import { preferencesStore } from '@/lib/storage/preferences'
+import { reflectsStorage } from '@/lib/storage/userStore'
 import { currentFeed } from '@/lib/sync/feedCache'
 import { matchPending, showNow } from './applyPlan'
 import type { Permission } from './localScheduler'
@@ -19,17 +20,14 @@ export const deliveryStore = createStore<{ permission: Permission | null; failed
 // Android still lists notifications whose alarms a forced stop has cleared, so each launch sets them again.
 let hasArmed = false
 
-/** Planning from data that failed to load would cancel reminders that the user still wants. */
-const isUsable = ({ loaded, problem }: { loaded: boolean; problem: string | null }) =>
-  loaded && problem !== 'unreadable' && problem !== 'newer'
-
 async function reconcile(): Promise<void> {
   const permission = await scheduler.getPermission()
   deliveryStore.setState({ permission })
   const strikes = currentFeed()?.snapshot?.strikes
   const preferences = preferencesStore.getState()
   const reminders = remindersStore.getState()
-  if (!strikes || !isUsable(preferences) || !isUsable(reminders)) return
+  // Planning from data that failed to load would cancel reminders that the user still wants.
+  if (!strikes || !reflectsStorage(preferences) || !reflectsStorage(reminders)) return
 
   const plan = planReminders({
     strikes,

@@ -17,13 +17,13 @@ export type Preferences = z.infer<typeof preferencesSchema>
 
 export const preferencesStore = createUserStore('preferences', preferencesSchema)
 
-export const setPreferences = (changes: Partial<Preferences>): Promise<boolean> =>
+export const setPreferences = (changes: Partial<Preferences>): Promise<void> =>
   preferencesStore.update((preferences) => ({ ...preferences, ...changes }))
 
 export const toggleFilter = <Key extends keyof Filters>(
   key: Key,
   item: Filters[Key][number],
-): Promise<boolean> =>
+): Promise<void> =>
   preferencesStore.update((preferences) => ({
     ...preferences,
     [key]: toggled<string>(preferences[key], item),

@@ -11,9 +11,13 @@ export type UserState<Value> = { value: Value; loaded: boolean; problem: Storage
 export type UserStore<Value> = StoreApi<UserState<Value>> & {
   /** Reads the record once, and tries again whatever failed before. */
   load(): Promise<void>
-  /** Applies a change at once. Resolves to whether it has reached storage. */
-  update(change: (value: Value) => Value): Promise<boolean>
+  /** Applies a change at once. A save that fails shows in `problem`. */
+  update(change: (value: Value) => Value): Promise<void>
 }
+
+/** False while storage may hold something that `value` lacks. */
+export const reflectsStorage = ({ loaded, problem }: UserState<unknown>): boolean =>
+  loaded && problem !== 'unreadable' && problem !== 'newer'
 
 export function createUserStore<Value>(key: string, schema: z.ZodType<Value>): UserStore<Value> {
   const copyKey = `${key}.copy`
@@ -27,16 +31,14 @@ export function createUserStore<Value>(key: string, schema: z.ZodType<Value>): U
   const isRead = () => store.getState().loaded && store.getState().problem !== 'unreadable'
 
   const save = serial(async () => {
+    if (!reflectsStorage(store.getState())) return
     const { value, problem } = store.getState()
-    if (!isRead() || problem === 'newer') return false
     try {
       await writeRecord(key, value)
       await writeRecord(copyKey, value)
       if (problem === 'unsaved') store.setState({ problem: null })
-      return true
     } catch {
       store.setState({ problem: 'unsaved' })
-      return false
     }
   })
 
@@ -63,7 +65,7 @@ export function createUserStore<Value>(key: string, schema: z.ZodType<Value>): U
     }
   })
 
-  function update(change: (value: Value) => Value): Promise<boolean> {
+  function update(change: (value: Value) => Value): Promise<void> {
     if (!isRead()) changesBeforeLoad.push(change)
     store.setState({ value: change(store.getState().value) })
     return save()

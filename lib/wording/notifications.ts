@@ -49,6 +49,14 @@ const fromNow = (strike: Strike, filters: Filters, now: Instant): DatedStrike =>
   day: dayForUser(strike, filters, romeDay(now)),
 })
 
+const describeFromNow = (wording: Wording, strikes: Strike[], filters: Filters, now: Instant) =>
+  describe(
+    wording,
+    strikes.map((strike) => fromNow(strike, filters, now)),
+    filters,
+    null,
+  )
+
 export function reminderMessage(
   wording: Wording,
   due: { reminder: Reminder; strike: Strike }[],
@@ -78,12 +86,7 @@ export function reminderMessage(
 }
 
 export function lateMessage(wording: Wording, strikes: Strike[], filters: Filters, now: Instant): Message {
-  const { lines, strikeId } = describe(
-    wording,
-    strikes.map((strike) => fromNow(strike, filters, now)),
-    filters,
-    null,
-  )
+  const { lines, strikeId } = describeFromNow(wording, strikes, filters, now)
   return message(wording, 'late', wording.t('notification.late'), lines, strikeId)
 }
 
@@ -105,12 +108,7 @@ export function revocationMessage(
   const name = `revoked:${revoked[0]!.id}`
   if (stillOn.length === 0)
     return message(wording, name, t('notification.revoked'), calledOff, revoked[0]!.id)
-  const { lines, strikeId } = describe(
-    wording,
-    stillOn.map((strike) => fromNow(strike, filters, now)),
-    filters,
-    null,
-  )
+  const { lines, strikeId } = describeFromNow(wording, stillOn, filters, now)
   const continuing = lines.slice(0, 2).map((strike) => t('notification.continues', { strike }))
   return message(wording, name, t('notification.stillOn'), [...continuing, ...calledOff], strikeId)
 }

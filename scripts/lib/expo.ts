@@ -48,7 +48,17 @@ export function exportBundle(
   return expo(['export', '--platform', platform, '--output-dir', folder, '--clear', ...native], env)
 }
 
-export async function ensureWebBuild(): Promise<string> {
-  if (isStale('dist/web')) await exportBundle('web', 'dist/web')
-  return 'dist/web'
+/** Exports to dist/<platform> if the sources have changed, and returns that folder. */
+export async function ensureBuild(platform: string): Promise<string> {
+  const folder = `dist/${platform}`
+  if (isStale(folder)) await exportBundle(platform, folder)
+  return folder
+}
+
+/** The code that ships for a platform, without its source maps. */
+export function bundleFiles(platform: string): string[] {
+  const folder = `dist/${platform}/_expo/static/js/${platform}`
+  return readdirSync(folder)
+    .filter((name) => !name.endsWith('.map'))
+    .map((name) => join(folder, name))
 }
