@@ -1,0 +1,38 @@
+export const data = {
+  data: {
+    none: 'Noch keine Daten — zum Laden der Streiks bitte verbinden',
+    loading: 'Streiks werden geladen',
+    updateFailed: 'Aktualisierung fehlgeschlagen — Sie sehen gespeicherte Daten',
+    offline: 'Offline',
+    lastUpdated: 'Zuletzt aktualisiert: {{when}}',
+    fresh: 'Daten von heute',
+    age_one: 'Daten {{count}} Tag alt',
+    age_other: 'Daten {{count}} Tage alt',
+    skipped_one: '{{count}} Meldung war nicht lesbar.',
+    skipped_other: '{{count}} Meldungen waren nicht lesbar.',
+  },
+  doubt: {
+    cannotCover:
+      'Die gespeicherten Daten decken heute nicht ab. Aktualisieren Sie sie oder fragen Sie den Betreiber.',
+    notRefreshed: 'Die Daten wurden seit Tagen nicht aktualisiert. Neue Streiks können fehlen.',
+    sourceStalled: 'Die Quelle ist möglicherweise veraltet. Neue Streiks können fehlen.',
+  },
+  fault: {
+    network: 'Der Kalender war nicht erreichbar.',
+    timeout: 'Der Kalender hat zu spät geantwortet.',
+    server: 'Der Server des Kalenders meldete einen Fehler.',
+    empty: 'Die Datei war leer.',
+    tooLarge: 'Die Datei war größer als 32 MB.',
+    notJson: 'Die Datei war unvollständig oder kein Kalender.',
+    invalidRows: 'Zu viele Meldungen waren nicht lesbar.',
+    invalidRecords: 'Die Datei enthielt einen ungültigen Streik.',
+  },
+  storage: {
+    unreadable: 'Ihre Einstellungen waren nicht lesbar. Sie sind unverändert: Versuchen Sie es erneut.',
+    newer:
+      'Ihre Einstellungen stammen aus einer neueren Version. Aktualisieren Sie die App, um Änderungen zu behalten.',
+    damaged: 'Beschädigte Einstellungen wurden zurückgesetzt. Bitte prüfen Sie sie.',
+    unsaved:
+      'Speichern auf diesem Gerät fehlgeschlagen. Geben Sie Speicher frei und versuchen Sie es erneut.',
+  },
+}

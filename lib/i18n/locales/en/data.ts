@@ -1,0 +1,35 @@
+export const data = {
+  data: {
+    none: 'No data yet — connect to load strikes',
+    loading: 'Loading strikes',
+    updateFailed: "Couldn't update — showing saved data",
+    offline: 'Offline',
+    lastUpdated: 'Last updated {{when}}',
+    fresh: 'Today’s data',
+    age_one: 'Data {{count}} day old',
+    age_other: 'Data {{count}} days old',
+    skipped_one: '{{count}} notice could not be read.',
+    skipped_other: '{{count}} notices could not be read.',
+  },
+  doubt: {
+    cannotCover: 'The saved data does not cover today. Refresh it, or check with your operator.',
+    notRefreshed: 'The data has not been updated for days. New strikes may be missing.',
+    sourceStalled: 'The source may be out of date. New strikes may be missing.',
+  },
+  fault: {
+    network: 'The calendar could not be reached.',
+    timeout: 'The calendar took too long to answer.',
+    server: 'The calendar’s server reported an error.',
+    empty: 'The download was empty.',
+    tooLarge: 'The download was over 32 MB.',
+    notJson: 'The download was incomplete or not a calendar.',
+    invalidRows: 'Too many notices could not be read.',
+    invalidRecords: 'The download held an invalid strike.',
+  },
+  storage: {
+    unreadable: 'Your saved settings could not be read. They are untouched: try again.',
+    newer: 'Your settings were saved by a newer version. Update the app to keep changes.',
+    damaged: 'Some saved settings were damaged and have been reset. Please check them.',
+    unsaved: 'Couldn’t save on this device. Free some space and try again.',
+  },
+}

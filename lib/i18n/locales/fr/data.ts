@@ -1,0 +1,38 @@
+export const data = {
+  data: {
+    none: 'Pas encore de données — connectez-vous pour charger les grèves',
+    loading: 'Chargement des grèves',
+    updateFailed: 'Mise à jour impossible — données enregistrées affichées',
+    offline: 'Hors ligne',
+    lastUpdated: 'Dernière mise à jour : {{when}}',
+    fresh: 'Données du jour',
+    age_one: 'Données d’il y a {{count}} jour',
+    age_other: 'Données d’il y a {{count}} jours',
+    skipped_one: '{{count}} préavis n’a pas pu être lu.',
+    skipped_other: '{{count}} préavis n’ont pas pu être lus.',
+  },
+  doubt: {
+    cannotCover:
+      'Les données enregistrées ne couvrent pas ce jour. Actualisez-les ou vérifiez auprès de l’opérateur.',
+    notRefreshed:
+      'Les données n’ont pas été actualisées depuis des jours. De nouvelles grèves peuvent manquer.',
+    sourceStalled: 'La source n’est peut-être pas à jour. De nouvelles grèves peuvent manquer.',
+  },
+  fault: {
+    network: 'Le calendrier est injoignable.',
+    timeout: 'Le calendrier a mis trop de temps à répondre.',
+    server: 'Le serveur du calendrier a signalé une erreur.',
+    empty: 'Le fichier téléchargé était vide.',
+    tooLarge: 'Le fichier dépassait 32 Mo.',
+    notJson: 'Le fichier était incomplet ou n’était pas un calendrier.',
+    invalidRows: 'Trop de préavis étaient illisibles.',
+    invalidRecords: 'Le fichier contenait une grève non valide.',
+  },
+  storage: {
+    unreadable: 'Vos réglages n’ont pas pu être lus. Ils sont intacts : réessayez.',
+    newer:
+      'Vos réglages viennent d’une version plus récente. Mettez l’app à jour pour garder vos changements.',
+    damaged: 'Des réglages endommagés ont été réinitialisés. Vérifiez-les.',
+    unsaved: 'Impossible d’enregistrer sur cet appareil. Libérez de l’espace et réessayez.',
+  },
+}

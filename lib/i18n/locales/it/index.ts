@@ -1,0 +1,28 @@
+import type { Translation } from '../en'
+import { advice } from './advice'
+import { calendar } from './calendar'
+import { common } from './common'
+import { data } from './data'
+import { notice } from './notice'
+import { operators } from './operators'
+import { places } from './places'
+import { reminders } from './reminders'
+import { settings } from './settings'
+import { strike } from './strike'
+import { today } from './today'
+import { trips } from './trips'
+
+export const it: Translation = {
+  ...advice,
+  ...calendar,
+  ...common,
+  ...data,
+  ...notice,
+  ...operators,
+  ...places,
+  ...reminders,
+  ...settings,
+  ...strike,
+  ...today,
+  ...trips,
+}
