@@ -1,2 +1,2 @@
-import '@/lib/sync/backgroundSync'
+import '@/lib/refresh/backgroundSync'
 import 'expo-router/entry'

@@ -25,6 +25,14 @@ export type Operator = {
   mainline?: true
   /** None means nationwide. */
   regionCodes: string[]
+  /** The provinces that it serves, where it does not serve its regions whole. */
+  provinceCodes?: string[]
+  /** It strikes district by district. Any other's notice reaches every province that it serves. */
+  byDistrict?: true
+  /** What it does, if it carries no passengers itself. */
+  role?: 'track' | 'airControl' | 'ground'
+  /** The airports at which a ground firm works. */
+  airportCodes?: string[]
   matchNames: string[]
   /** Names that other companies have too, which match only around `homeProvinceCodes`. */
   sharedNames?: string[]

@@ -32,3 +32,19 @@ export const isRegionCode = (code: string): code is RegionCode => code in REGION
 
 /** Provinces by three-digit ISTAT code. */
 export const PROVINCES: Record<string, { name: string; region: string }> = provinces
+
+export const TRAM_PROVINCES = [
+  '001',
+  '015',
+  '016',
+  '027',
+  '028',
+  '032',
+  '048',
+  '058',
+  '063',
+  '082',
+  '083',
+  '090',
+  '092',
+]

@@ -1,28 +1,9 @@
 // Prints how the app reads a feed: its strikes, or what is stopped at given instants.
 import { readFileSync } from 'node:fs'
 import { parseArgs } from 'node:util'
-import { METRO_LINES } from '@/constants/metroLines'
-import { common } from '@/lib/lists'
-import { lineState } from '@/lib/metro/status'
 import { readFeed } from '@/lib/notices'
-import { lanesOf } from '@/lib/strikes/lanes'
-import type { Strike } from '@/lib/strikes/model'
-import { stoppedModes } from '@/lib/strikes/timeline'
-import { parseInstant, runCommand, userPath } from './lib/command'
-
-function stateAt(strikes: Strike[], at: string) {
-  const instant = parseInstant(at)
-  const stopped = strikes
-    .filter((strike) => strike.status === 'scheduled')
-    .map((strike) => [strike.id, common(strike.modes, stoppedModes(lanesOf(strike), instant))] as const)
-  return {
-    at,
-    lines: Object.fromEntries(
-      METRO_LINES.map((line) => [line.id, lineState(strikes, line, instant).phase.status]),
-    ),
-    stopped: Object.fromEntries(stopped.filter(([, modes]) => modes.length > 0)),
-  }
-}
+import { runCommand, userPath } from './lib/command'
+import { stateAt } from './lib/moments'
 
 runCommand(() => {
   const { values, positionals } = parseArgs({

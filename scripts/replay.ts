@@ -10,7 +10,7 @@ import { matchPending, showNow } from '@/lib/reminders/applyPlan'
 import { createLocalScheduler, type LocalNotification } from '@/lib/reminders/localScheduler'
 import { savedRemindersSchema } from '@/lib/reminders/model'
 import { MAX_PENDING, planReminders } from '@/lib/reminders/plan'
-import type { Preferences } from '@/lib/storage/preferences'
+import { preferencesSchema, type Preferences } from '@/lib/storage/preferencesSchema'
 import { MODES, type Strike } from '@/lib/strikes/model'
 import { isScheduled, stoppagesOn } from '@/lib/strikes/stoppages'
 import { readSnapshot, type Snapshot } from '@/lib/sync/savedFeed'
@@ -21,13 +21,7 @@ import { runCommand, userPath } from './lib/command'
 
 process.env.TZ = 'Europe/Rome'
 
-const DEFAULTS = {
-  eveningTime: '20:00',
-  morningTime: '07:00',
-  defaultRemindersOn: true,
-  language: 'en',
-  onboarded: true,
-}
+const DEFAULTS = preferencesSchema.parse({ language: 'en', onboarded: true })
 const USERS: Record<string, Preferences> = {
   'Milan commuter': {
     ...DEFAULTS,

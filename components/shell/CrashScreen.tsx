@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { layout } from '@/components/ui/layout'
 import { useWording } from '@/lib/hooks/useWording'
-import { refresh } from '@/lib/sync/refresh'
+import { refresh } from '@/lib/refresh/refresh'
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useWording()

@@ -4,7 +4,7 @@ import { useStore } from 'zustand'
 import { Text } from '@/components/ui/Text'
 import { TAB_BAR_HEIGHT, colours, radius } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
-import { refreshFailureStore } from '@/lib/sync/refresh'
+import { refreshFailureStore } from '@/lib/refresh/refresh'
 
 const SHOWN_FOR = 6000
 

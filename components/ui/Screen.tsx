@@ -5,7 +5,7 @@ import { RefreshControl, ScrollView, StyleSheet, View, type ViewStyle } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colours, space } from '@/constants/theme'
 import { tapFeedback } from '@/lib/platform/haptics'
-import { refresh } from '@/lib/sync/refresh'
+import { refresh } from '@/lib/refresh/refresh'
 import { layout } from './layout'
 import { Text } from './Text'
 

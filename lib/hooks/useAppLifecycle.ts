@@ -6,10 +6,10 @@ import { loadFonts } from '@/lib/platform/fonts'
 import { reconcileReminders } from '@/lib/reminders/reconcile'
 import { remindersStore } from '@/lib/reminders/store'
 import { preferencesStore } from '@/lib/storage/preferences'
-import { backgroundSync } from '@/lib/sync/backgroundSync'
+import { backgroundSync } from '@/lib/refresh/backgroundSync'
 import { watchConnection } from '@/lib/sync/connection'
 import { currentFeed } from '@/lib/sync/feedCache'
-import { loadSavedState, refreshIfDue } from '@/lib/sync/refresh'
+import { loadSavedState, refreshIfDue } from '@/lib/refresh/refresh'
 import { HOUR } from '@/lib/time/days'
 
 function onReturn() {

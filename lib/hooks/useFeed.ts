@@ -1,5 +1,6 @@
 import { skipToken, useIsFetching, useQuery } from '@tanstack/react-query'
 import { useCallback } from 'react'
+import type { Trust } from '@/lib/answers/doubt'
 import type { Strike } from '@/lib/strikes/model'
 import { FEED_KEY, queryClient } from '@/lib/sync/feedCache'
 import { freshnessOf, type Freshness } from '@/lib/sync/freshness'
@@ -26,3 +27,5 @@ export function useFreshness(): Freshness | null {
   const feed = useFeed()
   return useLive(useCallback((now) => (feed ? freshnessOf(feed, now) : null), [feed]))
 }
+
+export const useTrust: () => Trust | null = useFreshness

@@ -63,6 +63,7 @@ const readName = memoByKey((name: string) => {
 })
 
 export type Company = {
+  name: string
   traits: Trait[]
   /** Not a name but a phrase, such as "the companies of the sector". */
   isPhrase: boolean
@@ -73,5 +74,5 @@ export type Company = {
 
 export function readCompany(name: string, area: Codes): Company {
   const { words, traits, isPhrase, isEveryone } = readName(name)
-  return { traits, isPhrase, isEveryone, operators: operatorsNamed(words, area) }
+  return { name: name.trim(), traits, isPhrase, isEveryone, operators: operatorsNamed(words, area) }
 }

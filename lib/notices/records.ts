@@ -53,6 +53,11 @@ function recordToStrike(record: StrikeRecord): Strike[] {
       placeNames: record.provinceCodes.map((code) => PROVINCES[code]?.name ?? code),
       unplaced: record.scope !== 'national' && record.regionCodes.length === 0,
       operatorIds: unique(operators.map((operator) => operator.id)),
+      companies:
+        sector === 'general' || company.isPhrase
+          ? []
+          : [{ name: record.companyName, operatorId: operators[0]?.id ?? null }],
+      unreadText: null,
       namesOtherCompany: operators.length === 0,
       sectorWide: sector === 'general' || (company.isPhrase && operators.length === 0),
       companyIsPhrase: false,

@@ -67,6 +67,8 @@ function rowToStrike(row: Row, readAt: string, parse: typeof parseText): Strike 
     placeNames: area.placeNames,
     unplaced: area.unplaced,
     operatorIds: trade.operatorIds,
+    companies: trade.companies,
+    unreadText: null,
     namesOtherCompany: trade.namesOtherCompany,
     sectorWide: trade.sectorWide,
     companyIsPhrase: trade.sectorWide,

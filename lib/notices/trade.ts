@@ -8,7 +8,14 @@ import { fold } from './names'
 /** Who strikes, from a row's sector tags and company field. */
 export type Trade = Pick<
   Strike,
-  'sector' | 'modes' | 'operatorIds' | 'namesOtherCompany' | 'sectorWide' | 'mainline' | 'indirect'
+  | 'sector'
+  | 'modes'
+  | 'operatorIds'
+  | 'companies'
+  | 'namesOtherCompany'
+  | 'sectorWide'
+  | 'mainline'
+  | 'indirect'
 >
 
 const TAGS = {
@@ -41,6 +48,7 @@ const GENERAL: Trade = {
   sector: 'general',
   modes: [...MODES],
   operatorIds: [],
+  companies: [],
   namesOtherCompany: false,
   sectorWide: true,
   mainline: true,
@@ -135,6 +143,9 @@ export function readTrade(sectors: string, companyField: string, area: Codes): T
     sector: sectorWide && modes.includes('flight') && modes.includes('train') ? 'general' : modes[0]!,
     modes,
     operatorIds: operators.map((operator) => operator.id),
+    companies: striking.flatMap(({ name, isPhrase, operators: [operator] }) =>
+      isPhrase && !operator ? [] : { name, operatorId: operator?.id ?? null },
+    ),
     namesOtherCompany: striking.some((company) => company.operators.length === 0),
     sectorWide,
     mainline:

@@ -4,10 +4,10 @@ import { now, tick } from '@/lib/clock'
 import { reconcileReminders } from '@/lib/reminders/reconcile'
 import { remindersStore } from '@/lib/reminders/store'
 import { preferencesStore } from '@/lib/storage/preferences'
-import { currentFeed, loadFeed } from './feedCache'
-import { isDue } from './freshness'
-import type { SyncFault } from './savedFeed'
-import { syncFeed } from './syncFeed'
+import { currentFeed, loadFeed } from '@/lib/sync/feedCache'
+import { isDue } from '@/lib/sync/freshness'
+import type { SyncFault } from '@/lib/sync/savedFeed'
+import { syncFeed } from '@/lib/sync/syncFeed'
 
 /** The failed refresh that the toast has yet to show. */
 export const refreshFailureStore = createStore<SyncFault | null>(() => null)

@@ -1,29 +1,24 @@
-import * as z from 'zod'
 import { toggled } from '@/lib/lists'
-import { MODES, clockTimeSchema, modeSchema, type Filters } from '@/lib/strikes/model'
+import { preferencesSchema, type Preferences } from './preferencesSchema'
 import { createUserStore } from './userStore'
 
-const preferencesSchema = z.object({
-  regionCodes: z.array(z.string()).default([]),
-  sectors: z.array(modeSchema).default([...MODES]),
-  followedLineIds: z.array(z.string()).default([]),
-  eveningTime: clockTimeSchema.default('20:00'),
-  morningTime: clockTimeSchema.default('07:00'),
-  defaultRemindersOn: z.boolean().default(true),
-  language: z.string().default('system'),
-  onboarded: z.boolean().default(false),
-})
-export type Preferences = z.infer<typeof preferencesSchema>
+export type { Preferences }
 
 export const preferencesStore = createUserStore('preferences', preferencesSchema)
 
 export const setPreferences = (changes: Partial<Preferences>): Promise<void> =>
   preferencesStore.update((preferences) => ({ ...preferences, ...changes }))
 
-export const toggleFilter = <Key extends keyof Filters>(
-  key: Key,
-  item: Filters[Key][number],
-): Promise<void> =>
+type List =
+  | 'regionCodes'
+  | 'sectors'
+  | 'occasionalSectors'
+  | 'followedLineIds'
+  | 'followedOperatorIds'
+  | 'mutedCompanies'
+  | 'dismissed'
+
+export const toggleFilter = <Key extends List>(key: Key, item: Preferences[Key][number]): Promise<void> =>
   preferencesStore.update((preferences) => ({
     ...preferences,
     [key]: toggled<string>(preferences[key], item),

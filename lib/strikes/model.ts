@@ -32,6 +32,10 @@ const targetSchema = z.object({
   lineIds: texts,
   regionCodes: texts,
   provinceCodes: texts,
+  /** It is only these airports, by IATA code, of the provinces above. */
+  airportCodes: texts.optional(),
+  /** It is only these municipalities of the provinces above. A province's own city stands for all of it. */
+  townNames: texts.optional(),
 })
 export type Target = z.infer<typeof targetSchema>
 
@@ -80,7 +84,10 @@ export const strikeSchema = recordSchema.extend({
   placeNames: texts,
   /** Some of its area was not recognised, so it is shown in every region. */
   unplaced: z.boolean(),
+  /** The table's operators that strike directly. */
   operatorIds: texts,
+  /** Each passenger or support company that it names, as published. None for a whole sector. */
+  companies: z.array(z.object({ name: z.string(), operatorId: z.string().nullable() })).default([]),
   /** It names a company that the operator table lacks. */
   namesOtherCompany: z.boolean(),
   /** Called for every company of its sector, or of all sectors. */
@@ -93,7 +100,10 @@ export const strikeSchema = recordSchema.extend({
   indirect: z.boolean(),
   /** The notice's words for the staff, depot or line that it is confined to. */
   limitedTo: z.string().nullable(),
+  /** The notice's words for the exclusions that were applied. */
   exclusionText: z.string().nullable(),
+  /** The notice's words that were not understood. */
+  unreadText: z.string().nullable().default(null),
   exclusions: z.array(targetSchema),
   services: z.array(serviceSchema),
 })

@@ -8,7 +8,7 @@ import { preferencesStore } from '@/lib/storage/preferences'
 import { offlineStore } from '@/lib/sync/connection'
 import { feedClient } from '@/lib/sync/download'
 import { feedCacheStore, queryClient } from '@/lib/sync/feedCache'
-import { refreshFailureStore } from '@/lib/sync/refresh'
+import { refreshFailureStore } from '@/lib/refresh/refresh'
 import { phone } from './phone'
 
 /** The feed's stand-in: its text, or a function that returns or throws. */

@@ -1,0 +1,46 @@
+import * as z from 'zod'
+import { MODES, clockTimeSchema, modeSchema } from '@/lib/strikes/model'
+
+const texts = z.array(z.string()).default([])
+
+/** A municipality by its Italian name, or an airport. For local transport it stands for its province. */
+const placeSchema = z.object({
+  name: z.string(),
+  provinceCode: z.string(),
+  airportCode: z.string().optional(),
+})
+export type Place = z.infer<typeof placeSchema>
+
+/** One leg, on a date or on some weekdays. A commute is a repeating trip out, and one back. */
+const tripSchema = z.object({
+  id: z.string(),
+  mode: modeSchema,
+  date: z.iso.date().nullable().default(null),
+  /** Monday is 1 and Sunday is 7. */
+  weekdays: z.array(z.int().min(1).max(7)).default([]),
+  /** The departure, in Italian time. */
+  time: clockTimeSchema.nullable().default(null),
+  places: z.array(placeSchema).default([]),
+  lineId: z.string().nullable().default(null),
+  operatorId: z.string().nullable().default(null),
+  /** A company that the operator table lacks, as typed. */
+  company: z.string().nullable().default(null),
+  /** Null leaves it to the places: a train between regions is long-distance. */
+  longDistance: z.boolean().nullable().default(null),
+})
+export type Trip = z.infer<typeof tripSchema>
+
+/** What the user travels on, as far as the rules need to know. */
+export const travelSchema = z.object({
+  regionCodes: texts,
+  towns: z.array(placeSchema).default([]),
+  sectors: z.array(modeSchema).default([...MODES]),
+  /** Ticked types that are "only for trips". */
+  occasionalSectors: z.array(modeSchema).default([]),
+  followedLineIds: texts,
+  followedOperatorIds: texts,
+  /** "Not my transport": names as the calendar publishes them. */
+  mutedCompanies: texts,
+  trips: z.array(tripSchema).default([]),
+})
+export type Travel = z.infer<typeof travelSchema>
