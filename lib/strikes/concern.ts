@@ -6,8 +6,9 @@ import { DAY, type Instant } from '@/lib/time/days'
 import { modesInRegion, namesRegion } from './area'
 import { lanesOf, type Lane } from './lanes'
 import type { Filters, Mode, Strike } from './model'
+import { REVOKED_DAYS_SHOWN } from './notices'
 
-export const REVOKED_DAYS_SHOWN = 3
+export { REVOKED_DAYS_SHOWN }
 
 export type Concern = {
   strike: Strike

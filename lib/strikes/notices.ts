@@ -5,6 +5,8 @@ import { concernOf, stopsTravel } from './concern'
 import type { Filters, Strike } from './model'
 import { siblingsOf } from './stoppages'
 
+export const REVOKED_DAYS_SHOWN = 3
+
 /** The notice that the law asks for. */
 export const DAYS_OF_NOTICE = 10
 

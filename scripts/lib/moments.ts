@@ -7,7 +7,7 @@ import type { Strike } from '@/lib/strikes/model'
 import { stoppedModes } from '@/lib/strikes/timeline'
 import { parseInstant } from './command'
 
-export function stateAt(strikes: Strike[], at: string) {
+export function stateAt(strikes: Strike[], at: string, _user?: unknown) {
   const instant = parseInstant(at)
   const stopped = strikes
     .filter((strike) => strike.status === 'scheduled')
