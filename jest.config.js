@@ -6,7 +6,7 @@ const alias = { '^@/(.*)$': '<rootDir>/$1' }
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/tests/{screens,services}/*.test.ts?(x)'],
+  testMatch: ['<rootDir>/tests/{phone,screens,services}/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.tsx'],
   // Node's build of axios, so that sync can be tested against a real server.
   moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs', ...alias },

@@ -1,26 +1,27 @@
 // The only module that reads the time or the device's zone.
+import { getCalendars } from 'expo-localization'
 import { createStore } from 'zustand/vanilla'
-import { MINUTE, dayFrom, localNoon, type Day, type Instant } from './time/days'
+import { MINUTE, type Instant } from './time/days'
+import { zoneNamed, type DeviceZone } from './time/zone'
+
+export type { DeviceZone }
 
 export const now = (): Instant => Date.now()
 
-/** The phone's own calendar and clock, which reminder times follow. */
-export type DeviceZone = {
-  instantAt(day: Day, minutes: number): Instant
-  dayAt(instant: Instant): Day
-  minutesAt(instant: Instant): number
+/** Asked of the system each time, since Hermes' Date keeps the zone that the app started in. */
+function currentZone(): DeviceZone {
+  try {
+    return zoneNamed(getCalendars()[0].timeZone ?? undefined)
+  } catch {
+    // A system can report a name that its Intl refuses, such as "Etc/Unknown".
+    return zoneNamed(undefined)
+  }
 }
 
 export const deviceZone: DeviceZone = {
-  instantAt: (day, minutes) => localNoon(day).setHours(0, minutes),
-  dayAt(instant) {
-    const date = new Date(instant)
-    return dayFrom(date.getFullYear(), date.getMonth() + 1, date.getDate())
-  },
-  minutesAt(instant) {
-    const date = new Date(instant)
-    return date.getHours() * 60 + date.getMinutes()
-  },
+  instantAt: (day, minutes) => currentZone().instantAt(day, minutes),
+  dayAt: (instant) => currentZone().dayAt(instant),
+  minutesAt: (instant) => currentZone().minutesAt(instant),
 }
 
 /** The time as screens show it. */

@@ -3,7 +3,7 @@
 import { readFileSync } from 'node:fs'
 import { METRO_LINES } from '@/constants/metroLines'
 import { REGION_CODES } from '@/constants/regions'
-import { deviceZone } from '@/lib/clock'
+import { zoneNamed } from '@/lib/time/zone'
 import { wordingFor } from '@/lib/i18n/translator'
 import { groupBy, range } from '@/lib/lists'
 import { matchPending, showNow } from '@/lib/reminders/applyPlan'
@@ -98,7 +98,14 @@ async function replay(syncs: Sync[], preferences: Preferences) {
   const faults: string[] = []
   for (const [index, sync] of syncs.entries()) {
     now = sync.now
-    const plan = planReminders({ ...sync, preferences, saved, permitted: true, zone: deviceZone, wording })
+    const plan = planReminders({
+      ...sync,
+      preferences,
+      saved,
+      permitted: true,
+      zone: zoneNamed('Europe/Rome'),
+      wording,
+    })
     for (const message of plan.saved.outbox) await showNow(scheduler, message)
     saved = { ...plan.saved, outbox: [] }
     await matchPending(scheduler, plan.notifications, now)

@@ -1,4 +1,4 @@
-import { deviceZone } from '@/lib/clock'
+import { zoneNamed } from '@/lib/time/zone'
 import { wordingFor } from '@/lib/i18n/translator'
 import { range } from '@/lib/lists'
 import { DAY, HOUR, MINUTE } from '@/lib/time/days'
@@ -38,7 +38,7 @@ function plan(samples, { preferences, saved, ...rest } = {}) {
     saved: savedRemindersSchema.parse(saved ?? {}),
     permitted: true,
     now: MONDAY,
-    zone: deviceZone,
+    zone: zoneNamed('Europe/Rome'),
     wording: wordingFor('en'),
     ...rest,
   })

@@ -1,6 +1,13 @@
 // The state of the stand-in phone, which outlives a restart of the app.
 
-export const phone = { language: 'en', isOnline: true, canRead: true, writesLeft: Infinity, disk: new Map() }
+export const phone = {
+  language: 'en',
+  timeZone: 'Europe/Rome',
+  isOnline: true,
+  canRead: true,
+  writesLeft: Infinity,
+  disk: new Map(),
+}
 
 export const storage = {
   async getItem(key) {

@@ -1,5 +1,6 @@
 // Stand-ins for everything that needs a phone.
 import { resetDevice } from './device'
+import { phone } from './phone'
 
 jest.mock('@react-native-async-storage/async-storage', () => ({
   __esModule: true,
@@ -7,6 +8,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 }))
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: require('./phone').phone.language }],
+  getCalendars: () => [{ timeZone: require('./phone').phone.timeZone }],
 }))
 jest.mock('expo-network', () => require('./phone').network)
 jest.mock('expo-task-manager', () => ({
@@ -45,4 +47,7 @@ jest.mock('@gorhom/bottom-sheet', () => {
   return { __esModule: true, default: Sheet, BottomSheetFlatList: List }
 })
 
-beforeEach(resetDevice)
+beforeEach(() => {
+  phone.timeZone = 'Europe/Rome'
+  resetDevice()
+})
