@@ -1,5 +1,4 @@
-import type { Operator } from '@/constants/operators'
-import { OPERATORS } from '@/constants/operatorTable'
+import { LAND_OPERATORS, type Operator } from '@/constants/operators'
 import { intersects, unique } from '@/lib/lists'
 import { lazily } from '@/lib/memo'
 import { holdsProvince, type Codes } from '@/lib/strikes/area'
@@ -11,7 +10,7 @@ export type Candidate = { operator: Operator; shared: boolean }
 
 export const operatorNames = lazily((): Map<string, Candidate[]> => {
   const names = new Map<string, Candidate[]>()
-  for (const operator of OPERATORS) {
+  for (const operator of LAND_OPERATORS) {
     const { matchNames, sharedNames = [], lookalikes = [] } = operator
     for (const name of [...matchNames, ...sharedNames]) {
       names.set(name, [...(names.get(name) ?? []), { operator, shared: sharedNames.includes(name) }])

@@ -1,5 +1,4 @@
-import type { Mode, Network } from '@/lib/strikes/model'
-import { OPERATORS } from './operatorTable'
+import type { Mode, Network } from '../modes'
 
 /** The hours in which an operator normally keeps running during a strike. */
 export type UsualWindows = {
@@ -17,6 +16,8 @@ export type UsualWindows = {
   source: string
 }
 
+export type GroundWork = 'airport' | 'handling' | 'security' | 'services'
+
 export type Operator = {
   id: string
   name: string
@@ -25,13 +26,14 @@ export type Operator = {
   mainline?: true
   /** None means nationwide. */
   regionCodes: string[]
-  /** The provinces that it serves, where it does not serve its regions whole. */
+  /** The provinces that it serves, line ends in other regions included. None means its regions whole. */
   provinceCodes?: string[]
   /** It strikes district by district. Any other's notice reaches every province that it serves. */
   byDistrict?: true
   /** What it does, if it carries no passengers itself. */
   role?: 'track' | 'airControl' | 'ground'
-  /** The airports at which a ground firm works. */
+  work?: GroundWork
+  /** The airports at which a ground firm is known to work. A notice filed elsewhere goes by its own area. */
   airportCodes?: string[]
   matchNames: string[]
   /** Names that other companies have too, which match only around `homeProvinceCodes`. */
@@ -42,10 +44,3 @@ export type Operator = {
   website?: string
   usualWindows: UsualWindows[]
 }
-
-const BY_ID = new Map(OPERATORS.map((operator) => [operator.id, operator]))
-
-export const operatorWithId = (id: string): Operator | undefined => BY_ID.get(id)
-
-export const operatorsWithIds = (ids: readonly string[]): Operator[] =>
-  ids.flatMap((id) => BY_ID.get(id) ?? [])

@@ -1,0 +1,77 @@
+import type { Operator } from './types'
+
+const ferry = (
+  id: string,
+  name: string,
+  regionCodes: string,
+  matchNames: string[],
+  website?: string,
+): Operator => ({
+  id,
+  name,
+  modes: ['ferry'],
+  regionCodes: regionCodes.split(' '),
+  matchNames,
+  website,
+  usualWindows: [],
+})
+
+export const FERRIES: Operator[] = [
+  ferry('gnv', 'GNV', '07 12 15 16 19 20', ['GRANDI NAVI VELOCI', 'GNV'], 'https://www.gnv.it'),
+  ferry('moby', 'Moby', '07 09 12 20', ['MOBY'], 'https://www.moby.it'),
+  ferry(
+    'tirrenia',
+    'Tirrenia',
+    '07 12 15 19 20',
+    ['TIRRENIA', 'CIN', 'COMPAGNIA ITALIANA DI NAVIGAZIONE'],
+    'https://www.tirrenia.it',
+  ),
+  ferry('toremar', 'Toremar', '09', ['TOREMAR'], 'https://www.toremar.it'),
+  ferry(
+    'caronte-tourist',
+    'Caronte & Tourist',
+    '18 19',
+    ['CARONTE & TOURIST'],
+    'https://www.carontetourist.it',
+  ),
+  ferry(
+    'siremar',
+    'Siremar',
+    '15 19',
+    ['CARONTE & TOURIST ISOLE MINORI', 'SIREMAR'],
+    'https://www.carontetourist.it',
+  ),
+  ferry('blu-jet', 'Blu Jet', '18 19', ['BLUJET', 'BLU JET'], 'https://www.blujetlines.it'),
+  ferry('meridiano-lines', 'Meridiano Lines', '18 19', ['MERIDIANO LINES']),
+  ferry('bluferries', 'Bluferries', '18 19', ['BLUFERRIES']),
+  ferry('liberty-lines', 'Liberty Lines', '18 19', ['LIBERTY LINES'], 'https://www.libertylines.it'),
+  ferry('grimaldi-lines', 'Grimaldi Lines', '07 09 11 12 15 16 19 20', ['GRIMALDI']),
+  ferry(
+    'corsica-sardinia-ferries',
+    'Corsica Sardinia Ferries',
+    '07 09 20',
+    ['CORSICA FERRIES', 'SARDINIA FERRIES'],
+    'https://www.corsica-ferries.co.uk',
+  ),
+  ferry('caremar', 'Caremar', '15', ['CAREMAR'], 'https://mobile.caremar.it'),
+  ferry('snav', 'SNAV', '11 15 19', ['SNAV'], 'https://www.snav.it'),
+  ferry('alilauro', 'Alilauro', '15', ['ALILAURO']),
+  ferry('medmar', 'Medmar', '15', ['MEDMAR']),
+  ferry('nlg', 'NLG', '14 15 16', ['NLG', 'NAVIGAZIONE LIBERA DEL GOLFO']),
+  ferry('travelmar', 'Travelmar', '15', ['TRAVELMAR'], 'https://www.travelmar.it'),
+  ferry('laziomar', 'Laziomar', '12', ['LAZIOMAR']),
+  ferry('blu-navy', 'Blu Navy', '09', ['BLU NAVY']),
+  ferry('delcomar', 'Delcomar', '20', ['DELCOMAR']),
+  ferry(
+    'navigazione-laghi',
+    'Navigazione Laghi',
+    '01 03 04 05',
+    [
+      'NAVIGAZIONE LAGHI',
+      'NAVIGAZIONE LAGO MAGGIORE',
+      'NAVIGAZIONE LAGO DI COMO',
+      'NAVIGAZIONE LAGO DI GARDA',
+    ],
+    'https://www.navigazionelaghi.it',
+  ),
+]

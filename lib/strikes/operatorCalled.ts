@@ -1,0 +1,36 @@
+import { OPERATORS, type Operator } from '@/constants/operators'
+import type { Mode } from '@/constants/modes'
+import { groupBy } from '@/lib/lists'
+import { lazily } from '@/lib/memo'
+
+const LEGAL_FORM = /[\s,]+(?:s\.?p\.?a|s\.?r\.?l|s\.?c\.?a\.?r\.?l|ltd|limited)\.?\s*$/
+
+/** A name with no case, accents, spacing or legal form: "Easy Jet" is "easyJet Ltd". */
+export const companyKey = (name: string): string =>
+  name
+    .toLowerCase()
+    .replace(LEGAL_FORM, '')
+    .replace(/\s(?:e|and)\s/g, '')
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\s.,&'’"()/-]/g, '')
+
+const operatorsByKey = lazily(() => {
+  const names = OPERATORS.flatMap((operator) =>
+    [operator.name, ...operator.matchNames, ...(operator.sharedNames ?? [])].map((name) => ({
+      key: companyKey(name),
+      operator,
+    })),
+  )
+  return new Map(
+    groupBy(names, ({ key }) => key).map((group) => [
+      group[0].key,
+      [...new Set(group.map(({ operator }) => operator))],
+    ]),
+  )
+})
+
+/** The operator that a person means by a name. None if it is unknown, or if several of that mode share it. */
+export function operatorCalled(name: string, mode: Mode): Operator | undefined {
+  const meant = (operatorsByKey().get(companyKey(name)) ?? []).filter(({ modes }) => modes.includes(mode))
+  return meant.length === 1 ? meant[0] : undefined
+}
