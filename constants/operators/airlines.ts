@@ -19,7 +19,12 @@ export const AIRLINES: Operator[] = [
   ),
   airline('ita-airways', 'ITA Airways', ['ITALIA TRASPORTO AEREO', 'ITA'], 'https://www.ita-airways.com'),
   airline('easyjet', 'easyJet', ['EASYJET', 'EASY JET'], 'https://www.easyjet.com'),
-  airline('wizz-air', 'Wizz Air', ['WIZZ AIR', 'WIZZAIR'], 'https://www.wizzair.com'),
+  airline(
+    'wizz-air',
+    'Wizz Air',
+    ['WIZZ', 'WIZZAIR', 'WIZZ AIR', 'WIZZ AIR MALTA'],
+    'https://www.wizzair.com',
+  ),
   airline('vueling', 'Vueling', ['VUELING'], 'https://www.vueling.com'),
   airline('volotea', 'Volotea', ['VOLOTEA'], 'https://www.volotea.com'),
   airline('aeroitalia', 'Aeroitalia', ['AEROITALIA'], 'https://www.aeroitalia.com'),

@@ -10,6 +10,7 @@ export const RAILWAYS: Operator[] = [
     regionCodes: [],
     byDistrict: true,
     matchNames: ['TRENITALIA', 'FSI', 'FERROVIE DELLO STATO', 'GRUPPO FS', 'FS ITALIANE'],
+    brands: ['Frecciarossa', 'Frecciargento', 'Frecciabianca', 'Frecce', 'Intercity', 'Leonardo Express'],
     website: 'https://www.trenitalia.com/it/informazioni/treni-garantiti-incasodisciopero.html',
     usualWindows: [
       {
@@ -58,6 +59,7 @@ export const RAILWAYS: Operator[] = [
       '103',
     ],
     matchNames: ['TRENORD'],
+    brands: ['Malpensa Express'],
     website: 'https://www.trenord.it/assistenza/informazioni-utili/in-caso-di-sciopero/',
     usualWindows: [
       {

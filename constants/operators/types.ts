@@ -18,6 +18,9 @@ export type UsualWindows = {
 
 export type GroundWork = 'airport' | 'handling' | 'security' | 'services'
 
+export type Waters =
+  'openSea' | 'strait' | 'tuscany' | 'sicily' | 'sardinia' | 'naples' | 'amalfi' | 'ponza' | 'lakes'
+
 export type Operator = {
   id: string
   name: string
@@ -35,7 +38,11 @@ export type Operator = {
   work?: GroundWork
   /** The airports at which a ground firm is known to work. A notice filed elsewhere goes by its own area. */
   airportCodes?: string[]
+  /** Where a ferry company mainly sails. */
+  waters?: Waters
   matchNames: string[]
+  /** The names under which it sells its services, which people type and notices do not use. */
+  brands?: string[]
   /** Names that other companies have too, which match only around `homeProvinceCodes`. */
   sharedNames?: string[]
   homeProvinceCodes?: string[]

@@ -1,6 +1,6 @@
 import { OPERATORS, type Operator } from '@/constants/operators'
 import type { Mode } from '@/constants/modes'
-import { groupBy } from '@/lib/lists'
+import { unique } from '@/lib/lists'
 import { lazily } from '@/lib/memo'
 
 const LEGAL_FORM = /[\s,]+(?:s\.?p\.?a|s\.?r\.?l|s\.?c\.?a\.?r\.?l|ltd|limited)\.?\s*$/
@@ -15,18 +15,14 @@ export const companyKey = (name: string): string =>
     .replace(/[\u0300-\u036f\s.,&'’"()/-]/g, '')
 
 const operatorsByKey = lazily(() => {
-  const names = OPERATORS.flatMap((operator) =>
-    [operator.name, ...operator.matchNames, ...(operator.sharedNames ?? [])].map((name) => ({
-      key: companyKey(name),
-      operator,
-    })),
-  )
-  return new Map(
-    groupBy(names, ({ key }) => key).map((group) => [
-      group[0].key,
-      [...new Set(group.map(({ operator }) => operator))],
-    ]),
-  )
+  const byKey = new Map<string, Operator[]>()
+  for (const operator of OPERATORS) {
+    const { name, matchNames, sharedNames = [], brands = [] } = operator
+    for (const key of unique([name, ...matchNames, ...sharedNames, ...brands].map(companyKey))) {
+      byKey.set(key, [...(byKey.get(key) ?? []), operator])
+    }
+  }
+  return byKey
 })
 
 /** The operator that a person means by a name. None if it is unknown, or if several of that mode share it. */
