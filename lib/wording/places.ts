@@ -1,0 +1,49 @@
+// Names of towns, provinces and airports. Today uses these, so they must not load the municipalities.
+import { airportWithCode } from '@/constants/airports'
+import { AIRPORT_WORDS, KNOWN_TOWNS, LANDMARKS, mainCityOf, type PlaceNames } from '@/constants/towns'
+import { lazily } from '@/lib/memo'
+import { placeKey } from '@/lib/notices/names'
+import type { Place } from '@/lib/travel/model'
+import { capitalised, type Wording } from './wording'
+
+// English names are keys too, since the airports' table is in English.
+const namesByKey = lazily(
+  () =>
+    new Map<string, PlaceNames>(
+      [...KNOWN_TOWNS, ...LANDMARKS, ...AIRPORT_WORDS].flatMap((names) =>
+        [names.it, names.en ?? names.it].map((name) => [placeKey(name), names] as const),
+      ),
+    ),
+)
+
+function translated({ language }: Wording, name: string): string | undefined {
+  const names = namesByKey().get(placeKey(name))
+  return names && (names[language] ?? names.it)
+}
+
+/** Without the word "airport": "Rom Fiumicino", "Pisa". */
+export function airportName(wording: Wording, code: string): string {
+  const name = airportWithCode(code)?.name ?? code
+  const cityAndRest = name.split(/ (.+)/, 2)
+  return translated(wording, name) ?? cityAndRest.map((part) => translated(wording, part) ?? part).join(' ')
+}
+
+export const townName = (wording: Wording, place: Place): string =>
+  place.airportCode
+    ? airportName(wording, place.airportCode)
+    : (translated(wording, place.name) ?? place.name)
+
+/** A province goes by its main city. */
+export function provinceName({ language }: Wording, code: string): string {
+  const city = mainCityOf(code)
+  return city ? (city[language] ?? city.it) : code
+}
+
+const LINKING_WORD = /^(?:e|d|de|di|[dns][eu]ll?[ao]?)$/
+
+/** A place as the calendar writes it, in capitals. */
+export const publishedPlaceName = (wording: Wording, published: string): string =>
+  translated(wording, published) ??
+  published
+    .toLowerCase()
+    .replace(/[^ '’-]+/g, (word, at) => (at > 0 && LINKING_WORD.test(word) ? word : capitalised(word)))
