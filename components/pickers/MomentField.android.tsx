@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button'
 import { deviceZone } from '@/lib/clock'
 import { useWording } from '@/lib/hooks/useWording'
 import { formatMinutes } from '@/lib/time/days'
-import { deviceTimeText } from '@/lib/wording/dates'
+import { dayText, deviceTimeText } from '@/lib/wording/dates'
 import type { MomentFieldProps } from './fieldProps'
 
 function pick(mode: 'date' | 'time', value: Date, onPicked: (date: Date) => void) {
@@ -13,14 +13,15 @@ function pick(mode: 'date' | 'time', value: Date, onPicked: (date: Date) => void
 /** Android has one dialog for the date and another for the time. */
 export function MomentField({ label, mode, value, onChange }: MomentFieldProps) {
   const wording = useWording()
-  const pickTime = (date: Date) => pick('time', date, (picked) => onChange(picked.getTime()))
-  const text =
-    mode === 'time' ? formatMinutes(deviceZone.minutesAt(value)) : deviceTimeText(wording, value, deviceZone)
-  return (
-    <Button
-      label={text}
-      spokenLabel={`${label}, ${text}`}
-      onPress={() => (mode === 'time' ? pickTime(new Date(value)) : pick('date', new Date(value), pickTime))}
-    />
-  )
+  const report = (picked: Date) => onChange(picked.getTime())
+  const open = () =>
+    mode === 'datetime'
+      ? pick('date', new Date(value), (date) => pick('time', date, report))
+      : pick(mode, new Date(value), report)
+  const text = {
+    date: dayText(wording, deviceZone.dayAt(value), 'short'),
+    time: formatMinutes(deviceZone.minutesAt(value)),
+    datetime: deviceTimeText(wording, value, deviceZone),
+  }[mode]
+  return <Button label={text} spokenLabel={`${label}, ${text}`} onPress={open} />
 }

@@ -21,17 +21,18 @@ export function MomentField({ label, mode, value, onChange }: MomentFieldProps) 
   const { fontFamily } = useFontStyles().semibold
   const day = deviceZone.dayAt(value)
   const time = formatMinutes(deviceZone.minutesAt(value))
-  const shown = mode === 'time' ? time : `${isoDate(day)}T${time}`
+  const shown = { date: isoDate(day), time, datetime: `${isoDate(day)}T${time}` }[mode]
   return (
     <input
       aria-label={label}
-      type={mode === 'time' ? 'time' : 'datetime-local'}
+      type={mode === 'datetime' ? 'datetime-local' : mode}
       // Uncontrolled, so that a half-typed value is not put back under the user's fingers.
       defaultValue={shown}
       onChange={({ target }) => {
         const typedDay = mode === 'time' ? day : parseDay(target.value.slice(0, 10))
-        if (target.value && !Number.isNaN(typedDay))
-          onChange(deviceZone.instantAt(typedDay, parseMinutes(target.value.slice(-5))))
+        const typedTime = mode === 'date' ? time : target.value.slice(-5)
+        // A year passes through 0002, 0020 and 0202 as it is typed.
+        if (target.value && typedDay >= 0) onChange(deviceZone.instantAt(typedDay, parseMinutes(typedTime)))
       }}
       onBlur={({ target }) => (target.value = shown)}
       style={{ ...FIELD, fontFamily }}
