@@ -4,4 +4,13 @@ export const notice = {
     loading: 'Meldung wird geladen',
     failed: 'Die Meldung konnte nicht geladen werden.',
   },
+  ringing: {
+    blocked: 'Erinnerungen sind eingeschaltet, kommen aber erst an, wenn Sie Mitteilungen erlauben.',
+    allow: 'Mitteilungen erlauben',
+    openSettings: 'Systemeinstellungen öffnen',
+    failed: 'Einige Erinnerungen konnten nicht gestellt werden.',
+    late: 'Erinnerungen können bis zu einer Stunde zu spät kommen, wenn „Wecker und Erinnerungen“ nicht erlaubt ist.',
+    allowAlarms: 'Wecker erlauben',
+    hide: 'Nicht mehr anzeigen',
+  },
 }

@@ -4,4 +4,14 @@ export const notice = {
     loading: 'Chargement du préavis',
     failed: 'Le préavis n’a pas pu être chargé.',
   },
+  ringing: {
+    blocked:
+      'Les rappels sont activés, mais ne peuvent pas sonner tant que les notifications ne sont pas autorisées.',
+    allow: 'Autoriser les notifications',
+    openSettings: 'Ouvrir les réglages système',
+    failed: 'Certains rappels n’ont pas pu être programmés.',
+    late: 'Les rappels peuvent avoir jusqu’à une heure de retard si « Alarmes et rappels » n’est pas autorisé.',
+    allowAlarms: 'Autoriser les alarmes',
+    hide: 'Ne plus afficher',
+  },
 }
