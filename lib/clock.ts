@@ -8,6 +8,9 @@ export type { DeviceZone }
 
 export const now = (): Instant => Date.now()
 
+/** On a phone, React Native counts this from the system's start. Android leaves deep sleep out. */
+export const uptime = (): number => performance.now()
+
 /** Asked of the system each time, since Hermes' Date keeps the zone that the app started in. */
 function currentZone(): DeviceZone {
   try {

@@ -1,22 +1,31 @@
-import { useNavigationContainerRef } from 'expo-router'
+import { router, useNavigationContainerRef, type Href } from 'expo-router'
 import { useEffect } from 'react'
 import { openStrike } from '@/lib/navigation'
+import { refresh } from '@/lib/refresh/refresh'
+import type { Subject } from '@/lib/reminders/localScheduler'
 import { scheduler } from '@/lib/reminders/scheduler'
 
-/** Opens the strike of a tapped notification. A tap that started the app waits until the navigator is ready. */
+function open({ strikeId, tripId }: Subject): void {
+  if (tripId) router.push(`/trip/${encodeURIComponent(tripId)}` as Href)
+  else if (strikeId) openStrike(strikeId)
+}
+
+/** Opens the subject of a tapped notification. A tap that started the app waits until the navigator is ready. */
 export function useNotificationTaps(): void {
   const navigation = useNavigationContainerRef()
   useEffect(() => {
-    let waiting: string | null = null
+    let waiting: Subject | null = null
     const openWhenReady = () => {
       if (waiting === null || !navigation.isReady()) return
-      const strikeId = waiting
+      const subject = waiting
       waiting = null
-      openStrike(strikeId)
+      open(subject)
     }
     const stopWaiting = navigation.addListener('state', openWhenReady)
-    const stopListening = scheduler.onTap((strikeId) => {
-      waiting = strikeId
+    const stopListening = scheduler.onTap((subject) => {
+      // However fresh the data is: strikes are often called off at the last moment.
+      void refresh()
+      waiting = subject
       openWhenReady()
     })
     return () => {

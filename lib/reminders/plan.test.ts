@@ -260,11 +260,11 @@ describe('pending notifications', () => {
     expect(times({ notifications: scheduler.pending() }).at(-1)).toBe('30 07:00')
   })
 
-  test('are left alone by a second run, and one that the system is late with is not cancelled', async () => {
+  test('are left alone by a second run, and as they go off', async () => {
     const scheduler = createLocalScheduler(() => MONDAY)
     await matchPending(scheduler, plan([{}]).notifications, MONDAY)
     const calls = [jest.spyOn(scheduler, 'schedule'), jest.spyOn(scheduler, 'cancel')]
-    for (const now of [MONDAY, at('20:30', FRIDAY - 1)])
+    for (const now of [MONDAY, at('20:00', FRIDAY - 1)])
       await matchPending(scheduler, plan([{}], { now }).notifications, now)
     for (const call of calls) expect(call).not.toHaveBeenCalled()
   })

@@ -8,7 +8,8 @@ import { HOUR, MINUTE, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { lateMessage, reminderMessage, revocationMessage } from '@/lib/wording/notifications'
 import type { Wording } from '@/lib/wording/wording'
-import { isDefault, type Message, type Reminder, type SavedReminders } from './model'
+import type { PlannedNotification } from './applyPlan'
+import { isDefault, reminderName, type Reminder, type SavedReminders } from './model'
 import { lateStrikes, revocations, seenAs } from './news'
 import { defaultReminders, hasDefaultReminders, rescheduled } from './times'
 
@@ -32,7 +33,7 @@ export type PlanInput = {
 export type Plan = {
   saved: SavedReminders
   /** Nearest first. Those already due count only while the system still holds one for their time. */
-  notifications: (Message & { fireAt: Instant })[]
+  notifications: PlannedNotification[]
 }
 
 function withRecentOrphans<Item extends { strikeId: string }>(
@@ -98,7 +99,7 @@ export function planReminders(input: PlanInput): Plan {
     const { fireAt } = group[0]
     const message = reminderMessage(wording, group, preferences, fireAt, zone.dayAt(fireAt))
     for (const { reminder } of group) reminder.notificationId = message.id
-    return { ...message, fireAt }
+    return { ...message, name: reminderName(fireAt), fireAt, usefulUntil: fireAt + DELIVERY_GRACE }
   })
 
   const called = revocations(strikes, saved.reminders, preferences, now)

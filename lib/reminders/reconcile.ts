@@ -17,9 +17,6 @@ export const deliveryStore = createStore<{ permission: Permission | null; failed
   failed: false,
 }))
 
-// Android still lists notifications whose alarms a forced stop has cleared, so each launch sets them again.
-let hasArmed = false
-
 async function reconcile(): Promise<void> {
   const permission = await scheduler.getPermission()
   deliveryStore.setState({ permission })
@@ -48,8 +45,7 @@ async function reconcile(): Promise<void> {
       outbox: value.outbox.filter(({ id }) => id !== message.id),
     }))
   }
-  await matchPending(scheduler, plan.notifications, now(), !hasArmed)
-  hasArmed = true
+  await matchPending(scheduler, plan.notifications, now())
 }
 
 /** Brings saved reminders and pending notifications up to date. Safe to call at any time, and twice at once. */

@@ -1,8 +1,17 @@
 import * as Notifications from 'expo-notifications'
+import * as z from 'zod'
+import { uptime } from '@/lib/clock'
 import { currentWording } from '@/lib/i18n'
+import { readRecord, writeRecord } from '@/lib/storage/records'
+import { deliveryLogSchema, emptyLog } from './deliveryLog'
 import type { NotificationScheduler, Permission } from './localScheduler'
 
 const CHANNEL = 'reminders'
+const LOG_KEY = 'deliveries'
+const IS_ANDROID = process.env.EXPO_OS === 'android'
+
+const idSchema = z.string().optional().catch(undefined)
+const subjectSchema = z.object({ strikeId: idSchema, tripId: idSchema }).catch({})
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -13,13 +22,21 @@ Notifications.setNotificationHandler({
   }),
 })
 
+// Channel calls can throw, as in Expo Go. A notification whose channel is missing goes to the library's own.
+
 /** Android 13 asks for permission only once a channel exists. On iOS there are no channels. */
 async function ensureChannel(): Promise<void> {
-  if (process.env.EXPO_OS !== 'android') return
+  if (!IS_ANDROID) return
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: currentWording().t('reminders.title'),
     importance: Notifications.AndroidImportance.HIGH,
-  })
+  }).catch(() => {})
+}
+
+async function isChannelOff(): Promise<boolean> {
+  if (!IS_ANDROID) return false
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL).catch(() => null)
+  return channel?.importance === Notifications.AndroidImportance.NONE
 }
 
 // Android reports "never asked" and a first "Don't allow" alike, so the app remembers a refusal itself.
@@ -28,12 +45,11 @@ let wasRefused = false
 async function getPermission(): Promise<Permission> {
   const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync()
   if (!granted) return canAskAgain && !wasRefused ? 'undetermined' : 'denied'
-  const channel =
-    process.env.EXPO_OS === 'android' ? await Notifications.getNotificationChannelAsync(CHANNEL) : null
-  return status === 'granted' && channel?.importance !== Notifications.AndroidImportance.NONE
-    ? 'granted'
-    : 'denied'
+  return status === 'granted' && !(await isChannelOff()) ? 'granted' : 'denied'
 }
+
+/** A tap takes its notification out of the tray. */
+const tapped: string[] = []
 
 export const scheduler: NotificationScheduler = {
   rings: true,
@@ -43,11 +59,12 @@ export const scheduler: NotificationScheduler = {
     wasRefused = !(await Notifications.requestPermissionsAsync()).granted
     return getPermission()
   },
-  async schedule(id, fireAt, title, body, strikeId) {
+  async schedule(id, fireAt, title, body, subject = {}) {
     await ensureChannel()
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { strikeId } },
+      // Without undefined values, which iOS may refuse to store.
+      content: { title, body, sound: true, data: JSON.parse(JSON.stringify(subject)) },
       trigger:
         fireAt === null
           ? { channelId: CHANNEL }
@@ -57,12 +74,25 @@ export const scheduler: NotificationScheduler = {
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
   listPending: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+  async listShown() {
+    const inTray = await Notifications.getPresentedNotificationsAsync()
+    const unhandled = Notifications.getLastNotificationResponse()?.notification ?? []
+    return [...inTray.concat(unhandled).map(({ request }) => request.identifier), ...tapped]
+  },
+  uptime: () => (IS_ANDROID ? uptime() : null),
+  readLog: async () => (await readRecord(LOG_KEY, deliveryLogSchema)).value ?? emptyLog(),
+  writeLog: (log) =>
+    writeRecord(LOG_KEY, log).then(
+      () => true,
+      () => false,
+    ),
   onTap(listener) {
     const report = (response: Notifications.NotificationResponse | null) => {
-      const strikeId = response?.notification.request.content.data?.strikeId
-      if (typeof strikeId !== 'string') return
+      if (!response) return
+      const { identifier, content } = response.notification.request
+      tapped.push(identifier)
       Notifications.clearLastNotificationResponse()
-      listener(strikeId)
+      listener(subjectSchema.parse(content.data))
     }
     const subscription = Notifications.addNotificationResponseReceivedListener(report)
     report(Notifications.getLastNotificationResponse())

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { MINUTE, dayFrom } from './days'
 import { romeDay, romeMinutes } from './rome'
 import { zoneNamed } from './zone'

@@ -133,12 +133,12 @@ describe('reminders', () => {
     let tap
     scheduler.onTap = (listener) => {
       tap = listener
-      listener('1')
+      listener({ strikeId: '1' })
       return () => {}
     }
     await open(freshFeedOf({}, ATAC), '/')
     expect(screen).toHavePathname('/strike/1')
-    await act(async () => tap('2'))
+    await act(async () => tap({ strikeId: '2' }))
     expect(screen).toHavePathname('/strike/2')
   })
 

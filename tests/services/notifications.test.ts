@@ -24,7 +24,7 @@ const native = require('expo-notifications/build/NotificationScheduler').default
 afterEach(() => jest.clearAllMocks())
 
 test('a reminder gets a date trigger on the channel, and carries its strike', async () => {
-  await scheduler.schedule('a', 1_800_000_000_000, 'Title', 'Body', '7')
+  await scheduler.schedule('a', 1_800_000_000_000, 'Title', 'Body', { strikeId: '7' })
   expect(native.scheduleNotificationAsync).toHaveBeenCalledWith(
     'a',
     { title: 'Title', body: 'Body', sound: true, data: { strikeId: '7' } },
@@ -44,7 +44,7 @@ test('only Android gets a channel', async () => {
 })
 
 test('news is shown at once', async () => {
-  await scheduler.schedule('b', null, 'Title', 'Body', '7')
+  await scheduler.schedule('b', null, 'Title', 'Body', { strikeId: '7' })
   expect(native.scheduleNotificationAsync.mock.calls[0][2]).toEqual(
     Platform.OS === 'android' ? { type: 'channel', channelId: 'reminders' } : null,
   )
@@ -84,5 +84,5 @@ test('the tap that started the app is reported, and then cleared', () => {
   const clear = jest.spyOn(emitter, 'clearLastNotificationResponse').mockReturnValue()
   const listener = jest.fn()
   scheduler.onTap(listener)()
-  expect([listener.mock.calls, clear.mock.calls.length]).toEqual([[['7']], 1])
+  expect([listener.mock.calls, clear.mock.calls.length]).toEqual([[[{ strikeId: '7' }]], 1])
 })
