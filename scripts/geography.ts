@@ -3,6 +3,7 @@ import { writeFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import type { MultiPolygon } from 'geojson'
 import { REGION_CODES, REGION_NAMES } from '@/constants/regions'
+import { KNOWN_TOWNS } from '@/constants/towns'
 import { placeKey } from '@/lib/notices/names'
 
 type City = { name: string; province: string; region: string }
@@ -30,6 +31,13 @@ function regionCodeOf(name: string): string {
 const provinces: Record<string, { name: string; region: string }> = {}
 const regionByInitials = new Map(ABOLISHED_SARDINIAN_PROVINCES.map((initials) => [initials, '20']))
 const municipalities: string[] = []
+const entries: { key: string; text: string }[] = []
+
+/** The source garbles the Slovene half of three names, and says "Reggio di Calabria" where people do not. */
+function usualName(official: string): string {
+  const name = /[?\u0080-\u009f]/.test(official) ? official.split('-')[0]! : official
+  return KNOWN_TOWNS.find(({ it }) => placeKey(it) === placeKey(name))?.it ?? name
+}
 
 for (const [index, city] of Object.entries(cities.CITIES_ATTRIBUTES)) {
   // Each key ends in the six-digit ISTAT code, whose first half is the province.
@@ -38,7 +46,17 @@ for (const [index, city] of Object.entries(cities.CITIES_ATTRIBUTES)) {
   provinces[province] = { name: provinceToString(city.province).split('/')[0]!, region }
   regionByInitials.set(city.province, region)
   for (const name of city.name.split('/')) municipalities.push(`|${placeKey(name)}:${province}`)
+  // lib/notices/municipalities.ts describes and reads this format.
+  const [italian, german] = city.name.split('/').map(usualName) as [string, string?]
+  const add = (name: string, rest = '') =>
+    entries.push({
+      key: placeKey(name),
+      text: `|${Number(province).toString(36).padStart(2, '0')}${name}${rest}`.replace(/[^ -~]/g, encodeURI),
+    })
+  add(italian)
+  if (german && german !== italian) add(german, `/${italian}`)
 }
+entries.sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
 
 const features = REGION_CODES.map((code) => {
   const shapes = topology.objects.ita.geometries.filter(
@@ -58,5 +76,8 @@ const write = (name: string, value: unknown) =>
   writeFileSync(`constants/geography/${name}.json`, `${JSON.stringify(value)}\n`)
 
 write('provinces', provinces)
-write('municipalities', { index: municipalities.sort().join('') })
+write('municipalities', {
+  index: municipalities.sort().join(''),
+  entries: `${entries.map(({ text }) => text).join('')}|`,
+})
 write('regions.geo', { type: 'FeatureCollection', features })

@@ -16,6 +16,9 @@ type Props = {
   onPress?(): void
   /** It leads out of the app. */
   external?: boolean
+  /** The icon for what a tap does, where it opens nothing. */
+  action?: IconName
+  testID?: string
 }
 
 export function IconTile({ name, colour }: { name: IconName; colour?: string }) {
@@ -26,7 +29,7 @@ export function IconTile({ name, colour }: { name: IconName; colour?: string }) 
   )
 }
 
-export function Row({ title, subtitle, icon, control, onPress, external }: Props) {
+export function Row({ title, subtitle, icon, control, onPress, external, action, testID }: Props) {
   const content = (
     <>
       {icon && <IconTile name={icon} />}
@@ -38,12 +41,22 @@ export function Row({ title, subtitle, icon, control, onPress, external }: Props
           </Text>
         )}
       </View>
-      {onPress ? <Icon name={external ? 'link' : 'forward'} colour={colours.muted} /> : control}
+      {onPress ? <Icon name={action ?? (external ? 'link' : 'forward')} colour={colours.muted} /> : control}
     </>
   )
-  if (!onPress) return <View style={[layout.wideRow, styles.row]}>{content}</View>
+  if (!onPress)
+    return (
+      <View style={[layout.wideRow, styles.row]} testID={testID}>
+        {content}
+      </View>
+    )
   return (
-    <Touchable onPress={onPress} role={external ? 'link' : 'button'} style={[layout.wideRow, styles.row]}>
+    <Touchable
+      onPress={onPress}
+      role={external ? 'link' : 'button'}
+      style={[layout.wideRow, styles.row]}
+      testID={testID}
+    >
       {content}
     </Touchable>
   )

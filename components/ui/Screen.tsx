@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colours, space } from '@/constants/theme'
 import { tapFeedback } from '@/lib/platform/haptics'
 import { refresh } from '@/lib/refresh/refresh'
+import { KeyboardScroll } from './KeyboardScroll'
 import { layout } from './layout'
 import { Text } from './Text'
 
@@ -75,9 +76,9 @@ export function TabScreen({ title, children }: { title: string; children: ReactN
 
 export function ModalScreen({ children }: { children: ReactNode }) {
   return (
-    <ScrollView style={layout.screen} contentContainerStyle={useContentStyle(true)}>
+    <KeyboardScroll style={layout.screen} contentContainerStyle={useContentStyle(true)}>
       {children}
-    </ScrollView>
+    </KeyboardScroll>
   )
 }
 

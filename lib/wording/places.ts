@@ -1,5 +1,6 @@
 // Names of towns, provinces and airports. Today uses these, so they must not load the municipalities.
 import { airportWithCode } from '@/constants/airports'
+import { PROVINCES, isRegionCode } from '@/constants/regions'
 import { AIRPORT_WORDS, KNOWN_TOWNS, LANDMARKS, mainCityOf, type PlaceNames } from '@/constants/towns'
 import { lazily } from '@/lib/memo'
 import { placeKey } from '@/lib/notices/names'
@@ -37,6 +38,21 @@ export const townName = (wording: Wording, place: Place): string =>
 export function provinceName({ language }: Wording, code: string): string {
   const city = mainCityOf(code)
   return city ? (city[language] ?? city.it) : code
+}
+
+/** What tells a place from its namesakes: "Province of Lecce · Apulia", "Airport · FCO · Lazio". */
+export function whereaboutsText(wording: Wording, { name, provinceCode, airportCode }: Place): string {
+  const { t } = wording
+  const regionCode = PROVINCES[provinceCode]?.region ?? ''
+  const isMainCity = mainCityOf(provinceCode)?.it === name
+  return [
+    airportCode
+      ? `${t('place.airport')} · ${airportCode}`
+      : !isMainCity && t('place.province', { city: provinceName(wording, provinceCode) }),
+    isRegionCode(regionCode) && t(`region.${regionCode}`),
+  ]
+    .filter(Boolean)
+    .join(' · ')
 }
 
 const LINKING_WORD = /^(?:e|d|de|di|[dns][eu]ll?[ao]?)$/

@@ -30,5 +30,19 @@ export const places = {
     brescia: 'Brescia',
     catania: 'Catania',
   },
-  place: { national: 'ganz Italien', unknown: 'Gebiet nicht angegeben' },
+  place: {
+    national: 'ganz Italien',
+    unknown: 'Gebiet nicht angegeben',
+    airport: 'Flughafen',
+    province: 'Provinz {{city}}',
+  },
+  search: {
+    clear: 'Suche löschen',
+    townExample: 'Florenz, Mestre, Elba…',
+    airportExample: 'Mailand, Fiumicino, VCE…',
+    loading: 'Orte werden geladen…',
+    failed: 'Die Liste der Orte konnte nicht geladen werden. Prüfen Sie die Verbindung.',
+    unknown:
+      'Kein Ort in Italien passt zu „{{query}}“. Versuchen Sie den italienischen Namen oder die nächste Stadt.',
+  },
 }

@@ -30,5 +30,18 @@ export const places = {
     brescia: 'Brescia',
     catania: 'Catania',
   },
-  place: { national: 'all Italy', unknown: 'area not given' },
+  place: {
+    national: 'all Italy',
+    unknown: 'area not given',
+    airport: 'Airport',
+    province: 'Province of {{city}}',
+  },
+  search: {
+    clear: 'Clear the search',
+    townExample: 'Florence, Mestre, Elba…',
+    airportExample: 'Milan, Fiumicino, VCE…',
+    loading: 'Loading the list of towns…',
+    failed: 'The list of towns could not be loaded. Check your connection.',
+    unknown: 'No place in Italy matches “{{query}}”. Try its Italian name, or the nearest town.',
+  },
 }

@@ -30,5 +30,19 @@ export const places = {
     brescia: 'Brescia',
     catania: 'Catane',
   },
-  place: { national: 'toute l’Italie', unknown: 'zone non précisée' },
+  place: {
+    national: 'toute l’Italie',
+    unknown: 'zone non précisée',
+    airport: 'Aéroport',
+    province: 'Province : {{city}}',
+  },
+  search: {
+    clear: 'Effacer la recherche',
+    townExample: 'Florence, Mestre, Capri…',
+    airportExample: 'Milan, Fiumicino, VCE…',
+    loading: 'Chargement des communes…',
+    failed: 'La liste des communes n’a pas pu être chargée. Vérifiez votre connexion.',
+    unknown:
+      'Aucun lieu en Italie ne correspond à « {{query}} ». Essayez son nom italien ou la ville la plus proche.',
+  },
 }

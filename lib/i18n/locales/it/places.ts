@@ -11,5 +11,18 @@ export const places = {
     brescia: 'Brescia',
     catania: 'Catania',
   },
-  place: { national: 'tutta Italia', unknown: 'area non indicata' },
+  place: {
+    national: 'tutta Italia',
+    unknown: 'area non indicata',
+    airport: 'Aeroporto',
+    province: 'Provincia di {{city}}',
+  },
+  search: {
+    clear: 'Cancella la ricerca',
+    townExample: 'Firenze, Mestre, Elba…',
+    airportExample: 'Milano, Fiumicino, VCE…',
+    loading: 'Caricamento dei comuni…',
+    failed: 'Impossibile caricare l’elenco dei comuni. Controlla la connessione.',
+    unknown: 'Nessun luogo in Italia corrisponde a «{{query}}». Prova con il comune più vicino.',
+  },
 }

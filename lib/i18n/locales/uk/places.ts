@@ -30,5 +30,18 @@ export const places = {
     brescia: 'Брешія',
     catania: 'Катанія',
   },
-  place: { national: 'уся Італія', unknown: 'територію не вказано' },
+  place: {
+    national: 'уся Італія',
+    unknown: 'територію не вказано',
+    airport: 'Аеропорт',
+    province: 'Провінція {{city}}',
+  },
+  search: {
+    clear: 'Очистити пошук',
+    townExample: 'Рим, Местре, Tivoli…',
+    airportExample: 'Мілан, Fiumicino, VCE…',
+    loading: 'Завантаження списку міст…',
+    failed: 'Не вдалося завантажити список міст. Перевірте з’єднання.',
+    unknown: 'В Італії не знайдено «{{query}}». Введіть італійську назву латиницею або найближче місто.',
+  },
 }

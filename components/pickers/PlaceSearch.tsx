@@ -1,0 +1,75 @@
+import { useState } from 'react'
+import { Keyboard, View } from 'react-native'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { layout } from '@/components/ui/layout'
+import { Footnote, Note } from '@/components/ui/Note'
+import { Row } from '@/components/ui/Row'
+import { SearchField } from '@/components/ui/SearchField'
+import { usePlaceSearch } from '@/lib/hooks/usePlaceSearch'
+import { useWording } from '@/lib/hooks/useWording'
+import type { Place } from '@/lib/travel/model'
+import type { AirportOrder } from '@/lib/travel/placeSearch'
+import { townName, whereaboutsText } from '@/lib/wording/places'
+
+type Props = { label: string; onPick(place: Place): void; airports?: AirportOrder; testID?: string }
+
+/** A field that finds a town or an airport, and empties when one is picked. Put it in a KeyboardScroll. */
+export function PlaceSearch({ label, onPick, airports = 'last', testID = 'place-search' }: Props) {
+  const wording = useWording()
+  const { t } = wording
+  const { search, hasFailed, retry } = usePlaceSearch()
+  const [typed, setTyped] = useState('')
+  const query = typed.trim()
+  const places = search?.(query, airports) ?? []
+
+  function pick(place: Place) {
+    setTyped('')
+    Keyboard.dismiss()
+    onPick(place)
+  }
+
+  return (
+    <View style={layout.stack}>
+      <SearchField
+        label={label}
+        placeholder={t(airports === 'first' ? 'search.airportExample' : 'search.townExample')}
+        value={typed}
+        onChange={setTyped}
+        onSubmit={() => places[0] && pick(places[0])}
+        testID={testID}
+      />
+      {places.length > 0 && (
+        <Card>
+          {places.map((place, index) => (
+            <Row
+              key={index}
+              icon={place.airportCode ? 'flight' : 'place'}
+              title={townName(wording, place)}
+              subtitle={whereaboutsText(wording, place)}
+              onPress={() => pick(place)}
+              action="add"
+              testID={`${testID}-result-${index}`}
+            />
+          ))}
+        </Card>
+      )}
+      {hasFailed ? (
+        <Note text={t('search.failed')} tone="red">
+          <Button label={t('action.retry')} onPress={retry} />
+        </Note>
+      ) : (
+        query !== '' &&
+        places.length === 0 && (
+          <View role="alert">
+            {search ? (
+              <Note text={t('search.unknown', { query })} tone="grey" />
+            ) : (
+              <Footnote>{t('search.loading')}</Footnote>
+            )}
+          </View>
+        )
+      )}
+    </View>
+  )
+}
