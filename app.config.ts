@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
-import { withEntitlementsPlist } from 'expo/config-plugins'
+import { withAppDelegate, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins'
 import { version } from './package.json'
 
 const APP_ID = 'app.italystrikecalendar'
@@ -26,12 +26,18 @@ const config: ExpoConfig = {
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
       'ACCESS_WIFI_STATE',
+      'READ_CALENDAR',
+      'WRITE_CALENDAR',
     ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
     'expo-background-task',
+    // With the iOS 27 SDK, an app that has no scene manifest stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // Events go through the system's own form, which needs no permission.
+    ['expo-calendar', { calendarPermission: false, remindersPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'it', 'fr', 'de', 'uk'] }],
     ['expo-notifications', { icon: './assets/notification.png', color: '#e69c3a' }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BACKGROUND }],
@@ -42,7 +48,28 @@ const config: ExpoConfig = {
 }
 
 // Reminders are local, but expo-notifications adds the push entitlement. The first mod added runs last.
-export default withEntitlementsPlist(config, (mod) => {
-  delete mod.modResults['aps-environment']
-  return mod
-})
+const withoutPush: ConfigPlugin = (base) =>
+  withEntitlementsPlist(base, (mod) => {
+    delete mod.modResults['aps-environment']
+    return mod
+  })
+
+const FACTORY_IS_READY = '    reactNativeFactory = factory\n'
+const START_JAVASCRIPT = `
+    factory.rootViewFactory.initializeReactHost(
+      launchOptions: launchOptions,
+      bundleConfiguration: factory.bundleConfiguration,
+      devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default())
+`
+
+// Expo starts JavaScript when a scene connects, and a launch for a background task has none.
+// A scene that connects later uses the JavaScript that is already running.
+const withJavaScriptAtLaunch: ConfigPlugin = (base) =>
+  withAppDelegate(base, (mod) => {
+    const { contents } = mod.modResults
+    if (!contents.includes(START_JAVASCRIPT))
+      mod.modResults.contents = contents.replace(FACTORY_IS_READY, FACTORY_IS_READY + START_JAVASCRIPT)
+    return mod
+  })
+
+export default withoutPush(withJavaScriptAtLaunch(config))

@@ -33,11 +33,17 @@ async function checkNativeProjects(): Promise<void> {
   ]
     .filter(([tag]) => !tag.includes('tools:node="remove"'))
     .map(([, name]) => name)
+  // Neither platform may ask for the user's calendar.
   assert.deepEqual(permissions.sort(), ['INTERNET', 'SCHEDULE_EXACT_ALARM', 'VIBRATE'])
   assert.doesNotMatch(read('ios/ItalyStrikeCalendar/ItalyStrikeCalendar.entitlements'), /aps-environment/)
   const info = read('ios/ItalyStrikeCalendar/Info.plist')
   assert.doesNotMatch(info, /UsageDescription|remote-notification/)
   assert.match(info, /BGTaskSchedulerPermittedIdentifiers/)
+  assert.match(info, /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/)
+  // The scene shows the screens, and the launch itself starts JavaScript for background tasks.
+  const delegate = read('ios/ItalyStrikeCalendar/AppDelegate.swift')
+  assert.match(delegate, /ExpoReactNativeFactoryProvider[^]*initializeReactHost/)
+  assert.doesNotMatch(delegate, /startReactNative/)
   rmSync(SCRATCH, { recursive: true })
 }
 
