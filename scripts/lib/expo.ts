@@ -5,13 +5,15 @@ import { join } from 'node:path'
 
 const CLI = createRequire(__filename).resolve('expo/bin/cli')
 
-/** Runs the Expo CLI with no need for Expo's servers. */
+/** Runs the Expo CLI. Builds have no need for Expo's servers. */
 export function expo(args: string[], env: Record<string, string> = {}, cwd?: string): Promise<void> {
+  // Expo Go on an iPhone needs the CLI's signed-in user, which is never loaded offline.
+  const offline = args[0] === 'start' ? {} : { EXPO_OFFLINE: '1' }
   const child = spawn(process.execPath, [CLI, ...args], {
     cwd,
     // Only `start` talks to the user. The output of a build must not mix with a script's own.
     stdio: args[0] === 'start' ? 'inherit' : ['ignore', 2, 2],
-    env: { EXPO_OFFLINE: '1', ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...offline, ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
   })
   return new Promise((resolve, reject) =>
     child.on('exit', (code) => (code ? reject(new Error(`expo ${args[0]} failed`)) : resolve())),
