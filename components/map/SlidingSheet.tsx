@@ -3,6 +3,7 @@ import { useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { colours, space } from '@/constants/theme'
+import { useBackButton } from '@/lib/hooks/useBackButton'
 import { openStrike } from '@/lib/navigation'
 import { RegionStrikes, type SheetProps } from './RegionStrikes'
 
@@ -24,6 +25,10 @@ export default function SlidingSheet({ onClose, ...content }: SheetProps) {
     onClose()
     if (chosenStrike.current) openStrike(chosenStrike.current)
   }
+  useBackButton(() => {
+    sheet.current?.close()
+    return true
+  })
   return (
     <GestureHandlerRootView style={styles.overlay}>
       <BottomSheet

@@ -10,6 +10,8 @@ export function AppTabs() {
   return (
     <NativeTabs
       backgroundColor={colours.bars}
+      // Up to iOS 18, the bar would lose its background over a FlatList.
+      disableTransparentOnScrollEdge
       tintColor={colours.accent}
       iconColor={{ default: colours.muted, selected: colours.accent }}
     >
