@@ -4,6 +4,7 @@ import { createRequire } from 'node:module'
 import type { MultiPolygon } from 'geojson'
 import { REGION_CODES, REGION_NAMES } from '@/constants/regions'
 import { KNOWN_TOWNS } from '@/constants/towns'
+import { BUCKETS, bucketOf } from '@/lib/notices/municipalities'
 import { placeKey } from '@/lib/notices/names'
 
 type City = { name: string; province: string; region: string }
@@ -31,7 +32,7 @@ function regionCodeOf(name: string): string {
 const provinces: Record<string, { name: string; region: string }> = {}
 const regionByInitials = new Map(ABOLISHED_SARDINIAN_PROVINCES.map((initials) => [initials, '20']))
 const municipalities: string[] = []
-const entries: { key: string; text: string }[] = []
+const buckets = Array<string>(BUCKETS).fill('')
 
 /** The source garbles the Slovene half of three names, and says "Reggio di Calabria" where people do not. */
 function usualName(official: string): string {
@@ -48,15 +49,12 @@ for (const [index, city] of Object.entries(cities.CITIES_ATTRIBUTES)) {
   for (const name of city.name.split('/')) municipalities.push(`|${placeKey(name)}:${province}`)
   // lib/notices/municipalities.ts describes and reads this format.
   const [italian, german] = city.name.split('/').map(usualName) as [string, string?]
-  const add = (name: string, rest = '') =>
-    entries.push({
-      key: placeKey(name),
-      text: `|${Number(province).toString(36).padStart(2, '0')}${name}${rest}`.replace(/[^ -~]/g, encodeURI),
-    })
+  const add = (name: string, rest = '') => {
+    buckets[bucketOf(placeKey(name))] += `|${Number(province).toString(36).padStart(2, '0')}${name}${rest}`
+  }
   add(italian)
   if (german && german !== italian) add(german, `/${italian}`)
 }
-entries.sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
 
 const features = REGION_CODES.map((code) => {
   const shapes = topology.objects.ita.geometries.filter(
@@ -78,6 +76,6 @@ const write = (name: string, value: unknown) =>
 write('provinces', provinces)
 write('municipalities', {
   index: municipalities.sort().join(''),
-  entries: `${entries.map(({ text }) => text).join('')}|`,
+  entries: buckets.join(';').replace(/[^ -~]/g, encodeURI),
 })
 write('regions.geo', { type: 'FeatureCollection', features })

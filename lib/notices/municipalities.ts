@@ -1,41 +1,45 @@
-// The table is one string of entries between bars, sorted by `placeKey`. An entry is its province in two
-// base-36 digits and its name; a German name is followed by a slash and the Italian one. Accents are
-// percent-encoded, since one of them would double the whole string's size in Hermes.
+// The table is a hash table in one string, so that a look-up builds nothing: buckets between semicolons,
+// and in each, entries that start with a bar. An entry is its province in two base-36 digits and its name;
+// a German name is followed by a slash and the Italian one. Accents are percent-encoded, since one of them
+// would double the whole string's size in Hermes.
 import municipalities from '@/constants/geography/municipalities.json'
+import { lazily } from '@/lib/memo'
 import { placeKey } from './names'
+
+export const BUCKETS = 4096
+
+export function bucketOf(key: string): number {
+  let hash = 0
+  for (let at = 0; at < key.length; at++) hash = (hash * 31 + key.charCodeAt(at)) % BUCKETS
+  return hash
+}
+
+const buckets = lazily(() => municipalities.entries.split(';'))
 
 const provinceOf = (entry: string) => String(parseInt(entry.slice(0, 2), 36)).padStart(3, '0')
 
-const keyOf = (entry: string) => placeKey(decodeURI(entry.slice(2).split('/', 1)[0]!))
+const namesOf = (entry: string) => entry.slice(2).split('/')
 
-/** The provinces that have a municipality with this `placeKey`. It bisects the string, to build nothing. */
-export function provincesWithMunicipality(key: string): string[] {
-  const { entries } = municipalities
-  const entryAt = (bar: number) => entries.slice(bar + 1, entries.indexOf('|', bar + 1))
-  const end = entries.length - 1
-  let low = 0
-  for (let high = end; low < high;) {
-    const bar = entries.lastIndexOf('|', (low + high) >> 1)
-    const entry = entryAt(bar)
-    if (keyOf(entry) < key) low = bar + entry.length + 1
-    else high = bar
-  }
-  const found = []
-  for (let entry; low < end && keyOf((entry = entryAt(low))) === key; low += entry.length + 1) {
-    found.push(provinceOf(entry))
-  }
-  return found
-}
+/** The provinces that have a municipality with this `placeKey`. */
+export const provincesWithMunicipality = (key: string): string[] =>
+  decodeURI(buckets()[bucketOf(key)]!)
+    .split('|')
+    .slice(1)
+    .filter((entry) => placeKey(namesOf(entry)[0]!) === key)
+    .map(provinceOf)
 
 /** Every name, a line each, and the municipality on a line. One text is far quicker to fold than 8,000. */
 export function listMunicipalities() {
-  const text = decodeURI(municipalities.entries)
-  const entries = text.slice(1, -1).split('|')
+  const text = decodeURI(buckets().join(''))
+  const entries = text.slice(1).split('|')
   return {
-    names: text.slice(3, -1).replace(/(?:\/[^|]*)?\|../g, '\n'),
-    onLine(line: number) {
-      const entry = entries[line]!
-      return { name: entry.slice(2).split('/').pop()!, provinceCode: provinceOf(entry) }
-    },
+    names: text
+      .replace(/\/[^|]*/g, '')
+      .replace(/\|../g, '\n')
+      .slice(1),
+    onLine: (line: number) => ({
+      name: namesOf(entries[line]!).pop()!,
+      provinceCode: provinceOf(entries[line]!),
+    }),
   }
 }

@@ -89,14 +89,19 @@ function matchKnown(entries: Known[], query: Query): Matches {
 
 function matchMunicipalities(query: Query): Matches {
   const { keys, words, onLine } = prepareSearch().municipalities
-  const matches: Matches = { whole: [], start: [], words: [] }
-  const add = (places: Place[], line: number) => places.length < MOST_RESULTS && places.push(onLine(line))
+  const lines: Record<keyof Matches, number[]> = { whole: [], start: [], words: [] }
   const firstWord = query.wordStarts[0]!
   for (let line = 0; line < keys.length; line++) {
-    if (keys[line]!.startsWith(query.key)) add(keys[line] === query.key ? matches.whole : matches.start, line)
-    else if (words[line]!.includes(firstWord) && hasWords(words[line]!, query)) add(matches.words, line)
+    if (keys[line]!.startsWith(query.key)) lines[keys[line] === query.key ? 'whole' : 'start'].push(line)
+    else if (words[line]!.includes(firstWord) && hasWords(words[line]!, query)) lines.words.push(line)
   }
-  return matches
+  // The shortest names are the closest to what was typed.
+  const closest = (found: number[]) =>
+    found
+      .sort((a, b) => keys[a]!.length - keys[b]!.length || a - b)
+      .slice(0, MOST_RESULTS)
+      .map(onLine)
+  return { whole: closest(lines.whole), start: closest(lines.start), words: closest(lines.words) }
 }
 
 /** Well-known places one slip away. Shorter names are too alike to guess between. */
