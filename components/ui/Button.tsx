@@ -4,9 +4,9 @@ import { Icon } from './Icon'
 import type { IconName } from './icons'
 import { layout } from './layout'
 import { Text } from './Text'
-import { Touchable } from './Touchable'
+import { Touchable, type TapOptions } from './Touchable'
 
-type Props = {
+type Props = TapOptions & {
   label: string
   onPress(): void
   icon?: IconName
@@ -15,13 +15,12 @@ type Props = {
   testID?: string
 }
 
-export function Button({ label, onPress, icon, primary, spokenLabel, testID }: Props) {
+export function Button({ label, icon, primary, spokenLabel, ...props }: Props) {
   const ink = primary ? colours.background : colours.accent
   return (
     <Touchable
-      onPress={onPress}
+      {...props}
       aria-label={spokenLabel}
-      testID={testID}
       style={[layout.row, styles.button, primary && styles.primary]}
     >
       {icon && <Icon name={icon} colour={ink} />}
@@ -32,9 +31,11 @@ export function Button({ label, onPress, icon, primary, spokenLabel, testID }: P
   )
 }
 
-export function IconButton({ label, onPress, icon }: { label: string; onPress(): void; icon: IconName }) {
+type IconButtonProps = TapOptions & { label: string; onPress(): void; icon: IconName; testID?: string }
+
+export function IconButton({ label, icon, ...props }: IconButtonProps) {
   return (
-    <Touchable onPress={onPress} aria-label={label} style={styles.iconButton}>
+    <Touchable {...props} aria-label={label} style={styles.iconButton}>
       <Icon name={icon} size={22} />
     </Touchable>
   )

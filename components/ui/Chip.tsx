@@ -5,6 +5,7 @@ import { MIN_TARGET, colours, radius, space, type } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
 import { useFontStyles } from '@/lib/platform/fonts'
 import { tapFeedback } from '@/lib/platform/haptics'
+import { acceptPress } from './doubleTap'
 import { Icon } from './Icon'
 import type { IconName } from './icons'
 
@@ -23,7 +24,8 @@ export function Chip({ label, selected, onPress, icon }: Props) {
       accessibilityLabel={
         selected && process.env.EXPO_OS === 'web' ? `${label}, ${t('action.selected')}` : label
       }
-      onPress={() => {
+      onPress={(event) => {
+        if (!acceptPress(event)) return
         tapFeedback()
         onPress()
       }}

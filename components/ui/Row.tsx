@@ -18,6 +18,7 @@ type Props = {
   external?: boolean
   /** The icon for what a tap does, where it opens nothing. */
   action?: IconName
+  expanded?: boolean
   testID?: string
 }
 
@@ -29,7 +30,7 @@ export function IconTile({ name, colour }: { name: IconName; colour?: string }) 
   )
 }
 
-export function Row({ title, subtitle, icon, control, onPress, external, action, testID }: Props) {
+export function Row({ title, subtitle, icon, control, onPress, external, action, expanded, testID }: Props) {
   const content = (
     <>
       {icon && <IconTile name={icon} />}
@@ -54,6 +55,7 @@ export function Row({ title, subtitle, icon, control, onPress, external, action,
     <Touchable
       onPress={onPress}
       role={external ? 'link' : 'button'}
+      aria-expanded={expanded}
       style={[layout.wideRow, styles.row]}
       testID={testID}
     >

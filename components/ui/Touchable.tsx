@@ -1,20 +1,54 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import { useState } from 'react'
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native'
 import { MIN_TARGET } from '@/constants/theme'
 import { tapFeedback } from '@/lib/platform/haptics'
+import { DOUBLE_TAP_MS, acceptPress, tapOf } from './doubleTap'
 
-type Props = Omit<PressableProps, 'style' | 'onPress'> & { onPress(): void; style?: StyleProp<ViewStyle> }
+export type TapOptions = {
+  /** Quick taps each count, as on a stepper. */
+  repeats?: boolean
+  /** It uncovers the system's own controls, such as the tab bar, so it waits out a double tap before it acts. */
+  waits?: boolean
+}
 
-/** Anything that can be tapped: large enough for a thumb, with a haptic and a pressed look. */
-export function Touchable({ onPress, style, role = 'button', ...props }: Props) {
+type Props = Omit<PressableProps, 'style' | 'onPress'> &
+  TapOptions & { onPress(): void; style?: StyleProp<ViewStyle> }
+
+/** Anything that can be tapped: large enough for a thumb, with a haptic, a pressed look and no double taps. */
+export function Touchable({ onPress, style, role = 'button', repeats, waits, ...props }: Props) {
+  const [isResting, setResting] = useState(false)
+
+  function press(event?: GestureResponderEvent) {
+    if (!repeats && !acceptPress(event)) return
+    tapFeedback()
+    const rests = !repeats && tapOf(event) !== undefined
+    if (!(rests && waits)) onPress()
+    if (!rests) return
+    setResting(true)
+    setTimeout(() => {
+      setResting(false)
+      if (waits) onPress()
+    }, DOUBLE_TAP_MS)
+  }
+
   return (
     <Pressable
       {...props}
       role={role}
-      onPress={() => {
-        tapFeedback()
-        onPress()
-      }}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      onPress={press}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        (pressed || (waits && isResting)) && styles.pressed,
+        isResting && styles.resting,
+      ]}
     />
   )
 }
@@ -22,4 +56,6 @@ export function Touchable({ onPress, style, role = 'button', ...props }: Props) 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TARGET, minWidth: MIN_TARGET, justifyContent: 'center' },
   pressed: { opacity: 0.6 },
+  // A wide button is also safe from a second tap that lands further along it.
+  resting: { pointerEvents: 'none' },
 })

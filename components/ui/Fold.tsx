@@ -1,0 +1,29 @@
+import { useState, type ReactNode } from 'react'
+import { Card } from './Card'
+import type { IconName } from './icons'
+import { Row } from './Row'
+
+type Props = {
+  title: string
+  subtitle?: string
+  icon: IconName
+  startsOpen?: boolean
+  testID?: string
+  children: ReactNode
+}
+
+/** A card that draws its rows only once it is opened. */
+export function Fold({ startsOpen = false, children, ...heading }: Props) {
+  const [isOpen, setOpen] = useState(startsOpen)
+  return (
+    <Card>
+      <Row
+        {...heading}
+        action={isOpen ? 'fold' : 'unfold'}
+        expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+      />
+      {isOpen && children}
+    </Card>
+  )
+}
