@@ -21,7 +21,7 @@ const firm = (
 /** Firms that work at airports. One that takes contracts anywhere lists no airports. */
 export const GROUND_FIRMS: Operator[] = [
   firm('airport', 'aeroporti-di-roma', 'Aeroporti di Roma', ['ADR', 'AEROPORTI DI ROMA'], ['FCO', 'CIA']),
-  firm('airport', 'sea', 'SEA', ['SEA'], ['MXP', 'LIN']),
+  { ...firm('airport', 'sea', 'SEA', ['SEA'], ['MXP', 'LIN']), lookalikes: ['SEA PRIME'] },
   firm('airport', 'save', 'SAVE', ['SAVE'], ['VCE']),
   firm('airport', 'toscana-aeroporti', 'Toscana Aeroporti', ['TOSCANA AEROPORTI'], ['FLR', 'PSA']),
   firm('airport', 'gesac', 'GESAC', ['GESAC'], ['NAP', 'QSR']),

@@ -1,78 +1,138 @@
-import type { Operator } from '@/constants/operators'
-import { memoByKey } from '@/lib/memo'
+// One company of a notice: which operator it is, what it does, and which transport it stops.
+import { AIR_OPERATORS, SEA_OPERATORS, type Operator } from '@/constants/operators'
+import { common, intersects, unique } from '@/lib/lists'
 import type { Codes } from '@/lib/strikes/area'
-import { nameWords } from './names'
-import { operatorsNamed } from './operatorNames'
-import { longestPhrase, noPhrases, phraseNode } from './phrases'
+import { LOCAL_MODES, type Mode, type Strike } from '@/lib/strikes/model'
+import { operatorCalled } from '@/lib/strikes/operatorCalled'
+import type { SECTOR_TAGS } from './companyVocabulary'
+import { readCompanyWords, SECTOR_TRAITS, type CompanyWords, type Trait } from './companyWords'
+import { operatorsAmong } from './operatorNames'
 
-/** What the words of a company's name say about it. Words are compared by their first letters only. */
-const TRAIT_WORDS = {
-  freight: `cargo, merci, freight, logistica, intermodale, shunting, rail traction, captrain, medway, gts rail,
-    mercitalia, dinazzano, fedex, federal express, dhl, ups, tnt, poste, amazon, alha, bcube, container, elicotteri,
-    helicopters, avincis, babcock, elisoccorso, autostrade, retail, airest, lagardere, autogrill, chef express,
-    duty free, dufry, dufrital, mychef, my chef, scuolabus`,
-  passengers: 'viaggiatori, passeggeri',
-  support: `handling, ground, gh, security, securpol, sicurezza, sicuritalia, vigilanza, italpol, cosmopol, icts,
-    pulizie, cleaning, multiservizi, facility, appalti, appalto, catering, ristorazione, dussmann, gloser, miorelli,
-    fidente, b&b, coopservice, rekeep, manutencoop, elior, romeo gestioni, sala blu, sale blu, ferservizi, portuali,
-    porti, porto, terminal, rimorchiatori, ormeggiatori, sers, assohandlers`,
-  airline: `air, airlines, airways, aerolinee, linee aeree, aeroitalia, alitalia, cityliner, ita, easyjet, ryanair,
-    crewlink, wizz, wizzair, vueling, volotea, neos, klm, lufthansa, iberia, british, norwegian, meridiana,
-    blue panorama, eurowings, emirates, tap, dat, skyalps, ernest, enav, naviganti, piloti, vettori, compagnie aeree`,
-  aviation: 'aereo',
-  airport: 'aeroportuale',
-  maritime: 'marittimo',
-  railway: 'ferrovie, ferrotramviaria, treni',
-  boats: 'navigazione laghi, navigazione lago, traghetti, alilaguna',
-  transport: 'trasporti',
-  otherTrade:
-    'pubblico impiego, pubblica amministrazione, scuola, sanità, industria, terziario, metalmeccanici',
-}
-export type Trait = keyof typeof TRAIT_WORDS
+export type Tag = keyof typeof SECTOR_TAGS
+export type Sector = (typeof SECTOR_TRAITS)[number]
 
-const TELLING_LETTERS = 7
-const heads = (words: string[]) => words.map((word) => word.slice(0, TELLING_LETTERS))
+/** What the rest of the row says about its companies. */
+export type Setting = { tags: Tag[]; area: Codes & Pick<Strike, 'scope'> }
 
-const traitPhrases = noPhrases<Trait>()
-for (const [trait, phrases] of Object.entries(TRAIT_WORDS)) {
-  for (const phrase of phrases.split(','))
-    phraseNode(traitPhrases, heads(nameWords(phrase))).value = trait as Trait
-}
-
-const STANDS_FOR_MANY =
-  /^(?:$|(?:le |tutt. |inter. )|aziende\b|azienda (?:settore|comparto)|societa (?:settore|comparto)|imprese\b|compart|settor|categori|varie\b|autoferrotranvieri$|(?:personale|lavoratori) (?:settore|comparto|aziende|trasporto|tpl$)|(?:servizio )?taxi$|tpl$|trasporto (?:pubblico locale|aereo|ferroviario|marittimo)$)/
-const WORD_FOR_EVERYONE =
-  /^(?:tutt.|l.|il?|gli|categori.|settor.|compart.|aziende|aree|lavor\w+|pubblic\w+|privat.|cooperativ.|produttiv.|personale|dipendenti)$/
-
-const readName = memoByKey((name: string) => {
-  const words = nameWords(name.includes('.') ? name.replace(/\b([a-z])\.(?=[a-z]\b)/gi, '$1') : name)
-  const starts = heads(words)
-  const traits: Trait[] = []
-  for (let at = 0; at < starts.length; at++) {
-    const phrase = longestPhrase(traitPhrases, starts, at)
-    if (phrase) traits.push(phrase.value)
-    else if (words[at]!.includes('cargo')) traits.push('freight')
-  }
-  const isPhrase = STANDS_FOR_MANY.test(words.join(' '))
-  const says = (start: string) => words.some((word) => word.startsWith(start))
-  const isPlainlyEveryone =
-    words.every((word) => WORD_FOR_EVERYONE.test(word)) && (says('tutt') || says('privat'))
-  const isEveryone =
-    isPhrase && (isPlainlyEveryone || (says('tutt') && says('privat') && traits.length === 0))
-  return { words, traits, isPhrase, isEveryone }
-})
-
-export type Company = {
+export type Company = Pick<CompanyWords, 'traits'> & {
   name: string
-  traits: Trait[]
-  /** Not a name but a phrase, such as "the companies of the sector". */
-  isPhrase: boolean
-  /** A phrase for every company of every sector. */
-  isEveryone: boolean
   operators: Operator[]
+  /** A phrase for many companies, with no operator in it. */
+  isSectorWide: boolean
 }
 
-export function readCompany(name: string, area: Codes): Company {
-  const { words, traits, isPhrase, isEveryone } = readName(name)
-  return { name: name.trim(), traits, isPhrase, isEveryone, operators: operatorsNamed(words, area) }
+export const SECTOR_MODES: Record<Sector, Mode[]> = {
+  rail: ['train'],
+  local: LOCAL_MODES,
+  air: ['flight'],
+  sea: ['ferry'],
+  taxi: ['taxi'],
+}
+
+export const is = (company: Company, ...traits: Trait[]): boolean => intersects(company.traits, traits)
+
+export const sectorsAmong = (items: (Tag | Trait)[]): Sector[] =>
+  SECTOR_TRAITS.filter((sector) => items.includes(sector))
+
+const isOffLand = (tags: Tag[]) => sectorsAmong(tags).length > 0 && !intersects(tags, ['rail', 'local'])
+
+/** A name counts only in its own sector: SEA is no bus company, and the railway group's ferries no railway. */
+function isInSector(operator: Operator, tags: Tag[]): boolean {
+  if (AIR_OPERATORS.includes(operator)) return tags.includes('air')
+  if (SEA_OPERATORS.includes(operator)) return tags.includes('sea')
+  return !isOffLand(tags)
+}
+
+/** A name that is all there is says more than one among other words: SAS, or Caremar as local transport. */
+function operatorsCalled(name: string, tags: Tag[]): Operator[] {
+  const hasNoSector = sectorsAmong(tags).length === 0
+  const flies = hasNoSector || tags.includes('air') ? operatorCalled(name, 'flight') : undefined
+  const sails = hasNoSector || intersects(tags, ['sea', 'local']) ? operatorCalled(name, 'ferry') : undefined
+  const operator = flies ?? sails
+  return operator && !(hasNoSector && operator.role === 'ground') ? [operator] : []
+}
+
+export function readCompany(text: string, { tags, area }: Setting): Company {
+  const { traits, names, isPhrase } = readCompanyWords(text)
+  const candidates = names.flatMap((name) => name.candidates)
+  const named = operatorsAmong(candidates, area).filter((operator) => isInSector(operator, tags))
+  const operators = named.length > 0 ? named : operatorsCalled(text, tags)
+  return {
+    name: (isPhrase && operators[0]?.name) || text,
+    traits,
+    operators,
+    isSectorWide: isPhrase && operators.length === 0,
+  }
+}
+
+/** "Comparto aereo aeroportuale e indotto" is more than the sum of its words. */
+const isWholeAirOrSea = (company: Company) => company.isSectorWide && is(company, 'air', 'sea')
+
+function isFreight(company: Company, tags: Tag[]): boolean {
+  if (is(company, 'passengers')) return false
+  // Beside a freight firm an operator is a second company. Beside "cargo" it is its own freight arm.
+  if (is(company, 'freightFirm')) return company.operators.length === 0
+  // A coach firm may well be called "Trasporti e Logistica".
+  if (tags.includes('local') && !tags.includes('rail')) return false
+  return is(company, 'freight') && !(isWholeAirOrSea(company) && is(company, 'support', 'port'))
+}
+
+const isRailContractor = (company: Company, tags: Tag[]) =>
+  tags.includes('contractors') &&
+  (is(company, 'support') ||
+    !(company.isSectorWide || is(company, 'railway') || company.operators.length > 0))
+
+export const concernsPassengers = (company: Company, tags: Tag[]): boolean =>
+  !isFreight(company, tags) && !isRailContractor(company, tags)
+
+/** A coach or a ferry may be named after the airport or the port that it serves. */
+const worksAtPort = (company: Company, tags: Tag[]) =>
+  is(company, 'port') && isOffLand(tags) && !is(company, 'boats')
+
+/** Whether it only supports those who carry passengers. */
+export function isSupport(company: Company, { tags, area }: Setting): boolean {
+  if (isWholeAirOrSea(company)) return false
+  const { operators } = company
+  if (operators.length > 0 && operators.every(({ role }) => role === 'ground')) return true
+  // Air traffic control is named with its airport, and one name may hold an airline and its handler.
+  if (operators.some(({ role }) => role === 'airControl' || role === 'ground')) return false
+  if (is(company, 'support')) return true
+  if (operators.length > 0) return false
+  if (tags.includes('guards') || worksAtPort(company, tags)) return true
+  const isLocalAirFirm = sectorsAmong(tags).join() === 'air' && area.scope !== 'national'
+  return isLocalAirFirm && !company.isSectorWide && !is(company, 'airline')
+}
+
+function operatorModes({ operators }: Company, tags: Tag[]): Mode[] {
+  const own = operators.flatMap((operator) => operator.modes)
+  if (isOffLand(tags)) return common(own, ['flight', 'ferry'])
+  // A local operator that is tagged as a railway alone strikes on its rails.
+  const isOnRails = tags.includes('rail') && !tags.includes('local') && intersects(own, LOCAL_MODES)
+  return isOnRails ? ['train', ...common<Mode>(own, ['metro'])] : own
+}
+
+/** Rail strikes carry the local tag too. Only beside air or sea does it mean buses. */
+function taggedSectors(tags: Tag[]): Sector[] {
+  const sectors = sectorsAmong(tags)
+  const isRailAlone = tags.includes('rail') && !intersects(tags, ['air', 'sea'])
+  return isRailAlone ? sectors.filter((sector) => sector !== 'local') : sectors
+}
+
+function localFirmModes(company: Company): Mode[] {
+  const trains: Mode[] = is(company, 'railway', 'rail') ? ['train'] : []
+  const boats: Mode[] = is(company, 'boats') ? ['ferry'] : []
+  return [...trains, ...boats, 'bus', 'tram']
+}
+
+export function modesOf(company: Company, tags: Tag[]): Mode[] {
+  if (company.operators.length > 0) return operatorModes(company, tags)
+  if (!company.isSectorWide) {
+    return taggedSectors(tags).flatMap((sector) =>
+      sector === 'local' ? localFirmModes(company) : SECTOR_MODES[sector],
+    )
+  }
+  // A phrase can add to the tags. One for the railways overrules them, since they also list its freight and buses.
+  const named = sectorsAmong(is(company, 'railway') ? [...company.traits, 'rail'] : company.traits)
+  const sectors = named.includes('rail') ? named : unique([...taggedSectors(tags), ...named])
+  return sectors.flatMap((sector) => SECTOR_MODES[sector])
 }

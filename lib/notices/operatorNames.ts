@@ -1,16 +1,17 @@
-import { LAND_OPERATORS, type Operator } from '@/constants/operators'
+import { LAND_OPERATORS, OPERATORS, type Operator } from '@/constants/operators'
 import { intersects, unique } from '@/lib/lists'
 import { lazily } from '@/lib/memo'
 import { holdsProvince, type Codes } from '@/lib/strikes/area'
+import { JOINED_NAME } from './companyVocabulary'
 import { nameWords } from './names'
 import { longestPhrase, noPhrases, phraseNode } from './phrases'
 
 /** An operator that a name may stand for. */
 export type Candidate = { operator: Operator; shared: boolean }
 
-export const operatorNames = lazily((): Map<string, Candidate[]> => {
+function namesOf(operators: Operator[]): Map<string, Candidate[]> {
   const names = new Map<string, Candidate[]>()
-  for (const operator of LAND_OPERATORS) {
+  for (const operator of operators) {
     const { matchNames, sharedNames = [], lookalikes = [] } = operator
     for (const name of [...matchNames, ...sharedNames]) {
       names.set(name, [...(names.get(name) ?? []), { operator, shared: sharedNames.includes(name) }])
@@ -18,30 +19,41 @@ export const operatorNames = lazily((): Map<string, Candidate[]> => {
     for (const name of lookalikes) names.set(name, [])
   }
   return names
-})
+}
 
-const namePhrases = lazily(() => {
-  const phrases = noPhrases<Candidate[]>()
-  for (const [name, candidates] of operatorNames()) phraseNode(phrases, nameWords(name)).value = candidates
-  return phrases
-})
+/** The names to look for in running text. Those of the air and the sea (SEA, SAVE, CIN) are too like words. */
+export const operatorNames = lazily(() => namesOf(LAND_OPERATORS))
 
 function worksIn({ operator, shared }: Candidate, area: Codes): boolean {
   if (area.regionCodes.length === 0) return !shared
   if (shared) return (operator.homeProvinceCodes ?? []).some((code) => holdsProvince(area, code))
-  return operator.regionCodes.length === 0 || intersects(operator.regionCodes, area.regionCodes)
+  // A ferry company's notice may be filed under its head office, far from any port.
+  if (operator.regionCodes.length === 0 || operator.waters) return true
+  return intersects(operator.regionCodes, area.regionCodes)
 }
 
 export const operatorsAmong = (candidates: Candidate[], area: Codes): Operator[] =>
   unique(candidates.filter((candidate) => worksIn(candidate, area)).map(({ operator }) => operator))
 
-/** The known operators that a company name holds as whole words. The longest name wins: Trenitalia Tper. */
-export function operatorsNamed(words: string[], area: Codes): Operator[] {
-  const candidates: Candidate[] = []
-  for (let at = 0; at < words.length;) {
-    const name = longestPhrase(namePhrases(), words, at)
-    if (name) candidates.push(...name.value)
-    at = name?.end ?? at + 1
+/** `joined` says that the name has an "and" of its own. */
+type Name = { candidates: Candidate[]; joined: boolean }
+export type FoundName = Name & { start: number; end: number }
+
+const namePhrases = lazily(() => {
+  const phrases = noPhrases<Name>()
+  for (const [name, candidates] of namesOf(OPERATORS)) {
+    phraseNode(phrases, nameWords(name)).value = { candidates, joined: JOINED_NAME.test(name) }
   }
-  return candidates.length > 0 ? operatorsAmong(candidates, area) : []
+  return phrases
+})
+
+/** The table's names among a company's words, of any sector. The longest wins: Trenitalia Tper. */
+export function namesIn(words: string[]): FoundName[] {
+  const found: FoundName[] = []
+  for (let start = 0; start < words.length;) {
+    const name = longestPhrase(namePhrases(), words, start)
+    if (name) found.push({ ...name.value, start, end: name.end })
+    start = name?.end ?? start + 1
+  }
+  return found
 }

@@ -3,12 +3,12 @@ import * as z from 'zod'
 import { operatorWithId } from '@/constants/operators'
 import { PROVINCES } from '@/constants/regions'
 import { unique } from '@/lib/lists'
-import { MODES, recordSchema, type Strike, type StrikeRecord } from '@/lib/strikes/model'
+import { MODES, recordSchema, type Mode, type Strike, type StrikeRecord } from '@/lib/strikes/model'
 import { parseMinutes } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import { readCompany } from './companies'
 import { FeedError } from './feedError'
 import { safeLink } from './links'
+import { readCompaniesOf } from './trade'
 import { dailyWindow } from './text/windows'
 
 const recordsSchema = z.array(
@@ -18,6 +18,24 @@ const recordsSchema = z.array(
   }),
 )
 
+/** A record's `companyId`, when the table has it, says who an unknown name is. */
+function whoStrikes(record: StrikeRecord, modes: Mode[]) {
+  const named = readCompaniesOf(record.companyName, modes, record)
+  const given = operatorWithId(record.companyId ?? '')
+  const isGiven = given && named.companies.every(({ operatorId }) => operatorId === null)
+  const companies = isGiven ? [{ name: record.companyName, operatorId: given.id }] : named.companies
+  const operatorIds = unique(
+    [given?.id ?? [], companies.flatMap(({ operatorId }) => operatorId ?? [])].flat(),
+  )
+  const sectorWide = record.sector === 'general' || (named.sectorWide && !given)
+  return {
+    operatorIds,
+    companies: record.sector === 'general' ? [] : companies,
+    namesOtherCompany: operatorIds.length === 0 || companies.some(({ operatorId }) => operatorId === null),
+    sectorWide,
+  }
+}
+
 function recordToStrike(record: StrikeRecord): Strike[] {
   const { sector } = record
   if (sector === 'other') return []
@@ -25,8 +43,6 @@ function recordToStrike(record: StrikeRecord): Strike[] {
   const end = Date.parse(record.endAt)
   const days = { first: romeDay(start), last: romeDay(end - 1) }
   const modes = sector === 'general' ? [...MODES] : [sector]
-  const company = readCompany(record.companyName, record)
-  const operators = [operatorWithId(record.companyId ?? '') ?? [], company.operators].flat()
   const service = {
     label: null,
     network: null,
@@ -52,14 +68,8 @@ function recordToStrike(record: StrikeRecord): Strike[] {
       noticeText: '',
       placeNames: record.provinceCodes.map((code) => PROVINCES[code]?.name ?? code),
       unplaced: record.scope !== 'national' && record.regionCodes.length === 0,
-      operatorIds: unique(operators.map((operator) => operator.id)),
-      companies:
-        sector === 'general' || company.isPhrase
-          ? []
-          : [{ name: record.companyName, operatorId: operators[0]?.id ?? null }],
+      ...whoStrikes(record, modes),
       unreadText: null,
-      namesOtherCompany: operators.length === 0,
-      sectorWide: sector === 'general' || (company.isPhrase && operators.length === 0),
       companyIsPhrase: false,
       mainline: modes.includes('train'),
       indirect: false,

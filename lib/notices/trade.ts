@@ -1,11 +1,25 @@
-import { common, intersects, unique } from '@/lib/lists'
+// Who strikes, from a row's sector tags and company field.
+import { groupBy, intersects, unique } from '@/lib/lists'
 import { memoByKey } from '@/lib/memo'
-import type { Codes } from '@/lib/strikes/area'
-import { LOCAL_MODES, MODES, type Mode, type Strike } from '@/lib/strikes/model'
-import { readCompany, type Company, type Trait } from './companies'
+import { MODES, type Mode, type Strike } from '@/lib/strikes/model'
+import { companyKey } from '@/lib/strikes/operatorCalled'
+import {
+  concernsPassengers,
+  is,
+  isSupport,
+  modesOf,
+  readCompany,
+  SECTOR_MODES,
+  sectorsAmong,
+  type Company,
+  type Setting,
+  type Tag,
+} from './companies'
+import { splitCompanies } from './companyField'
+import { SECTOR_TAGS } from './companyVocabulary'
+import { SECTOR_TRAITS, type Trait } from './companyWords'
 import { fold } from './names'
 
-/** Who strikes, from a row's sector tags and company field. */
 export type Trade = Pick<
   Strike,
   | 'sector'
@@ -18,31 +32,16 @@ export type Trade = Pick<
   | 'indirect'
 >
 
-const TAGS = {
-  rail: /trasporto ferroviario/,
-  local: /trasporto pubblico locale|\btpl\b/,
-  air: /trasporto aereo/,
-  sea: /trasporto marittimo/,
-  taxi: /\btaxi\b/,
-  general: /\bgenerale\b/,
-  multi: /plurisettoriale/,
-  transport: /plurisettoriale trasporti/,
-  contractors: /appalti ferroviari/,
-  guards: /vigilanza|pulizie/,
-}
-type Tag = keyof typeof TAGS
-
 const tagsOf = memoByKey((sectors: string): Tag[] => {
   const text = fold(sectors).replace(/\s+/g, ' ')
-  return (Object.keys(TAGS) as Tag[]).filter((tag) => TAGS[tag].test(text))
+  return (Object.keys(SECTOR_TAGS) as Tag[]).filter((tag) => SECTOR_TAGS[tag].test(text))
 })
 
-const SECTOR_TAGS: Tag[] = ['rail', 'local', 'air', 'sea', 'taxi']
-
 /** A quick test that spares the rows of other trades any further reading. */
-export const mayConcernPassengers = memoByKey((sectors: string): boolean =>
-  intersects(tagsOf(sectors), [...SECTOR_TAGS, 'general', 'multi']),
-)
+export const mayConcernPassengers = memoByKey((sectors: string): boolean => {
+  const tags = tagsOf(sectors)
+  return sectorsAmong(tags).length > 0 || intersects(tags, ['general', 'multi'])
+})
 
 const GENERAL: Trade = {
   sector: 'general',
@@ -55,102 +54,82 @@ const GENERAL: Trade = {
   indirect: false,
 }
 
-const is = (company: Company, trait: Trait) => company.traits.includes(trait)
+const OF_NO_TRADE: Trait[] = ['many', 'all', 'private', 'ownership', 'neutral', 'place', 'name']
 
-const isWholeAirOrSea = (company: Company) =>
-  company.isPhrase && (is(company, 'aviation') || is(company, 'maritime'))
-
-function carriesPassengers(company: Company, tags: Tag[]): boolean {
-  // A coach firm may well be called "Autostradale" or "Trasporti e Logistica".
-  const isLocal = tags.includes('local') && !tags.includes('rail')
-  if (is(company, 'freight') && !is(company, 'passengers') && !isLocal) return false
-  if (!tags.includes('contractors')) return true
-  return !is(company, 'support') && (is(company, 'railway') || company.operators.length > 0)
+/** "Tutte le categorie", "settore privato". With a word that is not known, it takes both to be sure. */
+function isEveryone(company: Company): boolean {
+  if (!company.isSectorWide || !company.traits.every((trait) => OF_NO_TRADE.includes(trait))) return false
+  return is(company, 'name') ? is(company, 'all') && is(company, 'private') : is(company, 'all', 'private')
 }
 
-function modesOf(company: Company, tags: Tag[]): Mode[] {
-  if (company.operators.length > 0) {
-    const own = company.operators.flatMap((operator) => operator.modes)
-    // A local operator that is tagged as a railway alone strikes on its rails.
-    return tags.includes('rail') && !tags.includes('local') ? ['train', ...common<Mode>(own, ['metro'])] : own
-  }
-  if (company.isPhrase && is(company, 'railway')) return ['train']
-  const modes: Mode[] = []
-  if (tags.includes('rail')) modes.push('train')
-  // Rail strikes carry the local tag too. Only beside air or sea does it mean buses.
-  if (tags.includes('local') && (!tags.includes('rail') || intersects(tags, ['air', 'sea']))) {
-    if (is(company, 'railway')) modes.push('train')
-    if (is(company, 'boats')) modes.push('ferry')
-    modes.push(...(company.isPhrase ? LOCAL_MODES : (['bus', 'tram'] as const)))
-  }
-  if (tags.includes('air')) modes.push('flight')
-  if (tags.includes('sea')) modes.push('ferry')
-  if (tags.includes('taxi')) modes.push('taxi')
-  return modes
-}
-
-function isIndirect(company: Company, tags: Tag[]): boolean {
-  if (isWholeAirOrSea(company)) return false
-  if (is(company, 'support')) return true
-  if (company.operators.length > 0) return false
-  if (tags.includes('guards')) return true
-  // Airlines are few and well known; the other firms of the sector work on the ground.
-  return tags.includes('air') && (company.isPhrase ? is(company, 'airport') : !is(company, 'airline'))
-}
-
-function isGeneral(whole: Company, tags: Tag[]): boolean {
+function isGeneral(companies: Company[], tags: Tag[]): boolean {
   if (!intersects(tags, ['general', 'multi'])) return false
-  if (whole.isEveryone) return true
-  if (is(whole, 'railway') || whole.operators.length > 0) return false
-  if (intersects(tags, SECTOR_TAGS)) return false
-  if (
-    whole.isPhrase &&
-    carriesPassengers(whole, tags) &&
-    (is(whole, 'transport') || tags.includes('transport'))
+  if (companies.some(isEveryone)) return true
+  if (sectorsAmong(tags).length > 0) return false
+  const isAllTransport = (company: Company) =>
+    company.isSectorWide && sectorsAmong(company.traits).length === 0 && is(company, 'transport')
+  if (companies.some(isAllTransport)) return true
+  const open = companies.filter(
+    (company) => company.operators.length === 0 && !is(company, 'rail', 'railway', 'otherTrade'),
   )
-    return true
-  return tags.includes('general') && !is(whole, 'otherTrade')
+  if (tags.includes('general')) return open.length > 0
+  return tags.includes('transport') && open.some((company) => company.isSectorWide)
 }
 
-/** Null for a strike that carries no passengers. */
-export function readTrade(sectors: string, companyField: string, area: Codes): Trade | null {
-  const tags = tagsOf(sectors)
-  // The operator table is of land transport, so a ferry company of the railway group is no railway.
-  const isOffLand = intersects(tags, ['air', 'sea', 'taxi']) && !intersects(tags, ['rail', 'local'])
-  const read = (name: string) =>
-    isOffLand ? { ...readCompany(name, area), operators: [] } : readCompany(name, area)
-  const whole = read(companyField)
-  const listed = companyField.includes(',')
-    ? companyField
-        .split(',')
-        .filter((name) => name.trim())
-        .map(read)
-    : [whole]
-  if (isGeneral(whole, tags)) return GENERAL
+/** One entry for each company that has a name of its own. */
+function listed(companies: Company[]): Strike['companies'] {
+  const hasPhrase = companies.some((company) => company.isSectorWide)
+  const entries = companies.flatMap((company): Strike['companies'] => {
+    const { name, operators, isSectorWide } = company
+    // "… aeroportuale e indotto" goes on with its phrase.
+    const isNameless = isSectorWide || (hasPhrase && !is(company, 'name') && is(company, 'support', 'port'))
+    if (operators.length === 0) return isNameless ? [] : [{ name, operatorId: null }]
+    return operators.map((one) => ({ name: operators.length > 1 ? one.name : name, operatorId: one.id }))
+  })
+  return groupBy(entries, ({ name, operatorId }) => operatorId ?? companyKey(name)).map(([first]) => first)
+}
 
-  // A phrase can hold commas of its own: "comparto aereo, aeroportuale e indotto".
-  const isOnePhrase = listed[0]?.isPhrase && whole.operators.length === 0
-  const companies = (isOnePhrase ? [whole] : listed).filter((company) => carriesPassengers(company, tags))
-  const direct = companies.filter((company) => !isIndirect(company, tags))
+/** An unknown company with the rail tag is taken for part of the national railway. */
+function isMainline(striking: Company[], tags: Tag[]): boolean {
+  return striking.some(({ operators, isSectorWide, traits }) =>
+    operators.length > 0
+      ? operators.some((operator) => operator.mainline)
+      : tags.includes('rail') || (isSectorWide && intersects(traits, ['rail', 'railway'])),
+  )
+}
+
+/** Null for a strike in which no company carries passengers or serves those who do. */
+export function readTrade(sectors: string, companyField: string, area: Setting['area']): Trade | null {
+  const tags = tagsOf(sectors)
+  const setting = { tags, area }
+  const named = splitCompanies(companyField)
+    .map((text) => readCompany(text, setting))
+    .filter((company) => concernsPassengers(company, tags))
+  if (isGeneral(named, tags)) return GENERAL
+
+  const companies = named.filter((company) => modesOf(company, tags).length > 0)
+  const direct = companies.filter((company) => !isSupport(company, setting))
   const striking = direct.length > 0 ? direct : companies
   const modes = unique(striking.flatMap((company) => modesOf(company, tags)))
   if (modes.length === 0) return null
 
-  const operators = unique(direct.flatMap((company) => company.operators))
-  const sectorWide = striking.some((company) => company.isPhrase && company.operators.length === 0)
-  const localOnly = operators.length > 0 && operators.every((operator) => !operator.mainline)
+  const operators = direct.flatMap((company) => company.operators).filter(({ role }) => role !== 'ground')
+  const sectorWide = striking.some((company) => company.isSectorWide)
   return {
     sector: sectorWide && modes.includes('flight') && modes.includes('train') ? 'general' : modes[0]!,
     modes,
-    operatorIds: operators.map((operator) => operator.id),
-    companies: striking.flatMap(({ name, isPhrase, operators: [operator] }) =>
-      isPhrase && !operator ? [] : { name, operatorId: operator?.id ?? null },
-    ),
+    operatorIds: unique(operators.map((operator) => operator.id)),
+    companies: listed(companies),
     namesOtherCompany: striking.some((company) => company.operators.length === 0),
     sectorWide,
-    mainline:
-      operators.some((operator) => operator.mainline) ||
-      (!localOnly && (tags.includes('rail') || (sectorWide && is(whole, 'railway')))),
+    mainline: isMainline(striking, tags),
     indirect: direct.length === 0,
   }
+}
+
+/** The companies in a field whose modes are given, so that none of them is judged. */
+export function readCompaniesOf(companyField: string, modes: Mode[], area: Setting['area']) {
+  const tags = SECTOR_TRAITS.filter((sector) => intersects(SECTOR_MODES[sector], modes))
+  const companies = splitCompanies(companyField).map((text) => readCompany(text, { tags, area }))
+  return { companies: listed(companies), sectorWide: companies.some((company) => company.isSectorWide) }
 }

@@ -1,0 +1,83 @@
+// The Italian of a row's sector tags and company field. Words are written without accents, and match whole.
+
+export const SECTOR_TAGS = {
+  rail: /trasporto ferroviario/,
+  local: /trasporto pubblico locale|\btpl\b/,
+  air: /trasporto aereo/,
+  sea: /trasporto marittimo/,
+  taxi: /\btaxi\b/,
+  general: /\bgenerale\b/,
+  multi: /plurisettoriale/,
+  transport: /plurisettoriale trasporti/,
+  contractors: /appalti ferroviari/,
+  guards: /vigilanza|pulizie/,
+}
+
+/** What each word says about a company. `*` stands for any of the endings -o, -a, -i and -e. */
+export const TRAIT_WORDS = {
+  // Words that name no one firm, and so begin a phrase for many.
+  many: `aziende, imprese, compagnie, istituti, gestori, operatori, esercenti, vettori, compart*, settor*,
+    categori*, vari*, intero, intera`,
+  all: 'tutt*, ogni',
+  private: 'privat*',
+  ownership: 'pubblic*, pubbliche, cooperativ*',
+
+  // Whole sectors.
+  rail: 'ferroviari*, trasport* ferroviari*, ferrovieri',
+  local: `tpl, trasport* pubblic* local*, trasport* local*, trasporto pubblico, autoferrotranvieri,
+    autoferrotramvieri, autoferrotranviari*`,
+  air: 'aere*, trasport* aere*',
+  sea: 'marittim*, trasport* marittim*, armatoriali',
+  taxi: 'taxi, tassisti',
+  transport: 'trasport*',
+
+  // What a firm does.
+  railway: 'ferrovi*, ferrotramviaria, treni',
+  boats: 'navigazione, traghett*, vaporetti, alilaguna',
+  airline: 'air, airline, airlines, airways, aerolinee, linee aeree, navigant*, piloti, assistenti volo',
+  passengers: 'viaggiatori, passeggeri, persone',
+  support: `handling, handler, handlers, ground, gh, security, sicurezza, vigilanza, pulizi*, cleaning,
+    multiservizi, facility, appalt*, indotto, catering, ristorazione, sala blu, sale blu, rimorchiatori,
+    rimorchio, ormeggiatori, dussmann, gloser, miorelli, fidente, b&b, coopservice, rekeep, manutencoop,
+    elior, romeo gestioni, ferservizi, securpol, sicuritalia, italpol, cosmopol, sers, dnata`,
+  port: 'porto, porti, portual*, terminal, aeroport*, aeroportual*, airport, airports',
+  freight: `cargo, merci, freight, logistic*, logistics, spedizioni, intermodal*, shunting, container,
+    autotrasporto, elicotteri, helicopters, elisoccorso, autostrade, retail, duty free, scuolabus`,
+  freightFirm: `mercitalia, mercitalia shunting terminal, fs logistix, terminali italia, db cargo,
+    sbb cargo, rail cargo, rail traction, captrain, medway, gts rail, ermes rail, evm rail, logyca,
+    dinazzano, fedex, federal express, dhl, ups, tnt, poste, amazon, alha, bcube, mle bcube, avincis,
+    babcock, airest, lagardere, autogrill, chef express, dufry, dufrital, mychef, my chef`,
+  otherTrade: `pubblico impiego, pubblica amministrazione, pubbliche amministrazioni, enti locali,
+    funzioni locali, funzioni centrali, scuol*, istruzione, universita, ricerca, sanita, sanitari*,
+    industri*, industriali, terziario, commercio, turismo, credito, metalmeccanic*, igiene ambientale,
+    terzo settore`,
+
+  // Words that add to the name before them.
+  division: `divisione, direzione, deposito, depositi, reparto, impianto, impianti, officina, officine,
+    sede, bacino, unita, manutenzione, bordo, macchina, cabina, metro, metropolitana, superficie, acc, druo`,
+  neutral: `il, lo, la, l, i, gli, le, a, al, alla, ai, in, nel, nei, nella, nello, nelle, su, per, con,
+    che, o, azienda, impresa, compagnia, istituto, gestore, operatore, esercente, vettore, societa, gruppo,
+    personale, lavoratori, lavoratrici, dipendenti, addetti, lavoro, aree, produttiv*, livello, nazional*,
+    regional*, provincial*, local*, territorio, regione, provincia, italia, operanti, svolgono, attivita,
+    associate, indirizzo, scalo, servizi*, automobilistici, urban*, extraurban*, figli, c, co, spa, srl,
+    scarl, scpa, snc, ltd, limited, dac`,
+}
+
+/** From one of these words to the next joint, the field names those who do not strike. */
+export const EXCLUSION =
+  /\b(?:(?:ad? |con |fatta )?(?:esclusione|eccezione)|esclus[oaie]|eccetto|tranne|non)\b.*?(?=[,;|+/()\n]|\s(?:[-–&]|ed?)\s|$)/gi
+
+/** What may stand between two companies. The first that fits is taken. */
+export const JOINTS = {
+  list: /[,;:|+•\n/]|\be\/o\b|\b(?:nonch[eéè]['’]?|compres[oaie]|inclus[oaie]|anche|tra cui)(?=\s)/,
+  and: /\sed?\s(?=\S)/,
+  aside: /[()[\]]|\s[-–—]|[-–—]\s/,
+  /** As common inside one name as between two. */
+  weak: /\s&\s|[-–—]/,
+}
+
+/** A name that holds a joint of its own, as "Caronte & Tourist" does. */
+export const JOINED_NAME = /&|\se\s/i
+
+/** Also the end of a longer word: "Lufthansacargo". */
+export const FREIGHT_ENDING = 'cargo'
