@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router'
-import { RegionPicker, TransportPicker } from '@/components/pickers/FilterPickers'
+import { PlacesPicker } from '@/components/pickers/PlacesPicker'
+import { TransportPicker } from '@/components/pickers/TransportPicker'
 import { Button } from '@/components/ui/Button'
 import { SectionLabel } from '@/components/ui/Card'
 import { ModalScreen } from '@/components/ui/Screen'
@@ -13,19 +14,14 @@ export default function FiltersScreen() {
   return (
     <ModalScreen>
       <StorageNote />
-      {only !== 'transport' && (
-        <>
-          <SectionLabel>{t('filters.regions')}</SectionLabel>
-          <RegionPicker />
-        </>
-      )}
+      {only !== 'transport' && <PlacesPicker />}
       {only !== 'regions' && (
         <>
           <SectionLabel>{t('filters.transport')}</SectionLabel>
           <TransportPicker />
         </>
       )}
-      <Button label={t('action.done')} onPress={closeScreen} primary />
+      <Button label={t('action.done')} onPress={closeScreen} primary waits />
     </ModalScreen>
   )
 }

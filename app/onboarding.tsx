@@ -1,24 +1,28 @@
 import { router } from 'expo-router'
 import { useEffect, useState } from 'react'
-import { BackHandler, ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { RegionPicker, TransportPicker } from '@/components/pickers/FilterPickers'
-import { LinePicker } from '@/components/pickers/LinePicker'
+import { FollowPicker } from '@/components/pickers/FollowPicker'
+import { PlacesPicker } from '@/components/pickers/PlacesPicker'
 import { ReminderSettings } from '@/components/pickers/ReminderSettings'
+import { TransportPicker } from '@/components/pickers/TransportPicker'
+import { StepHeader } from '@/components/shell/StepHeader'
 import { Button } from '@/components/ui/Button'
+import { KeyboardScroll } from '@/components/ui/KeyboardScroll'
 import { layout } from '@/components/ui/layout'
-import { TabFrame, Title, useContentStyle } from '@/components/ui/Screen'
+import { Title } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import { StorageNote } from '@/components/widgets/DataNotes'
 import { colours, space } from '@/constants/theme'
+import { useBackButton } from '@/lib/hooks/useBackButton'
 import { useWording } from '@/lib/hooks/useWording'
 import { askPermission } from '@/lib/reminders/actions'
-import { preferencesStore, setPreferences } from '@/lib/storage/preferences'
+import { beginFirstRun, preferencesStore, setPreferences } from '@/lib/storage/preferences'
 
 const STEPS = [
-  { name: 'regions', Picker: RegionPicker },
+  { name: 'regions', Picker: PlacesPicker },
   { name: 'transport', Picker: TransportPicker },
-  { name: 'lines', Picker: LinePicker },
+  { name: 'lines', Picker: FollowPicker },
   { name: 'reminders', Picker: ReminderSettings },
 ] as const
 
@@ -36,40 +40,40 @@ export default function OnboardingScreen() {
   const isLast = step === STEPS.length - 1
   const advance = (wasSkipped: boolean) => (isLast ? finish(wasSkipped) : setStep(step + 1))
 
-  useEffect(() => {
-    if (step === 0 || process.env.EXPO_OS !== 'android') return
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep(step - 1)
-      return true
-    })
-    return () => subscription.remove()
-  }, [step])
+  useEffect(() => void beginFirstRun(), [])
+  useBackButton(() => {
+    if (step > 0) setStep(step - 1)
+    return step > 0
+  })
 
   return (
-    <TabFrame>
-      <ScrollView key={name} contentContainerStyle={useContentStyle()}>
-        <Text variant="pill" colour={colours.accent}>
-          {`${t('app.name')} · ${t('onboarding.step', { step: step + 1, steps: STEPS.length })}`}
-        </Text>
+    <View style={layout.screen}>
+      <StepHeader step={step + 1} steps={STEPS.length} onBack={() => setStep(step - 1)} />
+      <KeyboardScroll key={name} contentContainerStyle={[layout.column, layout.content]}>
         <Title>{t(`onboarding.${name}Title`)}</Title>
         <Text muted>{t(`onboarding.${name}Hint`)}</Text>
         <StorageNote />
         <Picker />
-      </ScrollView>
+      </KeyboardScroll>
       <View style={[layout.divided, styles.bar, { paddingBottom: bottom + space.gap }]}>
         <View style={[layout.wrap, layout.column]}>
-          {step > 0 && <Button label={t('action.back')} onPress={() => setStep(step - 1)} />}
-          <Button label={t('action.skip')} onPress={() => advance(true)} testID="onboarding-skip" />
+          <Button
+            label={t('action.skip')}
+            onPress={() => advance(true)}
+            waits={isLast}
+            testID="onboarding-skip"
+          />
           <View style={styles.main}>
             <Button
               label={t(isLast ? 'action.done' : 'action.next')}
               onPress={() => advance(false)}
+              waits={isLast}
               primary
             />
           </View>
         </View>
       </View>
-    </TabFrame>
+    </View>
   )
 }
 

@@ -1,4 +1,4 @@
-import { LinePicker } from '@/components/pickers/LinePicker'
+import { FollowPicker } from '@/components/pickers/FollowPicker'
 import { onceShown } from '@/components/shell/onceShown'
 import { Deferred } from '@/components/ui/Deferred'
 import { TabScreen } from '@/components/ui/Screen'
@@ -10,11 +10,11 @@ function MetroScreen() {
   const { t } = useWording()
   return (
     <TabScreen title={t('tabs.metro')}>
-      <Text muted>{t('line.intro')}</Text>
+      <Text muted>{t('picker.intro')}</Text>
       <DoubtNote />
       <StorageNote />
       <Deferred>
-        <LinePicker withStatus />
+        <FollowPicker withStatus />
       </Deferred>
     </TabScreen>
   )

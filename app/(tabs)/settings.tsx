@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import { LanguagePicker } from '@/components/pickers/LanguagePicker'
+import { MutedCompanies } from '@/components/pickers/MutedCompanies'
 import { ReminderSettings } from '@/components/pickers/ReminderSettings'
 import { About } from '@/components/shell/About'
 import { onceShown } from '@/components/shell/onceShown'
@@ -9,13 +10,12 @@ import { TabScreen } from '@/components/ui/Screen'
 import { StorageNote } from '@/components/widgets/DataNotes'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { modesText, regionNames } from '@/lib/wording/names'
-import { shortList } from '@/lib/wording/wording'
+import { placesSummary, transportSummary } from '@/lib/wording/settings'
 
 function SettingsScreen() {
   const wording = useWording()
   const { t } = wording
-  const { regionCodes, sectors } = usePreferences()
+  const travel = usePreferences()
   return (
     <TabScreen title={t('tabs.settings')}>
       <StorageNote />
@@ -23,17 +23,18 @@ function SettingsScreen() {
       <Card>
         <Row
           icon="place"
-          title={t('filters.regions')}
-          subtitle={shortList(regionNames(wording, regionCodes), 4) || t('filters.none')}
+          title={t('filters.places')}
+          subtitle={placesSummary(wording, travel)}
           onPress={() => router.push('/filters?only=regions')}
         />
         <Row
           icon="train"
           title={t('filters.transport')}
-          subtitle={modesText(wording, sectors) || t('filters.none')}
+          subtitle={transportSummary(wording, travel)}
           onPress={() => router.push('/filters?only=transport')}
         />
       </Card>
+      <MutedCompanies />
       <SectionLabel>{t('reminders.title')}</SectionLabel>
       <ReminderSettings />
       <SectionLabel>{t('settings.language')}</SectionLabel>

@@ -8,6 +8,9 @@ import { tapFeedback } from '@/lib/platform/haptics'
 import { acceptPress } from './doubleTap'
 import { Icon } from './Icon'
 import type { IconName } from './icons'
+import { layout } from './layout'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
 
 type Props = { label: string; selected: boolean; onPress(): void; icon?: IconName }
 
@@ -38,6 +41,24 @@ export function Chip({ label, selected, onPress, icon }: Props) {
   )
 }
 
+type RemovableProps = { label: string; spokenLabel: string; onRemove(): void }
+
+/** Something chosen. The whole chip removes it, since its cross alone is too small for a thumb. */
+export function RemovableChip({ label, spokenLabel, onRemove }: RemovableProps) {
+  return (
+    <Touchable
+      onPress={onRemove}
+      aria-label={spokenLabel}
+      style={[layout.row, styles.chip, styles.selected, styles.removable]}
+    >
+      <Text variant="row" colour={colours.background} style={layout.shrink}>
+        {label}
+      </Text>
+      <Icon name="close" size={16} colour={colours.background} />
+    </Touchable>
+  )
+}
+
 /** A row that scrolls sideways from edge to edge. */
 export function Strip({ children, label }: { children: ReactNode; label?: string }) {
   return (
@@ -57,6 +78,7 @@ export function Strip({ children, label }: { children: ReactNode; label?: string
 const styles = StyleSheet.create({
   chip: { borderRadius: radius.chip, backgroundColor: colours.raised },
   selected: { backgroundColor: colours.accent },
+  removable: { maxWidth: '100%', paddingLeft: space.gutter, paddingRight: space.gap },
   text: {
     fontSize: type.row.fontSize,
     lineHeight: type.row.lineHeight,

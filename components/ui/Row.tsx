@@ -66,22 +66,35 @@ export function Row({ title, subtitle, icon, control, onPress, external, action,
 
 type ChoiceProps = {
   label: string
+  detail?: string
   checked: boolean
   onPress(): void
   role?: 'checkbox' | 'radio'
   icon?: IconName
 }
 
-export function ChoiceRow({ label, checked, onPress, role = 'checkbox', icon }: ChoiceProps) {
+/** The mark of a checkbox, or of a radio button if round. */
+export function Tick({ checked, round }: { checked: boolean; round?: boolean }) {
+  return (
+    <View style={[styles.box, round && styles.round, checked && styles.checked]}>
+      {checked && <Icon name="check" size={16} colour={colours.background} />}
+    </View>
+  )
+}
+
+export function ChoiceRow({ label, detail, checked, onPress, role = 'checkbox', icon }: ChoiceProps) {
   return (
     <Touchable onPress={onPress} role={role} aria-checked={checked} style={[layout.wideRow, styles.choice]}>
       {icon && <Icon name={icon} size={20} />}
-      <Text variant="lead" style={layout.fill}>
-        {label}
-      </Text>
-      <View style={[styles.box, role === 'radio' && styles.round, checked && styles.checked]}>
-        {checked && <Icon name="check" size={16} colour={colours.background} />}
+      <View style={layout.fill}>
+        <Text variant="lead">{label}</Text>
+        {Boolean(detail) && (
+          <Text variant="caption" muted>
+            {detail}
+          </Text>
+        )}
       </View>
+      <Tick checked={checked} round={role === 'radio'} />
     </Touchable>
   )
 }

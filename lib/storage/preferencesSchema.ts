@@ -3,6 +3,8 @@ import { clockTimeSchema } from '@/lib/strikes/model'
 import { travelSchema } from '@/lib/travel/model'
 
 export const preferencesSchema = travelSchema.extend({
+  /** Who set `occasionalSectors`. Nobody has, for people who upgraded. */
+  occasionalSetBy: z.enum(['preset', 'user']).optional(),
   eveningTime: clockTimeSchema.default('20:00'),
   morningTime: clockTimeSchema.default('07:00'),
   defaultRemindersOn: z.boolean().default(true),

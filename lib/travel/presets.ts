@@ -5,7 +5,8 @@ import type { Place, Travel } from './model'
 
 const SELDOM_TAKEN: Mode[] = ['flight', 'ferry', 'taxi']
 
-const livesByFerry = ({ name, provinceCode }: Place) => FERRY_TOWNS[provinceCode]?.includes(name) ?? false
+export const livesByFerry = ({ name, provinceCode }: Place): boolean =>
+  FERRY_TOWNS[provinceCode]?.includes(name) ?? false
 
 /** The ticked types that a new install marks "only for trips". */
 export function presetOccasional({ sectors, towns }: Travel): Mode[] {

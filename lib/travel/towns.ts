@@ -1,5 +1,7 @@
 // A user's towns and regions, which change together.
+import { airportWithCode } from '@/constants/airports'
 import { PROVINCES } from '@/constants/regions'
+import { mainCityOf } from '@/constants/towns'
 import { toggled, unique } from '@/lib/lists'
 import type { Place, Travel } from './model'
 
@@ -11,11 +13,22 @@ export const isSamePlace = (a: Place, b: Place): boolean =>
 export const townsIn = (towns: Place[], regionCode: string): Place[] =>
   towns.filter((town) => PROVINCES[town.provinceCode]?.region === regionCode)
 
+/** Malpensa lies in Varese's province, but whoever picks it means Milan's transport too. */
+function cityServedBy({ airportCode }: Place): Place[] {
+  const provinceCode = airportCode && airportWithCode(airportCode)?.cityProvinceCode
+  return provinceCode ? [{ name: mainCityOf(provinceCode)!.it, provinceCode }] : []
+}
+
 /** Picking a town ticks its region. */
-export const withTown = ({ regionCodes, towns }: Places, town: Place): Places => ({
-  regionCodes: unique([...regionCodes, PROVINCES[town.provinceCode]!.region]),
-  towns: towns.some((other) => isSamePlace(other, town)) ? towns : [...towns, town],
-})
+export function withTown({ regionCodes, towns }: Places, picked: Place): Places {
+  const added = [picked, ...cityServedBy(picked)].filter(
+    (town) => !towns.some((other) => isSamePlace(other, town)),
+  )
+  return {
+    regionCodes: unique([...regionCodes, PROVINCES[picked.provinceCode]!.region]),
+    towns: [...towns, ...added],
+  }
+}
 
 /** Its region stays ticked, and counts whole once it has no town. */
 export const withoutTown = ({ regionCodes, towns }: Places, town: Place): Places => ({

@@ -40,6 +40,24 @@ export function provinceName({ language }: Wording, code: string): string {
   return city ? (city[language] ?? city.it) : code
 }
 
+/** The names of a user's towns, with an airport's code, and the province where two would read alike. */
+export function distinctTownNames(wording: Wording, towns: Place[]): string[] {
+  const names = towns.map((town) => townName(wording, town))
+  return towns.map(({ provinceCode, airportCode }, index) => {
+    const name = names[index]!
+    if (airportCode) return `${name} (${airportCode})`
+    const hasNamesake = towns.some((other, at) => at !== index && !other.airportCode && names[at] === name)
+    return hasNamesake ? `${name} (${provinceName(wording, provinceCode)})` : name
+  })
+}
+
+/** A region's largest cities, for those who do not know that Rome is in Lazio. */
+export const mainCitiesText = ({ language }: Wording, regionCode: string): string =>
+  KNOWN_TOWNS.filter((town) => PROVINCES[town.provinceCode]?.region === regionCode)
+    .slice(0, 3)
+    .map((town) => town[language] ?? town.it)
+    .join(', ')
+
 /** What tells a place from its namesakes: "Province of Lecce · Apulia", "Airport · FCO · Lazio". */
 export function whereaboutsText(wording: Wording, { name, provinceCode, airportCode }: Place): string {
   const { t } = wording

@@ -4,13 +4,13 @@ import { REGION_CODES } from '@/constants/regions'
 import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { toggleFilter } from '@/lib/storage/preferences'
-import { MODES } from '@/lib/strikes/model'
+import { mainCitiesText } from '@/lib/wording/places'
 
 export function RegionPicker() {
-  const { t, language } = useWording()
+  const wording = useWording()
   const chosen = usePreference('regionCodes')
-  const regions = REGION_CODES.map((code) => ({ code, name: t(`region.${code}`) })).sort((a, b) =>
-    a.name.localeCompare(b.name, language),
+  const regions = REGION_CODES.map((code) => ({ code, name: wording.t(`region.${code}`) })).sort((a, b) =>
+    a.name.localeCompare(b.name, wording.language),
   )
   return (
     <Card>
@@ -18,26 +18,9 @@ export function RegionPicker() {
         <ChoiceRow
           key={code}
           label={name}
+          detail={mainCitiesText(wording, code)}
           checked={chosen.includes(code)}
           onPress={() => toggleFilter('regionCodes', code)}
-        />
-      ))}
-    </Card>
-  )
-}
-
-export function TransportPicker() {
-  const { t } = useWording()
-  const chosen = usePreference('sectors')
-  return (
-    <Card>
-      {MODES.map((mode) => (
-        <ChoiceRow
-          key={mode}
-          icon={mode}
-          label={t(`mode.${mode}`)}
-          checked={chosen.includes(mode)}
-          onPress={() => toggleFilter('sectors', mode)}
         />
       ))}
     </Card>

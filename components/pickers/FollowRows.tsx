@@ -1,0 +1,118 @@
+import { memo, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { layout } from '@/components/ui/layout'
+import { Footnote } from '@/components/ui/Note'
+import { IconTile } from '@/components/ui/Row'
+import { Text } from '@/components/ui/Text'
+import { Toggle } from '@/components/ui/Toggle'
+import { Touchable } from '@/components/ui/Touchable'
+import { LineBadge } from '@/components/widgets/LineBadge'
+import { LineStatusTag } from '@/components/widgets/LineStatus'
+import { CITIES, type MetroLine } from '@/constants/metroLines'
+import { operatorWithId, type Operator } from '@/constants/operators'
+import { space } from '@/constants/theme'
+import { useLineState } from '@/lib/hooks/useLineState'
+import { usePreference } from '@/lib/hooks/usePreferences'
+import { useWording } from '@/lib/hooks/useWording'
+import { openLine } from '@/lib/navigation'
+import { toggleFilter } from '@/lib/storage/preferences'
+import { operatorGloss } from '@/lib/wording/glosses'
+import { provinceName } from '@/lib/wording/places'
+import { capitalised } from '@/lib/wording/wording'
+
+const KINDS = {
+  line: { list: 'followedLineIds', open: openLine },
+  operator: { list: 'followedOperatorIds', open: openLine },
+} as const
+
+type Props = {
+  kind: keyof typeof KINDS
+  id: string
+  badge: ReactNode
+  title: string
+  detail: string
+  spokenName: string
+  /** The row shows its status and opens its screen. Otherwise a tap on it follows it. */
+  withStatus?: boolean
+  status?: ReactNode
+}
+
+function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus, status }: Props) {
+  const { t } = useWording()
+  const { list, open } = KINDS[kind]
+  const isFollowed = usePreference(list).includes(id)
+  const toggle = () => toggleFilter(list, id)
+  return (
+    <View style={[layout.wideRow, styles.row]}>
+      <Touchable
+        onPress={withStatus ? () => open(id) : toggle}
+        style={[layout.wideRow, layout.fill, styles.summary]}
+        testID={`${kind}-${id}`}
+        {...(!withStatus && { role: 'checkbox', 'aria-checked': isFollowed })}
+      >
+        {badge}
+        <View style={[layout.fill, styles.texts]}>
+          <Text variant="row">{title}</Text>
+          <Footnote>{detail}</Footnote>
+          {withStatus && <View style={layout.wrap}>{status}</View>}
+        </View>
+      </Touchable>
+      <Toggle
+        label={t('picker.follow', { name: spokenName })}
+        value={isFollowed}
+        onChange={toggle}
+        testID={`${kind}-toggle-${id}`}
+      />
+    </View>
+  )
+}
+
+const CurrentStatus = ({ line }: { line: MetroLine }) => <LineStatusTag {...useLineState(line)} />
+
+export const LineRow = memo(function LineRow({
+  line,
+  withStatus,
+}: {
+  line: MetroLine
+  withStatus?: boolean
+}) {
+  const city = provinceName(useWording(), CITIES[line.city].provinceCode)
+  return (
+    <FollowRow
+      kind="line"
+      id={line.id}
+      badge={<LineBadge line={line} />}
+      title={operatorWithId(line.operatorId)!.name}
+      detail={line.termini.join(' – ')}
+      spokenName={`${city} ${line.code}`}
+      withStatus={withStatus}
+      status={<CurrentStatus line={line} />}
+    />
+  )
+})
+
+export const OperatorRow = memo(function OperatorRow({
+  operator,
+  withStatus,
+}: {
+  operator: Operator
+  withStatus?: boolean
+}) {
+  return (
+    <FollowRow
+      kind="operator"
+      id={operator.id}
+      badge={<IconTile name={operator.modes[0]!} />}
+      title={operator.name}
+      detail={capitalised(operatorGloss(useWording(), operator))}
+      spokenName={operator.name}
+      withStatus={withStatus}
+    />
+  )
+})
+
+const styles = StyleSheet.create({
+  row: { paddingRight: space.gutter },
+  summary: { paddingLeft: space.gutter, paddingVertical: space.gap },
+  texts: { gap: space.tight },
+})

@@ -1,0 +1,39 @@
+import { View } from 'react-native'
+import { SectionLabel } from '@/components/ui/Card'
+import { RemovableChip } from '@/components/ui/Chip'
+import { layout } from '@/components/ui/layout'
+import { Footnote } from '@/components/ui/Note'
+import { usePreference } from '@/lib/hooks/usePreferences'
+import { useWording } from '@/lib/hooks/useWording'
+import { addTown, removeTown } from '@/lib/storage/preferences'
+import { distinctTownNames } from '@/lib/wording/places'
+import { PlaceSearch } from './PlaceSearch'
+import { RegionPicker } from './RegionPicker'
+
+/** The user's towns, above the regions that they tick. */
+export function PlacesPicker() {
+  const wording = useWording()
+  const { t } = wording
+  const towns = usePreference('towns')
+  const names = distinctTownNames(wording, towns)
+  return (
+    <>
+      <PlaceSearch label={t('filters.addTown')} onPick={addTown} testID="town-search" />
+      {towns.length > 0 && (
+        <View style={layout.wrap}>
+          {names.map((name, index) => (
+            <RemovableChip
+              key={name}
+              label={name}
+              spokenLabel={t('filters.removeTown', { town: name })}
+              onRemove={() => removeTown(towns[index]!)}
+            />
+          ))}
+        </View>
+      )}
+      <Footnote>{t('filters.townsHint')}</Footnote>
+      <SectionLabel>{t('filters.regions')}</SectionLabel>
+      <RegionPicker />
+    </>
+  )
+}

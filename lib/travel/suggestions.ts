@@ -1,0 +1,71 @@
+// What to offer someone to follow: first what serves their towns, or their regions where they named no town.
+import { CITIES, METRO_LINES, type MetroLine } from '@/constants/metroLines'
+import { OPERATORS, isFollowable, type Operator } from '@/constants/operators'
+import { groupBy, intersects, without, type Group } from '@/lib/lists'
+import type { Travel } from './model'
+import { livesByFerry } from './presets'
+import { townsIn } from './towns'
+
+export const OPERATOR_KINDS = ['train', 'bus', 'ferry', 'flight'] as const
+export type OperatorKind = (typeof OPERATOR_KINDS)[number]
+
+/** Each city's lines are one group. */
+export type Suggestions = {
+  nearCities: Group<MetroLine>[]
+  nearOperators: Operator[]
+  otherCities: Group<MetroLine>[]
+  otherOperators: Record<OperatorKind, Operator[]>
+}
+
+type Habits = Pick<Travel, 'regionCodes' | 'towns' | 'sectors' | 'occasionalSectors'>
+type Served = { regionCodes: readonly string[]; provinceCodes?: readonly string[] }
+
+const isNear = ({ regionCodes, provinceCodes }: Served, habits: Habits) =>
+  habits.regionCodes.some((regionCode) => {
+    const ownProvinces = townsIn(habits.towns, regionCode).map((town) => town.provinceCode)
+    return provinceCodes && ownProvinces.length > 0
+      ? intersects(provinceCodes, ownProvinces)
+      : regionCodes.includes(regionCode)
+  })
+
+/** An operator's first type is its main one. Metros and trams go with buses, as local transport. */
+export const kindOf = ({ modes }: Operator): OperatorKind =>
+  OPERATOR_KINDS.find((kind) => kind === modes[0]) ?? 'bus'
+
+const isNationalRailway = ({ mainline, regionCodes }: Operator) =>
+  Boolean(mainline) && regionCodes.length === 0
+
+export function suggestFollows(habits: Habits): Suggestions {
+  const cities = groupBy(METRO_LINES, (line) => line.city)
+  const nearCities = cities.filter(([{ city }]) => {
+    const { regionCode, provinceCode } = CITIES[city]
+    return isNear({ regionCodes: [regionCode], provinceCodes: [provinceCode] }, habits)
+  })
+  const everyday = without(habits.sectors, habits.occasionalSectors)
+  const followable = OPERATORS.filter(isFollowable)
+  const taken = followable.filter(({ modes }) => intersects(modes, everyday))
+  // Ferry firms are known only by region, which is too wide to call them the user's own unless they live by boat.
+  const local = taken.filter(
+    (operator) =>
+      isNear(operator, habits) && (kindOf(operator) !== 'ferry' || habits.towns.some(livesByFerry)),
+  )
+  const nearOperators = [
+    ...local.sort((a, b) => Number(a.mainline ?? false) - Number(b.mainline ?? false)),
+    ...(habits.regionCodes.length > 0 ? taken.filter(isNationalRailway) : []),
+  ]
+  const others = without(followable, nearOperators).sort((a, b) =>
+    a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1,
+  )
+  const ofKind = (kind: OperatorKind) => others.filter((operator) => kindOf(operator) === kind)
+  return {
+    nearCities,
+    nearOperators,
+    otherCities: without(cities, nearCities),
+    otherOperators: {
+      train: ofKind('train'),
+      bus: ofKind('bus'),
+      ferry: ofKind('ferry'),
+      flight: ofKind('flight'),
+    },
+  }
+}

@@ -1,0 +1,170 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { BackHandler, Platform } from 'react-native'
+import { flip, launch, press, relaunch, settle } from '../support/app'
+import { savePreferences, saved } from '../support/device'
+
+const preferences = () => saved('preferences')
+const showsStep = (step) => expect(screen.getByText(`Step ${step} of 4`)).toBeOnTheScreen()
+const skip = () => press(screen.getByTestId('onboarding-skip'))
+
+async function type(text) {
+  fireEvent.changeText(screen.getByLabelText('Add your town'), text)
+  await settle()
+}
+
+async function addTown(text) {
+  await type(text)
+  await press(screen.getByTestId('town-search-result-0'))
+}
+
+/** A press by a finger, which has a time and a place. */
+async function tap(text, pageY) {
+  fireEvent.press(screen.getByText(text), { nativeEvent: { pageX: 200, pageY, timestamp: Date.now() } })
+  await settle()
+}
+
+describe('towns', () => {
+  test('picking a town ticks its region, and unticking the region drops the town', async () => {
+    await launch()
+    await addTown('florence')
+    await addTown('Mailand')
+    await addTown('MILANO')
+    expect(preferences()).toMatchObject({
+      regionCodes: ['09', '03'],
+      towns: [
+        { name: 'Firenze', provinceCode: '048' },
+        { name: 'Milano', provinceCode: '015' },
+      ],
+    })
+    expect(screen.getByRole('checkbox', { name: /Tuscany/ })).toBeChecked()
+
+    await press('Tuscany')
+    expect(screen.queryByLabelText('Remove Florence')).toBeNull()
+    await press(screen.getByLabelText('Remove Milan'))
+    expect(preferences()).toMatchObject({ regionCodes: ['03'], towns: [] })
+  })
+
+  test('an airport outside its city’s province brings the city', async () => {
+    await launch()
+    await addTown('mxp')
+    expect(preferences().towns.map(({ provinceCode }) => provinceCode)).toEqual(['012', '015'])
+  })
+
+  test('namesakes show their province, regions their cities, and an unknown place says what to try', async () => {
+    await launch()
+    expect(screen.getByRole('checkbox', { name: /Lazio/ })).toHaveTextContent(/Rome/)
+    await type('Castro')
+    expect(screen.getByTestId('town-search-result-0')).toHaveTextContent(
+      'CastroProvince of Bergamo · Lombardy',
+    )
+    expect(screen.getByTestId('town-search-result-1')).toHaveTextContent('CastroProvince of Lecce · Apulia')
+    await type('Paris ')
+    expect(screen.getByText(/^No place in Italy matches “Paris”/)).toBeOnTheScreen()
+  })
+})
+
+describe('only for trips', () => {
+  test('is preset when every step is skipped', async () => {
+    await launch()
+    for (let step = 0; step < 4; step++) await skip()
+    expect(preferences()).toMatchObject({ onboarded: true, occasionalSectors: ['flight', 'ferry', 'taxi'] })
+  })
+
+  test('shows in step 2, and follows the towns and the ticked types', async () => {
+    await launch()
+    await addTown('Procida')
+    await press('Next')
+    const isOn = (name) => {
+      // Android's switch has a name of its own for this.
+      const { value, on } = screen.getByLabelText(`${name}: Only for trips`).props
+      return value ?? on
+    }
+    expect(['Flights', 'Ferries', 'Taxis', 'Buses'].map(isOn)).toEqual([true, false, true, false])
+    for (const name of ['Trains', 'Metro', 'Buses', 'Trams']) await press(name)
+    expect(preferences().occasionalSectors).toEqual([])
+    expect(screen.queryByLabelText('Buses: Only for trips')).toBeNull()
+  })
+
+  test('stays as the user set it, even after a restart', async () => {
+    await launch()
+    await press('Next')
+    await flip(screen.getByLabelText('Flights: Only for trips'))
+    await relaunch()
+    await addTown('Procida')
+    expect(preferences().occasionalSectors).toEqual(['ferry', 'taxi'])
+  })
+
+  test('is not given to someone who upgrades', async () => {
+    savePreferences()
+    await launch(undefined, '/onboarding')
+    await addTown('Roma')
+    expect(preferences().occasionalSectors).toEqual([])
+  })
+})
+
+test('step 3 puts the town’s operators first, folds the rest, and a tap on a row follows it', async () => {
+  await launch()
+  await addTown('Bologna')
+  await press('Next')
+  await press('Next')
+  expect(screen.getAllByTestId(/-toggle-/)[0].props.testID).toBe('operator-toggle-tper')
+  expect(screen.queryByText('Ryanair')).toBeNull()
+
+  await press('TPER')
+  await press(screen.getByTestId('line-rome-b'))
+  await press('Airlines')
+  await flip(screen.getByTestId('operator-toggle-ryanair'))
+  expect(preferences()).toMatchObject({
+    followedLineIds: ['rome-b'],
+    followedOperatorIds: ['tper', 'ryanair'],
+  })
+  expect(screen.getByText('Following Ryanair')).toBeOnTheScreen()
+})
+
+describe('taps', () => {
+  test('a double tap on Next goes one step, and a later tap goes another', async () => {
+    await launch()
+    await tap('Next', 800)
+    await tap('Next', 804)
+    showsStep(2)
+    await settle(500)
+    await tap('Next', 800)
+    showsStep(3)
+  })
+
+  test('quick taps on neighbouring rows all count', async () => {
+    await launch()
+    for (const [row, region] of ['Abruzzo', 'Aosta Valley', 'Apulia'].entries())
+      await tap(region, 400 + 44 * row)
+    expect(preferences().regionCodes).toEqual(['13', '02', '16'])
+  })
+
+  test('Done uncovers the tab bar only once a double tap is over', async () => {
+    await launch()
+    for (let step = 0; step < 3; step++) await skip()
+    await tap('Done', 700)
+    showsStep(4)
+    await settle(500)
+    expect(screen).toHavePathname('/')
+  })
+})
+
+if (Platform.OS === 'android') {
+  test('Android’s Back goes to the previous step, and leaves only from the first', async () => {
+    const handlers = new Set()
+    const listening = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, handler) => {
+      handlers.add(handler)
+      return { remove: () => handlers.delete(handler) }
+    })
+    const pressBack = () => act(async () => [...handlers].reverse().some((handler) => handler()))
+    await launch()
+    await press('Next')
+    await press('Next')
+    for (const step of [2, 1]) {
+      expect(await pressBack()).toBe(true)
+      showsStep(step)
+    }
+    expect(await pressBack()).toBe(false)
+    listening.mockRestore()
+  })
+}

@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native'
+import { METRO_LINES } from '@/constants/metroLines'
+import { flip, launch, press } from '../support/app'
+import { savePreferences, saved } from '../support/device'
+
+const ROME = { name: 'Roma', provinceCode: '058' }
+
+async function open(path, preferences) {
+  savePreferences(preferences)
+  await launch(undefined, path)
+}
+
+test('the summary names towns, whole regions, and the types that are only for trips', async () => {
+  await open('/settings', {
+    regionCodes: ['12', '09'],
+    towns: [ROME],
+    sectors: ['bus', 'flight'],
+    occasionalSectors: ['flight', 'taxi'],
+  })
+  expect(screen.getByText('Rome, Tuscany')).toBeOnTheScreen()
+  expect(screen.getByText('Buses\nOnly for trips: Flights')).toBeOnTheScreen()
+})
+
+test('a change in the filters shows in the summary on the way back', async () => {
+  await open('/settings', { sectors: ['train', 'bus'] })
+  await press('Transport types')
+  await flip(screen.getByLabelText('Trains: Only for trips'))
+  await press('Done')
+  expect(screen.getByText('Buses\nOnly for trips: Trains')).toBeOnTheScreen()
+})
+
+test('two towns of one name can be told apart and removed separately', async () => {
+  const towns = ['016', '075'].map((provinceCode) => ({ name: 'Castro', provinceCode }))
+  await open('/filters', { regionCodes: ['03', '16'], towns })
+  await press(screen.getByLabelText('Remove Castro (Bergamo)'))
+  expect(saved('preferences').towns).toEqual([towns[1]])
+})
+
+test('each muted company has its own undo, and the section goes with the last', async () => {
+  await open('/settings', { mutedCompanies: ['COTRAL SPA', 'AUTOSERVIZI ESEMPIO'] })
+  await press(screen.getByLabelText('Undo for COTRAL SPA'))
+  expect(saved('preferences').mutedCompanies).toEqual(['AUTOSERVIZI ESEMPIO'])
+  await press('Undo')
+  expect(screen.queryByText('Not my transport')).toBeNull()
+})
+
+test('the Metro tab lists every line, the user’s city first, and a row opens its screen', async () => {
+  await open('/metro', { regionCodes: ['12'], towns: [ROME] })
+  const toggles = screen.getAllByTestId(/^line-toggle-/).map(({ props }) => props.testID)
+  expect(toggles).toHaveLength(METRO_LINES.length)
+  expect(toggles[0]).toBe('line-toggle-rome-a')
+
+  await flip(screen.getByTestId('operator-toggle-atac'))
+  expect(saved('preferences').followedOperatorIds).toEqual(['atac'])
+  await press(screen.getByTestId('line-rome-b'))
+  expect(screen).toHavePathname('/line/rome-b')
+})
