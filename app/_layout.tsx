@@ -40,6 +40,7 @@ function Screens() {
       <Stack.Screen name="strike/[id]" options={modal(t('strike.title'))} />
       <Stack.Screen name="notice/[id]" options={modal(t('notice.title'))} />
       <Stack.Screen name="line/[id]" options={modal(t('tabs.metro'))} />
+      <Stack.Screen name="operator/[id]" options={modal(t('line.operator'))} />
       <Stack.Screen name="filters" options={modal(t('filters.title'))} />
       <Stack.Screen name="+not-found" options={modal(t('app.name'))} />
     </Stack>

@@ -12,8 +12,8 @@ export const colours = {
   outline: '#7d6d5b',
   track: '#3a2c20',
   frost: 'rgba(18,9,5,0.45)',
+  deepFrost: 'rgba(18,9,5,0.8)',
   frostEdge: 'rgba(255,255,255,0.16)',
-  scenery: 'rgba(18,9,5,0.35)',
   fade: 'rgba(18,9,5,0.75)',
   clear: 'rgba(18,9,5,0)',
   white: '#ffffff',
@@ -22,12 +22,48 @@ export const colours = {
 
 /** `solid` fills shapes, `text` is light enough to read on `tint`, and `sky` is the banner's gradient. */
 export const tones = {
-  green: { solid: '#22c55e', text: '#4ade80', tint: '#1d2c16', sky: ['#14532d', '#12301a'] },
-  amber: { solid: '#f59e0b', text: '#fbbf24', tint: '#3b260c', sky: ['#744108', '#3d2208'] },
-  red: { solid: '#ef4444', text: '#fca5a5', tint: '#421a15', sky: ['#8f1d1d', '#45110d'] },
-  grey: { solid: '#a39582', text: '#cfc4b4', tint: '#2b1f16', sky: ['#4a4038', '#261c15'] },
+  green: { solid: '#22c55e', text: '#4ade80', tint: '#1d2c16', sky: ['#0c3b2a', '#14592f'] },
+  amber: { solid: '#f59e0b', text: '#fbbf24', tint: '#3b260c', sky: ['#4a2706', '#744108'] },
+  red: { solid: '#ef4444', text: '#fca5a5', tint: '#421a15', sky: ['#5c0f14', '#921d1d'] },
+  grey: { solid: '#a39582', text: '#cfc4b4', tint: '#2b1f16', sky: ['#2a2420', '#4f463e'] },
 } as const
 export type Tone = keyof typeof tones
+
+/** The banner's landscape in each tone's light, from the horizon to the foreground. */
+export const scenery = {
+  green: {
+    glow: '#c9ec9b',
+    sun: '#fff7c2',
+    hills: '#4f9d57',
+    town: '#2f7a4a',
+    stone: '#e9c48a',
+    trees: '#0f3d24',
+  },
+  amber: {
+    glow: '#ffd27a',
+    sun: '#fff3cf',
+    hills: '#c07f2a',
+    town: '#96591a',
+    stone: '#f0c98f',
+    trees: '#3f2a0c',
+  },
+  red: {
+    glow: '#ff9d5c',
+    sun: '#ffe2a8',
+    hills: '#b8402f',
+    town: '#86241f',
+    stone: '#e8ab7c',
+    trees: '#3d0d10',
+  },
+  grey: {
+    glow: '#b5aa9b',
+    sun: '#e4dccf',
+    hills: '#7b7063',
+    town: '#5f554b',
+    stone: '#bfb09b',
+    trees: '#2a231d',
+  },
+} as const satisfies Record<Tone, object>
 
 /** A region with no strike, with one, with two, and with three or more. Each is lighter than the last. */
 export const mapShades = ['#2b1f16', '#96402a', '#e0703a', '#fcd08a'] as const
@@ -43,7 +79,8 @@ export const MAX_WIDTH = 640
 export type Weight = 'light' | 'regular' | 'semibold'
 
 export const type = {
-  hero: { fontSize: 38, lineHeight: 44, weight: 'light' },
+  hero: { fontSize: 36, lineHeight: 42, weight: 'light' },
+  answer: { fontSize: 17, lineHeight: 23, weight: 'semibold' },
   title: { fontSize: 22, lineHeight: 28, weight: 'semibold' },
   headline: { fontSize: 17, lineHeight: 22, weight: 'semibold' },
   cardTitle: { fontSize: 15, lineHeight: 20, weight: 'semibold' },

@@ -12,11 +12,12 @@ import { savedRemindersSchema } from '@/lib/reminders/model'
 import { MAX_PENDING, planReminders } from '@/lib/reminders/plan'
 import { preferencesSchema, type Preferences } from '@/lib/storage/preferencesSchema'
 import { MODES, type Strike } from '@/lib/strikes/model'
-import { isScheduled, stoppagesOn } from '@/lib/strikes/stoppages'
+import { cardOf } from '@/lib/answers/cards'
+import { concernsOn, isYours } from '@/lib/travel/concern'
 import { readSnapshot, type Snapshot } from '@/lib/sync/savedFeed'
 import { isoDate, parseDay, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant, romeIso } from '@/lib/time/rome'
-import { strikeName } from '@/lib/wording/names'
+import { strikeName } from '@/lib/wording/titles'
 import { runCommand, userPath } from './lib/command'
 
 process.env.TZ = 'Europe/Rome'
@@ -69,18 +70,18 @@ function faultsBetween(
       { fireAt: romeInstant(day, 20 * 60), about: day + 1 },
     ]) {
       if (fireAt <= now || fireAt > until) continue
-      const red = stoppagesOn(strikes, user, about, now).filter(
-        (stoppage) => isScheduled(stoppage) && !stoppage.miss,
-      )
-      const due = red.filter(({ segments }) => segments.at(-1)!.end > fireAt)
+      const red = concernsOn(strikes, user, about, now)
+        .filter(isYours)
+        .map((concern) => cardOf(concern, about, now))
+      const due = red.filter(({ services }) => services.some(({ segments }) => segments.at(-1)!.end > fireAt))
       const found = rung.filter((notification) => notification.fireAt === fireAt)
       if (found.length > 1) faults.push(`duplicate at ${romeIso(fireAt)}`)
       if (found.length > 0 && red.length === 0) faults.push(`needless reminder at ${romeIso(fireAt)}`)
       const body = found[0]?.body ?? ''
       const missed = due.filter(
-        (stoppage) => !body.includes(strikeName(wording, stoppage.strikes[0])) && !/\+\d+ more$/.test(body),
+        (stoppage) => !body.includes(strikeName(wording, stoppage.notice)) && !/\+\d+ more$/.test(body),
       )
-      faults.push(...missed.map((stoppage) => `missed ${stoppage.strikes[0].id} at ${romeIso(fireAt)}`))
+      faults.push(...missed.map((stoppage) => `missed ${stoppage.notice.id} at ${romeIso(fireAt)}`))
     }
   }
   const revoked = rung.filter(

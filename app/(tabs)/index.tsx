@@ -1,80 +1,57 @@
-import { router } from 'expo-router'
-import { useCallback } from 'react'
 import { FlatList, View } from 'react-native'
-import { Card, SectionLabel } from '@/components/ui/Card'
+import { SectionLabel } from '@/components/ui/Card'
+import { Deferred } from '@/components/ui/Deferred'
 import { layout } from '@/components/ui/layout'
-import { Row } from '@/components/ui/Row'
 import { TabFrame, useContentStyle, usePullToRefresh } from '@/components/ui/Screen'
 import { Banner } from '@/components/widgets/Banner'
 import { LastUpdated, NoData, SkippedNote, StorageNote } from '@/components/widgets/DataNotes'
-import { LinesCard } from '@/components/widgets/LinesCard'
-import { NextStrike } from '@/components/widgets/NextStrike'
+import { FollowsCard } from '@/components/widgets/FollowsCard'
+import { Invitations } from '@/components/widgets/Invitations'
+import { RingingNote } from '@/components/widgets/RingingNote'
 import { StatStrip } from '@/components/widgets/StatStrip'
 import { StrikeRow } from '@/components/widgets/StrikeRow'
-import { useFreshness, useStrikes } from '@/lib/hooks/useFeed'
-import { useLive } from '@/lib/hooks/useLive'
-import { usePreferences } from '@/lib/hooks/usePreferences'
+import type { StrikeCard } from '@/lib/answers/cards'
+import { answerToday } from '@/lib/answers/today'
+import { useAnswer, type Facts } from '@/lib/hooks/useAnswer'
 import { useWording } from '@/lib/hooks/useWording'
-import type { Stoppage } from '@/lib/strikes/stoppages'
-import { readToday } from '@/lib/strikes/today'
 
-const renderStoppage = ({ item }: { item: Stoppage }) => <StrikeRow stoppage={item} withTimeline />
+const today = ({ strikes, travel, trust, now }: Facts) => trust && answerToday(strikes, travel, trust, now)
+
+const renderCard = ({ item }: { item: StrikeCard }) => <StrikeRow card={item} withTimeline />
 
 export default function TodayScreen() {
   const { t } = useWording()
-  const strikes = useStrikes()
-  const preferences = usePreferences()
-  const freshness = useFreshness()
-  const today = useLive(useCallback((now) => readToday(strikes, preferences, now), [strikes, preferences]))
-  const isDoubtful = Boolean(freshness?.doubt)
-
-  const header = freshness ? (
+  const answer = useAnswer(today)
+  const header = (
     <View style={layout.cards}>
-      <StatStrip modes={today.modes} isDoubtful={isDoubtful} />
-      <Banner today={today} freshness={freshness} />
+      {answer && <StatStrip tiles={answer.tiles} />}
+      {answer && <Banner answer={answer} />}
       <LastUpdated />
       <StorageNote />
       <SkippedNote />
-      {preferences.regionCodes.length === 0 && (
-        <Card>
-          <Row
-            icon="place"
-            title={t('today.addRegions')}
-            subtitle={t('today.addRegionsHint')}
-            onPress={() => router.push('/filters')}
-          />
-        </Card>
-      )}
-      <LinesCard lines={today.lines} isDoubtful={isDoubtful} />
-      {today.stoppages.length > 0 && <SectionLabel>{t('today.strikes')}</SectionLabel>}
+      {answer ? <FollowsCard follows={answer.follows} /> : <NoData />}
+      <RingingNote />
+      {answer && answer.cards.length > 0 && <SectionLabel>{t('today.strikes')}</SectionLabel>}
     </View>
-  ) : (
-    <View style={layout.cards}>
-      <LastUpdated />
-      <StorageNote />
-      <NoData />
-    </View>
+  )
+  const footer = answer && (
+    <Deferred>
+      <View style={layout.cards}>
+        <Invitations />
+      </View>
+    </Deferred>
   )
   return (
     <TabFrame>
       <FlatList
         testID="today"
-        data={today.stoppages}
-        keyExtractor={(stoppage) => stoppage.key}
-        renderItem={renderStoppage}
+        data={answer?.cards}
+        keyExtractor={(card) => card.key}
+        renderItem={renderCard}
         initialNumToRender={4}
         maxToRenderPerBatch={4}
         ListHeaderComponent={header}
-        ListFooterComponent={
-          freshness && (
-            <NextStrike
-              next={today.next}
-              asideTomorrow={today.asideTomorrow}
-              day={today.day}
-              knownUntil={freshness.knownUntil}
-            />
-          )
-        }
+        ListFooterComponent={footer}
         contentContainerStyle={useContentStyle()}
         refreshControl={usePullToRefresh()}
       />

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useCallback, useState } from 'react'
 import { View } from 'react-native'
 import { MapKey } from '@/components/map/MapKey'
 import { RegionMap } from '@/components/map/RegionMap'
@@ -11,12 +11,12 @@ import { Note } from '@/components/ui/Note'
 import { TabScreen, useContentStyle } from '@/components/ui/Screen'
 import { DoubtNote, NoData } from '@/components/widgets/DataNotes'
 import type { RegionCode } from '@/constants/regions'
+import { regionsOn } from '@/lib/answers/map'
 import { useFreshness, useStrikes } from '@/lib/hooks/useFeed'
-import { useToday } from '@/lib/hooks/useLive'
+import { useLive, useToday } from '@/lib/hooks/useLive'
 import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { range } from '@/lib/lists'
-import { regionStoppages, regionsOn } from '@/lib/strikes/calendar'
 import { dayName } from '@/lib/wording/dates'
 
 const DAYS_AHEAD = 14
@@ -32,7 +32,7 @@ function MapScreen() {
   const [chosenDay, setDay] = useState(today)
   const [selected, setSelected] = useState<RegionCode | null>(null)
   const day = Math.min(Math.max(chosenDay, today), today + DAYS_AHEAD)
-  const regions = useMemo(() => regionsOn(strikes, modes, day), [strikes, modes, day])
+  const regions = useLive(useCallback((now) => regionsOn(strikes, modes, day, now), [strikes, modes, day]))
   if (!freshness) {
     return (
       <TabScreen title={t('tabs.map')}>
@@ -68,7 +68,7 @@ function MapScreen() {
         <RegionSheet
           title={t(`region.${region.code}`)}
           subtitle={dayName(wording, day, today, 'long')}
-          stoppages={regionStoppages(region, modes, day)}
+          cards={region.cards}
           emptyText={t(isBeyond ? 'map.beyond' : 'map.none')}
           onClose={() => setSelected(null)}
         />

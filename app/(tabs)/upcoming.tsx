@@ -14,7 +14,7 @@ import { useLive, useToday } from '@/lib/hooks/useLive'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { toggled } from '@/lib/lists'
-import { narrowedFilters, upcomingStoppages } from '@/lib/strikes/calendar'
+import { narrowedTravel, upcomingCards } from '@/lib/answers/upcoming'
 import { MODES, type Mode } from '@/lib/strikes/model'
 import { dayName, dayText } from '@/lib/wording/dates'
 
@@ -28,25 +28,23 @@ function UpcomingScreen() {
   const [modes, setModes] = useState<Mode[]>([])
   const [allRegions, setAllRegions] = useState(false)
   const filters = useMemo(
-    () => narrowedFilters(preferences, modes, allRegions),
+    () => narrowedTravel(preferences, modes, allRegions),
     [preferences, modes, allRegions],
   )
-  const stoppages = useLive(
-    useCallback((now) => upcomingStoppages(strikes, filters, now), [strikes, filters]),
-  )
+  const cards = useLive(useCallback((now) => upcomingCards(strikes, filters, now), [strikes, filters]))
 
   return (
     <TabFrame>
       <FlatList
         testID="upcoming"
-        data={stoppages}
+        data={cards}
         keyExtractor={({ day, key }) => `${day}${key}`}
         renderItem={({ item, index }) => (
           <View style={layout.stack}>
-            {stoppages[index - 1]?.day !== item.day && (
+            {cards[index - 1]?.day !== item.day && (
               <SectionLabel>{dayName(wording, item.day, today, 'long')}</SectionLabel>
             )}
-            <StrikeRow stoppage={item} />
+            <StrikeRow card={item} />
           </View>
         )}
         initialNumToRender={6}

@@ -1,29 +1,39 @@
+import { useCallback } from 'react'
 import { ReminderControls } from '@/components/detail/ReminderControls'
-import { StrikeFacts, StrikeSources } from '@/components/detail/StrikeFacts'
+import { StrikeFacts } from '@/components/detail/StrikeFacts'
 import { StrikeHeading } from '@/components/detail/StrikeHeading'
+import { StrikeSources } from '@/components/detail/StrikeSources'
 import { WithStrike } from '@/components/detail/WithStrike'
 import { StrikeTimeline } from '@/components/timeline/StrikeTimeline'
 import { Deferred } from '@/components/ui/Deferred'
 import { Footnote } from '@/components/ui/Note'
 import { ModalScreen } from '@/components/ui/Screen'
+import { answerStoppage } from '@/lib/answers/stoppage'
+import { useAnswer } from '@/lib/hooks/useAnswer'
+import { useStrikes } from '@/lib/hooks/useFeed'
 import { useWording } from '@/lib/hooks/useWording'
+import { stoppageWithNotice } from '@/lib/travel/stoppages'
+
+function StoppageDetail({ noticeId }: { noticeId: string }) {
+  const { t } = useWording()
+  const stoppage = stoppageWithNotice(useStrikes(), noticeId)!
+  const answer = useAnswer(
+    useCallback(({ strikes, travel, now }) => answerStoppage(stoppage, strikes, travel, now), [stoppage]),
+  )
+  return (
+    <ModalScreen>
+      <StrikeHeading answer={answer} />
+      <StrikeTimeline answer={answer} />
+      <Deferred>
+        <ReminderControls strike={answer.notice} />
+        <StrikeFacts answer={answer} stoppage={stoppage} />
+        <StrikeSources stoppage={stoppage} />
+        <Footnote>{t('detail.disclaimer')}</Footnote>
+      </Deferred>
+    </ModalScreen>
+  )
+}
 
 export default function StrikeScreen() {
-  const { t } = useWording()
-  return (
-    <WithStrike>
-      {(strike) => (
-        <ModalScreen>
-          <StrikeHeading strike={strike} />
-          <StrikeTimeline strike={strike} />
-          <Deferred>
-            <StrikeFacts strike={strike} />
-            <StrikeSources strike={strike} />
-            <ReminderControls strike={strike} />
-            <Footnote>{t('detail.disclaimer')}</Footnote>
-          </Deferred>
-        </ModalScreen>
-      )}
-    </WithStrike>
-  )
+  return <WithStrike>{({ id }) => <StoppageDetail noticeId={id} />}</WithStrike>
 }

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text'
 import { StorageNote } from '@/components/widgets/DataNotes'
 import { deviceZone, now } from '@/lib/clock'
 import { useStrikes } from '@/lib/hooks/useFeed'
-import { useHasEnded, useLive } from '@/lib/hooks/useLive'
+import { useLive } from '@/lib/hooks/useLive'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import {
@@ -130,7 +130,7 @@ export function ReminderControls({ strike }: { strike: Strike }) {
   const strikes = useStrikes()
   const preferences = usePreferences()
   const { reminders, choices } = useStore(remindersStore, (state) => state.value)
-  const hasEnded = useHasEnded(strike)
+  const hasEnded = useLive(useCallback((instant) => instant >= Date.parse(strike.endAt), [strike]))
   const coming = useLive(
     useCallback(
       (instant) =>

@@ -1,59 +1,62 @@
 import { View } from 'react-native'
+import { Button } from '@/components/ui/Button'
 import { layout } from '@/components/ui/layout'
-import { Footnote, Note } from '@/components/ui/Note'
+import { Footnote, Note, Quote } from '@/components/ui/Note'
 import { IconTile } from '@/components/ui/Row'
 import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
-import { sectorIcon } from '@/components/widgets/StrikeRow'
+import { strikeIcon } from '@/components/widgets/StrikeRow'
 import { colours } from '@/constants/theme'
-import { useStrikes } from '@/lib/hooks/useFeed'
-import { useHasEnded } from '@/lib/hooks/useLive'
-import { usePreferences } from '@/lib/hooks/usePreferences'
+import type { StoppageAnswer } from '@/lib/answers/stoppage'
 import { useWording } from '@/lib/hooks/useWording'
-import { isKeptOn, isShortNotice } from '@/lib/strikes/notices'
-import type { Strike } from '@/lib/strikes/model'
-import { modesText, placeText, strikeName } from '@/lib/wording/names'
+import { openStrike } from '@/lib/navigation'
+import { missText } from '@/lib/wording/cards'
+import { modesText, placeText, strikeGloss, strikeName } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
 
-export function StrikeHeading({ strike }: { strike: Strike }) {
+export function StrikeHeading({ answer }: { answer: StoppageAnswer }) {
   const wording = useWording()
   const { t } = wording
-  const strikes = useStrikes()
-  const preferences = usePreferences()
-  const hasEnded = useHasEnded(strike)
-  const isOff = strike.status !== 'scheduled'
-  const sparesTransport = strike.modes.length === 0
-  const isOver = isOff || hasEnded
+  const { notice, status, miss, modes, limitedTo, keptOnBy, unread } = answer
+  const isOff = status === 'revoked' || status === 'postponed'
+  const gloss = notice.companyIsPhrase ? notice.companyName : strikeGloss(wording, notice)
+  const reason = isOff ? null : missText(wording, { miss, limitedTo, modes: answer.own.modes })
   return (
     <>
       <View style={layout.wrap}>
         <Tag
           solid
-          label={t(`strike.${!isOff && hasEnded ? 'ended' : strike.status}`)}
-          tone={isOver ? 'grey' : strike.indirect || sparesTransport ? 'amber' : 'red'}
-          icon={isOff ? 'revoked' : hasEnded ? 'finish' : 'warning'}
+          label={t(`strike.${status}`)}
+          tone={status !== 'scheduled' ? 'grey' : miss ? 'amber' : 'red'}
+          icon={isOff ? 'revoked' : status === 'ended' ? 'finish' : miss ? 'info' : 'warning'}
         />
-        {isShortNotice(strike) && <Tag label={t('strike.shortNotice')} tone="amber" icon="clock" />}
+        {answer.isShortNotice && <Tag label={t('strike.shortNotice')} tone="amber" icon="clock" />}
       </View>
       <View style={layout.wideRow}>
-        <IconTile name={sectorIcon(strike)} />
+        <IconTile name={strikeIcon(notice, modes)} />
         <View style={[layout.fill, layout.lines]}>
           <Text variant="title" heading={2} selectable struck={isOff}>
-            {strikeName(wording, strike)}
+            {strikeName(wording, notice)}
           </Text>
           <Text colour={colours.accent}>
-            {capitalised(
-              [modesText(wording, strike.modes), placeText(wording, strike)].filter(Boolean).join(' · '),
-            )}
+            {capitalised([modesText(wording, modes), placeText(wording, notice)].filter(Boolean).join(' · '))}
           </Text>
         </View>
       </View>
-      {strike.companyIsPhrase && <Footnote>{strike.companyName}</Footnote>}
-      {strike.status === 'revoked' && <Note text={t('detail.revokedNote')} tone="grey" />}
-      {sparesTransport && <Note text={t('miss.noTransport')} tone="grey" />}
-      {isKeptOn(strike, strikes, preferences) && <Note text={t('detail.stillOn')} />}
-      {strike.indirect && <Note text={t('miss.indirect')} tone="grey" />}
-      {strike.limitedTo && <Note text={t('miss.limited', { part: strike.limitedTo })} tone="grey" />}
+      {gloss && <Footnote>{capitalised(gloss)}</Footnote>}
+      {status === 'revoked' && <Note text={t('detail.revokedNote')} tone="grey" />}
+      {keptOnBy && (
+        <Note text={t('detail.stillOn')}>
+          <Button label={t('detail.showOther')} onPress={() => openStrike(keptOnBy)} />
+        </Note>
+      )}
+      {reason && <Note text={reason} tone="grey" />}
+      {limitedTo && miss !== 'limited' && <Note text={t('miss.limited', { part: limitedTo })} tone="grey" />}
+      {!isOff && unread.length > 0 && (
+        <Note text={t('detail.unread')}>
+          <Quote>{unread.join('\n')}</Quote>
+        </Note>
+      )}
     </>
   )
 }

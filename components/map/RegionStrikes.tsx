@@ -8,20 +8,20 @@ import { Text } from '@/components/ui/Text'
 import { StrikeRow } from '@/components/widgets/StrikeRow'
 import { space } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
-import type { Stoppage } from '@/lib/strikes/stoppages'
+import type { StrikeCard } from '@/lib/answers/cards'
 
 export type SheetProps = {
   title: string
   subtitle: string
-  stoppages: Stoppage[]
+  cards: StrikeCard[]
   emptyText: string
   onClose(): void
 }
 
-type Props = SheetProps & { List: ComponentType<FlatListProps<Stoppage>>; onOpen?(id: string): void }
+type Props = SheetProps & { List: ComponentType<FlatListProps<StrikeCard>>; onOpen?(id: string): void }
 
 /** What the region sheet holds. */
-export function RegionStrikes({ title, subtitle, stoppages, emptyText, onClose, onOpen, List }: Props) {
+export function RegionStrikes({ title, subtitle, cards, emptyText, onClose, onOpen, List }: Props) {
   const { t } = useWording()
   return (
     <>
@@ -36,9 +36,9 @@ export function RegionStrikes({ title, subtitle, stoppages, emptyText, onClose, 
       </View>
       <List
         testID="region-sheet"
-        data={stoppages}
-        keyExtractor={(stoppage) => stoppage.key}
-        renderItem={({ item }) => <StrikeRow stoppage={item} onOpen={onOpen} />}
+        data={cards}
+        keyExtractor={(card) => card.key}
+        renderItem={({ item }) => <StrikeRow card={item} onOpen={onOpen} />}
         ListEmptyComponent={<EmptyState icon="calendar" text={emptyText} />}
         contentContainerStyle={useContentStyle(true)}
         initialNumToRender={5}

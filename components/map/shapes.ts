@@ -1,7 +1,7 @@
 import geography from '@/constants/geography/regions.geo.json'
 import type { RegionCode } from '@/constants/regions'
 import { mapShades } from '@/constants/theme'
-import type { RegionDay } from '@/lib/strikes/calendar'
+import type { RegionDay } from '@/lib/answers/map'
 
 export type RegionMapProps = {
   regions: RegionDay[]

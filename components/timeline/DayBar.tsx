@@ -4,10 +4,11 @@ import Svg, { Rect } from 'react-native-svg'
 import { MAX_WIDTH, colours, space, type } from '@/constants/theme'
 import { Text } from '@/components/ui/Text'
 import { useLive } from '@/lib/hooks/useLive'
+import { unique } from '@/lib/lists'
 import { edgeLabels, fractionOf, hourTicks, type Mark } from '@/lib/strikes/barMarks'
 import type { Segment } from '@/lib/strikes/timeline'
-import type { Day } from '@/lib/time/days'
-import { romeDay } from '@/lib/time/rome'
+import type { Day, Instant } from '@/lib/time/days'
+import { romeDay, romeTime } from '@/lib/time/rome'
 import { SegmentShape } from './Shapes'
 
 const LABEL_WIDTH = 35
@@ -26,12 +27,12 @@ function Labels({
   marks,
   width,
   barWidth,
-  muted,
+  colour,
 }: {
   marks: Mark[]
   width: number
   barWidth: number
-  muted?: boolean
+  colour?: string
 }) {
   const half = width / 2 / barWidth
   return (
@@ -44,7 +45,7 @@ function Labels({
               ? styles.last
               : { left: percent(at), marginLeft: -width, width: 2 * width, textAlign: 'center' as const }
         return (
-          <Text key={at} variant="tick" muted={muted} style={[styles.label, place]}>
+          <Text key={at} variant="tick" colour={colour} style={[styles.label, place]}>
             {text}
           </Text>
         )
@@ -53,14 +54,25 @@ function Labels({
   )
 }
 
-type Props = { day: Day; segments: Segment[]; compact?: boolean; faded?: boolean }
+type Props = {
+  day: Day
+  segments: Segment[]
+  /** The user's own departures. */
+  marks?: Instant[]
+  compact?: boolean
+  faded?: boolean
+}
 
 /** One Italian day, 23 to 25 hours long. Screen readers skip it: the words beside it say the same. */
-export const DayBar = memo(function DayBar({ day, segments, compact, faded }: Props) {
+export const DayBar = memo(function DayBar({ day, segments, marks = [], compact, faded }: Props) {
   const { width, fontScale } = useWindowDimensions()
   const sizes = { width: LABEL_WIDTH * fontScale, barWidth: Math.min(width, MAX_WIDTH) - MARGINS }
   const height = compact ? 14 : 26
   const ticks = hourTicks(day)
+  const departures = unique(marks).map((instant) => ({
+    at: fractionOf(instant, day),
+    text: romeTime(instant),
+  }))
   return (
     <View aria-hidden style={styles.bar} testID="day-bar">
       {!compact && <Labels marks={edgeLabels(segments, day, sizes.width / sizes.barWidth)} {...sizes} />}
@@ -89,8 +101,15 @@ export const DayBar = memo(function DayBar({ day, segments, compact, faded }: Pr
           ))}
         </Svg>
         <NowMark day={day} />
+        {departures.map(({ at }) => (
+          <View key={at} style={[styles.departure, { left: percent(at) }]} testID="departure-mark" />
+        ))}
       </View>
-      <Labels marks={ticks} {...sizes} muted />
+      {departures.length > 0 ? (
+        <Labels marks={departures} {...sizes} colour={colours.accent} />
+      ) : (
+        <Labels marks={ticks} {...sizes} colour={colours.muted} />
+      )}
     </View>
   )
 })
@@ -100,6 +119,17 @@ const styles = StyleSheet.create({
   label: { position: 'absolute' },
   first: { left: 0 },
   last: { right: 0 },
+  departure: {
+    position: 'absolute',
+    bottom: -3,
+    width: 12,
+    height: 12,
+    marginLeft: -6,
+    borderWidth: 2,
+    borderColor: colours.background,
+    backgroundColor: colours.accent,
+    transform: [{ rotate: '45deg' }],
+  },
   now: {
     position: 'absolute',
     top: -3,

@@ -1,21 +1,21 @@
-import { View } from 'react-native'
-import { ItalianTimeNote } from '@/components/widgets/DataNotes'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { Card, CardBody } from '@/components/ui/Card'
+import { Icon } from '@/components/ui/Icon'
 import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
 import { Text } from '@/components/ui/Text'
-import { colours } from '@/constants/theme'
-import { useToday } from '@/lib/hooks/useLive'
-import { usePreferences } from '@/lib/hooks/usePreferences'
+import { Touchable } from '@/components/ui/Touchable'
+import { ItalianTimeNote } from '@/components/widgets/DataNotes'
+import { colours, space } from '@/constants/theme'
+import type { StoppageAnswer, Timeline } from '@/lib/answers/stoppage'
 import { useWording } from '@/lib/hooks/useWording'
 import { unique } from '@/lib/lists'
-import { concernOf } from '@/lib/strikes/concern'
-import { lanesOf, type Lane } from '@/lib/strikes/lanes'
-import type { Strike } from '@/lib/strikes/model'
-import { dayRuns, type DayRun } from '@/lib/strikes/schedule'
+import type { DayRun } from '@/lib/strikes/dayRuns'
+import type { Coverage } from '@/lib/strikes/lanes'
 import { dayText } from '@/lib/wording/dates'
-import { windowNotes } from '@/lib/wording/hours'
-import { laneTitle } from '@/lib/wording/names'
+import { windowNoteText } from '@/lib/wording/hours'
+import { companiesNamed, coverageTitle, modesText } from '@/lib/wording/titles'
 import { capitalised, type Wording } from '@/lib/wording/wording'
 import { DayTimeline } from './DayTimeline'
 
@@ -27,60 +27,83 @@ function runTitle(wording: Wording, { first, last }: DayRun): string {
   })
 }
 
-function LaneHeading({ lanes }: { lanes: Lane[] }) {
+function BarTitle({ covers, implied }: { covers: Coverage[]; implied: string[] }) {
   const wording = useWording()
-  const labels = unique(lanes.flatMap((lane) => lane.service.label ?? []))
+  const labels = unique(covers.flatMap(({ label }) => label ?? []))
   return (
     <View>
-      <Text variant="row">{laneTitle(wording, lanes)}</Text>
+      <Text variant="row">{coverageTitle(wording, covers, implied)}</Text>
       {labels.length > 0 && <Footnote>{`“${labels.join('”, “')}”`}</Footnote>}
     </View>
   )
 }
 
-export function StrikeTimeline({ strike }: { strike: Strike }) {
-  const wording = useWording()
-  const { t } = wording
-  const preferences = usePreferences()
-  const today = useToday()
-  // A sector's strike has no windows of its own, but the lines that the user follows do.
-  const lineLanes = strike.sectorWide ? concernOf(strike, preferences).lines.map(({ lane }) => lane) : []
-  const lanes = [...lineLanes, ...lanesOf(strike)]
-  const { runs, goesOn } = dayRuns(lanes, today)
-  if (runs.length === 0) return null
+type DaysProps = { timeline: Timeline; implied: string[]; faded: boolean }
 
-  const isOff = strike.status !== 'scheduled'
-  const drawn = runs.flatMap(({ bars }) => bars.flatMap(({ segments }) => segments))
-  const hasLanes = runs.some(({ bars }) => bars.some((bar) => bar.lanes.length < lanes.length))
-  const notes = [
-    ...(goesOn ? [t('timeline.goesOn', { day: dayText(wording, strike.lastDay) })] : []),
-    ...(isOff ? [] : windowNotes(wording, strike, lanes, drawn)),
+function Days({ timeline: { runs, goesOnUntil, notes }, implied, faded }: DaysProps) {
+  const wording = useWording()
+  const footnotes = [
+    ...(goesOnUntil === null ? [] : [wording.t('timeline.goesOn', { day: dayText(wording, goesOnUntil) })]),
+    ...(faded ? [] : notes.map((note) => windowNoteText(wording, note))),
   ]
   return (
+    <CardBody>
+      {runs.map((run, position) => (
+        <View key={run.first} style={[layout.cards, position > 0 && layout.spaced]}>
+          <Text variant="row" colour={colours.accent}>
+            {runTitle(wording, run)}
+          </Text>
+          {run.services.map(({ covers, segments }, index) => (
+            <View key={index} style={[layout.stack, index > 0 && layout.spaced]}>
+              <BarTitle covers={covers} implied={implied} />
+              <DayTimeline day={run.day} segments={segments} faded={faded} />
+            </View>
+          ))}
+        </View>
+      ))}
+      {footnotes.map((note) => (
+        <Footnote key={note}>{note}</Footnote>
+      ))}
+    </CardBody>
+  )
+}
+
+function OtherServices(props: DaysProps) {
+  const wording = useWording()
+  const [isOpen, setOpen] = useState(false)
+  return (
     <>
-      <Card title={t(isOff ? 'detail.revokedHours' : 'detail.hours')} icon="clock">
-        {runs.map((run) => (
-          <CardBody key={run.first}>
-            <Text variant="row" colour={colours.accent}>
-              {runTitle(wording, run)}
-            </Text>
-            {run.bars.map((bar, index) => (
-              <View key={index} style={[layout.stack, index > 0 && layout.spaced]}>
-                {hasLanes && <LaneHeading lanes={bar.lanes} />}
-                <DayTimeline day={run.day} segments={bar.segments} faded={isOff} />
-              </View>
-            ))}
-          </CardBody>
-        ))}
-        {notes.length > 0 && (
-          <CardBody>
-            {notes.map((note) => (
-              <Footnote key={note}>{note}</Footnote>
-            ))}
-          </CardBody>
-        )}
+      <Touchable
+        onPress={() => setOpen(!isOpen)}
+        aria-expanded={isOpen}
+        style={[layout.row, styles.fold]}
+        testID="other-services"
+      >
+        <View style={[layout.fill, layout.lines]}>
+          <Text variant="row">{wording.t('detail.otherServices')}</Text>
+          <Footnote>{modesText(wording, props.timeline.modes)}</Footnote>
+        </View>
+        <Icon name={isOpen ? 'fold' : 'unfold'} colour={colours.muted} />
+      </Touchable>
+      {isOpen && <Days {...props} />}
+    </>
+  )
+}
+
+/** A stoppage's joined hours: the user's own services first, and the others folded. */
+export function StrikeTimeline({ answer: { notice, status, own, others } }: { answer: StoppageAnswer }) {
+  const { t } = useWording()
+  if (own.runs.length === 0) return null
+  const shared = { implied: companiesNamed(notice), faded: status === 'revoked' || status === 'postponed' }
+  return (
+    <>
+      <Card title={t(shared.faded ? 'detail.revokedHours' : 'detail.hours')} icon="clock">
+        <Days timeline={own} {...shared} />
+        {others && <OtherServices timeline={others} {...shared} />}
       </Card>
       <ItalianTimeNote />
     </>
   )
 }
+
+const styles = StyleSheet.create({ fold: { paddingHorizontal: space.gutter, paddingVertical: space.gap } })

@@ -1,126 +1,146 @@
 import { LinearGradient } from 'expo-linear-gradient'
+import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import type { IconName } from '@/components/ui/icons'
 import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
-import { HAIRLINE, colours, radius, space, tones, type Tone } from '@/constants/theme'
-import { useIsSyncing } from '@/lib/hooks/useFeed'
-import { usePreference } from '@/lib/hooks/usePreferences'
+import { HAIRLINE, colours, radius, space, tones } from '@/constants/theme'
+import type { Lead } from '@/lib/answers/lead'
+import type { Statement, TodayAnswer } from '@/lib/answers/today'
+import { useLive } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
-import type { Today, Verdict } from '@/lib/strikes/today'
-import type { Freshness } from '@/lib/sync/freshness'
-import { refresh } from '@/lib/refresh/refresh'
-import { bannerFacts } from '@/lib/wording/bannerFacts'
-import { dayText } from '@/lib/wording/dates'
-import { bannerLines } from '@/lib/wording/stoppages'
-import { capitalised } from '@/lib/wording/wording'
-import { Aqueduct } from './Aqueduct'
+import { openStrike } from '@/lib/navigation'
+import { bannerText, ribbonText, type BannerText, type Fact } from '@/lib/wording/banner'
+import { LANDSCAPE_HEIGHT, Landscape } from './Landscape'
 
-const LOOKS: Record<Verdict['kind'] | 'unsure', { tone: Tone; icon: IconName }> = {
-  direct: { tone: 'red', icon: 'warning' },
-  aside: { tone: 'amber', icon: 'info' },
-  ended: { tone: 'grey', icon: 'finish' },
-  none: { tone: 'green', icon: 'clear' },
-  unsure: { tone: 'grey', icon: 'unknown' },
+function iconOf(statement: Statement): IconName {
+  if (statement.tone !== 'grey')
+    return ({ red: 'warning', amber: 'info', green: 'clear' } as const)[statement.tone]
+  return 'endedAt' in statement ? 'finish' : 'unknown'
 }
 
-function FreshnessPill({ ageInDays, doubt }: Freshness) {
-  const { t } = useWording()
-  const isSyncing = useIsSyncing()
-  const age = ageInDays === 0 ? t('data.fresh') : t('data.age', { count: ageInDays })
+function Ribbon({ lead }: { lead: Lead }) {
+  const wording = useWording()
   return (
     <Touchable
-      onPress={refresh}
-      aria-label={`${age}. ${t('action.refresh')}`}
-      aria-busy={isSyncing}
-      style={layout.shrink}
+      onPress={() => openStrike(lead.notice.id)}
+      style={[layout.row, styles.ribbon]}
+      testID="tomorrow-ribbon"
     >
-      <View style={[layout.row, styles.frosted, styles.pill]}>
-        <View style={[styles.dot, { backgroundColor: tones[doubt ? 'amber' : 'green'].solid }]} />
-        <Text variant="tick" style={layout.shrink}>
-          {age}
-        </Text>
-        <Icon name="refresh" size={12} colour={isSyncing ? colours.accent : colours.text} />
-      </View>
+      <Icon name="warning" size={16} colour={colours.background} />
+      <Text variant="pill" colour={colours.background} style={layout.fill}>
+        {ribbonText(wording, lead)}
+      </Text>
+      <Icon name="forward" size={16} colour={colours.background} />
     </Touchable>
   )
 }
 
-export function Banner({ today, freshness }: { today: Today; freshness: Freshness }) {
-  const wording = useWording()
-  const { t } = wording
-  const hasRegions = usePreference('regionCodes').length > 0
-  const isQuiet = today.verdict.kind === 'none'
-  const isUnknown = isQuiet && freshness.doubt === 'cannotCover'
-  const { tone, icon } = LOOKS[isQuiet && freshness.doubt ? 'unsure' : today.verdict.kind]
-  const lines = isUnknown ? [] : bannerLines(wording, today, hasRegions)
+function Words({ text, statement }: { text: BannerText; statement: Statement }) {
   return (
-    <LinearGradient colors={tones[tone].sky} style={styles.banner}>
-      <Aqueduct />
-      <View style={[layout.row, styles.top]}>
-        <Text variant="caption" style={layout.shrink}>
-          {capitalised(dayText(wording, today.day, 'long'))}
-        </Text>
-        <FreshnessPill {...freshness} />
+    <View testID="today-banner" aria-live="polite" style={styles.statement}>
+      <View style={layout.row}>
+        <Icon name={iconOf(statement)} size={text.overline ? 18 : 24} colour={tones[statement.tone].text} />
+        {text.overline && <Text variant="row">{text.overline}</Text>}
       </View>
-      <View testID="today-banner" aria-live="polite" style={styles.statement}>
-        <Icon name={icon} size={26} colour={tones[tone].text} />
+      <Text
+        variant="hero"
+        heading={1}
+        colour={colours.white}
+        maxFontSizeMultiplier={1.3}
+        style={layout.centred}
+      >
+        {text.headline}
+      </Text>
+      {text.sentence && (
         <Text
-          variant="hero"
-          heading={1}
+          variant={statement.tone === 'red' ? 'answer' : 'lead'}
           colour={colours.white}
-          maxFontSizeMultiplier={1.3}
           style={layout.centred}
         >
-          {t(isUnknown ? 'banner.cannotCover' : isQuiet ? 'banner.none' : 'banner.strike')}
+          {text.sentence}
         </Text>
-        {lines.map((line) => (
-          <Text key={line} variant="lead" style={layout.centred}>
-            {line}
-          </Text>
-        ))}
-        {freshness.doubt && (
-          <Text variant="row" colour={tones.amber.text} style={layout.centred}>
-            {t(`doubt.${freshness.doubt}`)}
-          </Text>
-        )}
+      )}
+      {text.smallPrint && (
+        <Text variant="caption" style={layout.centred}>
+          {text.smallPrint}
+        </Text>
+      )}
+      {text.warnings.map((warning) => (
+        <Text key={warning} variant="row" colour={tones.amber.text} style={layout.centred}>
+          {warning}
+        </Text>
+      ))}
+    </View>
+  )
+}
+
+function FactChip({ icon, label, value }: Fact) {
+  return (
+    <View accessible style={styles.fact}>
+      <View style={styles.factLabel}>
+        <Icon name={icon} size={13} />
+        <Text variant="tick" style={[layout.centred, layout.shrink]}>
+          {label}
+        </Text>
       </View>
-      <View style={styles.facts}>
-        {bannerFacts(wording, today, freshness).map(({ label, value }) => (
-          <View key={label} accessible style={[styles.frosted, styles.fact]}>
-            <Text variant="tick" style={layout.centred}>
-              {label}
-            </Text>
-            <Text variant="row" colour={colours.white} style={layout.centred}>
-              {value}
-            </Text>
-          </View>
-        ))}
+      <Text variant="row" colour={colours.white} style={layout.centred}>
+        {value}
+      </Text>
+    </View>
+  )
+}
+
+export function Banner({ answer }: { answer: TodayAnswer }) {
+  const wording = useWording()
+  const text = useLive(useCallback((now) => bannerText(wording, answer, now), [wording, answer]))
+  const { statement, noticeId, tomorrow } = answer
+  const words = <Words text={text} statement={statement} />
+  return (
+    <View style={layout.bleed}>
+      <LinearGradient colors={tones[statement.tone].sky} style={styles.sky}>
+        <View style={[layout.row, styles.top]}>
+        </View>
+        {tomorrow && <Ribbon lead={tomorrow} />}
+        {noticeId ? <Touchable onPress={() => openStrike(noticeId)}>{words}</Touchable> : words}
+      </LinearGradient>
+      <View style={styles.ground}>
+        <Landscape tone={statement.tone} />
+        <View style={styles.facts}>
+          {text.facts.map((fact) => (
+            <FactChip key={fact.icon} {...fact} />
+          ))}
+        </View>
       </View>
-    </LinearGradient>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    marginHorizontal: -space.gutter,
-    paddingHorizontal: space.gutter,
-    paddingBottom: space.gutter,
-    overflow: 'hidden',
-  },
-  top: { justifyContent: 'space-between', marginTop: space.tight },
-  statement: { alignItems: 'center', gap: space.tight },
-  frosted: {
-    backgroundColor: colours.frost,
-    borderWidth: HAIRLINE,
-    borderColor: colours.frostEdge,
+  sky: { paddingHorizontal: space.gutter, paddingBottom: space.tight },
+  top: { justifyContent: 'space-between' },
+  ribbon: {
+    marginBottom: space.small,
+    paddingHorizontal: space.gap,
+    paddingVertical: space.tight,
     borderRadius: radius.card,
+    backgroundColor: tones.amber.solid,
   },
-  pill: { gap: space.tight, paddingHorizontal: space.small, paddingVertical: space.tight },
-  dot: { width: 6, height: 6, borderRadius: 3 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small, marginTop: 32 },
+  statement: { alignItems: 'center', gap: space.tight },
+  ground: {
+    minHeight: LANDSCAPE_HEIGHT,
+    justifyContent: 'flex-end',
+    paddingTop: 84,
+    paddingBottom: space.small,
+  },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.tight + space.hair,
+    marginHorizontal: space.gap,
+  },
   fact: {
     flexGrow: 1,
     flexShrink: 1,
@@ -128,5 +148,10 @@ const styles = StyleSheet.create({
     gap: space.hair,
     paddingHorizontal: space.tight,
     paddingVertical: space.small,
+    backgroundColor: colours.deepFrost,
+    borderWidth: HAIRLINE,
+    borderColor: colours.frostEdge,
+    borderRadius: radius.card,
   },
+  factLabel: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.tight },
 })

@@ -3,47 +3,53 @@ import { StyleSheet, View } from 'react-native'
 import { Strip } from '@/components/ui/Chip'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
+import { Touchable } from '@/components/ui/Touchable'
 import { colours, radius, space, tones, type Tone } from '@/constants/theme'
+import type { Tile } from '@/lib/answers/tiles'
 import { useWording } from '@/lib/hooks/useWording'
-import type { ModeState, Today } from '@/lib/strikes/today'
+import { openStrike } from '@/lib/navigation'
 
-const TONES: Record<ModeState, Tone> = {
+const TONES: Record<Tile['state'], Tone> = {
   strike: 'red',
   delays: 'amber',
+  nearby: 'amber',
   ended: 'grey',
+  unsure: 'grey',
   clear: 'green',
-  unset: 'grey',
 }
 
-export const StatStrip = memo(function StatStrip({
-  modes,
-  isDoubtful,
-}: {
-  modes: Today['modes']
-  isDoubtful: boolean
-}) {
+function StatTile({ mode, state, noticeId }: Tile) {
   const { t } = useWording()
-  if (modes.length === 0) return null
+  const { solid } = tones[TONES[state]]
+  const frame = { style: [styles.tile, { borderTopColor: solid }], testID: `stat-${mode}` }
+  const content = (
+    <>
+      <Icon name={mode} colour={solid} />
+      <Text variant="cardTitle">{t(`modeState.${state}`)}</Text>
+      <Text variant="overline" muted>
+        {t(`mode.${mode}`)}
+      </Text>
+    </>
+  )
+  return noticeId ? (
+    <Touchable onPress={() => openStrike(noticeId)} {...frame}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible {...frame}>
+      {content}
+    </View>
+  )
+}
+
+export const StatStrip = memo(function StatStrip({ tiles }: { tiles: Tile[] }) {
+  const { t } = useWording()
+  if (tiles.length === 0) return null
   return (
     <Strip label={t('filters.transport')}>
-      {modes.map(({ mode, state }) => {
-        const shown = isDoubtful && state === 'clear' ? 'unset' : state
-        const { solid } = tones[TONES[shown]]
-        return (
-          <View
-            key={mode}
-            accessible
-            style={[styles.tile, { borderTopColor: solid }]}
-            testID={`stat-${mode}`}
-          >
-            <Icon name={mode} colour={solid} />
-            <Text variant="cardTitle">{t(`modeState.${shown}`)}</Text>
-            <Text variant="overline" muted>
-              {t(`mode.${mode}`)}
-            </Text>
-          </View>
-        )
-      })}
+      {tiles.map((tile) => (
+        <StatTile key={tile.mode} {...tile} />
+      ))}
     </Strip>
   )
 })

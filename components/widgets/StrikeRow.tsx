@@ -10,61 +10,69 @@ import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { colours, space, tones } from '@/constants/theme'
+import type { StrikeCard } from '@/lib/answers/cards'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
-import type { Strike } from '@/lib/strikes/model'
-import type { Stoppage } from '@/lib/strikes/stoppages'
-import { hoursText } from '@/lib/wording/hours'
-import { laneModesText, placeText, strikeName } from '@/lib/wording/names'
-import { stoppageRemarks } from '@/lib/wording/stoppages'
+import type { Mode, Strike } from '@/lib/strikes/model'
+import { cardHours, cardRemarks, cardScope } from '@/lib/wording/cards'
+import { strikeGloss, strikeName } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
 
-export const sectorIcon = ({ sector }: Strike): IconName => (sector === 'other' ? 'general' : sector)
+/** The icon of what is stopped, which for one part of a company is not always its sector's. */
+export function strikeIcon({ sector }: Strike, modes: Mode[]): IconName {
+  if (sector === 'general' || sector === 'other') return 'general'
+  return modes.includes(sector) ? sector : (modes[0] ?? sector)
+}
 
-type Props = { stoppage: Stoppage; date?: string; withTimeline?: boolean; onOpen?(id: string): void }
+type Props = { card: StrikeCard; date?: string; withTimeline?: boolean; onOpen?(id: string): void }
 
-export const StrikeRow = memo(function StrikeRow({
-  stoppage,
-  date,
-  withTimeline,
-  onOpen = openStrike,
-}: Props) {
+export const StrikeRow = memo(function StrikeRow({ card, date, withTimeline, onOpen = openStrike }: Props) {
   const wording = useWording()
-  const { strikes, modes, lanes, segments, day, miss } = stoppage
-  const [strike] = strikes
-  const remarks = stoppageRemarks(wording, stoppage)
-  const isOff = strike.status !== 'scheduled'
-  const where = [laneModesText(wording, lanes, modes), placeText(wording, strike)].filter(Boolean).join(' · ')
+  const { notice, status, miss, modes, services, day } = card
+  const isOff = status === 'revoked' || status === 'postponed'
+  const isOn = status === 'scheduled'
+  const hours = cardHours(wording, card)
+  const remarks = cardRemarks(wording, card)
+  // A local operator's gloss would only repeat its types and town.
+  const gloss =
+    (notice.indirect || notice.scope === 'national' || notice.sector === 'flight') &&
+    strikeGloss(wording, notice)
   return (
     <Touchable
-      onPress={() => onOpen(strike.id)}
+      onPress={() => onOpen(notice.id)}
       style={[layout.card, styles.row]}
-      testID={`strike-${strike.id}`}
+      testID={`strike-${notice.id}`}
     >
       {date && <Text variant="row">{date}</Text>}
       <View style={layout.wideRow}>
-        <IconTile name={sectorIcon(strike)} colour={tones[isOff ? 'grey' : miss ? 'amber' : 'red'].solid} />
+        <IconTile
+          name={strikeIcon(notice, modes)}
+          colour={tones[!isOn ? 'grey' : miss ? 'amber' : 'red'].solid}
+        />
         <View style={[layout.fill, layout.lines]}>
           <Text variant="cardTitle" numberOfLines={3} struck={isOff} muted={isOff}>
-            {strikeName(wording, strike)}
+            {strikeName(wording, notice)}
           </Text>
+          {gloss && <Footnote>{capitalised(gloss)}</Footnote>}
           <Text variant="caption" colour={isOff ? colours.muted : colours.accent}>
-            {capitalised(where)}
+            {cardScope(wording, card)}
           </Text>
-          {segments.length > 0 && (
-            <Text struck={isOff} muted={isOff}>
-              {capitalised(hoursText(wording, segments))}
+          {hours && (
+            <Text struck={isOff} muted={!isOn}>
+              {hours.title && (hours.differ || withTimeline)
+                ? `${hours.title}: ${hours.hours}`
+                : capitalised(hours.hours)}
             </Text>
           )}
         </View>
         <Icon name="forward" colour={colours.muted} />
       </View>
-      {isOff && (
+      {!isOn && (
         <View style={layout.wrap}>
-          <Tag label={wording.t(`strike.${strike.status}`)} tone="grey" icon="revoked" />
+          <Tag label={wording.t(`strike.${status}`)} tone="grey" icon={isOff ? 'revoked' : 'finish'} />
         </View>
       )}
-      {withTimeline && !isOff && segments.length > 0 && <DayBar day={day} segments={segments} compact />}
+      {withTimeline && isOn && services[0] && <DayBar day={day} segments={services[0].segments} compact />}
       {remarks.length > 0 && <Footnote>{remarks.join('\n')}</Footnote>}
     </Touchable>
   )

@@ -1,7 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query'
-import { useCallback, useMemo, useSyncExternalStore } from 'react'
+import { useMemo, useSyncExternalStore } from 'react'
 import { screenClock } from '@/lib/clock'
-import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 
@@ -21,6 +20,3 @@ export function useLive<Value>(compute: (now: Instant) => Value): Value {
 }
 
 export const useToday = (): Day => useLive(romeDay)
-
-export const useHasEnded = ({ endAt }: Strike): boolean =>
-  useLive(useCallback((now) => now >= Date.parse(endAt), [endAt]))

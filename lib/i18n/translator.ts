@@ -16,6 +16,8 @@ declare module 'i18next' {
 
 export const TRANSLATIONS = { it, en, fr, de, uk }
 
+const HIDDEN_BRACE = '\uE000'
+
 export const i18n = createInstance({
   resources: Object.fromEntries(
     Object.entries(TRANSLATIONS).map(([language, translation]) => [language, { translation }]),
@@ -24,8 +26,14 @@ export const i18n = createInstance({
   fallbackLng: 'en',
   initAsync: false,
   showSupportNotice: false,
-  // React shows strings as text, so nothing needs escaping.
-  interpolation: { escapeValue: false },
+  // The library would fill in a "{{day}}" inside a company's name, so braces are hidden until it has done.
+  interpolation: { escapeValue: true, escape: (value) => value.replace(/{/g, HIDDEN_BRACE) },
+  postProcess: 'braces',
+})
+i18n.use({
+  type: 'postProcessor',
+  name: 'braces',
+  process: (text: string) => text.split(HIDDEN_BRACE).join('{'),
 })
 void i18n.init()
 

@@ -1,11 +1,11 @@
 // What the reminder controls do.
 import { now } from '@/lib/clock'
 import type { Strike } from '@/lib/strikes/model'
-import { siblingsOf } from '@/lib/strikes/stoppages'
 import { isDefault, type Reminder, type SavedReminders } from './model'
 import { deliveryStore, reconcileReminders } from './reconcile'
 import { scheduler } from './scheduler'
 import { remindersStore } from './store'
+import { siblingsOf } from './times'
 
 export async function askPermission(): Promise<void> {
   if ((await scheduler.getPermission()) === 'undetermined') {

@@ -1,11 +1,11 @@
 // What the user must hear at once: strikes called off, and strikes that arrived after their reminders.
-import type { Filters, Strike } from '@/lib/strikes/model'
-import { stillOnAfter } from '@/lib/strikes/notices'
-import { siblingsOf } from '@/lib/strikes/stoppages'
+import type { Strike } from '@/lib/strikes/model'
+import type { Travel } from '@/lib/travel/model'
+import { keptOnBy } from '@/lib/travel/overlaps'
 import type { Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { isDefault, type Reminder, type SavedReminders } from './model'
-import { dayForUser, disruptsRestOfDay, endForUser } from './times'
+import { alone, dayForUser, disruptsRestOfDay, endForUser, siblingsOf } from './times'
 
 type Seen = NonNullable<SavedReminders['seen']>
 
@@ -21,7 +21,7 @@ export type Revocations = { revoked: Strike[]; stillOn: Strike[] }
 export function revocations(
   strikes: readonly Strike[],
   reminders: Reminder[],
-  filters: Filters,
+  filters: Travel,
   now: Instant,
 ): Revocations {
   const reminded = new Set(
@@ -31,7 +31,8 @@ export function revocations(
   const revoked = strikes.filter(
     (strike) => strike.status === 'revoked' && reminded.has(strike.id) && isUnfinished(strike),
   )
-  return { revoked, stillOn: stillOnAfter(revoked, strikes, filters).filter(isUnfinished) }
+  const others = revoked.flatMap((strike) => keptOnBy(alone(strike), strikes, filters))
+  return { revoked, stillOn: [...new Set(others)].flatMap(({ notices }) => notices).filter(isUnfinished) }
 }
 
 /** Another union's notice, or an edit, is news only if it adds hours or transport. */
@@ -48,7 +49,7 @@ export function lateStrikes(
   withDefaults: Strike[],
   reminders: Reminder[],
   seen: Seen | null,
-  filters: Filters,
+  filters: Travel,
   now: Instant,
 ): Strike[] {
   if (!seen) return []

@@ -2,36 +2,43 @@
 import type { DeviceZone } from '@/lib/clock'
 import { range } from '@/lib/lists'
 import type { Preferences } from '@/lib/storage/preferences'
-import { UPCOMING_DAYS } from '@/lib/strikes/calendar'
-import { concernOf, stopsTravel, travelLanes } from '@/lib/strikes/concern'
+import { UPCOMING_DAYS } from '@/lib/answers/upcoming'
+import { memoByObject } from '@/lib/memo'
+import { nextDayOf } from '@/lib/strikes/laneDays'
+import { concernOf } from '@/lib/travel/concern'
+import type { Travel } from '@/lib/travel/model'
+import { stoppageKey, stoppagesOf } from '@/lib/travel/stoppages'
 import { lanesOf } from '@/lib/strikes/lanes'
-import type { Filters, Strike } from '@/lib/strikes/model'
+import type { Strike } from '@/lib/strikes/model'
 import { extentOf } from '@/lib/strikes/spans'
-import { siblingsOf } from '@/lib/strikes/stoppages'
-import { isWindow, nextDayOf, segmentsOn } from '@/lib/strikes/timeline'
+import { isWindow, segmentsOn } from '@/lib/strikes/timeline'
 import { MINUTE, parseMinutes, type Day, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import type { Reminder, SavedReminders } from './model'
 
+export const alone = memoByObject((strike: Strike) => stoppagesOf([strike])[0]!)
+
+export const siblingsOf = (strike: Strike, strikes: readonly Strike[]): Strike[] =>
+  strikes.filter((other) => other.status === strike.status && stoppageKey(other) === stoppageKey(strike))
+
 /** The user's own lanes, or all of them for a strike that the user picked although it misses them. */
-function remindedLanes(strike: Strike, filters: Filters) {
-  const own = travelLanes(concernOf(strike, filters))
-  return own.length > 0 ? own : lanesOf(strike)
+function remindedLanes(strike: Strike, filters: Travel) {
+  return concernOf(alone(strike), filters)?.lanes ?? lanesOf(strike)
 }
 
 /** The first day from `today` on which a strike disrupts the user. */
-export function dayForUser(strike: Strike, filters: Filters, today: Day): Day {
-  const day = nextDayOf(remindedLanes(strike, filters), today - 1)
+export function dayForUser(strike: Strike, filters: Travel, today: Day): Day {
+  const day = nextDayOf(remindedLanes(strike, filters), today)
   return day === Infinity ? Math.min(Math.max(strike.firstDay, today), strike.lastDay) : day
 }
 
 /** Whether a strike still disrupts the user between an instant and that day's midnight. */
-export const disruptsRestOfDay = (strike: Strike, filters: Filters, from: Instant): boolean =>
+export const disruptsRestOfDay = (strike: Strike, filters: Travel, from: Instant): boolean =>
   segmentsOn(remindedLanes(strike, filters), romeDay(from)).some(
     (segment) => segment.end > from && !isWindow(segment),
   )
 
-export function endForUser(strike: Strike, filters: Filters): Instant {
+export function endForUser(strike: Strike, filters: Travel): Instant {
   const spans = remindedLanes(strike, filters).flatMap((lane) => lane.service.spans)
   return spans.length > 0 ? extentOf(spans).end : Date.parse(strike.endAt)
 }
@@ -47,7 +54,9 @@ export function hasDefaultReminders(
   const choice = siblings.flatMap(({ id }) => choices.find((one) => one.strikeId === id) ?? [])[0]
   return (
     choice?.on ??
-    (preferences.onboarded && preferences.defaultRemindersOn && stopsTravel(concernOf(strike, preferences)))
+    (preferences.onboarded &&
+      preferences.defaultRemindersOn &&
+      concernOf(alone(strike), preferences)?.miss === null)
   )
 }
 

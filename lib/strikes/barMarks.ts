@@ -2,7 +2,8 @@
 import { memoByKey } from '@/lib/memo'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeInstant, romeTime } from '@/lib/time/rome'
-import { dayInterval, type Segment } from './timeline'
+import { dayInterval } from './spans'
+import type { Segment } from './timeline'
 
 export type Mark = { at: number; text: string }
 

@@ -1,116 +1,179 @@
 // A lane is one row of a strike's timeline: a service, split further where its usual windows differ.
-import { operatorsWithIds, operatorWithId, type Operator, type UsualWindows } from '@/constants/operators'
-import { common, groupBy, unique, without } from '@/lib/lists'
+import {
+  FLIGHT_WINDOWS,
+  operatorsWithIds,
+  operatorWithId,
+  type Operator,
+  type UsualWindows,
+} from '@/constants/operators'
+import { common, intersects, unique, without } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
-import { holdsProvince } from './area'
-import { MODES, type Mode, type Network, type Service, type Strike, type Target } from './model'
+import { HOUR } from '@/lib/time/days'
+import { holdsProvince, provincesOfArea, regionOf } from './area'
+import { asCompany, type Company } from './companies'
+import { MODES, type Mode, type Service, type Strike } from './model'
 import { isWholeDays } from './spans'
 
-export type Lane = Omit<Target, 'operatorIds'> & {
-  service: Service
-  network: Network | null
-  usual: UsualWindows | null
-  /** Whose usual windows these are, where that tells lanes apart. */
-  operatorName: string | null
+/** What some hours are about. Its places are only those that set it apart within its strike. */
+export type Coverage = Pick<
+  Service,
+  'modes' | 'lineIds' | 'network' | 'regionCodes' | 'provinceCodes' | 'airportCodes' | 'townNames' | 'label'
+> & {
+  /** None stands for every company of the sector. */
+  companies: Company[]
 }
 
-const nationalWindows = (operatorId: string) => operatorWithId(operatorId)!.usualWindows[0]!
+export type Lane = { strike: Strike; service: Service; covers: Coverage; usual: UsualWindows | null }
 
-/** Italo lists guaranteed trains and has no windows. Every other rail strike leaves the regional ones. */
-export const railWindows = (strike: Strike): UsualWindows =>
-  nationalWindows(strike.operatorIds.join() === 'italo' && !strike.namesOtherCompany ? 'italo' : 'trenitalia')
+export function laneOf(
+  strike: Strike,
+  service: Service,
+  modes: Mode[],
+  usual: UsualWindows | null = null,
+): Lane {
+  const { lineIds, network, regionCodes, provinceCodes, airportCodes, townNames, label, operatorIds } =
+    service
+  const named = strike.sectorWide ? [] : strike.companies
+  const companies = operatorIds.length > 0 ? operatorsWithIds(operatorIds).map(asCompany) : named
+  return {
+    strike,
+    service,
+    usual,
+    covers: {
+      modes,
+      lineIds,
+      network,
+      regionCodes,
+      provinceCodes,
+      airportCodes,
+      townNames,
+      label,
+      companies,
+    },
+  }
+}
+
+export const narrowed = (lane: Lane, limits: Partial<Coverage>): Lane => ({
+  ...lane,
+  covers: { ...lane.covers, ...limits },
+})
+
+const railWindows = (operatorId: string) => operatorWithId(operatorId)!.usualWindows[0]!
+
+/** Regional trains and flights keep their windows, whoever strikes. Italo lists guaranteed trains instead. */
+function nationalWindows(mode: Mode, operatorIds: string[]): UsualWindows {
+  if (mode === 'flight') return FLIGHT_WINDOWS
+  return railWindows(operatorIds.join() === 'italo' ? 'italo' : 'trenitalia')
+}
+
+const isNational = (mode: Mode, mainline: boolean | undefined) =>
+  mode === 'flight' || (mode === 'train' && mainline)
+
+const ALMOST_A_DAY = 23 * HOUR
+
+/** From night to night is all day too: the hours in between are the service's whole day. */
+const isAllDay = (service: Service) =>
+  service.spans.every((span) => isWholeDays(span) || !span.known || span.end - span.start >= ALMOST_A_DAY)
 
 /** A short strike is already placed around its operator's windows, so they are not added to it. */
-export const takesOperatorWindows = (strike: Strike, service: Service): boolean =>
-  service.takesUsualWindows && (strike.sectorWide || service.spans.every((span) => isWholeDays(span)))
-
-export function laneOf(service: Service, modes: Mode[], usual: UsualWindows | null): Lane {
-  const { lineIds, regionCodes, provinceCodes, network } = service
-  return { service, modes, lineIds, regionCodes, provinceCodes, network, usual, operatorName: null }
-}
+const takesLocalWindows = (strike: Strike, service: Service) =>
+  service.takesUsualWindows && (strike.sectorWide || isAllDay(service))
 
 function suits(usual: UsualWindows, service: Service, strike: Strike): boolean {
-  const isFunicular = service.network === 'funicular'
-  if (isFunicular !== (usual.network === 'funicular')) return false
+  if (service.network === 'funicular' && usual.network !== 'funicular') return false
   if (usual.network && service.network && usual.network !== service.network) return false
-  if (usual.lineIds && service.lineIds.length > 0 && common(usual.lineIds, service.lineIds).length === 0)
-    return false
+  if (usual.lineIds && service.lineIds.length > 0 && !intersects(usual.lineIds, service.lineIds)) return false
   return (
     usual.provinceCodes?.some((code) => holdsProvince(service, code) && holdsProvince(strike, code)) ?? true
   )
 }
 
-function operatorLanes(strike: Strike, service: Service, modes: Mode[], operators: Operator[]): Lane[] {
-  return operators.flatMap((operator) =>
-    operator.usualWindows
-      .filter((usual) => suits(usual, service, strike) && common(modes, usual.modes).length > 0)
-      .map((usual) => ({
-        service,
-        usual,
-        modes: common(modes, usual.modes),
-        lineIds: usual.lineIds ?? service.lineIds,
-        regionCodes: operator.regionCodes,
-        provinceCodes: usual.provinceCodes ?? service.provinceCodes,
-        network: usual.network ?? service.network,
-        operatorName: operators.length > 1 ? operator.name : null,
-      })),
+function underWindows(lane: Lane, usual: UsualWindows): Lane {
+  const { modes, lineIds, network } = lane.covers
+  const places = usual.provinceCodes && {
+    provinceCodes: usual.provinceCodes,
+    regionCodes: unique(usual.provinceCodes.map(regionOf)),
+  }
+  const ownLines = usual.lineIds && lineIds.length > 0 ? common(lineIds, usual.lineIds) : usual.lineIds
+  return narrowed(
+    { ...lane, usual },
+    {
+      modes: common(modes, usual.modes),
+      lineIds: ownLines ?? lineIds,
+      network: usual.network ?? network,
+      ...places,
+    },
   )
 }
 
-/** Whether some lanes reach every place that a service strikes in. */
-function reachEverywhere(lanes: Lane[], strike: Strike, service: Service): boolean {
-  const area = service.regionCodes.length > 0 ? service : strike
-  return (
-    lanes.length > 0 &&
-    area.regionCodes.every((code) => lanes.some((lane) => lane.regionCodes.includes(code))) &&
-    area.provinceCodes.every((code) => lanes.some((lane) => holdsProvince(lane, code)))
+/** The provinces in which a service strikes and an operator works. */
+const provincesAtStake = (strike: Strike, service: Service, operator: Operator) =>
+  (
+    operator.provinceCodes ?? provincesOfArea({ regionCodes: operator.regionCodes, provinceCodes: [] })
+  ).filter((code) => holdsProvince(service, code) && holdsProvince(strike, code))
+
+/** One operator's part in a service, under its own usual windows. They are never lent to another place. */
+export function operatorLanes(strike: Strike, service: Service, modes: Mode[], operator: Operator): Lane[] {
+  const plain = (own: Mode[], usual: UsualWindows | null = null) =>
+    narrowed(laneOf(strike, service, own, usual), { companies: [asCompany(operator)] })
+  const [mode] = modes
+  if (!mode) return []
+  if (isNational(mode, operator.mainline)) {
+    const usual = operator.usualWindows[0] ?? nationalWindows(mode, [])
+    return [plain(modes, service.takesUsualWindows ? usual : null)]
+  }
+  if (!takesLocalWindows(strike, service)) return [plain(modes)]
+  const lanes = operator.usualWindows
+    .filter((usual) => intersects(modes, usual.modes) && suits(usual, service, strike))
+    .map((usual) => underWindows(plain(modes), usual))
+  const provinces = provincesAtStake(strike, service, operator)
+  const rest = modes.filter((one) => {
+    const own = lanes.filter(
+      ({ covers }) => covers.modes.includes(one) && covers.network === (service.network ?? covers.network),
+    )
+    return (
+      own.length === 0 || !provinces.every((code) => own.some(({ covers }) => holdsProvince(covers, code)))
+    )
+  })
+  return rest.length > 0 ? [...lanes, plain(rest)] : lanes
+}
+
+function localLanes(strike: Strike, service: Service, modes: Mode[]): Lane[] {
+  const namesOwn = service.operatorIds.length > 0
+  const operators = operatorsWithIds(namesOwn ? service.operatorIds : strike.operatorIds)
+  const others = namesOwn ? [] : strike.companies.filter(({ operatorId }) => operatorId === null)
+  // A company's text can give it a mode that the table lacks.
+  const isAlone = operators.length === 1 && others.length === 0 && !strike.sectorWide
+  const lanes = operators.flatMap((operator) =>
+    operatorLanes(strike, service, isAlone ? modes : common(modes, operator.modes), operator),
   )
+  const hasOthers = !namesOwn && (strike.namesOtherCompany || strike.sectorWide)
+  const rest = hasOthers
+    ? modes
+    : without(
+        modes,
+        lanes.flatMap(({ covers }) => covers.modes),
+      )
+  if (rest.length === 0) return lanes
+  const lane = laneOf(strike, service, rest)
+  return [...lanes, others.length > 0 && !strike.sectorWide ? narrowed(lane, { companies: others }) : lane]
 }
 
 function serviceLanes(strike: Strike, service: Service): Lane[] {
-  if (!service.takesUsualWindows) return [laneOf(service, service.modes, null)]
-  const national: Lane[] = []
-  if (strike.mainline && service.modes.includes('train'))
-    national.push(laneOf(service, ['train'], railWindows(strike)))
-  if (service.modes.includes('flight')) national.push(laneOf(service, ['flight'], nationalWindows('air')))
-  const localModes = service.modes.filter((mode) => !national.some((lane) => lane.modes[0] === mode))
-  if (localModes.length === 0) return national
-
-  const namesOwn = service.operatorIds.length > 0
-  const operators = operatorsWithIds(namesOwn ? service.operatorIds : strike.operatorIds)
-  const local = takesOperatorWindows(strike, service)
-    ? operatorLanes(strike, service, localModes, operators)
-    : []
-  // Windows are never lent to a company or a place that they do not belong to.
-  const covered =
-    strike.namesOtherCompany && !namesOwn
-      ? []
-      : localModes.filter((mode) =>
-          reachEverywhere(
-            local.filter((lane) => lane.modes.includes(mode)),
-            strike,
-            service,
-          ),
-        )
-  const rest = without(localModes, covered)
-  return [...national, ...mergedWhereAlike(local), ...(rest.length > 0 ? [laneOf(service, rest, null)] : [])]
-}
-
-function mergedWhereAlike(lanes: Lane[]): Lane[] {
-  if (lanes.length < 2) return lanes
-  return groupBy(lanes, ({ usual, regionCodes }) => `${usual?.hours}${usual?.weak}${regionCodes}`).map(
-    ([first, ...alike]) =>
-      alike.length === 0
-        ? first
-        : {
-            ...laneOf(first.service, unique([first, ...alike].flatMap((lane) => lane.modes)), first.usual),
-            regionCodes: first.regionCodes,
-          },
-  )
+  const national = service.modes.filter((mode) => isNational(mode, strike.mainline))
+  const named = strike.namesOtherCompany ? [] : strike.operatorIds
+  const local = without(service.modes, national)
+  return [
+    ...national.map((mode) =>
+      laneOf(strike, service, [mode], service.takesUsualWindows ? nationalWindows(mode, named) : null),
+    ),
+    ...(local.length > 0 ? localLanes(strike, service, local) : []),
+  ]
 }
 
 export const lanesOf = memoByObject((strike: Strike): Lane[] =>
-  strike.services
-    .flatMap((service) => serviceLanes(strike, service))
-    .sort((a, b) => MODES.indexOf(a.modes[0]!) - MODES.indexOf(b.modes[0]!)),
+  strike.services.flatMap((service) => serviceLanes(strike, service)),
 )
+
+export const modesOf = (lanes: readonly { covers: Coverage }[]): Mode[] =>
+  MODES.filter((mode) => lanes.some(({ covers }) => covers.modes.includes(mode)))

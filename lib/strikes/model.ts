@@ -1,15 +1,12 @@
 import * as z from 'zod'
+import { MODES, NETWORKS, type Mode, type Network } from '@/constants/modes'
 
-export const MODES = ['train', 'metro', 'bus', 'tram', 'flight', 'ferry', 'taxi'] as const
-export type Mode = (typeof MODES)[number]
+export { MODES, type Mode, type Network }
 
 export const LOCAL_MODES: Mode[] = ['metro', 'bus', 'tram']
 
 export const modeSchema = z.enum(MODES)
 export const clockTimeSchema = z.string().regex(/^(?:(?:[01]\d|2[0-3]):[0-5]\d|24:00)$/)
-
-const networkSchema = z.enum(['urban', 'interurban', 'funicular'])
-export type Network = z.infer<typeof networkSchema>
 
 const texts = z.array(z.string())
 const dateTime = z.iso.datetime({ offset: true })
@@ -43,7 +40,7 @@ export type Target = z.infer<typeof targetSchema>
 const serviceSchema = targetSchema.extend({
   /** The notice's own words for it, or null for everything that it does not single out. */
   label: z.string().nullable(),
-  network: networkSchema.nullable(),
+  network: z.enum(NETWORKS).nullable(),
   spans: z.array(spanSchema),
   /** Guaranteed windows that the notice states. */
   windows: z.array(spanSchema),
@@ -108,6 +105,3 @@ export const strikeSchema = recordSchema.extend({
   services: z.array(serviceSchema),
 })
 export type Strike = z.infer<typeof strikeSchema>
-
-/** What the user travels on, as far as the rules need to know. */
-export type Filters = { regionCodes: string[]; sectors: Mode[]; followedLineIds: string[] }

@@ -1,8 +1,13 @@
-import type { Instant } from '@/lib/time/days'
-import { addRomeDays, romeDay, romeMinutes } from '@/lib/time/rome'
+import type { Day, Instant } from '@/lib/time/days'
+import { addRomeDays, romeDay, romeInstant, romeMinutes } from '@/lib/time/rome'
 import type { Span } from './model'
 
 export type Interval = { start: Instant; end: Instant }
+
+export const dayInterval = (first: Day, last = first): Interval => ({
+  start: romeInstant(first),
+  end: romeInstant(last + 1),
+})
 
 export const lastEnd = (span: Span): Instant => addRomeDays(span.end, span.days - 1)
 

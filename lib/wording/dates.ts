@@ -4,13 +4,13 @@ import { enUS } from 'date-fns/locale/en-US'
 import { fr } from 'date-fns/locale/fr'
 import { it } from 'date-fns/locale/it'
 import { uk } from 'date-fns/locale/uk'
-import type { DeviceZone } from '@/lib/clock'
 import { formatMinutes, localNoon, type Day, type Instant } from '@/lib/time/days'
+import type { DeviceZone } from '@/lib/time/zone'
 import { capitalised, type Wording } from './wording'
 
 const LOCALES = { it, en: enUS, fr, de, uk }
 
-type Length = 'short' | 'medium' | 'long' | 'full'
+type Length = 'weekday' | 'short' | 'medium' | 'long' | 'full'
 
 export const dayText = ({ t, language }: Wording, day: Day, length: Length = 'medium'): string =>
   format(localNoon(day), t(`date.${length}`), { locale: LOCALES[language] })

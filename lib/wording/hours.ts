@@ -1,9 +1,9 @@
 import type { UsualWindows } from '@/constants/operators'
-import { unique } from '@/lib/lists'
-import type { Lane } from '@/lib/strikes/lanes'
-import type { Span, Strike } from '@/lib/strikes/model'
-import { isWholeDays, lastEnd } from '@/lib/strikes/spans'
-import type { Edge, Segment } from '@/lib/strikes/timeline'
+import type { Bound } from '@/lib/answers/stoppage'
+import type { WindowNote } from '@/lib/answers/windowNotes'
+import type { Edge } from '@/lib/strikes/outlook'
+import { isWholeDays } from '@/lib/strikes/spans'
+import type { Segment } from '@/lib/strikes/timeline'
 import { MINUTE, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeMinutes, romeTime } from '@/lib/time/rome'
 import { dayText } from './dates'
@@ -18,37 +18,52 @@ export function rangeText({ t }: Wording, segment: Segment): string {
   return `${from}–${segment.toServiceEnd ? t('hours.serviceEnd') : endTime(segment.end)}`
 }
 
-export function segmentSentence(wording: Wording, segment: Segment): string {
-  const { t } = wording
-  const form = segment.toServiceEnd || isWholeDays(segment) ? 'afterWords' : 'afterTimes'
-  return capitalised(
-    t(`timeline.${form}`, { hours: rangeText(wording, segment), state: t(`timeline.${segment.kind}`) }),
-  )
+/** Unknown hours are drawn to the day's edges, which are no times that anybody published. */
+function unknownRange(wording: Wording, segment: Segment): string {
+  if (isWholeDays(segment)) return wording.t('hours.anyTime')
+  if (romeMinutes(segment.start) === 0) return wording.t('hours.until', { time: romeTime(segment.end) })
+  if (romeMinutes(segment.end) === 0) return wording.t('hours.from', { time: romeTime(segment.start) })
+  return rangeText(wording, segment)
 }
 
-/** The strike hours of a day in a few words. Usual windows do not break them up, since the notice has none. */
-export function hoursText(wording: Wording, segments: Segment[]): string {
+export function segmentSentence(wording: Wording, segment: Segment): string {
   const { t } = wording
-  if (
-    !segments.some((segment) => segment.kind === 'risk') &&
-    segments.some((segment) => segment.kind === 'unknown')
-  )
-    return t('hours.unknown')
+  const hours = segment.kind === 'unknown' ? unknownRange(wording, segment) : rangeText(wording, segment)
+  const form =
+    /^\d.*\d$/.test(hours) || (segment.fromServiceStart && /\d$/.test(hours)) ? 'afterTimes' : 'afterWords'
+  return capitalised(t(`timeline.${form}`, { hours, state: t(`timeline.${segment.kind}`) }))
+}
+
+/** The published strike hours of a day. Usual windows do not break them up, since the notice has none. */
+function strikeRanges(segments: Segment[]): Segment[] {
   const ranges: Segment[] = []
-  for (const segment of segments) {
+  segments.forEach((segment, index) => {
+    const isBesideUnknown = [segments[index - 1], segments[index + 1]].some(
+      (other) => other?.kind === 'unknown',
+    )
+    if (segment.kind !== 'risk' && (segment.kind !== 'usual' || isBesideUnknown)) return
     const last = ranges.at(-1)
-    if (segment.kind === 'guaranteed') continue
     if (last?.end === segment.start)
       ranges[ranges.length - 1] = { ...segment, start: last.start, fromServiceStart: last.fromServiceStart }
     else ranges.push(segment)
-  }
-  return (ranges.length > 0 ? ranges : segments)
-    .map((range) =>
-      range.runsOn && !isWholeDays(range)
-        ? t('hours.from', { time: romeTime(range.start) })
-        : rangeText(wording, range),
-    )
+  })
+  return ranges
+}
+
+/** A day's strike hours in a few words. `runsOnUntil` is the end of those that go past midnight. */
+export function hoursText(wording: Wording, segments: Segment[], runsOnUntil: Edge | null = null): string {
+  const { t } = wording
+  const ranges = strikeRanges(segments)
+  const hasUnknown = segments.some(({ kind }) => kind === 'unknown')
+  if (hasUnknown && ranges.length === 0) return t('hours.unknown')
+  const hours = (ranges.length > 0 ? ranges : segments)
+    .map((range) => {
+      if (!range.runsOn || isWholeDays(range)) return rangeText(wording, range)
+      const from = t('hours.from', { time: romeTime(range.start) })
+      return runsOnUntil ? `${from} ${untilText(wording, runsOnUntil, romeDay(range.start))}` : from
+    })
     .join(', ')
+  return hasUnknown ? t('hours.partlyUnknown', { hours }) : hours
 }
 
 export function untilText(wording: Wording, { at, inWords }: Edge, today: Day): string {
@@ -64,51 +79,34 @@ const COUNTDOWN_MINUTES = 3 * 60
 export function timeLeftText({ t }: Wording, until: Instant, now: Instant): string | null {
   const left = Math.ceil((until - now) / MINUTE)
   if (left <= 0 || left > COUNTDOWN_MINUTES) return null
-  return left < 60
-    ? t('hours.leftMinutes', { minutes: left })
-    : t('hours.leftHours', { hours: Math.floor(left / 60), minutes: left % 60 })
+  const [hours, minutes] = [Math.floor(left / 60), left % 60]
+  if (hours === 0) return t('hours.leftMinutes', { minutes })
+  return minutes === 0 ? t('hours.leftWholeHours', { hours }) : t('hours.leftHours', { hours, minutes })
 }
 
 /** Windows from the operator table, where 00:00 is the start of service. */
 export const tableHoursText = ({ t }: Wording, hours: string[]): string =>
   hours
-    .map((window) => window.replace('00:00-', `${t('hours.serviceStart')}-`).replace(/-(?=\d)/, '–'))
+    .map((window) =>
+      window.startsWith('00:00') ? t('hours.until', { time: window.slice(6) }) : window.replace('-', '–'),
+    )
     .join(', ')
 
-export function usualWindowsNote(wording: Wording, usual: UsualWindows): string | null {
-  if (usual.weak) return wording.t('timeline.weakNote', { hours: tableHoursText(wording, usual.hours) })
-  return usual.hours.length === 0 ? wording.t('timeline.listNote') : null
+export const windowNoteText = (wording: Wording, note: WindowNote): string =>
+  wording.t(`timeline.${note.kind}`, { hours: 'hours' in note ? tableHoursText(wording, note.hours) : '' })
+
+/** Why some usual windows are not drawn, if they are not. */
+export function undrawnText(wording: Wording, { weak, hours }: UsualWindows): string | null {
+  if (weak) return windowNoteText(wording, { kind: 'weakNote', hours })
+  return hours.length === 0 ? windowNoteText(wording, { kind: 'listNote' }) : null
 }
 
-/** What a reader must know about the windows of a timeline, drawn or not. */
-export function windowNotes(wording: Wording, strike: Strike, lanes: Lane[], drawn: Segment[]): string[] {
-  const { t } = wording
-  const notes = lanes.flatMap(({ usual }) => (usual && usualWindowsNote(wording, usual)) ?? [])
-  if (drawn.some((segment) => segment.kind === 'usual')) notes.unshift(t('timeline.usualNote'))
-  const hasRailWindows = lanes.some(
-    (lane) => lane.modes.includes('train') && (lane.usual?.hours.length || lane.service.windows.length),
-  )
-  if (strike.mainline && hasRailWindows) notes.push(t('timeline.trainNote'))
-  if (strike.sectorWide && lanes.some((lane) => lane.modes.includes('bus') && lane.service.takesUsualWindows))
-    notes.push(t('timeline.localNote'))
-  return unique(notes)
-}
-
-/** A strike's start and end. Hours that nobody published are not shown as clock times. */
-export function boundsText(wording: Wording, strike: Strike): { start: string; end: string } {
-  const { t } = wording
-  const [start, end] = [Date.parse(strike.startAt), Date.parse(strike.endAt)]
-  const spans = strike.services.flatMap((service) => service.spans)
-  const opening = spans.find((span) => span.start === start)
-  const closing = spans.find((span) => lastEnd(span) === end)
-  const on = (day: Day, span: Span | undefined, time: string) =>
-    capitalised(`${dayText(wording, day)}, ${(span?.known ?? true) ? time : t('hours.unknown')}`)
-  return {
-    start: on(
-      strike.firstDay,
-      opening,
-      opening?.fromServiceStart ? t('hours.serviceStart') : romeTime(start),
-    ),
-    end: on(strike.lastDay, closing, closing?.toServiceEnd ? t('hours.serviceEnd') : endTime(end)),
-  }
+export function boundText(
+  wording: Wording,
+  { day, at, inWords }: Bound,
+  edge: 'serviceStart' | 'serviceEnd',
+): string {
+  const clock = (instant: Instant) => (edge === 'serviceEnd' ? endTime(instant) : romeTime(instant))
+  const time = at === null ? wording.t('hours.unknown') : inWords ? wording.t(`hours.${edge}`) : clock(at)
+  return capitalised(`${dayText(wording, day)}, ${time}`)
 }

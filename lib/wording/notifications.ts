@@ -1,17 +1,20 @@
 // Notifications answer the question by themselves: who, which lines, the hours and the windows.
 import hash from '@emotion/hash'
-import { unique } from '@/lib/lists'
+import { groupBy, unique } from '@/lib/lists'
 import { isDefault, reminderName, type Message, type Reminder } from '@/lib/reminders/model'
 import type { Revocations } from '@/lib/reminders/news'
 import { dayForUser, disruptsRestOfDay } from '@/lib/reminders/times'
-import type { Filters, Strike } from '@/lib/strikes/model'
-import { stoppagesByDay, type DatedStrike } from '@/lib/strikes/stoppages'
+import type { Strike } from '@/lib/strikes/model'
+import { lanesOf } from '@/lib/strikes/lanes'
+import { servicesOn, type ServiceHours } from '@/lib/strikes/services'
+import { concernOf } from '@/lib/travel/concern'
+import type { Travel } from '@/lib/travel/model'
+import { stoppagesOf } from '@/lib/travel/stoppages'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { dayText } from './dates'
-import { rangeText } from './hours'
-import { placeText, strikeName } from './names'
-import { stoppageSentences, type Sentence } from './stoppages'
+import { hoursText, rangeText } from './hours'
+import { companiesNamed, coverageTitle, placeText, strikeName } from './titles'
 import { capitalised, type Wording } from './wording'
 
 const MAX_LINES = 5
@@ -23,7 +26,11 @@ function message({ t }: Wording, name: string, title: string, lines: string[], s
   return { id: `${name}:${hash(`${title}${body}${strikeId}`)}`, title, body, strikeId }
 }
 
-function withWindows(wording: Wording, { text, segments }: Sentence): string {
+type DatedStrike = { strike: Strike; day: Day }
+
+function withWindows(wording: Wording, strike: Strike, { covers, segments }: ServiceHours): string {
+  const who = `${strikeName(wording, strike)} (${placeText(wording, strike, 2)})`
+  const text = `${coverageTitle(wording, covers, companiesNamed(strike))}: ${who}, ${hoursText(wording, segments)}.`
   const windows = (['guaranteed', 'usual'] as const).flatMap((kind) => {
     const hours = segments
       .filter((segment) => segment.kind === kind)
@@ -34,22 +41,27 @@ function withWindows(wording: Wording, { text, segments }: Sentence): string {
 }
 
 /** A line for each stoppage. Those not on `impliedDay` start with their date. */
-function describe(wording: Wording, dated: DatedStrike[], filters: Filters, impliedDay: Day | null) {
-  const stoppages = stoppagesByDay(dated, filters)
-  const lines = stoppages.flatMap((stoppage) => {
-    const date =
-      stoppage.day === impliedDay ? '' : `${capitalised(dayText(wording, stoppage.day, 'short'))} · `
-    return stoppageSentences(wording, stoppage).map((sentence) => date + withWindows(wording, sentence))
+function describe(wording: Wording, dated: DatedStrike[], filters: Travel, impliedDay: Day | null) {
+  const days = groupBy(dated, ({ day }) => day).sort(([a], [b]) => a.day - b.day)
+  const lines = days.flatMap((group) => {
+    const { day } = group[0]
+    const date = day === impliedDay ? '' : `${capitalised(dayText(wording, day, 'short'))} · `
+    return stoppagesOf(unique(group.map(({ strike }) => strike))).flatMap((stoppage) => {
+      const lanes = concernOf(stoppage, filters, day)?.lanes ?? stoppage.notices.flatMap(lanesOf)
+      return servicesOn(lanes, day).map(
+        (service) => date + withWindows(wording, stoppage.notices[0], service),
+      )
+    })
   })
-  return { lines, strikeId: stoppages[0]!.strikes[0].id }
+  return { lines, strikeId: days[0]![0].strike.id }
 }
 
-const fromNow = (strike: Strike, filters: Filters, now: Instant): DatedStrike => ({
+const fromNow = (strike: Strike, filters: Travel, now: Instant): DatedStrike => ({
   strike,
   day: dayForUser(strike, filters, romeDay(now)),
 })
 
-const describeFromNow = (wording: Wording, strikes: Strike[], filters: Filters, now: Instant) =>
+const describeFromNow = (wording: Wording, strikes: Strike[], filters: Travel, now: Instant) =>
   describe(
     wording,
     strikes.map((strike) => fromNow(strike, filters, now)),
@@ -60,7 +72,7 @@ const describeFromNow = (wording: Wording, strikes: Strike[], filters: Filters, 
 export function reminderMessage(
   wording: Wording,
   due: { reminder: Reminder; strike: Strike }[],
-  filters: Filters,
+  filters: Travel,
   fireAt: Instant,
   deviceDay: Day,
 ): Message {
@@ -85,7 +97,7 @@ export function reminderMessage(
   )
 }
 
-export function lateMessage(wording: Wording, strikes: Strike[], filters: Filters, now: Instant): Message {
+export function lateMessage(wording: Wording, strikes: Strike[], filters: Travel, now: Instant): Message {
   const { lines, strikeId } = describeFromNow(wording, strikes, filters, now)
   return message(wording, 'late', wording.t('notification.late'), lines, strikeId)
 }
@@ -93,7 +105,7 @@ export function lateMessage(wording: Wording, strikes: Strike[], filters: Filter
 export function revocationMessage(
   wording: Wording,
   { revoked, stillOn }: Revocations,
-  filters: Filters,
+  filters: Travel,
   now: Instant,
 ): Message {
   const { t } = wording

@@ -2,10 +2,10 @@
 import { METRO_LINES } from '@/constants/metroLines'
 import { readFeed } from '@/lib/notices'
 import { lanesOf } from '@/lib/strikes/lanes'
-import { MODES } from '@/lib/strikes/model'
 import { segmentsOn } from '@/lib/strikes/timeline'
 import { parseDay, parseMinutes } from '@/lib/time/days'
 import { romeInstant, romeTime } from '@/lib/time/rome'
+import { travelSchema } from '@/lib/travel/model'
 import { endTime } from '@/lib/wording/hours'
 import { toFeed } from '@/scripts/lib/samples'
 
@@ -40,12 +40,9 @@ export const strikeOf = (sample) => strikesOf(sample)[0]
 
 export const lineWithId = (id) => METRO_LINES.find((line) => line.id === id)
 
-export const filtersOf = (filters = {}) => ({
-  regionCodes: ['03'],
-  sectors: [...MODES],
-  followedLineIds: [],
-  ...filters,
-})
+export const travelOf = (travel = {}) => travelSchema.parse({ regionCodes: ['03'], ...travel })
+
+export const filtersOf = travelOf
 
 const MARKS = { risk: '', unknown: '?', guaranteed: '+', usual: '~' }
 
@@ -56,7 +53,7 @@ export const drawn = (segments) =>
 export const hoursOf = (strike, mode = strike.modes[0], day = FRIDAY) =>
   drawn(
     segmentsOn(
-      lanesOf(strike).filter((lane) => lane.modes.includes(mode)),
+      lanesOf(strike).filter((lane) => lane.covers.modes.includes(mode)),
       day,
     ),
   )

@@ -1,6 +1,14 @@
 export const common = {
-  app: { name: 'Italy Strike Calendar' },
-  tabs: { today: 'Heute', upcoming: 'Termine', map: 'Karte', metro: 'U-Bahn', settings: 'Optionen' },
+  app: {
+    name: 'Italy Strike Calendar',
+  },
+  tabs: {
+    today: 'Heute',
+    upcoming: 'Termine',
+    map: 'Karte',
+    metro: 'U-Bahn',
+    settings: 'Optionen',
+  },
   action: {
     retry: 'Erneut versuchen',
     close: 'Schließen',
@@ -12,6 +20,7 @@ export const common = {
     refresh: 'Aktualisieren',
     goHome: 'Zu Heute',
     selected: 'ausgewählt',
+    undo: 'Rückgängig',
   },
   mode: {
     train: 'Züge',
@@ -23,7 +32,11 @@ export const common = {
     taxi: 'Taxis',
     all: 'Alle Verkehrsmittel',
   },
-  network: { urban: 'Stadtverkehr', interurban: 'Überlandverkehr', funicular: 'Standseilbahn' },
+  network: {
+    urban: 'Stadtverkehr',
+    interurban: 'Überlandverkehr',
+    funicular: 'Standseilbahn',
+  },
   date: {
     today: 'Heute',
     tomorrow: 'Morgen',
@@ -32,6 +45,7 @@ export const common = {
     long: 'EEEE, d. MMMM',
     full: 'd. MMMM yyyy',
     italianTime: 'Streikzeiten sind in italienischer Zeit angegeben.',
+    weekday: 'EEE',
   },
   hours: {
     allDay: 'ganztägig',
@@ -44,6 +58,9 @@ export const common = {
     untilDay: 'bis {{day}}, {{time}}',
     leftMinutes: 'noch {{minutes}} Min.',
     leftHours: 'noch {{hours}} Std. {{minutes}} Min.',
+    anyTime: 'jederzeit',
+    partlyUnknown: '{{hours}}; weitere Zeiten unbekannt',
+    leftWholeHours: 'noch {{hours}} Std.',
   },
   error: {
     title: 'Etwas ist schiefgelaufen',

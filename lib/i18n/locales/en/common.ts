@@ -1,6 +1,14 @@
 export const common = {
-  app: { name: 'Italy Strike Calendar' },
-  tabs: { today: 'Today', upcoming: 'Upcoming', map: 'Map', metro: 'Metro', settings: 'Settings' },
+  app: {
+    name: 'Italy Strike Calendar',
+  },
+  tabs: {
+    today: 'Today',
+    upcoming: 'Upcoming',
+    map: 'Map',
+    metro: 'Metro',
+    settings: 'Settings',
+  },
   action: {
     retry: 'Retry',
     close: 'Close',
@@ -12,6 +20,7 @@ export const common = {
     refresh: 'Refresh',
     goHome: 'Go to Today',
     selected: 'selected',
+    undo: 'Undo',
   },
   mode: {
     train: 'Trains',
@@ -23,7 +32,11 @@ export const common = {
     taxi: 'Taxis',
     all: 'All transport',
   },
-  network: { urban: 'urban', interurban: 'interurban', funicular: 'Funicular' },
+  network: {
+    urban: 'urban',
+    interurban: 'interurban',
+    funicular: 'Funicular',
+  },
   date: {
     today: 'Today',
     tomorrow: 'Tomorrow',
@@ -32,6 +45,7 @@ export const common = {
     long: 'EEEE d MMMM',
     full: 'd MMMM yyyy',
     italianTime: 'Strike hours are in Italian time.',
+    weekday: 'EEE',
   },
   hours: {
     allDay: 'all day',
@@ -44,6 +58,9 @@ export const common = {
     untilDay: 'until {{day}}, {{time}}',
     leftMinutes: '{{minutes}} min left',
     leftHours: '{{hours}} h {{minutes}} min left',
+    anyTime: 'at any time',
+    partlyUnknown: '{{hours}}; other hours unknown',
+    leftWholeHours: '{{hours}} h left',
   },
   error: {
     title: 'Something went wrong',

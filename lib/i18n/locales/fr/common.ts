@@ -1,6 +1,14 @@
 export const common = {
-  app: { name: 'Italy Strike Calendar' },
-  tabs: { today: 'Aujourd’hui', upcoming: 'À venir', map: 'Carte', metro: 'Métro', settings: 'Réglages' },
+  app: {
+    name: 'Italy Strike Calendar',
+  },
+  tabs: {
+    today: 'Aujourd’hui',
+    upcoming: 'À venir',
+    map: 'Carte',
+    metro: 'Métro',
+    settings: 'Réglages',
+  },
   action: {
     retry: 'Réessayer',
     close: 'Fermer',
@@ -12,6 +20,7 @@ export const common = {
     refresh: 'Actualiser',
     goHome: 'Aller à Aujourd’hui',
     selected: 'sélectionné',
+    undo: 'Annuler',
   },
   mode: {
     train: 'Trains',
@@ -23,7 +32,11 @@ export const common = {
     taxi: 'Taxis',
     all: 'Tous les transports',
   },
-  network: { urban: 'urbain', interurban: 'interurbain', funicular: 'Funiculaire' },
+  network: {
+    urban: 'urbain',
+    interurban: 'interurbain',
+    funicular: 'Funiculaire',
+  },
   date: {
     today: 'Aujourd’hui',
     tomorrow: 'Demain',
@@ -32,6 +45,7 @@ export const common = {
     long: 'EEEE d MMMM',
     full: 'd MMMM yyyy',
     italianTime: 'Les horaires de grève sont à l’heure italienne.',
+    weekday: 'EEE',
   },
   hours: {
     allDay: 'toute la journée',
@@ -44,6 +58,9 @@ export const common = {
     untilDay: 'jusqu’au {{day}} à {{time}}',
     leftMinutes: 'encore {{minutes}} min',
     leftHours: 'encore {{hours}} h {{minutes}} min',
+    anyTime: 'à toute heure',
+    partlyUnknown: '{{hours}} ; autres horaires inconnus',
+    leftWholeHours: 'encore {{hours}} h',
   },
   error: {
     title: 'Un problème est survenu',

@@ -8,11 +8,16 @@ export const strike = {
     postponed: 'Reportée',
     ended: 'Terminée',
     shortNotice: 'Préavis court',
-    notices_one: '{{count}} préavis',
-    notices_other: '{{count}} préavis',
-    hoursDiffer: 'Les horaires varient selon le service.',
+    hoursDiffer: 'D’autres services ont d’autres horaires.',
+    except: 'Sauf : {{what}}.',
+    flightsAt: 'vols de et vers {{places}}',
   },
-  scope: { national: 'Nationale', regional: 'Régionale', provincial: 'Provinciale', local: 'Locale' },
+  scope: {
+    national: 'Nationale',
+    regional: 'Régionale',
+    provincial: 'Provinciale',
+    local: 'Locale',
+  },
   detail: {
     start: 'Début',
     end: 'Fin',
@@ -20,15 +25,23 @@ export const strike = {
     hours: 'Quand le service est menacé',
     revokedHours: 'Horaires qui étaient prévus',
     revokedNote: 'Ce préavis a été annulé ou reporté.',
-    stillOn: 'Un autre préavis maintient ce service en grève.',
+    stillOn: 'Une autre grève touche toujours ce service.',
     excluded: 'Non concernés',
     text: 'Le texte du préavis',
     openNotice: 'Ouvrir le préavis officiel',
     operatorSite: 'Site web : {{operator}}',
-    otherNotices: 'Autres préavis pour cette grève',
     disclaimer:
       'Cette app est indépendante et montre les grèves annoncées, pas le trafic en direct. Vérifiez auprès de l’opérateur avant de partir.',
     notFound: 'Cette grève n’est pas dans le calendrier enregistré.',
+    showOther: 'Voir cette grève',
+    otherServices: 'Autres services dans cette grève',
+    unread: 'Une partie du préavis n’a pas été comprise et n’a pas été appliquée :',
+    notices: 'Préavis de cette grève',
+    unfollow: 'Ne plus suivre {{name}}',
+    following: 'Vous suivez {{name}} : son état est dans Aujourd’hui.',
+    mute: 'Je ne l’utilise pas',
+    muted:
+      'Les grèves de {{name}} restent listées, mais ne mettent plus Aujourd’hui en rouge et n’envoient plus de rappels.',
   },
   timeline: {
     risk: 'service menacé',
@@ -44,8 +57,9 @@ export const strike = {
     trainNote:
       'Les plages valent pour les trains régionaux. Les grandes lignes ont des listes de trains garantis.',
     listNote: 'Pas de plages : l’opérateur publie une liste de services garantis.',
-    weakNote: 'Les plages {{hours}} ont été signalées, sans confirmation.',
+    weakNote: 'Plages signalées, non confirmées : {{hours}}.',
     localNote:
-      'Chaque opérateur local a ses propres plages garanties. Suivez une ligne de métro pour les voir.',
+      'Chaque opérateur local a ses propres plages garanties. Ajoutez votre ville ou suivez un opérateur pour les voir.',
+    unreadNote: 'Les plages habituelles sont {{hours}}, mais cette grève peut empiéter dessus.',
   },
 }

@@ -1,6 +1,14 @@
 export const common = {
-  app: { name: 'Italy Strike Calendar' },
-  tabs: { today: 'Oggi', upcoming: 'Prossimi', map: 'Mappa', metro: 'Metro', settings: 'Opzioni' },
+  app: {
+    name: 'Italy Strike Calendar',
+  },
+  tabs: {
+    today: 'Oggi',
+    upcoming: 'Prossimi',
+    map: 'Mappa',
+    metro: 'Metro',
+    settings: 'Opzioni',
+  },
   action: {
     retry: 'Riprova',
     close: 'Chiudi',
@@ -12,6 +20,7 @@ export const common = {
     refresh: 'Aggiorna',
     goHome: 'Vai a Oggi',
     selected: 'selezionato',
+    undo: 'Annulla',
   },
   mode: {
     train: 'Treni',
@@ -23,7 +32,11 @@ export const common = {
     taxi: 'Taxi',
     all: 'Tutti i trasporti',
   },
-  network: { urban: 'urbano', interurban: 'extraurbano', funicular: 'Funicolare' },
+  network: {
+    urban: 'urbano',
+    interurban: 'extraurbano',
+    funicular: 'Funicolare',
+  },
   date: {
     today: 'Oggi',
     tomorrow: 'Domani',
@@ -32,6 +45,7 @@ export const common = {
     long: 'EEEE d MMMM',
     full: 'd MMMM yyyy',
     italianTime: 'Gli orari degli scioperi sono in ora italiana.',
+    weekday: 'EEE',
   },
   hours: {
     allDay: 'tutto il giorno',
@@ -44,6 +58,9 @@ export const common = {
     untilDay: 'fino a {{day}}, ore {{time}}',
     leftMinutes: 'ancora {{minutes}} min',
     leftHours: 'ancora {{hours}} h {{minutes}} min',
+    anyTime: 'a qualsiasi ora',
+    partlyUnknown: '{{hours}}; altri orari non noti',
+    leftWholeHours: 'ancora {{hours}} h',
   },
   error: {
     title: 'Qualcosa è andato storto',

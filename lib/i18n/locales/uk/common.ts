@@ -1,6 +1,14 @@
 export const common = {
-  app: { name: 'Italy Strike Calendar' },
-  tabs: { today: 'Сьогодні', upcoming: 'Майбутні', map: 'Мапа', metro: 'Метро', settings: 'Опції' },
+  app: {
+    name: 'Italy Strike Calendar',
+  },
+  tabs: {
+    today: 'Сьогодні',
+    upcoming: 'Майбутні',
+    map: 'Мапа',
+    metro: 'Метро',
+    settings: 'Опції',
+  },
   action: {
     retry: 'Повторити',
     close: 'Закрити',
@@ -12,6 +20,7 @@ export const common = {
     refresh: 'Оновити',
     goHome: 'До «Сьогодні»',
     selected: 'вибрано',
+    undo: 'Скасувати',
   },
   mode: {
     train: 'Потяги',
@@ -23,7 +32,11 @@ export const common = {
     taxi: 'Таксі',
     all: 'Увесь транспорт',
   },
-  network: { urban: 'міські', interurban: 'міжміські', funicular: 'Фунікулер' },
+  network: {
+    urban: 'міські',
+    interurban: 'міжміські',
+    funicular: 'Фунікулер',
+  },
   date: {
     today: 'Сьогодні',
     tomorrow: 'Завтра',
@@ -32,6 +45,7 @@ export const common = {
     long: 'EEEE, d MMMM',
     full: 'd MMMM yyyy',
     italianTime: 'Години страйків подано за італійським часом.',
+    weekday: 'EEE',
   },
   hours: {
     allDay: 'увесь день',
@@ -44,6 +58,9 @@ export const common = {
     untilDay: 'до {{time}} ({{day}})',
     leftMinutes: 'ще {{minutes}} хв',
     leftHours: 'ще {{hours}} год {{minutes}} хв',
+    anyTime: 'будь-коли',
+    partlyUnknown: '{{hours}}; інші години невідомі',
+    leftWholeHours: 'ще {{hours}} год',
   },
   error: {
     title: 'Щось пішло не так',

@@ -1,0 +1,16 @@
+import { Button } from '@/components/ui/Button'
+import type { Operator } from '@/constants/operators'
+import { useWording } from '@/lib/hooks/useWording'
+import { openWebsite } from '@/lib/platform/links'
+
+export function OperatorLink({ operator: { name, website } }: { operator: Operator }) {
+  const { t } = useWording()
+  if (!website) return null
+  return (
+    <Button
+      label={t('detail.operatorSite', { operator: name })}
+      icon="link"
+      onPress={() => openWebsite(website)}
+    />
+  )
+}

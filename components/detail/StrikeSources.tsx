@@ -1,0 +1,62 @@
+import { View } from 'react-native'
+import { Button } from '@/components/ui/Button'
+import { Card, CardBody } from '@/components/ui/Card'
+import { layout } from '@/components/ui/layout'
+import { Quote } from '@/components/ui/Note'
+import { Tag } from '@/components/ui/Tag'
+import { Text } from '@/components/ui/Text'
+import { operatorsWithIds } from '@/constants/operators'
+import { useWording } from '@/lib/hooks/useWording'
+import { openNotice } from '@/lib/platform/links'
+import type { Strike } from '@/lib/strikes/model'
+import { allNotices, type Stoppage } from '@/lib/travel/stoppages'
+import { OperatorLink } from './OperatorLink'
+
+function Notice({ notice, isOneOfMany }: { notice: Strike; isOneOfMany: boolean }) {
+  const { t } = useWording()
+  const { id, unions, companyName, status, noticeText, noticeUrl } = notice
+  const name = unions || companyName
+  return (
+    <CardBody>
+      {isOneOfMany && (
+        <View style={layout.wrap}>
+          <Text variant="row" struck={status !== 'scheduled'} style={layout.shrink}>
+            {name}
+          </Text>
+          {status !== 'scheduled' && <Tag label={t(`strike.${status}`)} tone="grey" icon="revoked" />}
+        </View>
+      )}
+      {noticeText !== '' && <Quote>{noticeText}</Quote>}
+      {noticeUrl && (
+        <Button
+          label={t('detail.openNotice')}
+          spokenLabel={isOneOfMany ? `${t('detail.openNotice')}: ${name}` : undefined}
+          icon="notice"
+          onPress={() => openNotice({ id, noticeUrl })}
+          primary={!isOneOfMany}
+        />
+      )}
+    </CardBody>
+  )
+}
+
+/** Every notice of a stoppage in its own words, each one tap from its official page. */
+export function StrikeSources({ stoppage }: { stoppage: Stoppage }) {
+  const { t } = useWording()
+  const notices = allNotices(stoppage)
+  const isOneOfMany = notices.length > 1
+  return (
+    <>
+      {notices.some(({ noticeText, noticeUrl }) => isOneOfMany || noticeText || noticeUrl) && (
+        <Card title={t(isOneOfMany ? 'detail.notices' : 'detail.text')} icon="notice">
+          {notices.map((notice) => (
+            <Notice key={notice.id} notice={notice} isOneOfMany={isOneOfMany} />
+          ))}
+        </Card>
+      )}
+      {operatorsWithIds(stoppage.notices[0].operatorIds).map((operator) => (
+        <OperatorLink key={operator.id} operator={operator} />
+      ))}
+    </>
+  )
+}

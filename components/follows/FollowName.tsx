@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native'
+import { IconTile } from '@/components/ui/Row'
+import { Text } from '@/components/ui/Text'
+import { LineBadge } from '@/components/widgets/LineBadge'
+import { linesWithIds } from '@/constants/metroLines'
+import { space } from '@/constants/theme'
+import { useWording } from '@/lib/hooks/useWording'
+import type { Follow } from '@/lib/travel/follows'
+import { operatorOf } from '@/lib/wording/follows'
+import { cityOf } from '@/lib/wording/titles'
+
+/** A line's badge and city, or an operator's icon and name. */
+export function FollowName({ follow, large }: { follow: Follow; large?: boolean }) {
+  const wording = useWording()
+  const [line] = follow.kind === 'line' ? linesWithIds([follow.id]) : []
+  const operator = operatorOf(follow)
+  const names = line ? [cityOf(wording, line), ...(large ? [operator.name] : [])] : [operator.name]
+  return (
+    <View style={styles.name}>
+      {line ? <LineBadge line={line} /> : <IconTile name={operator.modes[0]!} />}
+      <Text variant={large ? 'title' : 'row'} heading={large ? 2 : undefined} style={styles.text}>
+        {names.join(' · ')}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  name: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.small },
+  text: { flexShrink: 1 },
+})

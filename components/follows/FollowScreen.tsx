@@ -1,0 +1,120 @@
+import { useCallback } from 'react'
+import { View } from 'react-native'
+import { NotFound } from '@/components/detail/NotFound'
+import { OperatorLink } from '@/components/detail/OperatorLink'
+import { DayTimeline } from '@/components/timeline/DayTimeline'
+import { Card, CardBody, SectionLabel } from '@/components/ui/Card'
+import { layout } from '@/components/ui/layout'
+import { Footnote } from '@/components/ui/Note'
+import { Row } from '@/components/ui/Row'
+import { ModalScreen } from '@/components/ui/Screen'
+import { Text } from '@/components/ui/Text'
+import { Toggle } from '@/components/ui/Toggle'
+import { DoubtNote, ItalianTimeNote, NoData } from '@/components/widgets/DataNotes'
+import { StrikeRow } from '@/components/widgets/StrikeRow'
+import { colours } from '@/constants/theme'
+import { comingStrikes, usualWindowsOf, type FollowCard } from '@/lib/answers/follows'
+import { useAnswer, useFollowCard } from '@/lib/hooks/useAnswer'
+import { usePreferences } from '@/lib/hooks/usePreferences'
+import { useWording } from '@/lib/hooks/useWording'
+import { toggleFilter } from '@/lib/storage/preferences'
+import { followInterest, type Follow } from '@/lib/travel/follows'
+import { dayName } from '@/lib/wording/dates'
+import { operatorOf } from '@/lib/wording/follows'
+import { operatorGloss } from '@/lib/wording/glosses'
+import { coverageTitle, linesText } from '@/lib/wording/titles'
+import { capitalised } from '@/lib/wording/wording'
+import { FollowName } from './FollowName'
+import { StatusReason, StatusTag } from './FollowStatus'
+import { UsualWindows } from './UsualWindows'
+
+function ComingStrikes({ card: { follow, day } }: { card: FollowCard }) {
+  const wording = useWording()
+  const { t } = wording
+  const coming = useAnswer(
+    useCallback(
+      ({ strikes, travel, trust, now }) => trust && comingStrikes(follow, strikes, travel, now),
+      [follow],
+    ),
+  )
+  if (!coming) return <NoData />
+  return (
+    <>
+      {coming.map(({ card, lastDay }) => (
+        <StrikeRow
+          key={card.key}
+          card={card}
+          date={[card.day, ...(lastDay > card.day ? [lastDay] : [])]
+            .map((one) => dayName(wording, one, day, 'long'))
+            .join(' – ')}
+        />
+      ))}
+      <Footnote>
+        {[coming.length === 0 && t('line.noStrikes'), t('line.moreMayCome')].filter(Boolean).join(' ')}
+      </Footnote>
+    </>
+  )
+}
+
+function StatusNow({ card }: { card: FollowCard }) {
+  const wording = useWording()
+  const { follow, day, services, departures } = card
+  return (
+    <CardBody>
+      <View style={layout.wrap}>
+        <StatusTag card={card} />
+      </View>
+      <StatusReason card={card} />
+      {services.map(({ covers, segments }, index) => (
+        <View key={index} style={layout.stack}>
+          {services.length > 1 && (
+            <Text variant="row" colour={colours.accent}>
+              {coverageTitle(wording, covers, [operatorOf(follow).name])}
+            </Text>
+          )}
+          <DayTimeline day={day} segments={segments} marks={departures} />
+        </View>
+      ))}
+      <ItalianTimeNote />
+    </CardBody>
+  )
+}
+
+/** The screen of a line or an operator. */
+export function FollowScreen(follow: Follow) {
+  const wording = useWording()
+  const { t } = wording
+  const preferences = usePreferences()
+  const card = useFollowCard(follow)
+  const interest = followInterest(follow, preferences)
+  if (!card || !interest) return <NotFound text={t('line.notFound')} />
+  const { line } = interest
+  const operator = operatorOf(follow)
+  const list = line ? 'followedLineIds' : 'followedOperatorIds'
+  return (
+    <ModalScreen>
+      <FollowName follow={follow} large />
+      <Footnote>{line ? line.termini.join(' – ') : capitalised(operatorGloss(wording, operator))}</Footnote>
+      <DoubtNote />
+      <Card>
+        <StatusNow card={card} />
+        <Row
+          title={t('line.following')}
+          control={
+            <Toggle
+              label={t('line.follow', { line: line ? linesText(wording, [line]) : operator.name })}
+              value={preferences[list].includes(follow.id)}
+              onChange={() => toggleFilter(list, follow.id)}
+              testID={`${follow.kind}-toggle-${follow.id}`}
+            />
+          }
+        />
+      </Card>
+      <UsualWindows windows={usualWindowsOf(interest)} mainline={Boolean(operator.mainline)} />
+      <SectionLabel>{t('line.strikes')}</SectionLabel>
+      <ComingStrikes card={card} />
+      <OperatorLink operator={operator} />
+      <Footnote>{t('detail.disclaimer')}</Footnote>
+    </ModalScreen>
+  )
+}

@@ -1,0 +1,150 @@
+// What a stoppage's own screen says.
+import { isFollowable, operatorsWithIds } from '@/constants/operators'
+import { unique, without } from '@/lib/lists'
+import { companyName } from '@/lib/strikes/companies'
+import { dayRuns, type DayRun } from '@/lib/strikes/dayRuns'
+import { lanesExtent } from '@/lib/strikes/laneDays'
+import { lanesOf, modesOf, narrowed, type Lane } from '@/lib/strikes/lanes'
+import { MODES, type Mode, type Span, type Strike, type Target } from '@/lib/strikes/model'
+import { isShortNotice } from '@/lib/strikes/notices'
+import { holdsServices } from '@/lib/strikes/services'
+import { lastEnd } from '@/lib/strikes/spans'
+import type { Day, Instant } from '@/lib/time/days'
+import { romeDay } from '@/lib/time/rome'
+import { concernOf, type Miss } from '@/lib/travel/concern'
+import { madeByAll } from '@/lib/travel/exclusions'
+import type { Travel } from '@/lib/travel/model'
+import { keptOnBy } from '@/lib/travel/overlaps'
+import { inLeadOrder } from '@/lib/travel/serviceOrder'
+import { isScheduled, type Stoppage } from '@/lib/travel/stoppages'
+import { windowNotesOf, type WindowNote } from './windowNotes'
+
+export type Timeline = { modes: Mode[]; runs: DayRun[]; goesOnUntil: Day | null; notes: WindowNote[] }
+
+/** An edge of a strike. Hours that nobody published have no time. */
+export type Bound = { day: Day; at: Instant | null; inWords: boolean }
+
+export type StoppageAnswer = {
+  /** The notice that gives its name and place. */
+  notice: Strike
+  status: Strike['status'] | 'ended'
+  /** Null when it is the user's own, or when their filters hide it. */
+  miss: Miss | null
+  modes: Mode[]
+  /** It stops a trip or something followed. */
+  isFollowed: boolean
+  isShortNotice: boolean
+  limitedTo: string | null
+  /** The user's own services, or all of them where it has none of theirs. */
+  own: Timeline
+  others: Timeline | null
+  start: Bound
+  end: Bound
+  /** What every notice excludes. */
+  excluded: { modes: Mode[]; targets: Target[]; quotes: string[] }
+  /** The notices' words that were not understood. */
+  unread: string[]
+  /** A notice of another strike that stops the same service, when this one is called off. */
+  keptOnBy: string | null
+  followableIds: string[]
+  /** The names that "Not my transport" mutes. None for a general or sector-wide strike. */
+  mutableNames: string[]
+}
+
+function timelineOf(lanes: Lane[], today: Day): Timeline {
+  const { runs, goesOnUntil } = dayRuns(lanes, today)
+  return { modes: modesOf(lanes), runs, goesOnUntil, notes: windowNotesOf(lanes, runs) }
+}
+
+/** What is left of some lanes once the user's own are taken out. */
+const besides = (all: Lane[], own: Lane[]) =>
+  all.flatMap((lane) => {
+    const isOwn = (mode: Mode) =>
+      own.some(
+        ({ service, covers }) =>
+          service === lane.service &&
+          covers.modes.includes(mode) &&
+          holdsServices(covers, lane.covers, mode) &&
+          covers.provinceCodes.join() === lane.covers.provinceCodes.join(),
+      )
+    const modes = lane.covers.modes.filter((mode) => !isOwn(mode))
+    return modes.length > 0 ? narrowed(lane, { modes }) : []
+  })
+
+function boundsOf(lanes: Lane[], notice: Strike): Pick<StoppageAnswer, 'start' | 'end'> {
+  const spans = lanes.flatMap(({ service }) => service.spans)
+  const { start, end } =
+    spans.length > 0
+      ? lanesExtent(lanes)
+      : { start: Date.parse(notice.startAt), end: Date.parse(notice.endAt) }
+  const bound = (day: Day, at: Instant, atEdge: Span[], inWords: (span: Span) => boolean): Bound => ({
+    day,
+    at: atEdge.length === 0 || atEdge.some(({ known }) => known) ? at : null,
+    inWords: atEdge.some(inWords),
+  })
+  return {
+    start: bound(
+      romeDay(start),
+      start,
+      spans.filter((span) => span.start === start),
+      (span) => span.fromServiceStart,
+    ),
+    end: bound(
+      romeDay(end - 1),
+      end,
+      spans.filter((span) => lastEnd(span) === end),
+      (span) => span.toServiceEnd,
+    ),
+  }
+}
+
+function excludedBy({ notices }: Stoppage): StoppageAnswer['excluded'] {
+  const [first] = notices
+  const struck = notices.flatMap(({ modes }) => modes)
+  const stopping = notices.filter(({ modes }) => modes.length > 0)
+  const modes = first.sector === 'general' ? without(MODES, struck) : []
+  const targets = madeByAll(first.exclusions, stopping)
+  // The words are quoted only where no other notice takes back some of them.
+  const holdsWhole = ({ modes: own, exclusions }: Strike) =>
+    struck.every((mode) => own.includes(mode)) && exclusions.length === targets.length
+  const quotes = notices.every(({ exclusionText }) => exclusionText) ? notices.filter(holdsWhole) : []
+  return { modes, targets, quotes: unique(quotes.map(({ exclusionText }) => exclusionText!)) }
+}
+
+export function answerStoppage(
+  stoppage: Stoppage,
+  strikes: readonly Strike[],
+  travel: Travel,
+  now: Instant,
+): StoppageAnswer {
+  const { notices } = stoppage
+  const today = romeDay(now)
+  const concern = concernOf(stoppage, travel)
+  const all = inLeadOrder(notices.flatMap(lanesOf), { ...travel, regionCodes: [], towns: [] })
+  const own = concern?.lanes ?? all
+  const rest = besides(all, own)
+  const notice = own[0]?.strike ?? notices[0]
+  const { start, end } = boundsOf(own, notice)
+  const hasEnded = now >= (own.length > 0 ? lanesExtent(own).end : Date.parse(notice.endAt))
+  const companies = notice.sectorWide ? [] : notices.flatMap((one) => one.companies)
+  return {
+    notice,
+    status: isScheduled(stoppage) && hasEnded ? 'ended' : stoppage.status,
+    miss: concern ? concern.miss : notice.indirect ? 'indirect' : null,
+    modes: modesOf([...own, ...all]),
+    isFollowed: concern?.isFollowed ?? false,
+    isShortNotice: notices.every(isShortNotice),
+    limitedTo: notices.every(({ limitedTo }) => limitedTo) ? notice.limitedTo : null,
+    own: timelineOf(own, today),
+    others: rest.length > 0 ? timelineOf(rest, today) : null,
+    start,
+    end,
+    excluded: excludedBy(stoppage),
+    unread: unique(notices.flatMap(({ unreadText }) => unreadText ?? [])),
+    keptOnBy: isScheduled(stoppage) ? null : (keptOnBy(stoppage, strikes, travel)[0]?.notices[0].id ?? null),
+    followableIds: operatorsWithIds(unique(notices.flatMap(({ operatorIds }) => operatorIds)))
+      .filter(isFollowable)
+      .map(({ id }) => id),
+    mutableNames: unique(companies.map(companyName)),
+  }
+}

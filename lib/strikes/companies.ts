@@ -1,0 +1,26 @@
+import { operatorWithId, type Operator } from '@/constants/operators'
+import { memoByKey } from '@/lib/memo'
+import type { Strike } from './model'
+import { companyKey as spellingKey } from './operatorCalled'
+
+export type Company = Strike['companies'][number]
+
+export const asCompany = ({ id, name }: Operator): Company => ({ name, operatorId: id })
+
+/** The table's name for a company that it has, since the calendar spells each in many ways. */
+export const companyName = ({ name, operatorId }: Company): string =>
+  operatorWithId(operatorId ?? '')?.name ?? name
+
+/** Equal for two spellings of one name. */
+export const nameKey = memoByKey(spellingKey)
+
+export const companyKey = (company: Company): string => nameKey(companyName(company))
+
+export const isAmong = (company: Company, companies: readonly Company[]): boolean =>
+  companies.some((other) => companyKey(other) === companyKey(company))
+
+/** Track staff and air traffic control stop every company that depends on them. */
+export function stopsOthers({ operatorId }: Company): boolean {
+  const role = operatorWithId(operatorId ?? '')?.role
+  return role === 'track' || role === 'airControl'
+}

@@ -1,0 +1,28 @@
+// The days on which lanes strike.
+import type { Day } from '@/lib/time/days'
+import { romeDay, romeInstant } from '@/lib/time/rome'
+import type { Lane } from './lanes'
+import { dayInterval, extentOf, lastEnd, occurrences, type Interval } from './spans'
+
+export const strikesOnDay = ({ strike, service }: Lane, day: Day): boolean =>
+  strike.firstDay <= day &&
+  day <= strike.lastDay &&
+  (strike.firstDay === strike.lastDay || occurrences(service.spans, dayInterval(day)).length > 0)
+
+export const lanesOn = (lanes: readonly Lane[], day: Day): Lane[] =>
+  lanes.filter((lane) => strikesOnDay(lane, day))
+
+export const lanesExtent = (lanes: readonly Lane[]): Interval =>
+  extentOf(lanes.flatMap((lane) => lane.service.spans))
+
+/** The first day from `first` on which some lanes strike, or Infinity. */
+export function nextDayOf(lanes: readonly Lane[], first: Day): Day {
+  const start = romeInstant(first)
+  let day = Infinity
+  for (const lane of lanes) {
+    for (const span of lane.service.spans) {
+      if (lastEnd(span) > start) day = Math.min(day, Math.max(romeDay(span.start), first))
+    }
+  }
+  return day
+}

@@ -1,0 +1,99 @@
+// How one service stands at a moment of a strike day, and what comes next.
+import type { Instant } from '@/lib/time/days'
+import { romeDay, romeInstant, romeMinutes } from '@/lib/time/rome'
+import { lanesExtent } from './laneDays'
+import type { Lane } from './lanes'
+import type { ServiceDay } from './services'
+import { dayInterval } from './spans'
+import { isWindow, segmentsIn, segmentsOn, type Segment } from './timeline'
+
+/** A moment that is shown in words when the notice says "start" or "end of service". */
+export type Edge = { at: Instant; inWords: boolean }
+
+export type Outlook = {
+  phase: 'notBegun' | 'atRisk' | 'hoursUnknown' | 'guaranteed' | 'usual' | 'ended'
+  /** When the phase ends, or when the strike did. */
+  until: Edge
+  /** What follows the phase today, or adjoins it after midnight. */
+  ahead: Segment[]
+  /** The current or next unbroken stretch of strike. An edge that nobody published is null. */
+  start: Edge | null
+  end: Edge | null
+  /** Today's current or next window. */
+  window: Segment | null
+}
+
+const DAYS_FOLLOWED = 7
+const PHASES = { risk: 'atRisk', unknown: 'hoursUnknown', guaranteed: 'guaranteed', usual: 'usual' } as const
+
+const adjoins = (before: Segment, after: Segment) => before.end === after.start && !before.toServiceEnd
+const endOf = ({ end, toServiceEnd }: Segment): Edge => ({ at: end, inWords: toServiceEnd })
+
+/** Today's segments, between those of the days around that run into them. */
+function around({ lanes, segments }: ServiceDay, now: Instant): Segment[] {
+  const day = romeDay(now)
+  const { start, end } = dayInterval(day)
+  return [
+    ...(segments[0]!.start === start ? segmentsIn(lanes, dayInterval(day - DAYS_FOLLOWED, day - 1)) : []),
+    ...segments,
+    ...(segments.at(-1)!.end === end ? segmentsIn(lanes, dayInterval(day + 1, day + DAYS_FOLLOWED)) : []),
+  ]
+}
+
+function lastJoined(all: Segment[], from: number, alike: (next: Segment) => boolean = () => true): number {
+  let last = from
+  while (all[last + 1] && adjoins(all[last]!, all[last + 1]!) && alike(all[last + 1]!)) last++
+  return last
+}
+
+function firstJoined(all: Segment[], from: number): number {
+  let first = from
+  while (first > 0 && adjoins(all[first - 1]!, all[first]!)) first--
+  return first
+}
+
+/** A usual window is drawn over unknown hours too, where its edges are not the strike's. */
+const isPublished = (lanes: Lane[], segment: Segment) =>
+  segment.kind !== 'unknown' &&
+  (segment.kind !== 'usual' || lanes.every(({ service }) => service.spans.every((span) => span.known)))
+
+export function outlookOf(service: ServiceDay, now: Instant): Outlook {
+  const { lanes, segments } = service
+  const next = segments.find((segment) => segment.end > now)
+  if (!next) {
+    const until = endOf(segments.at(-1)!)
+    return { phase: 'ended', until, ahead: [], start: null, end: until, window: null }
+  }
+  const day = romeDay(now)
+  const extent = lanesExtent(lanes)
+  const all = around(service, now)
+  const index = all.indexOf(next)
+  const first = all[firstJoined(all, index)]!
+  const last = all[lastJoined(all, index)]!
+  // A strike longer than the days followed goes on to its own edges.
+  const startAt = first.start <= romeInstant(day - DAYS_FOLLOWED) ? extent.start : first.start
+  const endEdge = (segment: Segment) =>
+    segment.end >= romeInstant(day + DAYS_FOLLOWED + 1) ? { at: extent.end, inWords: false } : endOf(segment)
+
+  const hasBegun = next.start <= now
+  const phaseEnd = hasBegun ? lastJoined(all, index, (other) => other.kind === next.kind) : index - 1
+  const shown = Math.max(all.indexOf(segments.at(-1)!), Math.min(lastJoined(all, index), phaseEnd + 1))
+  return {
+    phase: hasBegun ? PHASES[next.kind] : 'notBegun',
+    until: hasBegun ? endEdge(all[phaseEnd]!) : { at: next.start, inWords: false },
+    ahead: all.slice(phaseEnd + 1, shown + 1),
+    start: isPublished(lanes, first)
+      ? { at: startAt, inWords: first.fromServiceStart && first.kind !== 'usual' }
+      : null,
+    end: isPublished(lanes, last) ? endEdge(last) : null,
+    window: segments.find((segment) => isWindow(segment) && segment.end > now) ?? null,
+  }
+}
+
+/** The last trains of a day run until about this time on the next. */
+const NIGHT_ENDS = 3 * 60
+
+/** Whether yesterday's strike ran to the end of service, which may not have come yet. */
+export const lingers = (lanes: readonly Lane[], now: Instant): boolean =>
+  romeMinutes(now) < NIGHT_ENDS &&
+  lanes.some((lane) => segmentsOn([lane], romeDay(now) - 1).at(-1)?.toServiceEnd)

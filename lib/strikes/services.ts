@@ -1,0 +1,87 @@
+// A day's hours, service by service. They are joined across the notices of one service, never across services.
+import { groupBy, type Group } from '@/lib/lists'
+import type { Day } from '@/lib/time/days'
+import { holdsArea, type Codes } from './area'
+import { isAmong, stopsOthers } from './companies'
+import { lanesOn } from './laneDays'
+import type { Coverage, Lane } from './lanes'
+import type { Mode } from './model'
+import { segmentsOn, shapeOf, type Segment } from './timeline'
+
+/** Services that share their hours on a day, as plain data. */
+export type ServiceHours = { covers: Group<Coverage>; segments: Segment[] }
+
+/** `lanes` are what the hours were joined from, those of other days included. */
+export type ServiceDay = ServiceHours & { lanes: Lane[] }
+
+export const plainHours = ({ covers, segments }: ServiceDay): ServiceHours => ({ covers, segments })
+
+const areaOf = ({ covers, strike }: Lane): Codes => (covers.regionCodes.length > 0 ? covers : strike)
+
+/** An empty list puts no limit. */
+const holdsAll = (outer: string[] = [], inner: string[] = []) =>
+  outer.length === 0 || (inner.length > 0 && inner.every((item) => outer.includes(item)))
+
+/** Whether some hours are for all the companies, lines and networks of others, wherever they are. */
+export function holdsServices(outer: Coverage, inner: Coverage, mode: Mode): boolean {
+  const holdsCompanies =
+    outer.companies.length === 0 ||
+    outer.companies.some(stopsOthers) ||
+    (inner.companies.length > 0 && inner.companies.every((company) => isAmong(company, outer.companies)))
+  const network = inner.network ?? (mode === 'metro' ? 'urban' : null)
+  return holdsCompanies && holdsAll(outer.lineIds, inner.lineIds) && (outer.network ?? network) === network
+}
+
+export const holdsLane = (outer: Lane, inner: Lane, mode: Mode): boolean =>
+  outer.covers.modes.includes(mode) &&
+  outer.strike.indirect === inner.strike.indirect &&
+  holdsServices(outer.covers, inner.covers, mode) &&
+  holdsAll(outer.covers.airportCodes, inner.covers.airportCodes) &&
+  holdsAll(outer.covers.townNames, inner.covers.townNames) &&
+  holdsArea(areaOf(outer), areaOf(inner))
+
+/** How narrowly a lane is aimed. The narrower of two lanes of one notice overrules the wider. */
+export const narrowness = ({ service, covers }: Lane): number =>
+  (service.lineIds.length > 0 ? 32 : 0) +
+  (service.operatorIds.length > 0 ? 16 : 0) +
+  (service.regionCodes.length > 0 ? 8 : 0) +
+  (service.network ? 4 : 0) +
+  (covers.companies.length > 0 ? 2 : 0) +
+  (covers.regionCodes.length > 0 ? 1 : 0)
+
+/** A lane, and what each other notice says about all of it. */
+function joined(lane: Lane, mode: Mode, notices: Group<Lane>[]): Lane[] {
+  const others = notices.flatMap((lanes) => {
+    if (lanes[0].strike === lane.strike) return []
+    const holding = lanes.filter((other) => holdsLane(other, lane, mode))
+    const narrowest = Math.max(...holding.map(narrowness))
+    return holding.filter((other) => narrowness(other) === narrowest)
+  })
+  return [lane, ...others]
+}
+
+const identityOf = ({ covers, strike, usual }: Lane) =>
+  JSON.stringify([covers, strike.regionCodes, strike.provinceCodes, usual?.hours])
+
+/** The services of some lanes on a day, in their order. `context` holds every lane that may add to their hours. */
+export function servicesOn(lanes: readonly Lane[], day: Day, context = lanes): ServiceDay[] {
+  const notices = groupBy(context, ({ strike }) => strike.id)
+  // Each union's notice repeats the others' lanes, which need joining only once.
+  const distinct = groupBy(lanesOn(lanes, day), identityOf).flatMap((alike) =>
+    alike.filter(({ strike }) => strike === alike[0].strike),
+  )
+  const parts = distinct.flatMap((lane) =>
+    groupBy(
+      lane.covers.modes.map((mode) => ({ mode, lanes: joined(lane, mode, notices) })),
+      (part) => part.lanes.map((other) => context.indexOf(other)).join(),
+    ).map((group) => ({
+      covers: { ...lane.covers, modes: group.map(({ mode }) => mode) },
+      lanes: group[0].lanes,
+      segments: segmentsOn(group[0].lanes, day),
+    })),
+  )
+  return groupBy(
+    parts.filter(({ segments }) => segments.length > 0),
+    ({ segments }) => `${shapeOf(segments)}${segments.at(-1)!.runsOn}`,
+  ).map((group) => ({ ...group[0], covers: group.map(({ covers }) => covers) as Group<Coverage> }))
+}

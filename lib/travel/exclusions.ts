@@ -1,0 +1,97 @@
+// Whom a notice's exclusions free.
+import { LAND_OPERATORS, operatorsWithIds, type Operator } from '@/constants/operators'
+import { groupBy, intersects } from '@/lib/lists'
+import { memoByKey } from '@/lib/memo'
+import { holdsProvince, regionOf } from '@/lib/strikes/area'
+import { nameKey } from '@/lib/strikes/companies'
+import type { Coverage } from '@/lib/strikes/lanes'
+import type { Mode, Strike, Target } from '@/lib/strikes/model'
+import { servedProvinces, type Interest, type Spot } from './interests'
+
+/** The table's local operators in a province. */
+export const localOperatorsIn = memoByKey((provinceCode: string): Operator[] =>
+  LAND_OPERATORS.filter((operator) => !operator.mainline && servedProvinces(operator).includes(provinceCode)),
+)
+
+/** Those who run all of a type in a place: its metro's operators, or its region's own railway. */
+function soleOperators({ kind }: Interest, mode: Mode, spot: Spot | null): Operator[] {
+  if (!spot) return []
+  if (mode === 'metro') return localOperatorsIn(spot.provinceCode).filter(({ modes }) => modes.includes(mode))
+  if (mode !== 'train' || kind !== 'type') return []
+  return LAND_OPERATORS.filter(
+    ({ mainline, regionCodes }) => mainline && regionCodes.includes(regionOf(spot.provinceCode)),
+  )
+}
+
+type Places = Pick<Target, 'regionCodes' | 'provinceCodes' | 'airportCodes' | 'townNames'>
+
+/** Whether some places hold all of a spot. One airport or one small town is not its province. */
+export function holdsSpot(places: Places, spot: Spot | null): boolean {
+  if (!spot) return places.regionCodes.length === 0
+  const { airportCodes = [], townNames = [] } = places
+  const isWhole = airportCodes.length === 0 && townNames.length === 0
+  const isNamed =
+    airportCodes.includes(spot.airportCode ?? '') || townNames.map(nameKey).includes(nameKey(spot.name ?? ''))
+  return holdsProvince(places, spot.provinceCode) && (isWhole || isNamed)
+}
+
+const isFor = ({ modes }: Target, mode: Mode) => modes.length === 0 || modes.includes(mode)
+
+const allAmong = (items: (string | null)[], list: string[]) =>
+  list.length === 0 || (items.length > 0 && items.every((item) => list.includes(item ?? '')))
+
+export function frees(
+  exclusion: Target,
+  interest: Interest,
+  covers: Coverage,
+  mode: Mode,
+  spot: Spot | null,
+): boolean {
+  const { operatorIds, lineIds } = exclusion
+  const isCompany =
+    allAmong(
+      covers.companies.map(({ operatorId }) => operatorId),
+      operatorIds,
+    ) ||
+    (!interest.operator &&
+      allAmong(
+        soleOperators(interest, mode, spot).map(({ id }) => id),
+        operatorIds,
+      ))
+  // The place in "FSE Bari" tells which company is meant, unless that strikes district by district.
+  const isWholeCompany =
+    operatorIds.length > 0 && !operatorsWithIds(operatorIds).some(({ byDistrict }) => byDistrict)
+  return (
+    isFor(exclusion, mode) &&
+    isCompany &&
+    allAmong(covers.lineIds, lineIds) &&
+    (isWholeCompany || holdsSpot(exclusion, spot))
+  )
+}
+
+/** Whether an exclusion frees some of an interest, and so is worth naming to the user. */
+export function touches(exclusion: Target, { modes, spots, operator, line }: Interest): boolean {
+  const operators = operatorsWithIds(exclusion.operatorIds)
+  const works = (one: Operator, { provinceCode }: Spot) =>
+    intersects(one.modes, modes) &&
+    (servedProvinces(one).length === 0 || servedProvinces(one).includes(provinceCode))
+  const isNear = (spot: Spot) =>
+    holdsProvince(exclusion, spot.provinceCode) &&
+    (operators.length === 0 || operators.some((one) => works(one, spot)))
+  return (
+    modes.some((mode) => isFor(exclusion, mode) && (exclusion.lineIds.length === 0 || mode === 'metro')) &&
+    (!operator || allAmong([operator.id], exclusion.operatorIds)) &&
+    (!line || allAmong([line.id], exclusion.lineIds)) &&
+    (spots.length === 0 || spots.some(isNear))
+  )
+}
+
+/** The exclusions that all of some notices make. One union's exclusion frees nothing while another strikes. */
+export function madeByAll(exclusions: Target[], notices: readonly Strike[]): Target[] {
+  const keyOf = (target: Target) => JSON.stringify(target)
+  return groupBy(exclusions, keyOf)
+    .map(([first]) => first)
+    .filter((one) =>
+      notices.every((notice) => notice.exclusions.some((other) => keyOf(other) === keyOf(one))),
+    )
+}

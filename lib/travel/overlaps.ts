@@ -1,0 +1,56 @@
+// What other strikes mean for a stoppage that reads as good news, and what a general strike may leave unsaid.
+import { intersects } from '@/lib/lists'
+import { lanesOf, type Lane } from '@/lib/strikes/lanes'
+import type { Strike } from '@/lib/strikes/model'
+import { holdsLane } from '@/lib/strikes/services'
+import { isWholeDays } from '@/lib/strikes/spans'
+import type { Day } from '@/lib/time/days'
+import { concernOf, isYours } from './concern'
+import type { Travel } from './model'
+import { isScheduled, stoppagesOf, type Stoppage } from './stoppages'
+
+function sharesService(a: Lane, b: Lane): boolean {
+  const operatorIds = a.covers.companies.flatMap(({ operatorId }) => operatorId ?? [])
+  if (b.strike.exclusions.some((exclusion) => intersects(exclusion.operatorIds, operatorIds))) return false
+  return a.covers.modes.some(
+    (mode) => b.covers.modes.includes(mode) && (holdsLane(a, b, mode) || holdsLane(b, a, mode)),
+  )
+}
+
+/** The scheduled stoppages that keep the services of a called-off one on strike. */
+export function keptOnBy(stoppage: Stoppage, strikes: readonly Strike[], travel: Travel): Stoppage[] {
+  const lanes = stoppage.notices.flatMap(lanesOf)
+  return stoppagesOf(strikes).filter(
+    (other) =>
+      other !== stoppage &&
+      isScheduled(other) &&
+      other.firstDay <= stoppage.lastDay &&
+      stoppage.firstDay <= other.lastDay &&
+      // A sector's strike overlaps many others, and only the user's own are worth naming.
+      (!stoppage.notices[0].sectorWide || isYours(concernOf(other, travel))) &&
+      other.notices.flatMap(lanesOf).some((lane) => lanes.some((own) => sharesService(own, lane))),
+  )
+}
+
+const givesTrainsNoHours = ({ services }: Strike) =>
+  services.some(
+    ({ modes, label, spans }) => label === null && modes.includes('train') && spans.every(isWholeDays),
+  )
+
+/** Trains often stop from this time on the eve of an all-day general strike, whether its notices say so or not. */
+export const TRAINS_STOP_ON_EVE = 21 * 60
+
+/** The national general strike that begins after `eve`, and includes trains without giving them hours. */
+export const generalStrikeAfter = (strikes: readonly Strike[], eve: Day): Stoppage | undefined =>
+  stoppagesOf(strikes).find(
+    ({ status, firstDay, notices }) =>
+      firstDay === eve + 1 &&
+      status === 'scheduled' &&
+      notices.some(
+        (notice) =>
+          notice.sector === 'general' &&
+          notice.scope === 'national' &&
+          notice.allDay &&
+          givesTrainsNoHours(notice),
+      ),
+  )

@@ -1,0 +1,125 @@
+// How far a strike reaches: to which companies, and to which places.
+import { AIRPORTS, CONTROL_CENTRE_PROVINCES, type Airport } from '@/constants/airports'
+import { ISLANDS } from '@/constants/islands'
+import { operatorsWithIds, type Operator } from '@/constants/operators'
+import { intersects } from '@/lib/lists'
+import { memoByObject } from '@/lib/memo'
+import { holdsProvince, namesRegion, regionOf } from '@/lib/strikes/area'
+import { companyKey, nameKey } from '@/lib/strikes/companies'
+import type { Mode, Strike } from '@/lib/strikes/model'
+import { servedProvinces, type Interest, type Spot } from './interests'
+
+const namedOperators = memoByObject((strike: Strike): Operator[] =>
+  operatorsWithIds([
+    ...strike.companies.flatMap(({ operatorId }) => operatorId ?? []),
+    ...strike.operatorIds,
+    ...strike.services.flatMap(({ operatorIds }) => operatorIds),
+  ]),
+)
+
+const hasRole = (strike: Strike, role: Operator['role']) =>
+  namedOperators(strike).some((one) => one.role === role)
+
+export function namesCompany(strike: Strike, { operator, company }: Interest): boolean {
+  if (strike.indirect) return false
+  if (operator) return namedOperators(strike).includes(operator) && !strike.sectorWide
+  const typed = company && nameKey(company)
+  return Boolean(
+    typed && strike.companies.map(companyKey).some((key) => key.includes(typed) || typed.includes(key)),
+  )
+}
+
+/** Whether a strike is about the company of an interest. With none given, every company's strike counts. */
+export function reachesCompany(strike: Strike, interest: Interest): boolean {
+  const { kind, operator, company, longDistance } = interest
+  if (longDistance && !strike.mainline) return false
+  if (!operator && !company) return true
+  const isMainline = operator ? Boolean(operator.mainline) : interest.modes.includes('train')
+  // Support firms work for whoever uses their airport, port or station, and are not the operator that one follows.
+  if (strike.indirect)
+    return kind === 'trip' && (isMainline || intersects(interest.modes, ['flight', 'ferry']))
+  if (strike.sectorWide) return !operator?.mainline || strike.mainline
+  return (
+    namesCompany(strike, interest) ||
+    hasRole(strike, 'airControl') ||
+    (isMainline && hasRole(strike, 'track'))
+  )
+}
+
+const isNationwide = (strike: Strike) => strike.scope === 'national' || strike.unplaced
+
+/** The airports at which a strike is called. "FIUMICINO" is not Ciampino, but "ROMA" may be either. */
+const airportsOf = memoByObject((strike: Strike): Airport[] => {
+  const firms = namedOperators(strike)
+  const isGround = strike.indirect || firms.some(({ role }) => role)
+  const inArea = AIRPORTS.filter(
+    ({ provinceCode, filedUnder = [], cityProvinceCode }) =>
+      isNationwide(strike) ||
+      holdsProvince(strike, provinceCode) ||
+      filedUnder.some(
+        (code) => strike.provinceCodes.includes(code) && (!isGround || code === cityProvinceCode),
+      ),
+  )
+  const places = strike.scope === 'local' ? strike.placeNames.map(nameKey) : []
+  const byName = inArea.filter(({ names }) => intersects(names.map(nameKey), places))
+  if (byName.length > 0 && byName.length >= places.length) return byName
+  const knowsFirms = !strike.sectorWide && strike.companies.every(({ operatorId }) => operatorId !== null)
+  const byFirm = inArea.filter(({ code }) =>
+    firms.some(({ airportCodes }) => airportCodes?.includes(code) ?? true),
+  )
+  return knowsFirms && byFirm.length > 0 ? byFirm : inArea
+})
+
+/** A notice under an operator's head office reaches all that it serves, unless it is for single municipalities. */
+const reachesFromHeadOffice = (strike: Strike, provinceCode: string) =>
+  strike.scope !== 'local' &&
+  namedOperators(strike).some(
+    (one) => !one.byDistrict && !one.role && servedProvinces(one).includes(provinceCode),
+  )
+
+/** A strike at a port stops the ferries of its islands. */
+export const isAtPortOf = (strike: Strike, provinceCode: string): boolean =>
+  strike.sector === 'ferry' &&
+  ISLANDS.some(
+    ({ provinceCodes, portProvinceCodes }) =>
+      provinceCodes.includes(provinceCode) && portProvinceCodes.some((code) => holdsProvince(strike, code)),
+  )
+
+const namesOnlyKnown = (strike: Strike) =>
+  !strike.namesOtherCompany && !strike.sectorWide && strike.operatorIds.length > 0
+
+function reachesProvince(strike: Strike, mode: Mode, provinceCode: string): boolean {
+  if (isNationwide(strike)) {
+    const areas = namesOnlyKnown(strike) ? namedOperators(strike).map(servedProvinces) : [[]]
+    return areas.some((served) => served.length === 0 || served.includes(provinceCode))
+  }
+  if (holdsProvince(strike, provinceCode) || reachesFromHeadOffice(strike, provinceCode)) return true
+  // Trains go by region, but for those of a local operator whose lines are known.
+  if (mode === 'train')
+    return (strike.mainline || !namesOnlyKnown(strike)) && namesRegion(strike, regionOf(provinceCode))
+  return mode === 'ferry' && !namesOnlyKnown(strike) && isAtPortOf(strike, provinceCode)
+}
+
+/** Whether a strike is called at one of an interest's places. */
+export function reachesSpot(strike: Strike, interest: Interest, mode: Mode, spot: Spot | null): boolean {
+  const isNamed = namesCompany(strike, interest)
+  if (!spot) return isNamed || strike.scope === 'national'
+  const { provinceCode, airportCode } = spot
+  if (interest.kind === 'type') {
+    // Only local transport is limited to the user's towns, and only once they have said which these are.
+    const goesByRegion = interest.homes.length === 0 || mode === 'flight' || mode === 'ferry'
+    if (!namesRegion(strike, regionOf(provinceCode))) return false
+    return goesByRegion || reachesProvince(strike, mode, provinceCode)
+  }
+  if (interest.line && strike.sectorWide) return strike.unplaced || holdsProvince(strike, provinceCode)
+  if (interest.line) return namesRegion(strike, regionOf(provinceCode))
+  if (isNamed && !interest.operator?.byDistrict) return true
+  if (mode === 'flight' && airportCode) return airportsOf(strike).some(({ code }) => code === airportCode)
+  return reachesProvince(strike, mode, provinceCode)
+}
+
+/** ENAV in some cities may be an area control centre, which flights elsewhere pass through. */
+export const mayDelayAllFlights = (strike: Strike): boolean =>
+  hasRole(strike, 'airControl') && CONTROL_CENTRE_PROVINCES.some((code) => holdsProvince(strike, code))
+
+export const hasGroundStaff = (strike: Strike): boolean => hasRole(strike, 'ground')

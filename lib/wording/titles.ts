@@ -1,0 +1,162 @@
+// What strikes, transport, lines and services are called.
+import { CITIES, linesWithIds, type MetroLine } from '@/constants/metroLines'
+import { operatorsWithIds } from '@/constants/operators'
+import { isRegionCode } from '@/constants/regions'
+import { common, groupBy, unique, without } from '@/lib/lists'
+import { provincesIn, regionOf } from '@/lib/strikes/area'
+import { companyName } from '@/lib/strikes/companies'
+import type { Coverage } from '@/lib/strikes/lanes'
+import { MODES, type Mode, type Strike, type Target } from '@/lib/strikes/model'
+import { holdsServices } from '@/lib/strikes/services'
+import type { Travel } from '@/lib/travel/model'
+import { operatorGloss } from './glosses'
+import { airportName, provinceName, publishedPlaceName, townName } from './places'
+import { shortList, type Wording } from './wording'
+
+/** The company as published. A phrase for a whole sector is no name, and is translated. */
+export function strikeName({ t }: Wording, strike: Strike): string {
+  if (!strike.companyIsPhrase) return strike.companyName
+  return t(strike.sector === 'general' ? 'strike.general' : 'strike.sectorWide')
+}
+
+/** What its company does, where it names one alone and the table knows it. */
+export function strikeGloss(wording: Wording, { companies, sectorWide }: Strike): string | null {
+  const [operator] = operatorsWithIds(companies.flatMap(({ operatorId }) => operatorId ?? []))
+  return operator && companies.length === 1 && !sectorWide ? operatorGloss(wording, operator) : null
+}
+
+export const modesText = ({ t }: Wording, modes: readonly Mode[]): string =>
+  MODES.every((mode) => modes.includes(mode))
+    ? t('mode.all')
+    : common(MODES, modes)
+        .map((mode) => t(`mode.${mode}`))
+        .join(', ')
+
+/** Funiculars have no transport type of their own, and count as buses everywhere but in name. */
+export function coveredModesText(wording: Wording, covers: readonly Coverage[]): string {
+  const rest = covers.filter(({ network }) => network !== 'funicular')
+  return rest.length === 0 && covers.length > 0
+    ? wording.t('network.funicular')
+    : modesText(
+        wording,
+        rest.flatMap(({ modes }) => modes),
+      )
+}
+
+export const regionNames = ({ t }: Wording, codes: readonly string[]): string[] =>
+  codes.filter(isRegionCode).map((code) => t(`region.${code}`))
+
+type Places = Pick<Target, 'regionCodes' | 'provinceCodes' | 'airportCodes' | 'townNames'>
+
+const wholeRegions = (area: Places) => area.regionCodes.filter((code) => provincesIn(area, code).length === 0)
+
+export function placeNames(wording: Wording, area: Places): string[] {
+  const spots = [
+    ...(area.airportCodes ?? []).map((code) => airportName(wording, code)),
+    ...(area.townNames ?? []).map((name) => publishedPlaceName(wording, name)),
+  ]
+  if (spots.length > 0) return spots
+  return [
+    ...regionNames(wording, wholeRegions(area)),
+    ...area.provinceCodes.map((code) => provinceName(wording, code)),
+  ]
+}
+
+export function placeText(wording: Wording, strike: Strike, most = 3): string {
+  if (strike.scope === 'national') return wording.t('place.national')
+  const names = [
+    ...regionNames(wording, wholeRegions(strike)),
+    ...strike.placeNames.map((name) => publishedPlaceName(wording, name)),
+  ]
+  return shortList(unique(names), most) || wording.t('place.unknown')
+}
+
+export const cityOf = (wording: Wording, line: MetroLine): string =>
+  provinceName(wording, CITIES[line.city].provinceCode)
+
+/** Lines by city: "M1, M2, Rome metro A, B". */
+export function linesText(wording: Wording, lines: MetroLine[]): string {
+  return groupBy(lines, (line) => line.city)
+    .map((group) => {
+      const codes = group.map((line) => line.code).join(', ')
+      if (/^M\d/.test(codes)) return codes
+      const metro = wording.t('line.metro', { city: cityOf(wording, group[0]) })
+      return codes === 'M' ? metro : `${metro} ${codes}`
+    })
+    .join(', ')
+}
+
+/** What sets some services apart besides their type: their network and their places, where they all have one. */
+export function distinctions(wording: Wording, covers: readonly Coverage[]): string[] {
+  const [network, ...otherNetworks] = unique(covers.map((one) => one.network))
+  const places = covers.every(({ regionCodes }) => regionCodes.length > 0)
+    ? covers.flatMap((one) => placeNames(wording, one))
+    : []
+  return [
+    network && network !== 'funicular' && otherNetworks.length === 0 ? wording.t(`network.${network}`) : '',
+    shortList(unique(places), 3),
+  ].filter(Boolean)
+}
+
+/** What a bar covers: "ATM Milano · Metro, Buses". A company is named where it is not simply `implied`. */
+export function coverageTitle(
+  wording: Wording,
+  covers: readonly Coverage[],
+  implied: readonly string[] = [],
+): string {
+  const rest = covers.filter(({ lineIds }) => lineIds.length === 0)
+  const isInRest = (line: Coverage) =>
+    rest.some((other) =>
+      line.modes.every((mode) => other.modes.includes(mode) && holdsServices(other, line, mode)),
+    )
+  const lines = linesWithIds(covers.flatMap((one) => (isInRest(one) ? [] : one.lineIds)))
+  if (rest.length === 0) return linesText(wording, lines)
+  const companies = rest.every((one) => one.companies.length > 0)
+    ? unique(rest.flatMap((one) => one.companies.map(companyName)))
+    : []
+  const isImplied = companies.length === implied.length && companies.every((name) => implied.includes(name))
+  return [
+    isImplied ? '' : shortList(companies, 3),
+    coveredModesText(wording, rest),
+    ...distinctions(wording, rest),
+    linesText(wording, lines),
+  ]
+    .filter(Boolean)
+    .join(' · ')
+}
+
+/** The companies that a strike's own name already gives. */
+export const companiesNamed = ({ companies, sectorWide }: Strike): string[] =>
+  sectorWide ? [] : unique(companies.map(companyName))
+
+/** An exclusion, to follow "except": "flights to and from Palermo". */
+export function exclusionName(wording: Wording, target: Target): string {
+  const who = [
+    ...operatorsWithIds(target.operatorIds).map(({ name }) => name),
+    linesText(wording, linesWithIds(target.lineIds)),
+  ]
+  if (who.some(Boolean)) return who.filter(Boolean).join(' · ')
+  const places = placeNames(wording, target).join(', ')
+  if (places && (target.modes.join() === 'flight' || target.airportCodes))
+    return wording.t('strike.flightsAt', { places })
+  return [modesText(wording, target.modes), places].filter(Boolean).join(' · ')
+}
+
+export const exceptText = (wording: Wording, exceptions: Target[]): string | null =>
+  exceptions.length === 0
+    ? null
+    : wording.t('strike.except', {
+        what: shortList(unique(exceptions.map((one) => exclusionName(wording, one))), 3),
+      })
+
+/** The user's towns, and their regions that have none. */
+export const travelPlaces = (wording: Wording, { regionCodes, towns }: Travel): string[] => [
+  ...towns.map((town) => townName(wording, town)),
+  ...regionNames(
+    wording,
+    without(
+      regionCodes,
+      towns.map(({ provinceCode }) => regionOf(provinceCode)),
+    ),
+  ),
+]
