@@ -1,5 +1,6 @@
 import { useCallback } from 'react'
 import { ReminderControls } from '@/components/detail/ReminderControls'
+import { StrikeChoices } from '@/components/detail/StrikeChoices'
 import { StrikeFacts } from '@/components/detail/StrikeFacts'
 import { StrikeHeading } from '@/components/detail/StrikeHeading'
 import { StrikeSources } from '@/components/detail/StrikeSources'
@@ -25,6 +26,7 @@ function StoppageDetail({ noticeId }: { noticeId: string }) {
       <StrikeHeading answer={answer} />
       <StrikeTimeline answer={answer} />
       <Deferred>
+        <StrikeChoices answer={answer} />
         <ReminderControls strike={answer.notice} />
         <StrikeFacts answer={answer} stoppage={stoppage} />
         <StrikeSources stoppage={stoppage} />

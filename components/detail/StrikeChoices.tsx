@@ -1,0 +1,62 @@
+// "Follow" and "Not my transport". Each turns into its own undo.
+import { Button } from '@/components/ui/Button'
+import { Note } from '@/components/ui/Note'
+import { operatorsWithIds, type Operator } from '@/constants/operators'
+import type { StoppageAnswer } from '@/lib/answers/stoppage'
+import { usePreference, usePreferences } from '@/lib/hooks/usePreferences'
+import { useWording } from '@/lib/hooks/useWording'
+import { intersects, unique } from '@/lib/lists'
+import { setPreferences, toggleFilter } from '@/lib/storage/preferences'
+import { nameKey } from '@/lib/strikes/companies'
+import { isMuted } from '@/lib/travel/concern'
+
+function FollowChoice({ operator: { id, name } }: { operator: Operator }) {
+  const { t } = useWording()
+  const toggle = () => toggleFilter('followedOperatorIds', id)
+  if (!usePreference('followedOperatorIds').includes(id)) {
+    return (
+      <Button
+        label={t('line.follow', { line: name })}
+        icon="follow"
+        onPress={toggle}
+        testID={`follow-${id}`}
+      />
+    )
+  }
+  return (
+    <Note text={t('detail.following', { name })} tone="grey">
+      <Button label={t('detail.unfollow', { name })} icon="undo" onPress={toggle} testID={`unfollow-${id}`} />
+    </Note>
+  )
+}
+
+export function StrikeChoices({
+  answer: { notice, followableIds, mutableNames, isFollowed },
+}: {
+  answer: StoppageAnswer
+}) {
+  const { t } = useWording()
+  const preferences = usePreferences()
+  const { mutedCompanies, followedOperatorIds } = preferences
+  const own = [...mutableNames, ...notice.companies.map(({ name }) => name)].map(nameKey)
+  const mute = () => setPreferences({ mutedCompanies: unique([...mutedCompanies, ...mutableNames]) })
+  const unmute = () =>
+    setPreferences({ mutedCompanies: mutedCompanies.filter((name) => !own.includes(nameKey(name))) })
+  // What the user follows is theirs whatever they mute.
+  const canMute = mutableNames.length > 0 && !isFollowed && !intersects(followableIds, followedOperatorIds)
+  if (canMute && isMuted(notice, preferences)) {
+    return (
+      <Note text={t('detail.muted', { name: mutableNames.join(', ') })} tone="grey">
+        <Button label={t('action.undo')} icon="undo" onPress={unmute} testID="unmute" />
+      </Note>
+    )
+  }
+  return (
+    <>
+      {operatorsWithIds(followableIds).map((operator) => (
+        <FollowChoice key={operator.id} operator={operator} />
+      ))}
+      {canMute && <Button label={t('detail.mute')} icon="mute" onPress={mute} testID="mute" />}
+    </>
+  )
+}
