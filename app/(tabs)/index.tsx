@@ -10,6 +10,7 @@ import { Invitations } from '@/components/widgets/Invitations'
 import { RingingNote } from '@/components/widgets/RingingNote'
 import { StatStrip } from '@/components/widgets/StatStrip'
 import { StrikeRow } from '@/components/widgets/StrikeRow'
+import { WeekStrip } from '@/components/widgets/WeekStrip'
 import type { StrikeCard } from '@/lib/answers/cards'
 import { answerToday } from '@/lib/answers/today'
 import { useAnswer, type Facts } from '@/lib/hooks/useAnswer'
@@ -37,6 +38,7 @@ export default function TodayScreen() {
   const footer = answer && (
     <Deferred>
       <View style={layout.cards}>
+        <WeekStrip week={answer.week} />
         <Invitations />
       </View>
     </Deferred>

@@ -14,6 +14,7 @@ import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
 import { bannerText, ribbonText, type BannerText, type Fact } from '@/lib/wording/banner'
 import { LANDSCAPE_HEIGHT, Landscape } from './Landscape'
+import { PlacesPill } from './PlacesPill'
 
 function iconOf(statement: Statement): IconName {
   if (statement.tone !== 'grey')
@@ -102,6 +103,7 @@ export function Banner({ answer }: { answer: TodayAnswer }) {
     <View style={layout.bleed}>
       <LinearGradient colors={tones[statement.tone].sky} style={styles.sky}>
         <View style={[layout.row, styles.top]}>
+          <PlacesPill />
         </View>
         {tomorrow && <Ribbon lead={tomorrow} />}
         {noticeId ? <Touchable onPress={() => openStrike(noticeId)}>{words}</Touchable> : words}

@@ -1,0 +1,13 @@
+import type { IconName } from '@/components/ui/icons'
+import type { Tone } from '@/constants/theme'
+import type { DayMark } from '@/lib/answers/days'
+
+/** Each state of a day has a shape of its own, as well as a colour. */
+export const DAY_LOOKS: Record<DayMark['state'], { tone: Tone; icon: IconName }> = {
+  yours: { tone: 'red', icon: 'warning' },
+  nearby: { tone: 'amber', icon: 'info' },
+  clear: { tone: 'green', icon: 'check' },
+  clearSoFar: { tone: 'grey', icon: 'check' },
+  unpublished: { tone: 'grey', icon: 'clock' },
+  unsure: { tone: 'grey', icon: 'unknown' },
+}
