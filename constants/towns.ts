@@ -142,6 +142,7 @@ export const LANDMARKS: KnownTown[] = [
   { provinceCode: '027', it: 'Burano', uk: 'Бурано' },
   { provinceCode: '027', it: 'Marghera' },
   { provinceCode: '058', it: 'Ostia', fr: 'Ostie', uk: 'Остія' },
+  { provinceCode: '039', it: 'Milano Marittima' },
   { provinceCode: '011', it: 'Cinque Terre', uk: 'Чинкве-Терре' },
   { provinceCode: '049', it: 'Elba', fr: 'Île d’Elbe', uk: 'Ельба' },
   { provinceCode: '053', it: 'Porto Santo Stefano' },

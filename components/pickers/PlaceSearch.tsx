@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { Keyboard, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
@@ -12,16 +12,35 @@ import type { Place } from '@/lib/travel/model'
 import type { AirportOrder } from '@/lib/travel/placeSearch'
 import { townName, whereaboutsText } from '@/lib/wording/places'
 
-type Props = { label: string; onPick(place: Place): void; airports?: AirportOrder; testID?: string }
+type Props = {
+  label: string
+  onPick(place: Place): void
+  airports?: AirportOrder
+  /** A town that was typed in full counts as picked when the field goes, as on tapping Next. */
+  picksOnLeaving?: boolean
+  testID?: string
+}
 
 /** A field that finds a town or an airport, and empties when one is picked. Put it in a KeyboardScroll. */
-export function PlaceSearch({ label, onPick, airports = 'last', testID = 'place-search' }: Props) {
+export function PlaceSearch({
+  label,
+  onPick,
+  airports = 'last',
+  picksOnLeaving,
+  testID = 'place-search',
+}: Props) {
   const wording = useWording()
   const { t } = wording
   const { search, hasFailed, retry } = usePlaceSearch()
   const [typed, setTyped] = useState('')
   const query = typed.trim()
-  const places = search?.(query, airports) ?? []
+  const places = search?.searchPlaces(query, airports) ?? []
+
+  const pickTyped = useEffectEvent(() => {
+    const town = picksOnLeaving && search?.onlyTownNamed(query)
+    if (town) onPick(town)
+  })
+  useEffect(() => () => pickTyped(), [])
 
   function pick(place: Place) {
     setTyped('')

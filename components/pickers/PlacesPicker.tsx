@@ -18,7 +18,7 @@ export function PlacesPicker() {
   const names = distinctTownNames(wording, towns)
   return (
     <>
-      <PlaceSearch label={t('filters.addTown')} onPick={addTown} testID="town-search" />
+      <PlaceSearch label={t('filters.addTown')} onPick={addTown} picksOnLeaving testID="town-search" />
       {towns.length > 0 && (
         <View style={layout.wrap}>
           {names.map((name, index) => (

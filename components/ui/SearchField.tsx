@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
 import { MIN_TARGET, colours, radius, space, type } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
@@ -21,10 +22,11 @@ const LONGEST_QUERY = 80
 export function SearchField({ label, placeholder, value, onChange, onSubmit, testID }: Props) {
   const { t } = useWording()
   const font = useFontStyles().regular
+  const [isFocused, setFocused] = useState(false)
   return (
     <View style={layout.stack}>
       <Text variant="row">{label}</Text>
-      <View style={[layout.row, styles.box]}>
+      <View style={[layout.row, styles.box, isFocused && styles.focused]}>
         <Icon name="search" size={20} colour={colours.muted} />
         <TextInput
           aria-label={label}
@@ -33,6 +35,8 @@ export function SearchField({ label, placeholder, value, onChange, onSubmit, tes
           value={value}
           onChangeText={onChange}
           onSubmitEditing={onSubmit}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           maxLength={LONGEST_QUERY}
           autoCorrect={false}
           autoComplete="off"
@@ -55,11 +59,19 @@ const styles = StyleSheet.create({
     borderColor: colours.outline,
     backgroundColor: colours.card,
   },
+  focused: {
+    borderColor: colours.accent,
+    outlineColor: colours.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
   input: {
     minWidth: 0,
     minHeight: MIN_TARGET + space.tight,
     paddingHorizontal: space.tight,
-    borderRadius: radius.card,
+    // The box around it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     // Mobile Safari zooms in on a field with smaller text.
     fontSize: type.headline.fontSize,
     color: colours.text,

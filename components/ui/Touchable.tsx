@@ -23,17 +23,16 @@ type Props = Omit<PressableProps, 'style' | 'onPress'> &
 
 /** Anything that can be tapped: large enough for a thumb, with a haptic, a pressed look and no double taps. */
 export function Touchable({ onPress, style, role = 'button', repeats, waits, ...props }: Props) {
-  const [isResting, setResting] = useState(false)
+  const [rest, setRest] = useState<'acted' | 'waiting' | null>(null)
 
   function press(event?: GestureResponderEvent) {
     if (!repeats && !acceptPress(event)) return
     tapFeedback()
-    const rests = !repeats && tapOf(event) !== undefined
-    if (!(rests && waits)) onPress()
-    if (!rests) return
-    setResting(true)
+    if (repeats || !tapOf(event)) return onPress()
+    if (!waits) onPress()
+    setRest(waits ? 'waiting' : 'acted')
     setTimeout(() => {
-      setResting(false)
+      setRest(null)
       if (waits) onPress()
     }, DOUBLE_TAP_MS)
   }
@@ -46,8 +45,8 @@ export function Touchable({ onPress, style, role = 'button', repeats, waits, ...
       style={({ pressed }) => [
         styles.target,
         style,
-        (pressed || (waits && isResting)) && styles.pressed,
-        isResting && styles.resting,
+        (pressed || rest === 'waiting') && styles.pressed,
+        rest && styles.resting,
       ]}
     />
   )

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react'
-import type { searchPlaces } from '@/lib/travel/placeSearch'
 
-type Loading = { search?: typeof searchPlaces; hasFailed?: boolean }
+type Loading = { search?: typeof import('@/lib/travel/placeSearch'); hasFailed?: boolean }
 
 /** Loads the municipalities when a search field appears. Only the web fetches them, so only it can fail. */
 export function usePlaceSearch(): Loading & { retry(): void } {
@@ -10,9 +9,9 @@ export function usePlaceSearch(): Loading & { retry(): void } {
   useEffect(() => {
     if (!isWanted) return
     import('@/lib/travel/placeSearch').then(
-      ({ prepareSearch, searchPlaces }) => {
-        prepareSearch()
-        setLoading({ search: searchPlaces })
+      (search) => {
+        search.prepareSearch()
+        setLoading({ search })
       },
       () => setLoading({ hasFailed: true }),
     )

@@ -31,6 +31,9 @@ test.each([
   ['Malpensa', 'MXP'],
   ['Flughafen Mailand Linate', 'LIN'],
   ['Florance', 'Firenze'],
+  ['Roma Termini', 'Roma'],
+  ['Venice, Italy', 'Venezia'],
+  ['Sesto San Giovanni (MI)', 'Sesto San Giovanni'],
 ])('“%s” finds %s first', (typed, name) => {
   expect(found(typed)[0]).toBe(name)
 })

@@ -11,6 +11,8 @@ import { isSamePlace } from './towns'
 export type AirportOrder = 'first' | 'last' | 'none'
 
 const MOST_RESULTS = 8
+/** In words. Each length tried is another pass over the municipalities. */
+const LONGEST_LEAD = 3
 const WORDS_FOR_AIRPORT = 'aeroporto airport aéroport Flughafen аеропорт'
 
 /** Plain words between spaces. Cyrillic's several i and e are one each, so that any keyboard finds them. */
@@ -110,6 +112,30 @@ const nearMisses = (entries: Known[], { key }: Query): Place[] =>
     .filter(({ keys }) => key.length > 4 && keys.some((name) => distance(name, key) === 1))
     .map(({ place }) => place)
 
+function townsNamed(typed: string): Place[] {
+  const query = readQuery(typed)
+  if (query.key === '') return []
+  return [...matchKnown(prepareSearch().towns, query).whole, ...matchMunicipalities(query).whole]
+}
+
+/** The town that leads "Roma Termini" or "Castro (LE)". */
+function townsLeading(typed: string): Place[] {
+  const words = spelled(typed).trim().split(/\s+/)
+  for (let count = Math.min(words.length - 1, LONGEST_LEAD); count > 0; count--) {
+    const towns = townsNamed(words.slice(0, count).join(' '))
+    if (towns.length > 0) return towns
+  }
+  return []
+}
+
+function firstFew(places: Place[]): Place[] {
+  const few: Place[] = []
+  for (const place of places) {
+    if (few.length < MOST_RESULTS && !few.some((other) => isSamePlace(other, place))) few.push(place)
+  }
+  return few
+}
+
 /** The best few matches, big cities first. */
 export function searchPlaces(typed: string, airportOrder: AirportOrder = 'last'): Place[] {
   const query = readQuery(typed)
@@ -126,11 +152,13 @@ export function searchPlaces(typed: string, airportOrder: AirportOrder = 'last')
     ...others.start,
     ...others.words,
   ]
-  const guesses = airportOrder === 'first' ? [offeredAirports, index.towns] : [index.towns, offeredAirports]
-  const results: Place[] = []
-  for (const place of ranked.length > 0 ? ranked : nearMisses(guesses.flat(), query)) {
-    if (results.length < MOST_RESULTS && !results.some((result) => isSamePlace(result, place)))
-      results.push(place)
-  }
-  return results
+  if (ranked.length > 0) return firstFew(ranked)
+  const wellKnown = airportOrder === 'first' ? [offeredAirports, index.towns] : [index.towns, offeredAirports]
+  return firstFew([...nearMisses(wellKnown.flat(), query), ...townsLeading(typed)])
+}
+
+/** The town that was typed in full, if there is only one of that name. */
+export function onlyTownNamed(typed: string): Place | undefined {
+  const [town, namesake] = firstFew(townsNamed(typed))
+  return namesake ? undefined : town
 }

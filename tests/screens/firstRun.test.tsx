@@ -44,6 +44,17 @@ describe('towns', () => {
     expect(preferences()).toMatchObject({ regionCodes: ['03'], towns: [] })
   })
 
+  test.each([
+    ['rome', [{ name: 'Roma', provinceCode: '058' }]],
+    ['Castro', []],
+    ['Bolo', []],
+  ])('typing “%s” and going on gives the towns %j', async (text, towns) => {
+    await launch()
+    await type(text)
+    await press('Next')
+    expect(preferences().towns).toEqual(towns)
+  })
+
   test('an airport outside its city’s province brings the city', async () => {
     await launch()
     await addTown('mxp')
