@@ -1,14 +1,14 @@
-import { BlurView } from 'expo-blur'
-import { LinearGradient } from 'expo-linear-gradient'
-import { useState, type ReactNode } from 'react'
-import { RefreshControl, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native'
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet, type ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { colours, space } from '@/constants/theme'
-import { tapFeedback } from '@/lib/platform/haptics'
-import { refresh } from '@/lib/refresh/refresh'
+import { space } from '@/constants/theme'
 import { KeyboardScroll } from './KeyboardScroll'
 import { layout } from './layout'
+import { TabFrame } from './TabFrame'
 import { Text } from './Text'
+
+export { TabFrame }
+export { usePullToRefresh } from './usePullToRefresh'
 
 /** Padding that keeps scrolled content clear of the system's bars. A header already clears the top one. */
 export function useContentStyle(hasHeader = false): ViewStyle {
@@ -19,40 +19,6 @@ export function useContentStyle(hasHeader = false): ViewStyle {
     layout.content,
     { paddingTop: (hasHeader ? 0 : top) + space.gutter, paddingBottom: bottom + space.section },
   ])
-}
-
-export function usePullToRefresh() {
-  const [isPulled, setPulled] = useState(false)
-  const { top } = useSafeAreaInsets()
-  const onRefresh = () => {
-    tapFeedback()
-    setPulled(true)
-    void refresh().finally(() => setPulled(false))
-  }
-  return (
-    <RefreshControl
-      refreshing={isPulled}
-      onRefresh={onRefresh}
-      progressViewOffset={top}
-      tintColor={colours.accent}
-    />
-  )
-}
-
-/** A tab has no header: a blur and a short fade cover the status bar. */
-export function TabFrame({ children }: { children: ReactNode }) {
-  const { top } = useSafeAreaInsets()
-  return (
-    <View style={layout.screen}>
-      {children}
-      {top > 0 && (
-        <View style={styles.veil}>
-          <BlurView intensity={80} tint="dark" style={{ height: top }} />
-          <LinearGradient colors={[colours.fade, colours.clear]} style={styles.fade} />
-        </View>
-      )}
-    </View>
-  )
 }
 
 export function Title({ children }: { children: string }) {
@@ -81,8 +47,3 @@ export function ModalScreen({ children }: { children: ReactNode }) {
     </KeyboardScroll>
   )
 }
-
-const styles = StyleSheet.create({
-  veil: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-  fade: { height: space.gutter },
-})
