@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { FollowStatusTag } from '@/components/follows/FollowStatus'
 import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
 import { IconTile } from '@/components/ui/Row'
@@ -7,14 +8,12 @@ import { Text } from '@/components/ui/Text'
 import { Toggle } from '@/components/ui/Toggle'
 import { Touchable } from '@/components/ui/Touchable'
 import { LineBadge } from '@/components/widgets/LineBadge'
-import { LineStatusTag } from '@/components/widgets/LineStatus'
 import { CITIES, type MetroLine } from '@/constants/metroLines'
 import { operatorWithId, type Operator } from '@/constants/operators'
 import { space } from '@/constants/theme'
-import { useLineState } from '@/lib/hooks/useLineState'
 import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { openLine } from '@/lib/navigation'
+import { openLine, openOperator } from '@/lib/navigation'
 import { toggleFilter } from '@/lib/storage/preferences'
 import { operatorGloss } from '@/lib/wording/glosses'
 import { provinceName } from '@/lib/wording/places'
@@ -22,7 +21,7 @@ import { capitalised } from '@/lib/wording/wording'
 
 const KINDS = {
   line: { list: 'followedLineIds', open: openLine },
-  operator: { list: 'followedOperatorIds', open: openLine },
+  operator: { list: 'followedOperatorIds', open: openOperator },
 } as const
 
 type Props = {
@@ -34,10 +33,9 @@ type Props = {
   spokenName: string
   /** The row shows its status and opens its screen. Otherwise a tap on it follows it. */
   withStatus?: boolean
-  status?: ReactNode
 }
 
-function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus, status }: Props) {
+function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus }: Props) {
   const { t } = useWording()
   const { list, open } = KINDS[kind]
   const isFollowed = usePreference(list).includes(id)
@@ -54,7 +52,11 @@ function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus, sta
         <View style={[layout.fill, styles.texts]}>
           <Text variant="row">{title}</Text>
           <Footnote>{detail}</Footnote>
-          {withStatus && <View style={layout.wrap}>{status}</View>}
+          {withStatus && (
+            <View style={layout.wrap}>
+              <FollowStatusTag kind={kind} id={id} />
+            </View>
+          )}
         </View>
       </Touchable>
       <Toggle
@@ -66,8 +68,6 @@ function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus, sta
     </View>
   )
 }
-
-const CurrentStatus = ({ line }: { line: MetroLine }) => <LineStatusTag {...useLineState(line)} />
 
 export const LineRow = memo(function LineRow({
   line,
@@ -86,7 +86,6 @@ export const LineRow = memo(function LineRow({
       detail={line.termini.join(' – ')}
       spokenName={`${city} ${line.code}`}
       withStatus={withStatus}
-      status={<CurrentStatus line={line} />}
     />
   )
 })

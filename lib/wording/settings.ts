@@ -3,8 +3,8 @@ import { isRegionCode } from '@/constants/regions'
 import { common, without } from '@/lib/lists'
 import type { Travel } from '@/lib/travel/model'
 import { townsIn } from '@/lib/travel/towns'
-import { modesText } from './names'
 import { distinctTownNames } from './places'
+import { modesText } from './titles'
 import { shortList, type Wording } from './wording'
 
 /** The towns, then the regions that have none and so count whole. */

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { METRO_LINES } from '@/constants/metroLines'
 import { flip, launch, press } from '../support/app'
-import { savePreferences, saved } from '../support/device'
+import { calendar, savePreferences, saved } from '../support/device'
+import { recordsOf } from '../support/notices'
 
 const ROME = { name: 'Roma', provinceCode: '058' }
 
@@ -54,4 +55,13 @@ test('the Metro tab lists every line, the user’s city first, and a row opens i
   expect(saved('preferences').followedOperatorIds).toEqual(['atac'])
   await press(screen.getByTestId('line-rome-b'))
   expect(screen).toHavePathname('/line/rome-b')
+})
+
+test('an operator’s row on the Metro tab shows its status, and opens its screen', async () => {
+  calendar.answer = recordsOf({})
+  await open('/metro', { regionCodes: ['03'] })
+  expect(screen.getByTestId('operator-atm-milano')).toHaveTextContent(/trams and busesStrike$/)
+  expect(screen.getByTestId('operator-trenord')).toHaveTextContent(/Runs$/)
+  await press(screen.getByTestId('operator-trenord'))
+  expect(screen).toHavePathname('/operator/trenord')
 })

@@ -21,15 +21,6 @@ export const places = {
     '19': 'Sizilien',
     '20': 'Sardinien',
   },
-  city: {
-    milan: 'Mailand',
-    rome: 'Rom',
-    naples: 'Neapel',
-    turin: 'Turin',
-    genoa: 'Genua',
-    brescia: 'Brescia',
-    catania: 'Catania',
-  },
   place: {
     national: 'ganz Italien',
     unknown: 'Gebiet nicht angegeben',

@@ -21,15 +21,6 @@ export const places = {
     '19': 'Sicily',
     '20': 'Sardinia',
   },
-  city: {
-    milan: 'Milan',
-    rome: 'Rome',
-    naples: 'Naples',
-    turin: 'Turin',
-    genoa: 'Genoa',
-    brescia: 'Brescia',
-    catania: 'Catania',
-  },
   place: {
     national: 'all Italy',
     unknown: 'area not given',

@@ -21,15 +21,6 @@ export const places = {
     '19': 'Sicile',
     '20': 'Sardaigne',
   },
-  city: {
-    milan: 'Milan',
-    rome: 'Rome',
-    naples: 'Naples',
-    turin: 'Turin',
-    genoa: 'Gênes',
-    brescia: 'Brescia',
-    catania: 'Catane',
-  },
   place: {
     national: 'toute l’Italie',
     unknown: 'zone non précisée',

@@ -21,15 +21,6 @@ export const places = {
     '19': 'Сицилія',
     '20': 'Сардинія',
   },
-  city: {
-    milan: 'Мілан',
-    rome: 'Рим',
-    naples: 'Неаполь',
-    turin: 'Турин',
-    genoa: 'Генуя',
-    brescia: 'Брешія',
-    catania: 'Катанія',
-  },
   place: {
     national: 'уся Італія',
     unknown: 'територію не вказано',

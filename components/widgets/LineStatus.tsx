@@ -1,1 +1,0 @@
-export { FollowStatusTag as LineStatusTag } from '@/components/follows/FollowStatus'

@@ -1,1 +1,0 @@
-export const useLineState = ({ id }: { id: string }) => ({ kind: 'line', id }) as const
