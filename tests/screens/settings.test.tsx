@@ -18,7 +18,7 @@ test('the summary names towns, whole regions, and the types that are only for tr
     sectors: ['bus', 'flight'],
     occasionalSectors: ['flight', 'taxi'],
   })
-  expect(screen.getByText('Rome, Tuscany')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: /Towns and regions/ })).toHaveTextContent(/Rome, Tuscany$/)
   expect(screen.getByText('Buses\nOnly for trips: Flights')).toBeOnTheScreen()
 })
 
