@@ -99,7 +99,9 @@ export function planReminders(input: PlanInput): Plan {
     const { fireAt } = group[0]
     const message = reminderMessage(wording, group, preferences, fireAt, zone.dayAt(fireAt))
     for (const { reminder } of group) reminder.notificationId = message.id
-    return { ...message, name: reminderName(fireAt), fireAt, usefulUntil: fireAt + DELIVERY_GRACE }
+    const followsClock = group.some(({ reminder }) => isDefault(reminder))
+    const name = followsClock ? `${zone.dayAt(fireAt)}:${zone.minutesAt(fireAt)}` : reminderName(fireAt)
+    return { ...message, name, fireAt, usefulUntil: fireAt + DELIVERY_GRACE }
   })
 
   const called = revocations(strikes, saved.reminders, preferences, now)
