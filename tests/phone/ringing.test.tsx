@@ -1,7 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native'
 import { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types'
 import { Platform } from 'react-native'
-import { RingingNote } from '@/components/widgets/RingingNote'
 import { scheduler } from '@/lib/reminders/scheduler'
 import { setPreferences } from '@/lib/storage/preferences'
 import { refresh } from '@/lib/refresh/refresh'
@@ -29,6 +28,8 @@ const onAndroid = Platform.OS === 'android' ? describe : () => {}
 const comeBack = () => act(() => Promise.all([refresh(), jest.advanceTimersByTimeAsync(50)]))
 
 async function showNote() {
+  // Loaded after the stand-ins are in place.
+  const { RingingNote } = require('@/components/widgets/RingingNote')
   render(<RingingNote />)
   await comeBack()
   await settle()

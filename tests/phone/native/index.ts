@@ -1,4 +1,4 @@
-// Import this first. The app's scheduler and the libraries' JavaScript then run for real, on stand-in native modules.
+// With this imported, the app's scheduler and the libraries' JavaScript run for real, on stand-in native modules.
 import { screen } from '@testing-library/react-native'
 import { scheduler } from '@/lib/reminders/scheduler'
 import { romeIso } from '@/lib/time/rome'
@@ -7,6 +7,7 @@ import { restartApp } from '../../support/device'
 import { fireDue, resetSystem, system } from './notifications'
 import { registered } from './tasks'
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }))
 jest.unmock('expo-task-manager')
 jest.unmock('expo-background-task')
 
