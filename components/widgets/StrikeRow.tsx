@@ -31,6 +31,7 @@ export const StrikeRow = memo(function StrikeRow({ card, date, withTimeline, onO
   const { notice, status, miss, modes, services, day } = card
   const isOff = status === 'revoked' || status === 'postponed'
   const isOn = status === 'scheduled'
+  const hasBar = withTimeline && isOn && !miss
   const hours = cardHours(wording, card)
   const remarks = cardRemarks(wording, card)
   // A local operator's gloss would only repeat its types and town.
@@ -59,7 +60,7 @@ export const StrikeRow = memo(function StrikeRow({ card, date, withTimeline, onO
           </Text>
           {hours && (
             <Text struck={isOff} muted={!isOn}>
-              {hours.title && (hours.differ || withTimeline)
+              {hours.title && (hours.differ || hasBar)
                 ? `${hours.title}: ${hours.hours}`
                 : capitalised(hours.hours)}
             </Text>
@@ -72,7 +73,7 @@ export const StrikeRow = memo(function StrikeRow({ card, date, withTimeline, onO
           <Tag label={wording.t(`strike.${status}`)} tone="grey" icon={isOff ? 'revoked' : 'finish'} />
         </View>
       )}
-      {withTimeline && isOn && services[0] && <DayBar day={day} segments={services[0].segments} compact />}
+      {hasBar && services[0] && <DayBar day={day} segments={services[0].segments} compact />}
       {remarks.length > 0 && <Footnote>{remarks.join('\n')}</Footnote>}
     </Touchable>
   )

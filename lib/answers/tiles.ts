@@ -39,7 +39,7 @@ export function tilesOf(concerns: Concern[], travel: Travel, unsure: readonly Mo
     return [{ mode, state: unsure.includes(mode) || isUnplaced(mode) ? 'unsure' : 'clear', noticeId: null }]
   }
   // The strip scrolls, so whatever is disrupted comes first.
-  const urgency = ({ state }: Tile) => Math.min(STATES.indexOf(state), 2)
+  const urgency = ({ state }: Tile) => Math.min(STATES.indexOf(state), STATES.indexOf('ended'))
   return MODES.filter((mode) => travel.sectors.includes(mode))
     .flatMap(tileOf)
     .sort((a, b) => urgency(a) - urgency(b))

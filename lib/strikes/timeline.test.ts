@@ -3,7 +3,7 @@ import { isSundayOrHoliday } from '@/lib/time/holidays'
 import { AIR, ATAC, BUSES, FRIDAY, RAIL, at, drawn, hoursOf, strikeOf } from '@/tests/support/notices'
 import { edgeLabels, fractionOf } from './barMarks'
 import { lanesOf } from './lanes'
-import { dayRuns } from './schedule'
+import { dayRuns } from './dayRuns'
 import { segmentsOn } from './timeline'
 
 describe('usual windows', () => {
@@ -96,12 +96,12 @@ describe('clock changes', () => {
 
 describe('the days that are drawn', () => {
   const runs = (sample, today = FRIDAY) => {
-    const { runs, goesOn } = dayRuns(lanesOf(strikeOf({ ...BUSES, ...sample })), today)
+    const { runs, goesOnUntil } = dayRuns(lanesOf(strikeOf({ ...BUSES, ...sample })), today)
     return [
       ...runs.map(
-        ({ first, last, bars }) => `${first - FRIDAY}..${last - FRIDAY} ${drawn(bars[0].segments)}`,
+        ({ first, last, services }) => `${first - FRIDAY}..${last - FRIDAY} ${drawn(services[0].segments)}`,
       ),
-      goesOn,
+      goesOnUntil !== null,
     ]
   }
 
@@ -112,6 +112,13 @@ describe('the days that are drawn', () => {
       '4..4 00:00-15:00',
       false,
     ])
+  })
+
+  test('a strike on two dates weeks apart shows both, from any day between them', () => {
+    const sample = { last: FRIDAY + 28, text: 'dalle 9 alle 13 del 12/3 e del 9/4' }
+    for (const today of [FRIDAY, FRIDAY + 2, FRIDAY + 20, FRIDAY + 29]) {
+      expect(runs(sample, today)).toEqual(['0..0 09:00-13:00', '28..28 09:00-13:00', false])
+    }
   })
 
   test('a strike of years is one bar, from today', () => {

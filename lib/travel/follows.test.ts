@@ -1,7 +1,9 @@
 import { METRO_LINES } from '@/constants/metroLines'
 import { wordingFor } from '@/lib/i18n/translator'
 import { readFeed } from '@/lib/notices'
-import { lineNotes, phaseText } from '@/lib/wording/lines'
+import { comingStrikes, followCard } from '@/lib/answers/follows'
+import { cardHours } from '@/lib/wording/cards'
+import { followNotes, phaseText } from '@/lib/wording/follows'
 import {
   ALL_LOCAL,
   ATAC,
@@ -10,16 +12,19 @@ import {
   RAIL,
   WITH_WINDOW,
   at,
-  lineWithId,
+  FRESH,
+  TOWNS,
+  travelOf,
   recordsOf,
   strikesOf,
 } from '@/tests/support/notices'
-import { lineState } from './status'
 
-function card(samples, time, { line = 'milan-m1', day = FRIDAY } = {}) {
-  const state = lineState(strikesOf(...samples), lineWithId(line), at(time, day))
-  const wording = wordingFor('en')
-  return [state.phase.status, phaseText(wording, state, false), ...lineNotes(wording, state)].join(' | ')
+const wording = wordingFor('en')
+
+function card(samples, time, { line = 'milan-m1', operator, day = FRIDAY, travel } = {}) {
+  const follow = operator ? { kind: 'operator', id: operator } : { kind: 'line', id: line }
+  const state = followCard(follow, strikesOf(...samples), travelOf(travel), FRESH, at(time, day))
+  return [state.status, phaseText(wording, state), ...followNotes(wording, state)].join(' | ')
 }
 
 describe('a day with a guaranteed window', () => {
@@ -58,7 +63,7 @@ test.each([
   [
     'overnight',
     [{ last: FRIDAY + 1, text: 'dalle 15 alle 2' }],
-    'strike | Service at risk until Sat 13 Mar, 02:00 | Strike tomorrow: 00:00–02:00',
+    'strike | Service at risk until Sat 13 Mar, 02:00 | Strike tomorrow: 00:00–02:00.',
   ],
   [
     'general',
@@ -68,7 +73,7 @@ test.each([
   [
     'at one depot',
     [{ text: 'dalle 15 alle 19 rimessa di Sarca' }],
-    'strike | Service at risk until 19:00 | The notice is about another part of ATM Milano (Buses, Trams): “rimessa di Sarca”.',
+    'strike | Service at risk until 19:00 | The notice is about another part of ATM Milano: “rimessa di Sarca”.',
   ],
   [
     'with other hours for other lines',
@@ -98,13 +103,16 @@ test('unknown hours are said to be so', () => {
 test('weakly sourced windows are mentioned and not relied on', () => {
   expect(
     card([{ company: 'FERROVIA CIRCUMETNEA', area: 'CATANIA' }], '14:00', { line: 'catania-m' }),
-  ).toMatch(/^strike .* 13:00–16:00 have been reported, but are not confirmed/)
+  ).toMatch(/^strike .* not confirmed: .*13:00–16:00/)
 })
 
 describe('the lines that a strike reaches', () => {
   const MILAN = 'milan-m1 milan-m2 milan-m3 milan-m4 milan-m5'
   const reached = (strikes) =>
-    METRO_LINES.filter((line) => lineState(strikes, line, at('11:00')).phase.status !== 'runs')
+    METRO_LINES.filter(
+      (line) =>
+        followCard({ kind: 'line', id: line.id }, strikes, travelOf(), FRESH, at('11:00')).status !== 'runs',
+    )
       .map(({ id }) => id)
       .join(' ')
 
@@ -163,4 +171,92 @@ describe('the lines that a strike reaches', () => {
   ])('a record with %j', (record, lines) =>
     expect(reached(readFeed(recordsOf(record), 0).strikes)).toBe(lines),
   )
+})
+
+test('a strike that opens with a window says when the risk starts', () => {
+  const sample = { ...ALL_LOCAL, area: 'NAPOLI', text: 'dalle 8.30 alle 12.30' }
+  expect(card([sample], '08:00', { line: 'naples-1' })).toMatch(
+    /^strike \| Running until 08:30 \| Then usually guaranteed until 09:07, and at risk after that\./,
+  )
+})
+
+test('known hours that run into unknown ones end where they were published to', () => {
+  expect(
+    card([{ text: 'dalle 9 alle 13' }, { text: 'dalle 13 per 4 ore circa, forse 19.30' }], '10:00'),
+  ).toBe('strike | Service at risk until 13:00 | Later hours are unknown.')
+})
+
+describe('an operator', () => {
+  const TPER = { operator: 'tper', travel: { regionCodes: ['08'], towns: [TOWNS.bologna] } }
+  const TUSCANY = { company: 'AUTOLINEE TOSCANE', area: 'PISA', text: 'dalle 9 alle 13' }
+  const inTuscany = (...towns) => ({ operator: 'autolinee-toscane', travel: { regionCodes: ['09'], towns } })
+
+  test('has its usual windows in a general strike', () => {
+    expect(card([GENERAL], '07:30', TPER)).toBe(
+      'guaranteed | Usually guaranteed until 08:30 | Then at risk again. | TPER is not named and may not take part.',
+    )
+  })
+
+  test('that strikes by district counts in the user’s towns, or in the whole of a region with none', () => {
+    expect(card([TUSCANY], '10:00', inTuscany(TOWNS.florence))).toBe('runs | No strike announced')
+    expect(card([TUSCANY], '10:00', inTuscany(TOWNS.florence, TOWNS.pisa))).toMatch(/^strike/)
+    expect(card([TUSCANY], '10:00', inTuscany())).toMatch(/^strike/)
+  })
+
+  test.each([
+    ['its own strike', { ...RAIL, company: 'TRENORD', area: 'LOMBARDIA' }, 'strike'],
+    ['track staff', { ...RAIL, company: 'RFI' }, 'strike'],
+    ['track staff elsewhere', { ...RAIL, company: 'RFI', area: 'SICILIA' }, 'runs'],
+    ['another railway', RAIL, 'runs'],
+    ['a strike that excludes it', { ...RAIL, company: 'RFI', text: '24 ore, esclusa Trenord' }, 'runs'],
+  ])('Trenord under %s', (_name, sample, status) => {
+    expect(card([sample], '12:00', { operator: 'trenord' }).split(' | ')[0]).toBe(status)
+  })
+
+  test('a railway is not known to run on the eve of a general strike that gives trains no hours', () => {
+    const eve = (time) => card([GENERAL], time, { operator: 'trenord', day: FRIDAY - 1 })
+    expect(eve('20:00')).toMatch(/^runs .*trains often stop from 21:00/)
+    expect(eve('21:00')).toMatch(/^unsure/)
+  })
+})
+
+describe('the coming strikes of a line', () => {
+  const coming = (strikes, id = 'milan-m1') =>
+    comingStrikes({ kind: 'line', id }, strikes, travelOf(), at('10:00'))
+
+  test('are its own, for 30 days', () => {
+    const strikes = strikesOf(
+      ATAC,
+      { ...GENERAL, first: FRIDAY + 3 },
+      { first: FRIDAY + 1, revoked: true },
+      { first: FRIDAY + 31 },
+    )
+    expect(coming(strikes).map(({ card }) => card.notice.id)).toEqual(['3', '2'])
+  })
+
+  test('give both days of one that runs overnight', () => {
+    const [{ card, lastDay }] = coming(
+      strikesOf({ ...RAIL, last: FRIDAY + 1, text: 'dalle 21 alle 21' }),
+      'naples-2',
+    )
+    expect([lastDay, cardHours(wording, card).hours]).toEqual([
+      FRIDAY + 1,
+      'from 21:00 until Sat 13 Mar, 21:00',
+    ])
+  })
+
+  test('hold a revoked strike for just as long as the line says "revoked"', () => {
+    const [strike] = strikesOf({ revoked: true })
+    const after = (days) => {
+      const strikes = [{ ...strike, revokedAt: new Date(at('09:00', FRIDAY - days)).toISOString() }]
+      return [
+        followCard({ kind: 'line', id: 'milan-m1' }, strikes, travelOf(), FRESH, at('10:00')).status,
+        coming(strikes).length,
+      ]
+    }
+    expect([after(2), after(4)]).toEqual([
+      ['revoked', 1],
+      ['runs', 0],
+    ])
+  })
 })

@@ -3,12 +3,12 @@ import type { Lead } from '@/lib/answers/lead'
 import type { Statement, TodayAnswer } from '@/lib/answers/today'
 import type { Edge } from '@/lib/strikes/outlook'
 import type { Day, Instant } from '@/lib/time/days'
-import { romeDay, romeTime } from '@/lib/time/rome'
+import { romeDay, romeInstant, romeTime } from '@/lib/time/rome'
 import { missText } from './cards'
 import { dayText } from './dates'
 import { endTime, hoursText, rangeText } from './hours'
 import { leadRemarks, leadSentence, leadSubject } from './lead'
-import { placeText, strikeGloss, strikeName } from './titles'
+import { modesText, placeText, strikeGloss, strikeName } from './titles'
 import { capitalised, type Wording } from './wording'
 
 export type Fact = { icon: 'clock' | 'finish' | 'guaranteed'; label: string; value: string }
@@ -43,13 +43,22 @@ function factsOf(wording: Wording, { outlook, service }: Lead, today: Day): Fact
   const noWindow = t(
     hadWindow ? 'banner.noMoreWindows' : variesByOperator ? 'banner.windowsVary' : 'banner.noWindow',
   )
-  const facts: Fact[] = [
+  const isAllDay = start?.at === romeInstant(today) && end?.at === romeInstant(today + 1)
+  const edges: Fact[] = [
     {
       icon: 'clock',
       label: t(phase === 'notBegun' ? 'banner.starts' : 'banner.since'),
       value: edgeText(start, 'serviceStart'),
     },
     { icon: 'finish', label: t('banner.until'), value: edgeText(end, 'serviceEnd') },
+  ]
+  const whole: Fact = {
+    icon: 'clock',
+    label: t('strike.title'),
+    value: t(isAllDay ? 'hours.allDay' : 'hours.unknown'),
+  }
+  const facts: Fact[] = [
+    ...(isAllDay || (!start && !end) ? [whole] : edges),
     {
       icon: 'guaranteed',
       label: t(window?.kind === 'usual' ? 'banner.usual' : 'banner.guaranteed'),
@@ -71,6 +80,8 @@ function sentenceOf(wording: Wording, statement: Statement, isWatched: boolean, 
   return statement.headline === 'none' && isWatched ? t('banner.noneForYou') : null
 }
 
+const SAYS_TYPES: unknown[] = ['delays', 'indirect', 'onlyForTrips']
+
 function smallPrintOf(wording: Wording, { statement, others }: TodayAnswer): string | null {
   const { t } = wording
   const notice =
@@ -80,8 +91,13 @@ function smallPrintOf(wording: Wording, { statement, others }: TodayAnswer): str
   const where = notice.scope === 'national' ? strikeGloss(wording, notice) : placeText(wording, notice, 2)
   const ownEndedAt = 'ownEndedAt' in statement ? statement.ownEndedAt : null
   const nearbyHours = statement.tone === 'amber' && statement.card.services[0]
+  const types =
+    statement.tone === 'amber' &&
+    !SAYS_TYPES.includes(statement.card.miss) &&
+    modesText(wording, statement.card.modes)
   const source = [
     name,
+    types,
     where,
     nearbyHours && hoursText(wording, nearbyHours.segments),
     others > 0 && t('banner.others', { count: others }),

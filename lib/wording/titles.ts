@@ -125,9 +125,9 @@ export function coverageTitle(
     .join(' · ')
 }
 
-/** The companies that a strike's own name already gives. */
+/** The company that a strike's own name already gives, where it has one alone. */
 export const companiesNamed = ({ companies, sectorWide }: Strike): string[] =>
-  sectorWide ? [] : unique(companies.map(companyName))
+  sectorWide || companies.length > 1 ? [] : companies.map(companyName)
 
 /** An exclusion, to follow "except": "flights to and from Palermo". */
 export function exclusionName(wording: Wording, target: Target): string {

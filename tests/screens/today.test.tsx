@@ -1,6 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native'
-import * as strikeRules from '@/lib/strikes/today'
-import * as sentences from '@/lib/wording/stoppages'
+import * as strikeRules from '@/lib/answers/today'
+import * as sentences from '@/lib/wording/cards'
+import * as titles from '@/lib/wording/titles'
 import { flip, launch, press, relaunch, returnToApp, settle, waitUntil } from '../support/app'
 import { calendar, savePreferences, saved } from '../support/device'
 import { FRIDAY, GENERAL, WITH_WINDOW, at, feedOf, freshFeedOf } from '../support/notices'
@@ -16,7 +17,7 @@ test('it turns to the new day at midnight in Rome', async () => {
   calendar.answer = freshFeedOf({})
   await launch(at('23:58', FRIDAY - 1))
   expect(banner()).toHaveTextContent(/^No strike today/)
-  expect(screen.getByText('Strike tomorrow')).toBeOnTheScreen()
+  expect(screen.getByText('Strike tomorrow · ATM Milano: all day')).toBeOnTheScreen()
   await settle(2 * 60_000)
   expect(banner()).toHaveTextContent(/^Strike today/)
 })
@@ -53,7 +54,8 @@ test('the hint leads to a picker, whose choice shows at once', async () => {
   calendar.answer = freshFeedOf({})
   await launch()
   expect(banner()).toHaveTextContent(/^No strike today/)
-  for (const label of ['Add your regions', 'Lombardy', 'Done']) await press(label)
+  await press(screen.getByTestId('today-places'))
+  for (const label of ['Lombardy', 'Done']) await press(label)
   expect(banner()).toHaveTextContent(/^Strike today/)
   expect(screen.queryByText('Add your regions')).toBeNull()
 })
@@ -67,19 +69,57 @@ test('a line followed on the Metro tab is saved, and shows whatever the filters 
   expect(saved('preferences').followedLineIds).toEqual(['milan-m3'])
 
   await relaunch(at('16:00'))
-  expect(banner()).toHaveTextContent(/M3: ATM MILANO/)
+  expect(banner()).toHaveTextContent(/M3 runs until 18:00/)
   await press(screen.getByTestId('line-card-milan-m3'))
   expect(screen.getByText('15:00–18:00 guaranteed')).toBeOnTheScreen()
-  expect(screen.getByText('Start of service–08:45, 15:00–18:00')).toBeOnTheScreen()
+  expect(screen.getByText('Until 08:45, 15:00–18:00')).toBeOnTheScreen()
 })
 
-test('notices of one stoppage share a card that lists their unions, and each can be reached', async () => {
+test('notices of one stoppage share a card and a screen, and each is one tap from there', async () => {
   savePreferences()
-  calendar.answer = freshFeedOf({ ...GENERAL, unions: 'Uno' }, { ...GENERAL, unions: 'Due' })
+  calendar.answer = freshFeedOf({ unions: 'Uno' }, { unions: 'Due' }, { unions: 'Tre', revoked: true })
   await launch()
-  await press('2 notices · Uno, Due')
-  await press('Due')
-  expect(screen).toHavePathname('/strike/2')
+  expect(screen.getAllByTestId(/^strike-/)).toHaveLength(1)
+  await press(screen.getByTestId('strike-1'))
+  expect(screen.getByText('Uno, Due')).toBeOnTheScreen()
+  expect(screen.getByText('Revoked')).toBeOnTheScreen()
+  await press(screen.getByLabelText('Open official notice: Due'))
+  expect(screen).toHavePathname('/notice/2')
+})
+
+test.each([
+  ['the banner', 'today-banner', '/strike/1'],
+  ['a tile', 'stat-bus', '/strike/1'],
+  ['a day with one strike', 'week-2027-03-15', '/strike/2'],
+  ['a quiet day', 'week-2027-03-16', '/upcoming'],
+  ['the places', 'today-places', '/filters'],
+])('%s opens what it is about', async (_name, testID, path) => {
+  savePreferences()
+  calendar.answer = freshFeedOf({}, { first: FRIDAY + 3 })
+  await launch()
+  await press(screen.getByTestId(testID))
+  expect(screen).toHavePathname(path)
+})
+
+test('invitations stay dismissed', async () => {
+  savePreferences()
+  calendar.answer = freshFeedOf()
+  await launch()
+  await press(screen.getByLabelText('Dismiss: Add your town'))
+  await relaunch()
+  expect(screen.queryByText('Add your town')).toBeNull()
+  await press(screen.getByLabelText('Dismiss: Follow a line or operator'))
+  expect(saved('preferences').dismissed).toEqual(['towns', 'follow'])
+})
+
+test('a followed operator has a card and a screen like a line’s', async () => {
+  savePreferences({ followedOperatorIds: ['tper'] })
+  calendar.answer = freshFeedOf({ company: 'TPER', area: 'BOLOGNA' })
+  await launch(at('07:30'))
+  expect(banner()).toHaveTextContent(/TPER usually runs until 08:30, then 16:30–19:30\./)
+  expect(screen.getByTestId('operator-status-tper')).toHaveTextContent('Guaranteed window now')
+  await press(screen.getByTestId('operator-card-tper'))
+  expect(screen.getByText('Until 08:30, 16:30–19:30')).toBeOnTheScreen()
 })
 
 test('after a month offline it says that it does not know, and no line is green', async () => {
@@ -106,7 +146,7 @@ test('a tick redraws the countdown, and not the banner or the rows', async () =>
   savePreferences(M1)
   calendar.answer = freshFeedOf(WITH_WINDOW)
   await launch(at('17:30'))
-  const redraws = [jest.spyOn(sentences, 'bannerLines'), jest.spyOn(sentences, 'stoppageRemarks')]
+  const redraws = [jest.spyOn(titles, 'travelPlaces'), jest.spyOn(sentences, 'cardRemarks')]
   await waitUntil(at('17:35'))
   expect(screen.getByText('Guaranteed until 18:00 · 25 min left')).toBeOnTheScreen()
   for (const redraw of redraws) expect(redraw).not.toHaveBeenCalled()
@@ -117,12 +157,12 @@ test('a tick redraws the countdown, and not the banner or the rows', async () =>
 test('a crash offers a way on', async () => {
   savePreferences()
   jest.spyOn(console, 'error').mockImplementation(() => {})
-  const readToday = jest.spyOn(strikeRules, 'readToday').mockImplementation(() => {
+  const answerToday = jest.spyOn(strikeRules, 'answerToday').mockImplementation(() => {
     throw new Error('broken')
   })
   await launch()
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen()
-  readToday.mockRestore()
+  answerToday.mockRestore()
   await press('Retry')
   expect(banner()).toBeOnTheScreen()
 })

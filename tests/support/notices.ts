@@ -44,6 +44,20 @@ export const travelOf = (travel = {}) => travelSchema.parse({ regionCodes: ['03'
 
 export const filtersOf = travelOf
 
+export const TOWNS = {
+  milan: { name: 'Milano', provinceCode: '015' },
+  monza: { name: 'Monza', provinceCode: '108' },
+  rome: { name: 'Roma', provinceCode: '058' },
+  bologna: { name: 'Bologna', provinceCode: '037' },
+  florence: { name: 'Firenze', provinceCode: '048' },
+  pisa: { name: 'Pisa', provinceCode: '050' },
+  salerno: { name: 'Salerno', provinceCode: '065' },
+  palermo: { name: 'Palermo', provinceCode: '082' },
+  venice: { name: 'Venezia', provinceCode: '027' },
+}
+
+export { FRESH } from '@/scripts/lib/moments'
+
 const MARKS = { risk: '', unknown: '?', guaranteed: '+', usual: '~' }
 
 /** "08:45-15:00 +15:00-18:00": no mark for at risk, + guaranteed, ~ usually guaranteed, ? unknown. */

@@ -23,7 +23,7 @@ export const today = {
     places: 'Ihre Orte: {{places}}',
   },
   miss: {
-    indirect: 'Nur Servicepersonal: Verspätungen möglich.',
+    indirect: '{{modes}}: nur Servicepersonal, Verspätungen möglich.',
     noTransport: 'Der Verkehr ist ausgenommen.',
     elsewhere: 'Nicht in Ihren Regionen.',
     limited: 'Beschränkt auf „{{part}}“.',

@@ -23,7 +23,7 @@ export const today = {
     places: 'Your places: {{places}}',
   },
   miss: {
-    indirect: 'Support staff only: may cause delays.',
+    indirect: '{{modes}}: support staff only, may cause delays.',
     noTransport: 'Transport is excluded.',
     elsewhere: 'Not in your regions.',
     limited: 'Limited to “{{part}}”.',

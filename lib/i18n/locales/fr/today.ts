@@ -23,7 +23,7 @@ export const today = {
     places: 'Vos lieux : {{places}}',
   },
   miss: {
-    indirect: 'Personnel d’appui seulement : retards possibles.',
+    indirect: '{{modes}} : personnel d’appui seulement, retards possibles.',
     noTransport: 'Les transports sont exclus.',
     elsewhere: 'Hors de vos régions.',
     limited: 'Limitée à « {{part}} ».',

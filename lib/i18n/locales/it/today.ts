@@ -23,7 +23,7 @@ export const today = {
     places: 'I tuoi luoghi: {{places}}',
   },
   miss: {
-    indirect: 'Solo personale di supporto: possibili ritardi.',
+    indirect: '{{modes}}: solo personale di supporto, possibili ritardi.',
     noTransport: 'I trasporti sono esclusi.',
     elsewhere: 'Non riguarda le tue regioni.',
     limited: 'Limitato a «{{part}}».',
