@@ -217,7 +217,7 @@ describe('colour', () => {
   })
 
   test('old data vouches for nothing, on the banner, the tiles, the lines and the week alike', () => {
-    const today = answer([], M1, '10:00', FRIDAY, { ...FRESH, doubt: 'notRefreshed' })
+    const today = answer([ATAC], M1, '10:00', FRIDAY, { ...FRESH, doubt: 'notRefreshed' })
     expect(today.statement.tone).toBe('grey')
     expect(new Set([...today.tiles, ...today.week].map(({ state }) => state))).toEqual(new Set(['unsure']))
     expect(today.follows[0].status).toBe('unsure')
