@@ -28,8 +28,8 @@ export function FollowPicker({ withStatus }: { withStatus?: boolean }) {
       ))}
     </Card>
   )
-  const operatorRow = (operator: Operator) => (
-    <OperatorRow key={operator.id} operator={operator} withStatus={withStatus} />
+  const operatorRow = (operator: Operator, inLongList: boolean) => (
+    <OperatorRow key={operator.id} operator={operator} withStatus={withStatus} inLongList={inLongList} />
   )
   const followedAmong = (operators: Operator[]) => {
     const names = operators.filter(({ id }) => followedOperatorIds.includes(id)).map(({ name }) => name)
@@ -41,7 +41,7 @@ export function FollowPicker({ withStatus }: { withStatus?: boolean }) {
       {nearCities.map(cityCard)}
       {nearOperators.length > 0 && (
         <Card title={t('picker.near')} icon="place">
-          {nearOperators.map(operatorRow)}
+          {nearOperators.map((operator) => operatorRow(operator, false))}
         </Card>
       )}
       {otherCities.length > 0 && (
@@ -59,7 +59,7 @@ export function FollowPicker({ withStatus }: { withStatus?: boolean }) {
           subtitle={followedAmong(otherOperators[kind])}
           testID={`operators-${kind}`}
         >
-          {otherOperators[kind].map(operatorRow)}
+          {otherOperators[kind].map((operator) => operatorRow(operator, true))}
         </Fold>
       ))}
     </>

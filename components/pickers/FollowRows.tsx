@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 import { FollowStatusTag } from '@/components/follows/FollowStatus'
 import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
@@ -11,10 +12,9 @@ import { LineBadge } from '@/components/widgets/LineBadge'
 import { CITIES, type MetroLine } from '@/constants/metroLines'
 import { operatorWithId, type Operator } from '@/constants/operators'
 import { space } from '@/constants/theme'
-import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { openLine, openOperator } from '@/lib/navigation'
-import { toggleFilter } from '@/lib/storage/preferences'
+import { preferencesStore, toggleFilter } from '@/lib/storage/preferences'
 import { operatorGloss } from '@/lib/wording/glosses'
 import { provinceName } from '@/lib/wording/places'
 import { capitalised } from '@/lib/wording/wording'
@@ -33,12 +33,14 @@ type Props = {
   spokenName: string
   /** The row shows its status and opens its screen. Otherwise a tap on it follows it. */
   withStatus?: boolean
+  /** In a long list only a followed row has a status, since every status is worked out again at each change. */
+  inLongList?: boolean
 }
 
-function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus }: Props) {
+function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus, inLongList }: Props) {
   const { t } = useWording()
   const { list, open } = KINDS[kind]
-  const isFollowed = usePreference(list).includes(id)
+  const isFollowed = useStore(preferencesStore, ({ value }) => value[list].includes(id))
   const toggle = () => toggleFilter(list, id)
   return (
     <View style={[layout.wideRow, styles.row]}>
@@ -52,7 +54,7 @@ function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus }: P
         <View style={[layout.fill, styles.texts]}>
           <Text variant="row">{title}</Text>
           <Footnote>{detail}</Footnote>
-          {withStatus && (
+          {withStatus && (isFollowed || !inLongList) && (
             <View style={layout.wrap}>
               <FollowStatusTag kind={kind} id={id} />
             </View>
@@ -90,13 +92,9 @@ export const LineRow = memo(function LineRow({
   )
 })
 
-export const OperatorRow = memo(function OperatorRow({
-  operator,
-  withStatus,
-}: {
-  operator: Operator
-  withStatus?: boolean
-}) {
+type OperatorProps = { operator: Operator } & Pick<Props, 'withStatus' | 'inLongList'>
+
+export const OperatorRow = memo(function OperatorRow({ operator, ...options }: OperatorProps) {
   return (
     <FollowRow
       kind="operator"
@@ -105,7 +103,7 @@ export const OperatorRow = memo(function OperatorRow({
       title={operator.name}
       detail={capitalised(operatorGloss(useWording(), operator))}
       spokenName={operator.name}
-      withStatus={withStatus}
+      {...options}
     />
   )
 })

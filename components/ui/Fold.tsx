@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react'
+import { useDeferredValue, useState, type ReactNode } from 'react'
 import { Card } from './Card'
 import type { IconName } from './icons'
 import { Row } from './Row'
@@ -15,6 +15,8 @@ type Props = {
 /** A card that draws its rows only once it is opened. */
 export function Fold({ startsOpen = false, children, ...heading }: Props) {
   const [isOpen, setOpen] = useState(startsOpen)
+  // A long list is drawn in slices, after the chevron has turned.
+  const showsRows = useDeferredValue(isOpen)
   return (
     <Card>
       <Row
@@ -23,7 +25,7 @@ export function Fold({ startsOpen = false, children, ...heading }: Props) {
         expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
       />
-      {isOpen && children}
+      {showsRows && children}
     </Card>
   )
 }
