@@ -6,7 +6,7 @@ import type { DayMark } from '@/lib/answers/days'
 export const DAY_LOOKS: Record<DayMark['state'], { tone: Tone; icon: IconName }> = {
   yours: { tone: 'red', icon: 'warning' },
   nearby: { tone: 'amber', icon: 'info' },
-  clear: { tone: 'green', icon: 'check' },
+  clear: { tone: 'green', icon: 'clear' },
   clearSoFar: { tone: 'grey', icon: 'check' },
   unpublished: { tone: 'grey', icon: 'clock' },
   unsure: { tone: 'grey', icon: 'unknown' },

@@ -27,6 +27,7 @@ export type Miss =
   | 'otherTown'
   | 'port'
   | 'elsewhere'
+  | 'otherType'
   | 'otherModes'
 
 export type Concern = {
@@ -64,6 +65,7 @@ function missByFilters({ notices }: Stoppage, travel: Travel): Miss | null {
   }
   if (notices[0].modes.length === 0) return 'noTransport'
   if (!isInRegions(notices[0], travel)) return 'elsewhere'
+  if (!notices.some(({ modes }) => intersects(modes, travel.sectors))) return 'otherType'
   return notices.every(({ limitedTo }) => limitedTo) ? 'limited' : 'otherModes'
 }
 

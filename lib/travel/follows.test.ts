@@ -181,9 +181,9 @@ test('a strike that opens with a window says when the risk starts', () => {
 })
 
 test('known hours that run into unknown ones end where they were published to', () => {
-  expect(
-    card([{ text: 'dalle 9 alle 13' }, { text: '4 ore' }], '10:00'),
-  ).toBe('strike | Service at risk until 13:00 | Later hours are unknown.')
+  expect(card([{ text: 'dalle 9 alle 13' }, { text: '4 ore' }], '10:00')).toBe(
+    'strike | Service at risk until 13:00 | Later hours are unknown.',
+  )
 })
 
 describe('an operator', () => {

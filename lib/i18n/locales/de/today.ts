@@ -33,6 +33,7 @@ export const today = {
     excluded: 'Ihre Wege sind ausgenommen.',
     otherTown: 'Nicht in Ihren Orten.',
     port: 'In einem Hafen, der Ihre Inseln bedient.',
+    otherType: 'Keines Ihrer Verkehrsmittel.',
   },
   modeState: {
     strike: 'Streik',

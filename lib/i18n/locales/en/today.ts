@@ -33,6 +33,7 @@ export const today = {
     excluded: 'Your travel is excluded.',
     otherTown: 'Not in your towns.',
     port: 'At a port that serves your islands.',
+    otherType: 'Not one of your transport types.',
   },
   modeState: {
     strike: 'Strike',

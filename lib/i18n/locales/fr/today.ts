@@ -33,6 +33,7 @@ export const today = {
     excluded: 'Vos trajets sont exclus.',
     otherTown: 'Hors de vos villes.',
     port: 'Dans un port qui dessert vos îles.',
+    otherType: 'Ce n’est pas un de vos modes de transport.',
   },
   modeState: {
     strike: 'Grève',

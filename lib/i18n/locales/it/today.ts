@@ -33,6 +33,7 @@ export const today = {
     excluded: 'I tuoi mezzi sono esclusi.',
     otherTown: 'Non riguarda i tuoi comuni.',
     port: 'In un porto che collega le tue isole.',
+    otherType: 'Non è tra i tuoi tipi di trasporto.',
   },
   modeState: {
     strike: 'Sciopero',

@@ -35,6 +35,7 @@ export const today = {
     excluded: 'Ваших маршрутів це не стосується.',
     otherTown: 'Не у ваших містах.',
     port: 'У порту, що обслуговує ваші острови.',
+    otherType: 'Не ваш вид транспорту.',
   },
   modeState: {
     strike: 'Страйк',
