@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization'
-import { preferencesStore } from '@/lib/storage/preferences'
+import { preferencesStore } from './preferences'
 import { isLanguage, type Language, type Wording } from '@/lib/wording/wording'
-import { i18n, wordingFor } from './translator'
+import { i18n, wordingFor } from '@/lib/i18n/translator'
 
 /** The user's choice, else the first of the device's languages that the app has, else English. */
 function currentLanguage(): Language {
