@@ -1,7 +1,7 @@
 import * as Linking from 'expo-linking'
 import { router } from 'expo-router'
 
-export function openWebsite(url: string): void {
+export function leaveForPage(url: string): void {
   Linking.openURL(url).catch(() => {})
 }
 
@@ -13,3 +13,5 @@ export function openNotice({ id }: { id: string; noticeUrl: string }): void {
 export function openSystemSettings(): void {
   Linking.openSettings().catch(() => {})
 }
+
+export const openWebsite = leaveForPage

@@ -1,10 +1,12 @@
-export function openWebsite(url: string): void {
+export function leaveForPage(url: string): void {
   window.open(url, '_blank', 'noopener,noreferrer')
 }
 
 export function openNotice({ noticeUrl }: { noticeUrl: string }): void {
-  openWebsite(noticeUrl)
+  leaveForPage(noticeUrl)
 }
 
 /** A browser has no system settings, and its reminders need no permission. */
 export function openSystemSettings(): void {}
+
+export const openWebsite = leaveForPage
