@@ -62,6 +62,14 @@ describe('the sentence follows the lead service through its day', () => {
       'Buses (Pavia): service is at risk until 13:00.',
     ],
     [{ ...AIR, company: 'ENAV', text: 'dalle 9 alle 13' }, 'Flights: service is at risk until 13:00.'],
+    [
+      { ...RAIL, text: 'dalle 9 alle 19' },
+      'Trenitalia (regional trains) is at risk until 18:00, then is usually guaranteed until the strike ends.',
+    ],
+    [
+      { ...AIR, company: 'AIR FRANCE, KLM', text: 'dalle 11 alle 13' },
+      'Air France, KLM: service runs until 11:00, then from 13:00.',
+    ],
     [{ ...AIR, text: 'dalle 18 alle 21' }, 'Flights: service is usually guaranteed until the strike ends.'],
   ])('%j', (sample, sentence) => expect(textOf([sample], {}).sentence).toBe(sentence))
 })

@@ -88,7 +88,7 @@ function smallPrintOf(wording: Wording, { statement, others }: TodayAnswer): str
     'lead' in statement ? statement.lead.notice : 'card' in statement ? statement.card.notice : null
   if (!notice) return null
   const name = strikeName(wording, notice)
-  const where = notice.scope === 'national' ? strikeGloss(wording, notice) : placeText(wording, notice, 2)
+  const where = (notice.scope === 'national' && strikeGloss(wording, notice)) || placeText(wording, notice, 2)
   const ownEndedAt = 'ownEndedAt' in statement ? statement.ownEndedAt : null
   const nearbyHours = statement.tone === 'amber' && statement.card.services[0]
   const types =

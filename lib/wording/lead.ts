@@ -1,7 +1,8 @@
 // The one sentence about the lead service, for the banner and the reminders alike.
 import { linesWithIds } from '@/constants/metroLines'
-import { operatorWithId } from '@/constants/operators'
+import { operatorsWithIds, type Operator } from '@/constants/operators'
 import type { Lead } from '@/lib/answers/lead'
+import { unique, without } from '@/lib/lists'
 import type { Outlook } from '@/lib/strikes/outlook'
 import { closesDay } from '@/lib/strikes/safeHours'
 import { isWindow, type Segment } from '@/lib/strikes/timeline'
@@ -12,33 +13,55 @@ import { rangeText, untilText } from './hours'
 import { coveredModesText, distinctions, exceptText, linesText, placeText } from './titles'
 import { capitalised, type Wording } from './wording'
 
-/** A line or a known operator by name, and anything else by its type and place. */
-export function leadSubject(wording: Wording, { notice, service }: Lead): { text: string; isName: boolean } {
+const MOST_NAMES = 3
+
+/** The table's carriers behind a service, if that is all of them. A sector's strike is told through one of them. */
+function carriersOf({ notice, service: { covers } }: Lead): Operator[] {
+  const companies = (notice.sectorWide ? covers.slice(0, 1) : covers).flatMap((one) => one.companies)
+  const ids = unique(companies.map(({ operatorId }) => operatorId ?? ''))
+  const carriers = operatorsWithIds(ids).filter(({ role }) => !role)
+  return carriers.length === ids.length && ids.length <= MOST_NAMES ? carriers : []
+}
+
+const withMarks = (text: string, marks: string[]) =>
+  marks.length > 0 ? `${text} (${marks.join(', ')})` : text
+
+/** A line or known operators by name, and anything else by its type and place. */
+export function leadSubject(wording: Wording, lead: Lead): { text: string; isName: boolean } {
+  const { notice, service } = lead
   const [first] = service.covers
   if (first.lineIds.length > 0) return { text: linesText(wording, linesWithIds(first.lineIds)), isName: true }
-  const operator =
-    first.companies.length === 1 ? operatorWithId(first.companies[0]!.operatorId ?? '') : undefined
-  const named = operator && !operator.role ? operator : undefined
-  const covers = service.covers.filter(({ companies }) => !named || companies[0]?.operatorId === named.id)
+  const carriers = carriersOf(lead)
+  const [carrier] = carriers
+  const covers = service.covers.filter(
+    ({ companies }) => !carrier || carriers.some(({ id }) => id === companies[0]?.operatorId),
+  )
   const isRegional =
     notice.mainline && first.modes.join() === 'train' && service.segments.some(({ kind }) => kind === 'usual')
   const type = isRegional ? wording.t('lead.regionalTrains') : coveredModesText(wording, covers)
   const marks = distinctions(wording, covers)
-  const withMarks = (text: string, all: string[]) => (all.length > 0 ? `${text} (${all.join(', ')})` : text)
-  if (!named) {
+  if (!carrier) {
     const isLocal = marks.length === 0 && notice.scope !== 'national'
     return {
       text: withMarks(capitalised(type), isLocal ? [placeText(wording, notice, 2)] : marks),
       isName: false,
     }
   }
-  const isPart =
-    notice.services.length > 1 &&
-    !notice.sectorWide &&
-    named.modes.some((mode) => !covers.some(({ modes }) => modes.includes(mode)))
-  const needsType = isPart || (isRegional && named.regionCodes.length === 0)
-  return { text: withMarks(named.name, [...(needsType ? [type] : []), ...marks]), isName: true }
+  // Its other types run, or have other hours.
+  const isPart = without(
+    carrier.modes,
+    covers.flatMap(({ modes }) => modes),
+  ).some((mode) => !notice.modes.includes(mode) || (notice.services.length > 1 && !notice.sectorWide))
+  const needsType = isPart || (isRegional && carrier.regionCodes.length === 0)
+  const names = carriers.map(({ name }) => name).join(', ')
+  return { text: withMarks(names, [...(needsType ? [type] : []), ...marks]), isName: carriers.length === 1 }
 }
+
+/** A window after which the strike is over, and service simply goes on. */
+const endsStrike = (window: Segment, ahead: Segment[]) => window === ahead.at(-1) && !closesDay(window)
+
+const throughText = ({ t }: Wording, isUsual: boolean) =>
+  t(isUsual ? 'lead.usuallyRunsThrough' : 'lead.runsThrough')
 
 const edgeOf = ({ end, toServiceEnd }: Segment) => ({ at: end, inWords: toServiceEnd })
 
@@ -58,7 +81,7 @@ function runningState(wording: Wording, { phase, until, ahead, end }: Outlook, d
   const riskAt = ahead.findIndex((segment) => !isWindow(segment))
   const isUsual =
     phase === 'usual' || ahead.slice(0, riskAt < 0 ? undefined : riskAt).some(({ kind }) => kind === 'usual')
-  if (riskAt < 0) return [t(isUsual ? 'lead.usuallyRunsThrough' : 'lead.runsThrough')]
+  if (riskAt < 0) return [throughText(wording, isUsual)]
   const risk = leading(ahead.slice(riskAt))
   const last = risk.at(-1)!
   const next = ahead[riskAt + risk.length]
@@ -70,6 +93,9 @@ function runningState(wording: Wording, { phase, until, ahead, end }: Outlook, d
     ),
   })
   if (next?.start === last.end && isWindow(next) && romeDay(next.start) === day) {
+    const hours = endsStrike(next, ahead)
+      ? t('hours.from', { time: romeTime(next.start) })
+      : rangeText(wording, next)
     return [
       runs,
       t(next.kind === 'usual' && !isUsual ? 'lead.thenUsually' : 'lead.then', {
@@ -99,6 +125,8 @@ function stoppedState(wording: Wording, { phase, until, ahead, window }: Outlook
   const [next] = ahead
   if (next?.start !== until.at) return [atRisk]
   if (!isWindow(next)) return [atRisk, t('lead.thenUnknown')]
+  if (endsStrike(next, ahead))
+    return [atRisk, t('lead.then', { hours: throughText(wording, next.kind === 'usual') })]
   return [
     atRisk,
     t(next.kind === 'usual' ? 'lead.thenUsuallyRuns' : 'lead.thenRuns', {

@@ -67,7 +67,6 @@ export const today = {
     inviteHint: 'Sehen Sie sofort, was fährt und bis wann.',
     follow: '{{line}} folgen',
     following: 'Unter Heute zeigen',
-    intro: 'Linien, denen Sie folgen, erscheinen unter Heute, unabhängig von Ihren Filtern.',
     quiet: 'Kein Streik angekündigt',
     stale: 'Die Daten sind möglicherweise veraltet',
     tomorrow: 'Morgen Streik: {{hours}}',

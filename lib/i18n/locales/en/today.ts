@@ -67,7 +67,6 @@ export const today = {
     inviteHint: 'See at a glance whether it runs, and until when.',
     follow: 'Follow {{line}}',
     following: 'Show on Today',
-    intro: 'Follow a line to see it on Today, whatever your filters are.',
     quiet: 'No strike announced',
     stale: 'The data may be out of date',
     tomorrow: 'Strike tomorrow: {{hours}}',

@@ -67,7 +67,6 @@ export const today = {
     inviteHint: 'Voyez d’un coup d’œil si le service circule, et jusqu’à quand.',
     follow: 'Suivre {{line}}',
     following: 'Afficher dans Aujourd’hui',
-    intro: 'Suivez une ligne pour la voir dans Aujourd’hui, quels que soient vos filtres.',
     quiet: 'Aucune grève annoncée',
     stale: 'Les données ne sont peut-être pas à jour',
     tomorrow: 'Grève demain : {{hours}}',

@@ -67,7 +67,6 @@ export const today = {
     inviteHint: 'Vedi subito se è in servizio, e fino a quando.',
     follow: 'Segui {{line}}',
     following: 'Mostra in Oggi',
-    intro: 'Segui una linea per vederla in Oggi, con qualsiasi filtro.',
     quiet: 'Nessuno sciopero annunciato',
     stale: 'I dati potrebbero non essere aggiornati',
     tomorrow: 'Domani sciopero: {{hours}}',
