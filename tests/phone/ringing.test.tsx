@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native'
+import launcher from 'expo-intent-launcher/build/ExpoIntentLauncher'
 import { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types'
 import { Platform } from 'react-native'
 import { scheduler } from '@/lib/reminders/scheduler'
@@ -10,11 +11,6 @@ import { FRIDAY, WITH_WINDOW, at, freshFeedOf } from '../support/notices'
 import { alarmTimes, killApp } from './native'
 import { system } from './native/notifications'
 
-const mockStartActivity = jest.fn()
-jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
-  __esModule: true,
-  default: { startActivity: mockStartActivity },
-}))
 jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { expoConfig: { android: { package: 'app.example' } } },
@@ -113,7 +109,7 @@ onAndroid('channels', () => {
 
 onAndroid('exact alarms on Android 14', () => {
   async function leaveSettingsPage(isAllowed) {
-    mockStartActivity.mockImplementation(async () => {
+    launcher.startActivity.mockImplementation(async () => {
       system.allowsExactAlarms = isAllowed
       return { resultCode: isAllowed ? -1 : 0 }
     })
@@ -130,7 +126,7 @@ onAndroid('exact alarms on Android 14', () => {
   test('a grant sets the late alarms again, and ends the note for good', async () => {
     expect(alarmTimes()).toEqual(['11 20:45', '12 07:45'])
     await leaveSettingsPage(true)
-    expect(mockStartActivity).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', {
+    expect(launcher.startActivity).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', {
       data: 'package:app.example',
     })
     expect(alarmTimes()).toEqual(ON_TIME)

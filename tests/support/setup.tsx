@@ -18,6 +18,7 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   registerTaskAsync: jest.fn(async () => {}),
 }))
+jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({ startActivity: jest.fn() }))
 jest.mock('@/lib/reminders/scheduler', () => ({ scheduler: {} }))
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
