@@ -1,53 +1,57 @@
 import { useCallback, useState } from 'react'
-import { View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { MapKey } from '@/components/map/MapKey'
+import { MapTypes } from '@/components/map/MapTypes'
+import { OpenRegion } from '@/components/map/OpenRegion'
 import { RegionMap } from '@/components/map/RegionMap'
-import { RegionSheet } from '@/components/map/RegionSheet'
 import { onceShown } from '@/components/shell/onceShown'
-import { Deferred } from '@/components/ui/Deferred'
 import { Chip, Strip } from '@/components/ui/Chip'
+import { Deferred } from '@/components/ui/Deferred'
 import { layout } from '@/components/ui/layout'
-import { Note } from '@/components/ui/Note'
-import { TabScreen, useContentStyle } from '@/components/ui/Screen'
+import { TabFrame, TabScreen, useContentStyle } from '@/components/ui/Screen'
+import { QuietNote } from '@/components/upcoming/QuietNote'
 import { DoubtNote, NoData } from '@/components/widgets/DataNotes'
 import type { RegionCode } from '@/constants/regions'
-import { regionsOn } from '@/lib/answers/map'
-import { useFreshness, useStrikes } from '@/lib/hooks/useFeed'
-import { useLive, useToday } from '@/lib/hooks/useLive'
+import { MAP_DAYS, answerMap } from '@/lib/answers/map'
+import { useAnswer, type Facts } from '@/lib/hooks/useAnswer'
+import { useToday } from '@/lib/hooks/useLive'
 import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { range } from '@/lib/lists'
+import { MODES } from '@/lib/strikes/model'
 import { dayName } from '@/lib/wording/dates'
-
-const DAYS_AHEAD = 14
 
 function MapScreen() {
   const wording = useWording()
-  const { t } = wording
-  const strikes = useStrikes()
-  const modes = usePreference('sectors')
-  const freshness = useFreshness()
+  const own = usePreference('sectors')
   const today = useToday()
   const contentStyle = useContentStyle()
   const [chosenDay, setDay] = useState(today)
+  const [showsAll, setShowsAll] = useState(false)
   const [selected, setSelected] = useState<RegionCode | null>(null)
-  const day = Math.min(Math.max(chosenDay, today), today + DAYS_AHEAD)
-  const regions = useLive(useCallback((now) => regionsOn(strikes, modes, day, now), [strikes, modes, day]))
-  if (!freshness) {
+  const day = Math.min(Math.max(chosenDay, today), today + MAP_DAYS)
+  const modes = showsAll ? MODES : own
+  const answer = useAnswer(
+    useCallback(
+      ({ strikes, trust, now }: Facts) => trust && answerMap(strikes, modes, trust, day, now),
+      [modes, day],
+    ),
+  )
+  if (!answer) {
     return (
-      <TabScreen title={t('tabs.map')}>
+      <TabScreen title={wording.t('tabs.map')}>
         <NoData />
       </TabScreen>
     )
   }
 
-  const isBeyond = day > freshness.knownUntil
+  const { regions, hidden, quiet } = answer
   const region = regions.find(({ code }) => code === selected)
   return (
-    <View style={layout.screen}>
-      <View style={[contentStyle, layout.fill]}>
+    <TabFrame>
+      <ScrollView contentContainerStyle={[contentStyle, styles.content]} testID="map">
         <Strip>
-          {range(today, today + DAYS_AHEAD).map((option) => (
+          {range(today, today + MAP_DAYS).map((option) => (
             <Chip
               key={option}
               label={dayName(wording, option, today)}
@@ -56,25 +60,33 @@ function MapScreen() {
             />
           ))}
         </Strip>
-        {isBeyond ? <Note text={t('map.beyond')} /> : <DoubtNote />}
-        <View style={[layout.fill, layout.bleed]}>
-          <Deferred>
+        <MapTypes own={own} showsAll={showsAll} hidden={hidden} onShowAll={setShowsAll} />
+        {quiet === 'unpublished' ? <QuietNote quiet={quiet} /> : <DoubtNote />}
+        <Deferred>
+          <View style={[styles.map, layout.bleed]}>
             <RegionMap regions={regions} selected={selected} onSelect={setSelected} />
-          </Deferred>
-        </View>
-        <MapKey regions={regions} onSelect={setSelected} />
-      </View>
+          </View>
+          <MapKey regions={regions} quiet={quiet} onSelect={setSelected} />
+        </Deferred>
+      </ScrollView>
       {region && (
-        <RegionSheet
-          title={t(`region.${region.code}`)}
-          subtitle={dayName(wording, day, today, 'long')}
-          cards={region.cards}
-          emptyText={t(isBeyond ? 'map.beyond' : 'map.none')}
+        <OpenRegion
+          region={region}
+          day={day}
+          modes={modes}
+          quiet={quiet}
+          onShowAll={() => setShowsAll(true)}
           onClose={() => setSelected(null)}
         />
       )}
-    </View>
+    </TabFrame>
   )
 }
 
 export default onceShown(MapScreen)
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  // On a small phone the screen scrolls, rather than the map shrinking.
+  map: { flexGrow: 1, minHeight: 320 },
+})

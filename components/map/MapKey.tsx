@@ -4,6 +4,9 @@ import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { colours, mapShades, radius, space } from '@/constants/theme'
+import { saysNoStrike } from '@/lib/answers/browsing'
+import type { Quiet } from '@/lib/answers/doubt'
+import type { RegionDay } from '@/lib/answers/map'
 import { useWording } from '@/lib/hooks/useWording'
 import { shadeOf, type RegionMapProps } from './shapes'
 
@@ -12,8 +15,15 @@ const Swatch = ({ count }: { count: number }) => (
 )
 
 /** The legend, and the regions as buttons: for screen readers, and for those too small to hit. */
-export function MapKey({ regions, onSelect }: Omit<RegionMapProps, 'selected'>) {
+export function MapKey({ regions, quiet, onSelect }: Omit<RegionMapProps, 'selected'> & { quiet: Quiet }) {
   const { t } = useWording()
+  const isKnown = (count: number) => count > 0 || saysNoStrike(quiet)
+  const spoken = ({ code, count, hidden }: RegionDay) =>
+    [
+      t(`region.${code}`),
+      isKnown(count) ? t('map.strikes', { count }) : t(`dayState.${quiet}`),
+      ...(hidden > 0 ? [t('map.hidden', { count: hidden })] : []),
+    ].join(', ')
   return (
     <>
       <View style={layout.wrap} accessible>
@@ -29,17 +39,17 @@ export function MapKey({ regions, onSelect }: Omit<RegionMapProps, 'selected'>) 
       </View>
       <Strip>
         {[...regions]
-          .sort((a, b) => b.count - a.count)
-          .map(({ code, count }) => (
+          .sort((a, b) => b.count - a.count || b.hidden - a.hidden)
+          .map((region) => (
             <Touchable
-              key={code}
-              onPress={() => onSelect(code)}
-              aria-label={`${t(`region.${code}`)}, ${t('map.strikes', { count })}`}
+              key={region.code}
+              onPress={() => onSelect(region.code)}
+              aria-label={spoken(region)}
               style={[layout.row, styles.region]}
             >
-              <Swatch count={count} />
-              <Text variant="row">{t(`region.${code}`)}</Text>
-              <Text muted>{count}</Text>
+              <Swatch count={region.count} />
+              <Text variant="row">{t(`region.${region.code}`)}</Text>
+              <Text muted>{isKnown(region.count) ? region.count : '?'}</Text>
             </Touchable>
           ))}
       </Strip>

@@ -1,7 +1,6 @@
-import type { ComponentType } from 'react'
+import type { ComponentType, ReactElement } from 'react'
 import { StyleSheet, View, type FlatListProps } from 'react-native'
 import { IconButton } from '@/components/ui/Button'
-import { EmptyState } from '@/components/ui/EmptyState'
 import { layout } from '@/components/ui/layout'
 import { useContentStyle } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
@@ -14,14 +13,15 @@ export type SheetProps = {
   title: string
   subtitle: string
   cards: StrikeCard[]
-  emptyText: string
+  /** What goes above the cards, or in their place. */
+  notes: ReactElement | null
   onClose(): void
 }
 
 type Props = SheetProps & { List: ComponentType<FlatListProps<StrikeCard>>; onOpen?(id: string): void }
 
 /** What the region sheet holds. */
-export function RegionStrikes({ title, subtitle, cards, emptyText, onClose, onOpen, List }: Props) {
+export function RegionStrikes({ title, subtitle, cards, notes, onClose, onOpen, List }: Props) {
   const { t } = useWording()
   return (
     <>
@@ -39,7 +39,7 @@ export function RegionStrikes({ title, subtitle, cards, emptyText, onClose, onOp
         data={cards}
         keyExtractor={(card) => card.key}
         renderItem={({ item }) => <StrikeRow card={item} onOpen={onOpen} />}
-        ListEmptyComponent={<EmptyState icon="calendar" text={emptyText} />}
+        ListHeaderComponent={notes}
         contentContainerStyle={useContentStyle(true)}
         initialNumToRender={5}
       />

@@ -1,23 +1,77 @@
 // Strikes by region, for the map.
 import { REGION_CODES, type RegionCode } from '@/constants/regions'
+import { memoByKey } from '@/lib/memo'
+import { namesRegion } from '@/lib/strikes/area'
 import type { Mode, Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
-import { concernsOn, type Concern } from '@/lib/travel/concern'
-import { travelSchema } from '@/lib/travel/model'
-import { isScheduled } from '@/lib/travel/stoppages'
-import { cardOf, type StrikeCard } from './cards'
+import { romeDay } from '@/lib/time/rome'
+import { concernOf, type Concern } from '@/lib/travel/concern'
+import { travelSchema, type Travel } from '@/lib/travel/model'
+import { isScheduled, stoppagesBetween, type Stoppage } from '@/lib/travel/stoppages'
+import { browsedCard, byStanding, isGeneral, ofTypes, saysNoStrike } from './browsing'
+import type { StrikeCard } from './cards'
+import { quietOn, type Quiet, type Trust } from './doubt'
 
-export type RegionDay = { code: RegionCode; cards: StrikeCard[]; count: number }
+export const MAP_DAYS = 14
 
-const isThere = ({ stoppage, miss }: Concern) =>
-  isScheduled(stoppage) && (miss === null || miss === 'delays' || miss === 'otherModes')
+export type RegionDay = {
+  code: RegionCode
+  /** Its scheduled stoppages of the types that are shown. */
+  count: number
+  /** Those of the other types. */
+  hidden: number
+}
 
-/** The scheduled stoppages that stop some of `modes` in each region on a day. */
-export const regionsOn = (strikes: readonly Strike[], modes: Mode[], day: Day, now: Instant): RegionDay[] =>
-  REGION_CODES.map((code) => {
-    const travel = travelSchema.parse({ regionCodes: [code], sectors: modes })
-    const cards = concernsOn(strikes, travel, day, now)
-      .filter(isThere)
-      .map((concern) => cardOf(concern, day, now))
-    return { code, cards, count: cards.length }
+export type MapAnswer = {
+  regions: RegionDay[]
+  /** The scheduled stoppages that showing every type would add to some region. */
+  hidden: number
+  /** What a region with no strike of any type can be called. */
+  quiet: Quiet
+}
+
+const allTravelIn = memoByKey((code: RegionCode) => travelSchema.parse({ regionCodes: [code] }))
+
+/** The stoppages that are called in a region, and stop or delay something there. */
+const concernsIn = (code: RegionCode, stoppages: Stoppage[], day: Day): Concern[] =>
+  stoppages
+    .filter(({ notices }) => notices.some((notice) => namesRegion(notice, code)))
+    .flatMap((stoppage) => concernOf(stoppage, allTravelIn(code), day) ?? [])
+    .filter(({ miss }) => miss === null || miss === 'delays')
+
+const shownAs = (concern: Concern, modes: readonly Mode[]) =>
+  ofTypes(concern, modes) ?? (isGeneral(concern) ? concern : null)
+
+export function answerMap(
+  strikes: readonly Strike[],
+  modes: readonly Mode[],
+  trust: Trust,
+  day: Day,
+  now: Instant,
+): MapAnswer {
+  const scheduled = stoppagesBetween(strikes, day, day, now).filter(isScheduled)
+  const hiddenAnywhere = new Set<Stoppage>()
+  const regions = REGION_CODES.map((code) => {
+    const all = concernsIn(code, scheduled, day)
+    const hidden = all.filter((concern) => !shownAs(concern, modes))
+    for (const { stoppage } of hidden) hiddenAnywhere.add(stoppage)
+    return { code, count: all.length - hidden.length, hidden: hidden.length }
   })
+  return { regions, hidden: hiddenAnywhere.size, quiet: quietOn(trust, day, romeDay(now)) }
+}
+
+/** A region's stoppages of some types, the called-off ones last. */
+export const regionCards = (
+  strikes: readonly Strike[],
+  travel: Travel,
+  { code, modes, day }: { code: RegionCode; modes: readonly Mode[]; day: Day },
+  now: Instant,
+): StrikeCard[] =>
+  concernsIn(code, stoppagesBetween(strikes, day, day, now), day)
+    .flatMap((concern) => shownAs(concern, modes) ?? [])
+    .map((seen) => browsedCard(seen, travel, day, now))
+    .sort(byStanding)
+
+/** What to say of a region that is not shaded. It is not called clear while other types strike there. */
+export const blankReason = ({ count, hidden }: RegionDay, quiet: Quiet): Quiet | null =>
+  count > 0 || (hidden > 0 && saysNoStrike(quiet)) ? null : quiet

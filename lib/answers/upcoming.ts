@@ -1,30 +1,89 @@
 // Strikes by day, for Upcoming.
-import { REGION_CODES } from '@/constants/regions'
-import { range } from '@/lib/lists'
+import { REGION_CODES, type RegionCode } from '@/constants/regions'
+import { groupBy } from '@/lib/lists'
 import type { Mode, Strike } from '@/lib/strikes/model'
-import type { Instant } from '@/lib/time/days'
+import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import { concernsOn } from '@/lib/travel/concern'
-import type { Travel } from '@/lib/travel/model'
-import { cardOf, type StrikeCard } from './cards'
+import { concernOf, concernsOn, isYours, type Concern } from '@/lib/travel/concern'
+import { travelSchema, type Travel } from '@/lib/travel/model'
+import { isScheduled } from '@/lib/travel/stoppages'
+import { browsedCard, byStanding, isGeneral, ofTypes } from './browsing'
+import type { StrikeCard } from './cards'
+import { markOf, type DayMark } from './days'
+import type { Trust } from './doubt'
 
 export const UPCOMING_DAYS = 60
 
-/** The user's travel under Upcoming's chips. With no transport chip chosen, their own types hold. */
-export function narrowedTravel(travel: Travel, modes: Mode[], allRegions: boolean): Travel {
-  if (modes.length === 0 && !allRegions) return travel
-  return {
-    ...travel,
-    regionCodes: allRegions ? REGION_CODES : travel.regionCodes,
-    sectors: modes.length > 0 ? modes : travel.sectors,
-    followedLineIds: modes.length === 0 || modes.includes('metro') ? travel.followedLineIds : [],
-  }
+export const isUpcoming = (day: Day, today: Day): boolean => today <= day && day <= today + UPCOMING_DAYS
+
+export type Area = 'mine' | 'all' | RegionCode
+
+/** What Upcoming shows. With no type chosen, the user's own types hold. */
+export type Choice = { area: Area; modes: Mode[] }
+
+export const OWN_TRAVEL: Choice = { area: 'mine', modes: [] }
+
+export type Scope = Choice & {
+  /** The user's real travel, which alone says what is theirs. */
+  travel: Travel
+  /** The places and types that are shown. */
+  shown: Travel
 }
 
-/** The visible stoppages of the coming days, by day. A strike of several days is on each of them. */
-export function upcomingCards(strikes: readonly Strike[], travel: Travel, now: Instant): StrikeCard[] {
-  const today = romeDay(now)
-  return range(today, today + UPCOMING_DAYS).flatMap((day) =>
-    concernsOn(strikes, travel, day, now).map((concern) => cardOf(concern, day, now)),
-  )
+/** The rule remembers its results by travel, so a scope is worth keeping. */
+export function scopeOf(travel: Travel, { area, modes }: Choice): Scope {
+  if (area === 'mine' && modes.length === 0) return { area, modes, travel, shown: travel }
+  const shown = travelSchema.parse({
+    regionCodes: area === 'mine' ? travel.regionCodes : area === 'all' ? REGION_CODES : [area],
+    towns: area === 'mine' ? travel.towns : [],
+    sectors: modes.length > 0 ? modes : travel.sectors,
+  })
+  return { area, modes, travel, shown }
+}
+
+function shownOn(strikes: readonly Strike[], scope: Scope, day: Day, now: Instant): Concern[] {
+  const { area, modes, travel, shown } = scope
+  // Trips and what is followed show too, with the user's own hours, unless one region is asked for.
+  const travels = shown !== travel && (area === 'mine' || area === 'all') ? [travel, shown] : [shown]
+  const concerns = travels.flatMap((one) => concernsOn(strikes, one, day, now))
+  return groupBy(concerns, ({ stoppage }) => stoppage.key).flatMap((views) => {
+    if (modes.length === 0) return views[0]
+    return views.flatMap((view) => ofTypes(view, modes) ?? [])[0] ?? views.find(isGeneral) ?? []
+  })
+}
+
+export type DayState = DayMark['state']
+
+export function stateOn(
+  strikes: readonly Strike[],
+  scope: Scope,
+  trust: Trust,
+  day: Day,
+  now: Instant,
+): DayState {
+  const { travel, shown } = scope
+  if (shown === travel) return markOf(strikes, travel, trust, day, now).state
+  const scheduled = shownOn(strikes, scope, day, now).filter(({ stoppage }) => isScheduled(stoppage))
+  if (scheduled.length === 0) return markOf([], shown, trust, day, now).state
+  return scheduled.some(({ stoppage }) => isYours(concernOf(stoppage, travel, day))) ? 'yours' : 'nearby'
+}
+
+export type UpcomingPage = { cards: StrikeCard[]; hasMore: boolean }
+
+/** Whole days of cards from `first` on, until there are `wanted` of them. A strike of several days is on each. */
+export function upcomingPage(
+  strikes: readonly Strike[],
+  scope: Scope,
+  first: Day,
+  wanted: number,
+  now: Instant,
+): UpcomingPage {
+  const last = romeDay(now) + UPCOMING_DAYS
+  const cards: StrikeCard[] = []
+  let day = first
+  for (; day <= last && cards.length < wanted; day++) {
+    const onDay = shownOn(strikes, scope, day, now).map((seen) => browsedCard(seen, scope.travel, day, now))
+    cards.push(...onDay.sort(byStanding))
+  }
+  return { cards, hasMore: day <= last }
 }

@@ -1,17 +1,42 @@
 export const calendar = {
   upcoming: {
+    myPlaces: 'Meine Orte',
     allRegions: 'Alle Regionen',
-    empty: 'Für diese Filter ist kein Streik angekündigt.',
-    knownUntil:
-      'Streiks sind bis {{day}} bekannt. Spätere Tage sind noch nicht veröffentlicht, auch dann kann gestreikt werden.',
-    noticeRule: 'Streiks müssen in der Regel 10 Tage vorher angekündigt werden, manche kommen aber später.',
+    showing: 'Angezeigt: {{what}}',
+    nationalOnly: 'Nur landesweite Streiks',
+    generalOnly: 'Nur Generalstreiks',
+    checkTrip: 'Reise prüfen',
+    checkTripOn: 'Reise am {{day}} prüfen',
+    fromToday: 'Ab heute',
+    notYours: 'Streik, nicht auf Ihren Wegen',
+    outOfRange: 'Das ist kein Datum in den nächsten {{days}} Tagen.',
+    empty: 'Für diese Filter ist bisher kein Streik angekündigt.',
+    emptyUnsure: 'In dieser Liste können Streiks fehlen.',
+    noticeRule:
+      'Weitere Streiks können angekündigt werden, meist weniger als drei Wochen vorher. In der Regel gilt eine Frist von 10 Tagen, manche kommen aber später.',
+  },
+  grid: {
+    previousMonth: 'Voriger Monat',
+    nextMonth: 'Nächster Monat',
+    previousWeek: 'Vorige Woche',
+    nextWeek: 'Nächste Woche',
+    showMonth: '{{title}}. Ganzen Monat zeigen',
+    showWeek: '{{title}}. Eine Woche zeigen',
+  },
+  quietDay: {
+    clear: 'Für diesen Tag ist kein Streik angekündigt.',
+    clearSoFar: 'Für diesen Tag ist bisher kein Streik angekündigt. Das kann sich noch ändern.',
+    unpublished: 'Dieser Tag ist noch nicht veröffentlicht, es kann Streiks geben.',
+    unsure: 'Dieser Tag ist unklar: Es können Streiks fehlen.',
   },
   map: {
     legend: 'Streiks',
     strikes_one: '{{count}} Streik',
     strikes_other: '{{count}} Streiks',
-    none: 'Kein Streik angekündigt',
-    beyond: 'Die Daten reichen noch nicht bis zu diesem Tag.',
+    hidden_one: '{{count}} Streik anderer Verkehrsmittel ist ausgeblendet.',
+    hidden_other: '{{count}} Streiks anderer Verkehrsmittel sind ausgeblendet.',
+    allTypes: 'Alle Arten',
+    showAll: 'Alle Verkehrsmittel zeigen',
     label: 'Karte von Italien. Die Regionen stehen darunter.',
   },
 }

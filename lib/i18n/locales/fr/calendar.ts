@@ -1,17 +1,42 @@
 export const calendar = {
   upcoming: {
+    myPlaces: 'Mes lieux',
     allRegions: 'Toutes les régions',
-    empty: 'Aucune grève annoncée pour ces filtres.',
-    knownUntil:
-      'Les grèves sont connues jusqu’au {{day}}. Les dates suivantes ne sont pas encore publiées et peuvent en compter.',
-    noticeRule: 'Le préavis est normalement de 10 jours, mais certaines grèves sont annoncées plus tard.',
+    showing: 'Affichage : {{what}}',
+    nationalOnly: 'Grèves nationales seulement',
+    generalOnly: 'Grèves générales seulement',
+    checkTrip: 'Vérifier un trajet',
+    checkTripOn: 'Vérifier un trajet le {{day}}',
+    fromToday: 'Dès aujourd’hui',
+    notYours: 'Grève, hors de vos trajets',
+    outOfRange: 'Ce n’est pas une date des {{days}} prochains jours.',
+    empty: 'Aucune grève annoncée pour ces filtres pour l’instant.',
+    emptyUnsure: 'Des grèves peuvent manquer dans cette liste.',
+    noticeRule:
+      'D’autres grèves peuvent être annoncées, le plus souvent moins de trois semaines à l’avance. Le préavis est normalement de 10 jours, mais certaines arrivent plus tard.',
+  },
+  grid: {
+    previousMonth: 'Mois précédent',
+    nextMonth: 'Mois suivant',
+    previousWeek: 'Semaine précédente',
+    nextWeek: 'Semaine suivante',
+    showMonth: '{{title}}. Afficher tout le mois',
+    showWeek: '{{title}}. Afficher une semaine',
+  },
+  quietDay: {
+    clear: 'Aucune grève annoncée pour ce jour.',
+    clearSoFar: 'Aucune grève annoncée pour ce jour pour l’instant. Il peut encore y en avoir.',
+    unpublished: 'Ce jour n’est pas encore publié et peut compter des grèves.',
+    unsure: 'Ce jour est incertain : des grèves peuvent manquer.',
   },
   map: {
     legend: 'Grèves',
     strikes_one: '{{count}} grève',
     strikes_other: '{{count}} grèves',
-    none: 'Aucune grève annoncée',
-    beyond: 'Les données ne vont pas encore jusqu’à ce jour.',
+    hidden_one: '{{count}} grève d’un autre mode n’est pas affichée.',
+    hidden_other: '{{count}} grèves d’autres modes ne sont pas affichées.',
+    allTypes: 'Tous les modes',
+    showAll: 'Afficher tous les modes',
     label: 'Carte de l’Italie. Les régions sont listées dessous.',
   },
 }

@@ -1,17 +1,42 @@
 export const calendar = {
   upcoming: {
+    myPlaces: 'I miei luoghi',
     allRegions: 'Tutte le regioni',
-    empty: 'Nessuno sciopero annunciato per questi filtri.',
-    knownUntil:
-      'Gli scioperi sono noti fino a {{day}}. Le date successive non sono ancora pubblicate e potrebbero averne.',
-    noticeRule: 'Di norma serve un preavviso di 10 giorni, ma alcuni scioperi sono annunciati più tardi.',
+    showing: 'Stai vedendo: {{what}}',
+    nationalOnly: 'Solo scioperi nazionali',
+    generalOnly: 'Solo scioperi generali',
+    checkTrip: 'Verifica un viaggio',
+    checkTripOn: 'Verifica un viaggio per {{day}}',
+    fromToday: 'Da oggi',
+    notYours: 'Sciopero, non sui tuoi spostamenti',
+    outOfRange: 'Non è una data dei prossimi {{days}} giorni.',
+    empty: 'Finora nessuno sciopero annunciato per questi filtri.',
+    emptyUnsure: 'In questo elenco potrebbero mancare degli scioperi.',
+    noticeRule:
+      'Possono essere annunciati altri scioperi, per lo più con meno di tre settimane di anticipo. Di norma serve un preavviso di 10 giorni, ma alcuni arrivano più tardi.',
+  },
+  grid: {
+    previousMonth: 'Mese precedente',
+    nextMonth: 'Mese successivo',
+    previousWeek: 'Settimana precedente',
+    nextWeek: 'Settimana successiva',
+    showMonth: '{{title}}. Mostra tutto il mese',
+    showWeek: '{{title}}. Mostra una settimana',
+  },
+  quietDay: {
+    clear: 'Nessuno sciopero annunciato per questo giorno.',
+    clearSoFar: 'Finora nessuno sciopero annunciato per questo giorno. Potrebbero esserne annunciati.',
+    unpublished: 'Questo giorno non è ancora pubblicato e potrebbe avere scioperi.',
+    unsure: 'Su questo giorno non c’è certezza: potrebbero mancare degli scioperi.',
   },
   map: {
     legend: 'Scioperi',
     strikes_one: '{{count}} sciopero',
     strikes_other: '{{count}} scioperi',
-    none: 'Nessuno sciopero annunciato',
-    beyond: 'I dati non arrivano ancora a questo giorno.',
+    hidden_one: '{{count}} sciopero di un altro tipo non è mostrato.',
+    hidden_other: '{{count}} scioperi di altri tipi non sono mostrati.',
+    allTypes: 'Tutti i tipi',
+    showAll: 'Mostra tutti i tipi',
     label: 'Mappa d’Italia. Le regioni sono elencate sotto.',
   },
 }

@@ -1,0 +1,45 @@
+import { useCallback } from 'react'
+import { View } from 'react-native'
+import { IconButton } from '@/components/ui/Button'
+import { SectionLabel } from '@/components/ui/Card'
+import { layout } from '@/components/ui/layout'
+import { Footnote } from '@/components/ui/Note'
+import { stateOn, type Scope } from '@/lib/answers/upcoming'
+import { useAnswer, type Facts } from '@/lib/hooks/useAnswer'
+import { useToday } from '@/lib/hooks/useLive'
+import { useWording } from '@/lib/hooks/useWording'
+import type { Day } from '@/lib/time/days'
+import { areaText, typesText } from '@/lib/wording/calendar'
+import { dayName } from '@/lib/wording/dates'
+import { QuietNote } from './QuietNote'
+
+type Props = { day: Day; scope: Scope; onClear(): void }
+
+/** Heads the list when it starts at a chosen day, and says so when that day has no strike. */
+export function ChosenDay({ day, scope, onClear }: Props) {
+  const wording = useWording()
+  const { t } = wording
+  const today = useToday()
+  const state = useAnswer(
+    useCallback(
+      ({ strikes, trust, now }: Facts) => trust && stateOn(strikes, scope, trust, day, now),
+      [scope, day],
+    ),
+  )
+  const what = `${areaText(wording, scope)} · ${typesText(wording, scope.shown.sectors)}`
+  return (
+    <View testID="chosen-day" aria-live="polite">
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <SectionLabel>{dayName(wording, day, today, 'long')}</SectionLabel>
+        </View>
+        <IconButton icon="close" label={t('upcoming.fromToday')} onPress={onClear} />
+      </View>
+      {state && state !== 'yours' && state !== 'nearby' && (
+        <QuietNote quiet={state}>
+          <Footnote>{t('upcoming.showing', { what })}</Footnote>
+        </QuietNote>
+      )}
+    </View>
+  )
+}

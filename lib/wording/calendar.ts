@@ -1,0 +1,35 @@
+// What Upcoming and Map are showing, in words.
+import { format } from 'date-fns/format'
+import { de } from 'date-fns/locale/de'
+import { enUS } from 'date-fns/locale/en-US'
+import { fr } from 'date-fns/locale/fr'
+import { it } from 'date-fns/locale/it'
+import { uk } from 'date-fns/locale/uk'
+import type { DayState, Scope } from '@/lib/answers/upcoming'
+import { unique } from '@/lib/lists'
+import type { Mode } from '@/lib/strikes/model'
+import { localNoon, type Day } from '@/lib/time/days'
+import { modesText, travelPlaces } from './titles'
+import { capitalised, shortList, type Wording } from './wording'
+
+const LOCALES = { it, en: enUS, fr, de, uk }
+
+/** "March", or "March – April" for a week that is in both. */
+export const monthsText = ({ language }: Wording, days: Day[]): string =>
+  unique(
+    [days[0]!, days.at(-1)!].map((day) =>
+      capitalised(format(localNoon(day), 'LLLL', { locale: LOCALES[language] })),
+    ),
+  ).join(' – ')
+
+export const typesText = (wording: Wording, modes: readonly Mode[]): string =>
+  modesText(wording, modes) || wording.t('upcoming.generalOnly')
+
+export const areaText = (wording: Wording, { area, shown }: Scope): string =>
+  area === 'all'
+    ? wording.t('upcoming.allRegions')
+    : shortList(travelPlaces(wording, shown), 4) || wording.t('upcoming.nationalOnly')
+
+/** A strike in a region that the user only looks at is not near them. */
+export const dayStateText = ({ t }: Wording, state: DayState, { area }: Scope): string =>
+  state === 'nearby' && area !== 'mine' ? t('upcoming.notYours') : t(`dayState.${state}`)
