@@ -1,8 +1,10 @@
 import { useCallback } from 'react'
+import { WhatToDo } from '@/components/advice/WhatToDo'
 import { ReminderControls } from '@/components/detail/ReminderControls'
 import { StrikeChoices } from '@/components/detail/StrikeChoices'
 import { StrikeFacts } from '@/components/detail/StrikeFacts'
 import { StrikeHeading } from '@/components/detail/StrikeHeading'
+import { StrikeSharing } from '@/components/detail/StrikeSharing'
 import { StrikeSources } from '@/components/detail/StrikeSources'
 import { WithStrike } from '@/components/detail/WithStrike'
 import { StrikeTimeline } from '@/components/timeline/StrikeTimeline'
@@ -26,8 +28,10 @@ function StoppageDetail({ noticeId }: { noticeId: string }) {
       <StrikeHeading answer={answer} />
       <StrikeTimeline answer={answer} />
       <Deferred>
+        {answer.advice && <WhatToDo {...answer.advice} />}
         <StrikeChoices answer={answer} />
         <ReminderControls strike={answer.notice} />
+        <StrikeSharing answer={answer} />
         <StrikeFacts answer={answer} stoppage={stoppage} />
         <StrikeSources stoppage={stoppage} />
         <Footnote>{t('detail.disclaimer')}</Footnote>

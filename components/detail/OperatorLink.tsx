@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/Button'
 import type { Operator } from '@/constants/operators'
 import { useWording } from '@/lib/hooks/useWording'
-import { openWebsite } from '@/lib/platform/links'
+import { leaveForPage } from '@/lib/platform/links'
 
 export function OperatorLink({ operator: { name, website } }: { operator: Operator }) {
   const { t } = useWording()
@@ -10,7 +10,7 @@ export function OperatorLink({ operator: { name, website } }: { operator: Operat
     <Button
       label={t('detail.operatorSite', { operator: name })}
       icon="link"
-      onPress={() => openWebsite(website)}
+      onPress={() => leaveForPage(website)}
     />
   )
 }

@@ -97,7 +97,6 @@ export function FollowScreen(follow: Follow) {
       <Footnote>{line ? line.termini.join(' – ') : capitalised(operatorGloss(wording, operator))}</Footnote>
       <DoubtNote />
       <Card>
-        <StatusNow card={card} />
         <Row
           title={t('line.following')}
           control={
@@ -109,6 +108,7 @@ export function FollowScreen(follow: Follow) {
             />
           }
         />
+        <StatusNow card={card} />
       </Card>
       <UsualWindows windows={usualWindowsOf(interest)} mainline={Boolean(operator.mainline)} />
       <SectionLabel>{t('line.strikes')}</SectionLabel>

@@ -11,21 +11,12 @@ import { colours, space } from '@/constants/theme'
 import type { StoppageAnswer, Timeline } from '@/lib/answers/stoppage'
 import { useWording } from '@/lib/hooks/useWording'
 import { unique } from '@/lib/lists'
-import type { DayRun } from '@/lib/strikes/dayRuns'
 import type { Coverage } from '@/lib/strikes/lanes'
 import { dayText } from '@/lib/wording/dates'
 import { windowNoteText } from '@/lib/wording/hours'
+import { runTitle } from '@/lib/wording/sharing'
 import { companiesNamed, coverageTitle, modesText } from '@/lib/wording/titles'
-import { capitalised, type Wording } from '@/lib/wording/wording'
 import { DayTimeline } from './DayTimeline'
-
-function runTitle(wording: Wording, { first, last }: DayRun): string {
-  if (first === last) return capitalised(dayText(wording, first, 'long'))
-  return wording.t('timeline.everyDay', {
-    first: dayText(wording, first, 'short'),
-    last: dayText(wording, last, 'short'),
-  })
-}
 
 function BarTitle({ covers, implied }: { covers: Coverage[]; implied: string[] }) {
   const wording = useWording()

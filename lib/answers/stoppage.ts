@@ -1,7 +1,9 @@
 // What a stoppage's own screen says.
+import { AIRPORTS } from '@/constants/airports'
 import { isFollowable, operatorsWithIds } from '@/constants/operators'
 import { unique, without } from '@/lib/lists'
-import { companyName } from '@/lib/strikes/companies'
+import { holdsProvince, regionOf } from '@/lib/strikes/area'
+import { companyName, stopsOthers } from '@/lib/strikes/companies'
 import { dayRuns, type DayRun } from '@/lib/strikes/dayRuns'
 import { lanesExtent } from '@/lib/strikes/laneDays'
 import { lanesOf, modesOf, narrowed, type Lane } from '@/lib/strikes/lanes'
@@ -17,6 +19,7 @@ import type { Travel } from '@/lib/travel/model'
 import { keptOnBy } from '@/lib/travel/overlaps'
 import { inLeadOrder } from '@/lib/travel/serviceOrder'
 import { isScheduled, type Stoppage } from '@/lib/travel/stoppages'
+import type { AdviceQuestion } from './advice'
 import { windowNotesOf, type WindowNote } from './windowNotes'
 
 export type Timeline = { modes: Mode[]; runs: DayRun[]; goesOnUntil: Day | null; notes: WindowNote[] }
@@ -46,6 +49,8 @@ export type StoppageAnswer = {
   unread: string[]
   /** A notice of another strike that stops the same service, when this one is called off. */
   keptOnBy: string | null
+  /** What to ask for advice on: the user's own types, while the strike is still to come or under way. */
+  advice: AdviceQuestion | null
   followableIds: string[]
   /** The names that "Not my transport" mutes. None for a general or sector-wide strike. */
   mutableNames: string[]
@@ -111,6 +116,22 @@ function excludedBy({ notices }: Stoppage): StoppageAnswer['excluded'] {
   return { modes, targets, quotes: unique(quotes.map(({ exclusionText }) => exclusionText!)) }
 }
 
+function adviceQuestion(own: Lane[], notice: Strike, { regionCodes }: Travel): AdviceQuestion {
+  const isNear = (code: string) =>
+    holdsProvince(notice, code) && (notice.scope !== 'national' || regionCodes.includes(regionOf(code)))
+  const airports = AIRPORTS.filter((airport) =>
+    [airport.provinceCode, airport.cityProvinceCode].some((code) => code && isNear(code)),
+  )
+  const companies = own.flatMap(({ covers }) => covers.companies)
+  const isForAnyone = notice.sectorWide || notice.indirect || companies.some(stopsOthers)
+  return {
+    modes: modesOf(own),
+    operatorIds: isForAnyone ? [] : unique(companies.flatMap(({ operatorId }) => operatorId ?? [])),
+    airportCodes: airports.map(({ code }) => code),
+    longDistance: null,
+  }
+}
+
 export function answerStoppage(
   stoppage: Stoppage,
   strikes: readonly Strike[],
@@ -142,6 +163,7 @@ export function answerStoppage(
     excluded: excludedBy(stoppage),
     unread: unique(notices.flatMap(({ unreadText }) => unreadText ?? [])),
     keptOnBy: isScheduled(stoppage) ? null : (keptOnBy(stoppage, strikes, travel)[0]?.notices[0].id ?? null),
+    advice: isScheduled(stoppage) && !hasEnded ? adviceQuestion(own, notice, travel) : null,
     followableIds: operatorsWithIds(unique(notices.flatMap(({ operatorIds }) => operatorIds)))
       .filter(isFollowable)
       .map(({ id }) => id),

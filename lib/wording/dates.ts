@@ -8,7 +8,7 @@ import { formatMinutes, localNoon, type Day, type Instant } from '@/lib/time/day
 import type { DeviceZone } from '@/lib/time/zone'
 import { capitalised, type Wording } from './wording'
 
-const LOCALES = { it, en: enUS, fr, de, uk }
+export const LOCALES = { it, en: enUS, fr, de, uk }
 
 type Length = 'weekday' | 'short' | 'medium' | 'long' | 'full'
 

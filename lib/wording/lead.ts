@@ -96,12 +96,7 @@ function runningState(wording: Wording, { phase, until, ahead, end }: Outlook, d
     const hours = endsStrike(next, ahead)
       ? t('hours.from', { time: romeTime(next.start) })
       : rangeText(wording, next)
-    return [
-      runs,
-      t(next.kind === 'usual' && !isUsual ? 'lead.thenUsually' : 'lead.then', {
-        hours: rangeText(wording, next),
-      }),
-    ]
+    return [runs, t(next.kind === 'usual' && !isUsual ? 'lead.thenUsually' : 'lead.then', { hours })]
   }
   if (last.kind === 'unknown') return [runs, t('lead.thenUnknown')]
   if (!closesDay(last))

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { Share } from 'react-native'
 import { launch, pendingTimes, press, relaunch } from '../support/app'
 import { calendar, savePreferences, saved } from '../support/device'
-import { ATAC, FRIDAY, GENERAL, RAIL, at, freshFeedOf, recordsOf } from '../support/notices'
+import { ATAC, FRIDAY, GENERAL, RAIL, WITH_WINDOW, at, freshFeedOf, recordsOf } from '../support/notices'
 
 const MONDAY = at('10:00', FRIDAY - 4)
 const shows = (...texts) => texts.forEach((text) => expect(screen.getByText(text)).toBeOnTheScreen())
@@ -140,4 +141,25 @@ describe('choices on a strike', () => {
     await open(freshFeedOf(GENERAL))
     expect(screen.queryByText('Not my transport')).toBeNull()
   })
+})
+
+test('a general strike says what to do, for the user’s own types', async () => {
+  await open(freshFeedOf(GENERAL), '/strike/1', { sectors: ['train'] })
+  expect(screen.getByTestId('advice-regionalTrains')).toBeOnTheScreen()
+  expect(screen.queryByTestId('advice-flights')).toBeNull()
+})
+
+test('a strike is shared as text in the user’s language', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' })
+  await open(freshFeedOf(WITH_WINDOW), '/strike/1', { language: 'de' })
+  await press(screen.getByTestId('share-text'))
+  expect(share.mock.calls[0][0].message.split('\n').slice(0, 7)).toEqual([
+    'Streik · ATM MILANO · Mailand',
+    '',
+    'Freitag, 12. März',
+    'U-Bahn, Busse, Trams',
+    '• 08:45–15:00 Ausfälle drohen',
+    '• 15:00–18:00 garantiert',
+    '• 18:00–Betriebsende: Ausfälle drohen',
+  ])
 })
