@@ -7,13 +7,13 @@ import { layout } from '@/components/ui/layout'
 import { Footnote, Note } from '@/components/ui/Note'
 import { Skeleton } from '@/components/ui/Skeleton'
 import { Tag } from '@/components/ui/Tag'
+import { Text } from '@/components/ui/Text'
 import { deviceZone } from '@/lib/clock'
-import { useFeed, useFreshness, useIsSyncing } from '@/lib/hooks/useFeed'
+import { useFeed, useIsOffline, useIsSyncing, useTrust } from '@/lib/hooks/useFeed'
 import { useLive } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import { remindersStore } from '@/lib/reminders/store'
 import { preferencesStore } from '@/lib/storage/preferences'
-import { offlineStore } from '@/lib/sync/connection'
 import { feedCacheStore } from '@/lib/sync/feedCache'
 import { refresh } from '@/lib/refresh/refresh'
 import type { Instant } from '@/lib/time/days'
@@ -24,7 +24,16 @@ export function NoData() {
   const { t } = useWording()
   const fault = useFeed()?.sync.lastError
   const isSyncing = useIsSyncing()
-  if (!fault || isSyncing) return <Skeleton label={t('data.loading')} />
+  if (!fault || isSyncing) {
+    return (
+      <View style={layout.stack}>
+        <Text variant="lead" style={layout.centred}>
+          {`${t('data.loading')}…`}
+        </Text>
+        <Skeleton label={t('data.loading')} />
+      </View>
+    )
+  }
   return (
     <EmptyState icon="offline" text={t('data.none')} detail={t(`fault.${fault}`)}>
       <Button label={t('action.retry')} icon="refresh" onPress={refresh} primary />
@@ -34,7 +43,7 @@ export function NoData() {
 
 export function DoubtNote() {
   const { t } = useWording()
-  const doubt = useFreshness()?.doubt
+  const doubt = useTrust()?.doubt
   return doubt ? <Note text={t(`doubt.${doubt}`)} /> : null
 }
 
@@ -67,14 +76,18 @@ export function ItalianTimeNote() {
   return useLive(isAbroad) ? <Footnote>{t('date.italianTime')}</Footnote> : null
 }
 
+export function OfflineBadge() {
+  const { t } = useWording()
+  return useIsOffline() ? <Tag label={t('data.offline')} tone="amber" icon="offline" /> : null
+}
+
 export function LastUpdated() {
   const wording = useWording()
   const { t } = wording
-  const isOffline = useStore(offlineStore)
   const lastSuccessAt = useFeed()?.sync.lastSuccessAt
   return (
     <View style={layout.wrap}>
-      {isOffline && <Tag label={t('data.offline')} tone="amber" icon="offline" />}
+      <OfflineBadge />
       {lastSuccessAt && (
         <Footnote>
           {t('data.lastUpdated', { when: deviceTimeText(wording, Date.parse(lastSuccessAt), deviceZone) })}

@@ -1,7 +1,9 @@
 import { skipToken, useIsFetching, useQuery } from '@tanstack/react-query'
 import { useCallback } from 'react'
+import { useStore } from 'zustand'
 import type { Trust } from '@/lib/answers/doubt'
 import type { Strike } from '@/lib/strikes/model'
+import { offlineStore } from '@/lib/sync/connection'
 import { FEED_KEY, queryClient } from '@/lib/sync/feedCache'
 import { freshnessOf, type Freshness } from '@/lib/sync/freshness'
 import type { SavedFeed } from '@/lib/sync/savedFeed'
@@ -21,6 +23,8 @@ export const useFeed = (): SavedFeed | undefined => useFeedPart(whole)
 export const useStrikes = (): Strike[] => useFeedPart(strikesOf) ?? NO_STRIKES
 
 export const useIsSyncing = (): boolean => useIsFetching({ queryKey: FEED_KEY }, queryClient) > 0
+
+export const useIsOffline = (): boolean => useStore(offlineStore)
 
 /** Null until there is any data. */
 export function useFreshness(): Freshness | null {
