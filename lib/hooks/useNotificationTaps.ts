@@ -1,12 +1,13 @@
-import { router, useNavigationContainerRef, type Href } from 'expo-router'
+import { useNavigationContainerRef } from 'expo-router'
 import { useEffect } from 'react'
 import { openStrike } from '@/lib/navigation'
 import { refresh } from '@/lib/refresh/refresh'
 import type { Subject } from '@/lib/reminders/localScheduler'
 import { scheduler } from '@/lib/reminders/scheduler'
+import { openTrip } from '@/lib/tripNavigation'
 
 function open({ strikeId, tripId }: Subject): void {
-  if (tripId) router.push(`/trip/${encodeURIComponent(tripId)}` as Href)
+  if (tripId) openTrip(tripId)
   else if (strikeId) openStrike(strikeId)
 }
 

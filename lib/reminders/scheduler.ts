@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications'
 import * as z from 'zod'
 import { uptime } from '@/lib/clock'
-import { currentWording } from '@/lib/i18n'
+import { currentWording } from '@/lib/storage/language'
 import { readRecord, writeRecord } from '@/lib/storage/records'
 import { deliveryLogSchema, emptyLog } from './deliveryLog'
 import type { NotificationScheduler, Permission } from './localScheduler'
