@@ -13,6 +13,7 @@ import { useLive } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
 import { bannerText, ribbonText, type BannerText, type Fact } from '@/lib/wording/banner'
+import { FreshnessPill } from './FreshnessPill'
 import { LANDSCAPE_HEIGHT, Landscape } from './Landscape'
 import { PlacesPill } from './PlacesPill'
 
@@ -104,6 +105,7 @@ export function Banner({ answer }: { answer: TodayAnswer }) {
       <LinearGradient colors={tones[statement.tone].sky} style={styles.sky}>
         <View style={[layout.row, styles.top]}>
           <PlacesPill />
+          <FreshnessPill />
         </View>
         {tomorrow && <Ribbon lead={tomorrow} />}
         {noticeId ? <Touchable onPress={() => openStrike(noticeId)}>{words}</Touchable> : words}
