@@ -11,27 +11,12 @@ export type { GroundWork, Operator, UsualWindows } from './types'
 /** The day on which these tables were last checked against their sources. */
 export const OPERATORS_CHECKED_ON = '2027-01-06'
 
-/** The civil aviation authority's page, which lists the guaranteed flights before each strike. */
-export const GUARANTEED_FLIGHTS_URL =
-  'https://www.enac.gov.it/trasporto-aereo/diritto-alla-mobilita/scioperi-nel-trasporto-aereo/'
-
 /** The national windows, which hold for every airline and airport. */
 export const FLIGHT_WINDOWS: UsualWindows = {
   modes: ['flight'],
   hours: ['07:00-10:00', '18:00-21:00'],
   source:
     'https://www.travelquotidiano.com/trasporti/sciopero-odierno-del-trasporto-aereo-lelenco-enac-dei-voli-garantiti/tqid-456753',
-}
-
-/** Not a company: it stands for flights as a whole. */
-const ALL_FLIGHTS: Operator = {
-  id: 'air',
-  name: 'ENAC',
-  modes: ['flight'],
-  regionCodes: [],
-  matchNames: [],
-  website: GUARANTEED_FLIGHTS_URL,
-  usualWindows: [FLIGHT_WINDOWS],
 }
 
 const AIR_CONTROL: Operator = {
@@ -48,7 +33,7 @@ const AIR_CONTROL: Operator = {
 export const LAND_OPERATORS: Operator[] = [...METRO_OPERATORS, ...RAILWAYS, ...LOCAL_OPERATORS]
 export const AIR_OPERATORS: Operator[] = [...AIRLINES, AIR_CONTROL, ...GROUND_FIRMS]
 export const SEA_OPERATORS: Operator[] = FERRIES
-export const OPERATORS: Operator[] = [...LAND_OPERATORS, ALL_FLIGHTS, ...AIR_OPERATORS, ...SEA_OPERATORS]
+export const OPERATORS: Operator[] = [...LAND_OPERATORS, ...AIR_OPERATORS, ...SEA_OPERATORS]
 
 const BY_ID = new Map(OPERATORS.map((operator) => [operator.id, operator]))
 
@@ -58,4 +43,4 @@ export const operatorsWithIds = (ids: readonly string[]): Operator[] =>
   ids.flatMap((id) => BY_ID.get(id) ?? [])
 
 /** Whether it carries passengers, so that someone can travel with it. */
-export const isFollowable = (operator: Operator): boolean => !operator.role && operator !== ALL_FLIGHTS
+export const isFollowable = (operator: Operator): boolean => !operator.role

@@ -181,7 +181,7 @@ export const LOCAL_OPERATORS: Operator[] = [
     modes: ['bus', 'train'],
     regionCodes: ['10'],
     provinceCodes: ['054', '055'],
-    matchNames: ['BUSITALIA'],
+    matchNames: ['BUSITALIA UMBRIA', 'BUSITALIA'],
     website: 'https://www.fsbusitalia.it/it/umbria/news-umbria.html',
     usualWindows: [
       {
@@ -210,7 +210,7 @@ export const LOCAL_OPERATORS: Operator[] = [
     modes: ['bus', 'tram'],
     regionCodes: ['05'],
     provinceCodes: ['028', '029'],
-    matchNames: ['BUSITALIA VENETO'],
+    matchNames: ['BUSITALIA VENETO', 'BUSITALIA'],
     website: 'https://www.fsbusitalia.it/it/veneto/news-veneto.html',
     usualWindows: [
       {
@@ -243,7 +243,7 @@ export const LOCAL_OPERATORS: Operator[] = [
     modes: ['bus'],
     regionCodes: ['15'],
     provinceCodes: ['065'],
-    matchNames: ['BUSITALIA CAMPANIA'],
+    matchNames: ['BUSITALIA CAMPANIA', 'BUSITALIA'],
     website: 'https://www.fsbusitalia.it/it/campania/news-campania.html',
     usualWindows: [
       {

@@ -21,6 +21,6 @@ test('a land operator with regions serves a province of each', () => {
 })
 
 test('only carriers can be followed', () => {
-  const ids = ['atac', 'italo', 'easyjet', 'moby', 'air', 'rfi', 'enav', 'sea']
+  const ids = ['atac', 'italo', 'easyjet', 'moby', 'rfi', 'enav', 'sea']
   expect(ids.filter((id) => isFollowable(operatorWithId(id)))).toEqual(['atac', 'italo', 'easyjet', 'moby'])
 })

@@ -29,7 +29,7 @@ function fragmentsOf(field: string): Fragment[] {
   return fragments
 }
 
-const SAYS_NOTHING: Trait[] = ['neutral', 'place', 'division']
+const SAYS_NOTHING: Trait[] = ['neutral', 'legalForm', 'place', 'division']
 const QUALIFIES: Trait[] = [...SAYS_NOTHING, 'ownership', 'private', 'passengers']
 
 const hasOnly = ({ traits }: CompanyWords, allowed: Trait[]) =>

@@ -17,7 +17,7 @@ export const SECTOR_TAGS = {
 export const TRAIT_WORDS = {
   // Words that name no one firm, and so begin a phrase for many.
   many: `aziende, imprese, compagnie, istituti, gestori, operatori, esercenti, vettori, compart*, settor*,
-    categori*, vari*, intero, intera`,
+    categori*, vari*, intero, intera, ditte, asstra, anav, agens, assaereo, confitarma, assarmatori`,
   all: 'tutt*, ogni',
   private: 'privat*',
   ownership: 'pubblic*, pubbliche, cooperativ*',
@@ -25,16 +25,17 @@ export const TRAIT_WORDS = {
   // Whole sectors.
   rail: 'ferroviari*, trasport* ferroviari*, ferrovieri',
   local: `tpl, trasport* pubblic* local*, trasport* local*, trasporto pubblico, autoferrotranvieri,
-    autoferrotramvieri, autoferrotranviari*`,
+    autoferrotramvieri, autoferrotranviari*, internavigatori`,
   air: 'aere*, trasport* aere*',
   sea: 'marittim*, trasport* marittim*, armatoriali',
   taxi: 'taxi, tassisti',
   transport: 'trasport*',
 
   // What a firm does.
-  railway: 'ferrovi*, ferrotramviaria, treni',
+  railway: 'ferrovi*, ferrotramviaria, ferrovienord, fnm, treni',
   boats: 'navigazione, traghett*, vaporetti, alilaguna',
-  airline: 'air, airline, airlines, airways, aerolinee, linee aeree, navigant*, piloti, assistenti volo',
+  airline: `air, airline, airlines, airways, aerolinee, linee aeree, navigant*, piloti, assistenti volo,
+    alitalia, cityliner, meridiana, blue panorama`,
   passengers: 'viaggiatori, passeggeri, persone',
   support: `handling, handler, handlers, ground, gh, security, sicurezza, vigilanza, pulizi*, cleaning,
     multiservizi, facility, appalt*, indotto, catering, ristorazione, sala blu, sale blu, rimorchiatori,
@@ -59,8 +60,8 @@ export const TRAIT_WORDS = {
     che, o, azienda, impresa, compagnia, istituto, gestore, operatore, esercente, vettore, societa, gruppo,
     personale, lavoratori, lavoratrici, dipendenti, addetti, lavoro, aree, produttiv*, livello, nazional*,
     regional*, provincial*, local*, territorio, regione, provincia, italia, operanti, svolgono, attivita,
-    associate, indirizzo, scalo, servizi*, automobilistici, urban*, extraurban*, figli, c, co, spa, srl,
-    scarl, scpa, snc, ltd, limited, dac`,
+    associate, indirizzo, scalo, servizi*, automobilistici, urban*, extraurban*, figli, c, co`,
+  legalForm: 'spa, srl, scarl, scpa, snc, ltd, limited, dac',
 }
 
 /** From one of these words to the next joint, the field names those who do not strike. */

@@ -68,7 +68,7 @@ function traitsOf(words: string[]): Trait[] {
 function standsForMany(traits: Trait[]): boolean {
   const first = traits.find((trait) => trait !== 'neutral' && trait !== 'ownership')
   if (first === 'many' || first === 'all') return true
-  if (traits.includes('name')) return false
+  if (intersects(traits, ['name', 'legalForm'])) return false
   if (first === 'transport') return !traits.includes('place')
   return !first || intersects([first], ['private', ...SECTOR_TRAITS]) || traits.includes('many')
 }

@@ -29,7 +29,8 @@ function worksIn({ operator, shared }: Candidate, area: Codes): boolean {
   if (shared) return (operator.homeProvinceCodes ?? []).some((code) => holdsProvince(area, code))
   // A ferry company's notice may be filed under its head office, far from any port.
   if (operator.regionCodes.length === 0 || operator.waters) return true
-  return intersects(operator.regionCodes, area.regionCodes)
+  const servesArea = operator.provinceCodes?.some((code) => holdsProvince(area, code)) ?? false
+  return servesArea || intersects(operator.regionCodes, area.regionCodes)
 }
 
 export const operatorsAmong = (candidates: Candidate[], area: Codes): Operator[] =>

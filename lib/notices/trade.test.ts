@@ -134,6 +134,9 @@ test.each([
   [LOCAL, 'AZIENDE DEL SETTORE COMPRESA ATAC', 'metro bus tram, atac, sector'],
   [LOCAL, 'AZIENDE DEL SETTORE ESCLUSA ATAC', 'metro bus tram, sector'],
   [LOCAL, 'COMPAGNIA TRASPORTI ESEMPIO', 'bus tram, COMPAGNIA TRASPORTI ESEMPIO'],
+  [LOCAL, 'ASSTRA, ANAV E AGENS', 'metro bus tram, sector'],
+  [LOCAL, 'SERVIZI AUTOMOBILISTICI SRL', 'bus tram, SERVIZI AUTOMOBILISTICI SRL'],
+  [LOCAL, 'FERROVIENORD', 'train bus tram, FERROVIENORD'],
   [LOCAL, 'MARIO ESEMPIO', 'bus tram, MARIO ESEMPIO'],
   [`${RAIL}, ${LOCAL}`, 'AZIENDE FERROVIARIE E DEL TPL', 'train metro bus tram, sector'],
   [RAIL, 'SOCIETÀ DEL GRUPPO FS', 'train, trenitalia'],
@@ -161,6 +164,17 @@ test.each([
   ['ENAV AEROPORTO DI PESCARA', 'PESCARA', false],
 ])('in the air, %s in %s is indirect: %s', (field, area, indirect) => {
   expect(read(AIR, field, area).indirect).toBe(indirect)
+})
+
+test.each([
+  [LOCAL, 'BUSITALIA SITA NORD', 'PADOVA, SALERNO', ['busitalia-veneto', 'busitalia-campania']],
+  [LOCAL, 'BUSITALIA SITA NORD', 'UMBRIA', ['busitalia-umbria']],
+  [LOCAL, 'ATM', 'MESSINA', ['atm-messina']],
+  [LOCAL, 'TUA', 'PALERMO', []],
+  [RAIL, 'TRENORD', 'NOVARA', ['trenord']],
+  [SEA, 'MOBY', 'MILANO', ['moby']],
+])('%s: %s in %s is %j', (sectors, field, area, ids) => {
+  expect(read(sectors, field, area).operatorIds).toEqual(ids)
 })
 
 test('an unknown company is owned up to, beside known ones', () => {

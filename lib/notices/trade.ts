@@ -54,7 +54,7 @@ const GENERAL: Trade = {
   indirect: false,
 }
 
-const OF_NO_TRADE: Trait[] = ['many', 'all', 'private', 'ownership', 'neutral', 'place', 'name']
+const OF_NO_TRADE: Trait[] = ['many', 'all', 'private', 'ownership', 'neutral', 'legalForm', 'place', 'name']
 
 /** "Tutte le categorie", "settore privato". With a word that is not known, it takes both to be sure. */
 function isEveryone(company: Company): boolean {

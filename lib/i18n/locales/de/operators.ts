@@ -46,7 +46,6 @@ export const operators = {
     'atp-sassari': 'Stadtbusse in Sassari',
     'csc-latina': 'Stadtbusse in Latina',
     conerobus: 'Busse in und um Ancona',
-    air: 'Luftfahrtbehörde',
   },
   glossOfKind: {
     track: 'Personal für Gleise und Signale',

@@ -46,7 +46,6 @@ export const operators = {
     'atp-sassari': 'Sassari’s city buses',
     'csc-latina': 'Latina’s city buses',
     conerobus: 'buses in and around Ancona',
-    air: 'civil aviation authority',
   },
   glossOfKind: {
     track: 'railway track and signalling staff',

@@ -46,7 +46,6 @@ export const operators = {
     'atp-sassari': 'bus urbains de Sassari',
     'csc-latina': 'bus urbains de Latina',
     conerobus: 'bus d’Ancône et de sa province',
-    air: 'autorité de l’aviation civile',
   },
   glossOfKind: {
     track: 'personnel des voies et de la signalisation',

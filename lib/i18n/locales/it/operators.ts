@@ -46,7 +46,6 @@ export const operators = {
     'atp-sassari': 'bus urbani di Sassari',
     'csc-latina': 'bus urbani di Latina',
     conerobus: 'bus di Ancona e provincia',
-    air: 'autorità per l’aviazione civile',
   },
   glossOfKind: {
     track: 'personale della rete ferroviaria',
