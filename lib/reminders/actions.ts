@@ -1,11 +1,11 @@
 // What the reminder controls do.
-import { now } from '@/lib/clock'
-import type { Strike } from '@/lib/strikes/model'
-import { isDefault, type Reminder, type SavedReminders } from './model'
+import { currentFeed } from '@/lib/sync/feedCache'
+import type { Stoppage } from '@/lib/travel/stoppages'
+import { withSetting, withoutSetting, type Edit } from './choices'
+import type { Setting } from './model'
 import { deliveryStore, reconcileReminders } from './reconcile'
 import { scheduler } from './scheduler'
 import { remindersStore } from './store'
-import { siblingsOf } from './times'
 
 export async function askPermission(): Promise<void> {
   if ((await scheduler.getPermission()) === 'undetermined') {
@@ -14,48 +14,22 @@ export async function askPermission(): Promise<void> {
   await reconcileReminders()
 }
 
-async function change(
-  edit: (saved: SavedReminders) => Partial<SavedReminders>,
-  wantsToRing: boolean,
-): Promise<void> {
-  await remindersStore.update((saved) => ({ ...saved, ...edit(saved) }))
-  await (wantsToRing ? askPermission() : reconcileReminders())
+function save(edit: Edit, stoppage: Stoppage, setting: Setting): Promise<void> {
+  const strikes = currentFeed()?.snapshot?.strikes ?? []
+  return remindersStore.update((saved) => ({
+    ...saved,
+    choices: edit(saved.choices, setting, stoppage, strikes),
+  }))
 }
 
-export function setDefaultReminders(strike: Strike, strikes: readonly Strike[], on: boolean): Promise<void> {
-  const ids = siblingsOf(strike, strikes).map(({ id }) => id)
-  return change(
-    ({ choices, removed }) => ({
-      removed: removed.filter(({ strikeId }) => !ids.includes(strikeId)),
-      choices: [
-        ...choices.filter(({ strikeId }) => !ids.includes(strikeId)),
-        ...ids.map((strikeId) => ({ strikeId, on })),
-      ],
-    }),
-    on,
-  )
+/** Asks for permission when the setting is one that should ring. */
+export async function setOnStoppage(stoppage: Stoppage, setting: Setting): Promise<void> {
+  await save(withSetting, stoppage, setting)
+  const silences = setting.kind === 'removed' || (setting.kind === 'defaults' && !setting.on)
+  await (silences ? reconcileReminders() : askPermission())
 }
 
-export type Refusal = 'past' | 'afterEnd'
-
-export function refusalOf(reminder: Reminder, strike: Strike): Refusal | null {
-  const fireAt = Date.parse(reminder.fireAt)
-  if (fireAt <= now()) return 'past'
-  return fireAt >= Date.parse(strike.endAt) ? 'afterEnd' : null
-}
-
-const others = (reminders: Reminder[], id: string) => reminders.filter((reminder) => reminder.id !== id)
-
-export const addReminder = (reminder: Reminder): Promise<void> =>
-  change(({ reminders }) => ({ reminders: [...others(reminders, reminder.id), reminder] }), true)
-
-export function removeReminder(reminder: Reminder): Promise<void> {
-  const { id, strikeId, kind, strikeDay } = reminder
-  return change(
-    ({ reminders, removed }) => ({
-      reminders: others(reminders, id),
-      removed: isDefault(reminder) ? [...removed, { strikeId, kind, strikeDay }] : removed,
-    }),
-    false,
-  )
+export async function clearFromStoppage(stoppage: Stoppage, setting: Setting): Promise<void> {
+  await save(withoutSetting, stoppage, setting)
+  await reconcileReminders()
 }

@@ -2,42 +2,97 @@ import * as z from 'zod'
 
 export const MINUTES_BEFORE_START = [15, 30, 60, 120]
 
+export const SLOTS = ['evening', 'morning'] as const
+export type Slot = (typeof SLOTS)[number]
+
+/** Finds a stoppage again. Its key outlasts a notice being reissued, and its notices outlast an edit of the key. */
+const anchorSchema = z.object({ key: z.string(), noticeIds: z.array(z.string()) })
+export type Anchor = z.infer<typeof anchorSchema>
+
+const settingSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('defaults'), on: z.boolean() }),
+  z.object({ kind: z.literal('removed'), slot: z.enum(SLOTS), day: z.int() }),
+  z.object({ kind: z.literal('beforeStart'), minutes: z.int() }),
+  /** `day` and `start` are the strike's when it was last planned, so that it can move by as much as they do. */
+  z.object({ kind: z.literal('custom'), fireAt: z.number(), day: z.int(), start: z.number().nullable() }),
+])
+/** One thing that the user has set on a stoppage. */
+export type Setting = z.infer<typeof settingSchema>
+
+const choiceSchema = anchorSchema.extend({ setting: settingSchema })
+export type Choice = z.infer<typeof choiceSchema>
+
+/** The specification's record. The planner writes these, and reads only which have rung. */
 const reminderSchema = z.object({
   id: z.string(),
   strikeId: z.string(),
-  kind: z.enum(['evening', 'morning', 'custom', 'beforeStart']),
+  kind: z.enum([...SLOTS, 'custom', 'beforeStart']),
   fireAt: z.iso.datetime(),
   offsetMinutes: z.int().nullable(),
   notificationId: z.string().nullable(),
   enabled: z.boolean(),
-  /** The Italian day of the strike that it is for. A custom reminder moves when that does. */
-  strikeDay: z.int(),
+  /** The name that it rings under, which is the same in every zone. */
+  name: z.string(),
 })
 export type Reminder = z.infer<typeof reminderSchema>
 
-const messageSchema = z.object({ id: z.string(), title: z.string(), body: z.string(), strikeId: z.string() })
+/** When one service may be stopped on one day. */
+const risksSchema = z.object({
+  service: z.string(),
+  spans: z.array(z.object({ start: z.number(), end: z.number(), isKnown: z.boolean() })),
+})
+export type Risks = z.infer<typeof risksSchema>
+
+const standingSchema = z.object({
+  /** `picked` is not the user's own, but has their reminders. `spared` was theirs until an edit. */
+  level: z.enum(['yours', 'picked', 'spared', 'calledOff']),
+  risks: z.array(risksSchema),
+  end: z.number(),
+})
+export type Standing = z.infer<typeof standingSchema>
+
+const verdictSchema = z.enum(['atRisk', 'guaranteed', 'delays', 'clear'])
+
+/** News that waits for the morning, with what the user knew before it. */
+const heldSchema = <Knew>(knew: z.ZodType<Knew>) => z.object({ fireAt: z.number(), knew }).nullable()
+export type Held<Knew> = { fireAt: number; knew: Knew } | null
+
+const knownStoppageSchema = anchorSchema.extend({
+  standing: standingSchema,
+  held: heldSchema(standingSchema.nullable()),
+})
+export type KnownStoppage = z.infer<typeof knownStoppageSchema>
+
+const knownTripSchema = z.object({
+  /** A hash of the whole trip, so that an edited one is a new one. */
+  trip: z.string(),
+  verdict: verdictSchema,
+  noticeIds: z.array(z.string()),
+  held: heldSchema(verdictSchema),
+})
+export type KnownTrip = z.infer<typeof knownTripSchema>
+
+const messageSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  strikeId: z.string().optional(),
+  tripId: z.string().optional(),
+})
 export type Message = z.infer<typeof messageSchema>
 
 export const savedRemindersSchema = z.object({
-  /** Every reminder of a current strike, fired ones included: they show that the user was told of it. */
+  /** What the user has set, oldest first. The planner works out everything else. */
+  choices: z.array(choiceSchema).default([]),
   reminders: z.array(reminderSchema).default([]),
-  /** Strikes whose default reminders the user has switched on or off. */
-  choices: z.array(z.object({ strikeId: z.string(), on: z.boolean() })).default([]),
-  /** Single default reminders that the user has removed. */
-  removed: z
-    .array(z.object({ strikeId: z.string(), kind: reminderSchema.shape.kind, strikeDay: z.int() }))
-    .default([]),
-  /** The scheduled strikes of the last plan, and how far each reached. Null before the first plan. */
-  seen: z
-    .array(z.object({ id: z.string(), start: z.number(), end: z.number(), modes: z.number() }))
-    .nullable()
-    .default(null),
+  /** How the watched stoppages and the trips stood at the last plan. News is the difference. */
+  stoppages: z.array(knownStoppageSchema).default([]),
+  trips: z.array(knownTripSchema).default([]),
+  /** A hash of the settings behind `stoppages`, since the user's own changes are no news. */
+  basis: z.string().nullable().default(null),
+  /** Counts news, so that the same change coming twice has two ids. */
+  newsSent: z.int().default(0),
   /** News that is saved before it is shown, so that a kill in between cannot lose it. */
   outbox: z.array(messageSchema).default([]),
 })
 export type SavedReminders = z.infer<typeof savedRemindersSchema>
-
-export const isDefault = ({ kind }: Reminder): boolean => kind === 'evening' || kind === 'morning'
-
-/** What the id of a reminder's notification starts with, before the hash of its text. */
-export const reminderName = (fireAt: number): string => `reminder:${fireAt}`

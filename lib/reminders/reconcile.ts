@@ -1,13 +1,14 @@
 import { replaceEqualDeep } from '@tanstack/react-query'
 import { createStore } from 'zustand/vanilla'
 import { deviceZone, now } from '@/lib/clock'
-import { currentWording } from '@/lib/i18n'
 import { serial } from '@/lib/serial'
+import { currentWording } from '@/lib/storage/language'
 import { preferencesStore } from '@/lib/storage/preferences'
 import { reflectsStorage } from '@/lib/storage/userStore'
 import { currentFeed } from '@/lib/sync/feedCache'
 import { matchPending, showNow } from './applyPlan'
 import type { Permission } from './localScheduler'
+import type { Message, Reminder } from './model'
 import { planReminders } from './plan'
 import { scheduler } from './scheduler'
 import { remindersStore } from './store'
@@ -16,6 +17,17 @@ export const deliveryStore = createStore<{ permission: Permission | null; failed
   permission: null,
   failed: false,
 }))
+
+/**
+ * Whether an earlier run has shown some news, but could not save that it had. The system is the only witness: it
+ * still shows the message, or has already lost the reminders that the news cancelled.
+ */
+async function wasShown({ id }: Message, cancelled: Reminder[]): Promise<boolean> {
+  if ((await scheduler.listShown()).includes(id)) return true
+  if (remindersStore.getState().problem !== 'unsaved' || cancelled.length === 0) return false
+  const pending = await scheduler.listPending()
+  return !cancelled.some(({ notificationId }) => pending.includes(notificationId!))
+}
 
 async function reconcile(): Promise<void> {
   const permission = await scheduler.getPermission()
@@ -38,8 +50,14 @@ async function reconcile(): Promise<void> {
   const saved = replaceEqualDeep(reminders.value, plan.saved)
   if (saved !== reminders.value) await remindersStore.update(() => saved)
   // News goes first, so that one reminder that fails to schedule cannot hold it back.
+  const cancelled = reminders.value.reminders.filter(
+    ({ notificationId, fireAt }) =>
+      notificationId &&
+      Date.parse(fireAt) > now() &&
+      !plan.notifications.some(({ id }) => id === notificationId),
+  )
   for (const message of saved.outbox) {
-    await showNow(scheduler, message)
+    if (!(await wasShown(message, cancelled))) await showNow(scheduler, message)
     await remindersStore.update((value) => ({
       ...value,
       outbox: value.outbox.filter(({ id }) => id !== message.id),

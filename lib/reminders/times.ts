@@ -1,124 +1,155 @@
-// When each strike's reminders fire.
-import type { DeviceZone } from '@/lib/clock'
-import { range } from '@/lib/lists'
-import type { Preferences } from '@/lib/storage/preferences'
-import { UPCOMING_DAYS } from '@/lib/answers/upcoming'
-import { memoByObject } from '@/lib/memo'
-import { nextDayOf } from '@/lib/strikes/laneDays'
-import { concernOf } from '@/lib/travel/concern'
-import type { Travel } from '@/lib/travel/model'
-import { stoppageKey, stoppagesOf } from '@/lib/travel/stoppages'
-import { lanesOf } from '@/lib/strikes/lanes'
-import type { Strike } from '@/lib/strikes/model'
-import { extentOf } from '@/lib/strikes/spans'
-import { isWindow, segmentsOn } from '@/lib/strikes/timeline'
-import { MINUTE, parseMinutes, type Day, type Instant } from '@/lib/time/days'
+// When each reminder rings.
+import { groupBy } from '@/lib/lists'
+import type { Mode } from '@/lib/strikes/model'
+import { HOUR, MINUTE, parseMinutes, type Day, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import type { Reminder, SavedReminders } from './model'
+import type { Travel } from '@/lib/travel/model'
+import type { Stoppage } from '@/lib/travel/stoppages'
+import { SLOTS, type Setting, type Slot } from './model'
+import { daysOf, ownStart, type Situation, type StrikeDay, type TripWatch, type Watch } from './watches'
 
-export const alone = memoByObject((strike: Strike) => stoppagesOf([strike])[0]!)
+export type Custom = Extract<Setting, { kind: 'custom' }>
 
-export const siblingsOf = (strike: Strike, strikes: readonly Strike[]): Strike[] =>
-  strikes.filter((other) => other.status === strike.status && stoppageKey(other) === stoppageKey(strike))
-
-/** The user's own lanes, or all of them for a strike that the user picked although it misses them. */
-function remindedLanes(strike: Strike, filters: Travel) {
-  return concernOf(alone(strike), filters)?.lanes ?? lanesOf(strike)
+/** A moment at which something rings. */
+export type Bell = {
+  /** The same in every zone. A name rings once. */
+  name: string
+  fireAt: Instant
+  /** If it was missed, it is still worth showing before this. */
+  usefulUntil: Instant
 }
 
-/** The first day from `today` on which a strike disrupts the user. */
-export function dayForUser(strike: Strike, filters: Travel, today: Day): Day {
-  const day = nextDayOf(remindedLanes(strike, filters), today)
-  return day === Infinity ? Math.min(Math.max(strike.firstDay, today), strike.lastDay) : day
+export type Due = Bell & {
+  kind: Slot | 'custom' | 'beforeStart'
+  /** The Italian day that it speaks of. */
+  day: Day
+  /** What the user set for it. A default reminder has nothing. */
+  setting?: Setting
+} & ({ watch: Watch; trip?: undefined } | { trip: TripWatch; watch?: undefined })
+
+/** An evening time before this is in the night that follows the evening. */
+const EVENING_ENDS = 5 * 60
+
+export const isAfterMidnight = (eveningTime: string): boolean => parseMinutes(eveningTime) < EVENING_ENDS
+
+/** A slot follows the phone's clock until it has rung. After that, no change of zone moves it. */
+function slotBell(slot: Slot, day: Day, { preferences, saved, zone, now }: Situation): Bell {
+  const time = preferences[`${slot}Time`]
+  const name = `${slot}:${day}:${time}`
+  const isDayBefore = slot === 'evening' && !isAfterMidnight(time)
+  const planned = Date.parse(saved.reminders.find((reminder) => reminder.name === name)?.fireAt ?? '')
+  const fireAt = planned <= now ? planned : zone.instantAt(isDayBefore ? day - 1 : day, parseMinutes(time))
+  if (slot === 'morning') return { name, fireAt, usefulUntil: Infinity }
+  // "Tomorrow" goes stale at midnight, and the morning one takes over from a later one.
+  const stale = isDayBefore ? 0 : parseMinutes(preferences.morningTime)
+  return { name, fireAt, usefulUntil: Math.max(zone.instantAt(day, stale), fireAt + MINUTE) }
 }
 
-/** Whether a strike still disrupts the user between an instant and that day's midnight. */
-export const disruptsRestOfDay = (strike: Strike, filters: Travel, from: Instant): boolean =>
-  segmentsOn(remindedLanes(strike, filters), romeDay(from)).some(
-    (segment) => segment.end > from && !isWindow(segment),
+const until = (bell: Bell, end: Instant): Bell => ({ ...bell, usefulUntil: Math.min(bell.usefulUntil, end) })
+
+const fixedBell = (fireAt: Instant, usefulUntil: Instant): Bell => ({
+  name: `at:${fireAt}`,
+  fireAt,
+  usefulUntil,
+})
+
+/** The evening and morning of each day that a stoppage disrupts, be they on or off, and even after its end. */
+export const slotsOf = (watch: Watch, situation: Situation): Due[] =>
+  daysOf(watch.stoppage, watch.travel, romeDay(situation.now)).flatMap(({ day, end }) =>
+    SLOTS.map((kind) => ({ ...until(slotBell(kind, day, situation), end), kind, day, watch })),
   )
 
-export function endForUser(strike: Strike, filters: Travel): Instant {
-  const spans = remindedLanes(strike, filters).flatMap((lane) => lane.service.spans)
-  return spans.length > 0 ? extentOf(spans).end : Date.parse(strike.endAt)
-}
+export const canRing = ({ fireAt, usefulUntil }: Bell): boolean => fireAt < usefulUntil
 
-/** A choice made on one notice holds for the other notices of its stoppage, later ones too. */
-export function hasDefaultReminders(
-  strike: Strike,
-  strikes: readonly Strike[],
-  preferences: Preferences,
-  choices: SavedReminders['choices'],
-): boolean {
-  const siblings = choices.length > 0 ? [strike, ...siblingsOf(strike, strikes)] : []
-  const choice = siblings.flatMap(({ id }) => choices.find((one) => one.strikeId === id) ?? [])[0]
-  return (
-    choice?.on ??
-    (preferences.onboarded &&
-      preferences.defaultRemindersOn &&
-      concernOf(alone(strike), preferences)?.miss === null)
-  )
-}
+export const isRemoved = ({ settings }: Watch, { kind, day }: Due): boolean =>
+  settings.some((setting) => setting.kind === 'removed' && setting.slot === kind && setting.day === day)
 
 /** A general strike that gains or loses its trains' eve has not moved. */
-const mainDay = (strike: Strike) => (strike.sector === 'general' ? strike.lastDay : strike.firstDay)
+export const mainDay = ({ notices, firstDay, lastDay }: Stoppage) =>
+  notices[0].sector === 'general' ? lastDay : firstDay
 
-function reminderFor(
-  strike: Strike,
-  kind: Reminder['kind'],
-  name: number,
-  fireAt: Instant,
-  strikeDay = mainDay(strike),
-): Reminder {
-  return {
-    id: `${strike.id}:${kind}:${name}`,
-    strikeId: strike.id,
-    kind,
-    fireAt: new Date(fireAt).toISOString(),
-    offsetMinutes: kind === 'beforeStart' ? name : null,
-    notificationId: null,
-    enabled: false,
-    strikeDay,
-  }
-}
+export const customAt = (fireAt: Instant, stoppage: Stoppage, travel: Travel): Custom => ({
+  kind: 'custom',
+  fireAt,
+  day: mainDay(stoppage),
+  start: ownStart(stoppage, travel),
+})
 
-export const customReminder = (strike: Strike, fireAt: Instant): Reminder =>
-  reminderFor(strike, 'custom', fireAt, fireAt)
+/** The user's own reminders follow all their travel, trips included, as Today does. */
+const ownDays = (stoppage: Stoppage, { preferences, now }: Situation): StrikeDay[] =>
+  daysOf(stoppage, preferences, romeDay(now))
 
-export const beforeStartReminder = (strike: Strike, minutes: number): Reminder =>
-  reminderFor(strike, 'beforeStart', minutes, Date.parse(strike.startAt) - minutes * MINUTE)
+export const ownEnd = (stoppage: Stoppage, situation: Situation): Instant =>
+  ownDays(stoppage, situation).at(-1)?.end ?? -Infinity
 
-/** The evening and morning reminders for each day that a strike disrupts, from today on. */
-export function defaultReminders(
-  strike: Strike,
-  preferences: Preferences,
-  zone: DeviceZone,
-  today: Day,
-): Reminder[] {
-  const lanes = remindedLanes(strike, preferences)
-  const end = endForUser(strike, preferences)
-  return range(Math.max(strike.firstDay, today), Math.min(strike.lastDay, today + UPCOMING_DAYS))
-    .filter((day) => lanes.length === 0 || segmentsOn(lanes, day).length > 0)
-    .flatMap((day) => [
-      reminderFor(
-        strike,
-        'evening',
-        day,
-        zone.instantAt(day - 1, parseMinutes(preferences.eveningTime)),
-        day,
-      ),
-      reminderFor(strike, 'morning', day, zone.instantAt(day, parseMinutes(preferences.morningTime)), day),
-    ])
-    .filter((reminder) => Date.parse(reminder.fireAt) < end)
-}
-
-/** A reminder that the user set, after its strike may have moved. A custom one keeps its time of day. */
-export function rescheduled(reminder: Reminder, strike: Strike, zone: DeviceZone, now: Instant): Reminder {
-  if (reminder.offsetMinutes !== null) return beforeStartReminder(strike, reminder.offsetMinutes)
-  const days = mainDay(strike) - reminder.strikeDay
-  if (days === 0) return reminder
-  const fireAt = Date.parse(reminder.fireAt)
-  const moved = zone.instantAt(zone.dayAt(fireAt) + days, zone.minutesAt(fireAt))
+/** Keeps its time of day when the strike changes day, and its distance from a start that has overtaken it. */
+export function moved(custom: Custom, stoppage: Stoppage, situation: Situation): Custom {
+  const { zone, now } = situation
+  const { day, start } = customAt(custom.fireAt, stoppage, situation.preferences)
+  if (day === custom.day && start === custom.start && custom.fireAt < ownEnd(stoppage, situation))
+    return custom
+  const onDay =
+    day === custom.day
+      ? custom.fireAt
+      : zone.instantAt(zone.dayAt(custom.fireAt) + day - custom.day, zone.minutesAt(custom.fireAt))
+  const ahead = (custom.start ?? -Infinity) - custom.fireAt
+  const end = ownEnd(stoppage, situation)
+  const isOvertaken = start !== null && onDay >= (ahead > 0 ? start : end)
+  const wanted = isOvertaken ? start - (ahead > 0 ? ahead : HOUR) : onDay
   // Moving it into the past would silence it.
-  return customReminder(strike, moved > now ? moved : fireAt)
+  const fireAt = [wanted, custom.fireAt, onDay].find((time) => time > now && time < end) ?? custom.fireAt
+  return { kind: 'custom', fireAt, day, start: start ?? (day === custom.day ? custom.start : null) }
+}
+
+function ownDues(watch: Watch, situation: Situation): Due[] {
+  const { stoppage, settings } = watch
+  const dues = settings.flatMap((setting): Due[] => {
+    if (setting.kind !== 'custom' && setting.kind !== 'beforeStart') return []
+    const start = ownStart(stoppage, situation.preferences) ?? Infinity
+    const fireAt = setting.kind === 'custom' ? setting.fireAt : start - setting.minutes * MINUTE
+    const from = setting.kind === 'custom' ? fireAt : start
+    const next = ownDays(stoppage, situation).find(({ end }) => end > from)
+    return next ? [{ ...fixedBell(fireAt, next.end), kind: setting.kind, day: next.day, setting, watch }] : []
+  })
+  // Two stoppages that an edit has made one can each bring the same reminder.
+  return groupBy(dues, ({ kind, fireAt }) => `${kind}${fireAt}`).map(([due]) => due)
+}
+
+/** Every reminder of a scheduled stoppage that has rung today or can still ring. */
+export const stoppageDues = (watch: Watch, situation: Situation): Due[] => [
+  ...(watch.hasDefaults ? slotsOf(watch, situation) : []).filter(
+    (due) => canRing(due) && !isRemoved(watch, due),
+  ),
+  ...ownDues(watch, situation),
+]
+
+const CHECK_IN_MODES: Mode[] = ['flight', 'ferry']
+
+/** About when the user leaves home for a trip, if it has a time. */
+export const setsOff = ({ trip, status }: TripWatch): Instant | null =>
+  status.departure && status.departure - (CHECK_IN_MODES.includes(trip.mode) ? 3 : 1) * HOUR
+
+/** A trip at risk has its evening and morning reminders, brought forward where it leaves before them. */
+export function tripDues(trip: TripWatch, situation: Situation): Due[] {
+  const { verdict, day, departure, segments } = trip.status
+  if (verdict !== 'atRisk') return []
+  const end = departure ?? segments.at(-1)!.end
+  const latest = setsOff(trip)
+  return SLOTS.map((kind): Due => {
+    const bell = until(slotBell(kind, day, situation), end)
+    return { ...(latest && bell.fireAt > latest ? fixedBell(latest, end) : bell), kind, day, trip }
+  }).filter(canRing)
+}
+
+const NIGHT_BEGINS = 22 * 60
+/** However late the morning reminder is set. */
+const NIGHT_ENDS_BY = 10 * 60
+
+/** The morning time that news found now should wait for. Null by day, or if what it is about begins first. */
+export function morningAfter({ preferences, zone, now }: Situation, begins: Instant): Instant | null {
+  const morning = parseMinutes(preferences.morningTime)
+  const time = zone.minutesAt(now)
+  if (time < NIGHT_BEGINS && time >= Math.min(morning, NIGHT_ENDS_BY)) return null
+  const fireAt = zone.instantAt(zone.dayAt(now) + (time >= NIGHT_BEGINS ? 1 : 0), morning)
+  return fireAt <= begins ? fireAt : null
 }

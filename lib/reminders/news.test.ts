@@ -1,0 +1,254 @@
+import { isoDate } from '@/lib/time/days'
+import { AIR, ATAC, FRIDAY, GENERAL, RAIL, WITH_WINDOW, at } from '@/tests/support/notices'
+import { M1, textOf, userWith } from '@/tests/support/reminders'
+
+const NINE = { text: 'dalle 9 alle 13' }
+const REVOKED = { revoked: true }
+const titles = (news) => news.map(({ title }) => title)
+
+/** The news of one sync. A second sync of the same feed must bring none. */
+async function newsOf(before, after, preferences = {}, now = undefined) {
+  const user = await userWith(before, preferences)
+  const news = await user.sync(after, now)
+  expect(await user.sync(after)).toEqual([])
+  return news
+}
+
+describe('a stoppage that is called off', () => {
+  test('shares one message with the others of its sync', async () => {
+    expect((await newsOf([{}, AIR], [REVOKED, { ...AIR, ...REVOKED }])).map(textOf)).toEqual([
+      'Strike revoked\nFri 12 Mar · ATM MILANO (Milan)\nFri 12 Mar · ESEMPIO AIRWAYS (all Italy)',
+    ])
+  })
+
+  test.each([
+    ['after its last reminder', at('07:30'), 1],
+    ['at night', at('02:00', FRIDAY - 2), 1],
+    ['but not once it is over', at('13:30'), 0],
+  ])('is news at once %s', async (_name, now, count) =>
+    expect(await newsOf([NINE], [{ ...NINE, ...REVOKED }], {}, now)).toHaveLength(count),
+  )
+
+  test('is news if it is nearby and had a reminder, and not otherwise', async () => {
+    expect(await newsOf([ATAC], [{ ...ATAC, ...REVOKED }])).toEqual([])
+    const user = await userWith([ATAC])
+    await user.setCustom(at('06:00'))
+    expect(titles(await user.sync([{ ...ATAC, ...REVOKED }]))).toEqual(['Strike revoked'])
+  })
+
+  test('is no news to someone who switched it off', async () => {
+    const user = await userWith([{}])
+    await user.set({ kind: 'defaults', on: false })
+    expect(await user.sync([REVOKED])).toEqual([])
+  })
+
+  test('never reads as all clear while another strike stops the same service', async () => {
+    const [message] = await newsOf([NINE, GENERAL], [{ ...NINE, ...REVOKED }, GENERAL], M1)
+    expect(textOf(message)).toMatch(
+      /^Another strike is still on\nFri 12 Mar · M1 [^]*\nStrike revoked:\n.*ATM MILANO/,
+    )
+    expect(message.strikeId).toBe('2')
+  })
+
+  test('is told once, when the last of its unions withdraws', async () => {
+    const user = await userWith([{}, {}, {}])
+    expect(await user.sync([REVOKED, {}, {}])).toEqual([])
+    expect(await user.sync([REVOKED, REVOKED, {}])).toEqual([])
+    expect(titles(await user.sync([REVOKED, REVOKED, REVOKED]))).toEqual(['Strike revoked'])
+  })
+})
+
+describe('an edit', () => {
+  test('that takes a window from a line names its new hours', async () => {
+    const lost = { text: 'metropolitana dalle 8.45 a fine servizio' }
+    expect((await newsOf([WITH_WINDOW], [lost], M1)).map(textOf)).toEqual([
+      'Strike hours changed\nFri 12 Mar · ATM MILANO (Milan)\nMetro: 08:45–end of service.',
+    ])
+  })
+
+  test.each([
+    ['moves the hours', [NINE], [{ text: 'dalle 18 alle 22' }], 'Strike hours changed'],
+    ['moves the day', [NINE], [{ ...NINE, first: FRIDAY + 7 }], 'Strike hours changed'],
+    [
+      "adds another union's later hours",
+      [NINE],
+      [NINE, { text: 'dalle 18 alle 22' }],
+      'Strike hours changed',
+    ],
+    [
+      'excludes the user',
+      [GENERAL],
+      [{ ...GENERAL, text: '24 ore, esclusi i trasporti' }],
+      'Strike no longer affects your travel',
+    ],
+  ])('that %s is news', async (_name, before, after, title) =>
+    expect(titles(await newsOf(before, after, M1))).toEqual([title]),
+  )
+
+  test.each([
+    [
+      'is about another service',
+      'metro dalle 9 alle 13, superficie dalle 9 alle 13',
+      'metro dalle 9 alle 13, superficie dalle 14 alle 18',
+    ],
+    ['only rewords the hours', 'dalle 9 alle 13', '4 ore: dalle ore 09.00 alle ore 13.00'],
+  ])('that %s is none', async (_name, before, after) =>
+    expect(await newsOf([{ text: before }], [{ text: after }], M1)).toEqual([]),
+  )
+
+  test('to hours that have passed is none', async () =>
+    expect(await newsOf([NINE], [{ text: 'dalle 8 alle 13' }], M1, at('10:00'))).toEqual([]))
+
+  test("that the user makes to their own travel is none, and nor is a long strike's next day", async () => {
+    const user = await userWith([{ ...NINE, last: FRIDAY + 20 }, ATAC], M1, { now: at('10:00') })
+    expect(await user.prefer({ regionCodes: ['03', '12'], sectors: ['metro', 'bus'] })).toEqual([])
+    expect(await user.prefer({ regionCodes: ['03'] })).toEqual([])
+    for (const days of [1, 2, 12, 19]) expect(await user.run({ now: at('10:00', FRIDAY + days) })).toEqual([])
+  })
+})
+
+describe('a strike that becomes theirs', () => {
+  const PIEDMONT = { ...RAIL, area: 'PIEMONTE', text: 'dalle 9 alle 17' }
+
+  test.each([
+    ['by arriving after its reminders', [ATAC], [ATAC, NINE], at('07:30')],
+    ['by gaining their region', [PIEDMONT], [{ ...PIEDMONT, area: 'PIEMONTE, LOMBARDIA' }], at('07:30')],
+    ['by losing an exclusion', [{ ...GENERAL, text: '24 ore, esclusi i trasporti' }], [GENERAL], at('13:00')],
+    ['before its next reminder', [ATAC], [ATAC, { last: FRIDAY + 1, text: 'dalle 14 alle 14' }], at('13:00')],
+    ['in the night, and begins before the morning', [ATAC], [ATAC, { text: 'dalle 5 alle 9' }], at('02:00')],
+  ])('%s is announced at once', async (_name, before, after, now) =>
+    expect(titles(await newsOf(before, after, {}, now))).toEqual(['Strike just announced']),
+  )
+
+  test.each([
+    ['with a reminder to come', NINE, at('06:30')],
+    ['days ahead', NINE, undefined],
+    ['after its end', { text: 'dalle 5 alle 7' }, at('07:30')],
+  ])('%s is no news', async (_name, sample, now) =>
+    expect(await newsOf([ATAC], [ATAC, sample], {}, now)).toEqual([]),
+  )
+
+  test('is no news at the first sync', async () => {
+    const user = await userWith([ATAC], {}, { now: at('07:30') })
+    user.state.saved.basis = null
+    expect(await user.sync([NINE])).toEqual([])
+  })
+})
+
+describe('the early notice', () => {
+  const EARLY = { ...M1, earlyNoticeOn: true, defaultRemindersOn: false }
+
+  test('is one message for a stoppage of theirs, however many unions join, and its end is told too', async () => {
+    const user = await userWith([ATAC], EARLY)
+    expect((await user.sync([ATAC, NINE, AIR])).map(textOf)).toEqual([
+      'Strike just announced\nFri 12 Mar · M1 runs until 09:00, then from 13:00.\nATM MILANO · Milan · 09:00–13:00',
+    ])
+    expect(await user.sync([ATAC, NINE, AIR, NINE])).toEqual([])
+    const off = { ...NINE, ...REVOKED }
+    expect(titles(await user.sync([ATAC, off, AIR, off]))).toEqual(['Strike revoked'])
+  })
+
+  test('says nothing of the strikes that were known when it was switched on', async () =>
+    expect(await (await userWith([NINE], { defaultRemindersOn: false })).prefer(EARLY)).toEqual([]))
+})
+
+describe('news found at night', () => {
+  const LATER = { text: 'dalle 18 alle 22' }
+  const NIGHT = at('02:00', FRIDAY - 2)
+
+  test('waits for the morning time, and rings once', async () => {
+    const user = await userWith([NINE], M1)
+    expect(await user.sync([LATER], NIGHT)).toEqual([])
+    await user.run({ now: at('05:00', FRIDAY - 2) })
+    expect(user.texts()[0]).toMatch(/^Strike hours changed\n[^]*18:00–22:00/)
+    expect(await user.run({ now: at('08:00', FRIDAY - 2) })).toEqual([])
+    expect(user.rung()).toEqual(['-2 07:00'])
+  })
+
+  test('is dropped if the change is undone before then', async () => {
+    const user = await userWith([NINE], M1)
+    await user.sync([LATER], NIGHT)
+    await user.sync([NINE], at('05:00', FRIDAY - 2))
+    expect(user.times()).toEqual(['-1 20:00', '0 07:00'])
+  })
+
+  test("joins that morning's reminder", async () => {
+    const user = await userWith([NINE], M1)
+    await user.sync([LATER], at('02:00'))
+    expect(user.texts()).toEqual([
+      expect.stringMatching(/^Strike today\nM1 runs until 18:00[^]*Strike hours changed:/),
+    ])
+  })
+
+  test('is shown when a phone that was off comes on', async () => {
+    const user = await userWith([NINE], M1)
+    await user.sync([LATER], NIGHT)
+    user.scheduler.switchOff()
+    user.state.now = at('09:00', FRIDAY - 2)
+    user.scheduler.switchOn()
+    await user.run()
+    await user.run({ now: at('10:00', FRIDAY - 2) })
+    expect(titles(user.scheduler.fired())).toEqual(['Strike hours changed'])
+  })
+})
+
+describe('a saved trip', () => {
+  const FIUMICINO = { name: 'Roma Fiumicino', provinceCode: '058', airportCode: 'FCO' }
+  const flight = (time, day = FRIDAY) => ({
+    id: 't',
+    mode: 'flight',
+    date: isoDate(day),
+    time,
+    places: [FIUMICINO],
+  })
+  const traveller = (samples, trip, preferences) =>
+    userWith(samples, { sectors: [], defaultRemindersOn: false, trips: [trip], ...preferences })
+  const NOON = { ...AIR, text: 'dalle 12 alle 16' }
+
+  test('is told once as its verdict gets worse, and once as it gets better', async () => {
+    const user = await traveller([ATAC], flight('14:00'))
+    const news = await user.sync([NOON])
+    expect(news).toMatchObject([{ tripId: 't', title: 'A strike affects your trip' }])
+    expect(news[0].body).toMatch(
+      /^Fri 12 Mar · Flight Rome Fiumicino: 14:00 is at risk; the strike starts at 12:00\./,
+    )
+    expect(await user.sync([NOON, { ...NOON, company: 'CAMPIONE AIRLINES' }])).toEqual([])
+    expect(
+      await user.sync([
+        { ...NOON, ...REVOKED },
+        { ...NOON, company: 'CAMPIONE AIRLINES' },
+      ]),
+    ).toEqual([])
+    expect(titles(await user.sync([{ ...NOON, ...REVOKED }]))).toEqual(['Your trip looks better'])
+  })
+
+  test('is watched however far ahead', async () => {
+    const user = await traveller([ATAC], flight(null, FRIDAY + 300))
+    const news = await user.sync([{ ...NOON, first: FRIDAY + 300 }], at('10:00', FRIDAY + 275))
+    expect([titles(news), user.times()]).toEqual([['A strike affects your trip'], ['299 20:00', '300 07:00']])
+  })
+
+  test('is no news when it is saved or edited', async () => {
+    const user = await userWith([NOON], { sectors: [] })
+    expect(await user.prefer({ trips: [flight('14:00')] })).toEqual([])
+    expect(await user.prefer({ trips: [flight('17:00')] })).toEqual([])
+  })
+
+  test.each([
+    ['at risk', NOON, '14:00', ['-1 20:00', '0 07:00']],
+    ['that leaves early', AIR, '06:15', ['-1 20:00', '0 03:15']],
+    ['that is clear at its hour', NOON, '17:00', []],
+    ['that is guaranteed', AIR, '08:00', []],
+  ])('has the reminders of one %s', async (_name, sample, time, times) =>
+    expect((await traveller([sample], flight(time), { defaultRemindersOn: true })).times()).toEqual(times),
+  )
+
+  test("makes one message with a strike that is the user's anyway", async () => {
+    const user = await traveller([NOON], flight('14:00'), { sectors: ['flight'], defaultRemindersOn: true })
+    expect(user.scheduler.pending()).toMatchObject([{ tripId: 't' }, { tripId: 't' }])
+    expect(await user.sync([{ ...NOON, ...REVOKED }], at('02:00', FRIDAY - 2))).toMatchObject([
+      { tripId: 't' },
+    ])
+    expect(user.times()).toEqual([])
+  })
+})

@@ -1,0 +1,128 @@
+// What reminders are about: the user's part in a stoppage, and their dated trips.
+import { range } from '@/lib/lists'
+import { memoByObject } from '@/lib/memo'
+import type { Preferences } from '@/lib/storage/preferencesSchema'
+import { nextDayOf } from '@/lib/strikes/laneDays'
+import { lanesOf } from '@/lib/strikes/lanes'
+import type { Strike } from '@/lib/strikes/model'
+import { servicesOn, type ServiceDay } from '@/lib/strikes/services'
+import { dayInterval } from '@/lib/strikes/spans'
+import { isWindow, segmentsIn } from '@/lib/strikes/timeline'
+import { parseDay, type Day, type Instant } from '@/lib/time/days'
+import { romeDay, romeInstant, romeMinutes } from '@/lib/time/rome'
+import type { DeviceZone } from '@/lib/time/zone'
+import { concernOf, isYours, type Concern } from '@/lib/travel/concern'
+import type { Travel, Trip } from '@/lib/travel/model'
+import { leadService } from '@/lib/travel/serviceOrder'
+import { isScheduled, type Stoppage } from '@/lib/travel/stoppages'
+import { tripStatus, type TripStatus } from '@/lib/travel/trips'
+import type { SavedReminders, Setting } from './model'
+
+export type Situation = {
+  strikes: readonly Strike[]
+  preferences: Preferences
+  saved: SavedReminders
+  now: Instant
+  zone: DeviceZone
+}
+
+/** A long strike is planned this many days at a time, which fills the limit on pending notifications. */
+const DAYS_PLANNED = 31
+
+/** Dated trips have their own reminders, by their verdict, so they make no strike "yours" here. */
+export const everydayTravel = memoByObject((travel: Travel): Travel => {
+  const trips = travel.trips.filter(({ date }) => date === null)
+  return trips.length === travel.trips.length ? travel : { ...travel, trips }
+})
+
+/** The user's part in a stoppage on one day. It is all of it for one that their filters hide. */
+export function partIn(stoppage: Stoppage, travel: Travel, day: Day | null = null): Concern | null {
+  const whole = concernOf(stoppage, travel)
+  if (!whole) {
+    const lanes = stoppage.notices.flatMap(lanesOf)
+    return { stoppage, miss: 'elsewhere', lanes, exceptions: [], isFollowed: false }
+  }
+  const part = concernOf(stoppage, travel, day)
+  return isYours(whole) && !isYours(part) ? null : part
+}
+
+export type StrikeDay = { day: Day; concern: Concern; services: ServiceDay[]; end: Instant }
+
+const strikeDays = memoByObject((_travel: Travel) =>
+  memoByObject((_stoppage: Stoppage) => new Map<Day, StrikeDay[]>()),
+)
+
+function strikeDay(stoppage: Stoppage, travel: Travel, day: Day): StrikeDay[] {
+  const concern = partIn(stoppage, travel, day)
+  if (!concern) return []
+  if (concern.lanes.length === 0) return [{ day, concern, services: [], end: romeInstant(day + 1) }]
+  const services = servicesOn(concern.lanes, day)
+  const end = Math.max(...services.map(({ segments }) => segments.at(-1)!.end))
+  return services.length > 0 ? [{ day, concern, services, end }] : []
+}
+
+/** The days from `today` on which a stoppage disrupts some travel. */
+export function daysOf(stoppage: Stoppage, travel: Travel, today: Day): StrikeDay[] {
+  const byDay = strikeDays(travel)(stoppage)
+  const first = Math.max(stoppage.firstDay, today)
+  return range(first, Math.min(stoppage.lastDay, first + DAYS_PLANNED)).flatMap((day) => {
+    if (!byDay.has(day)) byDay.set(day, strikeDay(stoppage, travel, day))
+    return byDay.get(day)!
+  })
+}
+
+/** When the user's lead service is first stopped. Null where nobody published that. */
+export function ownStart(stoppage: Stoppage, travel: Travel): Instant | null {
+  const { lanes } = partIn(stoppage, travel)!
+  if (lanes.length === 0) return null
+  const day = nextDayOf(lanes.slice(0, 1), stoppage.firstDay)
+  const lead = day === Infinity ? null : leadService(servicesOn(lanes, day), romeInstant(day))
+  const segments = lead ? segmentsIn(lead.service.lanes, dayInterval(stoppage.firstDay, day)) : []
+  const risk = segments.find((segment) => !isWindow(segment))
+  if (risk?.kind !== 'risk' || risk.fromServiceStart) return null
+  // A strike for the whole day begins, for a rider, when its first window closes.
+  return romeMinutes(segments[0]!.start) === 0 ? risk.start : segments[0]!.start
+}
+
+export type Watch = {
+  stoppage: Stoppage
+  settings: Setting[]
+  isYours: boolean
+  /** Whether the user has switched its default reminders on or off, or neither. */
+  switched: boolean | undefined
+  hasDefaults: boolean
+  /** Whose services it is timed from. */
+  travel: Travel
+}
+
+export function watchOf(stoppage: Stoppage, settings: Setting[], preferences: Preferences): Watch {
+  const everyday = everydayTravel(preferences)
+  const yours = preferences.onboarded && isScheduled(stoppage) && isYours(concernOf(stoppage, everyday))
+  const switched = settings.flatMap((setting) => (setting.kind === 'defaults' ? setting.on : [])).at(-1)
+  return {
+    stoppage,
+    settings,
+    isYours: yours,
+    switched,
+    hasDefaults: switched ?? (yours && preferences.defaultRemindersOn),
+    travel: yours ? everyday : preferences,
+  }
+}
+
+export type TripWatch = { trip: Trip; status: TripStatus; end: Instant }
+
+const tripWatches = memoByObject((strikes: readonly Strike[]) =>
+  memoByObject((travel: Travel) =>
+    memoByObject((trip: Trip): TripWatch => {
+      const status = tripStatus(strikes, trip, parseDay(trip.date!), travel)
+      return { trip, status, end: status.departure ?? romeInstant(status.day + 1) }
+    }),
+  ),
+)
+
+/** The dated trips that have yet to leave. */
+export const tripsAhead = ({ strikes, preferences, now }: Situation): TripWatch[] =>
+  preferences.trips
+    .filter(({ date }) => date !== null && parseDay(date) >= romeDay(now))
+    .map(tripWatches(strikes)(preferences))
+    .filter(({ end }) => end > now)
