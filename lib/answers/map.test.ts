@@ -8,13 +8,21 @@ const FERRY = { sector: 'Trasporto marittimo', company: 'TRAGHETTI ESEMPIO' }
 
 const shaded = (strikes, modes = MODES) =>
   Object.fromEntries(
-    answerMap(strikes, modes, TRUST, FRIDAY, NOW).regions.flatMap(({ code, count }) => (count ? [[code, count]] : [])),
+    answerMap(strikes, modes, TRUST, FRIDAY, NOW).regions.flatMap(({ code, count }) =>
+      count ? [[code, count]] : [],
+    ),
   )
 const cards = (strikes, code, travel, modes = MODES) =>
   regionCards(strikes, travelOf(travel), { code, modes, day: FRIDAY }, NOW)
 
 test('it counts stoppages by region, less revoked ones, exclusions and other types', () => {
-  const strikes = strikesOf({ ...RAIL, text: '24 ore, esclusa la Sicilia' }, BUSES, BUSES, { revoked: true }, AIR)
+  const strikes = strikesOf(
+    { ...RAIL, text: '24 ore, esclusa la Sicilia' },
+    BUSES,
+    BUSES,
+    { revoked: true },
+    AIR,
+  )
   const counts = shaded(strikes, ['train', 'metro', 'bus'])
   expect(counts).toMatchObject({ '03': 1, 16: 2 })
   expect(Object.keys(counts)).toHaveLength(19)
@@ -24,7 +32,9 @@ test('it counts stoppages by region, less revoked ones, exclusions and other typ
 test("a strike shades only its notice's own regions", () => {
   expect(shaded(strikesOf({ ...FERRY, area: 'SICILIA' }))).toEqual({ 19: 1 })
   expect(shaded(strikesOf({ ...FERRY, area: 'GENOVA' }))).toEqual({ '07': 1 })
-  expect(shaded(strikesOf({ ...GENERAL, sector: 'Generale regionale', area: 'TOSCANA' }))).toEqual({ '09': 1 })
+  expect(shaded(strikesOf({ ...GENERAL, sector: 'Generale regionale', area: 'TOSCANA' }))).toEqual({
+    '09': 1,
+  })
 })
 
 test('a general strike passes the type filter, unless it excludes transport', () => {
@@ -51,7 +61,10 @@ describe('a region that is not shaded', () => {
   test('is not called clear on doubtful data, or beyond it', () => {
     const doubtful = { ...TRUST, doubt: 'sourceStalled' }
     expect([reason('12', doubtful), reason('20', doubtful)]).toEqual(['unsure', 'unsure'])
-    expect([11, 13].map((ahead) => reason('12', TRUST, FRIDAY + ahead))).toEqual(['clearSoFar', 'unpublished'])
+    expect([11, 13].map((ahead) => reason('12', TRUST, FRIDAY + ahead))).toEqual([
+      'clearSoFar',
+      'unpublished',
+    ])
   })
 })
 
@@ -64,7 +77,12 @@ describe("a region's cards", () => {
   test("say what each strike is to the user, and not to that region's people", () => {
     const strikes = strikesOf(ATAC, RAIL, AIR, { ...AIR, company: 'ESEMPIO HANDLING', area: 'ROMA' })
     const misses = (travel) => cards(strikes, '12', travel).map(({ notice, miss }) => `${notice.id} ${miss}`)
-    expect(misses({ sectors: ['train', 'bus'] })).toEqual(['2 null', '1 elsewhere', '3 otherModes', '4 indirect'])
+    expect(misses({ sectors: ['train', 'bus'] })).toEqual([
+      '2 null',
+      '1 elsewhere',
+      '3 otherModes',
+      '4 indirect',
+    ])
     expect(misses({ followedLineIds: ['rome-a'] })).toContain('1 null')
   })
 

@@ -127,6 +127,15 @@ describe('hours are joined by service', () => {
     )
   })
 
+  test('a company’s hours do not overrule those of its funicular', () => {
+    const como = { towns: [{ name: 'Como', provinceCode: '013' }] }
+    const sample = {
+      ...THREE_CITIES,
+      text: 'atm milano dalle 8.45 alle 15, funicolare di como dalle 8.30 alle 16.30',
+    }
+    expect(textOf([sample], como, '16:00').sentence).toMatch(/Funicular.* is at risk until 16:30/)
+  })
+
   test('notices of one service are joined, and a revoked twin is no second card', () => {
     const { cards } = answer(
       [{ text: 'dalle 8.30 alle 12.30' }, { text: 'dalle 12 alle 17' }, { revoked: true }],

@@ -8,7 +8,8 @@ import { OWN_TRAVEL, scopeOf, stateOn, upcomingPage } from './upcoming'
 const NOW = at('10:00')
 const TRUST = { doubt: null, knownUntil: FRIDAY + 20 }
 const scope = (travel = {}, choice = {}) => scopeOf(travelOf(travel), { ...OWN_TRAVEL, ...choice })
-const cardsOf = (strikes, travel, choice) => upcomingPage(strikes, scope(travel, choice), FRIDAY, Infinity, NOW).cards
+const cardsOf = (strikes, travel, choice) =>
+  upcomingPage(strikes, scope(travel, choice), FRIDAY, Infinity, NOW).cards
 const listed = (...all) => cardsOf(...all).map(({ notice, miss }) => `${notice.id} ${miss ?? 'yours'}`)
 
 describe('the list', () => {
@@ -61,7 +62,7 @@ describe('the list', () => {
     expect(ids('ferry')).toEqual(['5'])
   })
 
-  test("a type that the user has not ticked can be shown, and is not called theirs", () => {
+  test('a type that the user has not ticked can be shown, and is not called theirs', () => {
     expect(listed(strikesOf(AIR), { sectors: ['train'] }, { modes: ['flight'] })).toEqual(['1 otherModes'])
   })
 
@@ -79,13 +80,17 @@ describe("a day's mark", () => {
     { first: FRIDAY + 3, revoked: true },
   )
   const states = (travel, choice, trust = TRUST) =>
-    [0, 1, 2, 3, 11, 21].map((ahead) => stateOn(strikes, scope(travel, choice), trust, FRIDAY + ahead, NOW)).join(' ')
+    [0, 1, 2, 3, 11, 21]
+      .map((ahead) => stateOn(strikes, scope(travel, choice), trust, FRIDAY + ahead, NOW))
+      .join(' ')
 
   test('is about what is shown, and red only for the user’s own', () => {
     const travel = { occasionalSectors: ['flight'] }
     expect(states(travel)).toBe('yours clear nearby clear clearSoFar unpublished')
     expect(states(travel, { area: '12' })).toBe('clear nearby nearby clear clearSoFar unpublished')
-    expect(states(travel, { area: 'all', modes: ['bus'] })).toBe('yours nearby clear clear clearSoFar unpublished')
+    expect(states(travel, { area: 'all', modes: ['bus'] })).toBe(
+      'yours nearby clear clear clearSoFar unpublished',
+    )
   })
 
   test('is never clear on doubtful data, or where nothing is watched', () => {
@@ -106,7 +111,8 @@ describe("a day's mark", () => {
 })
 
 describe('the grid', () => {
-  const drawn = ({ weeks }) => weeks.map((week) => week.map((day) => (day ? isoDate(day).slice(8) : '--')).join(' '))
+  const drawn = ({ weeks }) =>
+    weeks.map((week) => week.map((day) => (day ? isoDate(day).slice(8) : '--')).join(' '))
 
   test('starts its weeks on Monday, and leaves out those that are past', () => {
     const page = gridPage(FRIDAY, 'month', FRIDAY)

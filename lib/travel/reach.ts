@@ -23,10 +23,10 @@ const hasRole = (strike: Strike, role: Operator['role']) =>
 export function namesCompany(strike: Strike, { operator, company }: Interest): boolean {
   if (strike.indirect) return false
   if (operator) return namedOperators(strike).includes(operator) && !strike.sectorWide
-  const typed = company && nameKey(company)
-  return Boolean(
-    typed && strike.companies.map(companyKey).some((key) => key.includes(typed) || typed.includes(key)),
-  )
+  if (!company) return false
+  const typed = nameKey(company)
+  const keys = strike.companies.flatMap((one) => [companyKey(one), nameKey(one.name)])
+  return keys.some((key) => key.includes(typed) || typed.includes(key))
 }
 
 /** Whether a strike is about the company of an interest. With none given, every company's strike counts. */
@@ -62,11 +62,14 @@ const airportsOf = memoByObject((strike: Strike): Airport[] => {
   )
   const places = strike.scope === 'local' ? strike.placeNames.map(nameKey) : []
   const byName = inArea.filter(({ names }) => intersects(names.map(nameKey), places))
-  if (byName.length > 0 && byName.length >= places.length) return byName
-  const knowsFirms = !strike.sectorWide && strike.companies.every(({ operatorId }) => operatorId !== null)
-  const byFirm = inArea.filter(({ code }) =>
-    firms.some(({ airportCodes }) => airportCodes?.includes(code) ?? true),
-  )
+  const byFirm = inArea.filter(({ code }) => firms.some(({ airportCodes }) => airportCodes?.includes(code)))
+  // A firm's own airport counts too where the notice is filed under its neighbour.
+  if (byName.length > 0 && byName.length >= places.length)
+    return intersects(byName, byFirm) ? byName : [...byName, ...byFirm]
+  const knowsFirms =
+    !strike.sectorWide &&
+    firms.length >= strike.companies.length &&
+    firms.every(({ airportCodes }) => airportCodes)
   return knowsFirms && byFirm.length > 0 ? byFirm : inArea
 })
 
@@ -90,7 +93,8 @@ const namesOnlyKnown = (strike: Strike) =>
 
 function reachesProvince(strike: Strike, mode: Mode, provinceCode: string): boolean {
   if (isNationwide(strike)) {
-    const areas = namesOnlyKnown(strike) ? namedOperators(strike).map(servedProvinces) : [[]]
+    const areas =
+      mode !== 'ferry' && namesOnlyKnown(strike) ? namedOperators(strike).map(servedProvinces) : [[]]
     return areas.some((served) => served.length === 0 || served.includes(provinceCode))
   }
   if (holdsProvince(strike, provinceCode) || reachesFromHeadOffice(strike, provinceCode)) return true

@@ -1,0 +1,106 @@
+// Which of a notice's hours are those of an interest.
+import { operatorsWithIds, type Operator } from '@/constants/operators'
+import { common, intersects, unique } from '@/lib/lists'
+import { holdsProvince } from '@/lib/strikes/area'
+import { lanesOf, narrowed, operatorLanes, type Lane } from '@/lib/strikes/lanes'
+import { LOCAL_MODES, type Mode, type Service, type Strike } from '@/lib/strikes/model'
+import { holdsServices, narrowness } from '@/lib/strikes/services'
+import { holdsSpot, localOperatorsIn } from './exclusions'
+import { servedProvinces, type Interest, type Spot } from './interests'
+import { namesCompany } from './reach'
+
+/** A local operator's railway or boats belong to local transport, and so strike with the buses. */
+function modesStruck(strike: Strike, service: Service, operator: Operator, wanted: Mode[]): Mode[] {
+  const isLocal = !operator.mainline && intersects(operator.modes, LOCAL_MODES)
+  const joinsBuses = strike.sectorWide && isLocal && service.modes.includes('bus') && service.network === null
+  return wanted.filter(
+    (mode) =>
+      service.modes.includes(mode) ||
+      (joinsBuses && !LOCAL_MODES.includes(mode) && !strike.modes.includes(mode)),
+  )
+}
+
+function lanesOfOperator(strike: Strike, operator: Operator, wanted: Mode[]): Lane[] {
+  return strike.services.flatMap((service) => {
+    const named = operatorsWithIds(service.operatorIds)
+    const isOwn = named.length === 0 || named.some((one) => one === operator || one.role)
+    return isOwn
+      ? operatorLanes(strike, service, modesStruck(strike, service, operator, wanted), operator)
+      : []
+  })
+}
+
+/** A sector's strike names no operator, but those of the user's towns take part with their usual windows. */
+function townLanes(strike: Strike, { kind, homes, modes, longDistance }: Interest): Lane[] {
+  if (!strike.sectorWide || strike.indirect || longDistance) return []
+  const operators = unique(homes.flatMap(localOperatorsIn))
+  return operators.flatMap((operator) => {
+    const goesAllTheWay = kind === 'trip' && homes.every((code) => servedProvinces(operator).includes(code))
+    const own = common(modes, operator.modes).filter((mode) => mode !== 'train' || goesAllTheWay)
+    return lanesOfOperator(strike, operator, own)
+  })
+}
+
+/** The lanes of a notice that an interest can be on, under its own operator's windows. */
+export function lanesFor(strike: Strike, interest: Interest): Lane[] {
+  const { kind, operator, line, modes, longDistance } = interest
+  if (!operator || strike.indirect) {
+    const lanes = [...townLanes(strike, interest), ...lanesOf(strike)]
+    return longDistance ? lanes.map(withoutWindows) : lanes
+  }
+  // Its own notice can give an operator a mode that the table lacks.
+  const isAlone = kind === 'operator' && strike.companies.length === 1 && namesCompany(strike, interest)
+  const lanes = lanesOfOperator(strike, operator, isAlone ? strike.modes : modes)
+  if (!line) return longDistance ? lanes.map(withoutWindows) : lanes
+  return lanes
+    .filter(({ covers }) => covers.lineIds.length === 0 || covers.lineIds.includes(line.id))
+    .map((lane) => narrowed(lane, { lineIds: [line.id] }))
+}
+
+/** Long-distance trains have lists of guaranteed services instead. */
+const withoutWindows = (lane: Lane): Lane =>
+  lane.usual ? { ...lane, usual: { ...lane.usual, hours: [], holidayHours: undefined } } : lane
+
+function runsAt({ covers }: Lane, interest: Interest, spot: Spot | null): boolean {
+  if (!spot) return true
+  const operators = operatorsWithIds(covers.companies.map(({ operatorId }) => operatorId ?? ''))
+  const isElsewhere = (operator: Operator) =>
+    operator.provinceCodes && !operator.mainline && !operator.provinceCodes.includes(spot.provinceCode)
+  const isOtherAirport = spot.airportCode && covers.airportCodes?.includes(spot.airportCode) === false
+  const isOtherOperator =
+    !interest.operator &&
+    operators.length === covers.companies.length &&
+    operators.length > 0 &&
+    operators.every(isElsewhere)
+  return holdsProvince(covers, spot.provinceCode) && !isOtherAirport && !isOtherOperator
+}
+
+/** A line takes the metro's own hours, else its operator's or its city's, else the urban ones, else the general ones. */
+const closenessToLine = ({ service, usual }: Lane) =>
+  (service.lineIds.length > 0 ? 64 : 0) +
+  (service.modes.length === 1 ? 32 : 0) +
+  (service.operatorIds.length > 0 ? 16 : 0) +
+  (service.regionCodes.length > 0 ? 8 : 0) +
+  (service.network === 'urban' ? 4 : 0) +
+  (service.label === null ? 2 : 0) +
+  (usual ? 1 : 0)
+
+function overrules(lane: Lane, wider: Lane, mode: Mode, spot: Spot | null): boolean {
+  // A company's hours do not overrule those for one of its places or networks.
+  const isWider =
+    (wider.service.regionCodes.length > 0 && lane.service.regionCodes.length === 0) ||
+    (wider.service.network && !lane.service.network)
+  if (isWider || narrowness(lane) <= narrowness(wider) || !holdsSpot(lane.covers, spot)) return false
+  // A town's own operators stand for its buses, trams and metro.
+  const standsForTown =
+    lane.service === wider.service && wider.covers.companies.length === 0 && LOCAL_MODES.includes(mode)
+  return standsForTown || holdsServices(lane.covers, wider.covers, mode)
+}
+
+/** The lanes that give the hours of one mode at one spot. */
+export function lanesAt(lanes: Lane[], interest: Interest, mode: Mode, spot: Spot | null): Lane[] {
+  const ofMode = lanes.filter(({ covers }) => covers.modes.includes(mode))
+  const here = ofMode.filter((lane) => runsAt(lane, interest, spot))
+  if (interest.line) return here.sort((a, b) => closenessToLine(b) - closenessToLine(a)).slice(0, 1)
+  return here.filter((lane) => !here.some((other) => overrules(other, lane, mode, spot)))
+}
