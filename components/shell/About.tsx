@@ -3,7 +3,7 @@ import { Card, CardBody, SectionLabel } from '@/components/ui/Card'
 import { Row } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
 import { useWording } from '@/lib/hooks/useWording'
-import { openWebsite } from '@/lib/platform/links'
+import { leaveForPage } from '@/lib/platform/links'
 
 const CREDITS = [
   {
@@ -63,7 +63,7 @@ export function About() {
             key={role}
             title={name}
             subtitle={`${t(`settings.${role}`)} · ${licence}`}
-            onPress={() => openWebsite(url)}
+            onPress={() => leaveForPage(url)}
             external
           />
         ))}
