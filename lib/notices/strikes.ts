@@ -8,7 +8,7 @@ import { safeLink } from './links'
 import { readArea } from './places'
 import type { Row } from './rows'
 import { MAX_TEXT_LENGTH, parseText, readText } from './text'
-import { allDays } from './text/schedule'
+import { toSpan, wholeDays } from './text/stretches'
 import { readTrade } from './trade'
 
 /** One oversized field must not fill the phone's storage. The official notice has the whole of it. */
@@ -27,17 +27,32 @@ function unionsOf(published: string): string {
 
 const asClockTimes = (window: Span) => ({ start: romeTime(window.start), end: romeTime(window.end) })
 
-function rowToStrike(row: Row, readAt: string, parse: typeof parseText): Strike | null {
+/** The provider's cleaning leaves a bracket at the end of some texts. */
+const withoutStrayBracket = (text: string) => (text.includes('[') ? text : text.replace(/\]/g, ''))
+
+/** Null for a row of another trade. */
+export function readRow(row: Row, parse = parseText) {
   const companyName = bounded(row.azienda)
   const area = readArea(bounded(row.ambito_geografico))
   const trade = readTrade(row.settore, companyName, area)
   if (!trade) return null
   const days = { first: onCalendar(row.first), last: onCalendar(row.last) }
-  const noticeText = bounded(row.modalita ?? '')
-  const text = readText(parse(noticeText), { trade, area, days })
-  if (text.modes.length === 0 && trade.sector !== 'general') return null
+  const noticeText = bounded(withoutStrayBracket(row.modalita ?? ''))
+  return {
+    companyName,
+    area,
+    trade,
+    days,
+    noticeText,
+    text: readText(parse(noticeText), { trade, area, days }),
+  }
+}
 
-  const [main = allDays(days, true)] = text.services
+function rowToStrike(row: Row, readAt: string, parse: typeof parseText): Strike | null {
+  const reading = readRow(row, parse)
+  if (!reading) return null
+  const { companyName, area, trade, days, noticeText, text } = reading
+  const [main = { spans: [toSpan(wholeDays(days, true))], windows: [] }] = text.services
   const spans = text.services.length > 1 ? text.services.flatMap((service) => service.spans) : main.spans
   const { start, end } = extentOf(spans)
   const hoursKnown = spans.some((span) => span.known)
@@ -68,7 +83,7 @@ function rowToStrike(row: Row, readAt: string, parse: typeof parseText): Strike 
     unplaced: area.unplaced,
     operatorIds: trade.operatorIds,
     companies: trade.companies,
-    unreadText: null,
+    unreadText: text.unreadText,
     namesOtherCompany: trade.namesOtherCompany,
     sectorWide: trade.sectorWide,
     companyIsPhrase: trade.sectorWide,

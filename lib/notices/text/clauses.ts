@@ -1,222 +1,205 @@
-// Stage 3: hours and the words around them become clauses, each a subject with its hours, and exclusions.
-import { MINUTES_PER_DAY } from '@/lib/time/days'
-import type { Hours, Item } from './hours'
-import type { Kind } from './scanning'
-import type { Word } from './words'
+// Stage 3: hours and the words around them become clauses.
+import { BOUNDARY_RULES, type Gap } from './boundaries'
+import { SEAM_RULES, type Run } from './seams'
+import { closingCueIn, cueIn, isDate, isRange, isTold, tokensOf, type Cue, type Timing } from './timings'
+import {
+  has,
+  isHours,
+  isIdle,
+  isSeparator,
+  isStop,
+  lastIndexWhere,
+  quote,
+  saysWho,
+  tokenOf,
+  type Step,
+  type Token,
+} from './tokens'
 
 export type Clause = {
-  subject: Word[]
-  hours: Hours[]
-  /** Its hours were introduced as guaranteed. */
-  guaranteed: boolean
+  /** The words that say whom its hours are for. */
+  subject: Token[]
   /** Its subject came before its hours. */
   leads: boolean
+  hours: Timing[]
+  closing: Cue
 }
 
-export type Sentences = {
-  clauses: Clause[]
-  /** The words after each "except". */
-  exclusions: Word[][]
-  /** The text says that no windows are guaranteed. */
-  deniesWindows: boolean
+export type ExclusionClause = {
+  token: Token
+  /** The words just before it, which may confine it: "for flights, except ENAV". */
+  before: Token[]
 }
 
-const kindOf = (word: Word | undefined) => word?.meaning.kind
+export type Clauses = { clauses: Clause[]; exclusions: ExclusionClause[]; loose: Token[][] }
 
-const SUBJECT_KINDS = new Set<Kind>([
-  'mode',
-  'operator',
-  'place',
-  'otherTrade',
-  'offices',
-  'operating',
-  'remainingStaff',
-  'everyoneElse',
-  'crew',
-  'part',
-  'line',
-  'unknown',
-])
-export const saysWho = (word: Word): boolean => SUBJECT_KINDS.has(word.meaning.kind)
-
-const has = (words: Word[], kind: Kind) => words.some((word) => word.meaning.kind === kind)
-const separates = (words: Word[]) => has(words, 'comma') || has(words, 'and')
-const isBreak = (word: Word) => word.meaning.kind === 'stop' || word.meaning.kind === 'whereas'
-
-/** Hours that follow each other, with the words that come before them. */
-type Run = { before: Word[]; hours: Hours[] }
-
-function intoRuns(items: Item[]): { runs: Run[]; rest: Word[] } {
-  const runs: Run[] = []
-  let words: Word[] = []
-  for (const item of items) {
-    if (!('hours' in item)) {
-      words.push(item)
+/** Leaves a comma in the place of each exclusion, and of the words that introduce it. */
+function takeExclusions(tokens: Token[], exclusions: ExclusionClause[]): Token[] {
+  const kept: Token[] = []
+  for (const token of tokens) {
+    if (token.kind !== 'exclusion') {
+      kept.push(token)
       continue
     }
-    const last = runs.at(-1)
-    const namesNobody = !words.some((word) => saysWho(word) && word.meaning.kind !== 'unknown')
-    // "24 ore, ridotto con ordinanza a 4 ore" and "dalle 13 alle 17 anziché dalle 10" keep the newer hours alone.
-    if (
-      last &&
-      namesNobody &&
-      item.hours.kind !== 'dates' &&
-      (has(words, 'reduced') || has(words, 'insteadOf'))
-    ) {
-      if (has(words, 'reduced')) last.hours = [item.hours]
-      words = []
-      continue
-    }
-    const isExcepted = item.hours.kind === 'range' && has(words, 'exclude')
-    const continues = !isExcepted && !words.some((word) => saysWho(word) || word.meaning.kind === 'guarantee')
-    const resumes =
-      item.hours.kind === 'range' && has(words, 'strike') && last && has(last.before, 'guarantee')
-    if (last && continues && !resumes) last.hours.push(item.hours)
-    // A date inside a subject or an exclusion is part of its wording.
-    else if (item.hours.kind === 'dates' && (has(words, 'exclude') || has(words, 'reduced'))) continue
-    else runs.push({ before: words, hours: [item.hours] })
-    words = []
-  }
-  return { runs, rest: words }
-}
-
-function lastIndexWhere(words: Word[], test: (word: Word, at: number) => boolean): number {
-  let at = words.length - 1
-  while (at >= 0 && !test(words[at]!, at)) at--
-  return at
-}
-
-/** Where the words between two runs stop belonging to the first and start to introduce the second. */
-function boundary(words: Word[], firstAwaitsSubject: boolean, subjectsFollow: boolean): number {
-  const sentence = lastIndexWhere(words, isBreak)
-  if (sentence >= 0) return sentence
-  const lastWho = lastIndexWhere(words, saysWho)
-  if (lastWho < 0) return 0
-  const exclusion = lastIndexWhere(words, (word, at) => word.meaning.kind === 'exclude' && at < lastWho)
-  const firstWho = words.findIndex((word, at) => at > exclusion && saysWho(word))
-  const tail = words.slice(lastWho + 1)
-  const lastInside = (kind: Kind) =>
-    lastIndexWhere(words, (word, at) => word.meaning.kind === kind && at > firstWho && at < lastWho)
-
-  if (exclusion >= 0) {
-    // "eccetto i voli per Catania, che scioperano dalle 12": the exception gets the hours.
-    if (has(tail, 'which')) return exclusion
-    if (separates(tail) || has(tail, 'guarantee')) return lastWho + 1
-    return Math.max(lastInside('for'), lastInside('comma'), exclusion)
-  }
-  // "tpl con le fasce di garanzia, vigili del fuoco dalle 9": the first subject has had its say.
-  const afterRemark = lastIndexWhere(
-    words,
-    (word, at) => word.meaning.kind === 'comma' && at > firstWho && at < lastWho && !saysWho(words[at - 1]!),
-  )
-  if (afterRemark >= 0) return afterRemark
-  if (separates(words.slice(0, firstWho))) return 0
-  // "… per la Lombardia e dalle 19.30": the next hours follow with no subject before them.
-  if (separates(tail)) return lastWho + 1
-  if (!firstAwaitsSubject) return 0
-  if (subjectsFollow || has(tail, 'guarantee')) return lastWho + 1
-  const comma = words.findIndex((word, at) => word.meaning.kind === 'comma' && at > firstWho)
-  return lastInside('for') >= 0 ? lastInside('for') : Math.max(comma, 0)
-}
-
-/** Takes the exclusions out of some words, and returns the rest of their first sentence. */
-function takeExclusions(words: Word[], exclusions: Word[][]): Word[] {
-  const kept: Word[] = []
-  let sentenceStart = 0
-  for (let at = 0; at < words.length; at++) {
-    const word = words[at]!
-    if (word.meaning.kind !== 'exclude') {
-      kept.push(word)
-      if (isBreak(word) || word.meaning.kind === 'comma') sentenceStart = kept.length
-      continue
-    }
-    let end = at + 1
-    while (end < words.length && !isBreak(words[end]!) && kindOf(words[end]) !== 'include') end++
-    const after = words.slice(at + 1, end)
-    const firstWho = after.findIndex(saysWho)
-    const namesSomeone = firstWho >= 0 && !has(after.slice(0, firstWho), 'because')
-    if (!has(after, 'guarantee')) {
-      const start = after.findIndex((one) => saysWho(one) || one.meaning.kind === 'neutral')
-      if (namesSomeone) exclusions.push(after.slice(start))
-      // "il trasporto aereo è escluso".
-      else if (kept.slice(sentenceStart).some(saysWho)) exclusions.push(kept.splice(sentenceStart))
-    }
-    at = end - 1
+    const edge = lastIndexWhere(
+      kept,
+      (one) => isHours(one) || isStop(one) || one.kind === 'comma' || one.kind === 'dash',
+    )
+    const isItsOwn = !isHours(kept[edge]) && kept.some(isHours)
+    exclusions.push({ token, before: isItsOwn ? kept.splice(edge + 1) : kept.slice(edge + 1) })
+    kept.push({ ...tokenOf([token], { kind: 'comma' }), end: token.start })
   }
   return kept
 }
 
-/** The subject that follows some hours ends with its sentence, and leaves out asides about who is included. */
-function trailingSubject(words: Word[]): Word[] {
-  const end = words.findIndex((word) => isBreak(word) || word.meaning.kind === 'include')
-  return end < 0 ? words : words.slice(0, end)
+const namesSomeone = (token: Token) =>
+  saysWho(token) || token.kind === 'joiner' || (token.meaning.kind === 'reason' && token.meaning.namesSomeone)
+
+/** In "… - 11/3 tpl intera giornata", the date is part of the next subject. */
+function isHeading(tokens: Token[], at: number): boolean {
+  if (tokens[at]!.kind !== 'date' && tokens[at]!.kind !== 'period') return false
+  const previous =
+    tokens[
+      lastIndexWhere(tokens, (token, index) => index < at && token.kind !== 'day' && token.kind !== 'for')
+    ]
+  const rest = tokens.slice(at + 1)
+  const words = rest.slice(0, Math.max(rest.findIndex(isHours), 0))
+  return (
+    (!previous || isSeparator(previous) || previous.kind === 'colon') &&
+    words.some(saysWho) &&
+    !words.some(isStop)
+  )
 }
 
-/** Whether the last mention of a guarantee affirms it, denies it ("non garantito"), or there is none. */
-function guaranteeIn(words: Word[]): 'stated' | 'denied' | null {
-  const at = lastIndexWhere(words, (word) => word.meaning.kind === 'guarantee')
-  if (at < 0) return null
-  const lead = words.slice(Math.max(at - 6, 0), at)
-  const not = lastIndexWhere(lead, (word) => word.meaning.kind === 'not')
-  return not >= 0 && !lead.slice(not).some((word) => saysWho(word) || isBreak(word)) ? 'denied' : 'stated'
+function timingOf(token: Token, before: Token[], previous?: Timing): Timing {
+  const carriesOn = previous && isTold(previous) && !has(before, 'stop')
+  return { token, before, cue: cueIn(before) ?? (carriesOn ? previous.cue : null) }
 }
 
-const lastOf = (words: Word[], kind: Kind) => lastIndexWhere(words, (word) => word.meaning.kind === kind)
-const isRange = (hours: Hours) => hours.kind === 'range'
+/** Hours with nobody named between them. `lead` is for now every word since the run before. */
+function intoRuns(tokens: Token[]): { runs: Run[]; rest: Token[] } {
+  const runs: Run[] = []
+  let words: Token[] = []
+  tokens.forEach((token, at) => {
+    if (!isHours(token) || isHeading(tokens, at)) return words.push(token)
+    const last = runs.at(-1)
+    if (last && !words.some(namesSomeone)) last.hours.push(timingOf(token, words, last.hours.at(-1)))
+    else runs.push({ lead: words, hours: [{ token, before: [], cue: null }], tail: [] })
+    words = []
+  })
+  return { runs, rest: words }
+}
 
-/** The clause that some words introduce. Exclusions among them are moved to `exclusions`. */
-function clauseAfter(lead: Word[], hours: Hours[], isFirst: boolean, exclusions: Word[][]): Clause {
-  const guarantee = guaranteeIn(lead)
-  const lastWho = lastIndexWhere(lead, saysWho)
-  const exception = lastOf(lead.slice(0, Math.max(lastWho, 0)), 'exclude')
-  // An exception that gets strike hours of its own is a subject, and excludes nobody.
-  const excludes = exception >= 0 && (isFirst || guarantee !== null)
-  const subject = excludes ? takeExclusions(lead, exclusions) : lead.slice(exception + 1)
-  const isGuaranteed = guarantee === 'stated' && lastOf(lead, 'guarantee') > lastOf(lead, 'strike')
-  // "intera giornata, tranne dalle 6 alle 9" excepts hours rather than anyone.
-  const exceptsHours = !isFirst && lastOf(lead, 'exclude') > lastWho
+/** The words that follow some hours with no mark between. */
+const attached = (words: Token[]) =>
+  words.slice(0, words.some(isSeparator) ? words.findIndex(isSeparator) : undefined)
+
+function boundaryOf(first: Run, second: Run, afterSecond: Token[], isLast: boolean, steps: Step[]): number {
+  const words = second.lead
+  const behind = attached(afterSecond)
+  const gap: Gap = {
+    words,
+    firstWho: words.findIndex(namesSomeone),
+    lastWho: lastIndexWhere(words, namesSomeone),
+    firstHasSubject: first.lead.some(saysWho),
+    firstAwaitsSubject: !first.lead.some(saysWho) && first.hours.some(isRange),
+    secondIsFollowed:
+      behind.some((word) => saysWho(word) && word.kind !== 'unknown') &&
+      (isLast || first.hours.some(isRange) || behind.length < afterSecond.length),
+  }
+  for (const { name, split } of BOUNDARY_RULES) {
+    const at = split(gap)
+    if (at === null) continue
+    steps.push({
+      rule: name,
+      tokens: words,
+      made: `"${quote(words.slice(0, at))}" | "${quote(words.slice(at))}"`,
+    })
+    return at
+  }
+  return 0
+}
+
+/** The cue of a run's first hours is known only once its lead is. */
+function withCues({ lead, hours, tail }: Run): Run {
+  const timings: Timing[] = []
+  hours.forEach(({ token, before }, at) =>
+    timings.push(timingOf(token, at === 0 ? lead : before, timings.at(-1))),
+  )
+  return { lead, hours: timings, tail }
+}
+
+function parted(run: Run, steps: Step[]): Run[] {
+  const behind = attached(run.tail)
+  const who = behind.filter(saysWho)
+  const isRemark = who.every(({ kind }) => kind === 'unknown') && !has(behind, 'for', 'staff')
+  if (run.hours.length < 2 || who.length === 0 || isRemark || has(behind, 'include')) return [run]
+  for (const { name, seam } of SEAM_RULES) {
+    const at = seam({ ...run, tail: behind })
+    if (at < 1) continue
+    const [earlier, later] = [run.hours.slice(0, at), run.hours.slice(at)]
+    const made = `"${quote(tokensOf(earlier))}" | "${quote(tokensOf(later))}"`
+    steps.push({ rule: name, tokens: tokensOf(run.hours), made })
+    return [
+      { lead: run.lead, hours: earlier, tail: [] },
+      { lead: [], hours: later, tail: run.tail },
+    ]
+  }
+  return [run]
+}
+
+/** "24 ore, ridotto a 4 ore" and "dalle 13 alle 17 anziché dalle 10" keep the newer hours alone. */
+function latest(hours: Timing[]): Timing[] {
+  const reduction = lastIndexWhere(hours, (timing) => timing.cue === 'reduced' && !isDate(timing))
+  const kept =
+    reduction > 0 ? [...hours.slice(0, reduction).filter(isDate), ...hours.slice(reduction)] : hours
+  const withdrawn = kept.findIndex(({ cue }, at) => at > 0 && cue === 'insteadOf')
+  return kept.filter((_, at) => at !== withdrawn)
+}
+
+/** The words after some hours that may be their subject. Those about who is included or guaranteed are not. */
+function trailingSubject({ lead, tail }: Run): Token[] {
+  const end = tail.findIndex((word) => isStop(word) || word.kind === 'joiner')
+  const sentence = end < 0 ? tail : tail.slice(0, end)
+  const words = lead.some(namesSomeone) ? attached(sentence) : sentence
+  const isUnsure = lead.some(namesSomeone) && has(words, 'unknown', 'misfit')
+  const firstWho = words.find((word) => !isIdle(word) && !isSeparator(word))
+  const isAside = has(words, 'include', 'guarantee', 'denied') || firstWho?.kind === 'reason'
+  return isUnsure || isAside ? [] : words
+}
+
+function clauseOf(run: Run, loose: Token[][]): Clause {
+  const trailing = trailingSubject(run)
+  loose.push(run.tail.slice(trailing.length))
+  const headings = run.lead.filter(isHours).map((token): Timing => ({ token, before: [], cue: null }))
   return {
-    subject,
-    hours,
-    guaranteed: (isGuaranteed || exceptsHours) && hours.some(isRange),
-    leads: subject.some(saysWho),
+    subject: [...run.lead.filter((word) => !isHours(word)), ...trailing],
+    leads: run.lead.some(saysWho),
+    hours: [...headings, ...latest(run.hours)],
+    closing: closingCueIn(run.tail),
   }
 }
 
-/** "24 ore, dalle 6 alle 9 il servizio è garantito". A mention of "fasce" there is only the usual formula. */
-function withClosingGuarantee(clause: Clause, after: Word[]): Clause[] {
-  const [first, ...ranges] = clause.hours
-  const isWholeDay =
-    first?.kind === 'wholeDay' || (first?.kind === 'length' && first.minutes === MINUTES_PER_DAY)
-  const applies = isWholeDay && ranges.length > 0 && ranges.every(isRange) && guaranteeIn(after) === 'stated'
-  if (!applies || after.some((word) => /fasc|minim/i.test(word.text))) return [clause]
-  return [
-    { ...clause, hours: [first] },
-    { subject: [], hours: ranges, guaranteed: true, leads: false },
-  ]
-}
-
-export function readClauses(items: Item[]): Sentences {
-  const { runs, rest } = intoRuns(items)
-  const clauses: Clause[] = []
-  const exclusions: Word[][] = []
-  const closingExclusions: Word[][] = []
-  const closing = trailingSubject(takeExclusions(rest, closingExclusions))
-  const subjectsFollow =
-    closing.some(saysWho) && runs[0]?.hours[0]?.kind === 'range' && !runs[0].before.some(saysWho)
-  let deniesWindows = guaranteeIn(rest) === 'denied'
-
-  for (const { before, hours } of runs) {
-    const previous = clauses.at(-1)
+export function readClauses(tokens: Token[], steps: Step[]): Clauses {
+  const exclusions: ExclusionClause[] = []
+  const { runs, rest } = intoRuns(has(tokens, 'exclusion') ? takeExclusions(tokens, exclusions) : tokens)
+  const loose: Token[][] = runs.length === 0 ? [rest] : []
+  runs.forEach((run, at) => {
+    const [previous, next] = [runs[at - 1], runs[at + 1]]
     const split = previous
-      ? boundary(before, !previous.leads && previous.hours.some(isRange), subjectsFollow)
-      : Math.max(lastIndexWhere(before, isBreak), 0)
-    const trailing = trailingSubject(takeExclusions(before.slice(0, split), exclusions))
-    previous?.subject.push(...trailing)
-    if (guaranteeIn(before) === 'denied') deniesWindows = true
-    clauses.push(clauseAfter(before.slice(split), hours, !previous, exclusions))
-  }
-  const last = clauses.pop()
-  if (last) clauses.push(...withClosingGuarantee({ ...last, subject: [...last.subject, ...closing] }, rest))
-  return { clauses, exclusions: [...exclusions, ...closingExclusions], deniesWindows }
+      ? boundaryOf(previous, run, next?.lead ?? rest, !next, steps)
+      : Math.max(
+          lastIndexWhere(
+            run.lead,
+            (word, index) => isStop(word) && run.lead.slice(0, index).some(namesSomeone),
+          ),
+          0,
+        )
+    if (previous) previous.tail = run.lead.slice(0, split)
+    else loose.push(run.lead.slice(0, split))
+    run.lead = run.lead.slice(split)
+    if (!next) run.tail = rest
+  })
+  const clauses = runs.flatMap((run) => parted(withCues(run), steps)).map((run) => clauseOf(run, loose))
+  return { clauses, exclusions, loose }
 }

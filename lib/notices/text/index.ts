@@ -1,59 +1,113 @@
+// The reader of `modalita`, a notice's free text. A notice starts as wide as its row, and only what is
+// understood to its last word narrows it.
+import { MODES, type Mode } from '@/constants/modes'
 import { without } from '@/lib/lists'
 import type { Strike } from '@/lib/strikes/model'
-import { readClauses, type Sentences } from './clauses'
-import { readExclusions } from './exclusions'
-import { readHours } from './hours'
-import { modesWithText, readServices, type Notice } from './services'
-import { readStatements, type Statement } from './statements'
-import { quote, readWords } from './words'
+import type { Day } from '@/lib/time/days'
+import { readClauses, type Clauses } from './clauses'
+import { readExclusions, type Placed } from './exclusions'
+import { GRAMMAR } from './grammar'
+import { rewrite } from './grammar/rewrite'
+import { limitOf } from './limits'
+import { withNames } from './naming'
+import { isGeneral, type Notice, type RowDays } from './notice'
+import { readPlans } from './plans'
+import { quoteRuns } from './quoting'
+import { modesWithText, readServices } from './services'
+import { readStatements } from './statements'
+import { resolve } from './stretches'
+import { EVERYONE, unreadIn, type Subject } from './subjects'
+import { has, isStop, lastIndexWhere, meaningsOf, type Step, type Token } from './tokens'
+import { readWords } from './words'
 
 export const MAX_TEXT_LENGTH = 2000
 
+export type ParsedText = Clauses & { tokens: Token[]; steps: Step[] }
+
 export type TextReading = Pick<
   Strike,
-  'modes' | 'services' | 'limitedTo' | 'exclusions' | 'exclusionText'
+  'modes' | 'services' | 'limitedTo' | 'exclusions' | 'exclusionText' | 'unreadText'
 > & {
   /** Pilots or cabin crew strike, whatever the company is called. */
   namesCrew: boolean
+  steps: Step[]
 }
 
-/** The words that confine a whole notice to one depot, line, mode or group of staff. */
-function limitOf(statements: Statement[], { trade }: Notice): string | null {
-  const [only] = statements
-  if (!only || statements.length > 1 || trade.sector === 'general') return null
-  const { kinds, modes, network, label, lineIds } = only.subject
-  const narrowsModes = modes.length > 0 && without(trade.modes, modes).length > 0
-  // After a whole sector's hours, words about one company are a remark.
-  if (trade.sectorWide && !narrowsModes) return null
-  const isPart =
-    kinds.some((kind) => kind === 'part' || kind === 'crew' || kind === 'line' || kind === 'otherTrade') ||
-    (kinds.includes('offices') && !kinds.includes('operating')) ||
-    lineIds.length > 0 ||
-    (network !== null && network !== 'urban') ||
-    narrowsModes
-  return isPart ? label : null
+/** The stages that depend on nothing but the text. */
+export function parseText(text: string): ParsedText {
+  const steps: Step[] = []
+  const tokens = text.length > MAX_TEXT_LENGTH ? [] : rewrite(readWords(text, steps), GRAMMAR, steps)
+  return { ...readClauses(tokens, steps), tokens, steps }
 }
 
-/** The stages that depend on nothing but `modalita`, the free text of hours, guarantees and exclusions. */
-export const parseText = (text: string): Sentences =>
-  readClauses(readHours(text.length > MAX_TEXT_LENGTH ? [] : readWords(text)))
+const between = (tokens: Token[], start: number, end: number) =>
+  tokens.filter((token) => token.start >= start && token.end <= end)
+
+/** What follows a joining union, to the end of its sentence, is that union's alone. */
+function isJoiners(tokens: Token[], { start }: Token): boolean {
+  const earlier = between(tokens, 0, start)
+  return (
+    earlier[lastIndexWhere(earlier, ({ kind }) => kind === 'joiner' || kind === 'stop' || kind === 'close')]
+      ?.kind === 'joiner'
+  )
+}
+
+function placedExclusions({ exclusions, clauses, tokens }: ParsedText, subjects: Subject[]): Placed[] {
+  return exclusions.map((exclusion) => {
+    const { start } = exclusion.token
+    const at = lastIndexWhere(clauses, ({ hours }) => hours[0]!.token.start < start)
+    const isInside = at >= 0 && !between(tokens, clauses[at]!.hours.at(-1)!.token.end, start).some(isStop)
+    const scope = isInside ? subjects[at]! : EVERYONE
+    return {
+      ...exclusion,
+      scope,
+      isJoiners: isJoiners(tokens, exclusion.token) || has(exclusion.before, 'joiner'),
+    }
+  })
+}
+
+function namedDays(tokens: Token[], row: RowDays): Day[] {
+  if (row.first === row.last) return []
+  const dates = tokens.flatMap(({ meaning }) => {
+    if (meaning.kind === 'range') return [meaning.from?.date, meaning.to?.date]
+    return meaning.kind === 'date' ? meaning.date : []
+  })
+  return dates.flatMap((date) => (date && !('daysAfter' in date) ? resolve(date, row) : []))
+}
+
+const modesIn = (words: Token[]): Mode[] =>
+  meaningsOf(words, 'mode').flatMap(({ entry }) => (entry.modes.length < MODES.length ? entry.modes : []))
 
 /** What a parsed text means for one notice. */
-export function readText({ clauses, exclusions, deniesWindows }: Sentences, notice: Notice): TextReading {
-  const { trade, area } = notice
-  const isGeneral = trade.sector === 'general'
-  const statements = readStatements(clauses, area, isGeneral)
-  const excluded = readExclusions(exclusions, area)
-  const modes = without(modesWithText(trade, statements), excluded.modes)
-  const hasExceptions = exclusions.length > 0 || (isGeneral && clauses.length > 0)
-  const services = readServices(statements, modes, notice, hasExceptions)
-  if (deniesWindows) for (const service of services) service.takesUsualWindows = false
+export function readText(parsed: ParsedText, row: Omit<Notice, 'steps' | 'unread'>): TextReading {
+  const { tokens, clauses } = parsed
+  const notice: Notice = { ...row, steps: [...parsed.steps], unread: [] }
+  const loose = parsed.loose.map((words) => withNames(words, notice))
+  notice.unread.push(...loose.flatMap(unreadIn))
+  const { statements, subjects } = readStatements(clauses, (token) => isJoiners(tokens, token), notice)
+
+  const struck = [...modesIn(loose.flat()), ...statements.flatMap(({ subject }) => modesIn(subject.words))]
+  const excluded = readExclusions(placedExclusions(parsed, subjects), struck, notice)
+  const modes = without(modesWithText(notice, statements), excluded.modes)
+
+  const hasExceptions = parsed.exclusions.length > 0 || (isGeneral(notice) && clauses.length > 0)
+  const text = { deniesWindows: has(tokens, 'denied'), hasExceptions, namedDays: namedDays(tokens, row.days) }
+  const plans = readPlans(statements, text, notice)
+  const mentionsOthers = has(loose.flat(), 'mode', 'lines', 'operator', 'place', 'include')
   return {
     modes,
-    services,
-    limitedTo: limitOf(statements, notice),
+    services: readServices(plans, modes, mentionsOthers, notice),
+    limitedTo:
+      plans.statesMain || mentionsOthers
+        ? null
+        : limitOf(
+            plans.parts.map(({ subject }) => subject),
+            notice,
+          ),
     exclusions: excluded.targets,
-    exclusionText: exclusions.length > 0 ? exclusions.map(quote).join('; ') : null,
-    namesCrew: statements.some(({ subject }) => subject.kinds.includes('crew')),
+    exclusionText: excluded.text,
+    unreadText: quoteRuns(notice.unread) || null,
+    namesCrew: statements.some(({ subject }) => has(subject.words, 'crew')),
+    steps: notice.steps,
   }
 }

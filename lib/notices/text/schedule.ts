@@ -1,18 +1,95 @@
-// Stage 5: a clause's hours are placed on the calendar.
+// Stage 6: a statement's hours are placed on the calendar.
 import type { Span } from '@/lib/strikes/model'
 import { MINUTES_PER_DAY } from '@/lib/time/days'
-import type { Hours } from './hours'
-import { dayOf, placeRanges, plain, toSpan, type RowDays, type Setting, type Stretch } from './stretches'
+import type { Notice, RowDays } from './notice'
+import { readRoles, type Surroundings } from './roles'
+import { daysIn, sectionsOf, type Section } from './sections'
+import { dayOf, placeRanges, plain, toSpan, wholeDays, type Setting, type Stretch } from './stretches'
+import { lengthOf, rangesOf, tokensOf, type Timing } from './timings'
+import { has } from './tokens'
+import { readWindows } from './windows'
 
-export type Schedule = { spans: Span[]; windows: Span[] }
+/** `isDoubtful` says that some of the hours were not understood, and so may cross the usual windows. */
+export type Plan = { stretches: Stretch[]; windows: Span[]; isDoubtful: boolean }
 
-const wholeDays = ({ first, last }: RowDays, known: boolean) =>
-  plain(first * MINUTES_PER_DAY, (last + 1) * MINUTES_PER_DAY, known)
-
-export const allDays = (row: RowDays, known: boolean): Schedule => ({
-  spans: [toSpan(wholeDays(row, known))],
+export const daysPlan = (days: RowDays, known: boolean, isDoubtful = false): Plan => ({
+  stretches: [wholeDays(days, known)],
   windows: [],
+  isDoubtful,
 })
+
+/** Whether hours with no clock times cover some days whole. Windows alone mean that they do. */
+function coverWhole(hours: Timing[], { first, last }: RowDays, hasWindows: boolean): boolean {
+  const length = lengthOf(hours)
+  if (length !== null) return length === (last - first + 1) * MINUTES_PER_DAY
+  return has(tokensOf(hours), 'wholeDay') || (hasWindows && hours.length === 0)
+}
+
+function sectionPlan(section: Section, row: Setting, surroundings: Surroundings, notice: Notice): Plan {
+  const { strike, windows } = readRoles(section.hours, surroundings, notice.steps)
+  const named = daysIn(section, row)
+  const days = named ?? [row]
+  const ranges = rangesOf(strike ?? section.hours)
+  const placed = placeRanges(ranges, strike && lengthOf(strike), row, days)
+  if (!strike) {
+    notice.unread.push(
+      section.hours.flatMap(({ before, token }, at) => (at > 0 ? [...before, token] : token)),
+    )
+    // The ranges may reach past the row's days, into the eve or the night.
+    return {
+      stretches: [
+        wholeDays(row, false),
+        ...placed.filter((one) => one.days === 1).map((one) => ({ ...one, known: false })),
+      ],
+      windows: [],
+      isDoubtful: true,
+    }
+  }
+  const halves = strike.filter(
+    ({ token: { meaning } }) => meaning.kind === 'range' && (!meaning.from || !meaning.to),
+  )
+  const isDoubtful = placed.some(({ known }) => !known)
+  if (isDoubtful) notice.unread.push(tokensOf(halves))
+  return {
+    stretches:
+      ranges.length > 0
+        ? placed
+        : days.map((some) => wholeDays(some, coverWhole(strike, some, windows.length > 0))),
+    windows: readWindows(windows, row, named),
+    isDoubtful,
+  }
+}
+
+export function readPlan(hours: Timing[], row: Setting, surroundings: Surroundings, notice: Notice): Plan {
+  const plans = sectionsOf(hours).map((section) => sectionPlan(section, row, surroundings, notice))
+  const plan =
+    plans.length === 1 ? plans[0]! : { ...together(plans), windows: plans.flatMap(({ windows }) => windows) }
+  // Dates that all fall before the row are those of a notice that was postponed.
+  const reachesRow = plan.stretches.some(({ end, days }) => dayOf(end - 1) + days > row.first)
+  return reachesRow ? plan : daysPlan(row, false, true)
+}
+
+/** Every hour of each plan. One's windows do not hold against another's strike. */
+export const together = (plans: Plan[]): Plan => ({
+  stretches: plans.flatMap(({ stretches }) => stretches),
+  windows: [],
+  isDoubtful: plans.some(({ isDoubtful, windows }) => isDoubtful || windows.length > 0),
+})
+
+/** Whether one plan strikes at every moment at which another does. */
+export const covers = (outer: Plan, inner: Plan): boolean =>
+  outer.windows.length === 0 &&
+  inner.stretches.every((one) =>
+    outer.stretches
+      .map(roundedToWholeDays)
+      .some(
+        (other) =>
+          other.start <= one.start &&
+          (other.days === 1
+            ? other.end >= one.end + (one.days - 1) * MINUTES_PER_DAY
+            : other.end >= one.end && other.days >= one.days),
+      ),
+  )
 
 /** 00:01 to 23:59 is a whole day, and a whole day that recurs is one stretch. */
 function roundedToWholeDays(stretch: Stretch): Stretch {
@@ -25,54 +102,45 @@ function roundedToWholeDays(stretch: Stretch): Stretch {
   return { ...stretch, start, end: end + (stretch.days - 1) * MINUTES_PER_DAY, days: 1 }
 }
 
-const byStart = (a: Stretch, b: Stretch) => a.start - b.start
+/** Of two that start together, the unknown one goes first and takes the other in. */
+const inOrder = (a: Stretch, b: Stretch) => a.start - b.start || Number(a.known) - Number(b.known)
 const hasLength = ({ start, end }: Stretch) => end > start
 
+const belongsTo = (last: Stretch, next: Stretch) =>
+  last.known === next.known && (next.start <= last.end || dayOf(next.start) === dayOf(last.end - 1))
+
+function extend(last: Stretch, next: Stretch, gaps: Stretch[]): void {
+  last.days = Math.max(last.days, next.days)
+  // "alle 12.59 e dalle 13.00" leaves no window.
+  if (next.start - last.end > 1) gaps.push(plain(last.end, next.start, true, last.days))
+  if (next.end > last.end) Object.assign(last, { end: next.end, toServiceEnd: next.toServiceEnd })
+  if (last.days > 1) Object.assign(last, roundedToWholeDays(last))
+}
+
 /** Ranges on one day make one strike, and the gaps between them are its guaranteed windows. */
-function joined(stretches: Stretch[]): Schedule {
+function joined(stretches: Stretch[]): { spans: Stretch[]; gaps: Stretch[] } {
   const spans: Stretch[] = []
-  const windows: Stretch[] = []
-  for (const next of stretches.filter(hasLength).map(roundedToWholeDays).sort(byStart)) {
+  const gaps: Stretch[] = []
+  for (const next of stretches.filter(hasLength).map(roundedToWholeDays).sort(inOrder)) {
     const last = spans.at(-1)
-    const touches = last && (next.start <= last.end || dayOf(next.start) === dayOf(last.end - 1))
-    if (!last || !touches || last.known !== next.known) {
-      const start = Math.max(next.start, last?.end ?? next.start)
-      if (next.end > start) spans.push({ ...next, start })
-      continue
-    }
-    last.days = Math.max(last.days, next.days)
-    // "alle 12.59 e dalle 13.00" leaves no window.
-    if (next.start - last.end > 1) windows.push(plain(last.end, next.start, true, last.days))
-    if (next.end > last.end) Object.assign(last, { end: next.end, toServiceEnd: next.toServiceEnd })
-    if (last.days > 1) Object.assign(last, roundedToWholeDays(last))
+    const start = Math.max(next.start, last?.end ?? next.start)
+    if (last && belongsTo(last, next)) extend(last, next, gaps)
+    else if (next.end > start) spans.push({ ...next, start })
   }
+  return { spans, gaps }
+}
+
+const lastEndOf = ({ end, days }: Stretch) => end + (days - 1) * MINUTES_PER_DAY
+
+export type Schedule = { spans: Span[]; windows: Span[]; isDoubtful: boolean }
+
+export function scheduleOf({ stretches, windows, isDoubtful }: Plan, row: RowDays): Schedule {
+  const { spans, gaps } = joined(stretches)
+  const placed = spans.map(toSpan).filter(hasLength)
   // Hours that recur, and together last more than a day, would overlap themselves: the text cannot mean that.
   const overlaps = spans.some(({ days }) => days > 1) && spans.at(-1)!.end - spans[0]!.start > MINUTES_PER_DAY
-  return { spans: overlaps ? [] : spans.map(toSpan).filter(hasLength), windows: windows.map(toSpan) }
-}
-
-export function readSchedule(hours: Hours[], setting: Setting): Schedule {
-  const schedule = joined(placeRanges(hours, setting))
-  if (schedule.spans.length > 0) return schedule
-  const rowMinutes = (setting.last - setting.first + 1) * MINUTES_PER_DAY
-  // The last length holds: "24 ore, ridotto a 4 ore".
-  const length = hours.filter((one) => one.kind === 'length').at(-1)
-  return allDays(
-    setting,
-    length ? length.minutes === rowMinutes : hours.some((one) => one.kind === 'wholeDay'),
-  )
-}
-
-/** Whether some ranges add up to a length that was announced without any. */
-export function spellsOut(announced: Hours[], hours: Hours[]): boolean {
-  const length = announced.at(-1)
-  const total = hours.reduce(
-    (sum, one) =>
-      sum +
-      (one.kind === 'range' && one.from && one.to
-        ? (one.to.minutes - one.from.minutes + MINUTES_PER_DAY) % MINUTES_PER_DAY
-        : 0),
-    0,
-  )
-  return length?.kind === 'length' && Math.abs(total - length.minutes) <= 2
+  const losesDays = Math.max(...stretches.map(lastEndOf)) > Math.max(...spans.map(lastEndOf))
+  if (placed.length === 0 || overlaps || losesDays)
+    return { spans: [toSpan(wholeDays(row, false))], windows: [], isDoubtful: true }
+  return { spans: placed, windows: [...gaps.map(toSpan), ...windows], isDoubtful }
 }

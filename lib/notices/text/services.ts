@@ -1,22 +1,21 @@
 // The last stage: statements become the services of a strike, each with its modes and its schedule.
-import { CITIES } from '@/constants/metroLines'
+import type { Mode } from '@/constants/modes'
 import { operatorsWithIds } from '@/constants/operators'
 import { common, intersects, unique, without } from '@/lib/lists'
-import { holdsProvince, provincesIn } from '@/lib/strikes/area'
-import type { Mode, Service } from '@/lib/strikes/model'
-import type { Area } from '../places'
-import type { Trade } from '../trade'
-import type { Hours } from './hours'
-import { allDays, readSchedule, type Schedule } from './schedule'
-import { hasRange, isDefault, type Statement } from './statements'
-import type { RowDays } from './stretches'
-import { EVERYONE, namesPlaceOrCompany, type Subject } from './subjects'
-import { readWindows } from './windows'
-
-export type Notice = { trade: Trade; area: Area; days: RowDays }
+import { holdsProvince } from '@/lib/strikes/area'
+import type { Service } from '@/lib/strikes/model'
+import { province } from '../places'
+import { METRO_PROVINCES, uncovered } from './coverage'
+import { isPlainlyLimited } from './limits'
+import { isGeneral, type Notice } from './notice'
+import type { Plans, Planned } from './plans'
+import { scheduleOf, type Plan } from './schedule'
+import type { Statement } from './statements'
+import { EVERYONE, type Subject } from './subjects'
+import { namesPlaceOrCompany, placesIn } from './targets'
 
 /** The company's modes, and those that its text gives hours of their own. */
-export function modesWithText(trade: Trade, statements: Statement[]): Mode[] {
+export function modesWithText({ trade }: Notice, statements: Statement[]): Mode[] {
   const added = statements
     .flatMap(({ subject }) => subject.modeWords)
     .filter((entry) => !entry.vague && !intersects(entry.modes, trade.modes))
@@ -29,112 +28,100 @@ function narrowed(modes: Mode[], clue: Mode[]): Mode[] {
   return kept.length > 0 ? kept : modes
 }
 
-function modesOf(subject: Subject, modes: Mode[], trade: Trade, metroIsTaken: boolean): Mode[] {
+function modesOf(subject: Subject, modes: Mode[], { trade }: Notice, tramIsNamed: boolean): Mode[] {
+  // An unknown operator's trams are a guess, which goes with its buses.
+  const guessesTram =
+    trade.operatorIds.length === 0 && !trade.sectorWide && !tramIsNamed && subject.modes.includes('bus')
+  const said: Mode[] = guessesTram ? [...subject.modes, 'tram'] : subject.modes
   const operated = operatorsWithIds(subject.operatorIds).flatMap((operator) => operator.modes)
-  const named = narrowed(
-    narrowed(modes, intersects(subject.modes, modes) ? subject.modes : trade.modes),
-    operated,
-  )
-  // Only seven cities have a metro, and a place that the reader does not know ("Trezzo") is not one of them.
-  const isUnknownPlace = metroIsTaken && subject.modes.length === 0 && !namesPlaceOrCompany(subject)
-  const hasMetro =
-    !isUnknownPlace && Object.values(CITIES).some((city) => holdsProvince(subject, city.provinceCode))
+  const named = narrowed(narrowed(modes, intersects(said, modes) ? said : trade.modes), operated)
+  const hasMetro = METRO_PROVINCES.some((code) => holdsProvince(subject, code))
   return hasMetro ? named : narrowed(named, without(named, ['metro']))
 }
 
-/** An exception that gives only its start ends with the rest of the strike. */
-function closedBy(main: Hours[] | null | undefined, hours: Hours[]): Hours[] {
-  const [only] = hours
-  if (hours.length > 1 || only?.kind !== 'range' || only.to) return hours
-  return [{ ...only, to: main?.filter((one) => one.kind === 'range').at(-1)?.to ?? null }]
+const singlesOutModes = (subject: Subject) =>
+  subject.isExact && subject.modes.length > 0 && !namesPlaceOrCompany(subject) && !subject.network
+
+type Draft = Planned & { modes: Mode[] }
+
+/** A mode that a later clause singles out leaves the earlier ones. */
+function draftsOf(parts: Planned[], modes: Mode[], notice: Notice): Draft[] {
+  const tramIsNamed = parts.some(({ subject }) =>
+    subject.modeWords.some((entry) => entry.modes.join() === 'tram'),
+  )
+  const drafts = parts
+    .filter(
+      ({ subject }) =>
+        subject.modes.length === 0 ||
+        intersects(subject.modes, modes) ||
+        !intersects(subject.modes, notice.trade.modes),
+    )
+    .map((part) => ({ ...part, modes: modesOf(part.subject, modes, notice, tramIsNamed) }))
+  return drafts.map((draft, at) => {
+    const taken = drafts.slice(at + 1).flatMap((later) => (singlesOutModes(later.subject) ? later.modes : []))
+    const isListed = (mode: Mode) => draft.subject.modeWords.some((entry) => entry.modes.join() === mode)
+    return {
+      ...draft,
+      modes: narrowed(
+        draft.modes,
+        draft.modes.filter((mode) => !taken.includes(mode) || isListed(mode)),
+      ),
+    }
+  })
 }
 
-function serviceOf(subject: Subject, modes: Mode[], schedule: Schedule): Service {
-  const { label, network, operatorIds, lineIds, regionCodes, provinceCodes } = subject
-  const { spans, windows } = schedule
+function serviceOf(subject: Subject, modes: Mode[], plan: Plan, notice: Notice): Service {
+  const { label, network, operatorIds, lineIds } = subject
+  const { spans, windows, isDoubtful } = scheduleOf(plan, notice.days)
+  const takesUsualWindows = windows.length === 0 && !isDoubtful
   return {
     label,
     network,
     modes,
     operatorIds,
     lineIds,
-    regionCodes,
-    provinceCodes,
+    ...placesIn(subject),
     spans,
     windows,
-    takesUsualWindows: windows.length === 0,
+    takesUsualWindows,
   }
 }
 
-const singlesOutAMode = (subject: Subject) =>
-  subject.modes.length > 0 && !namesPlaceOrCompany(subject) && !subject.network
-
-/** Whether hours are given place by place, and for only some of a notice's area. */
-function leavesPlacesOut(statements: Statement[], area: Area): boolean {
-  const places = statements.map(({ subject }) => subject)
-  if (places.length === 0 || places.some((place) => place.regionCodes.length === 0)) return false
-  const isNamed = (regionCode: string) => {
-    const provinces = provincesIn(area, regionCode)
-    if (provinces.length > 0)
-      return provinces.every((code) => places.some((place) => holdsProvince(place, code)))
-    return places.some(
-      (place) => place.regionCodes.includes(regionCode) && provincesIn(place, regionCode).length === 0,
-    )
-  }
-  return area.scope === 'national' || !area.regionCodes.every(isNamed)
-}
-
-function scheduleOf(statement: Statement, main: Statement | undefined, { trade, days }: Notice): Schedule {
-  const isMain = statement === main
-  const hours = isMain
-    ? statement.hours
-    : statement.hours
-      ? closedBy(main?.hours, statement.hours)
-      : main?.hours
-  const mayStartOnEve = !isMain && (trade.sector === 'general' || main !== undefined)
-  const own = hours
-    ? readSchedule(hours, { first: days.first, last: days.last, mayStartOnEve })
-    : allDays(days, true)
-  // The main clause's windows also hold for a service that has no clock times of its own.
-  const inherits = !isMain && statement.windows.length === 0 && !hasRange(statement.hours)
-  const windows = inherits ? (main?.windows ?? []) : statement.windows
-  return windows.length > 0
-    ? { spans: own.spans, windows: [...own.windows, ...readWindows(windows, days)] }
-    : own
+/** The rest of the strike: everywhere, or where a company's notice names some of its provinces, in the others. */
+function restOf(
+  drafts: Draft[],
+  modes: Mode[],
+  { hasMain }: Plans,
+  notice: Notice,
+): { subject: Subject; modes: Mode[] } {
+  const parts = drafts
+    .filter(({ subject }) => subject.isExact || !hasMain)
+    .map((draft) => ({ ...draft.subject, modes: draft.modes }))
+  const gaps = modes
+    .map((mode) => ({ mode, left: uncovered(mode, parts, hasMain, notice) }))
+    .filter(({ left }) => left)
+  const isByPlace = !hasMain && gaps.every(({ left }) => left !== true)
+  const provinceCodes = isByPlace ? unique(gaps.flatMap(({ left }) => left as string[])) : []
+  const regionCodes = unique(provinceCodes.map((code) => province(code).regionCode))
+  return { subject: { ...EVERYONE, regionCodes, provinceCodes }, modes: gaps.map(({ mode }) => mode) }
 }
 
 export function readServices(
-  statements: Statement[],
+  plans: Plans,
   modes: Mode[],
+  mentionsOthers: boolean,
   notice: Notice,
-  hasExceptions: boolean,
 ): Service[] {
-  const { trade, area, days } = notice
   if (modes.length === 0) return []
-  const isGeneral = trade.sector === 'general'
-  const main = statements.find(isDefault)
-  const services: Service[] = []
-  let remaining = modes
-  for (const statement of statements) {
-    const { subject } = statement
-    const isExcluded = isGeneral && subject.modes.length > 0 && !intersects(subject.modes, modes)
-    if (statement === main || isExcluded) continue
-    const metroIsTaken = services.some((other) => other.modes.includes('metro'))
-    const service = serviceOf(
-      subject,
-      modesOf(subject, modes, trade, metroIsTaken),
-      scheduleOf(statement, main, notice),
-    )
-    services.push(service)
-    // A company's windows place by place describe all of it.
-    const takesModes = singlesOutAMode(subject) || (!statement.hours && !trade.sectorWide)
-    if (takesModes) remaining = without(remaining, service.modes)
-  }
-  if (remaining.length === 0) return services
-  if (main) return [serviceOf(EVERYONE, remaining, scheduleOf(main, main, notice)), ...services]
-
-  const namesFewerPlaces = !isGeneral && trade.sectorWide && leavesPlacesOut(statements, area)
-  if (!isGeneral && !namesFewerPlaces && services.length > 0) return services
-  // A text that gives only exceptions means the whole day for the rest.
-  return [serviceOf(EVERYONE, remaining, allDays(days, hasExceptions && !namesFewerPlaces)), ...services]
+  const drafts = draftsOf(plans.parts, modes, notice)
+  const services = drafts.map(({ subject, modes: own, plan }) => serviceOf(subject, own, plan, notice))
+  if (drafts.length === 0) return [serviceOf(EVERYONE, modes, plans.rest, notice)]
+  const subjects = drafts.map(({ subject }) => subject)
+  const isLimited = !plans.statesMain && isPlainlyLimited(subjects, notice)
+  if (isLimited && !mentionsOthers && subjects.every(({ isUnread }) => !isUnread)) return services
+  const rest = restOf(drafts, modes, plans, notice)
+  if (rest.modes.length === 0) return services
+  // A limit that is not understood to its last word is none, and its hours stand for everyone.
+  const plan = isLimited && !isGeneral(notice) && !mentionsOthers ? drafts[0]!.plan : plans.rest
+  return [serviceOf(rest.subject, rest.modes, plan, notice), ...services]
 }

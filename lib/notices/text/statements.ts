@@ -1,107 +1,216 @@
-// Clauses become statements about passenger services: other trades' and offices' hours drop out,
-// and guaranteed windows join the strike hours that they belong to.
-import type { Codes } from '@/lib/strikes/area'
-import { MODES } from '@/lib/strikes/model'
-import { MINUTES_PER_DAY } from '@/lib/time/days'
+// Stage 5: clauses become statements about passenger services. Other trades' and offices' hours drop out,
+// and a clause that only adds to another, as windows do, joins it.
+import { MODES } from '@/constants/modes'
 import type { Clause } from './clauses'
-import type { Hours } from './hours'
-import { spellsOut } from './schedule'
-import { EVERYONE, namesPlaceOrCompany, readSubject, type Subject } from './subjects'
-import { couldBeWindows } from './windows'
+import { withNames } from './naming'
+import { isGeneral, type Notice } from './notice'
+import { areTwoShort, couldBeWindows, fillsTheDay } from './roles'
+import { EVERYONE, isUnreadWord, isWide, readSubject, unreadIn, type Subject } from './subjects'
+import { namesPlaceOrCompany } from './targets'
+import {
+  addsUp,
+  isDate,
+  isRange,
+  isTold,
+  lengthOf,
+  rangesOf,
+  tokensOf,
+  type Cue,
+  type Timing,
+} from './timings'
+import { has, isIdle, isSeparator, saysWho, type Rule, type Token } from './tokens'
 
 export type Statement = {
   subject: Subject
-  /** Null where the text gives this subject only windows. */
-  hours: Hours[] | null
-  windows: Hours[]
+  leads: boolean
+  hours: Timing[]
+  closing: Cue
+  /** Words beside its hours were not understood, though they were taken for a remark. */
+  hasRemark: boolean
 }
 
-/** "trasporto" before a word that the reader does not know may be any kind of transport, or none. */
-const namesTransport = ({ modeWords, operatorIds, kinds }: Subject) =>
-  operatorIds.length > 0 ||
-  modeWords.some((entry) => entry.modes.length < MODES.length || !kinds.includes('unknown'))
-
-const isUnknown = ({ kinds }: Subject) => kinds.length > 0 && kinds.every((kind) => kind === 'unknown')
-
-export const hasRange = (hours: Hours[] | null): boolean =>
-  hours?.some((one) => one.kind === 'range') ?? false
-
-function isOtherTrade(subject: Subject, isGeneral: boolean): boolean {
-  if (subject.modeWords.some((entry) => !entry.vague)) return false
-  if (subject.kinds.includes('otherTrade')) return true
-  // A general strike's text lists trades without end, so there a subject must be recognisably transport.
-  return (
-    isGeneral &&
-    !namesTransport(subject) &&
-    subject.kinds.some((kind) => kind !== 'place' && kind !== 'remainingStaff' && kind !== 'everyoneElse')
-  )
-}
-
-const isOffices = ({ kinds }: Subject) => kinds.includes('offices') && !kinds.includes('operating')
-
-/** An unknown group that strikes by shifts works in an office: those who run services get clock times. */
-const isShiftWork = ({ subject, hours }: Statement) =>
-  isUnknown(subject) &&
-  hours?.every((one) => one.kind === 'byShift' || (one.kind === 'length' && one.minutes < MINUTES_PER_DAY))
-
-const isStaff = (kind: string) => kind === 'operating' || kind === 'offices' || kind === 'remainingStaff'
+export const hasRange = ({ hours }: Statement): boolean => hours.some(isRange)
+export const givesOnlyWindows = ({ hours }: Statement): boolean =>
+  hours.some(isTold) &&
+  hours.every((timing) => isTold(timing) || isDate(timing)) &&
+  couldBeWindows(hours.filter(isRange))
+export const isDayLong = ({ hours }: Statement): boolean => has(tokensOf(hours), 'wholeDay', 'dayLength')
 
 /** Staff words alone ("personale viaggiante") single out no service. */
 export const isDefault = ({ subject }: Statement): boolean =>
-  subject.kinds.every((kind) => isStaff(kind) || kind === 'everyoneElse') && subject.modeWords.length === 0
+  isWide(subject) && subject.isExact && subject.aside === null && subject.modeWords.length === 0
 
-/** "ferrovie: impianti fissi …, restante personale …": a group of staff is read against the one before it. */
-function afterPrevious(subject: Subject, previous: Subject | undefined): Subject {
-  if (!previous || !subject.kinds.some(isStaff) || namesTransport(subject)) return subject
-  const opposite = isOffices(previous) ? 'operating' : 'offices'
-  const kinds = subject.kinds.map((kind) =>
-    kind === 'remainingStaff' && previous.kinds.some(isStaff) ? opposite : kind,
-  )
-  const sharesHeading = isOffices(previous) && !subject.kinds.includes('otherTrade')
-  return sharesHeading
-    ? { ...subject, kinds, modes: previous.modes, modeWords: previous.modeWords }
-    : { ...subject, kinds }
+const isOperating = ({ words }: Subject) => has(words, 'operating', 'crew')
+
+/** "ferrovie: impianti fissi …, restante personale …": a group of staff shares the heading of the one before it. */
+function underHeading(subject: Subject, previous: Subject | undefined): Subject {
+  const isStaff = isWide(subject) && has(subject.words, 'operating', 'remainingStaff')
+  if (previous?.aside !== 'offices' || !isStaff) return subject
+  return { ...subject, modes: previous.modes, modeWords: previous.modeWords }
 }
 
-/** Whether a clause only spells out the strike that the one before it announced: "4 ore, per ordinanza: dalle 9…". */
-function givesHoursOf(previous: Statement, subject: Subject, clause: Clause): boolean {
-  if (subject === EVERYONE) return clause.guaranteed || isDefault(previous)
-  return isUnknown(subject) && isDefault(previous) && spellsOut(previous.hours ?? [], clause.hours)
-}
+const firstTelling = (words: Token[]) =>
+  words.find((word) => !isIdle(word) && !isSeparator(word) && word.kind !== 'respect' && word.kind !== 'only')
 
-export function readStatements(clauses: Clause[], area: Codes, isGeneral: boolean): Statement[] {
-  const all: Statement[] = []
-  let listsWindows = false
-  for (const clause of clauses) {
-    const previous = all.at(-1)
-    const subject = afterPrevious(readSubject(clause.subject, area), previous?.subject)
-    // "fasce garantite: Perugia 6-9, Terni 6.30-9.30": the heading holds for every place after it.
-    const continuesList = listsWindows && subject.kinds.length > 0 && !subject.kinds.includes('otherTrade')
-    if (!((clause.guaranteed || continuesList) && couldBeWindows(clause.hours))) {
-      listsWindows = false
-      const { hours } = clause
-      if (previous?.hours && givesHoursOf(previous, subject, clause))
-        previous.hours = [...previous.hours, ...hours]
-      else if (hours.some((one) => one.kind !== 'dates')) all.push({ subject, hours, windows: [] })
-      continue
-    }
-    const statement: Statement = { subject, hours: null, windows: clause.hours }
-    const isUnnamed = !namesTransport(subject) && !namesPlaceOrCompany(subject) && clause.guaranteed
-    const owner = isUnnamed ? previous : all.find((other) => other.subject.label === subject.label)
-    if (owner) owner.windows = [...owner.windows, ...clause.hours]
-    else all.push(statement)
-    listsWindows = !isGeneral && !(owner && hasRange(owner.hours) && !isDefault(owner))
-  }
+type Opening = { subject: Subject; leads: boolean; isAlone: boolean; notice: Notice }
+type RemarkRule = Rule & { isRemark: boolean; applies: (opening: Opening) => boolean }
 
-  const [first] = all
-  const passenger = all.flatMap((statement) => {
-    if (!isOtherTrade(statement.subject, isGeneral)) return statement
-    // Words that the reader does not know after the main hours are a remark, not another trade.
-    const isRemark =
-      statement === first && !statement.subject.kinds.includes('otherTrade') && !clauses[0]!.leads
-    return isRemark ? { ...statement, subject: EVERYONE } : []
+/** Whether the words around a text's first hours only comment on them. The first rule that applies decides. */
+export const REMARK_RULES: RemarkRule[] = [
+  {
+    name: "a general strike's first hours, for some trade",
+    isRemark: false,
+    applies: ({ subject: { aside, isUnread, words }, leads, isAlone, notice }) =>
+      isGeneral(notice) &&
+      (aside !== null || (leads && isUnread && (!isAlone || has(words, 'for', 'staff')))),
+    examples: { 'general | per i pincopallini dalle 9 alle 13': 'subject' },
+  },
+  {
+    name: "words about one company after a whole sector's hours",
+    isRemark: true,
+    applies: ({ subject, leads, isAlone, notice }) =>
+      !leads && isAlone && notice.trade.sectorWide && subject.operatorIds.length > 0,
+    examples: { 'general | dalle 9 alle 13, in Atac solo i dipendenti della metro': 'remark' },
+  },
+  {
+    name: 'words that single out nobody',
+    isRemark: true,
+    applies: ({ subject, leads, isAlone }) => {
+      if (!isWide(subject) || subject.isExact) return false
+      if (subject.isUnread) return isAlone || !leads
+      return !subject.aside && !has(subject.words, 'unit', 'part', 'crew')
+    },
+    examples: { 'dalle 9 alle 14 in materia di sicurezza': 'remark' },
+  },
+  {
+    name: 'a service named in passing',
+    isRemark: true,
+    applies: ({ subject, leads }) => {
+      const first = firstTelling(subject.words)
+      return !leads && subject.isUnread && (first === undefined || isUnreadWord(first) || !saysWho(first))
+    },
+    examples: { 'dalle 9 alle 13 con presidio davanti alla metro': 'remark' },
+  },
+]
+
+function isRemark(opening: Opening): boolean {
+  const rule = opening.subject === EVERYONE ? undefined : REMARK_RULES.find(({ applies }) => applies(opening))
+  if (!rule) return false
+  opening.notice.steps.push({
+    rule: rule.name,
+    tokens: opening.subject.words,
+    made: rule.isRemark ? 'remark' : 'subject',
   })
-  const operating = passenger.filter((statement) => !isOffices(statement.subject) && !isShiftWork(statement))
+  return rule.isRemark
+}
+
+/** "Fasce garantite: Perugia 6-9, Terni 6.30-9.30": the heading holds for every place after it. */
+function inListOfWindows(statement: Statement, previous: Statement | undefined): Statement {
+  const { hours, subject } = statement
+  const isUncued = hours.every((timing) => isRange(timing) && timing.cue === null)
+  if (!previous?.hours.some(isTold) || !isUncued || subject.aside === 'otherTrade' || subject === EVERYONE)
+    return statement
+  const continuesList =
+    previous.subject !== EVERYONE && givesOnlyWindows(previous)
+      ? couldBeWindows(hours)
+      : areTwoShort(hours) && !previous.hours.some((one) => isRange(one) && !isTold(one))
+  return continuesList
+    ? { ...statement, hours: hours.map((timing) => ({ ...timing, cue: 'guarantee' })) }
+    : statement
+}
+
+/** Whether some ranges only spell out a length that was announced without any: "4 ore, per ordinanza: dalle 9…". */
+export function spellsOut(statement: Statement, announced: Statement): boolean {
+  const ranges = statement.hours.filter(isRange)
+  if (hasRange(announced) || ranges.length === 0) return false
+  return isDayLong(announced) ? fillsTheDay(ranges) : addsUp(rangesOf(ranges), lengthOf(announced.hours))
+}
+
+/** Windows with no subject belong to the clause before them, unless that has clock times or runs no service. */
+function ownerOfWindows(statement: Statement, earlier: Statement[], notice: Notice): Statement | undefined {
+  const { subject } = statement
+  if (!isDefault(statement))
+    return subject.isExact ? earlier.find((other) => other.subject.label === subject.label) : undefined
+  const [main, previous] = [earlier.find(isDefault), earlier.at(-1)]
+  const skipsPrevious =
+    !previous ||
+    subject !== EVERYONE ||
+    previous.subject.aside === 'offices' ||
+    (main && !isGeneral(notice) && hasRange(previous))
+  return skipsPrevious ? (main ?? earlier.find((other) => !other.subject.aside)) : previous
+}
+
+const isAnnouncement = (one: Statement) =>
+  one.subject === EVERYONE && (!hasRange(one) || givesOnlyWindows(one))
+
+/** The earlier statement that a clause only adds to, if there is one. */
+function ownerOf(statement: Statement, earlier: Statement[], notice: Notice): Statement | undefined {
+  if (givesOnlyWindows(statement)) return ownerOfWindows(statement, earlier, notice)
+  const { subject } = statement
+  const main = earlier.find(isDefault)
+  if (!main || !isWide(subject) || subject.aside || (isGeneral(notice) && subject !== EVERYONE))
+    return undefined
+  if (has(subject.words, 'joiner', 'misfit', 'remainingStaff')) return undefined
+  const belongs = isDefault(statement)
+    ? isAnnouncement(main) || isAnnouncement(statement)
+    : spellsOut(statement, main)
+  return belongs ? main : undefined
+}
+
+/** A group that is not known, beside the staff who run the services, works in an office if it strikes by shifts. */
+function worksAside(statement: Statement, all: Statement[]): boolean {
+  const { subject, hours } = statement
+  const isByShift = !hasRange(statement) && !has(tokensOf(hours), 'stray')
+  const isGroup =
+    isWide(subject) &&
+    subject.isUnread &&
+    has(subject.words, 'staff', 'linked') &&
+    !isOperating(subject) &&
+    !has(subject.words, 'joiner')
+  return isGroup && isByShift && all.some((other) => isOperating(other.subject) && hasRange(other))
+}
+
+/** "Trasporto" before a word that the reader does not know may be any kind of transport, or none. */
+const namesTransport = (subject: Subject) =>
+  namesPlaceOrCompany(subject) ||
+  subject.modeWords.some((entry) => entry.modes.length < MODES.length || !subject.isUnread)
+
+/** A general strike's text lists trades without end, so there a group that is not known is probably another. */
+export const mayBeOtherTrade = ({ subject }: Statement, notice: Notice): boolean =>
+  isGeneral(notice) &&
+  subject.isUnread &&
+  !namesTransport(subject) &&
+  !has(subject.words, 'misfit', 'joiner', 'include')
+
+export function readStatements(clauses: Clause[], isJoiners: (token: Token) => boolean, notice: Notice) {
+  const all: Statement[] = []
+  const subjects = clauses.map(({ subject: words, leads, hours, closing }, at) => {
+    const previous = all.at(-1)
+    const read = underHeading(readSubject(withNames(words, notice), notice), previous?.subject)
+    const subject = at > 0 && isJoiners(hours[0]!.token) ? { ...read, isExact: false } : read
+    if (!subject.aside) notice.unread.push(...unreadIn(subject.words))
+    let statement: Statement = { subject, leads, hours, closing, hasRemark: subject.isUnread }
+    if (
+      at === 0 &&
+      !hours.some(isTold) &&
+      isRemark({ subject, leads, isAlone: clauses.length === 1, notice })
+    )
+      statement.subject = EVERYONE
+    if (!isGeneral(notice)) statement = inListOfWindows(statement, previous)
+    const owner = ownerOf(statement, all, notice)
+    if (owner)
+      Object.assign(owner, {
+        hours: [...owner.hours, ...statement.hours],
+        closing,
+        hasRemark: owner.hasRemark || statement.hasRemark,
+      })
+    else all.push(statement)
+    return statement.subject
+  })
+  const passenger = all.filter(({ subject }) => subject.aside !== 'otherTrade')
+  const operating = passenger.filter((statement) => !statement.subject.aside && !worksAside(statement, all))
   // A company's strike with no other hours keeps those that it has, whoever they are for.
-  return [operating, passenger].find(({ length }) => length > 0) ?? (isGeneral ? [] : all)
+  const statements =
+    operating.length > 0 || isGeneral(notice) ? operating : passenger.length > 0 ? passenger : all
+  return { statements, subjects }
 }

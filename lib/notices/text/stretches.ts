@@ -2,10 +2,10 @@
 import type { Span } from '@/lib/strikes/model'
 import { MINUTES_PER_DAY, dayFrom, partsOf, type Day } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
-import type { WrittenDate } from './dates'
-import type { Hours, Moment } from './hours'
-
-export type RowDays = { first: Day; last: Day }
+import { momentAt } from './grammar/times'
+import type { RowDays } from './notice'
+import type { Range } from './timings'
+import type { Moment, WrittenDate } from './tokens'
 
 export type Setting = RowDays & {
   /** One mode of a general strike, which may start on the eve of the row's first day. */
@@ -14,7 +14,7 @@ export type Setting = RowDays & {
 
 /** Like a span, but in minutes on an Italian clock from 1970, where every day has 24 hours. */
 export type Stretch = Span
-type Range = { from: Moment; to: Moment; known: boolean }
+type Whole = { from: Moment; to: Moment; known: boolean }
 
 export const dayOf = (minutes: number) => Math.floor(minutes / MINUTES_PER_DAY)
 const instantOf = (minutes: number) => romeInstant(0, minutes)
@@ -31,20 +31,33 @@ export function plain(start: number, end: number, known = true, days = 1): Stret
   return { start, end, days, known, fromServiceStart: false, toServiceEnd: false }
 }
 
-/** The day nearest to the row that a written date can mean. The year is not trusted: it is often a slip. */
-function resolve(written: WrittenDate, row: RowDays, base: Day): Day {
-  if ('daysAfter' in written) return base + written.daysAfter
-  const { year, month } = partsOf(row.first)
-  const candidates = [-1, 0, 1].map((step) =>
+export const wholeDays = ({ first, last }: RowDays, known: boolean): Stretch =>
+  plain(first * MINUTES_PER_DAY, (last + 1) * MINUTES_PER_DAY, known)
+
+/** 1970 began on a Thursday. */
+const FIRST_WEEKDAY = 4
+
+function daysMeant(written: Exclude<WrittenDate, { daysAfter: number }>, near: Day): Day[] {
+  if ('weekday' in written) {
+    const next = near + ((written.weekday - FIRST_WEEKDAY - (near % 7) + 14) % 7)
+    return [next, next - 7]
+  }
+  const { year, month } = partsOf(near)
+  return [0, -1, 1].map((step) =>
     written.month === null
       ? dayFrom(year, month + step, written.date)
       : dayFrom(year + step, written.month, written.date),
   )
-  const distance = (day: Day) => Math.max(row.first - day, day - row.last, 0)
-  return candidates.reduce((best, day) => (distance(day) < distance(best) ? day : best))
 }
 
-function stretchOf({ from, to, known }: Range, startDay: Day, endDay: Day, days = 1): Stretch {
+/** The day nearest to the row that a written date can mean. The year is not trusted: it is often a slip. */
+export function resolve(written: WrittenDate, row: RowDays, base = row.first): Day {
+  if ('daysAfter' in written) return base + written.daysAfter
+  const distance = (day: Day) => Math.max(row.first - day, day - row.last, 0)
+  return daysMeant(written, row.first).reduce((best, day) => (distance(day) < distance(best) ? day : best))
+}
+
+function stretchOf({ from, to, known }: Whole, startDay: Day, endDay: Day, days = 1): Stretch {
   return {
     start: startDay * MINUTES_PER_DAY + from.minutes,
     end: endDay * MINUTES_PER_DAY + to.minutes,
@@ -55,9 +68,10 @@ function stretchOf({ from, to, known }: Range, startDay: Day, endDay: Day, days 
   }
 }
 
-const isOvernight = ({ from, to }: Range) => to.minutes <= from.minutes
+const isOvernight = ({ from, to }: Whole) => to.minutes <= from.minutes
+const isRelative = (date: WrittenDate | null) => date !== null && 'daysAfter' in date
 
-function placeUndated(range: Range, setting: Setting): Stretch {
+function placeUndated(range: Whole, setting: Setting): Stretch {
   const { first, last } = setting
   if (!isOvernight(range)) return stretchOf(range, first, first, last - first + 1)
   const isEveToEvening = range.from.minutes >= 20 * 60 && range.to.minutes >= 12 * 60
@@ -65,15 +79,23 @@ function placeUndated(range: Range, setting: Setting): Stretch {
   return stretchOf(range, first, first + 1, Math.max(last - first, 1))
 }
 
-export function placeDated(range: Range, setting: Setting): Stretch {
+function writtenDays(range: Whole, row: RowDays): [start: Day, end: Day] {
   const { from, to } = range
-  const { first, last } = setting
   const night = isOvernight(range) ? 1 : 0
-  const writtenStart = from.date && resolve(from.date, setting, first)
-  const endDay = to.date ? resolve(to.date, setting, writtenStart ?? first) : writtenStart! + night
-  const startDay = writtenStart ?? endDay - night
-  const stretch = stretchOf(range, startDay, endDay)
+  const start = from.date ? resolve(from.date, row) : isRelative(to.date) ? row.first : null
+  if (!to.date) return [start!, start! + night]
+  const end = resolve(
+    to.date,
+    row,
+    Math.max(start ?? row.first, isRelative(from.date) ? row.first : -Infinity),
+  )
+  return [start ?? end - night, end]
+}
 
+export function placeDated(range: Whole, setting: Setting): Stretch {
+  const { first, last } = setting
+  const [startDay, endDay] = writtenDays(range, setting)
+  const stretch = stretchOf(range, startDay, endDay)
   const isNear = startDay >= first - 1 && startDay <= last && endDay >= first && endDay <= last + 1
   const wasMoved = !setting.mayStartOnEve && (startDay - first) * (endDay - last) > 0
   if (isNear && !wasMoved && stretch.end > stretch.start) return stretch
@@ -81,72 +103,79 @@ export function placeDated(range: Range, setting: Setting): Stretch {
   return endDay !== startDay && last > first ? stretchOf(range, first, last) : placeUndated(range, setting)
 }
 
-export const at = (minutes: number, date: WrittenDate | null = null): Moment => ({
-  minutes,
-  inWords: false,
-  date,
-})
+const on = (minutes: number, date: WrittenDate | null): Moment => ({ ...momentAt(minutes), date })
 
-/** Completes half a range from the stated length, or else marks what it could cover as unknown. */
-function completed(
-  hours: Hours & { kind: 'range' },
+function lasting(from: Moment, length: number): Whole {
+  const daysAfter = Math.floor((from.minutes + length - 1) / MINUTES_PER_DAY)
+  const end = from.minutes + length - daysAfter * MINUTES_PER_DAY
+  return { from, to: on(end, daysAfter === 0 ? null : { daysAfter }), known: true }
+}
+
+/** From where the range before it ends, if that is earlier, or else from the day's start. */
+function earliestStart({ from, to }: Range, previous: Range | undefined, row: RowDays): Moment {
+  const minutes = (from ?? to)?.minutes ?? 0
+  if (previous) return on(previous.to && previous.to.minutes <= minutes ? previous.to.minutes : 0, null)
+  return from ?? on(0, to?.date ? partsOf(row.first) : null)
+}
+
+/** Half a range is unknown as far as its neighbours, or the ends of the row. */
+function unknownAround(
+  range: Range,
   previous: Range | undefined,
-  length: number | null,
+  next: Range | undefined,
   row: RowDays,
-): Range | null {
-  const { from, to } = hours
+): Whole {
+  const from = earliestStart(range, previous, row)
+  const minutes = (range.from ?? range.to)?.minutes ?? MINUTES_PER_DAY
+  if (next?.from && next.from.minutes > minutes) return { from, to: next.from, known: false }
+  return {
+    from,
+    to: (!previous && range.to) || on(MINUTES_PER_DAY, from.date && partsOf(row.last)),
+    known: false,
+  }
+}
+
+function completed(ranges: Range[], at: number, length: number | null, row: RowDays): Whole {
+  const range = ranges[at]!
+  const { from, to } = range
   if (from && to) {
     // Midnight opens a day as well as closing it, unless its date says which.
     const opensDay = from.minutes === MINUTES_PER_DAY && !(from.date && to.date)
-    return { from: opensDay ? at(0, from.date) : from, to, known: true }
+    return { from: opensDay ? on(0, from.date) : from, to, known: true }
   }
-  if (previous) return { from: at(previous.to.minutes), to: at(MINUTES_PER_DAY), known: false }
-  if (from && length) {
-    const daysAfter = Math.floor((from.minutes + length - 1) / MINUTES_PER_DAY)
-    const end = from.minutes + length - daysAfter * MINUTES_PER_DAY
-    if (daysAfter === 0) return { from, to: at(end), known: true }
-    return { from: { ...from, date: from.date ?? { daysAfter: 0 } }, to: at(end, { daysAfter }), known: true }
-  }
-  if (from) return { from, to: at(MINUTES_PER_DAY, from.date && partsOf(row.last)), known: false }
-  return to && { from: at(0, to.date && partsOf(row.first)), to, known: false }
+  if (from && length && ranges.length === 1) return lasting(from, length)
+  return unknownAround(range, ranges[at - 1], ranges[at + 1], row)
 }
 
-const startingOn = (range: Range, date: WrittenDate): Range => ({ ...range, from: { ...range.from, date } })
+/** "dalle 22 alle 24 e dalle 0 alle 2" over two days is one night. */
+const passesMidnight = (previous: Whole, range: Whole) =>
+  previous.to.minutes === MINUTES_PER_DAY &&
+  range.from.minutes <= 1 &&
+  !previous.from.date &&
+  range.to.minutes <= previous.from.minutes
 
-export function placeRanges(hours: Hours[], setting: Setting): Stretch[] {
-  const length = hours.find((one) => one.kind === 'length')?.minutes ?? null
-  const ranges: Range[] = []
-  let heading: WrittenDate[] = []
-  for (const one of hours) {
-    if (one.kind === 'dates') heading = one.isPeriod ? [] : one.dates
-    const previous = ranges.at(-1)
-    const range = one.kind === 'range' ? completed(one, previous, length, setting) : null
-    if (!range) continue
-    // "dalle 22 alle 24 e dalle 0 alle 2" over two days is one night.
-    const passesMidnight =
-      previous?.to.minutes === MINUTES_PER_DAY && range.from.minutes <= 1 && setting.last > setting.first
-    if (heading.length > 0 && !range.from.date) ranges.push(...heading.map((date) => startingOn(range, date)))
-    else if (passesMidnight && !previous.from.date && range.to.minutes <= previous.from.minutes)
-      previous.to = range.to
-    else ranges.push(range)
-  }
-  // "dalle 9 alle 13 del 5/3 e del 12/3": a date with no hours of its own has those before it.
-  const closing = hours.at(-1)
-  const lastRange = ranges.at(-1)
-  if (closing?.kind === 'dates' && !closing.isPeriod && lastRange?.to.date && !lastRange.from.date) {
-    const undated = ranges
-      .filter(({ from }) => !from.date)
-      .map((range) => ({ ...range, to: { ...range.to, date: null } }))
-    ranges.push(...closing.dates.flatMap((date) => undated.map((range) => startingOn(range, date))))
-  }
-  // In "dalle 9 alle 13 e dalle 15 alle 18 del 5/3", the date at the end holds for both.
-  let closingDate: WrittenDate | null = null
-  return ranges.reverse().map((range) => {
-    if (range.from.date || range.to.date) {
-      closingDate = range.from.date || isOvernight(range) ? null : range.to.date
-      return placeDated(range, setting)
-    }
-    if (closingDate) return placeDated({ ...range, to: { ...range.to, date: closingDate } }, setting)
-    return placeUndated(range, setting)
+/** Undated ranges fall on `days`, which the text may have narrowed from the row's. */
+export function placeRanges(
+  ranges: Range[],
+  length: number | null,
+  row: Setting,
+  days: Setting[],
+): Stretch[] {
+  const wholes: Whole[] = []
+  ranges.forEach((_, at) => {
+    const [previous, range] = [wholes.at(-1), completed(ranges, at, length, row)]
+    if (previous && row.last > row.first && passesMidnight(previous, range)) previous.to = range.to
+    else wholes.push(range)
+  })
+  return wholes.flatMap((range) => {
+    const recurs =
+      !range.from.date &&
+      isRelative(range.to.date) &&
+      isOvernight(range) &&
+      row.last > row.first + 1 &&
+      length === null
+    if (range.from.date || (range.to.date && !recurs))
+      return placeDated(range, range.from.date ? row : days[0]!)
+    return days.map((setting) => placeUndated(range, setting))
   })
 }

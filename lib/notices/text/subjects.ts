@@ -1,104 +1,170 @@
-// Stage 4: who a clause or an exclusion is about.
-import { CITIES, METRO_LINES } from '@/constants/metroLines'
+// Whom a clause's hours are for.
+import type { Network } from '@/constants/modes'
 import { unique } from '@/lib/lists'
-import { holdsProvince, type Codes } from '@/lib/strikes/area'
-import { MODES, type Mode, type Network, type Target } from '@/lib/strikes/model'
-import { operatorsAmong, type Candidate } from '../operatorNames'
-import { saysWho } from './clauses'
-import type { ModeWords } from './vocabulary'
-import { quote, type Meaning, type Word } from './words'
+import { isGeneral, type Notice } from './notice'
+import { quoteRuns } from './quoting'
+import {
+  EVERYWHERE,
+  isPartOfMode,
+  modesMeant,
+  namedIn,
+  namesPlaceOrCompany,
+  placesIn,
+  type Named,
+} from './targets'
+import {
+  has,
+  isComma,
+  isSeparator,
+  lastIndexWhere,
+  meaningsOf,
+  saysWho,
+  splitAt,
+  type Kind,
+  type Token,
+} from './tokens'
 
-export type Subject = Target & {
+export type Subject = Named & {
+  words: Token[]
   label: string | null
   network: Network | null
-  modeWords: ModeWords[]
-  /** The kinds of word in it, such as `offices` or `unknown`. */
-  kinds: Meaning['kind'][]
+  /** Those who run no passenger service. */
+  aside: 'offices' | 'otherTrade' | null
+  /** Some of its words were not understood. */
+  isUnread: boolean
+  /** It is all of the services that it names and no others, so its hours replace the notice's general ones. */
+  isExact: boolean
 }
 
 export const EVERYONE: Subject = {
+  ...EVERYWHERE,
   modes: [],
   operatorIds: [],
   lineIds: [],
-  regionCodes: [],
-  provinceCodes: [],
+  modeWords: [],
+  words: [],
   label: null,
   network: null,
-  modeWords: [],
-  kinds: [],
+  aside: null,
+  isUnread: false,
+  isExact: true,
 }
 
-const SURFACE_ROUTE: ModeWords = { words: '', modes: ['bus', 'tram'], vague: true }
-const METRO_LINE: ModeWords = { words: '', modes: ['metro'] }
+export const isUnreadWord = ({ kind }: Token): boolean =>
+  kind === 'unknown' || kind === 'misfit' || kind === 'letter'
 
-/** "M1" anywhere, and "A" or "1" after "metro" or "linea". */
-function lineCodeAt(words: Word[], at: number): string | null {
-  const { stem } = words[at]!
-  if (/^m\d$/.test(stem)) return stem
-  const before = words[at - 1]?.meaning
-  const followsLine =
-    before?.kind === 'line' || (before?.kind === 'mode' && before.entry.modes.join() === 'metro')
-  return followsLine && /^(?:[abc]1?|\d+)$/.test(stem) ? stem : null
-}
+const namesSomeoneAside = ({ meaning }: Token) => meaning.kind === 'reason' && meaning.namesSomeone
 
-function modesMeant(entries: ModeWords[]): Mode[] {
-  const narrow = entries.filter((entry) => entry.modes.length < MODES.length)
-  // "divisione ferro, linee vesuviane" narrows down, where "superficie, metropolitana" lists.
-  const meant = narrow.filter(
-    (entry) => !entry.vague || !narrow.some((other) => !other.vague && entry.modes.includes(other.modes[0]!)),
-  )
-  return unique((meant.length > 0 ? meant : entries).flatMap((entry) => entry.modes))
-}
+const LABEL_LEAD: Kind[] = ['neutral', 'staff', 'only', 'linked', 'placeWord', 'ofThe']
 
 /** A label starts and ends on a word that says something. */
-function labelOf(words: Word[]): string {
-  const tells = (word: Word) => saysWho(word) || word.meaning.kind === 'number'
+function labelOf(words: Token[]): string | null {
+  const tells = (word: Token) => saysWho(word) || word.kind === 'joiner'
   let start = words.findIndex(tells)
-  let end = words.length
-  while (!tells(words[end - 1]!) && !lineCodeAt(words, end - 1) && words[end - 1]!.text !== ')') end--
-  while (start > 0 && ['neutral', 'of', 'filler'].includes(words[start - 1]!.meaning.kind)) start--
-  while (['of', 'filler'].includes(words[start]!.meaning.kind)) start++
-  return quote(words.slice(start, end))
+  if (start < 0) return null
+  const end = lastIndexWhere(words, tells)
+  while (start > 0 && LABEL_LEAD.includes(words[start - 1]!.kind)) start--
+  while (words[start]!.kind === 'ofThe') start++
+  // A subject on both sides of its hours is quoted in two parts.
+  return quoteRuns([words.slice(start, end + 1)], ' ')
 }
 
-export function readSubject(words: Word[], area: Codes): Subject {
-  if (!words.some(saysWho)) return EVERYONE
-  const modeWords: ModeWords[] = []
-  const candidates: Candidate[] = []
-  const kinds: Meaning['kind'][] = []
-  const codes: string[] = []
-  const regionCodes: string[] = []
-  const provinceCodes: string[] = []
-  words.forEach((word, at) => {
-    const { meaning } = word
-    const code = lineCodeAt(words, at)
-    if (code) codes.push(code)
-    else if (saysWho(word)) kinds.push(meaning.kind)
-    if (meaning.kind === 'mode') modeWords.push(meaning.entry)
-    if (meaning.kind === 'operator') candidates.push(...meaning.candidates)
-    if (meaning.kind === 'place') {
-      regionCodes.push(meaning.place.regionCode)
-      if (meaning.place.provinceCode) provinceCodes.push(meaning.place.provinceCode)
-    }
-  })
-  const places = { regionCodes: unique(regionCodes), provinceCodes: unique(provinceCodes) }
-  const where = regionCodes.length > 0 ? places : area
-  const lines = METRO_LINES.filter(
-    (line) => codes.includes(line.code.toLowerCase()) && holdsProvince(where, CITIES[line.city].provinceCode),
-  )
-  if (codes.length > 0) modeWords.push(lines.length > 0 ? METRO_LINE : SURFACE_ROUTE)
-  const networks = unique(modeWords.flatMap((entry) => entry.network ?? []))
+function asideOf(item: Token[]): Subject['aside'] {
+  if (has(item, 'otherTrade')) return 'otherTrade'
+  return has(item, 'offices') && !has(item, 'operating') ? 'offices' : null
+}
+
+/** An item that names nothing known may be any service: "metro e Pincopallo". */
+const mayBeAnything = (item: Token[]) =>
+  has(item, 'unknown', 'otherCompany', 'unit', 'everyoneElse') &&
+  !has(item, 'mode', 'lines', 'operator', 'place')
+
+/** A limit holds for a list only if it holds for each of its items. */
+function widened(named: Named, items: Token[][]): Named {
+  if (items.length < 2) return named
+  if (items.some(mayBeAnything)) return { ...named, ...EVERYONE, modeWords: named.modeWords }
+  const listed = splitAt(items.flat(), ({ kind }) => kind === 'and')
+  const some = (test: (item: Token[]) => boolean) => listed.length > 1 && listed.some(test)
+  const isCompanyAlone = (item: Token[]) => has(item, 'operator') && !has(item, 'mode', 'lines')
   return {
-    ...places,
-    modes: modesMeant(modeWords),
-    operatorIds: operatorsAmong(candidates, where).map((operator) => operator.id),
-    lineIds: lines.map((line) => line.id),
-    label: labelOf(words),
-    network: networks.length === 1 ? networks[0]! : null,
-    modeWords,
-    kinds,
+    ...(some((item) => has(item, 'operator') && !has(item, 'place')) ? EVERYWHERE : placesIn(named)),
+    modeWords: named.modeWords,
+    modes: some(isCompanyAlone) ? [] : named.modes,
+    operatorIds:
+      some((item) => !has(item, 'operator') && has(item, 'mode', 'place')) &&
+      !has(listed.at(-1)!, 'operator') &&
+      some(isCompanyAlone)
+        ? []
+        : named.operatorIds,
+    lineIds: some((item) => !has(item, 'lines')) ? [] : named.lineIds,
   }
 }
 
-export const namesPlaceOrCompany = (target: Target): boolean =>
-  target.operatorIds.length > 0 || target.lineIds.length > 0 || target.regionCodes.length > 0
+const limitsOf = ({ modes, operatorIds, lineIds, regionCodes }: Named) =>
+  modes.length + operatorIds.length + lineIds.length + regionCodes.length
+
+/** "Autobus urbani" are buses, where "servizio urbano e metropolitana" is a list. */
+function modesOfItems(items: Token[][], named: Named): Named {
+  const entries = items.flatMap((item) => {
+    const own = meaningsOf(item, 'mode').map(({ entry }) => entry)
+    const isQualified = has(item, 'lines') || own.some((entry) => !entry.network && entry.modes.length <= 3)
+    return isQualified ? own.filter((entry) => entry.network) : []
+  })
+  const listed = named.modeWords.filter((entry) => !entries.includes(entry))
+  return entries.length > 0 ? { ...named, modes: modesMeant(listed) } : named
+}
+
+function networkOf({ modeWords }: Named): Network | null {
+  const networks = unique(modeWords.flatMap((entry) => entry.network ?? []))
+  return networks.length === 1 ? networks[0]! : null
+}
+
+/** Urban and interurban services together are all that a company runs. */
+const isEveryNetwork = ({ modeWords }: Named) =>
+  modeWords.every((entry) => entry.network) &&
+  modeWords.some((entry) => entry.network === 'urban') &&
+  modeWords.some((entry) => entry.network === 'interurban')
+
+export function readSubject(words: Token[], notice: Notice): Subject {
+  if (!words.some((word) => saysWho(word) || word.kind === 'joiner' || namesSomeoneAside(word)))
+    return EVERYONE
+  const all = splitAt(words, isComma).filter((item) => item.some(saysWho))
+  const items = all.filter((item) => asideOf(item) === null)
+  const runsServices = items.some((item) =>
+    item.some(
+      ({ kind }) =>
+        kind !== 'place' && saysWho({ kind } as Token) && !(kind === 'unknown' && isGeneral(notice)),
+    ),
+  )
+  const aside = runsServices ? null : (all.map(asideOf).find(Boolean) ?? null)
+  const counted = aside ? all : items
+  const named = modesOfItems(counted, namedIn(counted.flat(), notice))
+  const isOpen = has(words, 'include', 'misfit')
+  const target = isOpen ? { ...named, ...EVERYONE } : widened(named, counted)
+  const isUnread = counted.flat().some(isUnreadWord) || words.some(namesSomeoneAside)
+  const isPart =
+    has(counted.flat(), 'part', 'unit', 'crew', 'otherCompany') || has(words, 'joiner') || isPartOfMode(named)
+  return {
+    ...placesIn(target),
+    modes: isEveryNetwork(target) && !isGeneral(notice) ? [] : target.modes,
+    operatorIds: target.operatorIds,
+    lineIds: target.lineIds,
+    modeWords: target.modeWords,
+    words,
+    label: labelOf(words),
+    network: target.modes.length > 0 ? networkOf(target) : null,
+    aside,
+    isUnread,
+    isExact: !isUnread && !isOpen && !isPart && limitsOf(target) === limitsOf(named),
+  }
+}
+
+/** It singles out no mode, line, company or place. */
+export const isWide = (subject: Subject): boolean =>
+  subject.modes.length === 0 && !namesPlaceOrCompany(subject)
+
+/** The runs of words, between marks, that hold one which was not understood. */
+export const unreadIn = (words: Token[]): Token[][] =>
+  splitAt(words, (word) => isSeparator(word) && word.kind !== 'and' && word.kind !== 'slash').filter((run) =>
+    run.some(isUnreadWord),
+  )

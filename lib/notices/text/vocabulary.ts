@@ -1,160 +1,327 @@
 // The words that the reader knows. Entries are compared by stem, so one gender and number stands for all,
 // and fillers inside a phrase are optional: "fine servizio" also reads "fine del servizio".
-import { LOCAL_MODES, MODES, type Mode, type Network } from '@/lib/strikes/model'
+import { MODES, type Mode, type Network } from '@/constants/modes'
+import { LOCAL_MODES } from '@/lib/strikes/model'
 
 /** Articles and prepositions that carry no meaning of their own. */
 export const FILLERS = `il lo la l i gli le un una uno di d in nel nell nella nello nei nelle negli su sul sull sulla
-  sui sulle con ai agli allo presso quello quella quelli quelle circa anche inoltre altresì comunque pertanto si è ( ) [ ] " ' ’ ‘ “ ” :`
+  sui sulle ai agli allo della dello delle degli dai dagli dallo presso quello quella quelli quelle circa inoltre
+  altresì comunque pertanto si è e' ° º ^ & * • [ ] " ' ’ ‘ “ ” « » \``
 
-/** "Of the": a filler too, but one that marks the number after it as a date. */
-export const OF_THE = 'del dell della dello dei degli delle derl dek'
+/** A full stop after one of these ends no sentence. */
+export const ABBREVIATIONS = `vv ff serv lav escl trasp ferr coop art artt min pers soc dip div prov az dir reg sett op
+  ex ca gg oo ss nr prot ord amm extraurb urb f l n p s v`
 
-/** A full stop after one of these, or after a single letter, ends no sentence. */
-export const ABBREVIATIONS =
-  'vv ff serv lav escl trasp ferr coop art min pers soc dip div prov az dir reg sett op ex ca'
+/** Words that differ from another only in their ending, and mean something else. */
+export const UNSTEMMED = 'sciopera sciopererà salve salvi prima dalle giorni mezzi'
 
 export const MONTHS =
   'gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre'
+
+export const WEEKDAYS = 'domenica lunedì martedì mercoledì giovedì venerdì sabato'
 
 export const NUMBER_WORDS: Record<string, number> = {
   due: 2,
   tre: 3,
   quattro: 4,
+  cinque: 5,
   sei: 6,
+  sette: 7,
   otto: 8,
+  nove: 9,
+  dieci: 10,
+  undici: 11,
   dodici: 12,
+  tredici: 13,
+  quattordici: 14,
+  quindici: 15,
+  sedici: 16,
+  diciassette: 17,
+  diciotto: 18,
+  diciannove: 19,
+  venti: 20,
+  ventuno: 21,
+  ventidue: 22,
+  ventitré: 23,
   ventiquattro: 24,
+  trenta: 30,
+  quarantacinque: 45,
   quarantotto: 48,
+}
+
+/** What follows an hour: "8 e mezza". */
+export const PARTS_OF_AN_HOUR: Record<string, number> = { quarto: 15, mezza: 30, 'tre quarti': 45 }
+
+/** Words that times and dates are made of. A typo is read as the first entry that it is near. */
+export const TIME_WORDS = {
+  hour: 'ore, ora, h, hh',
+  from: 'dalle, dalla, dalleore, da, dopo, a partire, a decorrere, decorrenza',
+  to: 'alle, alla, alleore, fino, sino',
+  ofThe: 'del, dell, dei',
+  fromDay: 'dal, dall',
+  toDay: 'al, all',
+  at: 'a, ad',
+  between: 'tra, fra, compresa tra, compresa fra',
+  minutes: 'minuti, min',
+  start: 'inizio, inizierà, avrà inizio, apertura',
+  end: 'fine, termine, terminerà, chiusura, conclusione',
+  serviceStart: `inizio servizio, inizio serv, inizio giornata, inizio esercizio, inizio corse, prima corsa,
+    apertura servizio, avvio servizio`,
+  serviceEnd: `fine servizio, fine serv, fine esercizio, fine corse, termine servizio, termine serv, termine esercizio,
+    termine corse, ultima corsa, cessato servizio, chiusura servizio, conclusione servizio, f.s`,
+  shiftStart: 'inizio turno, inizio prestazione',
+  shiftEnd: 'fine turno, termine turno, fine prestazione',
+  midnight: 'mezzanotte, fine giornata, termine giornata',
+  noon: 'mezzogiorno',
+  morning: 'mattina, mattinata, mattutino, antimeridiano, notte',
+  afternoon: 'pomeriggio, pomeridiano, sera, serata, serale',
+  day: 'giorno, giorni, giornata, data, gg',
+  nextDay: `giorno successivo, giorno seguente, giorno dopo, giornata successiva, indomani, secondo giorno,
+    mattina successiva, mattino seguente, mattino dopo, sera successiva, notte successiva`,
+  previousDay: 'giorno precedente, giorno prima, giorno antecedente, sera precedente, sera prima, vigilia',
+  sameDay: 'stesso giorno, giorno stesso, medesimo giorno, giorno sciopero, primo giorno',
+  wholeDay: `intera giornata, giornata intera, tutta giornata, intero giorno, tutto giorno, giornata completa,
+    intera durata giornata, intero arco giornata, intero servizio giornaliero`,
+  shift: `turno, intero turno, intera prestazione, prestazione, mezzo turno, metà turno, mezza giornata, straordinario,
+    turno mattutino, turno pomeridiano, turno notturno, turno mattina, giornata lavorativa, orario lavoro,
+    intero orario`,
+  /** Says something about time that the reader cannot put on a clock. */
+  stray: `notturno, oltranza, tempo indeterminato, domani, settimana, weekend, festivi, feriali, proroga, prorogato,
+    prorogabile, prolungamento, prolungato, protrarsi, anticipato, posticipato, mezz ora, ore punta`,
+  arrangement: 'modalità, articolazione, articolato, orario, orari',
+  local: `territoriale, territorialmente, locale, localmente, aziendale, diverse, differenti, differenziate, variabili,
+    definire, stabilire, comunicare, concordare, definirsi, stabilirsi`,
 }
 
 /** Words that shape a sentence. */
 export const CUES = {
-  from: 'dalle, dalla, dall, dale, dallle, dalel, dalleore, dal, da, dopo, a partire, a decorrere, tra, inizierà, decorrenza',
-  to: 'alle, alla, all, ale, allle, alel, alleore, al, a, ad, fino, sino, terminerà',
-  hour: 'ore, ora, h, or',
-  minutes: 'minuti',
-  and: 'e, ed, oltre, oltre a, oltre alle, oltre al, nonché, ovvero, o, oppure',
-  for: 'per, relativamente a, relativamente al, limitatamente',
+  and: 'e, ed, oltre, oltre a, oltre alle, oltre al, nonché, ovvero, o, oppure, sia, né, +',
+  for: `per, relativamente a, relativamente al, relativamente alle, per quanto riguarda, per quanto concerne,
+    per quanto attiene`,
+  with: 'con',
   whereas: 'mentre, invece',
-  start: 'inizio',
-  end: 'fine, termine, chiusura',
-  serviceStart: 'inizio servizio, inizio serv, inizio turno, inizio giornata, inizio esercizio, prima corsa',
-  serviceEnd: `fine servizio, fine serv, fine turno, fine esercizio, termine servizio, termine serv, termine turno,
-    termine esercizio, ultima corsa, cessato servizio, f s`,
-  midnight: 'mezzanotte, fine giornata, termine giornata',
-  noon: 'mezzogiorno',
-  day: 'giorno, data, lunedì, martedì, mercoledì, giovedì, venerdì, sabato, domenica',
-  nextDay: 'giorno successivo, giorno seguente, giorno dopo',
-  previousDay: 'giorno precedente, giorno prima, sera precedente',
-  wholeDay: 'intera giornata, giornata intera, tutta giornata, intero giorno, tutto giorno',
-  shift: `intero turno, intera prestazione, turno lavoro, prestazione lavorativa, ogni turno, mezzo turno,
-    metà turno, mezza giornata, straordinario, prestazioni straordinarie`,
-  guarantee: `garanzia, garantito, garantendo, garantire, assicurato, fasce protette, fasce orarie protette,
-    fasce tutelate, fasce rispetto, rispetto fasce, salvaguardia, servizi minimi, servizio regolare, regolarmente,
-    effettuate corse, corse effettuate, corse saranno effettuate, servizio effettuato, servizio sarà effettuato,
-    servizio attivo, servizio sarà attivo, circoleranno`,
-  not: 'non, senza, nessuna',
-  exclude: `escluso, escl, esclusione, escludono, escludendo, eccezione, ad eccezione, a eccezione, ad esclusione,
-    a esclusione, eccetto, tranne, salvo, esonerato, esentato, esente, non riguarda, non interessa, non interesserà,
-    non coinvolge, non aderisce, non aderiscono, non partecipa, non partecipano, non interessato, non coinvolto,
-    revocato per, revocato per solo,
-    revocato limitatamente`,
-  include: 'compreso, incluso',
-  because: `quanto, poiché, perché, a seguito, come, causa, a causa, concomitanza, rarefazione, precettazione,
-    motivi, ottemperanza`,
-  affected: 'già, interessato, coinvolto, colpito, oggetto',
+  which: 'che, cui, quale, dove',
+  /** Picks some of what was just named. */
+  condition: 'se, qualora, ove, laddove, purché, quando, già, ma, però, parzialmente, parte, eventuale',
+  only: 'solo, sola, soli, sole, soltanto, solamente, esclusivamente, unicamente, limitatamente',
+  every: 'tutto, ogni, ciascun, intero, qualsiasi, qualunque',
+  not: 'non, senza, nessuna, nessun, alcuna esclusione, neppure, nemmeno, neanche, mai, prive, assenza, no',
+  guarantee: `garanzia, garantito, garantendo, garantire, garantisce, garantiranno, assicurato, assicurando, protette,
+    tutelate, tutela, fasce rispetto, regolare, regolarmente, effettuate corse, corse effettuate, corse saranno effettuate,
+    servizio effettuato, servizio sarà effettuato, servizio attivo, servizio sarà attivo, circolano, circoleranno,
+    circolerà, funzionerà, funzionante`,
+  /** The usual formula, which says that some guarantee holds and not which. */
+  respect: `rispetto, rispettando, rispettate, osservanza, salvaguardia, salvaguardando, salvaguardate, salve, salvi,
+    fatto salvo, fatte salve, fatti salvi, ferme restando, servizi minimi, servizi essenziali, servizi pubblici essenziali,
+    servizi indispensabili, prestazioni indispensabili, prestazioni minime, minimi, essenziali, indispensabili`,
+  band: 'fascia, fasce orarie, finestre',
+  exclude: `escluso, escl, esclusione, escludono, escludendo, escludere, esonerato, esonero, esentato, esente, esenzione,
+    a esclusione, ad esclusione, fatta esclusione, revocato per, revocato limitatamente, revoca per, sospeso per`,
+  /** Like `exclude`, but after another exclusion it takes some of that back. */
+  except:
+    'eccezione, ad eccezione, a eccezione, fatta eccezione, eccezion fatta, eccetto, eccettuato, tranne, salvo, fuorché',
+  include: 'compreso, ivi compreso, incluso, inclusione, anche',
+  takesPart: `sciopera, sciopererà, scioperano, sciopereranno, riguarda, riguarderà, riguardante, interessa, interesserà,
+    coinvolge, coinvolgerà, coinvolto, partecipa, partecipano, parteciperà, si applica, esteso`,
+  /** "Affected by", which opens a reason, or with "not" an exclusion. */
+  affected:
+    'interessato, colpito, oggetto, già interessato, già coinvolto, già oggetto, già sciopero, già colpito',
+  joins: 'aderisce, aderiscono, aderirà, adesione, aderente, aderito, associa, si unisce',
+  union: `sindacato, sindacale, sigla, organizzazione, oo ss, os, ooss, confederazione`,
+  because: `quanto, poiché, perché, a seguito, seguito, come, causa, a causa, concomitanza, concomitante, rarefazione,
+    precettazione, precettato, motivi, motivazione, ottemperanza, contro, protesta, protestare, sostegno, solidarietà,
+    rinnovo, vertenza, indetto, proclamato da, proclamato dal, proclamato dalla, proclamato dalle, richiesta, invito,
+    indicazione`,
+  law: `legge, art, artt, articolo, comma, n, nr, delibera, decreto, ordinanza, ord, nota, prot, protocollo, accordo,
+    regolamentazione, normativa, proclamato, proclamazione, comunicato, comunicazione, provvedimento`,
   reduced: 'ridotto, riduzione, rimodulato',
   insteadOf: 'anziché, luogo, inizialmente, originariamente',
-  which: 'che, cui, quale',
-  strike: 'sciopero, scioperano, sciopererà, astensione, fermo',
+  strike: 'sciopero, astensione, fermo, agitazione, azione, stop, astensione dal lavoro',
 }
-export type Cue = keyof typeof CUES
 
-/** Words that say nothing about who strikes. */
-export const NEUTRAL = `personale, pers, lavoratori, lavoratrici, lav ri, lav, dipendenti, addetti, settore, comparto,
-  aziende, società, imprese, servizio, serv, attività, intero, seguenti, gruppo, spa, srl, s r l, s p a, area, ambito,
-  regione, provincia, città, città metropolitana, comune, bacino, utenza, territorio, sedi, territoriale, livello,
-  articolazione, articolato, oraria, fascia, modalità, concordata, decise, diverse, previste, aziendale, accordi,
-  rispetto, fatte, sono, sarà, saranno, verrà, verranno, viene, resta, restano, ogni, ciascun, lavoro,
-  lavorativa, pubblico, privato, categorie, passeggeri, viaggiatori, operante, impiegato, durata, nazionale, stesso,
-  limitato, prime, ultime, turno, regolamento, appartenenza, ccnl, riguarda, concerne, tutto, giornata,
-  singolo, proprio, programmato, diurno, varie, locale, relativo, effettuato, svolgerà, proclamato, soc, az, sett, reg, prov, dip`
+export const UNION_NAMES = `cgil, cisl, uil, ugl, usb, cub, cobas, orsa, sgb, faisa, cisal, confsal, fast, filt, fit, uilt,
+  uiltrasporti, adl, usi, confail, slai, unicobas, rsu`
+
+/** Words for who strikes, other than modes and names. */
+export const GROUPS = {
+  otherTrade: `vvf, vv f, vv ff, vvff, vigili fuoco, corpo nazionale, autostrade, autostradale, sanità, sanitario, ssn,
+    medici, infermieri, ospedali, farmacie, scuola, istruzione, università, ricerca, igiene ambientale, igiene urbana,
+    rifiuti, ministeri, funzioni centrali, funzioni locali, pubblico impiego, pubblica amministrazione, elicotteri, merci,
+    trasporto merci, merci rotaia, merci gomma, trasporto merci rotaia, trasporto merci gomma, autotrasporto, cargo,
+    logistica, appalti ferroviari, autonomie locali, regioni autonomie locali, regioni e autonomie locali, enti locali,
+    camere commercio, polizia, polizia locale, polizia municipale, credito, banche, poste, postale, elettrico, energia,
+    petrolio, gas, acqua, carburanti, benzinai, telecomunicazioni, giustizia, commercio, turismo, industria,
+    metalmeccanici, trasporto scolastico, scuolabus, trasporto funebre, soccorso stradale, anas, sicurezza stradale,
+    circolazione e sicurezza stradale`,
+  offices: `impianti fissi, impianti, officine, uffici, amministrativo, amministrazione, normalista, biglietterie,
+    impiegatizio, call center, centralino, magazzini, manutenzione, manutentivo, infrastruttura, operai, giornaliero,
+    indiretto, tecnico, staff, parcheggi, sosta, ausiliario, ausiliari traffico, verificatori, servizi interni, interno,
+    personale fisso, sedentario`,
+  operating: `viaggiante, turnista, turnificato, personale mobile, esercizio, movimento, guida,
+    conducenti, autisti, macchinisti, circolazione, agenti stazione, operatori esercizio, macchina, bordo,
+    capitreno, equipaggi, operativo, condotta`,
+  /** Joins staff to the running of services, or with "not" parts them from it. */
+  linked: 'legato, collegato, connesso, addetto, adibito, strumentale, nesso, strumentalità, direttamente',
+  remainingStaff: `restante personale, rimanente personale, altro personale, resto personale, personale restante,
+    restanti lavoratori, altri lavoratori, altri dipendenti, restanti dipendenti`,
+  everyoneElse: `altri settori, restanti settori, rimanenti settori, altre categorie, restanti categorie, altri comparti,
+    altri servizi, restanti servizi, rimanenti servizi, altre linee, restanti linee, resto rete, resto servizio,
+    altri mezzi, altri, altrove, altre città, altre regioni, altri bacini, altre aziende`,
+  crew: 'navigante, piloti, assistenti volo, personale cabina',
+  /** Some of a mode's staff or services. */
+  part: `terra, front line, control room, sala operativa, vigilanza, controllo, varchi, accesso varchi, handling, pulizie,
+    portuali, porti, regionale, lunga percorrenza, alta velocità, intercity, frecce, intercontinentali, internazionali,
+    charter, business, scarico, carico, dirigenti`,
+  /** A unit of a company, whose name may follow. */
+  unit: 'deposito, reparto, divisione, direzione, unità, appalto, sede, stazione, residenza',
+  /** A unit of the buses or trams. */
+  garage: 'rimessa, capolinea',
+  line: 'linea',
+  letter: 'b, c, b1',
+  some: 'varie, alcune, talune, certe, numerose, molte',
+  staff: 'personale, pers, lavoratori, lavoratrici, lav ri, lav, dipendenti, agenti, operatori, dip',
+  firms: 'aziende, società, imprese, compagnie, vettori, gestori, soc, az, ditta',
+  placeWord: `regione, provincia, città, città metropolitana, area metropolitana, comune, bacino, territorio, isola, zona,
+    reg, prov`,
+}
+
+export const IDLE_WORDS = {
+  /** Changes nothing wherever it stands. */
+  neutral: `settore, comparto, sett, categorie, servizio, serv, attività, seguenti, gruppo, spa, srl, scarl, area, ambito,
+    utenza, passeggeri, viaggiatori, persone, tipo, genere, forma, mezzi, rete, sistema, operante, impiegato, ccnl,
+    sono, sarà, saranno, verrà, verranno, viene, vengono, resta, restano, rimane, rimangono, intende, intendono, essere,
+    presente, dall astensione, dalla protesta, dall agitazione, dalla mobilitazione,
+    dalla proclamazione, ora locale, ora italiana, tutta italia, territorio nazionale, sedi territoriali, appartenente,
+    svolgono, competenza, tratti`,
+  /** Harmless beside hours. After "trains" in an exclusion, it may mean only some of them. */
+  chatter: `livello, concordata, decise, definite, stabilite, previste, indicate, fatte, lavoro, lavorativa,
+    pubblico, privato, civile, durata, nazionale, italia, generale, stesso, limitato, prima, prime, ultime, seconda, terza,
+    regolamento, appartenenza, proprio, programmato, diurno, relativo, effettuato, effettuarsi, svolgerà, svolgersi,
+    collettiva, complessive, consecutive, continuative, totali, pari, corse, partenza, arrivo, montante, smontante,
+    vigenti, sensi, base alla, base al, base a, base, secondo, così, poi, quindi, successivamente, prefetto, ministro,
+    ministeriale, prefettizia, commissione, commissione garanzia, garante, consuete, rispettive, durante, interruzioni,
+    predetta, ricadente, via, singolo`,
+}
+
+export type PlainKind =
+  keyof typeof TIME_WORDS | keyof typeof CUES | keyof typeof GROUPS | keyof typeof IDLE_WORDS
 
 export type ModeWords = {
   words: string
   modes: Mode[]
   network?: Network
-  /** Gives way to a more exact word of the same clause, and never adds a mode to a strike. */
+  /** Gives way to a more exact word beside it, and never adds a mode to a strike. */
   vague?: true
   /** Only some of its mode's services, so that excluding it leaves the mode on strike. */
   partial?: true
+  /** Vehicles, of which the next words may pick some, as opposed to a sector. */
+  countable?: true
 }
+
+/** A route or a garage. */
+export const SURFACE_ROUTES: ModeWords = { words: '', modes: ['bus', 'tram'], vague: true, partial: true }
 
 export const MODE_WORDS: ModeWords[] = [
   {
     modes: ['train'],
-    words: `ferroviario, ferrovie, treni, trasporto ferroviario, circolazione ferroviaria, tpl ferroviario,
-      ferroviarie tpl, ferroviarie trasporto pubblico locale, ferroviario merci e viaggiatori, trasp ferroviario`,
+    words: `ferroviario, ferrovie, ferr, trasporto ferroviario, circolazione ferroviaria, tpl ferroviario,
+      ferroviarie tpl, ferroviarie trasporto pubblico locale, ferroviario merci e viaggiatori, ferroviario merci e passeggeri,
+      trasporto ferroviario merci e viaggiatori, trasporto ferroviario merci e passeggeri, trasp ferroviario, ferrovieri`,
   },
+  { modes: ['train'], countable: true, words: 'treni, convogli' },
   {
     modes: ['train'],
     partial: true,
-    words: 'linee vesuviane, linee flegree, circumvesuviana, cumana, metromare, trenino',
+    words: 'linee vesuviane, linee flegree, circumvesuviana, cumana, metromare, trenino, trenino verde',
   },
-  { modes: ['metro'], words: 'metro, metropolitana, metroferro, metroferroviario' },
-  {
-    modes: ['bus'],
-    words: 'bus, autobus, automobilistico, autolinee, gomma, filobus, trasporto automobilistico',
-  },
-  {
-    modes: ['tram'],
-    words: 'tram, tranvia, tramvia, tranviario, tramviario, metrotranviario, metro tranviario',
-  },
-  { modes: ['flight'], words: 'aereo, aero, trasporto aereo, trasporto aero, trasp aereo' },
+  { modes: ['metro'], words: 'metro, metropolitana, metroferro, metroferroviario, sotterranea' },
+  { modes: ['metro'], partial: true, words: 'people mover, poma' },
+  { modes: ['bus'], words: 'automobilistico, autolinee, gomma, trasporto automobilistico' },
+  { modes: ['bus'], countable: true, words: 'bus, autobus, pullman, corriere' },
+  { modes: ['bus'], partial: true, words: 'filobus, filoviario, navette' },
+  { modes: ['tram'], words: 'tranvia, tramvia, tranviario, tramviario, metrotranviario, metro tranviario' },
+  { modes: ['tram'], countable: true, words: 'tram' },
+  { modes: ['flight'], words: 'aereo, aero, trasporto aereo, trasporto aero, trasp aereo, aviazione' },
+  { modes: ['flight'], vague: true, countable: true, words: 'voli, volo' },
+  { modes: ['flight'], vague: true, partial: true, words: 'aeroporto, aeroportuale, scalo' },
   {
     modes: ['ferry'],
-    words: 'marittimo, trasporto marittimo, trasp marittimo, traghetto, navigazione, vaporetti',
+    words: 'marittimo, trasporto marittimo, trasp marittimo, navigazione, navale, via mare',
   },
-  { modes: ['taxi'], words: 'taxi, tassisti' },
+  { modes: ['ferry'], countable: true, words: 'traghetto, vaporetti, navi, aliscafi, battelli' },
+  { modes: ['taxi'], words: 'taxi, tassisti, trasporto pubblico non linea' },
   {
     modes: LOCAL_MODES,
-    words:
-      'tpl, t p l, trasporto pubblico locale, trasporto locale, trasporto pubblico, pubblico locale, trasp pubblico locale, autoferrotranvieri',
+    words: `tpl, trasporto pubblico locale, trasporto locale, trasporto pubblico, pubblico locale, trasp pubblico locale,
+      autoferrotranvieri, autoferrotranviario, mezzi pubblici`,
   },
-  { modes: ['flight'], vague: true, words: 'voli, da e per, aeroporto, aeroportuale' },
-  { modes: ['bus', 'tram'], vague: true, words: 'superficie, rimessa, capolinea' },
-  { modes: ['metro', 'train'], vague: true, words: 'ferro' },
-  { modes: [...MODES], vague: true, words: 'trasporti' },
-  { modes: LOCAL_MODES, vague: true, network: 'urban', words: 'urbano, suburbano' },
+  { modes: ['bus', 'tram'], vague: true, words: 'superficie' },
+  { modes: ['metro', 'train'], vague: true, words: 'ferro, rotaia' },
+  { modes: ['train', ...LOCAL_MODES, 'taxi'], vague: true, words: 'terrestre, via terra' },
+  { modes: [...MODES], vague: true, words: 'trasporti, trasp, trasporti pubblici e privati, mobilità' },
+  { modes: LOCAL_MODES, vague: true, network: 'urban', words: 'urbano, urb, suburbano, cittadino' },
   {
     modes: ['bus'],
     vague: true,
     network: 'interurban',
-    words: 'extraurbano, extra urbano, interurbano, provinciale',
+    words: 'extraurbano, extraurb, extra urbano, interurbano, provinciale',
   },
-  { modes: ['bus'], vague: true, network: 'funicular', words: 'funicolare' },
+  { modes: ['bus'], vague: true, network: 'funicular', words: 'funicolare, ascensori, impianti verticali' },
 ]
 
-/** Words for who strikes, other than modes, companies and places. */
-export const GROUPS = {
-  otherTrade: `vvf, vv f, vv ff, vvff, vigili fuoco, autostrade, autostradale, sanità, sanitario, ssn, medici, scuola,
-    istruzione, università, igiene ambientale, ministeri, elicotteri, merci, trasporto merci, merci rotaia, merci gomma,
-    trasporto merci rotaia, trasporto merci gomma, ferroviario merci, trasporto ferroviario merci, cargo, logistica,
-    appalti, appalti ferroviari, autonomie locali, enti locali, polizia, credito, elettrico, telecomunicazioni,
-    trasporto scolastico, portuali`,
-  offices: `impianti fissi, officine, uffici, amministrativo, normalista, non turnista, non viaggiante, biglietterie,
-    impiegatizio, call center, magazzini, manutenzione, operai, giornaliero`,
-  operating: `viaggiante, turnista, personale linea e, personale mobile, esercizio, movimento, guida, conducenti,
-    macchinisti, circolazione, agenti stazione, agenti linea, macchina, bordo, capitreno, equipaggi`,
-  remainingStaff: 'restante personale, rimanente personale, altro personale, resto personale',
-  everyoneElse:
-    'altri settori, restanti settori, rimanenti settori, altre categorie, restanti categorie, altri comparti',
-  crew: 'navigante, piloti, assistenti volo',
-  part: 'solo, soltanto, esclusivamente, deposito, reparto, divisione, unità, terra, front line, autisti, appalto',
-  line: 'linea',
-}
-export type Group = keyof typeof GROUPS
+/** "To and from" a place. */
+export const ROUTE_WORDS = `da e per, da e verso, da o per, da o verso, da/per, da/verso, verso, partenza e arrivo,
+  arrivo e partenza, partenza o arrivo, arrivo o partenza, diretti`
 
-/** Words long and telling enough to be recognised with one letter wrong. */
-export const TYPO_TARGETS = `servizio giornata garanzia garantite termine esclusione personale ferroviario extraurbano
-  trasporto metropolitana marittimo sciopero viaggiante`
+/** Names that are everyday words too. They count only in their own notice, or after a word such as "province". */
+export const COMMON_NAMES = `fermo massa lodi prato cuneo potenza marche latina lecco trapani asti como tessera ronchi
+  caselle palese dolomiti miramare tua net seta sea save cin consulta dat buzz`
+
+/** Other names of regions, by ISTAT code. */
+export const REGION_ALIASES: Record<string, string> = {
+  Friuli: '06',
+  'Friuli V G': '06',
+  FVG: '06',
+  'Trentino A A': '04',
+  Emilia: '08',
+  Romagna: '08',
+  "Val d'Aosta": '02',
+}
+
+/** Abolished provinces, short names, and well-known places that are no municipality. */
+export const PROVINCE_ALIASES: Record<string, string> = {
+  Trentino: '022',
+  'Alto Adige': '021',
+  Bozen: '021',
+  Monza: '108',
+  Brianza: '108',
+  Forlì: '040',
+  Cesena: '040',
+  Pesaro: '041',
+  Verbania: '103',
+  Mestre: '027',
+  BAT: '110',
+  'Olbia-Tempio': '090',
+  Ogliastra: '091',
+  'Medio Campidano': '111',
+  'Carbonia-Iglesias': '111',
+}
+
+/** Airports that the area field may name, though they are no municipality. */
+export const FILED_AIRPORTS: [name: string, provinceCode: string][] = [
+  ['Malpensa', '012'],
+  ['Linate', '015'],
+]
+
+/** What notices call some municipalities. */
+export const TOWN_ALIASES: Record<string, string> = {
+  trezzo: "Trezzo sull'Adda",
+  sesto: 'Sesto San Giovanni',
+  castellammare: 'Castellammare di Stabia',
+  lamezia: 'Lamezia Terme',
+}
+
+/** The area field's names for the whole country, and the words around a place's name, without spaces. */
+export const NATIONWIDE = ['nazionale', 'italia', 'territorionazionale', 'tuttaitalia', 'tutteleregioni']
+export const KIND_OF_PLACE =
+  /^(?:regione|provincia|comune|cittametropolitana|citta)(?:autonoma)?|(?:provincia|capitale)$/g

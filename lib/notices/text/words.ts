@@ -1,141 +1,167 @@
-// Stage 1: text to words, each with its meaning.
-import { distance } from 'fastest-levenshtein'
-import { lazily, memoByKey } from '@/lib/memo'
+// Stage 1: text to words, each with its meaning. Fillers drop out.
+import { memoByKey } from '@/lib/memo'
 import { fold } from '../names'
-import { operatorNames, type Candidate } from '../operatorNames'
-import { longestPhrase, noPhrases, phraseNode } from '../phrases'
-import { namedPlaces, type Place } from '../places'
-import * as vocabulary from './vocabulary'
+import { namesIn } from '../operatorNames'
+import { longestPhrase } from '../phrases'
+import {
+  fillers,
+  grammarPhrases,
+  isGrammar,
+  linkWordNear,
+  ofThe,
+  placePhrases,
+  setOf,
+  stemOf,
+  wordsNear,
+} from './lexicon'
+import type { Mark, Meaning, MeaningOf, Step, Token } from './tokens'
+import { ABBREVIATIONS } from './vocabulary'
 
-export type Meaning =
-  | { kind: vocabulary.Cue | vocabulary.Group | 'of' | 'filler' | 'neutral' | 'unknown' }
-  | { kind: 'comma' | 'stop' | 'dash' | 'slash' }
-  | { kind: 'number'; whole: number; digits: number; fraction: number | null }
-  | { kind: 'date'; date: number; month: number }
-  | { kind: 'month'; month: number }
-  | { kind: 'mode'; entry: vocabulary.ModeWords }
-  | { kind: 'operator'; candidates: Candidate[] }
-  | { kind: 'place'; place: Place }
-
-/** `text` is as published, with the space before it, so that words join back into a quotation. */
-export type Word = { text: string; stem: string; meaning: Meaning }
-
-// A dotted date, a time with a slip in its separator, any other number, a line such as M1, a word, or one mark.
+// A dotted date, a time with a slip in its separator, any other number, a line such as M1, initials, a word, or one mark.
 const PIECE =
-  / ?(?:\d\d?\.\d\d?\.20\d\d|\d\d?(?:[.:] |[.:,]{2})(?:00|15|30|45|59)(?![.:,/]?\d)|\d+(?:[.:,;']\d\d(?!\d))?|[mb]\d\b|[a-zà-ÿ\u0300-\u036f]+|[^ ])/gi
-const MARKS: Record<string, 'comma' | 'stop' | 'dash' | 'slash'> = {
+  /\d\d?\.\d\d?\.20\d\d|\d\d?(?:[.:] | [.:] ?|[.:,]{2})(?:00|15|30|45|59)(?![.:,/]?\d)|\d+(?:[.:]\d+|[,;'h]\d\d(?![\d/]))?|[mb]\d\b|[a-z](?:\.[a-z]\b)+\.?|[a-zß-öø-ÿ\u0300-\u036f]+|\S/gi
+
+const MARKS: Record<string, Mark> = {
   ',': 'comma',
   '.': 'stop',
-  ';': 'stop',
-  '|': 'stop',
+  '!': 'stop',
+  ';': 'semicolon',
+  '|': 'semicolon',
+  ':': 'colon',
   '-': 'dash',
   '–': 'dash',
   '—': 'dash',
   '÷': 'dash',
   '/': 'slash',
+  '(': 'open',
+  ')': 'close',
 }
 
-const setOf = (words: string) => new Set(words.split(/\s+/))
-const fillers = setOf(vocabulary.FILLERS)
-const ofThe = setOf(vocabulary.OF_THE)
-const abbreviations = new Set([...setOf(vocabulary.ABBREVIATIONS)].map(stemOf))
+const UNKNOWN: Meaning = { kind: 'unknown' }
+const abbreviations = setOf(ABBREVIATIONS)
 
-/** Italian marks gender and number in the last vowels. The dash keeps a stem apart from a short word. */
-function stemOf(word: string): string {
-  if (word.length < 5) return word
-  let end = word.length
-  while (end > 3 && 'aeiou'.includes(word[end - 1]!)) end--
-  return `${word.slice(0, end)}-`
-}
-
-function numberMeaning(text: string): Meaning {
+function figureMeaning(text: string): Meaning {
   const [whole = '', fraction, year] = text.split(/\D+/)
-  if (year) return { kind: 'date', date: Number(whole), month: Number(fraction) }
-  return {
-    kind: 'number',
-    whole: Number(whole),
-    digits: whole.length,
-    fraction: fraction ? Number(fraction) : null,
-  }
+  if (year) return { kind: 'date', date: { date: Number(whole), month: Number(fraction) } }
+  if (!fraction) return { kind: 'number', whole: Number(whole), digits: whole.length }
+  if (fraction.length > 2) return { kind: 'garbled' }
+  return { kind: 'decimal', whole: Number(whole), fraction: Number(fraction), digits: fraction.length }
 }
 
-/** One piece of text alone. A filler has an empty stem. */
-function readPiece(text: string): Word {
-  const lower = text.trim().toLowerCase()
-  if (fillers.has(lower)) return { text, stem: '', meaning: { kind: 'filler' } }
-  if (ofThe.has(lower)) return { text, stem: '', meaning: { kind: 'of' } }
-  if (/^\d/.test(lower)) return { text, stem: lower, meaning: numberMeaning(lower) }
-  return { text, stem: stemOf(fold(lower)), meaning: { kind: MARKS[lower] ?? 'unknown' } }
-}
+/** One piece of text alone. The stem of a word that phrases skip is empty. */
+type Piece = { key: string; stem: string; meaning: Meaning; isKnown: boolean }
 
-const phrases = lazily(() => {
-  const root = noPhrases<Meaning>()
-  const add = (phrase: string, meaning: Meaning) => {
-    const stems = (phrase.match(/[^\s'-]+/g) ?? []).map((piece) => readPiece(piece).stem).filter(Boolean)
-    phraseNode(root, stems).value = meaning
-  }
-  const addAll = (list: string, meaning: Meaning) => list.split(',').forEach((phrase) => add(phrase, meaning))
-
-  // Later entries win, so that "fermo" is a stoppage before it is a province.
-  for (const [name, place] of namedPlaces()) add(name, { kind: 'place', place })
-  for (const [name, candidates] of operatorNames()) add(name, { kind: 'operator', candidates })
-  addAll(vocabulary.NEUTRAL, { kind: 'neutral' })
-  for (const entry of vocabulary.MODE_WORDS) addAll(entry.words, { kind: 'mode', entry })
-  for (const [kind, list] of Object.entries({ ...vocabulary.GROUPS, ...vocabulary.CUES })) {
-    addAll(list, { kind: kind as vocabulary.Cue | vocabulary.Group })
-  }
-  vocabulary.MONTHS.split(' ').forEach((name, index) => add(name, { kind: 'month', month: index + 1 }))
-  for (const [name, whole] of Object.entries(vocabulary.NUMBER_WORDS)) {
-    add(name, { kind: 'number', whole, digits: 2, fraction: null })
-  }
-  return root
+const readPiece = memoByKey((text: string): Piece => {
+  const folded = fold(text)
+  if (/^\d/.test(folded)) return { key: folded, stem: folded, meaning: figureMeaning(folded), isKnown: true }
+  if (/^m\d$/.test(folded))
+    return { key: folded, stem: folded, meaning: { kind: 'metroLine', code: folded }, isKnown: true }
+  const mark = MARKS[folded]
+  if (mark) return { key: folded, stem: folded, meaning: { kind: mark }, isKnown: true }
+  if (ofThe.has(folded)) return { key: folded, stem: '', meaning: { kind: 'ofThe' }, isKnown: true }
+  const initials = folded.replace(/\.$/, '')
+  const key = isGrammar(initials) ? initials : initials.replace(/\./g, '')
+  const stem = stemOf(key)
+  return { key, stem, meaning: UNKNOWN, isKnown: isGrammar(stem) }
 })
 
-const typoTargets = [...setOf(vocabulary.TYPO_TARGETS)].map(stemOf)
-
-const knownPiece = memoByKey((text: string): Word => {
-  const word = readPiece(text)
-  const { stem } = word
-  if (stem.length < 6 || word.meaning.kind !== 'unknown' || phrases().next.has(stem)) return word
-  const meant = typoTargets.find(
-    (target) => Math.abs(target.length - stem.length) < 2 && distance(target, stem) < 2,
-  )
-  return meant ? { ...word, stem: meant } : word
-})
+const isLetter = (character = '') => /[a-zà-ÿ]/i.test(character)
 
 /** The stop of "serv." and the hyphen of "sud-est" part nothing. */
-function isInsideWording(mark: string, previous: Word | undefined, next = ''): boolean {
-  if (!previous || previous.meaning.kind === 'number') return false
-  if (mark === '-') return /^[a-z]/i.test(next)
-  return /^ ?[a-z]$/i.test(previous.text) || abbreviations.has(previous.stem)
+function isInsideWording(source: string, at: number, previous: string): boolean {
+  if (source[at] === '.') return isLetter(source[at - 1]) && abbreviations.has(previous)
+  return source[at] === '-' && isLetter(source[at - 1]) && isLetter(source[at + 1])
 }
 
-export const quote = (words: readonly { text: string }[]): string =>
-  words
-    .map((word) => word.text)
-    .join('')
-    .replace(/^[ ,.;:–\])-]+/, '')
-    .replace(/[ ,.;:–[\](-]{1,8}$/, '')
+/** Fillers are compared with their accents, which may be typed as an apostrophe: "è" is no "e". */
+const isFiller = (text: string, next = '') => fillers.has(text) || (next === "'" && fillers.has(`${text}'`))
 
-export function readWords(notice: string): Word[] {
-  const texts = notice.replace(/\s{2,}|[^\S ]/g, ' ').match(PIECE) ?? []
-  const pieces: Word[] = []
-  const stems: string[] = []
-  for (let at = 0; at < texts.length; at++) {
-    const text = texts[at]!
-    const isFiller = (text === '.' || text === '-') && isInsideWording(text, pieces[at - 1], texts[at + 1])
-    const piece: Word = isFiller ? { text, stem: '', meaning: { kind: 'filler' } } : knownPiece(text)
-    pieces.push(piece)
-    stems.push(piece.stem)
+type Placed = { piece: Piece; start: number; end: number }
+
+function piecesOf(source: string): Placed[] {
+  const placed: Placed[] = []
+  let end = 0
+  let previous = ''
+  for (const text of source.match(PIECE) ?? []) {
+    const start = source.indexOf(text, end)
+    const lower = text.toLowerCase()
+    end = start + text.length
+    if (!isFiller(lower, source[end]) && !isInsideWording(source, start, previous))
+      placed.push({ piece: readPiece(lower), start, end })
+    previous = lower
   }
-  const root = phrases()
-  const words: Word[] = []
+  return placed
+}
+
+type Found = { value: Meaning; end: number }
+
+/** Names match whole, unstemmed and as spelt. By the piece that each starts at. */
+function namesAmong(pieces: Piece[]): Map<number, Found> {
+  const names = new Map<number, Found>()
+  const keys = pieces.map(({ key, stem }) => stem && key)
+  for (const { start, end, candidates } of namesIn(keys))
+    names.set(start, { value: { kind: 'name', candidates }, end })
+  keys.forEach((_, at) => {
+    const place = longestPhrase<MeaningOf<'name'>>(placePhrases(), keys, at)
+    if (place && place.end > (names.get(at)?.end ?? 0)) names.set(at, place)
+  })
+  return names
+}
+
+const isFigure = (piece?: Piece) => piece !== undefined && /^\d/.test(piece.key)
+const isHourWord = (piece?: Piece) =>
+  piece !== undefined && grammarPhrases().next.get(piece.stem)?.value?.kind === 'hour'
+
+/** Of several words that a typo is near, the one that makes a phrase with a neighbour, or else the first. */
+function meantAt(pieces: Piece[], at: number): string | undefined {
+  const [before, { key }, after] = [pieces[at - 1], pieces[at]!, pieces[at + 1]]
+  const link = (isFigure(after) || isHourWord(after)) && linkWordNear(key)
+  if (link) return link
+  const near = wordsNear(key)
+  const follows = (first = '', second = '') => grammarPhrases().next.get(first)?.next.has(second)
+  return (
+    near.find((word) => follows(before?.stem, stemOf(word)) || follows(stemOf(word), after?.stem)) ?? near[0]
+  )
+}
+
+/** "Fermo" is a stoppage before it is a province, unless it is called one. */
+function longer(name: Found | undefined, phrase: Found | undefined, previous?: Token): Found | undefined {
+  if (!name || !phrase) return name ?? phrase
+  return name.end > phrase.end || (name.end === phrase.end && previous?.kind === 'placeWord') ? name : phrase
+}
+
+export function readWords(source: string, steps: Step[]): Token[] {
+  const placed = piecesOf(source)
+  const pieces = placed.map(({ piece }) => piece)
+  const names = namesAmong(pieces)
+  const tokenAt = (at: number, end: number, meaning: Meaning): Token => ({
+    meaning,
+    kind: meaning.kind,
+    key: pieces[at]!.key,
+    source,
+    start: placed[at]!.start,
+    end: placed[end - 1]!.end,
+  })
+
+  for (let at = 0; at < pieces.length; at = names.get(at)?.end ?? at + 1) {
+    const meant = pieces[at]!.isKnown || names.has(at) ? undefined : meantAt(pieces, at)
+    if (!meant) continue
+    steps.push({ rule: 'a typo', tokens: [tokenAt(at, at + 1, UNKNOWN)], made: meant })
+    pieces[at] = { ...readPiece(meant), key: pieces[at]!.key }
+  }
+
+  const stems = pieces.map(({ stem }) => stem)
+  const words: Token[] = []
   for (let at = 0; at < pieces.length;) {
-    const piece = pieces[at]!
-    const phrase = root.next.has(piece.stem) ? longestPhrase(root, stems, at) : undefined
-    const end = phrase ? phrase.end : at + 1
-    const whole = end > at + 1 ? texts.slice(at, end).join('') : piece.text
-    words.push(phrase ? { text: whole, stem: piece.stem, meaning: phrase.value } : piece)
+    const { value, end } = longer(
+      names.get(at),
+      longestPhrase(grammarPhrases(), stems, at),
+      words.at(-1),
+    ) ?? {
+      value: pieces[at]!.meaning,
+      end: at + 1,
+    }
+    words.push(tokenAt(at, end, value))
     at = end
   }
   return words

@@ -1,0 +1,97 @@
+// How a notice was read, in words, for `inspect --explain`.
+import { isRegionCode, PROVINCES, REGION_NAMES } from '@/constants/regions'
+import type { Service, Span, Target } from '@/lib/strikes/model'
+import { formatMinutes } from '@/lib/time/days'
+import { romeIso, romeTime } from '@/lib/time/rome'
+import { readRows } from './rows'
+import { readRow } from './strikes'
+import { quoteRuns } from './text/quoting'
+import { quote, type Meaning, type Moment, type Step, type WrittenDate } from './text/tokens'
+
+function dateText(date: WrittenDate): string {
+  if ('daysAfter' in date) return `${date.daysAfter < 0 ? '' : '+'}${date.daysAfter} day`
+  if ('weekday' in date) return `weekday ${date.weekday}`
+  return date.month === null ? `day ${date.date}` : `${date.date}/${date.month}`
+}
+
+function momentText(moment: Moment | null): string {
+  if (!moment) return '?'
+  const time = moment.inWords ? (moment.minutes === 0 ? 'start' : 'end') : formatMinutes(moment.minutes)
+  return moment.date ? `${time} ${dateText(moment.date)}` : time
+}
+
+const TIME_LEADS = { since: 'from ', until: 'until ', clock: '' }
+
+function meaningText(meaning: Meaning): string {
+  if ('moment' in meaning) return TIME_LEADS[meaning.kind] + momentText(meaning.moment)
+  if ('minutes' in meaning) return `${meaning.minutes} minutes`
+  switch (meaning.kind) {
+    case 'range':
+      return `${momentText(meaning.from)}-${momentText(meaning.to)}`
+    case 'date':
+      return dateText(meaning.date)
+    case 'period':
+      return `${dateText(meaning.first)} to ${dateText(meaning.last)}`
+    case 'decimal':
+      return `${meaning.whole}.${meaning.fraction}`
+    case 'lines':
+      return `${meaning.ofMetro ? 'metro ' : ''}lines ${meaning.codes.join(' ')}`
+    case 'exclusion':
+      return `excludes "${quoteRuns([meaning.list])}"`
+    default:
+      return meaning.kind
+  }
+}
+
+/** What one rule made of some words. */
+export const stepText = ({ rule, tokens, made }: Step) => ({
+  rule,
+  words: quote(tokens),
+  made: typeof made === 'string' ? made : meaningText(made),
+})
+
+const clockText = (instant: number) => romeIso(instant).slice(0, 16).replace('T', ' ')
+
+const spanText = ({ start, end, days, known }: Span) =>
+  `${clockText(start)} to ${clockText(end)}${days > 1 ? `, on ${days} days` : ''}${known ? '' : ', hours unknown'}`
+
+function targetText(target: Target): string {
+  const { modes, operatorIds, lineIds, regionCodes, provinceCodes, airportCodes, townNames } = target
+  const places = airportCodes ?? townNames ?? provinceCodes.map((code) => PROVINCES[code]?.name ?? code)
+  const where =
+    places.length > 0 ? places : regionCodes.filter(isRegionCode).map((code) => REGION_NAMES[code])
+  return [modes, operatorIds, lineIds, where].flatMap((list) => list.join(', ') || []).join(' · ')
+}
+
+function serviceLines(service: Service): string[] {
+  const windows = service.windows.map(({ start, end }) => `${romeTime(start)}-${romeTime(end)}`)
+  return [
+    `Service: ${targetText(service)}${service.label ? ` ("${service.label}")` : ''}`,
+    ...service.spans.map((span) => `  ${spanText(span)}`),
+    `  windows: ${windows.join(', ') || (service.takesUsualWindows ? 'the usual ones, if any' : 'none')}`,
+  ]
+}
+
+export const rowWithId = (file: string, id: string) =>
+  readRows(file.replace(/^\uFEFF/, ''), { from: -Infinity, to: Infinity }).rows.find((row) => row.id === id)
+
+/** What each rule made of one notice of a feed, which words were left unread, and the result. */
+export function explainNotice(file: string, id: string): string {
+  const row = rowWithId(file, id)
+  const reading = row && readRow(row)
+  if (!reading) throw new Error(`The file has no passenger notice ${id}.`)
+  const { companyName, noticeText, text } = reading
+  const steps = text.steps.map(stepText)
+  const width = Math.max(0, ...steps.map(({ rule }) => rule.length))
+  return [
+    `Notice ${id}: ${companyName}`,
+    `Text: ${noticeText}`,
+    '',
+    ...steps.map(({ rule, words, made }) => `${rule.padEnd(width)}  ${words} → ${made}`),
+    '',
+    `Unread: ${text.unreadText ?? 'nothing'}`,
+    `Modes: ${text.modes.join(', ') || 'none'}`,
+    ...text.exclusions.map((target) => `Excluded: ${targetText(target)}`),
+    ...text.services.flatMap(serviceLines),
+  ].join('\n')
+}

@@ -1,0 +1,79 @@
+// Where an exclusion starts and ends. What it frees is for `../exclusions`.
+import { saysWho, type Kind, type Meaning, type Token } from '../tokens'
+import { as, type GrammarRule } from './rewrite'
+
+const isCue = ({ kind }: Token) => kind === 'exclude' || kind === 'except'
+
+const OPENERS: Kind[] = ['strike', 'from', 'fromDay', 'colon', 'comma', 'for', 'ofThe', 'include']
+
+function exclusionOf(parts: Token[]): Meaning | null {
+  if (!parts.some(saysWho)) return null
+  const words = parts.filter((part) => !isCue(part))
+  const list = words.slice(words.findIndex((word) => !OPENERS.includes(word.kind)))
+  return { kind: 'exclusion', list, takesBack: parts[0]!.kind === 'except' }
+}
+
+const CUE = '[exclude except]'
+const CLOCK = '[range length dayLength wholeDay shift setLocally]'
+/** What one item is made of. A bracket inside it closes inside it. */
+const WORD = `(open [^close HOURS STOP]{1,20} close | (?![open close]) [IDLE WHO only condition which not reason affected] | which takesPart | date (?![IDLE WHO]* ${CLOCK}) | (?<=${CUE} [IDLE WHO condition which]*) [stray shift])`
+/** A comma and "for" open the next clause, unless a place follows. */
+const LIST = `(${WORD} | (?![comma dash] and? for (?![only]? [placeWord name])) [COMMA])+`
+const LIST_END = `(?=$ | [STOP comma dash close include] | [with open and]? ${CUE} | and for)`
+
+export const EXCLUSION_RULES: GrammarRule[] = [
+  {
+    name: 'an exception with hours of its own',
+    pattern: `${CUE} (?=[IDLE WHO and]+ comma? for? which [IDLE whereas]* [strike takesPart] [IDLE reduced whereas]* ${CLOCK}) | except (?=[IDLE WHO and]* [WHO] [colon open] strike? ${CLOCK})`,
+    read: as('whereas'),
+    examples: {
+      '24 ore ad eccezione della metro che sciopera dalle 9 alle 13': 'whereas',
+      'intera giornata, tranne le ferrovie (dalle 9 alle 17)': 'whereas',
+    },
+  },
+  {
+    name: 'an exception that may have hours of its own',
+    pattern: `(?<=[range dayLength wholeDay] .*) ${CUE} (?=[IDLE WHO and]+ comma range (?![range and]* [IDLE]* [WHO]))`,
+    read: as('misfit'),
+    examples: { '24 ore, eccetto la metro, dalle 9 alle 13': 'misfit' },
+  },
+  {
+    name: 'an exclusion after its subject',
+    pattern: `(?<=^ | [STOP comma dash open HOURS]) ((?<=^ | [STOP]) [IDLE WHO COMMA]+ (?<![COMMA]) | ((?![open close]) [IDLE WHO and])+) exclude [neutral chatter strike FROM TO]* (?=$ | [STOP close reason and] | [comma dash] (?![only condition] | [IDLE]* [comma]))`,
+    read: exclusionOf,
+    examples: {
+      'intera giornata. il trasporto aereo è escluso': 'excludes "trasporto aereo"',
+      '24 ore, metro esclusa': 'excludes "metro"',
+    },
+  },
+  {
+    name: 'an exclusion list after a colon',
+    pattern: `${CUE} [IDLE comma]* colon (${WORD} | [COMMA semicolon])+ (?<![COMMA semicolon]) ${LIST_END}`,
+    read: exclusionOf,
+    examples: {
+      'esclusi i settori: aereo; marittimo; scuola': 'excludes "settori: aereo; marittimo; scuola"',
+    },
+  },
+  {
+    name: 'an exclusion',
+    pattern: `${CUE} include? ${LIST} (?<![COMMA with]) ${LIST_END}`,
+    read: exclusionOf,
+    examples: {
+      '24 ore, esclusi metro e tram': 'excludes "metro e tram"',
+      'escluso il tpl, ferrovie dalle 9 alle 17': 'excludes "tpl"',
+      'esclusi i taxi - aderisce il sindacato Esempio': 'excludes "taxi"',
+    },
+  },
+  {
+    name: 'an exclusion before any hours',
+    pattern: `(?<![HOURS] .*) ${CUE} ${WORD}+ (and ${WORD}+)* (?=${CLOCK} (?!.* ${CLOCK}))`,
+    read: exclusionOf,
+    examples: { 'esclusi i voli da e per Bari dalle 13 alle 17': 'excludes "voli da e per Bari"' },
+  },
+  {
+    name: 'a word that changes the sense in a way that no rule knows',
+    pattern: '[not exclude except condition affected some]',
+    read: as('misfit'),
+    examples: { '24 ore, non ridotto a 4 ore': 'misfit' },
+  },
+]

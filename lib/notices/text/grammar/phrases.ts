@@ -1,0 +1,95 @@
+// Negation, guarantees, and the asides that say nothing about who strikes.
+import { saysWho } from '../tokens'
+import { SURFACE_ROUTES } from '../vocabulary'
+import { as, type GrammarRule } from './rewrite'
+
+const FEW = '[IDLE]{0,5}'
+const NAME = '[ofThe chatter part]{0,2} (unknown ofThe?){1,4}'
+
+export const PHRASE_RULES: GrammarRule[] = [
+  {
+    name: 'a denied exclusion',
+    pattern: 'not [IDLE WHO takesPart]{0,6} [exclude except]',
+    read: as('include'),
+    examples: {
+      'nessun settore escluso': 'include',
+      'non sono esclusi i trasporti': 'include',
+      'senza eccezioni': 'include',
+    },
+  },
+  {
+    name: 'a denied guarantee',
+    pattern: `[guarantee respect band] [IDLE guarantee range COMMA]{0,8} not ${FEW} (?![guarantee]) respect? (?<=[chatter respect]) (?![IDLE]* [range WHO]) (?<![range] .*) | not ${FEW} [guarantee respect band] [guarantee respect band]*`,
+    read: as('denied'),
+    examples: {
+      '24 ore senza fasce di garanzia': 'denied',
+      'servizio non garantito dalle 9 alle 13': 'denied',
+      'fasce di garanzia non previste': 'denied',
+    },
+  },
+  {
+    name: 'staff of the lines',
+    pattern: '[staff neutral] line (?![IDLE]* [name unknown])',
+    read: as('operating'),
+    examples: { 'personale di linea dalle 9 alle 13': 'operating' },
+  },
+  {
+    name: 'staff who run no service',
+    pattern: `not [linked TO ofThe with]{0,4} operating ([ofThe neutral]? mode)?`,
+    read: as('offices'),
+    examples: {
+      'personale non viaggiante': 'offices',
+      'addetti non legati alla circolazione dei treni': 'offices',
+    },
+  },
+  {
+    name: 'not taking part',
+    pattern: `condition? not [neutral]{0,2} [takesPart affected include joins]`,
+    read: (parts) => ({ kind: parts[0]!.kind === 'condition' ? 'except' : 'exclude' }),
+    examples: { 'il tpl non aderisce': 'exclude', 'lo sciopero non riguarda la metro': 'exclude' },
+  },
+  {
+    name: 'the usual formula',
+    pattern: `(respect | [with exclude except] [IDLE]{0,3} guarantee | guarantee (?=${FEW} respect)) ([IDLE]{0,4} [respect guarantee band])*`,
+    read: as('respect'),
+    examples: {
+      'nel rispetto delle fasce di garanzia': 'respect',
+      'escluse le fasce garantite': 'respect',
+      'garantiti i servizi minimi': 'respect',
+    },
+  },
+  {
+    name: 'excepted hours',
+    pattern: '[exclude except] (?=[band neutral chatter colon for arrangement open]* range)',
+    read: as('guarantee'),
+    examples: { '24 ore tranne dalle 6 alle 9': 'guarantee' },
+  },
+  {
+    name: 'a reason',
+    pattern: `for? because [IDLE WHO because affected condition union and date period takesPart]* (?<![and for]) | which [takesPart] [IDLE]* date (?![IDLE]* [HOURS])`,
+    read: (parts) => ({
+      kind: 'reason',
+      namesSomeone: parts.some((part) => saysWho(part) && part.kind !== 'unknown'),
+    }),
+    examples: { 'per il rinnovo del contratto': 'reason', 'in quanto precettato': 'reason' },
+  },
+  {
+    name: 'another union joins',
+    pattern:
+      '(joins [IDLE unknown include]*)? union (mode? [IDLE unknown COMMA]{0,4} union)* mode? ([neutral unknown]* joins)? unknown* | joins ([IDLE include]* unknown+)?',
+    read: as('joiner'),
+    examples: { 'aderisce il sindacato Esempio': 'joiner', 'adesione della Cub Trasporti': 'joiner' },
+  },
+  {
+    name: 'a unit with its name',
+    pattern: `unit ${NAME}`,
+    read: as('unit'),
+    examples: { 'deposito di Tor Sapienza': 'unit' },
+  },
+  {
+    name: 'a garage with its name',
+    pattern: `garage (${NAME})?`,
+    read: () => ({ kind: 'mode', entry: SURFACE_ROUTES }),
+    examples: { 'capolinea di via Esempio': 'mode' },
+  },
+]

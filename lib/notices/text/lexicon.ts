@@ -1,0 +1,99 @@
+// The vocabulary and the names of places as tables, built on first use.
+import { AIRPORTS } from '@/constants/airports'
+import { lazily, memoByKey } from '@/lib/memo'
+import { provincesWithMunicipality } from '../municipalities'
+import { fold } from '../names'
+import { noPhrases, phraseNode } from '../phrases'
+import { namedPlaces } from '../places'
+import type { BareKind, Meaning, MeaningOf } from './tokens'
+import { isOneEditAway, isSwap } from './typos'
+import * as vocabulary from './vocabulary'
+
+export const setOf = (words: string): Set<string> => new Set(words.split(/\s+/))
+
+export const fillers = setOf(vocabulary.FILLERS)
+const unstemmed = setOf(fold(vocabulary.UNSTEMMED))
+
+/** "Of the" marks a date, so it is a word of its own, but inside a phrase or a name it is a filler. */
+export const ofThe = new Set(vocabulary.TIME_WORDS.ofThe.split(', '))
+
+/** Italian marks gender and number in the last vowels. The dash keeps a stem apart from a short word. */
+export const stemOf = (word: string): string =>
+  word.length < 5 || unstemmed.has(word)
+    ? word
+    : `${word.slice(0, 3)}${word.slice(3).replace(/[aeiou]+$/, '')}-`
+
+/** `spellings` holds each word of the vocabulary in its order, with its stem. */
+const grammar = lazily(() => {
+  const phrases = noPhrases<Meaning>()
+  const spellings = new Map<string, string>()
+  const spelt = (word: string) => spellings.get(word) ?? spellings.set(word, stemOf(word)).get(word)!
+  const add = (list: string, meaning: Meaning) => {
+    for (const phrase of fold(list).split(/,\s+/)) {
+      const words = phrase.replace('/', ' / ').split(' ')
+      phraseNode(phrases, words.filter((word) => !fillers.has(word)).map(spelt)).value ??= meaning
+    }
+  }
+  const { TIME_WORDS, CUES, GROUPS, IDLE_WORDS } = vocabulary
+  for (const [kind, list] of Object.entries({ ...TIME_WORDS, ...CUES })) add(list, { kind: kind as BareKind })
+  for (const entry of vocabulary.MODE_WORDS) add(entry.words, { kind: 'mode', entry })
+  add(vocabulary.ROUTE_WORDS, { kind: 'route' })
+  for (const [kind, list] of Object.entries({ ...IDLE_WORDS, ...GROUPS }))
+    add(list, { kind: kind as BareKind })
+  vocabulary.MONTHS.split(' ').forEach((name, index) => add(name, { kind: 'month', month: index + 1 }))
+  vocabulary.WEEKDAYS.split(' ').forEach((name, weekday) => add(name, { kind: 'weekday', weekday }))
+  for (const [name, whole] of Object.entries(vocabulary.NUMBER_WORDS))
+    add(name, { kind: 'number', whole, digits: 2 })
+  for (const [name, minutes] of Object.entries(vocabulary.PARTS_OF_AN_HOUR))
+    add(name, { kind: 'partOfHour', minutes })
+  const words = [...spellings.keys()]
+  // Names are matched as spelt, so these come after the words that a typo may stand for.
+  add(vocabulary.UNION_NAMES, { kind: 'union' })
+  return { phrases, spellings: words, stems: new Set(spellings.values()) }
+})
+
+export const grammarPhrases = () => grammar().phrases
+export const isGrammar = (stem: string): boolean => grammar().stems.has(stem)
+
+/** Regions, provinces and airports, by their words as spelt. */
+export const placePhrases = lazily(() => {
+  const phrases = noPhrases<MeaningOf<'name'>>()
+  const named = (name: string) => {
+    const words = fold(name)
+      .split(/[^a-z]+/)
+      .filter((word) => !fillers.has(word) && !ofThe.has(word))
+    return (phraseNode(phrases, words).value ??= { kind: 'name' })
+  }
+  for (const [name, place] of namedPlaces()) named(name).place = place
+  for (const airport of AIRPORTS)
+    for (const name of airport.names) (named(name).airports ??= []).push(airport)
+  return phrases
+})
+
+/** The words in and around a time, which a number beside them gives away however short they are. */
+const linkWords = lazily(() => {
+  const { hour, from, to, ofThe: of } = vocabulary.TIME_WORDS
+  return [hour, from, to, of].flatMap((list) => list.split(', ')).filter((word) => /^\w{3,5}$/.test(word))
+})
+
+export const linkWordNear = (typed: string): string | undefined =>
+  linkWords().find((meant) => isOneEditAway(typed, meant))
+
+const SHORTEST_WITH_TYPO = 4
+
+function isNear(typed: string, stem: string, meant: string): boolean {
+  if (Math.abs(typed.length - meant.length) > 1) return false
+  if (typed.length < SHORTEST_WITH_TYPO)
+    return meant.length === typed.length
+      ? isSwap(typed, meant)
+      : meant.length > typed.length && isOneEditAway(typed, meant)
+  return isOneEditAway(typed, meant) || (typed.length > 6 && isOneEditAway(stem, stemOf(meant)))
+}
+
+/** The grammar words that an unknown word is one edit away from. A municipality's name is no typo. */
+export const wordsNear = memoByKey((typed: string): string[] => {
+  if (typed.length < 3) return []
+  const stem = stemOf(typed)
+  const near = grammar().spellings.filter((meant) => isNear(typed, stem, meant))
+  return near.length > 0 && provincesWithMunicipality(typed).length > 0 ? [] : near
+})

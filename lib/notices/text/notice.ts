@@ -1,0 +1,19 @@
+// What a text is read against, and what is noted while it is read.
+import type { Day } from '@/lib/time/days'
+import type { Area } from '../places'
+import type { Trade } from '../trade'
+import type { Step, Token } from './tokens'
+
+export type RowDays = { first: Day; last: Day }
+
+export type Notice = {
+  trade: Trade
+  area: Area
+  days: RowDays
+  /** What each rule made of the text. */
+  steps: Step[]
+  /** The runs of words that were not understood, and so narrowed nothing. */
+  unread: Token[][]
+}
+
+export const isGeneral = ({ trade }: Notice): boolean => trade.sector === 'general'

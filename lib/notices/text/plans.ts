@@ -1,0 +1,224 @@
+// Each statement's hours, and those of whatever no statement singles out. Nothing narrows unless it is understood.
+import { MINUTES_PER_DAY, type Day } from '@/lib/time/days'
+import { isGeneral, type Notice } from './notice'
+import { areTwoShort, startsEarly } from './roles'
+import { covers, daysPlan, readPlan, together, type Plan } from './schedule'
+import {
+  givesOnlyWindows,
+  hasRange,
+  isDayLong,
+  isDefault,
+  mayBeOtherTrade,
+  spellsOut,
+  type Statement,
+} from './statements'
+import { dayOf, wholeDays } from './stretches'
+import { isWide, type Subject } from './subjects'
+import { isDate, isRange, isTold, rangesOf, tokensOf, type Timing } from './timings'
+import { has, isIdle, isSeparator, tokenOf } from './tokens'
+
+export type Planned = { subject: Subject; plan: Plan }
+
+export type Plans = {
+  parts: Planned[]
+  /** The hours of everything that the parts leave uncovered. */
+  rest: Plan
+  /** `rest` holds hours that the text gives for everyone. */
+  statesMain: boolean
+  /** It does, or the notice is a general strike, whose rest is the whole day. */
+  hasMain: boolean
+}
+
+export type Text = {
+  deniesWindows: boolean
+  /** The text has exclusions or other trades' hours, which presuppose a whole day for the rest. */
+  hasExceptions: boolean
+  /** The days that its dates name, in any clause. */
+  namedDays: Day[]
+}
+
+/** An exception that gives only its start ends with the rest of the strike. */
+function closedBy(main: Timing[], hours: Timing[]): Timing[] {
+  const [only] = rangesOf(hours)
+  const to = rangesOf(main.filter((timing) => !isTold(timing))).at(-1)?.to
+  if (hours.length > 1 || !only || only.to || !to) return hours
+  return [{ ...hours[0]!, token: tokenOf([hours[0]!.token], { ...only, to }) }]
+}
+
+/** A part's hours, with what it takes from the general ones. */
+function hoursOf(statement: Statement, main: Statement | undefined, notice: Notice): Timing[] {
+  const { hours } = statement
+  if (!main) return hours
+  const own = main.hours.filter((timing) => !isTold(timing))
+  const ranges = hours.filter(isRange)
+  const areItsWindows = !isGeneral(notice) && isDayLong(main) && areTwoShort(ranges) && startsEarly(ranges)
+  if (givesOnlyWindows(statement) || areItsWindows) return [...own, ...hours]
+  if (hours.every(isDate)) return [...hours, ...main.hours.filter((timing) => !isDate(timing))]
+  return ranges.length > 0
+    ? closedBy(main.hours, hours)
+    : [
+        ...hours,
+        ...(isDayLong(statement) || !hasRange(main) || givesOnlyWindows(main)
+          ? main.hours.filter(isTold)
+          : []),
+      ]
+}
+
+function planOf(statement: Statement, main: Statement | undefined, text: Text, notice: Notice): Plan {
+  const isMain = isDefault(statement)
+  const hours = isMain ? statement.hours : hoursOf(statement, main, notice)
+  const row = { ...notice.days, mayStartOnEve: !isMain && (isGeneral(notice) || main !== undefined) }
+  const mayBeWindows =
+    (statement.hasRemark && startsEarly(hours)) ||
+    (!isMain && !isGeneral(notice) && main !== undefined && isDayLong(main))
+  const plan = readPlan(
+    hours,
+    row,
+    { closing: statement.closing, mayBeWindows, deniesWindows: text.deniesWindows },
+    notice,
+  )
+  // A window needs its whole clause understood.
+  if (plan.windows.length === 0 || !statement.subject.isUnread) return plan
+  notice.unread.push(tokensOf(statement.hours))
+  return {
+    ...plan,
+    stretches: [...plan.stretches, wholeDays(notice.days, false)],
+    windows: [],
+    isDoubtful: true,
+  }
+}
+
+/** Unread words with hours are a remark on the whole strike, unless they look like one more of its groups. */
+function isUnreadRemark(statement: Statement, hasMain: boolean, notice: Notice): boolean {
+  const { subject, hours } = statement
+  if (!subject.isUnread || !isWide(subject) || mayBeOtherTrade(statement, notice)) return false
+  if (has(subject.words, 'misfit') || !hours.some(isRange)) return true
+  const opening = subject.words.slice(
+    0,
+    subject.words.findIndex((word) => !isIdle(word) && !isSeparator(word)),
+  )
+  return hasMain && !has(opening, 'staff', 'neutral', 'firms', 'placeWord')
+}
+
+/** Another trade's night shift is no reason for an alarm on the eve. */
+function onRowDays(plan: Plan, { days }: Notice): Plan {
+  const row = wholeDays(days, false)
+  const stretches = plan.stretches.map((one) => ({
+    ...one,
+    start: Math.max(one.start, row.start),
+    end: Math.min(one.end, row.end),
+    known: false,
+  }))
+  return { stretches: stretches.filter(({ start, end }) => end > start), windows: [], isDoubtful: false }
+}
+
+/** A day at either end of the row that no hours touch and no date names has unknown hours. */
+function emptyDays(plans: Plan[], { namedDays }: Text, { days }: Notice): Plan['stretches'] {
+  const stretches = plans.flatMap((plan) => plan.stretches)
+  const first = dayOf(Math.min(...stretches.map(({ start }) => start)))
+  const last = dayOf(
+    Math.max(...stretches.map(({ end, days: count }) => end + (count - 1) * MINUTES_PER_DAY)),
+  )
+  const lastTouched = dayOf(
+    Math.max(...stretches.map(({ end, days: count }) => end - 1 + (count - 1) * MINUTES_PER_DAY)),
+  )
+  return [
+    ...(first > days.first && !namedDays.includes(days.first)
+      ? [{ first: days.first, last: first - 1 }]
+      : []),
+    ...(last < days.last && !namedDays.includes(days.last)
+      ? [{ first: lastTouched + 1, last: days.last }]
+      : []),
+  ].map((empty) => wholeDays(empty, false))
+}
+
+/** "Restante personale" after those who run the services covers only what they leave. */
+const isRemainder = (statement: Statement, all: Statement[]) =>
+  has(statement.subject.words, 'remainingStaff') &&
+  isWide(statement.subject) &&
+  all.some((other) => has(other.subject.words, 'operating'))
+
+function mainOf(statements: Statement[], notice: Notice): Statement[] {
+  const defaults = statements.filter((one) => isDefault(one) && !isRemainder(one, statements))
+  // "4 ore: servizio urbano dalle 9 alle 13" announces the hours that follow, and gives none of its own.
+  const isSpeltOut = (main: Statement) =>
+    !isGeneral(notice) && !isDayLong(main) && statements.some((one) => spellsOut(one, main))
+  return defaults.filter((main) => !isSpeltOut(main))
+}
+
+const merged = (plans: Plan[]) =>
+  plans.reduce((sum, plan) =>
+    covers(sum, plan) ? { ...sum, isDoubtful: sum.isDoubtful || plan.isDoubtful } : together([sum, plan]),
+  )
+
+/** A text that gives only exceptions or windows means the whole day for the rest. */
+function unstatedRest(statements: Statement[], text: Text, notice: Notice): Plan {
+  const isUnsure = statements.some(({ subject }) => subject.isUnread && isWide(subject))
+  const isWholeDay = isGeneral(notice)
+    ? text.hasExceptions && !isUnsure
+    : statements.every(givesOnlyWindows) && (statements.length > 0 || text.hasExceptions)
+  return daysPlan(
+    notice.days,
+    isWholeDay,
+    !isGeneral(notice) && statements.length > 0 && notice.unread.length > 0,
+  )
+}
+
+export function readPlans(statements: Statement[], text: Text, notice: Notice): Plans {
+  const mains = mainOf(statements, notice)
+  const others = statements.filter((one) => !isDefault(one))
+  const statesMain = mains.length > 0
+  const hasMain = statesMain || isGeneral(notice)
+  const plan = (statement: Statement) => planOf(statement, mains[0], text, notice)
+  const fallbacks =
+    statesMain || isGeneral(notice) ? mains : statements.filter((one) => isRemainder(one, statements))
+  const remarks = others.filter((one) => isUnreadRemark(one, hasMain, notice))
+  const trades = others.filter((one) => mayBeOtherTrade(one, notice))
+  for (const { hours } of remarks) notice.unread.push(tokensOf(hours))
+
+  const own = others
+    .filter((one) => !remarks.includes(one) && !trades.includes(one))
+    .map((one) => ({ subject: one.subject, plan: plan(one) }))
+  const stated = fallbacks.length > 0 ? fallbacks.map(plan) : [unstatedRest(others, text, notice)]
+  const isCrossed = !isGeneral(notice) && own.some(({ subject }) => subject.isUnread)
+  const general = merged([...stated, ...trades.map((one) => onRowDays(plan(one), notice))])
+  // Hours for some of a service, or for who knows what, add to the general ones and never replace them.
+  const parts = own.flatMap((part) => {
+    if (part.subject.isExact || !hasMain) return part
+    if (covers(general, part.plan) && !part.plan.isDoubtful) return []
+    const plan = together([general, part.plan])
+    // A short local strike has no usual windows, and must not gain them by growing.
+    const mayGainWindows = !notice.trade.sectorWide && notice.trade.modes.includes('bus')
+    return {
+      ...part,
+      plan: { ...plan, isDoubtful: plan.isDoubtful || mayGainWindows || part.subject.isUnread },
+    }
+  })
+
+  const added = [
+    ...emptyDays(
+      hasMain || parts.length === 0
+        ? [general, ...parts.map((part) => part.plan)]
+        : parts.map((part) => part.plan),
+      text,
+      notice,
+    ),
+    ...remarks.flatMap((one) => [
+      wholeDays(notice.days, false),
+      ...plan(one)
+        .stretches.filter(({ days }) => days === 1)
+        .map((some) => ({ ...some, known: false })),
+    ]),
+  ]
+  const finished = (some: Plan, isRest = false): Plan => ({
+    stretches: [...some.stretches, ...added],
+    windows: remarks.length > 0 ? [] : some.windows,
+    isDoubtful: some.isDoubtful || remarks.length > 0 || text.deniesWindows || (isRest && isCrossed),
+  })
+  return {
+    parts: parts.map((part) => ({ ...part, plan: finished(part.plan) })),
+    rest: finished(general, true),
+    statesMain,
+    hasMain,
+  }
+}

@@ -1,0 +1,33 @@
+import { fillers, ofThe } from './lexicon'
+import { isSeparator, lastIndexWhere, quote, splitAt, type Token } from './tokens'
+
+const isMark = (word: Token) => isSeparator(word) || ['colon', 'open', 'close', 'ofThe'].includes(word.kind)
+
+/** Whether only fillers and marks lie between two words. */
+function areNeighbours(first: Token, second: Token): boolean {
+  const skipped =
+    first.source
+      .slice(first.end, second.start)
+      .toLowerCase()
+      .match(/[a-zà-ÿ\d]+/g) ?? []
+  return skipped.every((word) => fillers.has(word) || ofThe.has(word))
+}
+
+const trimmed = (run: Token[]) =>
+  run.slice(
+    Math.max(
+      run.findIndex((word) => !isMark(word)),
+      0,
+    ),
+    lastIndexWhere(run, (word) => !isMark(word)) + 1,
+  )
+
+/** Several runs of words in the text's order, and nothing of what lies between them. */
+export function quoteRuns(runs: readonly Token[][], joint = '; '): string {
+  const inOrder = runs.flat().sort((a, b) => a.start - b.start || b.end - a.end)
+  const words = inOrder.filter((word, at) => at === 0 || word.end > inOrder[at - 1]!.end)
+  return splitAt(words, (word, at) => !areNeighbours(words[at - 1]!, word))
+    .map((run) => quote(trimmed(run)))
+    .filter(Boolean)
+    .join(joint)
+}

@@ -1,0 +1,133 @@
+// What the reader's stages hand each other: a word, or a run of words that a rule has understood.
+import type { Airport } from '@/constants/airports'
+import type { Candidate } from '../operatorNames'
+import type { Place } from '../places'
+import type { ModeWords, PlainKind } from './vocabulary'
+
+/** A date as written. Its year, and maybe its month, come from the row. */
+export type WrittenDate = { date: number; month: number | null } | { daysAfter: number } | { weekday: number }
+
+/** `inWords` is the start or end of service, and `ofShift` that of a shift. */
+export type Moment = { minutes: number; inWords: boolean; ofShift: boolean; date: WrittenDate | null }
+
+export type Mark = 'comma' | 'stop' | 'semicolon' | 'colon' | 'dash' | 'slash' | 'open' | 'close'
+
+/** Kinds that only rules make, or that no list of words holds. */
+type MadeKind =
+  'unknown' | 'misfit' | 'garbled' | 'route' | 'remark' | 'joiner' | 'denied' | 'setLocally' | 'otherCompany'
+
+export type BareKind = PlainKind | Mark | MadeKind
+
+export type Meaning =
+  | { kind: BareKind }
+  | { kind: 'number'; whole: number; digits: number }
+  | { kind: 'decimal'; whole: number; fraction: number; digits: number }
+  | { kind: 'partOfHour'; minutes: number }
+  | { kind: 'month'; month: number }
+  | { kind: 'weekday'; weekday: number }
+  | { kind: 'date'; date: WrittenDate }
+  | { kind: 'period'; first: WrittenDate; last: WrittenDate }
+  /** The moment is null for a number that no clock shows. */
+  | { kind: 'since' | 'until' | 'clock'; moment: Moment | null }
+  /** An end that is missing or garbled is null. */
+  | { kind: 'range'; from: Moment | null; to: Moment | null }
+  /** `dayLength` is 24 hours or more. */
+  | { kind: 'length' | 'dayLength'; minutes: number }
+  | { kind: 'mode'; entry: ModeWords }
+  | { kind: 'metroLine'; code: string }
+  | { kind: 'lines'; codes: string[]; ofMetro: boolean }
+  | { kind: 'reason'; namesSomeone: boolean }
+  | { kind: 'exclusion'; list: Token[]; takesBack: boolean }
+  /** A name in the tables, which the notice around it has yet to confirm. */
+  | { kind: 'name'; place?: Place; airports?: Airport[]; candidates?: Candidate[] }
+  | { kind: 'place'; place: Place; town?: string; airports: Airport[]; isAirport: boolean }
+  | { kind: 'operator'; operatorIds: string[] }
+
+export type Kind = Meaning['kind']
+
+/** It is `source` from `start` to `end`. `key` is its first word, in lower case and without accents. */
+export type Token = { meaning: Meaning; kind: Kind; key: string; source: string; start: number; end: number }
+
+export type MeaningOf<K extends Kind> = Meaning & { kind: K }
+
+/** What a rule made of some tokens, for `inspect --explain`. */
+export type Step = { rule: string; tokens: readonly Token[]; made: Meaning | string }
+
+/** A named piece of the reader. Each example maps a notice's text to what the rule makes of it, and is a test. */
+export type Rule = { name: string; examples: Record<string, string> }
+
+export function tokenOf(parts: readonly Token[], meaning: Meaning): Token {
+  const { key, source, start } = parts[0]!
+  return { meaning, kind: meaning.kind, key, source, start, end: parts[parts.length - 1]!.end }
+}
+
+export function meaningsOf<K extends Kind>(tokens: readonly Token[], ...kinds: K[]): MeaningOf<K>[] {
+  const found: MeaningOf<K>[] = []
+  for (const { kind, meaning } of tokens) if (kinds.includes(kind as K)) found.push(meaning as MeaningOf<K>)
+  return found
+}
+
+export const has = (tokens: readonly Token[], ...kinds: Kind[]): boolean =>
+  tokens.some(({ kind }) => kinds.includes(kind))
+
+export function lastIndexWhere<T>(items: readonly T[], test: (item: T, at: number) => boolean): number {
+  let at = items.length - 1
+  while (at >= 0 && !test(items[at]!, at)) at--
+  return at
+}
+
+/** Splits before each token that `opens` a part. */
+export function splitAt(tokens: readonly Token[], opens: (token: Token, at: number) => boolean): Token[][] {
+  const parts: Token[][] = []
+  tokens.forEach((token, at) =>
+    at === 0 || opens(token, at) ? parts.push([token]) : parts.at(-1)!.push(token),
+  )
+  return parts
+}
+
+/** The notice's own words from the first token to the last. */
+export function quote(tokens: readonly Token[]): string {
+  const [first] = tokens
+  if (!first) return ''
+  const text = first.source.slice(first.start, tokens.at(-1)!.end)
+  return text.lastIndexOf('(') > text.lastIndexOf(')') ? `${text})` : text
+}
+
+const kindsIn = (list: string) => list.split(/\s+/) as Kind[]
+
+const IDLE = `neutral chatter staff firms placeWord every linked strike with for ofThe fromDay toDay from to at between
+  start end day sameDay band arrangement local law remark colon open close route`
+const WHO = `mode metroLine lines name place operator otherCompany otherTrade offices operating remainingStaff
+  everyoneElse crew part unit garage line letter some unknown misfit`
+
+/** Classes of kinds, which patterns name in capitals. */
+export const CLASSES = {
+  /** Adds nothing to who strikes or when. */
+  IDLE: kindsIn(IDLE),
+  /** Says who strikes, or might. */
+  WHO: kindsIn(WHO),
+  /** Says when. */
+  HOURS: kindsIn('range length dayLength wholeDay shift setLocally stray date period'),
+  /** Parts the items of a list. */
+  COMMA: kindsIn('comma dash slash and'),
+  /** Ends a sentence. */
+  STOP: kindsIn('stop semicolon whereas'),
+  FROM: kindsIn('from fromDay'),
+  TO: kindsIn('to toDay at'),
+  /** A time of day in words. */
+  EDGE: kindsIn('start end serviceStart serviceEnd shiftStart shiftEnd midnight noon'),
+  /** A time of day in figures. */
+  FIGURE: kindsIn('number decimal garbled'),
+}
+
+function testFor(kinds: Kind[]): (token: Token | undefined) => boolean {
+  const set = new Set(kinds)
+  return (token) => token !== undefined && set.has(token.kind)
+}
+
+export const saysWho = testFor(CLASSES.WHO)
+export const isHours = testFor(CLASSES.HOURS)
+export const isComma = testFor(CLASSES.COMMA)
+export const isStop = testFor(CLASSES.STOP)
+export const isSeparator = testFor([...CLASSES.COMMA, ...CLASSES.STOP])
+export const isIdle = testFor(CLASSES.IDLE)
