@@ -15,6 +15,8 @@ import { townName, whereaboutsText } from '@/lib/wording/places'
 type Props = {
   label: string
   onPick(place: Place): void
+  /** Text that has been typed and not picked, for a form that must not lose it. */
+  onType?(typed: string): void
   airports?: AirportOrder
   /** A town that was typed in full counts as picked when the field goes, as on tapping Next. */
   picksOnLeaving?: boolean
@@ -25,6 +27,7 @@ type Props = {
 export function PlaceSearch({
   label,
   onPick,
+  onType,
   airports = 'last',
   picksOnLeaving,
   testID = 'place-search',
@@ -42,8 +45,13 @@ export function PlaceSearch({
   })
   useEffect(() => () => pickTyped(), [])
 
+  function type(text: string) {
+    setTyped(text)
+    onType?.(text)
+  }
+
   function pick(place: Place) {
-    setTyped('')
+    type('')
     Keyboard.dismiss()
     onPick(place)
   }
@@ -54,7 +62,7 @@ export function PlaceSearch({
         label={label}
         placeholder={t(airports === 'first' ? 'search.airportExample' : 'search.townExample')}
         value={typed}
-        onChange={setTyped}
+        onChange={type}
         onSubmit={() => places[0] && pick(places[0])}
         testID={testID}
       />
