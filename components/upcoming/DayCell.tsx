@@ -19,19 +19,22 @@ function Mark({ state }: { state: DayState }) {
   return <Icon name={icon} size={14} colour={tones[tone].solid} />
 }
 
+/** Null for a day that is past, or beyond Upcoming. */
+export type StateOf = (day: Day) => DayState | null
+
 type Props = {
   day: Day | null
-  /** Null for a day that is past, or beyond Upcoming. */
-  state: DayState | null
+  stateOf: StateOf
   scope: Scope
   isToday: boolean
   isChosen: boolean
   onChoose(day: Day): void
 }
 
-export const DayCell = memo(function DayCell({ day, state, scope, isToday, isChosen, onChoose }: Props) {
+export const DayCell = memo(function DayCell({ day, stateOf, scope, isToday, isChosen, onChoose }: Props) {
   const wording = useWording()
   if (day === null) return <View style={styles.cell} />
+  const state = stateOf(day)
   const date = (
     <Text
       variant={state ? 'row' : 'body'}
@@ -75,15 +78,15 @@ export const DayCell = memo(function DayCell({ day, state, scope, isToday, isCho
 
 const STATES = Object.keys(DAY_LOOKS) as DayState[]
 
-/** Explains the marks that are on the page. Screen readers hear each day's own. */
-export function DayLegend({ states, scope }: { states: (DayState | null)[]; scope: Scope }) {
+type LegendProps = { weeks: (Day | null)[][]; stateOf: StateOf; scope: Scope }
+
+/** Explains the marks that are on the page. */
+export const DayLegend = memo(function DayLegend({ weeks, stateOf, scope }: LegendProps) {
   const wording = useWording()
+  const states = weeks.flat().flatMap((day) => (day === null ? [] : (stateOf(day) ?? [])))
   return (
     <View style={styles.legend} testID="month-legend">
-      {common(
-        STATES,
-        states.filter((state) => state !== null),
-      ).map((state) => (
+      {common(STATES, states).map((state) => (
         <View key={state} style={styles.entry}>
           <Mark state={state} />
           <View style={layout.shrink}>
@@ -93,7 +96,7 @@ export function DayLegend({ states, scope }: { states: (DayState | null)[]; scop
       ))}
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   cell: {

@@ -1,22 +1,20 @@
-import { memo, useCallback, useMemo, useState } from 'react'
+import { memo, useMemo, useState } from 'react'
 import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { IconButton } from '@/components/ui/Button'
-import { Deferred } from '@/components/ui/Deferred'
 import { Icon } from '@/components/ui/Icon'
 import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { MIN_TARGET, colours, space } from '@/constants/theme'
 import { gridPage, mondayOf } from '@/lib/answers/monthGrid'
-import { UPCOMING_DAYS, isUpcoming, stateOn, type Scope } from '@/lib/answers/upcoming'
-import { useAnswer, type Facts } from '@/lib/hooks/useAnswer'
+import { UPCOMING_DAYS, type Scope } from '@/lib/answers/upcoming'
 import { useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import { range } from '@/lib/lists'
 import type { Day } from '@/lib/time/days'
 import { monthsText } from '@/lib/wording/calendar'
 import { dayText } from '@/lib/wording/dates'
-import { DayCell, DayLegend } from './DayCell'
+import { Weeks } from './Weeks'
 
 /** On a shorter screen a month would hide the whole list, so the grid starts as one week. */
 const ROOM_FOR_MONTH = 740
@@ -80,49 +78,10 @@ export const MonthGrid = memo(function MonthGrid({ scope, chosen, onChoose }: Pr
           </Text>
         ))}
       </View>
-      <View style={{ minHeight: weeks.length * MIN_TARGET }}>
-        <Deferred>
-          <Weeks weeks={weeks} scope={scope} chosen={chosen} onChoose={onChoose} />
-        </Deferred>
-      </View>
+      <Weeks weeks={weeks} scope={scope} chosen={chosen} onChoose={onChoose} />
     </View>
   )
 })
-
-function Weeks({ weeks, scope, chosen, onChoose }: Props & { weeks: (Day | null)[][] }) {
-  const today = useToday()
-  const states = useAnswer(
-    useCallback(
-      ({ strikes, trust, now }: Facts) =>
-        weeks.map((week) =>
-          week.map((day) =>
-            day !== null && trust && isUpcoming(day, today) ? stateOn(strikes, scope, trust, day, now) : null,
-          ),
-        ),
-      [weeks, scope, today],
-    ),
-  )
-  return (
-    <>
-      {weeks.map((week, row) => (
-        <View key={row} style={styles.week}>
-          {week.map((day, column) => (
-            <DayCell
-              key={day ?? column}
-              day={day}
-              state={states[row]![column]!}
-              scope={scope}
-              isToday={day === today}
-              isChosen={day === chosen}
-              onChoose={onChoose}
-            />
-          ))}
-        </View>
-      ))}
-      <DayLegend states={states.flat()} scope={scope} />
-    </>
-  )
-}
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
