@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { onceShown } from '@/components/shell/onceShown'
+import { Button } from '@/components/ui/Button'
 import { layout } from '@/components/ui/layout'
 import { Footnote, Note } from '@/components/ui/Note'
 import { TabFrame, Title } from '@/components/ui/Screen'
@@ -18,6 +19,7 @@ import { useToday } from '@/lib/hooks/useLive'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Day } from '@/lib/time/days'
+import { openTripCheck } from '@/lib/tripNavigation'
 
 function UpcomingScreen() {
   const { t } = useWording()
@@ -48,7 +50,15 @@ function UpcomingScreen() {
 
   const header = (
     <View style={layout.cards} onLayout={onHeaderLayout}>
-      <Title>{t('tabs.upcoming')}</Title>
+      <View style={[layout.wrap, styles.heading]}>
+        <Title>{t('tabs.upcoming')}</Title>
+        <Button
+          label={t('trip.check')}
+          icon="trip"
+          onPress={() => openTripCheck(chosen ?? undefined)}
+          testID="upcoming-check-trip"
+        />
+      </View>
       <ScopePicker scope={scope} onChange={setChoice} />
       <DoubtNote />
       {unwatchedIn(scope.shown).map((what) => (
@@ -68,3 +78,5 @@ function UpcomingScreen() {
 }
 
 export default onceShown(UpcomingScreen)
+
+const styles = StyleSheet.create({ heading: { justifyContent: 'space-between' } })

@@ -1,6 +1,6 @@
 import { useCallback } from 'react'
 import { View } from 'react-native'
-import { IconButton } from '@/components/ui/Button'
+import { Button, IconButton } from '@/components/ui/Button'
 import { SectionLabel } from '@/components/ui/Card'
 import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
@@ -9,8 +9,9 @@ import { useAnswer, type Facts } from '@/lib/hooks/useAnswer'
 import { useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Day } from '@/lib/time/days'
+import { openTripCheck } from '@/lib/tripNavigation'
 import { areaText, typesText } from '@/lib/wording/calendar'
-import { dayName } from '@/lib/wording/dates'
+import { dayName, dayText } from '@/lib/wording/dates'
 import { QuietNote } from './QuietNote'
 
 type Props = { day: Day; scope: Scope; onClear(): void }
@@ -38,6 +39,11 @@ export function ChosenDay({ day, scope, onClear }: Props) {
       {state && state !== 'yours' && state !== 'nearby' && (
         <QuietNote quiet={state}>
           <Footnote>{t('upcoming.showing', { what })}</Footnote>
+          <Button
+            label={t('upcoming.checkTripOn', { day: dayText(wording, day, 'short') })}
+            icon="trip"
+            onPress={() => openTripCheck(day)}
+          />
         </QuietNote>
       )}
     </View>

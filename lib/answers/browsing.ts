@@ -25,7 +25,7 @@ const withEveryType = memoByObject((travel: Travel): Travel => ({ ...travel, sec
 /** Why the user's own filters hide a strike. */
 function hiddenBy({ stoppage, miss }: Concern, travel: Travel, day: Day): Miss {
   if (miss === 'delays') return 'indirect'
-  return concernOf(stoppage, withEveryType(travel), day) ? 'otherModes' : 'elsewhere'
+  return concernOf(stoppage, withEveryType(travel), day) ? 'otherType' : 'elsewhere'
 }
 
 /** The hours are those of the place that is shown. Whether it is theirs is asked of the user's real travel. */

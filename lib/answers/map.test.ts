@@ -80,7 +80,7 @@ describe("a region's cards", () => {
     expect(misses({ sectors: ['train', 'bus'] })).toEqual([
       '2 null',
       '1 elsewhere',
-      '3 otherModes',
+      '3 otherType',
       '4 indirect',
     ])
     expect(misses({ followedLineIds: ['rome-a'] })).toContain('1 null')

@@ -38,7 +38,7 @@ describe('the list', () => {
   })
 
   test('one region is shown whole, and without what the user follows elsewhere', () => {
-    const travel = { towns: [{ name: 'Brescia', provinceCode: 'BS' }], followedLineIds: ['rome-a'] }
+    const travel = { towns: [{ name: 'Brescia', provinceCode: '017' }], followedLineIds: ['rome-a'] }
     const strikes = strikesOf(ATAC, {})
     expect(listed(strikes, travel)).toEqual(['1 yours', '2 otherTown'])
     expect(listed(strikes, travel, { area: '03' })).toEqual(['2 otherTown'])
@@ -63,7 +63,7 @@ describe('the list', () => {
   })
 
   test('a type that the user has not ticked can be shown, and is not called theirs', () => {
-    expect(listed(strikesOf(AIR), { sectors: ['train'] }, { modes: ['flight'] })).toEqual(['1 otherModes'])
+    expect(listed(strikesOf(AIR), { sectors: ['train'] }, { modes: ['flight'] })).toEqual(['1 otherType'])
   })
 
   test("under a type chip a general strike gives that type's hours, and stays theirs", () => {

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { Dimensions } from 'react-native'
-import { range } from '@/lib/lists'
 import { launch, press, relaunch, settle } from '../support/app'
 import { calendar, savePreferences, saved } from '../support/device'
 import { AIR, ATAC, FRIDAY, RAIL, at, freshFeedOf } from '../support/notices'
@@ -10,8 +9,10 @@ import { phone } from '../support/phone'
 const MONDAY = at('10:00', FRIDAY - 4)
 const shows = (...texts) => texts.forEach((text) => expect(screen.getByText(text)).toBeOnTheScreen())
 const tap = (testID) => press(screen.getByTestId(testID, { includeHiddenElements: true }))
+// On iOS, Today is mounted beside it.
+const upcoming = () => within(screen.getByTestId('upcoming'))
 const listed = () =>
-  screen
+  upcoming()
     .queryAllByTestId(/^strike-/)
     .map(({ props }) => props.testID.slice(7))
     .sort()
@@ -43,7 +44,7 @@ describe('Upcoming', () => {
     expect(screen.getByTestId('upcoming-places')).toHaveTextContent('LazioBuses')
     expect(listed()).toEqual(['2'])
     shows('Not in your regions.')
-    expect(screen.getByLabelText('Friday 12 March: Strike, not on your travel')).toBeOnTheScreen()
+    expect(upcoming().getByLabelText('Friday 12 March: Strike, not on your travel')).toBeOnTheScreen()
 
     await tap('upcoming-places')
     await press('All regions')
@@ -53,7 +54,7 @@ describe('Upcoming', () => {
 
   test('marks each day, explains the marks, and jumps to a day', async () => {
     await open('/upcoming', freshFeedOf({}, { ...RAIL, first: FRIDAY + 10 }))
-    expect(screen.getByLabelText('Friday 12 March: Your strike')).toBeOnTheScreen()
+    expect(upcoming().getByLabelText('Friday 12 March: Your strike')).toBeOnTheScreen()
     expect(within(screen.getByTestId('month-legend')).getByText('Clear so far')).toBeOnTheScreen()
 
     await tap('day-2027-03-20')
@@ -80,8 +81,8 @@ describe('Upcoming', () => {
   test('honours a link to a day each time, with the user’s own travel', async () => {
     await open('/upcoming?day=2027-03-13', freshFeedOf({}, ATAC))
     expect(screen.getByTestId('chosen-day')).toHaveTextContent(/^Saturday 13 March.*No strike announced/)
-    for (const _ of range(1, 2)) {
-      await tap('day-2027-03-15')
+    for (const other of ['day-2027-03-15', 'day-2027-03-12']) {
+      await tap(other)
       await press(screen.getByLabelText('Ferries'))
       act(() => router.navigate('/'))
       await follow('2027-03-12')
@@ -98,7 +99,7 @@ describe('Upcoming', () => {
 
   test("tags today's ended strikes", async () => {
     await open('/upcoming', freshFeedOf({ text: 'dalle 5 alle 9' }), {}, at('10:00'))
-    expect(within(screen.getByTestId('strike-1')).getByText('Ended')).toBeOnTheScreen()
+    expect(within(upcoming().getByTestId('strike-1')).getByText('Ended')).toBeOnTheScreen()
   })
 
   test('brings more days as the list is scrolled', async () => {
@@ -115,7 +116,10 @@ describe('Map', () => {
   const sheet = () => within(screen.getByTestId('region-sheet'))
 
   test('says which types it leaves out, and can show them', async () => {
-    const feed = freshFeedOf({ ...AIR, area: 'CAGLIARI' }, { company: 'ARST', area: 'SARDEGNA', revoked: true })
+    const feed = freshFeedOf(
+      { ...AIR, area: 'CAGLIARI' },
+      { company: 'ARST', area: 'SARDEGNA', revoked: true },
+    )
     await open('/map', feed, { sectors: ['train', 'metro'] }, at('10:00'))
     expect(screen.getByTestId('map-types')).toHaveTextContent(/^Trains, Metro1 strike of another type/)
 

@@ -5,7 +5,6 @@ export const calendar = {
     showing: 'Angezeigt: {{what}}',
     nationalOnly: 'Nur landesweite Streiks',
     generalOnly: 'Nur Generalstreiks',
-    checkTrip: 'Reise prüfen',
     checkTripOn: 'Reise am {{day}} prüfen',
     fromToday: 'Ab heute',
     notYours: 'Streik, nicht auf Ihren Wegen',

@@ -5,7 +5,6 @@ export const calendar = {
     showing: 'Showing: {{what}}',
     nationalOnly: 'National strikes only',
     generalOnly: 'General strikes only',
-    checkTrip: 'Check a trip',
     checkTripOn: 'Check a trip on {{day}}',
     fromToday: 'From today',
     notYours: 'Strike, not on your travel',

@@ -5,7 +5,6 @@ export const calendar = {
     showing: 'Affichage : {{what}}',
     nationalOnly: 'Grèves nationales seulement',
     generalOnly: 'Grèves générales seulement',
-    checkTrip: 'Vérifier un trajet',
     checkTripOn: 'Vérifier un trajet le {{day}}',
     fromToday: 'Dès aujourd’hui',
     notYours: 'Grève, hors de vos trajets',

@@ -5,7 +5,6 @@ export const calendar = {
     showing: 'Показано: {{what}}',
     nationalOnly: 'Лише національні страйки',
     generalOnly: 'Лише загальні страйки',
-    checkTrip: 'Перевірити поїздку',
     checkTripOn: 'Перевірити поїздку: {{day}}',
     fromToday: 'Від сьогодні',
     notYours: 'Страйк не на ваших маршрутах',
