@@ -1,18 +1,12 @@
 // What Upcoming and Map are showing, in words.
 import { format } from 'date-fns/format'
-import { de } from 'date-fns/locale/de'
-import { enUS } from 'date-fns/locale/en-US'
-import { fr } from 'date-fns/locale/fr'
-import { it } from 'date-fns/locale/it'
-import { uk } from 'date-fns/locale/uk'
 import type { DayState, Scope } from '@/lib/answers/upcoming'
 import { unique } from '@/lib/lists'
 import type { Mode } from '@/lib/strikes/model'
 import { localNoon, type Day } from '@/lib/time/days'
+import { LOCALES } from './dates'
 import { modesText, travelPlaces } from './titles'
 import { capitalised, shortList, type Wording } from './wording'
-
-const LOCALES = { it, en: enUS, fr, de, uk }
 
 /** "March", or "March – April" for a week that is in both. */
 export const monthsText = ({ language }: Wording, days: Day[]): string =>
