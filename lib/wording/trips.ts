@@ -1,15 +1,23 @@
 // Trips and their verdicts in words.
 import { linesWithIds } from '@/constants/metroLines'
 import { operatorWithId } from '@/constants/operators'
-import type { Quiet } from '@/lib/answers/doubt'
+import type { TripAnswer, TripState } from '@/lib/answers/trip'
+import type { Commute } from '@/lib/answers/tripList'
 import { unique } from '@/lib/lists'
+import { dayFrom, formatMinutes, partsOf, type Day, type Instant } from '@/lib/time/days'
+import { romeDay } from '@/lib/time/rome'
+import { isLongDistance } from '@/lib/travel/interests'
 import type { Trip } from '@/lib/travel/model'
-import type { Verdict } from '@/lib/travel/trips'
+import { dayName, dayText } from './dates'
+import { departureText, safeEdgeText } from './departures'
+import { hoursText } from './hours'
 import { townName } from './places'
-import { linesText } from './titles'
-import type { Wording } from './wording'
+import { exceptText, linesText, placeText, strikeName } from './titles'
+import { capitalised, type Wording } from './wording'
 
-const carrierOf = (wording: Wording, { lineId, operatorId, company }: Trip): string =>
+type Carried = Pick<Trip, 'lineId' | 'operatorId' | 'company'>
+
+const carrierOf = (wording: Wording, { lineId, operatorId, company }: Carried): string =>
   linesText(wording, linesWithIds([lineId ?? ''])) ||
   (operatorWithId(operatorId ?? '')?.name ?? company ?? '')
 
@@ -20,4 +28,97 @@ export function tripName(wording: Wording, trip: Trip): string {
   return places ? `${type} ${places}` : carrierOf(wording, trip) || type
 }
 
-export const verdictText = ({ t }: Wording, verdict: Verdict | Quiet): string => t(`verdict.${verdict}`)
+function factsAfter(wording: Wording, date: string, trip: Trip): string {
+  return [
+    trip.time ? `${date}, ${trip.time}` : date,
+    trip.places.length > 0 && carrierOf(wording, trip),
+    trip.mode === 'train' &&
+      wording.t(isLongDistance(trip) ? 'tripField.longDistance' : 'tripField.regional'),
+  ]
+    .filter(Boolean)
+    .join(' · ')
+}
+
+/** "Tomorrow, 18:10 · Trenitalia · Regional" */
+export function tripFacts(wording: Wording, { trip, day }: TripAnswer, today: Day): string {
+  const isOtherYear = day > today + 1 && partsOf(day).year !== partsOf(today).year
+  return factsAfter(wording, dayName(wording, day, today, isOtherYear ? 'full' : 'short'), trip)
+}
+
+export const verdictText = ({ t }: Wording, state: TripState): string => t(`verdict.${state}`)
+
+/** Why it has its verdict, in one sentence. */
+export function tripReason(wording: Wording, answer: TripAnswer, now: Instant): string {
+  const { t } = wording
+  const { state, verdict, quiet, departure, segments, delays, lastNight } = answer
+  if (state === 'past') return t('tripReason.past')
+  if (state === 'eve') return t('caution.trainsOnEve')
+  if (lastNight) return t('caution.lastNight')
+  if (departure !== null && segments.length + delays.length > 0 && state !== 'unsure')
+    return departureText(wording, { ...answer, departure }, now)
+  if (verdict === 'clear') return t(`tripReason.${quiet ?? 'noData'}`)
+  return t(`tripReason.${verdict}`, { hours: hoursText(wording, segments) })
+}
+
+/** What qualifies the reason. */
+export function tripRemarks(wording: Wording, answer: TripAnswer, now: Instant): string[] {
+  const { t } = wording
+  const { state, quiet, exceptions, trainsOnEve, mayBeListed } = answer
+  if (state === 'past') return []
+  const mayWorsen = state !== 'atRisk' && quiet !== null && quiet !== 'clear'
+  const remarks = [
+    exceptText(wording, exceptions),
+    mayBeListed && t('tripReason.lists'),
+    trainsOnEve && t('caution.trainsOnEve'),
+    mayWorsen && t(`tripReason.${quiet}`),
+  ]
+  const reason = tripReason(wording, answer, now)
+  return remarks.flatMap((remark) => (remark && remark !== reason ? remark : []))
+}
+
+/** "Earlier: service is guaranteed until 18:00." */
+export function safeHoursText(
+  wording: Wording,
+  { before, after }: NonNullable<TripAnswer['safe']>,
+): string[] {
+  const { t } = wording
+  const ways = [
+    ...(before ? [t('tripReason.earlier', { safe: safeEdgeText(wording, before, 'before') })] : []),
+    ...(after ? [t('tripReason.later', { safe: safeEdgeText(wording, after, 'after') })] : []),
+  ]
+  return ways.length > 0 ? ways : [t('tripReason.noSafeHours')]
+}
+
+/** A verdict for someone else, who may read it on another day and in another country. */
+export function tripShareText(wording: Wording, answer: TripAnswer, now: Instant): string {
+  const { t } = wording
+  const { trip, day, state, notices } = answer
+  return [
+    tripName(wording, trip),
+    factsAfter(wording, dayText(wording, day, 'full'), trip),
+    `${verdictText(wording, state)}. ${tripReason(wording, answer, now)}`,
+    ...tripRemarks(wording, answer, now),
+    ...notices.map((notice) => `${strikeName(wording, notice)} · ${placeText(wording, notice)}`),
+    t('trip.checkedOn', { app: t('app.name'), date: dayText(wording, romeDay(now), 'full') }),
+  ].join('\n')
+}
+
+const A_SUNDAY = dayFrom(2025, 1, 5)
+
+export const weekdayText = (wording: Wording, weekday: number): string =>
+  capitalised(dayText(wording, A_SUNDAY + weekday, 'weekday'))
+
+export const commuteName = (wording: Wording, { follow: { kind, id } }: Commute): string =>
+  carrierOf(wording, {
+    lineId: kind === 'line' ? id : null,
+    operatorId: kind === 'operator' ? id : null,
+    company: null,
+  })
+
+/** "Mon–Fri · 07:40, 18:10" */
+export function commuteFacts(wording: Wording, { weekdays, out, back }: Commute): string {
+  const names = weekdays.map((weekday) => weekdayText(wording, weekday))
+  const isRun = weekdays.length > 2 && weekdays.every((weekday, at) => weekday === weekdays[0]! + at)
+  const days = isRun ? `${names[0]}–${names.at(-1)}` : names.join(', ')
+  return `${days} · ${unique([out, back]).map(formatMinutes).join(', ')}`
+}

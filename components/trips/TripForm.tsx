@@ -1,0 +1,134 @@
+import { useNavigation } from 'expo-router'
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation'
+import { useMemo, useState } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/components/ui/Button'
+import { layout } from '@/components/ui/layout'
+import { Footnote } from '@/components/ui/Note'
+import { ModalScreen } from '@/components/ui/Screen'
+import { Text } from '@/components/ui/Text'
+import { DoubtNote } from '@/components/widgets/DataNotes'
+import { colours, tones } from '@/constants/theme'
+import {
+  MAX_YEARS_AHEAD,
+  dateProblemOf,
+  problemOf,
+  tripOf,
+  type DraftProblem,
+  type TripDraft,
+} from '@/lib/answers/tripDraft'
+import { MAX_TRIPS } from '@/lib/answers/tripList'
+import { useToday } from '@/lib/hooks/useLive'
+import { useWording } from '@/lib/hooks/useWording'
+import { askPermission } from '@/lib/reminders/actions'
+import { hasRoomFor, saveTrip } from '@/lib/storage/trips'
+import type { Trip } from '@/lib/travel/model'
+import { FormBar } from './FormBar'
+import { TripAdvice } from './TripAdvice'
+import { TripFields } from './TripFields'
+import { TripVerdict, useTripReason } from './TripVerdict'
+import { useTripAnswer } from './useTrips'
+import { VerdictTag } from './VerdictTag'
+
+function Outcome({ trip }: { trip: Trip }) {
+  const answer = useTripAnswer(trip)
+  return (
+    <>
+      <DoubtNote />
+      <TripVerdict answer={answer} />
+      <Footnote>{useWording().t('trip.watched')}</Footnote>
+      <TripAdvice answer={answer} />
+    </>
+  )
+}
+
+/** The reason is in full on the page. */
+function ShortVerdict({ trip }: { trip: Trip }) {
+  const answer = useTripAnswer(trip)
+  return (
+    <View style={layout.stack}>
+      <View style={layout.wrap}>
+        <VerdictTag state={answer.state} testID="trip-bar-verdict" />
+      </View>
+      <Text variant="caption" numberOfLines={3}>
+        {useTripReason(answer)}
+      </Text>
+    </View>
+  )
+}
+
+type Props = {
+  initial: TripDraft
+  /** For a saved trip. A mere check can be left with no question. */
+  onLeave?(): void
+  onSaved?(): void
+}
+
+export function TripForm({ initial, onLeave, onSaved }: Props) {
+  const { t } = useWording()
+  const navigation = useNavigation()
+  const today = useToday()
+  const [draft, setDraft] = useState(initial)
+  const [refusal, setRefusal] = useState<DraftProblem | null>(null)
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null)
+  const trip = useMemo(() => tripOf(draft), [draft])
+  const problem = problemOf(draft, today)
+  const dateProblem = dateProblemOf(draft, today)
+  const message = refusal ?? problem
+  const problemText = (one: DraftProblem) =>
+    t(`tripProblem.${one.kind}`, { query: '', ...one, years: MAX_YEARS_AHEAD, most: MAX_TRIPS })
+
+  const isEdited = Boolean(onLeave) && JSON.stringify(draft) !== JSON.stringify(initial)
+  usePreventRemove(isEdited, ({ data }) => setLeaving(data.action))
+
+  function change(changes: Partial<TripDraft>) {
+    setRefusal(null)
+    setLeaving(null)
+    setDraft((before) => ({ ...before, ...changes }))
+  }
+
+  function save() {
+    const reason = problem ?? (hasRoomFor(trip.id) ? null : { kind: 'full' })
+    setRefusal(reason)
+    if (reason) return
+    void saveTrip(trip).then(askPermission)
+    onSaved?.()
+  }
+
+  return (
+    <View style={layout.screen}>
+      <ModalScreen>
+        <TripFields
+          draft={draft}
+          trip={trip}
+          dateProblem={dateProblem && problemText(dateProblem)}
+          onChange={change}
+        />
+        {onLeave && <Button label={t('action.cancel')} onPress={onLeave} />}
+        {!problem && <Outcome trip={trip} />}
+      </ModalScreen>
+      <FormBar>
+        {leaving ? (
+          <>
+            <Text role="alert">{t('trip.unsaved')}</Text>
+            <Button label={t('trip.keepEditing')} onPress={() => setLeaving(null)} primary />
+            <Button label={t('trip.discard')} onPress={() => navigation.dispatch(leaving)} />
+          </>
+        ) : (
+          <View style={layout.wideRow}>
+            <View style={layout.fill} aria-live="polite">
+              {message ? (
+                <Text colour={refusal ? tones.red.text : colours.muted} role={refusal ? 'alert' : undefined}>
+                  {problemText(message)}
+                </Text>
+              ) : (
+                <ShortVerdict trip={trip} />
+              )}
+            </View>
+            <Button label={t('trip.save')} onPress={save} primary={!problem} testID="trip-save" />
+          </View>
+        )}
+      </FormBar>
+    </View>
+  )
+}

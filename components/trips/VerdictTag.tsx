@@ -1,0 +1,21 @@
+import type { IconName } from '@/components/ui/icons'
+import { Tag } from '@/components/ui/Tag'
+import { DAY_LOOKS } from '@/components/widgets/dayLooks'
+import type { Tone } from '@/constants/theme'
+import type { TripState } from '@/lib/answers/trip'
+import { useWording } from '@/lib/hooks/useWording'
+import { verdictText } from '@/lib/wording/trips'
+
+const LOOKS: Record<TripState, { tone: Tone; icon: IconName }> = {
+  ...DAY_LOOKS,
+  atRisk: { tone: 'red', icon: 'warning' },
+  guaranteed: { tone: 'amber', icon: 'guaranteed' },
+  usual: { tone: 'amber', icon: 'guaranteed' },
+  delays: { tone: 'amber', icon: 'info' },
+  eve: { tone: 'amber', icon: 'warning' },
+  past: { tone: 'grey', icon: 'finish' },
+}
+
+export function VerdictTag({ state, ...props }: { state: TripState; solid?: boolean; testID?: string }) {
+  return <Tag label={verdictText(useWording(), state)} {...LOOKS[state]} {...props} />
+}

@@ -1,0 +1,71 @@
+// Saved trips and commutes in order. No verdict is worked out here, so a long list costs little.
+import { groupBy } from '@/lib/lists'
+import { parseDay, parseMinutes, type Day } from '@/lib/time/days'
+import { followInterest, followsOf, type Follow } from '@/lib/travel/follows'
+import type { Travel, Trip } from '@/lib/travel/model'
+import { weekdayOf } from '@/lib/travel/tripDays'
+
+/** Commutes are few, being one for each line or operator, and are never refused. */
+export const MAX_TRIPS = 500
+const DAYS_KEPT = 7
+
+export const isKept = ({ date }: Trip, today: Day): boolean =>
+  date === null || today <= parseDay(date) + DAYS_KEPT
+
+/** Its date, or the next of its weekdays. */
+export const nextDayOfTrip = ({ date, weekdays }: Trip, today: Day): Day =>
+  date === null
+    ? today + Math.min(7, ...weekdays.map((weekday) => (weekday - weekdayOf(today) + 7) % 7))
+    : parseDay(date)
+
+/** The line or operator of which a trip is a commute's leg. */
+export function followOfLeg(trip: Trip, travel: Travel): Follow | null {
+  const { date, time, places, lineId, operatorId } = trip
+  if (date !== null || time === null || places.length > 0) return null
+  const follow: Follow = lineId ? { kind: 'line', id: lineId } : { kind: 'operator', id: operatorId ?? '' }
+  return followInterest(follow, travel) ? follow : null
+}
+
+export const isSameFollow = (a: Follow | null, b: Follow): boolean => a?.kind === b.kind && a.id === b.id
+
+/** Times are minutes past midnight in Italy. The weekdays are those of the way out. */
+export type CommuteTimes = { weekdays: number[]; out: number; back: number }
+
+export type Commute = CommuteTimes & { follow: Follow; isFollowed: boolean }
+
+export function commutesOf(travel: Travel): Commute[] {
+  const legs = travel.trips.flatMap((trip) => {
+    const follow = followOfLeg(trip, travel)
+    return follow ? { follow, weekdays: trip.weekdays, minutes: parseMinutes(trip.time!) } : []
+  })
+  return groupBy(legs, ({ follow }) => `${follow.kind}/${follow.id}`).map(([out, back = out]) => ({
+    follow: out.follow,
+    isFollowed: followsOf(travel).some((one) => isSameFollow(one, out.follow)),
+    weekdays: out.weekdays,
+    out: out.minutes,
+    back: back.minutes,
+  }))
+}
+
+/** After a night shift, the way back is on the next day. */
+export const returnsNextDay = ({ out, back }: CommuteTimes): boolean => back < out
+
+export type TripList = {
+  /** Today's included, the nearest first. */
+  coming: Trip[]
+  /** The latest first. */
+  past: Trip[]
+  commutes: Commute[]
+}
+
+export function tripListOf(travel: Travel, today: Day): TripList {
+  const ordered = travel.trips
+    .filter((trip) => isKept(trip, today) && !followOfLeg(trip, travel))
+    .map((trip) => ({ trip, day: nextDayOfTrip(trip, today), minutes: parseMinutes(trip.time ?? '00:00') }))
+    .sort((a, b) => a.day - b.day || a.minutes - b.minutes)
+  return {
+    coming: ordered.flatMap(({ trip, day }) => (day >= today ? trip : [])),
+    past: ordered.flatMap(({ trip, day }) => (day < today ? trip : [])).reverse(),
+    commutes: commutesOf(travel),
+  }
+}
