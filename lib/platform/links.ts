@@ -13,5 +13,3 @@ export function openNotice({ id }: { id: string; noticeUrl: string }): void {
 export function openSystemSettings(): void {
   Linking.openSettings().catch(() => {})
 }
-
-export const openWebsite = leaveForPage

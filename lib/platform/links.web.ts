@@ -8,5 +8,3 @@ export function openNotice({ noticeUrl }: { noticeUrl: string }): void {
 
 /** A browser has no system settings, and its reminders need no permission. */
 export function openSystemSettings(): void {}
-
-export const openWebsite = leaveForPage
