@@ -11,7 +11,7 @@ const STORE = ['zod', 'zustand/vanilla']
 const LAYERS = [
   { paths: ['constants', 'lib/lists', 'lib/memo', 'lib/serial', 'lib/time'], packages: ['date-fns-tz'] },
   { paths: ['lib/strikes'], packages: ZOD },
-  { paths: ['lib/notices'], packages: [...ZOD, 'fastest-levenshtein'] },
+  { paths: ['lib/notices'], packages: ZOD },
   { paths: ['lib/travel'], packages: [...ZOD, 'fastest-levenshtein'] },
   { paths: ['lib/answers'], packages: [] },
   { paths: ['lib/wording'], packages: ['date-fns', 'i18next'] },

@@ -30,7 +30,7 @@ function StoppageDetail({ noticeId }: { noticeId: string }) {
       <Deferred>
         {answer.advice && <WhatToDo {...answer.advice} />}
         <StrikeChoices answer={answer} />
-        <ReminderControls strike={answer.notice} />
+        <ReminderControls stoppage={stoppage} />
         <StrikeSharing answer={answer} />
         <StrikeFacts answer={answer} stoppage={stoppage} />
         <StrikeSources stoppage={stoppage} />

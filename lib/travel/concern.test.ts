@@ -135,7 +135,19 @@ test.each([
     'yours',
   ],
   ['the region’s own railway excluded', NO_TRENORD, { followedOperatorIds: ['trenord'] }, 'excluded'],
-  ['the same in another region', NO_TRENORD, ROME, 'yours'],
+  [
+    'an operator excluded under its city’s name',
+    { ...ALL_LOCAL, text: '24 ore, esclusa FSE Bari' },
+    { sectors: [], followedOperatorIds: ['fse'] },
+    'hidden',
+  ],
+  [
+    'a national operator excluded elsewhere',
+    { ...RAIL, company: 'RFI', text: '24 ore, esclusa Italo in Campania' },
+    { sectors: [], followedOperatorIds: ['italo'] },
+    'yours',
+  ],
+  ['another region’s railway excluded', NO_TRENORD, ROME, 'yours'],
 
   ['a mainland port, from its island', FERRY, { regionCodes: ['20'] }, 'port'],
   ['the same with ferries unticked', FERRY, { regionCodes: ['20'], sectors: ['bus'] }, 'hidden'],

@@ -35,6 +35,12 @@ export function holdsSpot(places: Places, spot: Spot | null): boolean {
   return holdsProvince(places, spot.provinceCode) && (isWhole || isNamed)
 }
 
+const isOneNetwork = ({ regionCodes, byDistrict, modes, usualWindows }: Operator) =>
+  regionCodes.length > 0 &&
+  !byDistrict &&
+  modes[0] !== 'ferry' &&
+  !usualWindows.some(({ provinceCodes }) => provinceCodes)
+
 const isFor = ({ modes }: Target, mode: Mode) => modes.length === 0 || modes.includes(mode)
 
 const allAmong = (items: (string | null)[], list: string[]) =>
@@ -58,9 +64,9 @@ export function frees(
         soleOperators(interest, mode, spot).map(({ id }) => id),
         operatorIds,
       ))
-  // The place in "FSE Bari" tells which company is meant, unless that strikes district by district.
+  // The place in "FSE Bari" only tells which company is meant.
   const isWholeCompany =
-    operatorIds.length > 0 && !operatorsWithIds(operatorIds).some(({ byDistrict }) => byDistrict)
+    operatorIds.length > 0 && !exclusion.townNames && operatorsWithIds(operatorIds).every(isOneNetwork)
   return (
     isFor(exclusion, mode) &&
     isCompany &&
