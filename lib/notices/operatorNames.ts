@@ -1,4 +1,4 @@
-import { LAND_OPERATORS, OPERATORS, type Operator } from '@/constants/operators'
+import { OPERATORS, type Operator } from '@/constants/operators'
 import { intersects, unique } from '@/lib/lists'
 import { lazily } from '@/lib/memo'
 import { holdsProvince, type Codes } from '@/lib/strikes/area'
@@ -9,9 +9,9 @@ import { longestPhrase, noPhrases, phraseNode } from './phrases'
 /** An operator that a name may stand for. */
 export type Candidate = { operator: Operator; shared: boolean }
 
-function namesOf(operators: Operator[]): Map<string, Candidate[]> {
+function candidatesByName(): Map<string, Candidate[]> {
   const names = new Map<string, Candidate[]>()
-  for (const operator of operators) {
+  for (const operator of OPERATORS) {
     const { matchNames, sharedNames = [], lookalikes = [] } = operator
     for (const name of [...matchNames, ...sharedNames]) {
       names.set(name, [...(names.get(name) ?? []), { operator, shared: sharedNames.includes(name) }])
@@ -20,9 +20,6 @@ function namesOf(operators: Operator[]): Map<string, Candidate[]> {
   }
   return names
 }
-
-/** The names to look for in running text. Those of the air and the sea (SEA, SAVE, CIN) are too like words. */
-export const operatorNames = lazily(() => namesOf(LAND_OPERATORS))
 
 function worksIn({ operator, shared }: Candidate, area: Codes): boolean {
   if (area.regionCodes.length === 0) return !shared
@@ -42,7 +39,7 @@ export type FoundName = Name & { start: number; end: number }
 
 const namePhrases = lazily(() => {
   const phrases = noPhrases<Name>()
-  for (const [name, candidates] of namesOf(OPERATORS)) {
+  for (const [name, candidates] of candidatesByName()) {
     phraseNode(phrases, nameWords(name)).value = { candidates, joined: JOINED_NAME.test(name) }
   }
   return phrases
