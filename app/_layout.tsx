@@ -41,6 +41,9 @@ function Screens() {
       <Stack.Screen name="notice/[id]" options={modal(t('notice.title'))} />
       <Stack.Screen name="line/[id]" options={modal(t('tabs.metro'))} />
       <Stack.Screen name="operator/[id]" options={modal(t('line.operator'))} />
+      <Stack.Screen name="trip/new" options={modal(t('trip.check'))} />
+      <Stack.Screen name="trip/[id]" options={modal(t('trip.title'))} />
+      <Stack.Screen name="trips" options={modal(t('trip.list'))} />
       <Stack.Screen name="filters" options={modal(t('filters.title'))} />
       <Stack.Screen name="+not-found" options={modal(t('app.name'))} />
     </Stack>

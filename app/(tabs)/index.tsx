@@ -1,4 +1,5 @@
 import { FlatList, View } from 'react-native'
+import { NextTrips } from '@/components/trips/NextTrips'
 import { SectionLabel } from '@/components/ui/Card'
 import { Deferred } from '@/components/ui/Deferred'
 import { layout } from '@/components/ui/layout'
@@ -37,11 +38,12 @@ export default function TodayScreen() {
       {answer && answer.cards.length > 0 && <SectionLabel>{t('today.strikes')}</SectionLabel>}
     </View>
   )
-  const footer = answer && (
+  const footer = (
     <Deferred>
       <View style={layout.cards}>
-        <WeekStrip week={answer.week} />
-        <Invitations />
+        {answer && <WeekStrip week={answer.week} />}
+        <NextTrips />
+        {answer && <Invitations />}
       </View>
     </Deferred>
   )

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { NotFound } from '@/components/detail/NotFound'
 import { OperatorLink } from '@/components/detail/OperatorLink'
 import { DayTimeline } from '@/components/timeline/DayTimeline'
+import { CommuteTimes } from '@/components/trips/CommuteTimes'
 import { Card, CardBody, SectionLabel } from '@/components/ui/Card'
 import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
@@ -110,6 +111,7 @@ export function FollowScreen(follow: Follow) {
         />
         <StatusNow card={card} />
       </Card>
+      <CommuteTimes follow={follow} />
       <UsualWindows windows={usualWindowsOf(interest)} mainline={Boolean(operator.mainline)} />
       <SectionLabel>{t('line.strikes')}</SectionLabel>
       <ComingStrikes card={card} />

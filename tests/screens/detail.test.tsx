@@ -82,7 +82,7 @@ describe('a strike', () => {
   })
 
   test('says what it did not understand, and does not call that unaffected', async () => {
-    await open(freshFeedOf({ text: 'dalle 9 alle 13, escluse le vetture già in esercizio' }))
+    await open(freshFeedOf({ text: 'dalle 9 alle 13, escluse le navette dello stadio' }))
     shows(/^Part of the notice was not understood/, '09:00–13:00 service at risk')
     expect(screen.queryByText('Not affected')).toBeNull()
   })
