@@ -11,7 +11,7 @@ import { ScopePicker } from '@/components/upcoming/ScopePicker'
 import { UpcomingList } from '@/components/upcoming/UpcomingList'
 import { useJump } from '@/components/upcoming/useJump'
 import { useLinkedDay } from '@/components/upcoming/useLinkedDay'
-import { DoubtNote, ItalianTimeNote } from '@/components/widgets/DataNotes'
+import { DoubtNote, ItalianTimeNote, OfflineBadge } from '@/components/widgets/DataNotes'
 import { unwatchedIn } from '@/lib/answers/days'
 import { OWN_TRAVEL, UPCOMING_DAYS, isUpcoming, scopeOf } from '@/lib/answers/upcoming'
 import { useTrust } from '@/lib/hooks/useFeed'
@@ -52,6 +52,7 @@ function UpcomingScreen() {
     <View style={layout.cards} onLayout={onHeaderLayout}>
       <View style={[layout.wrap, styles.heading]}>
         <Title>{t('tabs.upcoming')}</Title>
+        <OfflineBadge />
         <Button
           label={t('trip.check')}
           icon="trip"

@@ -2,6 +2,7 @@ import { View } from 'react-native'
 import { Chip } from '@/components/ui/Chip'
 import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
+import { OfflineBadge } from '@/components/widgets/DataNotes'
 import { colours } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
 import { MODES, type Mode } from '@/lib/strikes/model'
@@ -16,7 +17,12 @@ export function MapTypes({ own, showsAll, hidden, onShowAll }: Props) {
   return (
     <View style={layout.wideRow} testID="map-types">
       <View style={layout.fill}>
-        <Text variant="row">{typesText(wording, showsAll ? MODES : own)}</Text>
+        <View style={layout.wrap}>
+          <Text variant="row" style={layout.shrink}>
+            {typesText(wording, showsAll ? MODES : own)}
+          </Text>
+          <OfflineBadge />
+        </View>
         {hidden > 0 && (
           <Text variant="caption" colour={colours.accent}>
             {t('map.hidden', { count: hidden })}

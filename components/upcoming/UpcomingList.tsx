@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement, type Ref } from 'react'
+import { useCallback, useDeferredValue, useState, type ReactElement, type Ref } from 'react'
 import { FlatList, View } from 'react-native'
 import { SectionLabel } from '@/components/ui/Card'
 import { EmptyState } from '@/components/ui/EmptyState'
@@ -8,7 +8,7 @@ import { useContentStyle, usePullToRefresh } from '@/components/ui/Screen'
 import { NoData } from '@/components/widgets/DataNotes'
 import { StrikeRow } from '@/components/widgets/StrikeRow'
 import type { StrikeCard } from '@/lib/answers/cards'
-import { upcomingPage, type Scope } from '@/lib/answers/upcoming'
+import { mayLackStrikes, upcomingPage, type Scope } from '@/lib/answers/upcoming'
 import { useAnswer, type Facts } from '@/lib/hooks/useAnswer'
 import { useTrust } from '@/lib/hooks/useFeed'
 import { useToday } from '@/lib/hooks/useLive'
@@ -33,15 +33,21 @@ export function UpcomingList({ scope, chosen, header, ref }: Props) {
   const today = useToday()
   const first = chosen ?? today
   const [paging, setPaging] = useState({ first, area: scope.area, wanted: CARDS_PER_PAGE })
-  const wanted = paging.first === first && paging.area === scope.area ? paging.wanted : CARDS_PER_PAGE
+  // The first cards come just after the header, so that opening the tab is two short tasks.
+  const isReady = useDeferredValue(true, false)
+  const isSameList = paging.first === first && paging.area === scope.area
+  const wanted = !isReady ? 0 : isSameList ? paging.wanted : CARDS_PER_PAGE
   const { cards, hasMore } = useAnswer(
     useCallback(
       ({ strikes, now }: Facts) => upcomingPage(strikes, scope, first, wanted, now),
       [scope, first, wanted],
     ),
   )
-  const empty = chosen === null && (
-    <EmptyState icon="calendar" text={t(trust?.doubt ? 'upcoming.emptyUnsure' : 'upcoming.empty')} />
+  const empty = chosen === null && !hasMore && (
+    <EmptyState
+      icon="calendar"
+      text={t(trust && mayLackStrikes(trust, today) ? 'upcoming.emptyUnsure' : 'upcoming.empty')}
+    />
   )
   return (
     <FlatList

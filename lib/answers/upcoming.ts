@@ -1,6 +1,6 @@
 // Strikes by day, for Upcoming.
 import { REGION_CODES, type RegionCode } from '@/constants/regions'
-import { groupBy } from '@/lib/lists'
+import { groupBy, range } from '@/lib/lists'
 import type { Mode, Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
@@ -10,11 +10,15 @@ import { isScheduled } from '@/lib/travel/stoppages'
 import { browsedCard, byStanding, isGeneral, ofTypes } from './browsing'
 import type { StrikeCard } from './cards'
 import { markOf, type DayMark } from './days'
-import type { Trust } from './doubt'
+import { doubtOn, type Trust } from './doubt'
 
 export const UPCOMING_DAYS = 60
 
 export const isUpcoming = (day: Day, today: Day): boolean => today <= day && day <= today + UPCOMING_DAYS
+
+/** Whether an empty list may only mean that strikes are missing. */
+export const mayLackStrikes = (trust: Trust, today: Day): boolean =>
+  range(today, today + UPCOMING_DAYS).some((day) => doubtOn(trust, day))
 
 export type Area = 'mine' | 'all' | RegionCode
 

@@ -4,7 +4,7 @@ import { Dimensions } from 'react-native'
 import { launch, press, relaunch, settle } from '../support/app'
 import { calendar, savePreferences, saved } from '../support/device'
 import { AIR, ATAC, FRIDAY, RAIL, at, freshFeedOf } from '../support/notices'
-import { phone } from '../support/phone'
+import { phone, setOnline } from '../support/phone'
 
 const MONDAY = at('10:00', FRIDAY - 4)
 const shows = (...texts) => texts.forEach((text) => expect(screen.getByText(text)).toBeOnTheScreen())
@@ -102,6 +102,12 @@ describe('Upcoming', () => {
     expect(within(upcoming().getByTestId('strike-1')).getByText('Ended')).toBeOnTheScreen()
   })
 
+  test('opens the trip check on the chosen day', async () => {
+    await open('/upcoming?day=2027-03-20', freshFeedOf({}))
+    await tap('upcoming-check-trip')
+    expect(screen).toHavePathnameWithParams('/trip/new?date=2027-03-20')
+  })
+
   test('brings more days as the list is scrolled', async () => {
     await open('/upcoming', freshFeedOf({ last: FRIDAY + 19 }))
     const length = () => screen.getByTestId('upcoming').props.data.length
@@ -142,4 +148,12 @@ describe('Map', () => {
     await press(screen.getByLabelText('Sardinia, Not known'))
     expect(sheet().getByText('This day is not known: strikes may be missing.')).toBeOnTheScreen()
   })
+})
+
+test.each(['upcoming', 'map'])('%s shows the offline badge', async (tab) => {
+  await open(`/${tab}`, freshFeedOf({}))
+  const badge = () => within(screen.getByTestId(tab)).queryByText('Offline')
+  expect(badge()).toBeNull()
+  await act(async () => setOnline(false))
+  expect(badge()).toBeOnTheScreen()
 })
