@@ -96,7 +96,8 @@ export function tripShareText(wording: Wording, answer: TripAnswer, now: Instant
   return [
     tripName(wording, trip),
     factsAfter(wording, dayText(wording, day, 'full'), trip),
-    `${verdictText(wording, state)}. ${tripReason(wording, answer, now)}`,
+    verdictText(wording, state),
+    tripReason(wording, answer, now),
     ...tripRemarks(wording, answer, now),
     ...notices.map((notice) => `${strikeName(wording, notice)} · ${placeText(wording, notice)}`),
     t('trip.checkedOn', { app: t('app.name'), date: dayText(wording, romeDay(now), 'full') }),
