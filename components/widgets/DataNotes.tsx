@@ -8,9 +8,10 @@ import { Footnote, Note } from '@/components/ui/Note'
 import { Skeleton } from '@/components/ui/Skeleton'
 import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
+import { doubtOn } from '@/lib/answers/doubt'
 import { deviceZone } from '@/lib/clock'
 import { useFeed, useIsOffline, useIsSyncing, useTrust } from '@/lib/hooks/useFeed'
-import { useLive } from '@/lib/hooks/useLive'
+import { useLive, useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import { remindersStore } from '@/lib/reminders/store'
 import { preferencesStore } from '@/lib/storage/preferences'
@@ -43,7 +44,9 @@ export function NoData() {
 
 export function DoubtNote() {
   const { t } = useWording()
-  const doubt = useTrust()?.doubt
+  const trust = useTrust()
+  const today = useToday()
+  const doubt = trust && doubtOn(trust, today)
   return doubt ? <Note text={t(`doubt.${doubt}`)} /> : null
 }
 

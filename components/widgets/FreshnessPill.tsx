@@ -4,9 +4,10 @@ import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { HAIRLINE, colours, radius, space, tones } from '@/constants/theme'
+import { doubtOn } from '@/lib/answers/doubt'
 import { deviceZone } from '@/lib/clock'
 import { useFeed, useIsSyncing, useTrust } from '@/lib/hooks/useFeed'
-import { useLive } from '@/lib/hooks/useLive'
+import { useLive, useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import { refresh } from '@/lib/refresh/refresh'
 import { formatMinutes } from '@/lib/time/days'
@@ -17,7 +18,9 @@ export function FreshnessPill() {
   const wording = useWording()
   const { t } = wording
   const sync = useFeed()?.sync
-  const doubt = useTrust()?.doubt
+  const trust = useTrust()
+  const italianDay = useToday()
+  const doubt = trust && doubtOn(trust, italianDay)
   const isSyncing = useIsSyncing()
   const today = useLive(deviceZone.dayAt)
   if (!sync?.lastSuccessAt) return null

@@ -1,12 +1,9 @@
-import { skipToken, useIsFetching, useQuery } from '@tanstack/react-query'
-import { useCallback } from 'react'
-import { useStore } from 'zustand'
-import type { Trust } from '@/lib/answers/doubt'
+import { onlineManager, skipToken, useIsFetching, useQuery } from '@tanstack/react-query'
+import { useCallback, useSyncExternalStore } from 'react'
+import { trustOf, type Trust } from '@/lib/answers/doubt'
 import type { Strike } from '@/lib/strikes/model'
-import { offlineStore } from '@/lib/sync/connection'
 import { FEED_KEY, queryClient } from '@/lib/sync/feedCache'
-import { freshnessOf, type Freshness } from '@/lib/sync/freshness'
-import type { SavedFeed } from '@/lib/sync/savedFeed'
+import type { SavedFeed } from '@/lib/sync/feedFormat'
 import { useLive } from './useLive'
 
 /** Screens only watch the feed. Fetching and saving it belong to lib/sync. */
@@ -24,12 +21,19 @@ export const useStrikes = (): Strike[] => useFeedPart(strikesOf) ?? NO_STRIKES
 
 export const useIsSyncing = (): boolean => useIsFetching({ queryKey: FEED_KEY }, queryClient) > 0
 
-export const useIsOffline = (): boolean => useStore(offlineStore)
+const watchNetwork = (listener: () => void) => onlineManager.subscribe(listener)
+
+export const useIsOffline = (): boolean => useSyncExternalStore(watchNetwork, () => !onlineManager.isOnline())
 
 /** Null until there is any data. */
-export function useFreshness(): Freshness | null {
+export function useTrust(): Trust | null {
   const feed = useFeed()
-  return useLive(useCallback((now) => (feed ? freshnessOf(feed, now) : null), [feed]))
+  const file = feed?.snapshot
+  const checkedAt = feed?.sync.lastSuccessAt
+  return useLive(
+    useCallback(
+      (now) => (file && checkedAt ? trustOf(file, Date.parse(checkedAt), now) : null),
+      [file, checkedAt],
+    ),
+  )
 }
-
-export const useTrust: () => Trust | null = useFreshness

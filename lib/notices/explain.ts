@@ -72,8 +72,7 @@ function serviceLines(service: Service): string[] {
   ]
 }
 
-export const rowWithId = (file: string, id: string) =>
-  readRows(file.replace(/^\uFEFF/, ''), { from: -Infinity, to: Infinity }).rows.find((row) => row.id === id)
+export const rowWithId = (file: string, id: string) => readRows(file.replace(/^\uFEFF/, '')).notices.get(id)
 
 /** What each rule made of one notice of a feed, which words were left unread, and the result. */
 export function explainNotice(file: string, id: string): string {

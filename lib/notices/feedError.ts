@@ -2,6 +2,7 @@ const FEED_FAULTS = {
   empty: 'the file is empty',
   tooLarge: 'the file is over 32 MB',
   notJson: 'the file is not JSON',
+  changedShape: 'the shape of the file has changed',
   invalidRows: 'more than 5% of the rows are invalid',
   invalidRecords: 'a record is not a valid strike',
 }

@@ -1,40 +1,38 @@
-// The provider's JSON Lines, down to the last row of each passenger notice in a range of days.
-import * as z from 'zod'
+// The provider's JSON Lines, down to the last row of each notice. Every row is checked, however old.
 import { memoByKey } from '@/lib/memo'
 import { parseDay, type Day } from '@/lib/time/days'
 import { FeedError } from './feedError'
 import { noticeNumber } from './links'
+import { checkShape, isFilled, type Fields } from './shape'
 import { mayConcernPassengers } from './trade'
 
 const MAX_INVALID_SHARE = 0.05
 /** Far more than 32 MB of real rows, and a bound on the work for a file of tiny lines. */
 const MAX_LINES = 500_000
 
-const rowSchema = z.object({
-  settore: z.string(),
-  azienda: z.string(),
-  sindacato: z.string().nullish(),
-  ambito_geografico: z.string(),
-  modalita: z.string().nullish(),
-  dettagli_link: z.string(),
-  revocato: z.union([z.boolean(), z.stringbool()]),
-})
-
-/** The id is a number wherever it can be, since sets of numbers are much faster. */
-type Header = { id: string | number; first: Day; last: Day }
-export type Row = z.infer<typeof rowSchema> & { id: string; first: Day; last: Day }
-export type DayRange = { from: Day; to: Day }
-
-export type Rows = {
-  rows: Row[]
-  skipped: number
-  /** The first day of the latest notice of any trade, up to the end of the range. */
-  lastNoticeDay: Day | null
-  /** The first day of the earliest notice after the range. */
-  nextUnreadDay: Day | null
+export type Row = {
+  id: string
+  first: Day
+  last: Day
+  settore: string
+  azienda: string
+  sindacato?: string | null
+  ambito_geografico: string
+  modalita?: string | null
+  dettagli_link: string
+  revocato: boolean
 }
 
-type Fields = Record<string, unknown>
+/** What can still be told of an invalid row that may be a passenger strike. */
+export type UnreadRow = { id: string; days: { first: Day; last: Day } | null }
+
+export type Rows = {
+  /** The last valid row of each notice, of every trade. */
+  notices: Map<string, Row>
+  unread: UnreadRow[]
+  /** The line and field of each invalid row. */
+  faults: string[]
+}
 
 function parseLine(line: string, lineNumber: number): Fields {
   let value: unknown
@@ -43,10 +41,11 @@ function parseLine(line: string, lineNumber: number): Fields {
   } catch {
     throw new FeedError('notJson', `line ${lineNumber}`)
   }
-  if (typeof value !== 'object' || value === null) return {}
-  if ('dettagli_link' in value && 'data_dal_iso' in value) return value
-  return Object.fromEntries(Object.entries(value).map(([key, field]) => [key.trim().toLowerCase(), field]))
+  return typeof value === 'object' && value !== null ? (value as Fields) : {}
 }
+
+const withPlainKeys = (fields: Fields): Fields =>
+  Object.fromEntries(Object.entries(fields).map(([key, field]) => [key.trim().toLowerCase(), field]))
 
 const dayIn = memoByKey((field: unknown): Day =>
   typeof field === 'string'
@@ -59,86 +58,70 @@ const dayIn = memoByKey((field: unknown): Day =>
     : NaN,
 )
 
-function headerOf(fields: Fields): Header {
-  const id = typeof fields.dettagli_link === 'string' ? noticeNumber(fields.dettagli_link) : ''
-  return {
-    id: String(+id) === id ? +id : id,
-    first: dayIn(fields.data_dal_iso),
-    last: dayIn(fields.data_al_iso),
-  }
+const idIn = ({ dettagli_link: link }: Fields) => (typeof link === 'string' ? noticeNumber(link) : '')
+
+function flagIn(field: unknown): boolean | undefined {
+  if (typeof field === 'boolean') return field
+  const word = String(field).trim()
+  if (/^(?:true|1|yes|s[iì])$/i.test(word)) return true
+  return /^(?:false|0|no)$/i.test(word) ? false : undefined
 }
 
-const [OPEN_BRACE, CLOSE_BRACE, QUOTE, RETURN] = [0x7b, 0x7d, 0x22, 0x0d]
+const isOptionalText = (field: unknown) => typeof field === 'string' || field === null || field === undefined
 
-/** The day of the `"key": "YYYY-MM-DD"` pair that comes after `from`, or NaN. */
-function dayAfter(line: string, key: string, from: number): Day {
-  const at = line.indexOf(key, from) + key.length
-  const start = at + (line.charCodeAt(at) === QUOTE ? 1 : 2)
-  return at > from ? parseDay(line.slice(start, start + 10)) : NaN
+/** The row, or the name of the field that spoils it. A schema would cost several times the parse. */
+function toRow(fields: Fields): Row | string {
+  const id = idIn(fields)
+  const first = dayIn(fields.data_dal_iso)
+  const last = dayIn(fields.data_al_iso)
+  const revocato = flagIn(fields.revocato)
+  if (id === '') return 'dettagli_link'
+  if (!(first <= last)) return 'data_dal_iso or data_al_iso'
+  if (revocato === undefined) return 'revocato'
+  if (!isFilled(fields.settore)) return 'settore'
+  if (typeof fields.azienda !== 'string') return 'azienda'
+  if (typeof fields.ambito_geografico !== 'string') return 'ambito_geografico'
+  if (!isOptionalText(fields.modalita)) return 'modalita'
+  if (!isOptionalText(fields.sindacato)) return 'sindacato'
+  return Object.assign(fields, { id, first, last, revocato }) as Row
 }
 
-/**
- * Nine rows in ten ended long ago, and need only their link and dates, which are found without parsing them.
- * Any other line gives null and is parsed whole: one that is cut off, joined to another or laid out differently too.
- */
-function skim(line: string, range: DayRange): Header | null {
-  const link = line.indexOf('_link":')
-  if (link < 0) return null
-  const linkEnd = line.indexOf('",', link)
-  const last = dayAfter(line, '_al_iso":', linkEnd)
-  const first = last < range.from ? last : dayAfter(line, '_dal_iso":', linkEnd)
-  if (!(last < range.from || (first > range.to && first <= last))) return null
-  const end = line.length - (line.charCodeAt(line.length - 1) === RETURN ? 2 : 1)
-  if (line.charCodeAt(0) !== OPEN_BRACE || line.charCodeAt(end) !== CLOSE_BRACE || line.includes('{', 1))
-    return null
-  const id = +line.slice(line.lastIndexOf('/', linkEnd) + 1, linkEnd)
-  return id > 0 ? { id, first, last } : null
+function toUnread(fields: Fields): UnreadRow | null {
+  if (isFilled(fields.settore) && !mayConcernPassengers(fields.settore)) return null
+  const days = [fields.data_dal_iso, fields.data_al_iso, fields.data_iso, fields.data_sort]
+    .map(dayIn)
+    .filter(Number.isFinite)
+  const mayBeOn = days.length > 0 && flagIn(fields.revocato) !== true
+  return { id: idIn(fields), days: mayBeOn ? { first: Math.min(...days), last: Math.max(...days) } : null }
 }
 
-export function readRows(text: string, range: DayRange): Rows {
+/** Throws a FeedError for a file that is refused whole. */
+export function readRows(text: string): Rows {
   const lines = text.split('\n', MAX_LINES + 1)
   if (lines.length > MAX_LINES) throw new FeedError('invalidRows', `over ${MAX_LINES} lines`)
-  const settled = new Set<Header['id']>()
-  const rows: Row[] = []
-  const invalidLines: number[] = []
-  let count = 0
-  let lastNoticeDay = -Infinity
-  let nextUnreadDay = Infinity
+  const all: Fields[] = []
+  const notices = new Map<string, Row>()
+  const unread = new Map<string, UnreadRow>()
+  const faults: string[] = []
 
-  /** Null for an invalid row. A passenger notice in the range is added to `rows`. */
-  function readWhole(line: string, lineNumber: number): Header | null {
-    const fields = parseLine(line, lineNumber)
-    const header = headerOf(fields)
-    const { id, first, last } = header
-    if (id === '' || !(first <= last)) return null
-    const isOtherTrade = typeof fields.settore === 'string' && !mayConcernPassengers(fields.settore)
-    if (isOtherTrade || last < range.from || first > range.to || settled.has(id)) return header
-    const { data } = rowSchema.safeParse(fields)
-    if (data) rows.push(Object.assign(data, { id: String(id), first, last }))
-    return data ? header : null
-  }
-
-  // Backwards, so that the first valid row met for a notice is the one that wins.
-  for (let index = lines.length - 1; index >= 0; index--) {
-    const line = lines[index]!
-    const skimmed = skim(line, range)
-    if (!skimmed && line.trim() === '') continue
-    count++
-    const header = skimmed ?? readWhole(line, index + 1)
-    if (!header) {
-      invalidLines.push(index + 1)
-      continue
+  lines.forEach((line, index) => {
+    if (!isFilled(line)) return
+    let fields = parseLine(line, index + 1)
+    let row = 'modalita' in fields ? toRow(fields) : 'modalita'
+    if (typeof row === 'string') row = toRow((fields = withPlainKeys(fields)))
+    all.push(fields)
+    if (typeof row !== 'string') {
+      notices.set(row.id, row)
+      if (unread.size > 0) unread.delete(row.id)
+      return
     }
-    settled.add(header.id)
-    const { first } = header
-    if (first > range.to && first < nextUnreadDay) nextUnreadDay = first
-    if (first <= range.to && first > lastNoticeDay) lastNoticeDay = first
-  }
+    faults.push(`line ${index + 1}: ${row}`)
+    const remains = toUnread(fields)
+    if (remains) unread.set(remains.id || `line ${index + 1}`, remains)
+  })
 
-  const skipped = invalidLines.length
-  if (skipped > count * MAX_INVALID_SHARE) {
-    throw new FeedError('invalidRows', `${skipped} of ${count}, the first on line ${invalidLines.at(-1)}`)
-  }
-  const orNull = (day: Day) => (Number.isFinite(day) ? day : null)
-  return { rows, skipped, lastNoticeDay: orNull(lastNoticeDay), nextUnreadDay: orNull(nextUnreadDay) }
+  checkShape(all, notices.size + faults.length)
+  if (faults.length > all.length * MAX_INVALID_SHARE)
+    throw new FeedError('invalidRows', `${faults.length} of ${all.length}, the first on ${faults[0]}`)
+  return { notices, unread: [...unread.values()], faults }
 }

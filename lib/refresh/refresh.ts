@@ -1,13 +1,13 @@
 // What the screens and the background task both do.
+import { focusManager } from '@tanstack/react-query'
 import { createStore } from 'zustand/vanilla'
-import { now, tick } from '@/lib/clock'
+import { tick } from '@/lib/clock'
 import { reconcileReminders } from '@/lib/reminders/reconcile'
 import { remindersStore } from '@/lib/reminders/store'
 import { preferencesStore } from '@/lib/storage/preferences'
-import { currentFeed, loadFeed } from '@/lib/sync/feedCache'
-import { isDue } from '@/lib/sync/freshness'
-import type { SyncFault } from '@/lib/sync/savedFeed'
-import { syncFeed } from '@/lib/sync/syncFeed'
+import { loadFeed } from '@/lib/sync/feedCache'
+import type { SavedFeed, SyncFault } from '@/lib/sync/feedFormat'
+import { isFeedStale, syncFeed, watchFeed } from '@/lib/sync/syncFeed'
 
 /** The failed refresh that the toast has yet to show. */
 export const refreshFailureStore = createStore<SyncFault | null>(() => null)
@@ -16,21 +16,30 @@ export async function loadSavedState(): Promise<void> {
   await Promise.all([preferencesStore.load(), remindersStore.load(), loadFeed()])
 }
 
-/** Syncs, then reconciles reminders whether or not the download worked. Resolves to whether it did. */
-export async function refresh(): Promise<boolean> {
-  await loadSavedState()
-  try {
-    const { snapshot, sync } = await syncFeed()
-    tick()
-    refreshFailureStore.setState(snapshot ? sync.lastError : null, true)
-    return sync.lastError === null
-  } finally {
-    await reconcileReminders()
-  }
+/** Reminders are reconciled whether or not the download worked. */
+function afterSync({ snapshot, sync }: SavedFeed): Promise<void> {
+  tick()
+  refreshFailureStore.setState(snapshot ? sync.lastError : null, true)
+  return reconcileReminders()
 }
 
-/** At launch and on return to the app. */
-export async function refreshIfDue(): Promise<void> {
+/** Always asks the server. Resolves to whether the download worked. */
+export async function refresh(): Promise<boolean> {
   await loadSavedState()
-  await (isDue(currentFeed(), now()) ? refresh() : reconcileReminders())
+  const feed = await syncFeed()
+  await afterSync(feed)
+  return feed.sync.lastError === null
+}
+
+/** A stale feed is about to sync, and its reminders wait for that: one may be for a strike just revoked. */
+function onOpened(): void {
+  const willSync = isFeedStale()
+  void loadSavedState().then(() => (willSync ? undefined : reconcileReminders()))
+}
+
+/** Keeps strikes and reminders current while the app is open. Returns its stop. */
+export function keepRefreshed(): () => void {
+  onOpened()
+  const stops = [focusManager.subscribe((isFocused) => isFocused && onOpened()), watchFeed(afterSync)]
+  return () => stops.forEach((stop) => stop())
 }

@@ -2,7 +2,9 @@
 import type * as z from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { serial } from '@/lib/serial'
-import { readRecord, writeRecord, type Read } from './records'
+import { logFault } from './faultLog'
+import { onChangeElsewhere } from './otherWindows'
+import { readRecord, writeRecord, type Migration, type Read } from './records'
 
 export type StorageProblem = 'unreadable' | 'newer' | 'damaged' | 'unsaved'
 
@@ -19,7 +21,11 @@ export type UserStore<Value> = StoreApi<UserState<Value>> & {
 export const reflectsStorage = ({ loaded, problem }: UserState<unknown>): boolean =>
   loaded && problem !== 'unreadable' && problem !== 'newer'
 
-export function createUserStore<Value>(key: string, schema: z.ZodType<Value>): UserStore<Value> {
+export function createUserStore<Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+  migrations: Migration[] = [],
+): UserStore<Value> {
   const copyKey = `${key}.copy`
   const store = createStore<UserState<Value>>(() => ({
     value: schema.parse({}),
@@ -34,18 +40,20 @@ export function createUserStore<Value>(key: string, schema: z.ZodType<Value>): U
     if (!reflectsStorage(store.getState())) return
     const { value, problem } = store.getState()
     try {
-      await writeRecord(key, value)
-      await writeRecord(copyKey, value)
+      await writeRecord(key, value, migrations)
+      await writeRecord(copyKey, value, migrations)
       if (problem === 'unsaved') store.setState({ problem: null })
-    } catch {
+    } catch (error) {
       store.setState({ problem: 'unsaved' })
+      void logFault(`write ${key}`, error)
     }
   })
 
   async function readEither(): Promise<Read<Value>> {
-    const main = await readRecord(key, schema)
+    const main = await readRecord(key, schema, migrations)
+    if (main.cause) void logFault(`read ${key}`, main.cause)
     if (main.status !== 'damaged') return main
-    const copy = await readRecord(copyKey, schema)
+    const copy = await readRecord(copyKey, schema, migrations)
     return copy.status === 'absent' ? main : copy
   }
 
@@ -70,6 +78,12 @@ export function createUserStore<Value>(key: string, schema: z.ZodType<Value>): U
     store.setState({ value: change(store.getState().value) })
     return save()
   }
+
+  onChangeElsewhere(key, async () => {
+    const { status, value } = await readRecord(key, schema, migrations)
+    if (status === 'ok' && isRead()) store.setState({ value, problem: null })
+    if (status === 'newer') store.setState({ problem: status })
+  })
 
   return { ...store, load, update }
 }

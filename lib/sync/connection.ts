@@ -1,16 +1,14 @@
+import { focusManager, onlineManager } from '@tanstack/react-query'
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network'
-import { createStore } from 'zustand/vanilla'
+import { AppState } from 'react-native'
 
-export const offlineStore = createStore<boolean>(() => false)
-
-/** Keeps `offlineStore` current, and reports each return to the network. Returns its stop. */
-export function watchConnection(onReconnect: () => void): () => void {
-  const note = ({ isConnected }: NetworkState) => {
-    const wasOffline = offlineStore.getState()
-    offlineStore.setState(isConnected === false, true)
-    if (wasOffline && isConnected) onReconnect()
-  }
+/** Tells React Query of returns to the app and of the network. Returns its stop. */
+export function reportFocusAndNetwork(): () => void {
+  const note = ({ isConnected }: NetworkState) => onlineManager.setOnline(isConnected !== false)
   getNetworkStateAsync().then(note, () => {})
-  const subscription = addNetworkStateListener(note)
-  return () => subscription.remove()
+  const subscriptions = [
+    addNetworkStateListener(note),
+    AppState.addEventListener('change', (state) => state === 'active' && focusManager.onFocus()),
+  ]
+  return () => subscriptions.forEach((subscription) => subscription.remove())
 }

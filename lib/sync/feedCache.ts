@@ -1,16 +1,10 @@
 // The one query client, and the saving and restoring of its feed.
 import { QueryClient } from '@tanstack/react-query'
-import {
-  persistQueryClientRestore,
-  persistQueryClientSave,
-  type PersistedClient,
-  type Persister,
-} from '@tanstack/react-query-persist-client'
-import * as z from 'zod'
 import { createStore } from 'zustand/vanilla'
 import { serial } from '@/lib/serial'
+import { logFault } from '@/lib/storage/faultLog'
 import { readRecord, writeRecord } from '@/lib/storage/records'
-import { savedFeedSchema, type SavedFeed } from './savedFeed'
+import { FEED_MIGRATIONS, savedFeedSchema, type SavedFeed } from './feedFormat'
 
 export const FEED_KEY = ['feed'] as const
 const STORAGE_KEY = 'feed'
@@ -22,46 +16,28 @@ export const queryClient = new QueryClient({
   },
 })
 
-export const feedCacheStore = createStore(() => ({ loaded: false, unreadable: false, unsaved: false }))
+export const feedCacheStore = createStore(() => ({ loaded: false, unsaved: false }))
 
 export const currentFeed = (): SavedFeed | undefined => queryClient.getQueryData(FEED_KEY)
 
-const persistedSchema = z.looseObject({
-  clientState: z.looseObject({
-    queries: z.tuple([z.looseObject({ state: z.looseObject({ data: savedFeedSchema }) })]),
-  }),
-})
-
-const persister: Persister = {
-  persistClient: (client) => writeRecord(STORAGE_KEY, client),
-  async restoreClient() {
-    const { status, value } = await readRecord(STORAGE_KEY, persistedSchema)
-    feedCacheStore.setState({ unreadable: status === 'unreadable' })
-    return value as PersistedClient | undefined
-  },
-  // Saved strikes are only ever replaced by newer ones, whatever error the library meets.
-  removeClient() {},
-}
-
+/** Reads the record once, or again if storage failed. */
 export const loadFeed = serial(async () => {
-  const { loaded, unreadable } = feedCacheStore.getState()
-  if (loaded && (!unreadable || currentFeed()?.snapshot || queryClient.isFetching() > 0)) return
-  queryClient.getQueryCache().find({ queryKey: FEED_KEY })?.reset()
-  await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(() => {})
-  feedCacheStore.setState({ loaded: true })
+  if (feedCacheStore.getState().loaded) return
+  const { status, value, cause } = await readRecord(STORAGE_KEY, savedFeedSchema, FEED_MIGRATIONS)
+  if (cause) void logFault(`read ${STORAGE_KEY}`, cause)
+  if (value && !currentFeed()?.snapshot)
+    queryClient.setQueryData(FEED_KEY, value, { updatedAt: Date.parse(value.sync.lastAttemptAt) })
+  feedCacheStore.setState({ loaded: status !== 'unreadable' })
 })
 
-export async function saveFeed(): Promise<void> {
+export async function saveFeed(feed: SavedFeed): Promise<void> {
   // With no strikes in memory, a write could only destroy some that failed to load.
-  if (!currentFeed()?.snapshot) return
+  if (!feed.snapshot) return
   try {
-    await persistQueryClientSave({
-      queryClient,
-      persister,
-      dehydrateOptions: { shouldDehydrateQuery: () => true },
-    })
+    await writeRecord(STORAGE_KEY, feed, FEED_MIGRATIONS)
     feedCacheStore.setState({ unsaved: false })
-  } catch {
+  } catch (error) {
     feedCacheStore.setState({ unsaved: true })
+    void logFault(`write ${STORAGE_KEY}`, error)
   }
 }

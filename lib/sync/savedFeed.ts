@@ -1,63 +1,20 @@
-// The saved feed, and the pure steps from one version of it to the next.
-import * as z from 'zod'
-import { READER_VERSION, readFeed } from '@/lib/notices'
-import { UPCOMING_DAYS } from '@/lib/strikes/calendar'
-import { REVOKED_DAYS_SHOWN } from '@/lib/strikes/concern'
-import { strikeSchema, type Strike } from '@/lib/strikes/model'
-import type { Instant } from '@/lib/time/days'
+// The pure step from the saved strikes and a new file to the next saved strikes. It brings in the whole reader.
+import { unique } from '@/lib/lists'
+import { byStart, readFeed, type FeedReading } from '@/lib/notices'
+import { READER_VERSION } from '@/lib/notices/version'
+import type { Strike } from '@/lib/strikes/model'
+import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
+import type { Snapshot } from './feedFormat'
 
-const SYNC_FAULTS = [
-  'network',
-  'timeout',
-  'server',
-  'empty',
-  'tooLarge',
-  'notJson',
-  'invalidRows',
-  'invalidRecords',
-] as const
-export type SyncFault = (typeof SYNC_FAULTS)[number]
+export type { Snapshot }
 
-const snapshotSchema = z.object({
-  readerVersion: z.number(),
-  format: z.enum(['calendar', 'records']),
-  strikes: z.array(strikeSchema),
-  skipped: z.number(),
-  /** The day on which the file was read. Only notices around it are kept. */
-  readOn: z.number(),
-  lastNoticeDay: z.number().nullable(),
-  nextUnreadDay: z.number().nullable(),
-  fingerprint: z.string(),
-  /** When this device first saw the file as it is now. */
-  changedAt: z.iso.datetime(),
-})
-export type Snapshot = z.infer<typeof snapshotSchema>
-
-export const savedFeedSchema = z.object({
-  snapshot: snapshotSchema.nullable(),
-  sync: z.object({
-    lastSuccessAt: z.iso.datetime().nullable(),
-    lastAttemptAt: z.iso.datetime(),
-    lastError: z.enum(SYNC_FAULTS).nullable(),
-    etag: z.string().nullable(),
-  }),
-})
-export type SavedFeed = z.infer<typeof savedFeedSchema>
-
-// A strike can run a day past its row's last date, and trains can stop a day before its first.
-const DAYS_KEPT_BEHIND = REVOKED_DAYS_SHOWN + 1
-const DAYS_KEPT_AHEAD = UPCOMING_DAYS + 1
-
-/** Whether reading the same file again, today and with this reader, would add nothing. */
-export function isReusable(snapshot: Snapshot | null | undefined, now: Instant): snapshot is Snapshot {
-  const today = romeDay(now)
-  return (
-    snapshot?.readerVersion === READER_VERSION &&
-    today >= snapshot.readOn &&
-    today + DAYS_KEPT_AHEAD < (snapshot.nextUnreadDay ?? Infinity)
-  )
-}
+/** A dated trip stays for a week, and a strike can run a day past its row's last date. */
+const DAYS_KEPT_BEHIND = 8
+/** Android cannot read back a record of 2 MB. A busy month takes a sixth of this. */
+const MAX_SAVED_CHARACTERS = 900_000
+/** Enough to see past a few mistyped years. */
+const NOTICE_DAYS_KEPT = 20
 
 /** The calendar dates neither revocations nor edits, so the device notes when it first sees them. */
 function noteHistory(strikes: Strike[], earlier: Strike[]): void {
@@ -73,24 +30,61 @@ function noteHistory(strikes: Strike[], earlier: Strike[]): void {
   }
 }
 
-/** Throws a FeedError for a file that is refused. */
+/** The provider never removes a notice, so only a row that was read may change or end a saved strike. */
+function withSaved({ strikes, notices, unread }: FeedReading, saved: Strike[], now: Instant, from: Day) {
+  const unreadIds = new Set(unread.map(({ id }) => id))
+  const standing = saved.filter(({ id, lastDay }) => unreadIds.has(id) && lastDay >= from)
+  const missing = saved.filter(
+    ({ id, endAt }) => !notices.has(id) && !unreadIds.has(id) && Date.parse(endAt) > now,
+  )
+  const byId = new Map([...strikes, ...standing, ...missing].map((strike) => [strike.id, strike]))
+  const unreadDays = unread.flatMap(({ id, days }) => {
+    if (!days || days.last < from) return []
+    const known = byId.get(id)
+    return known && known.firstDay <= days.first && days.last <= known.lastDay ? [] : days
+  })
+  return {
+    strikes: [...byId.values()].sort(byStart),
+    unreadDays,
+    missingUntil: missing.length > 0 ? Math.max(...missing.map(({ endAt }) => Date.parse(endAt))) : null,
+  }
+}
+
+function asManyAsFit(strikes: Strike[]): Pick<Snapshot, 'strikes' | 'keptUntil'> {
+  let size = 0
+  const over = strikes.findIndex((strike) => (size += JSON.stringify(strike).length) > MAX_SAVED_CHARACTERS)
+  if (over < 0) return { strikes, keptUntil: null }
+  return { strikes: strikes.slice(0, over), keptUntil: strikes[over]!.firstDay - 1 }
+}
+
+/** Throws a FeedError for a file that is refused. `onSkipped` hears the line and field of each invalid row. */
 export function readSnapshot(
   text: string,
   fingerprint: string,
   previous: Snapshot | null,
   now: Instant,
+  onSkipped?: (faults: string[]) => void,
 ): Snapshot {
-  const isSameFile = previous?.fingerprint === fingerprint
-  if (isSameFile && isReusable(previous, now)) return previous
   const today = romeDay(now)
-  const reading = readFeed(text, now, { from: today - DAYS_KEPT_BEHIND, to: today + DAYS_KEPT_AHEAD })
-  if (previous && reading.format === 'calendar') noteHistory(reading.strikes, previous.strikes)
-  const changedAt = Math.min(now, previous && isSameFile ? Date.parse(previous.changedAt) : now)
+  const from = today - DAYS_KEPT_BEHIND
+  const reading = readFeed(text, now, from)
+  if (reading.skipped > 0) onSkipped?.(reading.faults)
+  const isCalendar = reading.format === 'calendar'
+  if (previous && isCalendar) noteHistory(reading.strikes, previous.strikes)
+  // Records are taken as given.
+  const saved = isCalendar && previous?.format === 'calendar' ? previous.strikes : []
+  const { strikes, ...doubts } = withSaved(reading, saved, now, from)
   return {
-    ...reading,
+    ...asManyAsFit(strikes),
+    ...doubts,
+    format: reading.format,
+    skipped: reading.skipped,
+    noticeDays: unique([...reading.notices.values()].map(({ first }) => first))
+      .sort((a, b) => b - a)
+      .slice(0, NOTICE_DAYS_KEPT),
     readerVersion: READER_VERSION,
     readOn: today,
     fingerprint,
-    changedAt: new Date(changedAt).toISOString(),
+    changedAt: previous?.fingerprint === fingerprint ? previous.changedAt : new Date(now).toISOString(),
   }
 }

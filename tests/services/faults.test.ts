@@ -1,16 +1,17 @@
 // Storage, clocks and the background: whatever goes wrong, the user's settings and reminders survive.
 import { readFileSync } from 'node:fs'
 import { registerTaskAsync } from 'expo-background-task'
-import { addReminder } from '@/lib/reminders/actions'
+import { setOnStoppage } from '@/lib/reminders/actions'
 import { deliveryStore } from '@/lib/reminders/reconcile'
 import { scheduler } from '@/lib/reminders/scheduler'
 import { remindersStore } from '@/lib/reminders/store'
-import { beforeStartReminder } from '@/lib/reminders/times'
+import { stoppagesOf } from '@/lib/travel/stoppages'
 import { preferencesStore, setPreferences, toggleFilter } from '@/lib/storage/preferences'
 import { backgroundSync } from '@/lib/refresh/backgroundSync'
+import { trustOf } from '@/lib/answers/doubt'
 import { currentFeed, feedCacheStore } from '@/lib/sync/feedCache'
 import { createLocalBackgroundSync } from '@/lib/refresh/localBackgroundSync'
-import { loadSavedState, refresh, refreshIfDue } from '@/lib/refresh/refresh'
+import { loadSavedState, refresh } from '@/lib/refresh/refresh'
 import { calendar, restartApp, savePreferences, saved } from '../support/device'
 import { FRIDAY, at, freshFeedOf } from '../support/notices'
 import { phone, tasks } from '../support/phone'
@@ -32,7 +33,7 @@ beforeEach(async () => {
   calendar.answer = freshFeedOf(STRIKE)
   await refresh()
   await setPreferences({ followedLineIds: ['milan-m1'] })
-  await addReminder(beforeStartReminder(currentFeed().snapshot.strikes[0], 30))
+  await setOnStoppage(stoppagesOf(currentFeed().snapshot.strikes)[0], { kind: 'beforeStart', minutes: 30 })
 })
 
 function expectNothingLost() {
@@ -67,13 +68,17 @@ describe('damaged data', () => {
     for (const key of ['preferences', 'preferences.copy']) phone.disk.set(key, '{')
     await restart()
     expect(preferences().problem).toBe('damaged')
+    await refresh()
+    expect(saved('faults')).toMatchObject([
+      { during: 'read preferences', cause: expect.stringContaining('JSON') },
+    ])
     await toggleFilter('regionCodes', '12')
     expect(saved('preferences').regionCodes).toEqual(['12'])
   })
 })
 
 test("a newer release's records are used where understood, and never written over", async () => {
-  for (const [key, text] of phone.disk) phone.disk.set(key, text.replace('"version":1', '"version":2'))
+  for (const [key, text] of phone.disk) phone.disk.set(key, text.replace(/"version":\d+/, '"version":99'))
   const before = new Map(phone.disk)
   await restart()
   await setPreferences({ language: 'fr' })
@@ -141,7 +146,7 @@ test('a failure to schedule is reported, and mended by the next run', async () =
   calendar.answer = freshFeedOf({ ...STRIKE, revoked: true })
   await refresh()
   expect([deliveryStore.getState().failed, firedTitles()]).toEqual([true, []])
-  await refreshIfDue()
+  await refresh()
   expect([deliveryStore.getState().failed, firedTitles()]).toEqual([false, ['Strike revoked']])
 })
 
@@ -149,12 +154,24 @@ test('a clock that was a year ahead, and is set back, costs nothing', async () =
   scheduler.pending().forEach(({ id }) => scheduler.cancel(id))
   jest.setSystemTime(at('10:00', FRIDAY + 365))
   calendar.answer += '\n'
-  await refreshIfDue()
+  await refresh()
   expect(currentFeed().snapshot.strikes).toEqual([])
   jest.setSystemTime(MONDAY)
-  await refreshIfDue()
+  await refresh()
   expect(currentFeed().snapshot.strikes).toHaveLength(1)
   expectNothingLost()
+})
+
+test.each([
+  ['the same file', ''],
+  ['a new file', '\n'],
+])('one sync of %s with a slow clock leaves no warning', async (_name, change) => {
+  calendar.answer += change
+  for (const now of [MONDAY - 10 * 86_400_000, MONDAY]) {
+    jest.setSystemTime(now)
+    await refresh()
+  }
+  expect(trustOf(currentFeed().snapshot, MONDAY, MONDAY).doubt).toBeNull()
 })
 
 test.each([
@@ -201,12 +218,40 @@ describe('in the background', () => {
   })
 })
 
-// Never regenerate this sample: it is what users of release 1.0 have on their phones.
-test('what release 1.0 saved opens whole', async () => {
-  const sample = JSON.parse(readFileSync('tests/fixtures/saved-1.0.json', 'utf8'))
+// Never regenerate these samples: they are what users have on their phones.
+async function openOffline(name) {
+  const sample = JSON.parse(readFileSync(`tests/fixtures/${name}.json`, 'utf8'))
   phone.disk = new Map(Object.entries(sample).map(([key, record]) => [key, JSON.stringify(record)]))
+  phone.isOnline = false
   await restart()
   expect(preferences()).toMatchObject({ problem: null, value: sample.preferences.data })
-  expect(remindersStore.getState()).toMatchObject({ problem: null, value: sample.reminders.data })
-  expect(currentFeed()).toMatchObject(sample.feed.data.clientState.queries[0].state.data)
+  expect(remindersStore.getState().problem).toBeNull()
+  return sample
+}
+
+test('what release 1.0 saved opens whole and offline, with the same reminders, and again once rewritten', async () => {
+  const sample = await openOffline('saved-1.0')
+  const { snapshot, sync } = sample.feed.data.clientState.queries[0].state.data
+  expect(currentFeed().sync).toEqual(sync)
+  for (let run = 0; run < 2; run++) {
+    await refresh()
+    expect(currentFeed().snapshot.strikes).toMatchObject(snapshot.strikes)
+    expect(currentFeed().snapshot.strikes.map(({ companies }) => companies)).toEqual([
+      [{ name: 'ATM MILANO', operatorId: 'atm-milano' }],
+      [{ name: 'ATAC', operatorId: 'atac' }],
+      [],
+    ])
+    expect(trustOf(currentFeed().snapshot, MONDAY, MONDAY)).toMatchObject({
+      doubt: null,
+      knownUntil: FRIDAY + 26,
+    })
+    expect(scheduler.pending().map(({ fireAt }) => new Date(fireAt).toISOString())).toEqual(
+      sample.reminders.data.reminders.map(({ fireAt }) => fireAt).sort(),
+    )
+    expect(preferences().value.occasionalSectors).toEqual([])
+    await restart()
+  }
+  expect(['preferences', 'reminders', 'feed'].map((key) => JSON.parse(phone.disk.get(key)).version)).toEqual([
+    1, 2, 2,
+  ])
 })

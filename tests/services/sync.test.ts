@@ -1,10 +1,13 @@
 // Sync against a real HTTP server on this machine.
+import { doubtOn, trustOf } from '@/lib/answers/doubt'
+import { refresh } from '@/lib/refresh/refresh'
+import { scheduler } from '@/lib/reminders/scheduler'
 import { feedClient } from '@/lib/sync/download'
 import { currentFeed, loadFeed } from '@/lib/sync/feedCache'
 import { syncFeed } from '@/lib/sync/syncFeed'
 import { romeDay } from '@/lib/time/rome'
 import { listen, sendFeed } from '@/scripts/lib/servers'
-import { restartApp } from '../support/device'
+import { restartApp, savePreferences, saved } from '../support/device'
 import { feedOf } from '../support/notices'
 import { phone } from '../support/phone'
 
@@ -85,5 +88,53 @@ test.each([
     lastError: fault,
     lastSuccessAt: before.sync.lastSuccessAt,
     etag: before.sync.etag,
+  })
+})
+
+describe('a file that would wipe a strike with reminders pending', () => {
+  const today = romeDay(Date.now())
+  const others = Array.from({ length: 40 }, (_, index) => ({ sector: 'Scuola', first: today + 25 - index }))
+  const GOOD = feedOf(...others, { id: 500, first: today + 3 })
+  const lastRow = GOOD.lastIndexOf('{')
+  const serve = (text) => (answer = (request, response) => sendFeed(request, response, text))
+  const doubt = () => doubtOn(trustOf(currentFeed().snapshot, Date.now(), Date.now()), today + 3)
+
+  test.each([
+    ['azienda renamed', GOOD.replaceAll('"azienda"', '"impresa"'), 'changedShape', null, 'azienda'],
+    ['revocato renamed', GOOD.replaceAll('"revocato"', '"annullato"'), 'invalidRows', null, 'revocato'],
+    ['blank sectors', GOOD.replace(/"settore":"[^"]*"/g, '"settore":""'), 'changedShape', null, 'settore'],
+    ['links with ?id=', GOOD.replaceAll('sciopero/', 'sciopero?id='), 'invalidRows', null, 'dettagli_link'],
+    ['a cut at a line end', GOOD.slice(0, lastRow), null, 'noticesMissing', null],
+    [
+      'its own row spoilt',
+      GOOD.slice(0, lastRow) + GOOD.slice(lastRow).replace('false', '"forse"'),
+      null,
+      null,
+      'line 41: revocato',
+    ],
+  ])('%s', async (_name, text, lastError, expectedDoubt, cause) => {
+    savePreferences()
+    serve(GOOD)
+    await refresh()
+    const [strikes, pending] = [currentFeed().snapshot.strikes, scheduler.pending()]
+    expect([strikes.length, pending.length]).toEqual([1, 2])
+
+    serve(text)
+    // The second sync may be a 304, which must not lift the doubt.
+    for (let run = 0; run < 2; run++) {
+      restartApp()
+      await refresh()
+      expect([currentFeed().sync.lastError, doubt()]).toEqual([lastError, expectedDoubt])
+      expect([currentFeed().snapshot.strikes, scheduler.pending(), scheduler.fired()]).toEqual([
+        strikes,
+        pending,
+        [],
+      ])
+    }
+    if (cause) expect(saved('faults')[0].cause).toContain(cause)
+
+    serve(GOOD)
+    await refresh()
+    expect([currentFeed().sync.lastError, doubt(), scheduler.pending()]).toEqual([null, null, pending])
   })
 })

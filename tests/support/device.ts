@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query'
 import { AxiosError } from 'axios'
 import { now } from '@/lib/clock'
 import { createLocalScheduler } from '@/lib/reminders/localScheduler'
@@ -5,7 +6,6 @@ import { deliveryStore } from '@/lib/reminders/reconcile'
 import { scheduler } from '@/lib/reminders/scheduler'
 import { remindersStore } from '@/lib/reminders/store'
 import { preferencesStore } from '@/lib/storage/preferences'
-import { offlineStore } from '@/lib/sync/connection'
 import { feedClient } from '@/lib/sync/download'
 import { feedCacheStore, queryClient } from '@/lib/sync/feedCache'
 import { refreshFailureStore } from '@/lib/refresh/refresh'
@@ -24,12 +24,12 @@ async function answerRequest(config) {
 /** Forgets what the app holds in memory, as being killed does. */
 export function restartApp() {
   queryClient.clear()
+  onlineManager.setOnline(true)
   for (const store of [
     preferencesStore,
     remindersStore,
     feedCacheStore,
     deliveryStore,
-    offlineStore,
     refreshFailureStore,
   ]) {
     store.setState(store.getInitialState(), true)
@@ -37,6 +37,8 @@ export function restartApp() {
 }
 
 export function resetDevice() {
+  // Tests read the fault log from the disk.
+  jest.spyOn(console, 'info').mockImplementation(() => {})
   Object.assign(phone, {
     language: 'en',
     isOnline: true,

@@ -9,9 +9,6 @@ export const data = {
     checkedOn: 'Geprüft {{date}}',
     checking: 'Wird geprüft…',
     checkFailed: 'Die letzte Prüfung ist fehlgeschlagen.',
-    fresh: 'Daten von heute',
-    age_one: 'Daten {{count}} Tag alt',
-    age_other: 'Daten {{count}} Tage alt',
     skipped_one: '{{count}} Meldung war nicht lesbar.',
     skipped_other: '{{count}} Meldungen waren nicht lesbar.',
   },
@@ -19,6 +16,10 @@ export const data = {
     cannotCover:
       'Die gespeicherten Daten decken heute nicht ab. Aktualisieren Sie sie oder fragen Sie den Betreiber.',
     notRefreshed: 'Die Daten wurden seit Tagen nicht aktualisiert. Neue Streiks können fehlen.',
+    noticesMissing:
+      'Angekündigte Streiks fehlen in der Quelle. Sie werden weiter angezeigt, aber andere können fehlen.',
+    unreadNotice:
+      'Eine Meldung für diesen Tag war nicht lesbar. Es kann ein Streik sein: Fragen Sie den Betreiber.',
     sourceStalled: 'Die Quelle ist möglicherweise veraltet. Neue Streiks können fehlen.',
   },
   fault: {
@@ -28,6 +29,8 @@ export const data = {
     empty: 'Die Datei war leer.',
     tooLarge: 'Die Datei war größer als 32 MB.',
     notJson: 'Die Datei war unvollständig oder kein Kalender.',
+    changedShape: 'Das Format des Kalenders hat sich geändert. Die App braucht eventuell ein Update.',
+    unexpected: 'Die App konnte die Datei nicht lesen.',
     invalidRows: 'Zu viele Meldungen waren nicht lesbar.',
     invalidRecords: 'Die Datei enthielt einen ungültigen Streik.',
   },

@@ -9,15 +9,15 @@ export const data = {
     checkedOn: 'Checked {{date}}',
     checking: 'Checking…',
     checkFailed: 'The last check failed.',
-    fresh: 'Today’s data',
-    age_one: 'Data {{count}} day old',
-    age_other: 'Data {{count}} days old',
     skipped_one: '{{count}} notice could not be read.',
     skipped_other: '{{count}} notices could not be read.',
   },
   doubt: {
     cannotCover: 'The saved data does not cover today. Refresh it, or check with your operator.',
     notRefreshed: 'The data has not been updated for days. New strikes may be missing.',
+    noticesMissing:
+      'Some announced strikes have gone from the source. They are still shown, but others may be missing.',
+    unreadNotice: 'A notice for this day could not be read. It may be a strike: check with your operator.',
     sourceStalled: 'The source may be out of date. New strikes may be missing.',
   },
   fault: {
@@ -27,6 +27,8 @@ export const data = {
     empty: 'The download was empty.',
     tooLarge: 'The download was over 32 MB.',
     notJson: 'The download was incomplete or not a calendar.',
+    changedShape: 'The calendar’s format has changed. The app may need an update.',
+    unexpected: 'The app could not read the download.',
     invalidRows: 'Too many notices could not be read.',
     invalidRecords: 'The download held an invalid strike.',
   },

@@ -9,9 +9,6 @@ export const data = {
     checkedOn: 'Vérifié {{date}}',
     checking: 'Vérification…',
     checkFailed: 'La dernière vérification a échoué.',
-    fresh: 'Données du jour',
-    age_one: 'Données d’il y a {{count}} jour',
-    age_other: 'Données d’il y a {{count}} jours',
     skipped_one: '{{count}} préavis n’a pas pu être lu.',
     skipped_other: '{{count}} préavis n’ont pas pu être lus.',
   },
@@ -20,6 +17,10 @@ export const data = {
       'Les données enregistrées ne couvrent pas ce jour. Actualisez-les ou vérifiez auprès de l’opérateur.',
     notRefreshed:
       'Les données n’ont pas été actualisées depuis des jours. De nouvelles grèves peuvent manquer.',
+    noticesMissing:
+      'Des grèves annoncées ont disparu de la source. Elles restent affichées, mais d’autres peuvent manquer.',
+    unreadNotice:
+      'Un préavis pour ce jour est illisible. Il peut s’agir d’une grève : vérifiez auprès de l’opérateur.',
     sourceStalled: 'La source n’est peut-être pas à jour. De nouvelles grèves peuvent manquer.',
   },
   fault: {
@@ -29,6 +30,8 @@ export const data = {
     empty: 'Le fichier téléchargé était vide.',
     tooLarge: 'Le fichier dépassait 32 Mo.',
     notJson: 'Le fichier était incomplet ou n’était pas un calendrier.',
+    changedShape: 'Le format du calendrier a changé. Une mise à jour de l’app peut être nécessaire.',
+    unexpected: 'L’app n’a pas pu lire le fichier.',
     invalidRows: 'Trop de préavis étaient illisibles.',
     invalidRecords: 'Le fichier contenait une grève non valide.',
   },

@@ -9,15 +9,16 @@ export const data = {
     checkedOn: 'Verificato {{date}}',
     checking: 'Verifica…',
     checkFailed: 'L’ultima verifica non è riuscita.',
-    fresh: 'Dati di oggi',
-    age_one: 'Dati di {{count}} giorno fa',
-    age_other: 'Dati di {{count}} giorni fa',
     skipped_one: '{{count}} avviso non è leggibile.',
     skipped_other: '{{count}} avvisi non sono leggibili.',
   },
   doubt: {
     cannotCover: 'I dati salvati non coprono oggi. Aggiornali o verifica con l’operatore.',
     notRefreshed: 'I dati non si aggiornano da giorni. Potrebbero mancare nuovi scioperi.',
+    noticesMissing:
+      'Alcuni scioperi annunciati sono spariti dalla fonte. Restano visibili, ma potrebbero mancarne altri.',
+    unreadNotice:
+      'Un avviso per questo giorno non è leggibile. Potrebbe essere uno sciopero: verifica con l’operatore.',
     sourceStalled: 'La fonte potrebbe non essere aggiornata. Potrebbero mancare nuovi scioperi.',
   },
   fault: {
@@ -27,6 +28,8 @@ export const data = {
     empty: 'Il file scaricato era vuoto.',
     tooLarge: 'Il file superava i 32 MB.',
     notJson: 'Il file era incompleto o non era un calendario.',
+    changedShape: 'Il formato del calendario è cambiato. Potrebbe servire un aggiornamento dell’app.',
+    unexpected: 'L’app non è riuscita a leggere il file.',
     invalidRows: 'Troppi avvisi non erano leggibili.',
     invalidRecords: 'Il file conteneva uno sciopero non valido.',
   },

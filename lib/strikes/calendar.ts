@@ -1,1 +1,0 @@
-export { UPCOMING_DAYS } from '@/lib/answers/upcoming'

@@ -1,1 +1,0 @@
-export { REVOKED_DAYS_SHOWN } from './notices'
