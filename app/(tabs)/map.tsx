@@ -8,9 +8,10 @@ import { onceShown } from '@/components/shell/onceShown'
 import { Chip, Strip } from '@/components/ui/Chip'
 import { Deferred } from '@/components/ui/Deferred'
 import { layout } from '@/components/ui/layout'
+import { Footnote, Note } from '@/components/ui/Note'
 import { TabFrame, TabScreen, useContentStyle } from '@/components/ui/Screen'
 import { QuietNote } from '@/components/upcoming/QuietNote'
-import { DoubtNote, NoData } from '@/components/widgets/DataNotes'
+import { NoData } from '@/components/widgets/DataNotes'
 import type { RegionCode } from '@/constants/regions'
 import { MAP_DAYS, answerMap } from '@/lib/answers/map'
 import { useAnswer, type Facts } from '@/lib/hooks/useAnswer'
@@ -23,6 +24,7 @@ import { dayName } from '@/lib/wording/dates'
 
 function MapScreen() {
   const wording = useWording()
+  const { t } = wording
   const own = usePreference('sectors')
   const today = useToday()
   const contentStyle = useContentStyle()
@@ -39,13 +41,13 @@ function MapScreen() {
   )
   if (!answer) {
     return (
-      <TabScreen title={wording.t('tabs.map')}>
+      <TabScreen title={t('tabs.map')}>
         <NoData />
       </TabScreen>
     )
   }
 
-  const { regions, hidden, quiet } = answer
+  const { regions, hidden, quiet, doubt } = answer
   const region = regions.find(({ code }) => code === selected)
   return (
     <TabFrame>
@@ -61,11 +63,12 @@ function MapScreen() {
           ))}
         </Strip>
         <MapTypes own={own} showsAll={showsAll} hidden={hidden} onShowAll={setShowsAll} />
-        {quiet === 'unpublished' ? <QuietNote quiet={quiet} /> : <DoubtNote />}
+        {doubt ? <Note text={t(`doubt.${doubt}`)} /> : quiet === 'unpublished' && <QuietNote quiet={quiet} />}
         <Deferred>
           <View style={[styles.map, layout.bleed]}>
             <RegionMap regions={regions} selected={selected} onSelect={setSelected} />
           </View>
+          {hidden > 0 && <Footnote>{t('map.hidden', { count: hidden })}</Footnote>}
           <MapKey regions={regions} quiet={quiet} onSelect={setSelected} />
         </Deferred>
       </ScrollView>

@@ -31,7 +31,7 @@ function UpcomingScreen() {
   const scope = useMemo(() => scopeOf(travel, choice), [travel, choice])
   const chosen = asked !== null && isUpcoming(asked, today) ? asked : null
   const [isBadLink, setBadLink] = useState(false)
-  const { list, onHeaderLayout, jump } = useJump()
+  const { list, onHeaderLayout, jump } = useJump(hasData)
 
   const choose = useCallback(
     (day: Day) => {

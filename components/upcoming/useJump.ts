@@ -9,7 +9,7 @@ const SETTLE_MS = 150
 const HEADER_SHARE = 0.55
 
 /** The list starts at the chosen day, so a jump to it only brings the end of the header into view. */
-export function useJump() {
+export function useJump(hasData: boolean) {
   const list = useRef<FlatList<StrikeCard>>(null)
   const headerHeight = useRef(0)
   const [jumps, setJumps] = useState(0)
@@ -20,10 +20,10 @@ export function useJump() {
     list.current?.scrollToOffset({ offset, animated })
   })
   useEffect(() => {
-    if (jumps === 0) return
+    if (jumps === 0 || !hasData) return
     const timer = setTimeout(() => scroll(), SETTLE_MS)
     return () => clearTimeout(timer)
-  }, [jumps])
+  }, [jumps, hasData])
   return {
     list,
     onHeaderLayout: ({ nativeEvent }: LayoutChangeEvent) =>

@@ -10,7 +10,7 @@ import { travelSchema, type Travel } from '@/lib/travel/model'
 import { isScheduled, stoppagesBetween, type Stoppage } from '@/lib/travel/stoppages'
 import { browsedCard, byStanding, isGeneral, ofTypes, saysNoStrike } from './browsing'
 import type { StrikeCard } from './cards'
-import { quietOn, type Quiet, type Trust } from './doubt'
+import { doubtOn, quietOn, type Doubt, type Quiet, type Trust } from './doubt'
 
 export const MAP_DAYS = 14
 
@@ -28,6 +28,7 @@ export type MapAnswer = {
   hidden: number
   /** What a region with no strike of any type can be called. */
   quiet: Quiet
+  doubt: Doubt | null
 }
 
 const allTravelIn = memoByKey((code: RegionCode) => travelSchema.parse({ regionCodes: [code] }))
@@ -57,7 +58,12 @@ export function answerMap(
     for (const { stoppage } of hidden) hiddenAnywhere.add(stoppage)
     return { code, count: all.length - hidden.length, hidden: hidden.length }
   })
-  return { regions, hidden: hiddenAnywhere.size, quiet: quietOn(trust, day, romeDay(now)) }
+  return {
+    regions,
+    hidden: hiddenAnywhere.size,
+    quiet: quietOn(trust, day, romeDay(now)),
+    doubt: doubtOn(trust, day),
+  }
 }
 
 /** A region's stoppages of some types, the called-off ones last. */

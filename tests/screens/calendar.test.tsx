@@ -127,7 +127,8 @@ describe('Map', () => {
       { company: 'ARST', area: 'SARDEGNA', revoked: true },
     )
     await open('/map', feed, { sectors: ['train', 'metro'] }, at('10:00'))
-    expect(screen.getByTestId('map-types')).toHaveTextContent(/^Trains, Metro1 strike of another type/)
+    expect(screen.getByTestId('map-types')).toHaveTextContent('Trains, MetroAll types +1')
+    shows('1 strike of another type is not shown.')
 
     await tap('region-20')
     expect(screen.queryByText(/No strike announced/)).toBeNull()
