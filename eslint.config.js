@@ -15,7 +15,7 @@ const LAYERS = [
   { paths: ['lib/travel'], packages: [...ZOD, 'fastest-levenshtein'] },
   { paths: ['lib/answers'], packages: [] },
   { paths: ['lib/wording'], packages: ['date-fns', 'i18next'] },
-  { paths: ['lib/i18n'], packages: ['i18next', 'intl-pluralrules'] },
+  { paths: ['lib/i18n'], packages: ['date-fns', 'i18next', 'intl-pluralrules'] },
   { paths: ['lib/clock'], packages: [...STORE, 'expo-localization'] },
   {
     paths: ['lib/storage', 'lib/sync'],

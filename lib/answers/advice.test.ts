@@ -1,7 +1,8 @@
 import { ADVICE_TOPICS, AIRPORT_LINKS } from '@/constants/advice'
 import { MODES } from '@/constants/modes'
 import { operatorsWithIds } from '@/constants/operators'
-import { TRANSLATIONS, wordingFor } from '@/lib/i18n/translator'
+import { en } from '@/lib/i18n/locales/en'
+import { wordingFor } from '@/lib/i18n/translator'
 import { adviceDateText, adviceText } from '@/lib/wording/advice'
 import { adviceFor } from './advice'
 
@@ -56,7 +57,7 @@ test('train windows are called regional, and come from the operator table', () =
 
 test('every fact has words, a date, known operators and no plain-text link', () => {
   const all = [...ADVICE_TOPICS.flatMap((topic) => topic.facts), ...AIRPORT_LINKS]
-  expect(all.map(({ id }) => id).sort()).toEqual(Object.keys(TRANSLATIONS.en.advice).sort())
+  expect(all.map(({ id }) => id).sort()).toEqual(Object.keys(en.texts.advice).sort())
   for (const fact of all) {
     expect(adviceDateText(wordingFor('en'), fact)).toMatch(/\d \w+ 20\d\d$/)
     expect(operatorsWithIds(fact.operatorIds ?? [])).toHaveLength(fact.operatorIds?.length ?? 0)

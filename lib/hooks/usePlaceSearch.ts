@@ -8,8 +8,8 @@ export function usePlaceSearch(): Loading & { retry(): void } {
   const isWanted = !loading.search && !loading.hasFailed
   useEffect(() => {
     if (!isWanted) return
-    import('@/lib/travel/placeSearch').then(
-      (search) => {
+    import('@/lib/sync/onDemand').then(
+      ({ placeSearch: search }) => {
         search.prepareSearch()
         setLoading({ search })
       },

@@ -1,7 +1,8 @@
 import { parseDay } from '@/lib/time/days'
 import { dayText } from '@/lib/wording/dates'
 import { LANGUAGES } from '@/lib/wording/wording'
-import { TRANSLATIONS, wordingFor } from './translator'
+import { packFor } from './packs'
+import { wordingFor } from './translator'
 
 const PLURAL = /_(?:one|few|many|other)$/
 
@@ -17,10 +18,10 @@ const outline = (translation) =>
   new Set(entries(translation).map(([key, text]) => `${key.replace(PLURAL, '')} ${placeholders(text)}`))
 
 describe.each(LANGUAGES)('%s', (language) => {
-  const translation = TRANSLATIONS[language]
+  const translation = packFor(language).texts
 
   test("has English's keys and placeholders, and no empty text", () => {
-    expect(outline(translation)).toEqual(outline(TRANSLATIONS.en))
+    expect(outline(translation)).toEqual(outline(packFor('en').texts))
     expect(entries(translation).filter(([, text]) => text.trim() === '')).toEqual([])
   })
 

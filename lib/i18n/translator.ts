@@ -1,29 +1,22 @@
 import './pluralRules'
 import { createInstance } from 'i18next'
-import { memoByKey } from '@/lib/memo'
+import { memoByObject } from '@/lib/memo'
 import type { Language, Wording } from '@/lib/wording/wording'
-import { de } from './locales/de'
-import { en } from './locales/en'
-import { fr } from './locales/fr'
-import { it } from './locales/it'
-import { uk } from './locales/uk'
+import type { en } from './locales/en'
+import { packFor, type Pack } from './packs'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en }
+    resources: { translation: typeof en.texts }
   }
 }
-
-export const TRANSLATIONS = { it, en, fr, de, uk }
 
 const HIDDEN_BRACE = '\uE000'
 
 export const i18n = createInstance({
-  resources: Object.fromEntries(
-    Object.entries(TRANSLATIONS).map(([language, translation]) => [language, { translation }]),
-  ),
+  resources: {},
   lng: 'en',
-  fallbackLng: 'en',
+  fallbackLng: false,
   initAsync: false,
   showSupportNotice: false,
   // The library would fill in a "{{day}}" inside a company's name, so braces are hidden until it has done.
@@ -37,7 +30,9 @@ i18n.use({
 })
 void i18n.init()
 
-export const wordingFor = memoByKey((language: Language): Wording => ({
-  language,
-  t: i18n.getFixedT(language),
-}))
+const wordingOf = memoByObject(({ language, texts, dateLocale }: Pack): Wording => {
+  i18n.addResourceBundle(language, 'translation', texts)
+  return { language, dateLocale, t: i18n.getFixedT(language) }
+})
+
+export const wordingFor = (language: Language): Wording => wordingOf(packFor(language))

@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization'
 import { preferencesStore } from './preferences'
 import { isLanguage, type Language, type Wording } from '@/lib/wording/wording'
+import { fetchPack } from '@/lib/i18n/packs'
 import { i18n, wordingFor } from '@/lib/i18n/translator'
 
 /** The user's choice, else the first of the device's languages that the app has, else English. */
@@ -16,7 +17,9 @@ function currentLanguage(): Language {
 
 export const currentWording = (): Wording => wordingFor(currentLanguage())
 
-export function applyLanguage(): void {
-  const language = currentLanguage()
-  if (language !== i18n.language) void i18n.changeLanguage(language)
+/** Screens keep their language until the new one has arrived. */
+export async function applyLanguage(): Promise<void> {
+  await fetchPack(currentLanguage())
+  const { language } = currentWording()
+  if (language !== i18n.language) await i18n.changeLanguage(language)
 }

@@ -4,15 +4,14 @@ import type { DayState, Scope } from '@/lib/answers/upcoming'
 import { unique } from '@/lib/lists'
 import type { Mode } from '@/lib/strikes/model'
 import { localNoon, type Day } from '@/lib/time/days'
-import { LOCALES } from './dates'
 import { modesText, travelPlaces } from './titles'
 import { capitalised, shortList, type Wording } from './wording'
 
 /** "March", or "March – April" for a week that is in both. */
-export const monthsText = ({ language }: Wording, days: Day[]): string =>
+export const monthsText = ({ dateLocale }: Wording, days: Day[]): string =>
   unique(
     [days[0]!, days.at(-1)!].map((day) =>
-      capitalised(format(localNoon(day), 'LLLL', { locale: LOCALES[language] })),
+      capitalised(format(localNoon(day), 'LLLL', { locale: dateLocale })),
     ),
   ).join(' – ')
 

@@ -1,19 +1,12 @@
 import { format } from 'date-fns/format'
-import { de } from 'date-fns/locale/de'
-import { enUS } from 'date-fns/locale/en-US'
-import { fr } from 'date-fns/locale/fr'
-import { it } from 'date-fns/locale/it'
-import { uk } from 'date-fns/locale/uk'
 import { formatMinutes, localNoon, type Day, type Instant } from '@/lib/time/days'
 import type { DeviceZone } from '@/lib/time/zone'
 import { capitalised, type Wording } from './wording'
 
-export const LOCALES = { it, en: enUS, fr, de, uk }
-
 type Length = 'weekday' | 'short' | 'medium' | 'long' | 'full'
 
-export const dayText = ({ t, language }: Wording, day: Day, length: Length = 'medium'): string =>
-  format(localNoon(day), t(`date.${length}`), { locale: LOCALES[language] })
+export const dayText = ({ t, dateLocale }: Wording, day: Day, length: Length = 'medium'): string =>
+  format(localNoon(day), t(`date.${length}`), { locale: dateLocale })
 
 /** "Today", "Tomorrow" or the date, to stand alone. */
 export function dayName(wording: Wording, day: Day, today: Day, length: Length = 'short'): string {

@@ -1,3 +1,4 @@
+import type { Locale } from 'date-fns/locale'
 import type { TFunction } from 'i18next'
 
 /** Each language under its own name, which is how a picker must show it. */
@@ -16,7 +17,7 @@ export const isLanguage = (code: string | null): code is Language =>
   LANGUAGES.some((language) => language === code)
 
 /** What turns facts into words, for screens and notifications alike. */
-export type Wording = { t: TFunction; language: Language }
+export type Wording = { t: TFunction; language: Language; dateLocale: Locale }
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1)
 

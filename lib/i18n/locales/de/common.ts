@@ -66,5 +66,6 @@ export const common = {
     title: 'Etwas ist schiefgelaufen',
     hint: 'Ihre Einstellungen und Erinnerungen sind sicher.',
     notFound: 'Unter dieser Adresse gibt es nichts.',
+    notLoaded: 'Diese Seite konnte nicht geladen werden. Prüfen Sie die Verbindung.',
   },
 }

@@ -1,3 +1,4 @@
+import { de as dateLocale } from 'date-fns/locale/de'
 import type { Translation } from '../en'
 import { advice } from './advice'
 import { calendar } from './calendar'
@@ -12,7 +13,7 @@ import { strike } from './strike'
 import { today } from './today'
 import { trips } from './trips'
 
-export const de: Translation = {
+const texts: Translation = {
   ...advice,
   ...calendar,
   ...common,
@@ -26,3 +27,5 @@ export const de: Translation = {
   ...today,
   ...trips,
 }
+
+export const de = { language: 'de', texts, dateLocale } as const

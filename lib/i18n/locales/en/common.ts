@@ -66,5 +66,6 @@ export const common = {
     title: 'Something went wrong',
     hint: 'Your settings and reminders are safe.',
     notFound: 'There is nothing at this address.',
+    notLoaded: 'This screen could not be loaded. Check your connection.',
   },
 }

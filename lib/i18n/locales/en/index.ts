@@ -1,3 +1,4 @@
+import { enUS as dateLocale } from 'date-fns/locale/en-US'
 import { advice } from './advice'
 import { calendar } from './calendar'
 import { common } from './common'
@@ -11,7 +12,7 @@ import { strike } from './strike'
 import { today } from './today'
 import { trips } from './trips'
 
-export const en = {
+const texts = {
   ...advice,
   ...calendar,
   ...common,
@@ -26,7 +27,9 @@ export const en = {
   ...trips,
 }
 
+export const en = { language: 'en', texts, dateLocale } as const
+
 /** A translation has English's keys, and may add the plural forms that its language needs. */
 export type Translation = {
-  [Section in keyof typeof en]: (typeof en)[Section] & Record<`${string}_${'few' | 'many'}`, string>
+  [Section in keyof typeof texts]: (typeof texts)[Section] & Record<`${string}_${'few' | 'many'}`, string>
 }

@@ -66,5 +66,6 @@ export const common = {
     title: 'Un problème est survenu',
     hint: 'Vos réglages et vos rappels sont intacts.',
     notFound: 'Il n’y a rien à cette adresse.',
+    notLoaded: 'Cet écran n’a pas pu être chargé. Vérifiez votre connexion.',
   },
 }

@@ -1,3 +1,4 @@
+import { fr as dateLocale } from 'date-fns/locale/fr'
 import type { Translation } from '../en'
 import { advice } from './advice'
 import { calendar } from './calendar'
@@ -12,7 +13,7 @@ import { strike } from './strike'
 import { today } from './today'
 import { trips } from './trips'
 
-export const fr: Translation = {
+const texts: Translation = {
   ...advice,
   ...calendar,
   ...common,
@@ -26,3 +27,5 @@ export const fr: Translation = {
   ...today,
   ...trips,
 }
+
+export const fr = { language: 'fr', texts, dateLocale } as const

@@ -66,5 +66,6 @@ export const common = {
     title: 'Qualcosa è andato storto',
     hint: 'Impostazioni e promemoria sono al sicuro.',
     notFound: 'A questo indirizzo non c’è nulla.',
+    notLoaded: 'Impossibile caricare questa schermata. Controlla la connessione.',
   },
 }

@@ -1,3 +1,4 @@
+import { it as dateLocale } from 'date-fns/locale/it'
 import type { Translation } from '../en'
 import { advice } from './advice'
 import { calendar } from './calendar'
@@ -12,7 +13,7 @@ import { strike } from './strike'
 import { today } from './today'
 import { trips } from './trips'
 
-export const it: Translation = {
+const texts: Translation = {
   ...advice,
   ...calendar,
   ...common,
@@ -26,3 +27,5 @@ export const it: Translation = {
   ...today,
   ...trips,
 }
+
+export const it = { language: 'it', texts, dateLocale } as const

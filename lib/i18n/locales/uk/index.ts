@@ -1,3 +1,4 @@
+import { uk as dateLocale } from 'date-fns/locale/uk'
 import type { Translation } from '../en'
 import { advice } from './advice'
 import { calendar } from './calendar'
@@ -12,7 +13,7 @@ import { strike } from './strike'
 import { today } from './today'
 import { trips } from './trips'
 
-export const uk: Translation = {
+const texts: Translation = {
   ...advice,
   ...calendar,
   ...common,
@@ -26,3 +27,5 @@ export const uk: Translation = {
   ...today,
   ...trips,
 }
+
+export const uk = { language: 'uk', texts, dateLocale } as const

@@ -1,1 +1,0 @@
-export { OPERATORS, OPERATORS_CHECKED_ON } from './operators'
