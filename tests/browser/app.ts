@@ -20,6 +20,9 @@ export const ROUTES = [
   '/strike/9010',
   '/notice/9001',
   '/line/milan-m1',
+  '/operator/trenord',
+  '/trip/new',
+  '/trips',
   '/strike/0',
   '/nowhere',
 ]

@@ -88,9 +88,12 @@ test('every route opens by its address', async ({ page, open }) => {
     'Aosta Valley',
     'Where do you travel?',
     'The notice’s own words',
-    'Other notices',
+    'Notices for this strike',
     'Open official notice',
     'Usual guaranteed windows',
+    'Lombardy’s regional trains',
+    'Check a trip',
+    'Check a trip',
     'not in the saved calendar',
     'nothing at this address',
   ]
@@ -149,7 +152,7 @@ test.describe('in New York', () => {
 
   test("today is Italy's today, and its hours are labelled", async ({ page, open }) => {
     await open('/', { now: at('01:00') })
-    await expect(page.getByTestId('today-banner')).toContainText('08:45–15:00')
+    await expect(page.getByTestId('today-banner')).toContainText('M1 runs until 08:45, then 15:00–18:00.')
     await expect(page.getByText('Last updated Thu 11 Mar, 19:00')).toBeVisible()
     await expect(page.getByText('Strike hours are in Italian time.')).toBeVisible()
   })
