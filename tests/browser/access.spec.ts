@@ -2,11 +2,19 @@ import { AxeBuilder } from '@axe-core/playwright'
 import { MILAN_COMMUTER } from '@/scripts/lib/appPage'
 import { ROUTES, expect, test } from './app'
 
+/** Screens draw their lower parts a moment after the rest. */
+async function drawn(page) {
+  let before
+  const isSteady = async () => before === (before = await page.locator('body').innerText())
+  await expect.poll(isSteady, { intervals: [150] }).toBe(true)
+}
+
 /** Visits every route, and the states that have no address of their own. */
 async function everyScreen(page, open, preferences, check) {
   for (const path of ROUTES) {
     await open(path, { preferences })
     await page.evaluate(() => document.fonts.ready)
+    await drawn(page)
     expect(await page.locator('[dir=auto]').count(), 'the checks below find text by this').toBeGreaterThan(1)
     await check(path)
     for (const step of path === '/onboarding' ? [2, 3, 4] : []) {

@@ -81,7 +81,7 @@ test('a commuter follows M1 through a strike day', async ({ page, open, calendar
 test('every route opens by its address', async ({ page, open }) => {
   const marks = [
     'Strike today',
-    'All regions',
+    'ATM MILANO',
     'Lombardy',
     'Battistini',
     'System language',
