@@ -3,7 +3,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect } from 'react'
 import { RefreshToast } from '@/components/shell/RefreshToast'
-import { Themes } from '@/components/shell/Themes'
+import { NavigationTheme } from '@/components/shell/NavigationTheme'
 import { IconButton } from '@/components/ui/Button'
 import { colours, type } from '@/constants/theme'
 import { useAppLifecycle } from '@/lib/hooks/useAppLifecycle'
@@ -53,10 +53,10 @@ function Screens() {
 export default function RootLayout() {
   const isLoaded = useAppLifecycle()
   return (
-    <Themes>
+    <NavigationTheme>
       <StatusBar style="light" />
       {isLoaded && <Screens />}
       <RefreshToast />
-    </Themes>
+    </NavigationTheme>
   )
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { Strip } from '@/components/ui/Chip'
+import { Strip } from '@/components/ui/Strip'
 import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'

@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Chip as PaperChip } from 'react-native-paper'
 import { MIN_TARGET, colours, radius, space, type } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
@@ -9,6 +8,7 @@ import { acceptPress } from './doubleTap'
 import { Icon } from './Icon'
 import type { IconName } from './icons'
 import { layout } from './layout'
+import { usePaperTheme } from './paperTheme'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -21,6 +21,7 @@ export function Chip({ label, selected, onPress, icon }: Props) {
   const mark = selected ? 'check' : icon
   return (
     <PaperChip
+      theme={usePaperTheme()}
       selected={selected}
       showSelectedCheck={false}
       // Paper tells only phones that a chip is selected.
@@ -59,22 +60,6 @@ export function RemovableChip({ label, spokenLabel, onRemove }: RemovableProps) 
   )
 }
 
-/** A row that scrolls sideways from edge to edge. */
-export function Strip({ children, label }: { children: ReactNode; label?: string }) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
-      // A strip with nothing to tap in it must still scroll by keyboard.
-      {...(label && { tabIndex: 0, role: 'group', 'aria-label': label })}
-    >
-      {children}
-    </ScrollView>
-  )
-}
-
 const styles = StyleSheet.create({
   chip: { borderRadius: radius.chip, backgroundColor: colours.raised },
   selected: { backgroundColor: colours.accent },
@@ -84,6 +69,4 @@ const styles = StyleSheet.create({
     lineHeight: type.row.lineHeight,
     marginVertical: (MIN_TARGET - type.row.lineHeight) / 2,
   },
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
-  stripContent: { paddingHorizontal: space.gutter, gap: space.small },
 })

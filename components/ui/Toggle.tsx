@@ -1,6 +1,7 @@
 import { Switch } from 'react-native-paper'
 import { colours, space } from '@/constants/theme'
 import { tapFeedback } from '@/lib/platform/haptics'
+import { usePaperTheme } from './paperTheme'
 
 type Props = { label: string; value: boolean; onChange(value: boolean): void; testID?: string }
 
@@ -9,6 +10,7 @@ const TRACK = { false: colours.outline, true: colours.accent }
 export function Toggle({ label, value, onChange, testID }: Props) {
   return (
     <Switch
+      theme={usePaperTheme()}
       value={value}
       onValueChange={(next) => {
         tapFeedback()

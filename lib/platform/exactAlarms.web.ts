@@ -1,0 +1,3 @@
+export const exactAlarmsStartDenied = (): boolean => false
+
+export const requestExactAlarms = async (): Promise<boolean> => false
