@@ -20,15 +20,13 @@ import { controlsOf } from '@/lib/reminders/controls'
 import { deliveryStore } from '@/lib/reminders/reconcile'
 import { scheduler } from '@/lib/reminders/scheduler'
 import { remindersStore } from '@/lib/reminders/store'
-import type { Strike } from '@/lib/strikes/model'
-import { stoppageWithNotice, type Stoppage } from '@/lib/travel/stoppages'
+import type { Stoppage } from '@/lib/travel/stoppages'
 import { dayText } from '@/lib/wording/dates'
 
-export function ReminderControls(props: { stoppage: Stoppage } | { strike: Strike }) {
+export function ReminderControls({ stoppage }: { stoppage: Stoppage }) {
   const wording = useWording()
   const { t } = wording
   const strikes = useStrikes()
-  const stoppage = 'stoppage' in props ? props.stoppage : stoppageWithNotice(strikes, props.strike.id)!
   const preferences = usePreferences()
   const saved = useStore(remindersStore, (state) => state.value)
   const isPermitted = useStore(deliveryStore, ({ permission }) => permission === 'granted')

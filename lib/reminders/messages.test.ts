@@ -2,7 +2,7 @@ import { answerToday } from '@/lib/answers/today'
 import { wordingFor } from '@/lib/i18n/translator'
 import { bannerText } from '@/lib/wording/banner'
 import { LANGUAGES } from '@/lib/wording/wording'
-import { AIR, FRIDAY, GENERAL, RAIL, WITH_WINDOW, at } from '@/tests/support/notices'
+import { AIR, ALL_LOCAL, FRIDAY, GENERAL, RAIL, WITH_WINDOW, at } from '@/tests/support/notices'
 import { M1, userWith } from '@/tests/support/reminders'
 
 const NO_DOUBT = { lastSuccessAt: at('06:00'), horizon: FRIDAY + 28 }
@@ -34,6 +34,14 @@ test('it never leads with a strike whose reminders the user switched off', async
   const user = await userWith([WITH_WINDOW, RAIL], { followedLineIds: ['milan-m1'] })
   await user.set({ kind: 'defaults', on: false })
   expect(user.texts()[0]).not.toMatch(/M1|ATM/)
+})
+
+test('it never says that a line runs while another strike stops it', async () => {
+  const morning = { ...ALL_LOCAL, text: 'dalle 9 alle 13' }
+  const user = await userWith([{ text: 'dalle 18 alle 22' }, morning], M1)
+  expect(user.texts()[0].match(/runs until \S+/g)).toEqual(['runs until 09:00,'])
+  await user.set({ kind: 'defaults', on: false }, 2)
+  expect(user.texts()[0]).toMatch(/runs until 09:00,.*\nATM MILANO · Milan · 18:00–22:00$/)
 })
 
 test('commute times lead', async () => {

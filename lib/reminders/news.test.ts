@@ -1,4 +1,5 @@
 import { isoDate } from '@/lib/time/days'
+import { zoneNamed } from '@/lib/time/zone'
 import { AIR, ATAC, FRIDAY, GENERAL, RAIL, WITH_WINDOW, at } from '@/tests/support/notices'
 import { M1, textOf, userWith } from '@/tests/support/reminders'
 
@@ -127,6 +128,11 @@ describe('a strike that becomes theirs', () => {
   ])('%s is no news', async (_name, sample, now) =>
     expect(await newsOf([ATAC], [ATAC, sample], {}, now)).toEqual([]),
   )
+
+  test('days ahead is no news abroad either, where it begins before the evening time', async () => {
+    const user = await userWith([ATAC], {}, { zone: zoneNamed('America/New_York') })
+    expect([await user.sync([ATAC, RAIL]), user.times()]).toEqual([[], ['0 02:00', '0 13:00']])
+  })
 
   test('is no news at the first sync', async () => {
     const user = await userWith([ATAC], {}, { now: at('07:30') })

@@ -91,10 +91,11 @@ function changeOf(knew: Standing | null, standing: Standing, now: Instant): Stop
   return isAhead ? 'changed' : 'spared'
 }
 
-/** A new strike needs no message of its own while a reminder of its first day still comes before it. */
+/** A new strike needs no message of its own while its evening reminder is to come, or a morning one in time. */
 function isWorthAnnouncing(watch: Watch, dues: Due[], begins: Instant, { preferences, now }: Situation) {
   if (watch.settings.length > 0) return false
-  const isComing = ({ day, fireAt }: Due) => day === romeDay(begins) && fireAt > now && fireAt <= begins
+  const isComing = ({ kind, day, fireAt }: Due) =>
+    day === romeDay(begins) && fireAt > now && (kind === 'evening' || fireAt <= begins)
   return preferences.earlyNoticeOn || !dues.some(isComing)
 }
 

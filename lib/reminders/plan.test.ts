@@ -174,10 +174,13 @@ describe('a custom reminder', () => {
     expect([user.times(), user.controls().listed, news.length]).toEqual([[], [], 1])
   })
 
-  test("stays put when a general strike only gains its trains' eve", async () => {
-    const user = await userWith([GENERAL], OFF)
+  test.each([
+    [GENERAL, EVE],
+    [RAIL, { ...RAIL, first: FRIDAY - 1, last: FRIDAY, text: 'dalle 21 alle 21' }],
+  ])('stays put when a strike only gains its eve: %j', async (before, after) => {
+    const user = await userWith([before], OFF)
     await user.setCustom(at('12:00', FRIDAY - 1))
-    await user.sync([EVE])
+    await user.sync([after])
     expect(user.times()).toEqual(['-1 12:00'])
   })
 })

@@ -1,7 +1,10 @@
 // From strikes, preferences, what the user has set and the time to the notifications that should exist.
 import hash from '@emotion/hash'
 import { groupBy, type Group } from '@/lib/lists'
-import { MINUTE } from '@/lib/time/days'
+import { memoByObject } from '@/lib/memo'
+import type { Preferences } from '@/lib/storage/preferencesSchema'
+import type { Strike } from '@/lib/strikes/model'
+import { MINUTE, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { isScheduled, stoppagesOf } from '@/lib/travel/stoppages'
 import type { Wording } from '@/lib/wording/wording'
@@ -42,6 +45,20 @@ export function currentChoices(situation: Situation): Choice[] {
 
 type Ring = Bell & { due?: Due; news?: News }
 
+const texts = memoByObject((_strikes: readonly Strike[]) =>
+  memoByObject((_preferences: Preferences) => new Map<string, Omit<Message, 'id'>>()),
+)
+
+/** Wording is most of a plan's work, and most plans repeat the last. */
+function reminderText(dues: Due[], at: Instant, input: PlanInput): Omit<Message, 'id'> {
+  const { strikes, preferences, wording, zone } = input
+  const subjects = dues.map(({ kind, day, watch, trip }) => [kind, day, watch?.stoppage.key, trip?.trip.id])
+  const key = JSON.stringify([wording.language, at, zone.dayAt(at), zone.minutesAt(at), subjects])
+  const known = texts(strikes)(preferences)
+  if (!known.has(key)) known.set(key, compose(dues, [], at, input))
+  return known.get(key)!
+}
+
 const isSlot = ({ name }: Bell) => /^(evening|morning):/.test(name)
 
 /** What rings in one minute is one notification, under the name of its slot if it has one. */
@@ -53,7 +70,7 @@ function notificationOf(rings: Group<Ring>, input: PlanInput): PlannedNotificati
   const at = input.now - fireAt < MINUTE ? fireAt : input.now
   const dues = useful.flatMap(({ due }) => due ?? [])
   const news = useful.flatMap((ring) => ring.news ?? [])
-  const text = compose(dues, news, at, input)
+  const text = news.length > 0 ? compose(dues, news, at, input) : reminderText(dues, at, input)
   const usefulUntil = Math.max(...useful.map((ring) => ring.usefulUntil))
   return [{ ...text, name, id: `${name}:${fireAt}:${hash(JSON.stringify(text))}`, fireAt, usefulUntil }]
 }

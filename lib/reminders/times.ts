@@ -64,7 +64,7 @@ export const canRing = ({ fireAt, usefulUntil }: Bell): boolean => fireAt < usef
 export const isRemoved = ({ settings }: Watch, { kind, day }: Due): boolean =>
   settings.some((setting) => setting.kind === 'removed' && setting.slot === kind && setting.day === day)
 
-/** A general strike that gains or loses its trains' eve has not moved. */
+/** The date that a stoppage goes by. A general strike's first day may be only its trains' eve. */
 export const mainDay = ({ notices, firstDay, lastDay }: Stoppage) =>
   notices[0].sector === 'general' ? lastDay : firstDay
 
@@ -84,21 +84,21 @@ export const ownEnd = (stoppage: Stoppage, situation: Situation): Instant =>
 
 /** Keeps its time of day when the strike changes day, and its distance from a start that has overtaken it. */
 export function moved(custom: Custom, stoppage: Stoppage, situation: Situation): Custom {
-  const { zone, now } = situation
-  const { day, start } = customAt(custom.fireAt, stoppage, situation.preferences)
-  if (day === custom.day && start === custom.start && custom.fireAt < ownEnd(stoppage, situation))
-    return custom
-  const onDay =
-    day === custom.day
-      ? custom.fireAt
-      : zone.instantAt(zone.dayAt(custom.fireAt) + day - custom.day, zone.minutesAt(custom.fireAt))
-  const ahead = (custom.start ?? -Infinity) - custom.fireAt
+  const { preferences, zone, now } = situation
+  const { day, start } = customAt(custom.fireAt, stoppage, preferences)
   const end = ownEnd(stoppage, situation)
+  // A strike that only gains or loses its eve has not changed day.
+  const days = stoppage.firstDay <= custom.day && custom.day <= stoppage.lastDay ? 0 : day - custom.day
+  const onDay =
+    days === 0
+      ? custom.fireAt
+      : zone.instantAt(zone.dayAt(custom.fireAt) + days, zone.minutesAt(custom.fireAt))
+  const ahead = (custom.start ?? -Infinity) - custom.fireAt
   const isOvertaken = start !== null && onDay >= (ahead > 0 ? start : end)
   const wanted = isOvertaken ? start - (ahead > 0 ? ahead : HOUR) : onDay
   // Moving it into the past would silence it.
-  const fireAt = [wanted, custom.fireAt, onDay].find((time) => time > now && time < end) ?? custom.fireAt
-  return { kind: 'custom', fireAt, day, start: start ?? (day === custom.day ? custom.start : null) }
+  const fireAt = [wanted, custom.fireAt].find((time) => time > now && time < end) ?? custom.fireAt
+  return { kind: 'custom', fireAt, day, start: start ?? (days === 0 ? custom.start : null) }
 }
 
 function ownDues(watch: Watch, situation: Situation): Due[] {

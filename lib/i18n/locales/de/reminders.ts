@@ -47,6 +47,7 @@ export const reminders = {
     calledOff: 'Streik abgesagt',
     tripWorse: 'Ein Streik betrifft Ihre Reise',
     tripBetter: 'Bessere Aussichten für Ihre Reise',
+    noStrike: 'Derzeit ist kein Streik angekündigt.',
     heading: '{{title}}:',
     guaranteed: 'Garantiert: {{hours}}.',
     usual: 'Meist garantiert: {{hours}}.',

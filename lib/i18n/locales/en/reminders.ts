@@ -46,6 +46,7 @@ export const reminders = {
     calledOff: 'Strike revoked',
     tripWorse: 'A strike affects your trip',
     tripBetter: 'Your trip looks better',
+    noStrike: 'No strike is announced for it now.',
     heading: '{{title}}:',
     guaranteed: 'Guaranteed: {{hours}}.',
     usual: 'Usually guaranteed: {{hours}}.',

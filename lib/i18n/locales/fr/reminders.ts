@@ -46,6 +46,7 @@ export const reminders = {
     calledOff: 'Grève annulée',
     tripWorse: 'Une grève touche votre trajet',
     tripBetter: 'Votre trajet se présente mieux',
+    noStrike: 'Aucune grève n’est annoncée pour l’instant.',
     heading: '{{title}} :',
     guaranteed: 'Garanti : {{hours}}.',
     usual: 'Garanti d’ordinaire : {{hours}}.',

@@ -46,6 +46,7 @@ export const reminders = {
     calledOff: 'Sciopero revocato',
     tripWorse: 'Uno sciopero tocca il tuo viaggio',
     tripBetter: 'Migliora la situazione del tuo viaggio',
+    noStrike: 'Al momento non risultano scioperi.',
     heading: '{{title}}:',
     guaranteed: 'Garantito: {{hours}}.',
     usual: 'Di solito garantito: {{hours}}.',

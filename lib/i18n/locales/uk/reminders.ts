@@ -46,6 +46,7 @@ export const reminders = {
     calledOff: 'Страйк скасовано',
     tripWorse: 'Страйк зачіпає вашу поїздку',
     tripBetter: 'Ситуація з вашою поїздкою покращилася',
+    noStrike: 'Наразі страйків не оголошено.',
     heading: '{{title}}:',
     guaranteed: 'Гарантовано: {{hours}}.',
     usual: 'Зазвичай гарантовано: {{hours}}.',

@@ -1,0 +1,147 @@
+// What a notification says of one strike or trip: the same answer as Today would give.
+import { leadAmong, leadAt, type Lead } from '@/lib/answers/lead'
+import { unique } from '@/lib/lists'
+import type { Strike } from '@/lib/strikes/model'
+import { servicesOn, type ServiceHours } from '@/lib/strikes/services'
+import type { Segment } from '@/lib/strikes/timeline'
+import type { Day, Instant } from '@/lib/time/days'
+import { romeDay, romeInstant } from '@/lib/time/rome'
+import { concernsOn, type Concern } from '@/lib/travel/concern'
+import { leadService } from '@/lib/travel/serviceOrder'
+import { isScheduled, stoppageKey, type Stoppage } from '@/lib/travel/stoppages'
+import { dayText } from '@/lib/wording/dates'
+import { departureText } from '@/lib/wording/departures'
+import { hoursText, rangeText } from '@/lib/wording/hours'
+import { leadRemarks, leadSentence } from '@/lib/wording/lead'
+import { companiesNamed, coverageTitle, coveredModesText, placeText, strikeName } from '@/lib/wording/titles'
+import { tripName, verdictText } from '@/lib/wording/trips'
+import { capitalised, type Wording } from '@/lib/wording/wording'
+import type { Standing } from './model'
+import { addsTo, risksOf } from './risks'
+import { mainDay } from './times'
+import { daysOf, type Situation, type StrikeDay, type TripWatch } from './watches'
+
+export type Context = Situation & { wording: Wording }
+
+/** What is said about one strike or trip on one day. */
+export type Block = { lines: string[]; strikeId?: string; tripId?: string }
+
+const MAX_SERVICES = 3
+
+const momentOn = (day: Day, at: Instant) => Math.max(at, romeInstant(day))
+
+export const dated = (wording: Wording, day: Day, { lines: [first, ...rest], ...block }: Block): Block => ({
+  ...block,
+  lines: [`${capitalised(dayText(wording, day, 'short'))} · ${first}`, ...rest],
+})
+
+const whoText = (wording: Wording, { notices: [notice] }: Stoppage) =>
+  `${strikeName(wording, notice)} (${placeText(wording, notice, 2)})`
+
+export const nameBlock = (wording: Wording, stoppage: Stoppage): Block =>
+  dated(wording, mainDay(stoppage), { lines: [whoText(wording, stoppage)], strikeId: stoppage.notices[0].id })
+
+const sourceText = (wording: Wording, notice: Strike, hours: Segment[]) =>
+  [strikeName(wording, notice), placeText(wording, notice, 2), hoursText(wording, hours)]
+    .filter(Boolean)
+    .join(' · ')
+
+/** The lead of some of a day's stoppages. Its hours take in every strike, or "runs until" could be untrue. */
+function leadOf(concerns: Concern[], moment: Instant, { strikes, preferences }: Context): Lead | undefined {
+  const concernFor = (lead: Lead | null | undefined) =>
+    lead && concerns.find(({ stoppage }) => stoppage.key === stoppageKey(lead.notice))
+  const todays = leadAt(strikes, preferences, moment)
+  if (concernFor(todays)) return todays!
+  const lead = leadAmong(concerns, moment)
+  if (!lead) return undefined
+  const day = romeDay(moment)
+  const everyLane = concernsOn(strikes, preferences, day, moment).flatMap(({ stoppage, lanes }) =>
+    isScheduled(stoppage) ? lanes : [],
+  )
+  const { lanes } = concernFor(lead) ?? concerns[0]!
+  return { ...lead, ...leadService(servicesOn(lanes, day, unique([...lanes, ...everyLane])), moment) }
+}
+
+/** One sentence about the lead service, then a line for each of a day's stoppages. */
+export function dayBlocks(days: StrikeDay[], at: Instant, context: Context): Block[] {
+  const { wording } = context
+  const moment = momentOn(days[0]!.day, at)
+  const lead = leadOf(
+    days.map(({ concern }) => concern),
+    moment,
+    context,
+  )
+  const isLead = ({ concern }: StrikeDay) => concern.stoppage.key === (lead && stoppageKey(lead.notice))
+  return [...days.filter(isLead), ...days.filter((one) => !isLead(one))].map((one, index) => {
+    const service = leadService(one.services, moment)?.service
+    const notice = service?.lanes[0]!.strike ?? one.concern.stoppage.notices[0]
+    const source = sourceText(wording, notice, service?.segments ?? [])
+    const lines =
+      lead && index === 0
+        ? [leadSentence(wording, lead, moment), [source, ...leadRemarks(wording, lead)].join(' · ')]
+        : service
+          ? [`${capitalised(coveredModesText(wording, service.covers))} · ${source}`]
+          : [source, wording.t('miss.noTransport')]
+    return { lines, strikeId: notice.id }
+  })
+}
+
+function tripAnswer(wording: Wording, { status }: TripWatch, at: Instant): string {
+  const { departure, verdict, segments, noticeIds } = status
+  if (noticeIds.length === 0) return wording.t('notification.noStrike')
+  if (departure !== null) return departureText(wording, { ...status, departure }, at)
+  const isUsual = verdict === 'guaranteed' && segments.some(({ kind }) => kind === 'usual')
+  return `${verdictText(wording, isUsual ? 'usual' : verdict)}.`
+}
+
+export function tripBlock(watch: TripWatch, at: Instant, { strikes, wording }: Context): Block {
+  const { segments, delays, noticeIds } = watch.status
+  const notice = strikes.find(({ id }) => id === noticeIds[0])
+  return {
+    lines: [
+      wording.t('lead.departures', {
+        service: tripName(wording, watch.trip),
+        times: tripAnswer(wording, watch, at),
+      }),
+      ...(notice ? [sourceText(wording, notice, segments.length > 0 ? segments : delays)] : []),
+    ],
+    strikeId: notice?.id,
+    tripId: watch.trip.id,
+  }
+}
+
+export const daysLeft = (stoppage: Stoppage, at: Instant, { preferences }: Context) =>
+  daysOf(stoppage, preferences, romeDay(at)).filter(({ end }) => end > at)
+
+export function nextDayBlocks(stoppage: Stoppage, at: Instant, context: Context): Block[] {
+  const [next] = daysLeft(stoppage, at, context)
+  if (!next) return [nameBlock(context.wording, stoppage)]
+  return dayBlocks([next], at, context).map((block) => dated(context.wording, next.day, block))
+}
+
+function serviceText(wording: Wording, { covers, segments }: ServiceHours, implied: string[]): string {
+  const windows = (['guaranteed', 'usual'] as const).flatMap((kind) => {
+    const hours = segments.filter((one) => one.kind === kind).map((one) => rangeText(wording, one))
+    return hours.length > 0 ? wording.t(`notification.${kind}`, { hours: hours.join(', ') }) : []
+  })
+  return [`${coverageTitle(wording, covers, implied)}: ${hoursText(wording, segments)}.`, ...windows].join(
+    ' ',
+  )
+}
+
+/** The whole hours of the services that changed, since the change may lie beyond what one sentence says. */
+export function changedBlocks(stoppage: Stoppage, knew: Standing, at: Instant, context: Context): Block[] {
+  const { wording } = context
+  const days = daysLeft(stoppage, at, context)
+  const changedOn = ({ services }: StrikeDay) =>
+    services.filter((one) => addsTo(knew.risks, risksOf(one), at))
+  const day = days.find((one) => changedOn(one).length > 0)
+  if (!day) return nextDayBlocks(stoppage, at, context)
+  const [notice] = stoppage.notices
+  const services = changedOn(day).slice(0, MAX_SERVICES)
+  const lines = [
+    whoText(wording, stoppage),
+    ...services.map((service) => serviceText(wording, service, companiesNamed(notice))),
+  ]
+  return [dated(wording, day.day, { lines, strikeId: notice.id })]
+}

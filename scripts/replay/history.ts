@@ -1,0 +1,25 @@
+import { range } from '@/lib/lists'
+import type { Strike } from '@/lib/strikes/model'
+import { readSnapshot, type Snapshot } from '@/lib/sync/savedFeed'
+import type { Day, Instant } from '@/lib/time/days'
+import { romeInstant } from '@/lib/time/rome'
+
+/** Four syncs a day, in Italian hours. The file is rebuilt before the second. */
+const SYNC_HOURS = [2, 8, 14, 21]
+
+export type Sync = { now: Instant; strikes: Strike[] }
+
+/** The strikes that a phone would have held after each sync. */
+export function history(rows: string[], firstSeen: Day[]): Sync[] {
+  let snapshot: Snapshot | null = null
+  let file = ''
+  return range(Math.min(...firstSeen), Math.max(...firstSeen)).flatMap((day) =>
+    SYNC_HOURS.flatMap((hour) => {
+      if (hour === SYNC_HOURS[1]) file = rows.filter((_, index) => firstSeen[index]! <= day).join('\n')
+      if (file === '') return []
+      const now = romeInstant(day, hour * 60)
+      snapshot = readSnapshot(file, String(file.length), snapshot, now)
+      return { now, strikes: snapshot.strikes }
+    }),
+  )
+}
