@@ -45,6 +45,11 @@ export const BOUNDARY_RULES: BoundaryRule[] = [
     },
   },
   {
+    name: 'words closed by "and"',
+    split: (gap) => (has(afterSubject(gap), 'and') ? gap.lastWho + 1 : null),
+    examples: { 'dalle 9 alle 13 per la metro e dalle 14 alle 18 per i bus': '"per la metro" | "e"' },
+  },
+  {
     name: 'a subject after a comma',
     split: (gap) => (opensWithComma(gap) ? 0 : null),
     examples: { 'dalle 9 alle 13, metro, tram dalle 14 alle 18': '"" | ", metro, tram"' },
@@ -54,11 +59,9 @@ export const BOUNDARY_RULES: BoundaryRule[] = [
     split: (gap) => {
       const after = afterSubject(gap)
       const isFirsts = gap.firstAwaitsSubject || (gap.secondIsFollowed && !gap.firstHasSubject)
-      return after.some(isComma) && (isFirsts || has(after, 'guarantee', 'respect', 'and'))
-        ? gap.lastWho + 1
-        : null
+      return after.some(isComma) && (isFirsts || has(after, 'guarantee', 'respect')) ? gap.lastWho + 1 : null
     },
-    examples: { 'dalle 9 alle 13 per la metro e dalle 14 alle 18 per i bus': '"per la metro" | "e"' },
+    examples: { 'dalle 9 alle 13 per la metro, dalle 14 alle 18 per i bus': '"per la metro" | ","' },
   },
   {
     name: 'staff after their service',

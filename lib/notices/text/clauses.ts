@@ -1,6 +1,6 @@
 // Stage 3: hours and the words around them become clauses.
 import { BOUNDARY_RULES, type Gap } from './boundaries'
-import { SEAM_RULES, type Run } from './seams'
+import { LEAD_SEAM_RULES, TAIL_SEAM_RULES, type Run } from './seams'
 import { closingCueIn, cueIn, isDate, isRange, isTold, tokensOf, type Cue, type Timing } from './timings'
 import {
   has,
@@ -11,6 +11,7 @@ import {
   lastIndexWhere,
   quote,
   saysWho,
+  splitAt,
   tokenOf,
   type Step,
   type Token,
@@ -55,9 +56,11 @@ function takeExclusions(tokens: Token[], exclusions: ExclusionClause[]): Token[]
 const namesSomeone = (token: Token) =>
   saysWho(token) || token.kind === 'joiner' || (token.meaning.kind === 'reason' && token.meaning.namesSomeone)
 
+const isDateWord = (token?: Token) => token?.kind === 'date' || token?.kind === 'period'
+
 /** In "… - 11/3 tpl intera giornata", the date is part of the next subject. */
 function isHeading(tokens: Token[], at: number): boolean {
-  if (tokens[at]!.kind !== 'date' && tokens[at]!.kind !== 'period') return false
+  if (!isDateWord(tokens[at])) return false
   const previous =
     tokens[
       lastIndexWhere(tokens, (token, index) => index < at && token.kind !== 'day' && token.kind !== 'for')
@@ -65,15 +68,22 @@ function isHeading(tokens: Token[], at: number): boolean {
   const rest = tokens.slice(at + 1)
   const words = rest.slice(0, Math.max(rest.findIndex(isHours), 0))
   return (
-    (!previous || isSeparator(previous) || previous.kind === 'colon') &&
+    (!previous ||
+      isSeparator(previous) ||
+      previous.kind === 'colon' ||
+      (isDateWord(tokens[0]) && isHours(previous))) &&
     words.some(saysWho) &&
     !words.some(isStop)
   )
 }
 
+/** "Set locally" gives hours to a service that is named before it, and otherwise adds nothing. */
+const isIdleFormula = (token: Token, before: Token[]) =>
+  token.kind === 'setLocally' && before.every((word) => !saysWho(word) || word.kind === 'unknown')
+
 function timingOf(token: Token, before: Token[], previous?: Timing): Timing {
-  const carriesOn = previous && isTold(previous) && !has(before, 'stop')
-  return { token, before, cue: cueIn(before) ?? (carriesOn ? previous.cue : null) }
+  const carried = previous && isTold(previous) ? previous.cue : null
+  return { token, before, cue: cueIn(before) ?? (carried && has(before, 'stop') ? 'mention' : carried) }
 }
 
 /** Hours with nobody named between them. `lead` is for now every word since the run before. */
@@ -81,7 +91,8 @@ function intoRuns(tokens: Token[]): { runs: Run[]; rest: Token[] } {
   const runs: Run[] = []
   let words: Token[] = []
   tokens.forEach((token, at) => {
-    if (!isHours(token) || isHeading(tokens, at)) return words.push(token)
+    if (!isHours(token) || isHeading(tokens, at) || (runs.length > 0 && isIdleFormula(token, words)))
+      return words.push(token)
     const last = runs.at(-1)
     if (last && !words.some(namesSomeone)) last.hours.push(timingOf(token, words, last.hours.at(-1)))
     else runs.push({ lead: words, hours: [{ token, before: [], cue: null }], tail: [] })
@@ -130,11 +141,12 @@ function withCues({ lead, hours, tail }: Run): Run {
 }
 
 function parted(run: Run, steps: Step[]): Run[] {
+  if (run.hours.length < 2) return [run]
   const behind = attached(run.tail)
   const who = behind.filter(saysWho)
   const isRemark = who.every(({ kind }) => kind === 'unknown') && !has(behind, 'for', 'staff')
-  if (run.hours.length < 2 || who.length === 0 || isRemark || has(behind, 'include')) return [run]
-  for (const { name, seam } of SEAM_RULES) {
+  const isFollowed = who.length > 0 && !isRemark && !has(behind, 'include')
+  for (const { name, seam } of isFollowed ? TAIL_SEAM_RULES : LEAD_SEAM_RULES) {
     const at = seam({ ...run, tail: behind })
     if (at < 1) continue
     const [earlier, later] = [run.hours.slice(0, at), run.hours.slice(at)]
@@ -157,21 +169,29 @@ function latest(hours: Timing[]): Timing[] {
   return kept.filter((_, at) => at !== withdrawn)
 }
 
-/** The words after some hours that may be their subject. Those about who is included or guaranteed are not. */
+const isAside = (words: Token[]) =>
+  has(words, 'include', 'guarantee', 'denied', 'misfit') ||
+  words.find((word) => !isIdle(word) && !isSeparator(word))?.kind === 'reason'
+
+/** The words after some hours that may be their subject, up to an aside about who is included or guaranteed. */
 function trailingSubject({ lead, tail }: Run): Token[] {
   const end = tail.findIndex((word) => isStop(word) || word.kind === 'joiner')
   const sentence = end < 0 ? tail : tail.slice(0, end)
-  const words = lead.some(namesSomeone) ? attached(sentence) : sentence
-  const isUnsure = lead.some(namesSomeone) && has(words, 'unknown', 'misfit')
-  const firstWho = words.find((word) => !isIdle(word) && !isSeparator(word))
-  const isAside = has(words, 'include', 'guarantee', 'denied') || firstWho?.kind === 'reason'
-  return isUnsure || isAside ? [] : words
+  if (lead.some(saysWho)) {
+    const words = attached(sentence)
+    return isAside(words) || has(words, 'unknown') ? [] : words
+  }
+  const parts = splitAt(sentence, ({ kind }) => kind === 'comma' || kind === 'dash' || kind === 'open')
+  const [first = []] = parts.filter((part) => part.some(saysWho))
+  const isRemark =
+    isSeparator(first[0]) && first.filter(saysWho)[0]?.kind === 'unknown' && !has(first, 'only', 'for')
+  return isRemark ? [] : parts.slice(0, parts.some(isAside) ? parts.findIndex(isAside) : undefined).flat()
 }
 
 function clauseOf(run: Run, loose: Token[][]): Clause {
   const trailing = trailingSubject(run)
   loose.push(run.tail.slice(trailing.length))
-  const headings = run.lead.filter(isHours).map((token): Timing => ({ token, before: [], cue: null }))
+  const headings = run.lead.filter(isDateWord).map((token): Timing => ({ token, before: [], cue: null }))
   return {
     subject: [...run.lead.filter((word) => !isHours(word)), ...trailing],
     leads: run.lead.some(saysWho),

@@ -1,7 +1,7 @@
 // What a list after "except" frees. Each item is a clause of its own, and one that is not understood frees nothing.
 import { MODES, type Mode } from '@/constants/modes'
 import { operatorsWithIds } from '@/constants/operators'
-import { common, intersects, without } from '@/lib/lists'
+import { common, intersects, unique, without } from '@/lib/lists'
 import type { Target } from '@/lib/strikes/model'
 import type { ExclusionClause } from './clauses'
 import { withNames } from './naming'
@@ -14,6 +14,7 @@ import {
   isComma,
   isIdle,
   isSeparator,
+  lastIndexWhere,
   meaningsOf,
   saysWho,
   splitAt,
@@ -59,8 +60,14 @@ function reasonNamesSomeone(item: Token[]): boolean {
 
 /** A reason may hold a list of its own, which is no part of this one. */
 function itemsIn(list: Token[]): Token[][] {
+  const isInBrackets = (at: number) =>
+    list[lastIndexWhere(list, (word, index) => index < at && (word.kind === 'open' || word.kind === 'close'))]
+      ?.kind === 'open'
   const opens = (word: Token, at: number) =>
-    (isComma(word) || word.kind === 'semicolon') && !carriesOn(list.slice(at)) && !isSeparator(list[at - 1])
+    !isInBrackets(at) &&
+    (isComma(word) || word.kind === 'semicolon') &&
+    !carriesOn(list.slice(at)) &&
+    !isSeparator(list[at - 1])
   const items = splitAt(list, opens)
   const endsList = (item: Token[], at: number) =>
     reasonNamesSomeone(item) &&
@@ -80,6 +87,21 @@ const STAFF_OR_TRADE: Kind[] = [
   'remainingStaff',
   'everyoneElse',
   'otherCompany',
+]
+
+/** With no place or company beside them, these pick something that the reader cannot name. */
+const QUALIFIERS: Kind[] = [
+  'chatter',
+  'local',
+  'locally',
+  'placeWord',
+  'route',
+  'with',
+  'between',
+  'start',
+  'end',
+  'band',
+  'day',
 ]
 
 type ItemRule = Rule & { verdict: Verdict; applies: (words: Token[], named: Named) => boolean }
@@ -112,30 +134,18 @@ export const ITEM_RULES: ItemRule[] = [
     },
   },
   {
-    name: 'some excluded vehicles',
+    name: 'an excluded item that may be only some of its mode',
     verdict: 'unread',
     applies: (words, named) => {
-      const at = words.findIndex(
-        ({ meaning }) => meaning.kind === 'mode' && (meaning.entry.countable || meaning.entry.vague),
+      if (has(words, 'condition') && !has(words, 'only')) return true
+      if (namesPlaceOrCompany(named)) return false
+      const isCountable = has(words, 'firms') || named.modeWords.some((entry) => entry.countable)
+      return (
+        has(words, ...QUALIFIERS) ||
+        (isCountable && has(words, 'national', 'remark', 'linked', 'to', 'strike'))
       )
-      const after = at < 0 ? [] : words.slice(at + 1)
-      const isQualified = has(
-        after,
-        'chatter',
-        'local',
-        'remark',
-        'start',
-        'end',
-        'band',
-        'with',
-        'route',
-        'to',
-        'linked',
-        'day',
-      )
-      return (has(words, 'condition') && !has(words, 'only')) || (isQualified && !namesPlace(named))
     },
-    examples: { '24 ore esclusi i bus in partenza': 'unread' },
+    examples: { '24 ore esclusi i bus in partenza': 'unread', '24 ore esclusi i bus per le isole': 'unread' },
   },
   {
     name: 'an excluded part of a mode',
@@ -149,7 +159,10 @@ export const ITEM_RULES: ItemRule[] = [
 ]
 
 function readItem(words: Token[], notice: Notice): Item {
-  const named = namedIn(words, notice)
+  const read = namedIn(words, notice)
+  // After "all transport", a bracket only gives examples.
+  const isAll = has(words, 'every') && has(words, 'open') && read.modeWords[0]?.modes.length === MODES.length
+  const named = isAll ? { ...read, modes: [...MODES], modeWords: [] } : read
   const rule = ITEM_RULES.find(({ applies }) => applies(words, named))
   notice.steps.push({ rule: rule?.name ?? 'an excluded item', tokens: words, made: rule?.verdict ?? 'frees' })
   return { ...named, words, verdict: rule?.verdict ?? 'frees' }
@@ -186,9 +199,8 @@ function mayEndInPlace({ words }: Item): boolean {
 }
 
 /** A place after a list qualifies all of it, unless it follows another trade or belongs to a company. */
-function withPlaceOf(next: Item | undefined, item: Item, notice: Notice): Item {
-  if (!next || namesPlace(item) || item.verdict !== 'frees' || has(next.words, 'otherTrade', 'semicolon'))
-    return item
+function withPlaceOf(next: Item, item: Item, notice: Notice): Item {
+  if (namesPlace(item) || item.verdict !== 'frees' || has(next.words, 'otherTrade', 'semicolon')) return item
   const isLocal = operatorsWithIds(item.operatorIds).some(({ regionCodes }) => regionCodes.length > 0)
   if (isLocal || isPlaceAlone(next) || next.operatorIds.length > 0 !== item.operatorIds.length > 0)
     return item
@@ -206,11 +218,19 @@ const isSpeltOut = (item: Item, next: Item | undefined) =>
   next.modes.length > 0
 
 function readItems(list: Token[], notice: Notice): Item[] {
-  const items: Item[] = []
-  for (const words of itemsIn(withNames(list, notice, true)))
-    items.push(onTermsOf(items.at(-1), readItem(words, notice), notice))
-  // Places that are listed after the last item go with it.
-  for (let at = items.length - 2; at >= 0; at--) items[at] = withPlaceOf(items[at + 1], items[at]!, notice)
+  // Each item with the places that are listed after it.
+  const groups: Item[][] = []
+  for (const words of itemsIn(withNames(list, notice, true))) {
+    const read = readItem(words, notice)
+    const item = onTermsOf(groups.at(-1)?.at(-1), read, notice)
+    if (item === read) groups.push([item])
+    else groups.at(-1)!.push(item)
+  }
+  for (let at = groups.length - 2; at >= 0; at--)
+    groups[at] = unique(
+      groups[at]!.flatMap((item) => groups[at + 1]!.map((next) => withPlaceOf(next, item, notice))),
+    )
+  const items = groups.flat()
   return items.filter((item, at) => !isSpeltOut(item, items[at + 1]))
 }
 
@@ -223,21 +243,25 @@ function within(scope: Subject, item: Item): Item {
   if (!isOfScope) return item
   return {
     ...item,
-    ...(namesPlace(item) ? {} : placesIn(scope)),
+    ...(!namesPlace(item) &&
+      namesPlace(scope) && { ...placesIn(scope), words: [...scope.words.filter(saysWho), ...item.words] }),
     modes: item.modes.length > 0 ? item.modes : scope.modes,
     operatorIds: item.operatorIds.length > 0 ? item.operatorIds : scope.operatorIds,
   }
 }
 
 /** "Esclusi i trasporti tranne il tpl": the second list takes some of the first back. */
-function takenBack(items: Item[], others: Item[]): Item[] {
+function takenBack(items: Item[], others: Item[], clause: Token): Item[] {
   const isPlain = others.every((other) => other.verdict === 'frees' && !namesPlaceOrCompany(other))
   const modes = others.flatMap((other) => other.modes)
   return items.flatMap((item, at) => {
     const isMeant = intersects(item.modes, modes) || at === items.length - 1
     if (!isMeant) return item
     const left = without(item.modes.length > 0 ? item.modes : [...MODES], modes)
-    return isPlain && left.length > 0 ? { ...item, modes: left } : { ...item, verdict: 'unread' }
+    const words = [...item.words, clause]
+    return isPlain && left.length > 0
+      ? { ...item, words, modes: left }
+      : { ...item, words, verdict: 'unread' }
   })
 }
 
@@ -263,8 +287,9 @@ function itemsOf({ token, before, scope, isJoiners }: Placed, notice: Notice): I
     : items
 }
 
-function isNested({ token }: Placed, previous: Placed | undefined): boolean {
-  if (!previous || /[.;]/.test(token.source.slice(previous.token.end, token.start))) return false
+function isNested({ token, before }: Placed, previous: Placed | undefined): boolean {
+  if (!previous || has(before, 'and') || /[.;]/.test(token.source.slice(previous.token.end, token.start)))
+    return false
   const isAdjacent = !/[,\d-]/.test(token.source.slice(previous.token.end, token.start))
   return meaningsOf([token], 'exclusion')[0]!.takesBack || isAdjacent
 }
@@ -293,7 +318,11 @@ export function readExclusions(clauses: Placed[], struck: Mode[], notice: Notice
   const lists: Item[][] = []
   clauses.forEach((clause, at) => {
     const items = itemsOf(clause, notice)
-    lists.push(isNested(clause, clauses[at - 1]) && lists.length > 0 ? takenBack(lists.pop()!, items) : items)
+    lists.push(
+      isNested(clause, clauses[at - 1]) && lists.length > 0
+        ? takenBack(lists.pop()!, items, clause.token)
+        : items,
+    )
   })
   const all = lists.flat()
   for (const item of all) if (item.verdict === 'unread') notice.unread.push(wordsOf(item))

@@ -91,14 +91,19 @@ export function readText(parsed: ParsedText, row: Omit<Notice, 'steps' | 'unread
   const modes = without(modesWithText(notice, statements), excluded.modes)
 
   const hasExceptions = parsed.exclusions.length > 0 || (isGeneral(notice) && clauses.length > 0)
-  const text = { deniesWindows: has(tokens, 'denied'), hasExceptions, namedDays: namedDays(tokens, row.days) }
+  const text = {
+    deniesWindows: has(tokens, 'denied'),
+    isOneClause: clauses.length === 1,
+    hasExceptions,
+    namedDays: namedDays(tokens, row.days),
+  }
   const plans = readPlans(statements, text, notice)
   const mentionsOthers = has(loose.flat(), 'mode', 'lines', 'operator', 'place', 'include')
   return {
     modes,
     services: readServices(plans, modes, mentionsOthers, notice),
     limitedTo:
-      plans.statesMain || mentionsOthers
+      plans.speaksOfAll || mentionsOthers
         ? null
         : limitOf(
             plans.parts.map(({ subject }) => subject),

@@ -46,13 +46,19 @@ const grammar = lazily(() => {
     add(name, { kind: 'number', whole, digits: 2 })
   for (const [name, minutes] of Object.entries(vocabulary.PARTS_OF_AN_HOUR))
     add(name, { kind: 'partOfHour', minutes })
-  const words = [...spellings.keys()]
+  const words = [...spellings.keys(), ...fillers]
   // Names are matched as spelt, so these come after the words that a typo may stand for.
   add(vocabulary.UNION_NAMES, { kind: 'union' })
-  return { phrases, spellings: words, stems: new Set(spellings.values()) }
+  return {
+    phrases,
+    spellings: words,
+    isSpelt: (word: string) => spellings.has(word),
+    stems: new Set(spellings.values()),
+  }
 })
 
 export const grammarPhrases = () => grammar().phrases
+export const isSpelt = (word: string): boolean => grammar().isSpelt(word)
 export const isGrammar = (stem: string): boolean => grammar().stems.has(stem)
 
 /** Regions, provinces and airports, by their words as spelt. */
@@ -79,6 +85,11 @@ const linkWords = lazily(() => {
 export const linkWordNear = (typed: string): string | undefined =>
   linkWords().find((meant) => isOneEditAway(typed, meant))
 
+export const hourWordNear = (typed: string): string | undefined =>
+  linkWords()
+    .slice(0, 1)
+    .find((meant) => isOneEditAway(typed, meant))
+
 const SHORTEST_WITH_TYPO = 4
 
 function isNear(typed: string, stem: string, meant: string): boolean {
@@ -87,8 +98,23 @@ function isNear(typed: string, stem: string, meant: string): boolean {
     return meant.length === typed.length
       ? isSwap(typed, meant)
       : meant.length > typed.length && isOneEditAway(typed, meant)
-  return isOneEditAway(typed, meant) || (typed.length > 6 && isOneEditAway(stem, stemOf(meant)))
+  return isOneEditAway(typed, meant) || (typed.length > 5 && isOneEditAway(stem, stemOf(meant)))
 }
+
+/** Where a space is missing from two grammar words, or -1. A short first one is too often a mere prefix. */
+export const missingSpaceIn = memoByKey((typed: string): number => {
+  const isWord = (word: string) => isGrammar(stemOf(word)) || fillers.has(word) || ofThe.has(word)
+  for (let at = 3; at < typed.length - 2; at++) {
+    const first = typed.slice(0, at)
+    if (
+      (at > 3 || linkWords().includes(first)) &&
+      (isSpelt(first) || fillers.has(first)) &&
+      isWord(typed.slice(at))
+    )
+      return at
+  }
+  return -1
+})
 
 /** The grammar words that an unknown word is one edit away from. A municipality's name is no typo. */
 export const wordsNear = memoByKey((typed: string): string[] => {

@@ -6,7 +6,7 @@ import { isPartOfMode, namesPlaceOrCompany } from './targets'
 import { has, saysWho, splitAt } from './tokens'
 
 const isPart = (subject: Subject) =>
-  has(subject.words, 'part', 'unit', 'crew', 'lines', 'line') ||
+  has(subject.words, 'part', 'unit', 'crew', 'lines') ||
   subject.aside !== null ||
   subject.network !== null ||
   isPartOfMode(subject)

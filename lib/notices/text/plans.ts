@@ -1,8 +1,9 @@
 // Each statement's hours, and those of whatever no statement singles out. Nothing narrows unless it is understood.
+import { without } from '@/lib/lists'
 import { MINUTES_PER_DAY, type Day } from '@/lib/time/days'
 import { isGeneral, type Notice } from './notice'
 import { areTwoShort, startsEarly } from './roles'
-import { covers, daysPlan, readPlan, together, type Plan } from './schedule'
+import { asUnknown, covers, daysPlan, readPlan, together, type Plan } from './schedule'
 import {
   givesOnlyWindows,
   hasRange,
@@ -17,20 +18,21 @@ import { isWide, type Subject } from './subjects'
 import { isDate, isRange, isTold, rangesOf, tokensOf, type Timing } from './timings'
 import { has, isIdle, isSeparator, tokenOf } from './tokens'
 
-export type Planned = { subject: Subject; plan: Plan }
+export type Planned = { subject: Subject; leads: boolean; plan: Plan }
 
 export type Plans = {
   parts: Planned[]
   /** The hours of everything that the parts leave uncovered. */
   rest: Plan
-  /** `rest` holds hours that the text gives for everyone. */
-  statesMain: boolean
-  /** It does, or the notice is a general strike, whose rest is the whole day. */
+  /** Some of the text's hours are for everyone, or may be. */
+  speaksOfAll: boolean
+  /** `rest` holds the text's general hours, or a general strike's whole day. */
   hasMain: boolean
 }
 
 export type Text = {
   deniesWindows: boolean
+  isOneClause: boolean
   /** The text has exclusions or other trades' hours, which presuppose a whole day for the rest. */
   hasExceptions: boolean
   /** The days that its dates name, in any clause. */
@@ -69,12 +71,17 @@ function planOf(statement: Statement, main: Statement | undefined, text: Text, n
   const hours = isMain ? statement.hours : hoursOf(statement, main, notice)
   const row = { ...notice.days, mayStartOnEve: !isMain && (isGeneral(notice) || main !== undefined) }
   const mayBeWindows =
-    (statement.hasRemark && startsEarly(hours)) ||
+    (statement.hasRemark && (statement.leads || startsEarly(hours))) ||
     (!isMain && !isGeneral(notice) && main !== undefined && isDayLong(main))
   const plan = readPlan(
     hours,
     row,
-    { closing: statement.closing, mayBeWindows, deniesWindows: text.deniesWindows },
+    {
+      closing: statement.closing,
+      mayBeWindows,
+      deniesWindows: text.deniesWindows,
+      isAlone: text.isOneClause,
+    },
     notice,
   )
   // A window needs its whole clause understood.
@@ -88,16 +95,23 @@ function planOf(statement: Statement, main: Statement | undefined, text: Text, n
   }
 }
 
+const looksLikeGroup = ({ words }: Subject) =>
+  has(
+    words.slice(
+      0,
+      words.findIndex((word) => !isIdle(word) && !isSeparator(word)),
+    ),
+    'staff',
+    'neutral',
+    'firms',
+    'placeWord',
+  )
+
 /** Unread words with hours are a remark on the whole strike, unless they look like one more of its groups. */
 function isUnreadRemark(statement: Statement, hasMain: boolean, notice: Notice): boolean {
   const { subject, hours } = statement
   if (!subject.isUnread || !isWide(subject) || mayBeOtherTrade(statement, notice)) return false
-  if (has(subject.words, 'misfit') || !hours.some(isRange)) return true
-  const opening = subject.words.slice(
-    0,
-    subject.words.findIndex((word) => !isIdle(word) && !isSeparator(word)),
-  )
-  return hasMain && !has(opening, 'staff', 'neutral', 'firms', 'placeWord')
+  return has(subject.words, 'misfit') || !hours.some(isRange) || (hasMain && !looksLikeGroup(subject))
 }
 
 /** Another trade's night shift is no reason for an alarm on the eve. */
@@ -164,61 +178,63 @@ function unstatedRest(statements: Statement[], text: Text, notice: Notice): Plan
   )
 }
 
+/** Hours for some of a service, or for who knows what, add to the general ones and never replace them. */
+function addedTo(general: Plan, part: Planned, { trade }: Notice): Planned[] {
+  if (part.subject.isExact) return [part]
+  if (covers(general, part.plan) && !part.plan.isDoubtful) return []
+  const plan = together([general, part.plan])
+  // A short local strike has no usual windows, and must not gain them by growing.
+  const mayGainWindows = !trade.sectorWide && trade.modes.includes('bus')
+  return [
+    { ...part, plan: { ...plan, isDoubtful: plan.isDoubtful || mayGainWindows || part.subject.isUnread } },
+  ]
+}
+
+/** With no general hours, those under a heading that is not understood may be any of the others'. */
+function withUnread(parts: Planned[]): Planned[] {
+  const unread = parts.filter(
+    ({ subject }) => subject.isUnread && isWide(subject) && !looksLikeGroup(subject),
+  )
+  return parts.map((part) => ({
+    ...part,
+    plan: merged([part.plan, ...without(unread, [part]).map(({ plan }) => plan)]),
+  }))
+}
+
 export function readPlans(statements: Statement[], text: Text, notice: Notice): Plans {
   const mains = mainOf(statements, notice)
   const others = statements.filter((one) => !isDefault(one))
   const statesMain = mains.length > 0
   const hasMain = statesMain || isGeneral(notice)
   const plan = (statement: Statement) => planOf(statement, mains[0], text, notice)
-  const fallbacks =
-    statesMain || isGeneral(notice) ? mains : statements.filter((one) => isRemainder(one, statements))
   const remarks = others.filter((one) => isUnreadRemark(one, hasMain, notice))
   const trades = others.filter((one) => mayBeOtherTrade(one, notice))
   for (const { hours } of remarks) notice.unread.push(tokensOf(hours))
 
-  const own = others
-    .filter((one) => !remarks.includes(one) && !trades.includes(one))
-    .map((one) => ({ subject: one.subject, plan: plan(one) }))
+  const own = without(others, [...remarks, ...trades]).map((one) => ({
+    subject: one.subject,
+    leads: one.leads,
+    plan: plan(one),
+  }))
+  const fallbacks = hasMain ? mains : statements.filter((one) => isRemainder(one, statements))
   const stated = fallbacks.length > 0 ? fallbacks.map(plan) : [unstatedRest(others, text, notice)]
-  const isCrossed = !isGeneral(notice) && own.some(({ subject }) => subject.isUnread)
   const general = merged([...stated, ...trades.map((one) => onRowDays(plan(one), notice))])
-  // Hours for some of a service, or for who knows what, add to the general ones and never replace them.
-  const parts = own.flatMap((part) => {
-    if (part.subject.isExact || !hasMain) return part
-    if (covers(general, part.plan) && !part.plan.isDoubtful) return []
-    const plan = together([general, part.plan])
-    // A short local strike has no usual windows, and must not gain them by growing.
-    const mayGainWindows = !notice.trade.sectorWide && notice.trade.modes.includes('bus')
-    return {
-      ...part,
-      plan: { ...plan, isDoubtful: plan.isDoubtful || mayGainWindows || part.subject.isUnread },
-    }
-  })
+  const parts = hasMain ? own.flatMap((part) => addedTo(general, part, notice)) : withUnread(own)
 
-  const added = [
-    ...emptyDays(
-      hasMain || parts.length === 0
-        ? [general, ...parts.map((part) => part.plan)]
-        : parts.map((part) => part.plan),
-      text,
-      notice,
-    ),
-    ...remarks.flatMap((one) => [
-      wholeDays(notice.days, false),
-      ...plan(one)
-        .stretches.filter(({ days }) => days === 1)
-        .map((some) => ({ ...some, known: false })),
-    ]),
+  const all = [...(hasMain || parts.length === 0 ? [general] : []), ...parts.map((part) => part.plan)]
+  const unknown = [
+    ...emptyDays(all, text, notice),
+    ...remarks.flatMap((one) => asUnknown(plan(one).stretches, notice.days)),
   ]
-  const finished = (some: Plan, isRest = false): Plan => ({
-    stretches: [...some.stretches, ...added],
+  const finished = (some: Plan, isCrossed: boolean): Plan => ({
+    stretches: [...some.stretches, ...unknown],
     windows: remarks.length > 0 ? [] : some.windows,
-    isDoubtful: some.isDoubtful || remarks.length > 0 || text.deniesWindows || (isRest && isCrossed),
+    isDoubtful: some.isDoubtful || remarks.length > 0 || text.deniesWindows || isCrossed,
   })
   return {
-    parts: parts.map((part) => ({ ...part, plan: finished(part.plan) })),
-    rest: finished(general, true),
-    statesMain,
+    parts: parts.map((part) => ({ ...part, plan: finished(part.plan, false) })),
+    rest: finished(general, !isGeneral(notice) && own.some(({ subject }) => subject.isUnread)),
+    speaksOfAll: statesMain || remarks.length > 0,
     hasMain,
   }
 }

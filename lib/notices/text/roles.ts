@@ -21,6 +21,8 @@ export type Surroundings = {
   /** The clause may be about the windows of a whole-day strike, whatever it says itself. */
   mayBeWindows: boolean
   deniesWindows: boolean
+  /** No other clause gives any hours. */
+  isAlone: boolean
 }
 
 type Facts = Surroundings & {
@@ -80,7 +82,8 @@ const overlap = (first: Timing[], second: Timing[]) =>
   )
 
 const isCalledGuaranteed = ({ told }: Facts) => told.some(({ cue }) => cue === 'guarantee')
-const isHalf = ({ from, to }: Range) => !from || !to
+const isOnlyStart = (ranges: Timing[]) =>
+  ranges.length === 1 && rangesOf(ranges).every(({ from, to }) => from && !to)
 
 /** Of `ranges` or of `told`: which are windows. */
 type Verdict = 'strike' | 'unknown' | 'windows' | 'windows, as introduced'
@@ -110,6 +113,19 @@ export const ROLE_RULES: RoleRule[] = [
     examples: { '24 ore, fasce di garanzia 6-9 e 12-15 non garantite': 'unknown' },
   },
   {
+    name: 'one late window, and no strike hours',
+    verdict: 'unknown',
+    applies: ({ hours, told, isAlone }) =>
+      isAlone && hours.length === 1 && told.length === 1 && couldBeWindows(told) && !startsEarly(told),
+    examples: { 'fasce di garanzia: dalle 11 alle 15': 'unknown' },
+  },
+  {
+    name: 'a range that may be the second window',
+    verdict: 'unknown',
+    applies: ({ told, plain }) => told.length === 1 && plain[0]?.cue === 'mention' && areShort(plain),
+    examples: { 'fasce garantite dalle 6 alle 9. dalle 12 alle 15': 'unknown' },
+  },
+  {
     name: 'ranges that are called guaranteed',
     verdict: 'windows, as introduced',
     applies: (facts) =>
@@ -121,8 +137,11 @@ export const ROLE_RULES: RoleRule[] = [
   {
     name: 'short ranges after the usual formula',
     verdict: 'windows, as introduced',
-    applies: ({ told, plain, isDayLong }) =>
-      areShort(told) && (isDayLong || (plain.length > 0 && (told.length > 1 || overlap(told, plain)))),
+    applies: ({ told, plain, isDayLong, length }) => {
+      if (!areShort(told)) return false
+      if (plain.length > 0) return isDayLong || told.length > 1 || overlap(told, plain)
+      return isDayLong || (length === null && told.length > 1 && startsEarly(told))
+    },
     examples: { '24 ore nel rispetto della fascia di garanzia 6-9': 'windows, as introduced' },
   },
   {
@@ -132,7 +151,7 @@ export const ROLE_RULES: RoleRule[] = [
       areShort(facts.told) ||
       (isCalledGuaranteed(facts) && !(facts.told.length > 1 && fillsTheDay(facts.told))),
     examples: {
-      'nel rispetto delle fasce di garanzia dalle 9 alle 13': 'unknown',
+      '8 ore nel rispetto delle fasce di garanzia dalle 9 alle 13': 'unknown',
       'servizio garantito dalle 6 alle 21': 'unknown',
     },
   },
@@ -152,8 +171,8 @@ export const ROLE_RULES: RoleRule[] = [
   {
     name: 'ranges too short for a whole-day strike',
     verdict: 'unknown',
-    applies: ({ ranges, isDayLong }) =>
-      isDayLong && ranges.length > 0 && !fillsTheDay(ranges) && !rangesOf(ranges).some(isHalf),
+    applies: ({ ranges, isDayLong, length }) =>
+      isDayLong && ranges.length > 0 && !fillsTheDay(ranges) && !(length && isOnlyStart(ranges)),
     examples: { '24 ore dalle 9 alle 13': 'unknown' },
   },
   {
@@ -177,7 +196,7 @@ export const ROLE_RULES: RoleRule[] = [
     name: 'short ranges beside a guarantee, and no length',
     verdict: 'unknown',
     applies: ({ ranges, closing, mayBeWindows }) => {
-      if (closing === 'guarantee') return couldBeWindows(ranges)
+      if (closing === 'guarantee') return areShort(ranges)
       return areTwoShort(ranges) && (closing === 'mention' || ranges[0]!.cue === 'mention' || mayBeWindows)
     },
     examples: { 'dalle 6 alle 9 e dalle 12 alle 15 fasce garantite': 'unknown' },
@@ -213,6 +232,10 @@ export function readRoles(hours: Timing[], surroundings: Surroundings, steps: St
     return { strike: rule.verdict === 'strike' ? hours : null, windows: [] }
   const windows = rule.verdict === 'windows' ? facts.ranges : facts.told
   const rest = hours.filter((timing) => !windows.includes(timing))
-  const { strike } = readRoles(rest, { closing: null, mayBeWindows: false, deniesWindows: true }, steps)
+  const { strike } = readRoles(
+    rest,
+    { closing: null, mayBeWindows: false, deniesWindows: true, isAlone: false },
+    steps,
+  )
   return { strike, windows: strike ? rangesOf(windows) : [] }
 }

@@ -6,10 +6,18 @@ import { BOUNDARY_RULES } from './boundaries'
 import { ITEM_RULES } from './exclusions'
 import { GRAMMAR } from './grammar'
 import { ROLE_RULES } from './roles'
-import { SEAM_RULES } from './seams'
+import { LEAD_SEAM_RULES, TAIL_SEAM_RULES } from './seams'
 import { REMARK_RULES } from './statements'
 
-const RULES = [...GRAMMAR, ...BOUNDARY_RULES, ...SEAM_RULES, ...REMARK_RULES, ...ROLE_RULES, ...ITEM_RULES]
+const RULES = [
+  ...GRAMMAR,
+  ...BOUNDARY_RULES,
+  ...TAIL_SEAM_RULES,
+  ...LEAD_SEAM_RULES,
+  ...REMARK_RULES,
+  ...ROLE_RULES,
+  ...ITEM_RULES,
+]
 
 /** An example is a notice of ATM Milano's, unless it starts with "general |". */
 const noticeOf = (text) => (text.startsWith('general | ') ? { ...GENERAL, text: text.slice(10) } : { text })

@@ -18,6 +18,12 @@ export const daysPlan = (days: RowDays, known: boolean, isDoubtful = false): Pla
   isDoubtful,
 })
 
+/** The row's days, and whatever some stretches add to them on the eve or in the night, with unknown hours. */
+export const asUnknown = (stretches: Stretch[], row: RowDays): Stretch[] => [
+  wholeDays(row, false),
+  ...stretches.filter(({ days }) => days === 1).map((one) => ({ ...one, known: false })),
+]
+
 /** Whether hours with no clock times cover some days whole. Windows alone mean that they do. */
 function coverWhole(hours: Timing[], { first, last }: RowDays, hasWindows: boolean): boolean {
   const length = lengthOf(hours)
@@ -35,15 +41,7 @@ function sectionPlan(section: Section, row: Setting, surroundings: Surroundings,
     notice.unread.push(
       section.hours.flatMap(({ before, token }, at) => (at > 0 ? [...before, token] : token)),
     )
-    // The ranges may reach past the row's days, into the eve or the night.
-    return {
-      stretches: [
-        wholeDays(row, false),
-        ...placed.filter((one) => one.days === 1).map((one) => ({ ...one, known: false })),
-      ],
-      windows: [],
-      isDoubtful: true,
-    }
+    return { stretches: asUnknown(placed, row), windows: [], isDoubtful: true }
   }
   const halves = strike.filter(
     ({ token: { meaning } }) => meaning.kind === 'range' && (!meaning.from || !meaning.to),

@@ -1,10 +1,10 @@
-// Hours that follow each other are one clause's, unless the subject behind them is meant for the last ones alone.
+// Hours that follow each other are one clause's, unless a subject is meant for only some of them.
 import { addsUp, isDate, isRange, isTold, lengthOf, rangesOf, type Timing } from './timings'
 import { has, isSeparator, isStop, lastIndexWhere, saysWho, type Rule, type Token } from './tokens'
 
 export type Run = { lead: Token[]; hours: Timing[]; tail: Token[] }
 
-/** The index of the first hours that are the tail's, or less than 1 if the rule does not apply. */
+/** The index of the second clause's first hours, or less than 1 if the rule does not apply. */
 type SeamRule = Rule & { seam: (run: Run) => number }
 
 const lastSeam = (hours: Timing[], isMark: (word: Token) => boolean) =>
@@ -19,12 +19,17 @@ function isUnlike(hours: Timing[], at: number): boolean {
   if (isRange(previous) && isRange(next)) return isTold(next) && !isTold(previous)
   const isSetApart =
     hours[at]!.before.some(isSeparator) || next.cue !== null || previous.token.kind === 'wholeDay'
-  return isSetApart && !addsUp(rangesOf(earlier), lengthOf(later))
+  return isSetApart && (hours[at]!.before.some(isSeparator) || !addsUp(rangesOf(earlier), lengthOf(later)))
 }
 
 const namesService = (words: Token[]) => has(words, 'mode', 'lines', 'name', 'otherTrade', 'offices')
 
-export const SEAM_RULES: SeamRule[] = [
+const runsNoService = (words: Token[]) =>
+  words.some(saysWho) &&
+  words.filter(saysWho).every(({ kind }) => kind === 'offices' || kind === 'otherTrade')
+
+/** For hours with a subject behind them. */
+export const TAIL_SEAM_RULES: SeamRule[] = [
   {
     name: 'hours in a sentence of their own',
     seam: ({ hours }) => lastSeam(hours, isStop),
@@ -46,12 +51,36 @@ export const SEAM_RULES: SeamRule[] = [
   },
   {
     name: 'hours for those who run no service',
-    seam: ({ hours, tail }) => {
-      const who = tail.filter(saysWho)
-      return who.every(({ kind }) => kind === 'offices' || kind === 'otherTrade')
-        ? lastSeam(hours, isPause)
-        : 0
-    },
+    seam: ({ hours, tail }) => (runsNoService(tail) ? lastSeam(hours, isPause) : 0),
     examples: { 'dalle 9 alle 13, dalle 8 alle 18 per gli uffici': '"dalle 9 alle 13" | "dalle 8 alle 18"' },
+  },
+]
+
+/** For hours whose only subject leads. */
+export const LEAD_SEAM_RULES: SeamRule[] = [
+  {
+    name: 'a whole day in a sentence of its own',
+    seam: ({ lead, hours }) =>
+      hours.findIndex(
+        ({ token, before }, at) =>
+          at > 0 &&
+          namesService(lead) &&
+          isRange(hours[at - 1]!) &&
+          has([token], 'wholeDay', 'dayLength') &&
+          before.some(isStop),
+      ),
+    examples: { 'metro dalle 9 alle 13. intera giornata': '"dalle 9 alle 13" | "intera giornata"' },
+  },
+  {
+    name: "clock times after the offices' shift",
+    seam: ({ lead, hours }) =>
+      hours.findIndex(
+        (timing, at) =>
+          runsNoService(lead) &&
+          hours[at - 1]?.token.kind === 'shift' &&
+          isRange(timing) &&
+          timing.before.some(isSeparator),
+      ),
+    examples: { 'uffici intero turno, dalle 9 alle 13': '"intero turno" | "dalle 9 alle 13"' },
   },
 ]

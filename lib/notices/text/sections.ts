@@ -50,9 +50,6 @@ export function daysIn({ dates, hours, datesClose }: Section, row: Setting): Set
     named.length === 1 &&
     named[0]!.first > row.first &&
     hours.filter(isRange).some(runsOvernight)
-  return named.map(({ first, last }) => ({
-    first: endsThen ? first - 1 : first,
-    last,
-    mayStartOnEve: row.mayStartOnEve && datesClose,
-  }))
+  if (endsThen) return [{ first: named[0]!.first - 1, last: named[0]!.first - 1, mayStartOnEve: false }]
+  return named.map((days) => ({ ...days, mayStartOnEve: row.mayStartOnEve && datesClose }))
 }

@@ -7,7 +7,7 @@ import type { Service } from '@/lib/strikes/model'
 import { province } from '../places'
 import { METRO_PROVINCES, uncovered } from './coverage'
 import { isPlainlyLimited } from './limits'
-import { isGeneral, type Notice } from './notice'
+import type { Notice } from './notice'
 import type { Plans, Planned } from './plans'
 import { scheduleOf, type Plan } from './schedule'
 import type { Statement } from './statements'
@@ -117,11 +117,17 @@ export function readServices(
   const services = drafts.map(({ subject, modes: own, plan }) => serviceOf(subject, own, plan, notice))
   if (drafts.length === 0) return [serviceOf(EVERYONE, modes, plans.rest, notice)]
   const subjects = drafts.map(({ subject }) => subject)
-  const isLimited = !plans.statesMain && isPlainlyLimited(subjects, notice)
+  const isLimited = !plans.speaksOfAll && isPlainlyLimited(subjects, notice)
   if (isLimited && !mentionsOthers && subjects.every(({ isUnread }) => !isUnread)) return services
   const rest = restOf(drafts, modes, plans, notice)
   if (rest.modes.length === 0) return services
-  // A limit that is not understood to its last word is none, and its hours stand for everyone.
-  const plan = isLimited && !isGeneral(notice) && !mentionsOthers ? drafts[0]!.plan : plans.rest
+  // Hours that come before their only subject are the notice's general ones. So are those of a limit that is not understood.
+  const [only] = drafts
+  const areGeneral =
+    drafts.length === 1 &&
+    !plans.hasMain &&
+    !plans.speaksOfAll &&
+    (isLimited || (!only!.leads && !notice.trade.sectorWide))
+  const plan = areGeneral ? only!.plan : plans.rest
   return [serviceOf(rest.subject, rest.modes, plan, notice), ...services]
 }

@@ -182,6 +182,15 @@ export const mayBeOtherTrade = ({ subject }: Statement, notice: Notice): boolean
   !namesTransport(subject) &&
   !has(subject.words, 'misfit', 'joiner', 'include')
 
+function addTo(owner: Statement, { subject, hours, closing, hasRemark }: Statement): void {
+  if (owner.subject === EVERYONE && subject.isExact) owner.subject = subject
+  Object.assign(owner, {
+    hours: [...owner.hours, ...hours],
+    closing,
+    hasRemark: owner.hasRemark || hasRemark,
+  })
+}
+
 export function readStatements(clauses: Clause[], isJoiners: (token: Token) => boolean, notice: Notice) {
   const all: Statement[] = []
   const subjects = clauses.map(({ subject: words, leads, hours, closing }, at) => {
@@ -198,12 +207,7 @@ export function readStatements(clauses: Clause[], isJoiners: (token: Token) => b
       statement.subject = EVERYONE
     if (!isGeneral(notice)) statement = inListOfWindows(statement, previous)
     const owner = ownerOf(statement, all, notice)
-    if (owner)
-      Object.assign(owner, {
-        hours: [...owner.hours, ...statement.hours],
-        closing,
-        hasRemark: owner.hasRemark || statement.hasRemark,
-      })
+    if (owner) addTo(owner, statement)
     else all.push(statement)
     return statement.subject
   })

@@ -125,21 +125,29 @@ const isEveryNetwork = ({ modeWords }: Named) =>
   modeWords.some((entry) => entry.network === 'urban') &&
   modeWords.some((entry) => entry.network === 'interurban')
 
+/** Whether all of a list's items run no passenger service. A general strike's unknown ones are other trades too. */
+function asideOfAll(items: Token[][], notice: Notice): Subject['aside'] {
+  const runsService = (word: Token) =>
+    saysWho(word) && word.kind !== 'place' && !(word.kind === 'unknown' && isGeneral(notice))
+  return items.some((item) => !asideOf(item) && item.some(runsService))
+    ? null
+    : (items.map(asideOf).find(Boolean) ?? null)
+}
+
+/** Words that start with an unknown one and end at a comma may be a remark, whatever else they name. */
+function opensWithRemark(words: Token[]): boolean {
+  const first = words.findIndex(saysWho)
+  return words[first]?.kind === 'unknown' && has(words.slice(first), 'comma')
+}
+
 export function readSubject(words: Token[], notice: Notice): Subject {
   if (!words.some((word) => saysWho(word) || word.kind === 'joiner' || namesSomeoneAside(word)))
     return EVERYONE
   const all = splitAt(words, isComma).filter((item) => item.some(saysWho))
-  const items = all.filter((item) => asideOf(item) === null)
-  const runsServices = items.some((item) =>
-    item.some(
-      ({ kind }) =>
-        kind !== 'place' && saysWho({ kind } as Token) && !(kind === 'unknown' && isGeneral(notice)),
-    ),
-  )
-  const aside = runsServices ? null : (all.map(asideOf).find(Boolean) ?? null)
-  const counted = aside ? all : items
+  const isOpen = has(words, 'include', 'misfit') || opensWithRemark(words)
+  const aside = isOpen ? null : asideOfAll(all, notice)
+  const counted = aside ? all : all.filter((item) => !asideOf(item))
   const named = modesOfItems(counted, namedIn(counted.flat(), notice))
-  const isOpen = has(words, 'include', 'misfit')
   const target = isOpen ? { ...named, ...EVERYONE } : widened(named, counted)
   const isUnread = counted.flat().some(isUnreadWord) || words.some(namesSomeoneAside)
   const isPart =

@@ -1,6 +1,7 @@
 // A clause's hours, each with the words that introduce it.
 import { MINUTES_PER_DAY } from '@/lib/time/days'
 import {
+  has,
   isIdle,
   isSeparator,
   isStop,
@@ -38,7 +39,8 @@ export function cueIn(words: Token[]): Cue {
   const after = words.slice(at + 1)
   const saysStrike = after.some(({ kind }) => kind === 'strike')
   if (cue === 'guarantee') {
-    const isApart = isSeparator(after[0]) || after.some(isStop)
+    const isApart =
+      isSeparator(after.find((word) => !isIdle(word))) || after.some(isStop) || has(after, 'reason')
     return isApart ? (saysStrike ? 'strike' : 'mention') : cue
   }
   if (cue !== null && cue !== 'formula') return cue
@@ -51,7 +53,9 @@ export function closingCueIn(words: Token[]): Cue {
   const at = words.findIndex(({ kind }) => kind === 'guarantee' || kind === 'denied')
   if (at < 0) return null
   if (words[at]!.kind === 'denied') return 'denied'
-  return words.slice(0, at).some(isSeparator) ? 'mention' : 'guarantee'
+  return words.slice(0, at).some((word) => isSeparator(word) || word.kind === 'mode')
+    ? 'mention'
+    : 'guarantee'
 }
 
 export const isRange = ({ token }: Timing): boolean => token.kind === 'range'

@@ -95,8 +95,8 @@ export function quote(tokens: readonly Token[]): string {
 
 const kindsIn = (list: string) => list.split(/\s+/) as Kind[]
 
-const IDLE = `neutral chatter staff firms placeWord every linked strike with for ofThe fromDay toDay from to at between
-  start end day sameDay band arrangement local law remark colon open close route`
+const IDLE = `neutral chatter staff firms placeWord every linked strike with for ofThe fromDay toDay from after to at between
+  start end day sameDay band arrangement local locally national onwards law remark colon open close route`
 const WHO = `mode metroLine lines name place operator otherCompany otherTrade offices operating remainingStaff
   everyoneElse crew part unit garage line letter some unknown misfit`
 
@@ -112,7 +112,7 @@ export const CLASSES = {
   COMMA: kindsIn('comma dash slash and'),
   /** Ends a sentence. */
   STOP: kindsIn('stop semicolon whereas'),
-  FROM: kindsIn('from fromDay'),
+  FROM: kindsIn('from fromDay after'),
   TO: kindsIn('to toDay at'),
   /** A time of day in words. */
   EDGE: kindsIn('start end serviceStart serviceEnd shiftStart shiftEnd midnight noon'),

@@ -50,14 +50,16 @@ export const NUMBER_WORDS: Record<string, number> = {
 }
 
 /** What follows an hour: "8 e mezza". */
-export const PARTS_OF_AN_HOUR: Record<string, number> = { quarto: 15, mezza: 30, 'tre quarti': 45 }
+export const PARTS_OF_AN_HOUR: Record<string, number> = { quarto: 15, mezza: 30, mezz: 30, 'tre quarti': 45 }
 
 /** Words that times and dates are made of. A typo is read as the first entry that it is near. */
 export const TIME_WORDS = {
   hour: 'ore, ora, h, hh',
-  from: 'dalle, dalla, dalleore, da, dopo, a partire, a decorrere, decorrenza',
-  to: 'alle, alla, alleore, fino, sino',
+  from: 'dalle, dalla, da, a partire, a decorrere, decorrenza',
+  to: 'alle, alla, fino, sino',
   ofThe: 'del, dell, dei',
+  after: 'dopo',
+  onwards: 'poi, avanti',
   fromDay: 'dal, dall',
   toDay: 'al, all',
   at: 'a, ad',
@@ -87,15 +89,17 @@ export const TIME_WORDS = {
     intero orario`,
   /** Says something about time that the reader cannot put on a clock. */
   stray: `notturno, oltranza, tempo indeterminato, domani, settimana, weekend, festivi, feriali, proroga, prorogato,
-    prorogabile, prolungamento, prolungato, protrarsi, anticipato, posticipato, mezz ora, ore punta`,
+    prorogabile, prolungamento, prolungato, protrarsi, anticipato, posticipato, ore punta`,
   arrangement: 'modalità, articolazione, articolato, orario, orari',
-  local: `territoriale, territorialmente, locale, localmente, aziendale, diverse, differenti, differenziate, variabili,
+  /** After another mode, it is local transport. */
+  locally: 'locale',
+  local: `territoriale, territorialmente, localmente, aziendale, diverse, differenti, differenziate, variabili,
     definire, stabilire, comunicare, concordare, definirsi, stabilirsi`,
 }
 
 /** Words that shape a sentence. */
 export const CUES = {
-  and: 'e, ed, oltre, oltre a, oltre alle, oltre al, nonché, ovvero, o, oppure, sia, né, +',
+  and: 'e, ed, oltre, oltre a, oltre alle, oltre al, nonché, ovvero, o, oppure, sia, né, più, +',
   for: `per, relativamente a, relativamente al, relativamente alle, per quanto riguarda, per quanto concerne,
     per quanto attiene`,
   with: 'con',
@@ -105,9 +109,9 @@ export const CUES = {
   condition: 'se, qualora, ove, laddove, purché, quando, già, ma, però, parzialmente, parte, eventuale',
   only: 'solo, sola, soli, sole, soltanto, solamente, esclusivamente, unicamente, limitatamente',
   every: 'tutto, ogni, ciascun, intero, qualsiasi, qualunque',
-  not: 'non, senza, nessuna, nessun, alcuna esclusione, neppure, nemmeno, neanche, mai, prive, assenza, no',
+  not: 'non, senza, nessuna, nessun, alcuna esclusione, neppure, nemmeno, neanche, mai, assenza, no',
   guarantee: `garanzia, garantito, garantendo, garantire, garantisce, garantiranno, assicurato, assicurando, protette,
-    tutelate, tutela, fasce rispetto, regolare, regolarmente, effettuate corse, corse effettuate, corse saranno effettuate,
+    tutelate, fasce tutela, fasce servizio, fasce garantite, fasce garanzia, fasce rispetto, regolare, regolarmente, effettuate corse, corse effettuate, corse saranno effettuate,
     servizio effettuato, servizio sarà effettuato, servizio attivo, servizio sarà attivo, circolano, circoleranno,
     circolerà, funzionerà, funzionante`,
   /** The usual formula, which says that some guarantee holds and not which. */
@@ -136,7 +140,8 @@ export const CUES = {
     regolamentazione, normativa, proclamato, proclamazione, comunicato, comunicazione, provvedimento`,
   reduced: 'ridotto, riduzione, rimodulato',
   insteadOf: 'anziché, luogo, inizialmente, originariamente',
-  strike: 'sciopero, astensione, fermo, agitazione, azione, stop, astensione dal lavoro',
+  strike:
+    'sciopero, astensione, fermo, agitazione, azione, stop, astensione dal lavoro, sciopero regionale, sciopero provinciale',
 }
 
 export const UNION_NAMES = `cgil, cisl, uil, ugl, usb, cub, cobas, orsa, sgb, faisa, cisal, confsal, fast, filt, fit, uilt,
@@ -151,7 +156,7 @@ export const GROUPS = {
     logistica, appalti ferroviari, autonomie locali, regioni autonomie locali, regioni e autonomie locali, enti locali,
     camere commercio, polizia, polizia locale, polizia municipale, credito, banche, poste, postale, elettrico, energia,
     petrolio, gas, acqua, carburanti, benzinai, telecomunicazioni, giustizia, commercio, turismo, industria,
-    metalmeccanici, trasporto scolastico, scuolabus, trasporto funebre, soccorso stradale, anas, sicurezza stradale,
+    metalmeccanici, trasporto scolastico, scolastico, scuolabus, trasporto funebre, meteo, soccorso stradale, anas, sicurezza stradale,
     circolazione e sicurezza stradale`,
   offices: `impianti fissi, impianti, officine, uffici, amministrativo, amministrazione, normalista, biglietterie,
     impiegatizio, call center, centralino, magazzini, manutenzione, manutentivo, infrastruttura, operai, giornaliero,
@@ -179,7 +184,8 @@ export const GROUPS = {
   line: 'linea',
   letter: 'b, c, b1',
   some: 'varie, alcune, talune, certe, numerose, molte',
-  staff: 'personale, pers, lavoratori, lavoratrici, lav ri, lav, dipendenti, agenti, operatori, dip',
+  staff:
+    'personale, maestranze, pers, lavoratori, lavoratrici, lav ri, lav, dipendenti, agenti, operatori, dip',
   firms: 'aziende, società, imprese, compagnie, vettori, gestori, soc, az, ditta',
   placeWord: `regione, provincia, città, città metropolitana, area metropolitana, comune, bacino, territorio, isola, zona,
     reg, prov`,
@@ -188,19 +194,20 @@ export const GROUPS = {
 export const IDLE_WORDS = {
   /** Changes nothing wherever it stands. */
   neutral: `settore, comparto, sett, categorie, servizio, serv, attività, seguenti, gruppo, spa, srl, scarl, area, ambito,
-    utenza, passeggeri, viaggiatori, persone, tipo, genere, forma, mezzi, rete, sistema, operante, impiegato, ccnl,
+    utenza, passeggeri, viaggiatori, persone, tipo, tipologia, genere, forma, natura, sue, civile, collegamenti, pubblico e privato, mezzi, rete, sistema, operante, impiegato, ccnl,
     sono, sarà, saranno, verrà, verranno, viene, vengono, resta, restano, rimane, rimangono, intende, intendono, essere,
     presente, dall astensione, dalla protesta, dall agitazione, dalla mobilitazione,
     dalla proclamazione, ora locale, ora italiana, tutta italia, territorio nazionale, sedi territoriali, appartenente,
     svolgono, competenza, tratti`,
-  /** Harmless beside hours. After "trains" in an exclusion, it may mean only some of them. */
+  national: 'nazionale, italia, livello nazionale',
+  /** Harmless beside hours, but in an exclusion it may pick only some of a mode. */
   chatter: `livello, concordata, decise, definite, stabilite, previste, indicate, fatte, lavoro, lavorativa,
-    pubblico, privato, civile, durata, nazionale, italia, generale, stesso, limitato, prima, prime, ultime, seconda, terza,
+    pubblico, privato, durata, generale, stesso, limitato, prima, prime, ultime, seconda, terza,
     regolamento, appartenenza, proprio, programmato, diurno, relativo, effettuato, effettuarsi, svolgerà, svolgersi,
     collettiva, complessive, consecutive, continuative, totali, pari, corse, partenza, arrivo, montante, smontante,
-    vigenti, sensi, base alla, base al, base a, base, secondo, così, poi, quindi, successivamente, prefetto, ministro,
+    vigenti, sensi, base alla, base al, base a, base, secondo, così, nuovo, nuovamente, ancora, ripresa, quindi, successivamente, prefetto, ministro,
     ministeriale, prefettizia, commissione, commissione garanzia, garante, consuete, rispettive, durante, interruzioni,
-    predetta, ricadente, via, singolo`,
+    predetta, ricadente, via, singolo, ambito provinciale, livello provinciale, ambito regionale, livello regionale`,
 }
 
 export type PlainKind =
@@ -221,6 +228,12 @@ export type ModeWords = {
 /** A route or a garage. */
 export const SURFACE_ROUTES: ModeWords = { words: '', modes: ['bus', 'tram'], vague: true, partial: true }
 
+export const LOCAL_TRANSPORT: ModeWords = {
+  modes: LOCAL_MODES,
+  words: `tpl, trasporto pubblico locale, trasporto locale, trasporto pubblico, pubblico locale, trasp pubblico locale,
+    autoferrotranvieri, autoferrotranviario, mezzi pubblici`,
+}
+
 export const MODE_WORDS: ModeWords[] = [
   {
     modes: ['train'],
@@ -232,7 +245,7 @@ export const MODE_WORDS: ModeWords[] = [
   {
     modes: ['train'],
     partial: true,
-    words: 'linee vesuviane, linee flegree, circumvesuviana, cumana, metromare, trenino, trenino verde',
+    words: 'linee vesuviane, linee flegree, circumvesuviana, cumana, metromare, trenino, trenino verde, fs',
   },
   { modes: ['metro'], words: 'metro, metropolitana, metroferro, metroferroviario, sotterranea' },
   { modes: ['metro'], partial: true, words: 'people mover, poma' },
@@ -241,23 +254,22 @@ export const MODE_WORDS: ModeWords[] = [
   { modes: ['bus'], partial: true, words: 'filobus, filoviario, navette' },
   { modes: ['tram'], words: 'tranvia, tramvia, tranviario, tramviario, metrotranviario, metro tranviario' },
   { modes: ['tram'], countable: true, words: 'tram' },
-  { modes: ['flight'], words: 'aereo, aero, trasporto aereo, trasporto aero, trasp aereo, aviazione' },
+  {
+    modes: ['flight'],
+    words: 'aereo, aero, trasporto aereo, trasporto aero, trasp aereo, aviazione, cielo, aria',
+  },
   { modes: ['flight'], vague: true, countable: true, words: 'voli, volo' },
   { modes: ['flight'], vague: true, partial: true, words: 'aeroporto, aeroportuale, scalo' },
   {
     modes: ['ferry'],
-    words: 'marittimo, trasporto marittimo, trasp marittimo, navigazione, navale, via mare',
+    words: 'marittimo, trasporto marittimo, trasp marittimo, navigazione, navale, mare, via mare',
   },
   { modes: ['ferry'], countable: true, words: 'traghetto, vaporetti, navi, aliscafi, battelli' },
   { modes: ['taxi'], words: 'taxi, tassisti, trasporto pubblico non linea' },
-  {
-    modes: LOCAL_MODES,
-    words: `tpl, trasporto pubblico locale, trasporto locale, trasporto pubblico, pubblico locale, trasp pubblico locale,
-      autoferrotranvieri, autoferrotranviario, mezzi pubblici`,
-  },
+  LOCAL_TRANSPORT,
   { modes: ['bus', 'tram'], vague: true, words: 'superficie' },
-  { modes: ['metro', 'train'], vague: true, words: 'ferro, rotaia' },
-  { modes: ['train', ...LOCAL_MODES, 'taxi'], vague: true, words: 'terrestre, via terra' },
+  { modes: ['metro', 'train'], vague: true, partial: true, words: 'ferro, rotaia' },
+  { modes: ['train', ...LOCAL_MODES, 'taxi'], vague: true, words: 'terrestre, via terra, trasporti terra' },
   { modes: [...MODES], vague: true, words: 'trasporti, trasp, trasporti pubblici e privati, mobilità' },
   { modes: LOCAL_MODES, vague: true, network: 'urban', words: 'urbano, urb, suburbano, cittadino' },
   {

@@ -6,20 +6,24 @@ import { longestPhrase } from '../phrases'
 import {
   fillers,
   grammarPhrases,
+  hourWordNear,
   isGrammar,
+  isSpelt,
   linkWordNear,
+  missingSpaceIn,
   ofThe,
   placePhrases,
   setOf,
   stemOf,
   wordsNear,
 } from './lexicon'
-import type { Mark, Meaning, MeaningOf, Step, Token } from './tokens'
+import type { Kind, Mark, Meaning, MeaningOf, Step, Token } from './tokens'
+import { isSwap } from './typos'
 import { ABBREVIATIONS } from './vocabulary'
 
 // A dotted date, a time with a slip in its separator, any other number, a line such as M1, initials, a word, or one mark.
 const PIECE =
-  /\d\d?\.\d\d?\.20\d\d|\d\d?(?:[.:] | [.:] ?|[.:,]{2})(?:00|15|30|45|59)(?![.:,/]?\d)|\d+(?:[.:]\d+|[,;'h]\d\d(?![\d/]))?|[mb]\d\b|[a-z](?:\.[a-z]\b)+\.?|[a-zß-öø-ÿ\u0300-\u036f]+|\S/gi
+  /\d\d?\.\d\d?\.20\d\d|\d\d?(?:[.:] | [.:] ?|[.:,]{2})(?:00|15|30|45|59)(?![.:,/]?\d)|\d,5(?= ?[a-z])|\d+(?:[.:]\d+|[,;'h]\d\d(?![\d/]))?|[mb]\d\b|[a-z](?:\.[a-z]\b)+\.?|[a-zß-öø-ÿ\u0300-\u036f]+|\S/gi
 
 const MARKS: Record<string, Mark> = {
   ',': 'comma',
@@ -58,6 +62,7 @@ const readPiece = memoByKey((text: string): Piece => {
     return { key: folded, stem: folded, meaning: { kind: 'metroLine', code: folded }, isKnown: true }
   const mark = MARKS[folded]
   if (mark) return { key: folded, stem: folded, meaning: { kind: mark }, isKnown: true }
+  if (fillers.has(text)) return { key: folded, stem: '', meaning: { kind: 'neutral' }, isKnown: true }
   if (ofThe.has(folded)) return { key: folded, stem: '', meaning: { kind: 'ofThe' }, isKnown: true }
   const initials = folded.replace(/\.$/, '')
   const key = isGrammar(initials) ? initials : initials.replace(/\./g, '')
@@ -78,6 +83,15 @@ const isFiller = (text: string, next = '') => fillers.has(text) || (next === "'"
 
 type Placed = { piece: Piece; start: number; end: number }
 
+function unglued(text: string, start: number): Placed[] {
+  const piece = readPiece(text)
+  const space = piece.isKnown || wordsNear(piece.key).length > 0 ? -1 : missingSpaceIn(piece.key)
+  if (space < 0) return [{ piece, start, end: start + text.length }]
+  return [text.slice(0, space), text.slice(space)].flatMap((word, at) =>
+    fillers.has(word) ? [] : unglued(word, start + at * space),
+  )
+}
+
 function piecesOf(source: string): Placed[] {
   const placed: Placed[] = []
   let end = 0
@@ -87,7 +101,7 @@ function piecesOf(source: string): Placed[] {
     const lower = text.toLowerCase()
     end = start + text.length
     if (!isFiller(lower, source[end]) && !isInsideWording(source, start, previous))
-      placed.push({ piece: readPiece(lower), start, end })
+      placed.push(...unglued(lower, start))
     previous = lower
   }
   return placed
@@ -112,22 +126,54 @@ const isFigure = (piece?: Piece) => piece !== undefined && /^\d/.test(piece.key)
 const isHourWord = (piece?: Piece) =>
   piece !== undefined && grammarPhrases().next.get(piece.stem)?.value?.kind === 'hour'
 
+const TIME_KINDS: Kind[] = [
+  'number',
+  'month',
+  'weekday',
+  'partOfHour',
+  'morning',
+  'afternoon',
+  'stray',
+  'hour',
+  'noon',
+  'midnight',
+  'shift',
+]
+
+/** "Marco" is no slip for "marzo", unless a number stands by. */
+const tellsTime = (word: string) =>
+  TIME_KINDS.includes(grammarPhrases().next.get(stemOf(word))?.value?.kind ?? 'unknown')
+
+/** One wrong letter too easily makes another short word: "care" and "mare". */
+const isPlainSlip = (typed: string, meant: string) =>
+  typed.length > 5 || typed.length !== meant.length || isSwap(typed, meant)
+
 /** Of several words that a typo is near, the one that makes a phrase with a neighbour, or else the first. */
 function meantAt(pieces: Piece[], at: number): string | undefined {
   const [before, { key }, after] = [pieces[at - 1], pieces[at]!, pieces[at + 1]]
   const link = (isFigure(after) || isHourWord(after)) && linkWordNear(key)
   if (link) return link
+  const unit = isFigure(before) && hourWordNear(key)
+  if (unit) return unit
+  const isBesideFigure = pieces.slice(Math.max(at - 2, 0), at + 2).some(isFigure)
   const near = wordsNear(key)
   const follows = (first = '', second = '') => grammarPhrases().next.get(first)?.next.has(second)
   return (
-    near.find((word) => follows(before?.stem, stemOf(word)) || follows(stemOf(word), after?.stem)) ?? near[0]
+    near.find((word) => follows(before?.stem, stemOf(word)) || follows(stemOf(word), after?.stem)) ??
+    near.find((word) => isPlainSlip(key, word) && (isBesideFigure || !tellsTime(word)))
   )
 }
 
-/** "Fermo" is a stoppage before it is a province, unless it is called one. */
-function longer(name: Found | undefined, phrase: Found | undefined, previous?: Token): Found | undefined {
-  if (!name || !phrase) return name ?? phrase
-  return name.end > phrase.end || (name.end === phrase.end && previous?.kind === 'placeWord') ? name : phrase
+/** A name goes before a stem: Trento is not "trenta". But "fermo" is a stoppage unless it is called a province. */
+function longer(
+  name: Found | undefined,
+  phrase: Found | undefined,
+  key: string,
+  previous?: Token,
+): Found | undefined {
+  if (!name || !phrase || name.end !== phrase.end)
+    return (name?.end ?? 0) > (phrase?.end ?? 0) ? name : phrase
+  return !isSpelt(key) || previous?.kind === 'placeWord' ? name : phrase
 }
 
 export function readWords(source: string, steps: Step[]): Token[] {
@@ -156,6 +202,7 @@ export function readWords(source: string, steps: Step[]): Token[] {
     const { value, end } = longer(
       names.get(at),
       longestPhrase(grammarPhrases(), stems, at),
+      pieces[at]!.key,
       words.at(-1),
     ) ?? {
       value: pieces[at]!.meaning,

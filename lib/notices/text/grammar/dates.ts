@@ -23,6 +23,12 @@ const NOT_A_TIME = '(?<![from to hour between dash])'
 
 export const DATE_RULES: GrammarRule[] = [
   {
+    name: 'the number of an item',
+    pattern: '(?<=^ | [colon semicolon comma stop]) [number letter at] close',
+    read: as('neutral'),
+    examples: { 'esclusi: 1) metro; 2) tram': 'neutral' },
+  },
+  {
     name: 'a date in words',
     pattern: 'number month',
     read: (parts) => dateOf(wholesOf(parts)[0]!, meaningsOf(parts, 'month')[0]!.month),

@@ -1,15 +1,16 @@
 // Where an exclusion starts and ends. What it frees is for `../exclusions`.
-import { saysWho, type Kind, type Meaning, type Token } from '../tokens'
+import { lastIndexWhere, saysWho, type Kind, type Meaning, type Token } from '../tokens'
 import { as, type GrammarRule } from './rewrite'
 
 const isCue = ({ kind }: Token) => kind === 'exclude' || kind === 'except'
 
-const OPENERS: Kind[] = ['strike', 'from', 'fromDay', 'colon', 'comma', 'for', 'ofThe', 'include']
+const OPENERS: Kind[] = ['strike', 'from', 'fromDay', 'toDay', 'colon', 'comma', 'for', 'ofThe', 'include']
 
 function exclusionOf(parts: Token[]): Meaning | null {
   if (!parts.some(saysWho)) return null
   const words = parts.filter((part) => !isCue(part))
-  const list = words.slice(words.findIndex((word) => !OPENERS.includes(word.kind)))
+  const tells = (word: Token) => !OPENERS.includes(word.kind)
+  const list = words.slice(words.findIndex(tells), lastIndexWhere(words, tells) + 1)
   return { kind: 'exclusion', list, takesBack: parts[0]!.kind === 'except' }
 }
 
@@ -18,10 +19,20 @@ const CLOCK = '[range length dayLength wholeDay shift setLocally]'
 /** What one item is made of. A bracket inside it closes inside it. */
 const WORD = `(open [^close HOURS STOP]{1,20} close | (?![open close]) [IDLE WHO only condition which not reason affected] | which takesPart | date (?![IDLE WHO]* ${CLOCK}) | (?<=${CUE} [IDLE WHO condition which]*) [stray shift])`
 /** A comma and "for" open the next clause, unless a place follows. */
-const LIST = `(${WORD} | (?![comma dash] and? for (?![only]? [placeWord name])) [COMMA])+`
-const LIST_END = `(?=$ | [STOP comma dash close include] | [with open and]? ${CUE} | and for)`
+const NEXT_CLAUSE = '[comma dash] and? for (?!only? [placeWord name])'
+/** So may any comma of a list that runs into hours, and the first is the safest. */
+const NEXT_SUBJECT = `comma ((?!${NEXT_CLAUSE}) [IDLE WHO COMMA])* [WHO] [IDLE]* ${CLOCK}`
+const LIST = `(${WORD} | (?!${NEXT_CLAUSE} | ${NEXT_SUBJECT}) [COMMA])+`
+const LIST_END = `(?=$ | [STOP comma dash close] | and? include [IDLE]* [WHO] | and? [with open]? ${CUE} | and for)`
 
 export const EXCLUSION_RULES: GrammarRule[] = [
+  {
+    name: 'an exception that may be from the windows',
+    pattern:
+      '(?<=[guarantee respect] [IDLE range and]* range) exclude | (?<=[guarantee respect] [IDLE range and]* (range comma?)?) except',
+    read: as('denied'),
+    examples: { '24 ore, fasce garantite 6-9 e 12-15 tranne che per la metro': 'denied' },
+  },
   {
     name: 'an exception with hours of its own',
     pattern: `${CUE} (?=[IDLE WHO and]+ comma? for? which [IDLE whereas]* [strike takesPart] [IDLE reduced whereas]* ${CLOCK}) | except (?=[IDLE WHO and]* [WHO] [colon open] strike? ${CLOCK})`,

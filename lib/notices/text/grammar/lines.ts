@@ -12,7 +12,7 @@ function readLines(parts: Token[]): Meaning | null {
 }
 
 /** "A" is a line unless a place or a time follows, and a number unless it opens a range or a length. */
-const LETTER = '(at (?![name unknown chatter neutral local hour EDGE]) | letter | metroLine)'
+const LETTER = '(at (?![name unknown chatter national neutral local hour EDGE]) | letter | metroLine)'
 const NUMBER = 'number (?![hour minutes month TO] | dash [FIGURE] (?!dash) | slash [FIGURE])'
 const CODE = `(${LETTER} | ${NUMBER})`
 

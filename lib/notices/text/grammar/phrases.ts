@@ -1,6 +1,6 @@
 // Negation, guarantees, and the asides that say nothing about who strikes.
 import { saysWho } from '../tokens'
-import { SURFACE_ROUTES } from '../vocabulary'
+import { LOCAL_TRANSPORT, SURFACE_ROUTES } from '../vocabulary'
 import { as, type GrammarRule } from './rewrite'
 
 const FEW = '[IDLE]{0,5}'
@@ -19,13 +19,19 @@ export const PHRASE_RULES: GrammarRule[] = [
   },
   {
     name: 'a denied guarantee',
-    pattern: `[guarantee respect band] [IDLE guarantee range COMMA]{0,8} not ${FEW} (?![guarantee]) respect? (?<=[chatter respect]) (?![IDLE]* [range WHO]) (?<![range] .*) | not ${FEW} [guarantee respect band] [guarantee respect band]*`,
+    pattern: `([guarantee respect band] ${FEW})+ not (${FEW} [guarantee respect])? | not ${FEW} [guarantee respect band]+`,
     read: as('denied'),
     examples: {
       '24 ore senza fasce di garanzia': 'denied',
       'servizio non garantito dalle 9 alle 13': 'denied',
       'fasce di garanzia non previste': 'denied',
     },
+  },
+  {
+    name: 'local transport, after another mode',
+    pattern: '(?<=mode [COMMA]) locally',
+    read: () => ({ kind: 'mode', entry: LOCAL_TRANSPORT }),
+    examples: { 'trasporto ferroviario e locale': 'mode' },
   },
   {
     name: 'staff of the lines',

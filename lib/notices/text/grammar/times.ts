@@ -1,5 +1,6 @@
 // Lengths, times of day, and the ranges between them.
 import { MINUTES_PER_DAY } from '@/lib/time/days'
+import { minutesOf } from '../timings'
 import { has, meaningsOf, type Kind, type Meaning, type Moment, type Token } from '../tokens'
 import { as, type GrammarRule } from './rewrite'
 
@@ -59,7 +60,9 @@ const MINUTES_IN: Partial<Record<Kind, number>> = { hour: 60, minutes: 1, day: M
 function lengthOf(parts: Token[]): Meaning {
   const unit = MINUTES_IN[parts.find(({ kind }) => kind in MINUTES_IN)!.kind]!
   const [count, rest] = meaningsOf(parts, 'number', 'decimal', 'partOfHour').map((figure) =>
-    'minutes' in figure ? figure.minutes : figure.whole + ('fraction' in figure ? figure.fraction / 60 : 0),
+    'minutes' in figure
+      ? figure.minutes
+      : figure.whole + ('fraction' in figure ? figure.fraction / (figure.digits === 1 ? 10 : 60) : 0),
   )
   const minutes = Math.round(count! * unit) + (rest ?? 0)
   return { kind: minutes >= MINUTES_PER_DAY ? 'dayLength' : 'length', minutes }
@@ -104,7 +107,19 @@ function halfRangeOf(parts: Token[]): Meaning {
     : { kind: 'range', from: null, to: dated }
 }
 
-function isNextDay(parts: Token[]): Meaning | null {
+const toServiceEnd = (parts: Token[]): Meaning => ({
+  kind: 'range',
+  from: momentsOf(parts)[0] ?? null,
+  to: EDGES.serviceEnd!,
+})
+
+/** "3h30" is a length if the range after it lasts as long. */
+function withItsLength(parts: Token[]): Meaning | null {
+  const [range] = meaningsOf(parts, 'range')
+  return minutesOf(range!) === momentsOf(parts)[0]?.minutes ? range! : null
+}
+
+function intoAnotherDay(parts: Token[]): Meaning | null {
   const [range] = meaningsOf(parts, 'range')
   const { date } = meaningsOf(parts, 'date')[0]!
   if (!range?.to || range.to.date || !('daysAfter' in date)) return null
@@ -114,11 +129,19 @@ function isNextDay(parts: Token[]): Meaning | null {
 const TIME = '[FIGURE EDGE]'
 const SLIPS = '[hour comma stop colon]'
 const DATE = '([ofThe day FROM TO open]{0,3} date close?)'
-const ASIDE = '[unknown neutral chatter comma stop semicolon and with]{0,2}'
+const ASIDE = '[unknown neutral chatter onwards comma stop semicolon and with]{0,2}'
 const END = `(${ASIDE} dash? until | stop? [dash slash] [clock number])`
+/** "Dalle 9 dalle 13" is a slip for "alle", unless the second one opens a range of its own. */
+const SLIPPED_END = `since (?!${DATE}? ${END})`
 const NOT_A_CLOCK = '(?<![FROM to between hour dash slash])'
 
 export const TIME_RULES: GrammarRule[] = [
+  {
+    name: 'the start or end of some shift',
+    pattern: '[start end] [ofThe chatter every]* shift',
+    read: (parts) => ({ kind: parts[0]!.kind === 'start' ? 'shiftStart' : 'shiftEnd' }),
+    examples: { "alla fine dell'ultimo turno": 'shiftEnd' },
+  },
   {
     name: 'minutes after "and"',
     pattern: '(?<=[FROM TO hour]) number and (partOfHour | number (?![hour dash slash] [FIGURE]))',
@@ -147,6 +170,12 @@ export const TIME_RULES: GrammarRule[] = [
     pattern: `between hour? ${TIME} and hour? ${TIME}`,
     read: rangeOf,
     examples: { 'tra le 9 e le 13': '09:00-13:00' },
+  },
+  {
+    name: 'from a time on',
+    pattern: 'after hour? [number decimal] (?![hour minutes] | and? [TO dash])',
+    read: toServiceEnd,
+    examples: { 'dalle 8.45 alle 15 e dopo le 18': '18:00-end' },
   },
   {
     name: 'a start',
@@ -195,7 +224,7 @@ export const TIME_RULES: GrammarRule[] = [
   },
   {
     name: 'a range from one date to another',
-    pattern: `[since clock] ${DATE} ${END} ${DATE}? | until ${DATE} until ${DATE}`,
+    pattern: `[since clock] ${DATE} (${END} | ${SLIPPED_END}) ${DATE}? | until ${DATE} until ${DATE}`,
     read: rangeOf,
     examples: {
       'dalle 21 del 12/3 alle 21 del 13/3': '21:00 12/3-21:00 13/3',
@@ -204,13 +233,13 @@ export const TIME_RULES: GrammarRule[] = [
   },
   {
     name: 'a range whose dates come first',
-    pattern: '[FROM]? day? date [since until clock] [TO]{1,2} day? date [until clock]',
+    pattern: '[FROM]? day? date [since until clock] [TO dash]{1,2} day? date [until clock]',
     read: rangeOf,
     examples: { 'dal 12/3 alle ore 21 al 13/3 alle ore 21': '21:00 12/3-21:00 13/3' },
   },
   {
     name: 'a range',
-    pattern: `since (${END} | unknown? clock (?![dash slash until]) | since (?!${DATE}? ${END}))`,
+    pattern: `since (${END} | unknown? clock (?![dash slash until]) | ${SLIPPED_END})`,
     read: rangeOf,
     examples: {
       'dalle 9 alle 13': '09:00-13:00',
@@ -221,7 +250,8 @@ export const TIME_RULES: GrammarRule[] = [
   },
   {
     name: 'a range of bare times',
-    pattern: '[clock number] ([dash slash] [clock number until] | until) (?!dash? date (?<=dash date))',
+    pattern:
+      '[clock number] ([dash slash] [clock number until] | until) (?!dash date (?![IDLE]* [WHO HOURS clock number since])) | clock clock',
     read: bareRangeOf,
     examples: {
       '8.45 - 15.00': '08:45-15:00',
@@ -238,8 +268,32 @@ export const TIME_RULES: GrammarRule[] = [
   {
     name: 'a range into another day',
     pattern: `range ${DATE}`,
-    read: isNextDay,
+    read: intoAnotherDay,
     examples: { 'dalle 9 alle 17 del giorno dopo': '09:00-17:00 +1 day' },
+  },
+  {
+    name: 'a start, and onwards',
+    pattern: 'since onwards',
+    read: toServiceEnd,
+    examples: { 'dalle 18 in poi': '18:00-end' },
+  },
+  {
+    name: 'an hour, or part of one',
+    pattern: 'partOfHour hour | hour (?=[comma colon]? range)',
+    read: (parts) => ({ kind: 'length', minutes: meaningsOf(parts, 'partOfHour')[0]?.minutes ?? 60 }),
+    examples: { "un'ora, dalle 9 alle 10": '60 minutes', "mezz'ora dalle 9": '30 minutes' },
+  },
+  {
+    name: 'a length written as a time',
+    pattern: 'clock [comma colon]? range',
+    read: withItsLength,
+    examples: { '3h30 dalle 9 alle 12.30': '09:00-12:30' },
+  },
+  {
+    name: 'a slip for "and"',
+    pattern: '(?<=range) unknown (?=range)',
+    read: (parts) => (parts[0]!.key.length < 3 ? { kind: 'and' } : null),
+    examples: { 'dalle 9 alle 12 r dalle 15 alle 18': 'and' },
   },
   {
     name: 'half a range',
@@ -253,7 +307,8 @@ export const TIME_RULES: GrammarRule[] = [
   },
   {
     name: 'hours set locally',
-    pattern: 'arrangement [arrangement chatter neutral at from every]{0,5} local | [at] chatter local',
+    pattern:
+      'arrangement [arrangement chatter neutral at from every]{0,5} [local locally some] | at chatter [local locally] | some arrangement',
     read: as('setLocally'),
     examples: { 'con modalità decise a livello territoriale': 'setLocally' },
   },
