@@ -6,7 +6,7 @@ import { stoppageAt } from './anchors'
 import { MINUTES_BEFORE_START, type Setting } from './model'
 import { currentChoices } from './plan'
 import { canRing, isRemoved, mainDay, ownEnd, slotsOf, stoppageDues, tripDues, type Due } from './times'
-import { ownStart, tripsAhead, watchOf, type Situation } from './watches'
+import { datedTrips, ownStart, tripWatch, watchOf, type Situation } from './watches'
 
 export type Listed = {
   kind: Due['kind']
@@ -48,7 +48,8 @@ export function controlsOf(stoppage: Stoppage, situation: Situation): Controls |
   const slots = slotsOf(watch, situation).filter(isComing)
   const dues = stoppageDues(watch, situation).filter(isComing)
   const defaults = dues.filter(({ setting }) => !setting)
-  const ofTrips = tripsAhead(situation)
+  const ofTrips = datedTrips(preferences, stoppage.firstDay, stoppage.lastDay + 1)
+    .map((trip) => tripWatch(trip, situation))
     .filter(({ status }) => allNotices(stoppage).some(({ id }) => status.noticeIds.includes(id)))
     .flatMap((trip) => tripDues(trip, situation))
     .filter(isComing)

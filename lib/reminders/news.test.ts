@@ -225,7 +225,9 @@ describe('a saved trip', () => {
         { ...NOON, company: 'CAMPIONE AIRLINES' },
       ]),
     ).toEqual([])
-    expect(titles(await user.sync([{ ...NOON, ...REVOKED }]))).toEqual(['Your trip looks better'])
+    expect((await user.sync([{ ...NOON, ...REVOKED }])).map(textOf)).toEqual([
+      'Your trip looks better\nFri 12 Mar · Flight Rome Fiumicino: No strike is announced for it now.',
+    ])
   })
 
   test('is watched however far ahead', async () => {

@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query'
 import { createStore } from 'zustand/vanilla'
 import { deviceZone, now } from '@/lib/clock'
 import { serial } from '@/lib/serial'
+import { logFault } from '@/lib/storage/faultLog'
 import { currentWording } from '@/lib/storage/language'
 import { preferencesStore } from '@/lib/storage/preferences'
 import { reflectsStorage } from '@/lib/storage/userStore'
@@ -49,13 +50,13 @@ async function reconcile(): Promise<void> {
   })
   const saved = replaceEqualDeep(reminders.value, plan.saved)
   if (saved !== reminders.value) await remindersStore.update(() => saved)
-  // News goes first, so that one reminder that fails to schedule cannot hold it back.
   const cancelled = reminders.value.reminders.filter(
     ({ notificationId, fireAt }) =>
       notificationId &&
       Date.parse(fireAt) > now() &&
       !plan.notifications.some(({ id }) => id === notificationId),
   )
+  // News goes first, so that one reminder that fails to schedule cannot hold it back.
   for (const message of saved.outbox) {
     if (!(await wasShown(message, cancelled))) await showNow(scheduler, message)
     await remindersStore.update((value) => ({
@@ -70,6 +71,9 @@ async function reconcile(): Promise<void> {
 export const reconcileReminders = serial(() =>
   reconcile().then(
     () => deliveryStore.setState({ failed: false }),
-    () => deliveryStore.setState({ failed: true }),
+    (error: unknown) => {
+      deliveryStore.setState({ failed: true })
+      return logFault('reminders', error)
+    },
   ),
 )

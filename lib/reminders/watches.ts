@@ -120,9 +120,8 @@ const tripWatches = memoByObject((strikes: readonly Strike[]) =>
   ),
 )
 
-/** The dated trips that have yet to leave. */
-export const tripsAhead = ({ strikes, preferences, now }: Situation): TripWatch[] =>
-  preferences.trips
-    .filter(({ date }) => date !== null && parseDay(date) >= romeDay(now))
-    .map(tripWatches(strikes)(preferences))
-    .filter(({ end }) => end > now)
+export const tripWatch = (trip: Trip, { strikes, preferences }: Situation): TripWatch =>
+  tripWatches(strikes)(preferences)(trip)
+
+export const datedTrips = ({ trips }: Travel, first: Day, last = Infinity): Trip[] =>
+  trips.filter(({ date }) => date !== null && first <= parseDay(date) && parseDay(date) <= last)
