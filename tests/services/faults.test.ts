@@ -255,3 +255,9 @@ test('what release 1.0 saved opens whole and offline, with the same reminders, a
     1, 2, 2,
   ])
 })
+
+test('format 2 of the feed and the reminders opens whole', async () => {
+  const sample = await openOffline('saved-format-2')
+  expect(currentFeed()).toMatchObject(sample.feed.data)
+  expect(remindersStore.getState().value).toMatchObject(sample.reminders.data)
+})
