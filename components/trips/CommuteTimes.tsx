@@ -13,6 +13,7 @@ import { askPermission } from '@/lib/reminders/actions'
 import { removeCommute, saveCommute } from '@/lib/storage/trips'
 import type { Follow } from '@/lib/travel/follows'
 import { weekdayText } from '@/lib/wording/trips'
+import { FieldRow } from './FieldRow'
 import { useTripList } from './useTrips'
 
 const OFFICE_HOURS: Times = { weekdays: range(1, 5), out: 8 * 60, back: 18 * 60 }
@@ -69,20 +70,17 @@ export function CommuteTimes({ follow }: { follow: Follow }) {
         {wouldHaveNoDay && <Note text={t('commute.noDays')} tone="red" />}
       </CardBody>
       {(['out', 'back'] as const).map((way) => (
-        <Row
+        <FieldRow
           key={way}
-          title={t(`commute.${way}`)}
-          subtitle={t(
-            way === 'back' && returnsNextDay(commute) ? 'commute.nextDay' : 'tripField.italianTime',
-          )}
-          control={
-            <TimeField
-              label={t(`commute.${way}`)}
-              value={commute[way]}
-              onChange={(minutes) => change({ [way]: minutes })}
-            />
-          }
-        />
+          label={t(`commute.${way}`)}
+          hint={t(way === 'back' && returnsNextDay(commute) ? 'commute.nextDay' : 'tripField.italianTime')}
+        >
+          <TimeField
+            label={t(`commute.${way}`)}
+            value={commute[way]}
+            onChange={(minutes) => change({ [way]: minutes })}
+          />
+        </FieldRow>
       ))}
       <Row title={t('commute.remove')} action="remove" onPress={remove} testID="commute-remove" />
     </Card>

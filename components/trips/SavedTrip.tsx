@@ -1,27 +1,31 @@
 import { View } from 'react-native'
+import { useStore } from 'zustand'
 import { Card } from '@/components/ui/Card'
 import { layout } from '@/components/ui/layout'
-import { Footnote } from '@/components/ui/Note'
+import { Footnote, Note } from '@/components/ui/Note'
 import { IconTile, Row } from '@/components/ui/Row'
 import { ModalScreen } from '@/components/ui/Screen'
+import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
 import { DoubtNote, LastUpdated, StorageNote } from '@/components/widgets/DataNotes'
 import { RingingNote } from '@/components/widgets/RingingNote'
 import { colours } from '@/constants/theme'
 import { useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
+import { preferencesStore } from '@/lib/storage/preferences'
 import type { Trip } from '@/lib/travel/model'
 import { tripFacts, tripName } from '@/lib/wording/trips'
 import { TripAdvice } from './TripAdvice'
 import { TripVerdict } from './TripVerdict'
 import { useTripAnswer } from './useTrips'
 
-type Props = { trip: Trip; onEdit(): void; onDelete(): void }
+type Props = { trip: Trip; isJustSaved: boolean; onEdit(): void; onDelete(): void }
 
-export function SavedTrip({ trip, onEdit, onDelete }: Props) {
+export function SavedTrip({ trip, isJustSaved, onEdit, onDelete }: Props) {
   const wording = useWording()
   const { t } = wording
   const answer = useTripAnswer(trip)
+  const isStored = useStore(preferencesStore, ({ problem }) => problem === null)
   return (
     <ModalScreen>
       <View style={layout.wideRow}>
@@ -33,14 +37,20 @@ export function SavedTrip({ trip, onEdit, onDelete }: Props) {
           <Text colour={colours.accent}>{tripFacts(wording, answer, useToday())}</Text>
         </View>
       </View>
+      {isJustSaved && isStored && (
+        <View style={layout.wrap} role="status">
+          <Tag label={t('trip.saved')} tone="grey" icon="check" />
+        </View>
+      )}
       <StorageNote />
       <DoubtNote />
       <TripVerdict answer={answer} />
+      {trip.company && <Note text={t('tripField.unknownCompany', { name: trip.company })} tone="grey" />}
       {answer.state !== 'past' && <Footnote>{t('trip.watched')}</Footnote>}
       <RingingNote />
       <Card>
-        <Row icon="edit" title={t('trip.edit')} onPress={onEdit} testID="trip-edit" />
-        <Row icon="remove" title={t('trip.delete')} action="close" onPress={onDelete} testID="trip-delete" />
+        <Row title={t('trip.edit')} action="edit" onPress={onEdit} testID="trip-edit" />
+        <Row title={t('trip.delete')} action="remove" onPress={onDelete} testID="trip-delete" />
       </Card>
       <TripAdvice answer={answer} />
       <LastUpdated />

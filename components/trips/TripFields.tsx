@@ -17,6 +17,7 @@ import type { Trip } from '@/lib/travel/model'
 import { distinctTownNames } from '@/lib/wording/places'
 import { linesText } from '@/lib/wording/titles'
 import { CompanyField } from './CompanyField'
+import { FieldRow } from './FieldRow'
 
 type Props = { draft: TripDraft; onChange(changes: Partial<TripDraft>): void }
 
@@ -29,10 +30,9 @@ function When({ draft: { day, minutes }, onChange }: Props) {
   const time = t('tripField.time')
   return (
     <Card>
-      <Row
-        title={t('tripField.date')}
-        control={<DateField label={t('tripField.date')} value={day} onChange={(day) => onChange({ day })} />}
-      />
+      <FieldRow label={t('tripField.date')}>
+        <DateField label={t('tripField.date')} value={day} onChange={(day) => onChange({ day })} />
+      </FieldRow>
       {minutes === null ? (
         <Row
           title={t('tripField.addTime')}
@@ -42,20 +42,14 @@ function When({ draft: { day, minutes }, onChange }: Props) {
           testID="trip-add-time"
         />
       ) : (
-        <Row
-          title={time}
-          subtitle={t('tripField.italianTime')}
-          control={
-            <View style={layout.row}>
-              <TimeField label={time} value={minutes} onChange={(minutes) => onChange({ minutes })} />
-              <IconButton
-                icon="close"
-                label={t('tripField.remove', { what: time })}
-                onPress={() => onChange({ minutes: null })}
-              />
-            </View>
-          }
-        />
+        <FieldRow label={time} hint={t('tripField.italianTime')}>
+          <TimeField label={time} value={minutes} onChange={(minutes) => onChange({ minutes })} />
+          <IconButton
+            icon="close"
+            label={t('tripField.remove', { what: time })}
+            onPress={() => onChange({ minutes: null })}
+          />
+        </FieldRow>
       )}
     </Card>
   )

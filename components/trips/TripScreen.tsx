@@ -37,6 +37,7 @@ export function TripScreen({ id, unsaved }: { id: string; unsaved: ReactNode }) 
   const [isEditing, setEditing] = useState(false)
   const [deleted, setDeleted] = useState<Trip>()
   const trip = travel.trips.find((one) => one.id === id && isKept(one, today))
+  const [opened] = useState(trip)
   if (!trip) return deleted ? <Deleted trip={deleted} /> : unsaved
 
   const follow = followOfLeg(trip, travel)
@@ -48,6 +49,7 @@ export function TripScreen({ id, unsaved }: { id: string; unsaved: ReactNode }) 
   return (
     <SavedTrip
       trip={trip}
+      isJustSaved={trip !== opened}
       onEdit={() => setEditing(true)}
       onDelete={() => {
         setDeleted(trip)

@@ -25,7 +25,7 @@ export const trips = {
     time: 'Abfahrt',
     addTime: 'Abfahrtszeit angeben',
     anyTime: 'Ohne Uhrzeit zählt der ganze Tag.',
-    italianTime: 'Italienische Zeit',
+    italianTime: 'In Italien',
     from: 'Von',
     to: 'Nach',
     remove: 'Entfernen: {{what}}',

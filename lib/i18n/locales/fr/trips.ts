@@ -25,7 +25,7 @@ export const trips = {
     time: 'Départ',
     addTime: 'Ajouter l’heure de départ',
     anyTime: 'Sans heure, toute la journée compte.',
-    italianTime: 'Heure italienne',
+    italianTime: 'En Italie',
     from: 'De',
     to: 'À',
     remove: 'Retirer : {{what}}',

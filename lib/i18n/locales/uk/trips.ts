@@ -22,10 +22,10 @@ export const trips = {
   },
   tripField: {
     date: 'Дата',
-    time: 'Відправлення',
+    time: 'Час',
     addTime: 'Додати час відправлення',
     anyTime: 'Без нього враховується весь день.',
-    italianTime: 'За італійським часом',
+    italianTime: 'В Італії',
     from: 'Звідки',
     to: 'Куди',
     remove: 'Прибрати: {{what}}',

@@ -1,0 +1,92 @@
+import { existsSync, readFileSync } from 'node:fs'
+import { isoDate, parseDay } from '@/lib/time/days'
+import { AIR, FRIDAY, at, freshFeedOf } from '../support/notices'
+import { expect, test } from './app'
+
+const VISITOR = { onboarded: true, regionCodes: ['12'] }
+const REAL_FEED = '../shared/feed'
+
+const button = (page, name) => page.getByRole('button', { name, exact: true })
+const tripRow = (page, name) => page.getByRole('button', { name })
+
+async function fillTrip(page, { type, date, time, company, ...places }) {
+  await page.getByTestId('trip-check').click()
+  await page.getByRole('button', { name: new RegExp(`^${type}(, selected)?$`) }).click()
+  await page.getByLabel('Date', { exact: true }).fill(date)
+  await page.getByTestId('trip-add-time').click()
+  await page.getByLabel('Departure', { exact: true }).fill(time)
+  for (const [end, place] of Object.entries(places)) {
+    await page.getByTestId(`trip-${end}`).fill(place)
+    await page.getByTestId(`trip-${end}-result-0`).click()
+  }
+  if (company) await page.getByTestId('trip-company').fill(company)
+}
+
+async function saveTrip(page, trip) {
+  await fillTrip(page, trip)
+  await page.getByTestId('trip-save').click()
+  await expect(page.getByTestId('trip-edit')).toBeVisible()
+  await button(page, 'Close').click()
+}
+
+test('a flight is checked on a small phone, saved, and follows its strike', async ({
+  page,
+  open,
+  calendar,
+}) => {
+  const day = FRIDAY + 14
+  const strike = { ...AIR, company: 'ENAV', first: day, text: 'dalle 13.00 alle 17.00' }
+  await page.setViewportSize({ width: 320, height: 568 })
+  calendar.text = freshFeedOf()
+  await open('/', { preferences: VISITOR })
+  await fillTrip(page, { type: 'Flight', date: isoDate(day), time: '16:30', from: 'Fiumicino', to: 'Naples' })
+  await expect(page.getByTestId('trip-bar-verdict')).toHaveText('Clear so far')
+  await expect(page.getByTestId('trip-bar-verdict')).toBeInViewport()
+  await expect(page.getByTestId('trip-save')).toBeInViewport()
+  await page.getByTestId('trip-save').click()
+  await expect(page.getByTestId('trip-edit')).toBeVisible()
+
+  calendar.text = freshFeedOf(strike)
+  await open('/', { now: at('10:00', FRIDAY + 1) })
+  await tripRow(page, /^Flight Rome Fiumicino – Naples.*At risk$/).click()
+  await expect(page.getByTestId('trip-reason')).toHaveText('16:30 is at risk; the strike ends at 17:00.')
+  await expect(page.getByTestId('departure-mark')).toBeVisible()
+  await page.getByTestId('trip-strike-1').click()
+  await expect(page).toHaveURL(/\/strike\/1$/)
+
+  calendar.text = freshFeedOf({ ...strike, revoked: true })
+  await open('/', { now: at('10:00', day - 5) })
+  await expect(tripRow(page, /^Flight Rome Fiumicino – Naples.*Clear$/)).toBeVisible()
+})
+
+test("a visitor's three trips change as the real calendar did", async ({ page, open, calendar }) => {
+  test.skip(!existsSync(REAL_FEED), `It needs a copy of the real calendar in ${REAL_FEED}.`)
+  const [rows, firstSeen] = ['cgsse_data.jsonl', 'first-seen.txt'].map((name) =>
+    readFileSync(`${REAL_FEED}/${name}`, 'utf8').trim().split('\n'),
+  )
+  async function openOn(date) {
+    calendar.text = rows.filter((_, index) => firstSeen[index] <= date).join('\n')
+    await open('/', { now: at('10:00', parseDay(date)), preferences: VISITOR })
+  }
+
+  await openOn('2026-04-01')
+  await saveTrip(page, { type: 'Flight', date: '2026-05-11', time: '13:00', to: 'Fiumicino' })
+  await saveTrip(page, { type: 'Train', date: '2026-05-18', time: '08:00', from: 'Rome', to: 'Venice' })
+  await saveTrip(page, { type: 'Ferry', date: '2026-05-29', time: '11:00', from: 'Venice', company: 'actv' })
+
+  for (const [date, ...verdicts] of [
+    ['2026-04-01', 'Not published yet', 'Not published yet', 'Not published yet'],
+    ['2026-04-11', 'At risk', 'Not published yet', 'Not published yet'],
+    ['2026-04-24', 'At risk', 'Clear so far', 'Not published yet'],
+    ['2026-04-29', 'At risk', 'Clear so far', 'At risk'],
+    ['2026-05-08', 'At risk', 'At risk', 'At risk'],
+  ]) {
+    await openOn(date)
+    await expect(tripRow(page, /^(Flight Rome Fiumicino|Train Rome – Venice|Ferry Venice)/), date).toHaveText(
+      verdicts.map((verdict) => new RegExp(`${verdict}$`)),
+    )
+  }
+  await tripRow(page, /^Train Rome – Venice/).click()
+  await expect(page.getByText(/^Long-distance trains have no guaranteed hours/)).toBeVisible()
+  await expect(page.getByTestId(/^trip-strike-/)).toContainText('General strike')
+})
