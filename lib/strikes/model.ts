@@ -84,7 +84,7 @@ export const strikeSchema = recordSchema.extend({
   /** The table's operators that strike directly. */
   operatorIds: texts,
   /** Each passenger or support company that it names, as published. None for a whole sector. */
-  companies: z.array(z.object({ name: z.string(), operatorId: z.string().nullable() })).default([]),
+  companies: z.array(z.object({ name: z.string(), operatorId: z.string().nullable() })),
   /** It names a company that the operator table lacks. */
   namesOtherCompany: z.boolean(),
   /** Called for every company of its sector, or of all sectors. */
@@ -100,7 +100,7 @@ export const strikeSchema = recordSchema.extend({
   /** The notice's words for the exclusions that were applied. */
   exclusionText: z.string().nullable(),
   /** The notice's words that were not understood. */
-  unreadText: z.string().nullable().default(null),
+  unreadText: z.string().nullable(),
   exclusions: z.array(targetSchema),
   services: z.array(serviceSchema),
 })

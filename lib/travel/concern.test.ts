@@ -21,6 +21,7 @@ const SICILY = { regionCodes: ['19'] }
 const LATINA = { company: 'AUTOLINEE ESEMPIO', area: 'LATINA' }
 const FERRY = { sector: 'Trasporto marittimo', company: 'MOBY', area: 'LIVORNO' }
 const NO_PALERMO = { ...AIR, text: '24 ore, esclusi i voli da e per Palermo' }
+const NO_LINATE = { ...AIR, company: 'ENAV', text: '24 ore, esclusi i voli da e per Linate' }
 const NO_TRENORD = { ...RAIL, company: 'GRUPPO FSI, RFI', text: 'dalle 9 alle 13, esclusa Trenord' }
 const flight = (date) => ({ id: 't', mode: 'flight', date, places: [{ ...rome, airportCode: 'FCO' }] })
 
@@ -121,6 +122,18 @@ test.each([
   ],
 
   ['the town’s own airport excluded', NO_PALERMO, { ...SICILY, towns: [palermo] }, 'excluded'],
+  [
+    'one of a trip’s possible airports excluded',
+    NO_LINATE,
+    { sectors: [], trips: [{ ...flight('2027-03-12'), places: [milan] }] },
+    'yours',
+  ],
+  [
+    'a trip’s other end excluded',
+    NO_LINATE,
+    { sectors: [], trips: [{ ...flight('2027-03-12'), places: [rome, { ...milan, airportCode: 'LIN' }] }] },
+    'hidden',
+  ],
   ['one of the region’s airports excluded', NO_PALERMO, SICILY, 'yours'],
   [
     'the town excluded',

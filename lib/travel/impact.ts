@@ -51,13 +51,8 @@ function notExcluded(strike: Strike, interest: Interest, hits: Hit[]): Hit[] {
   const isFreed = ({ lane, mode }: Hit, spot: Spot | null) =>
     strike.exclusions.some((exclusion) => frees(exclusion, interest, lane.covers, mode, spot))
   // An airline or air traffic control spares the flights to and from an airport, whatever their other end.
-  const isFlight =
-    interest.kind === 'trip' && interest.modes[0] === 'flight' && !strike.sectorWide && !strike.indirect
-  const ends = (isFlight ? interest.homes : []).map((code) =>
-    interest.spots.filter((spot) => spot.provinceCode === code),
-  )
-  const sparesAnEnd = (hit: Hit) =>
-    ends.some((end) => end.length > 0 && end.every((spot) => isFreed(hit, spot)))
+  const ends = strike.sectorWide || strike.indirect ? [] : (interest.ends ?? [])
+  const sparesAnEnd = (hit: Hit) => ends.some((end) => end.every((spot) => isFreed(hit, spot)))
   return hits.filter((hit) => !isFreed(hit, hit.spot) && !sparesAnEnd(hit))
 }
 

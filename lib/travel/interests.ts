@@ -25,6 +25,8 @@ export type Interest = {
   /** A company that the table lacks. */
   company?: string
   longDistance?: boolean
+  /** The airports that each end of a flight may mean. */
+  ends?: Spot[][]
 }
 
 const inProvince = (provinceCode: string): Spot => ({ provinceCode })
@@ -126,7 +128,8 @@ function tripInterestOf(trip: Trip, travel: Travel): Interest {
   // A commute names no place, and is the operator as the user follows it.
   if (operator && trip.places.length === 0 && trip.date === null) return operatorInterest(operator, travel)
   const everywhere = { ...travel, towns: [], regionCodes: REGION_CODES }
-  const spots = trip.mode === 'flight' ? trip.places.flatMap(airportsFor) : trip.places
+  const ends = trip.mode === 'flight' ? trip.places.map(airportsFor) : undefined
+  const spots = ends?.flat() ?? trip.places
   const unplaced = () =>
     operator
       ? operatorSpots(operator, everywhere)
@@ -139,6 +142,7 @@ function tripInterestOf(trip: Trip, travel: Travel): Interest {
     operator,
     company: operator ? undefined : (trip.company ?? undefined),
     longDistance: isLongDistance(trip),
+    ends,
   }
 }
 

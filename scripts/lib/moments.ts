@@ -3,6 +3,7 @@ import * as z from 'zod'
 import { airportWithCode } from '@/constants/airports'
 import { METRO_LINES } from '@/constants/metroLines'
 import { mainCityOf } from '@/constants/towns'
+import { FRESH } from '@/lib/answers/doubt'
 import { answerToday } from '@/lib/answers/today'
 import { common, unique } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
@@ -86,7 +87,8 @@ function answerFor(strikes: Strike[], travel: Travel, instant: Instant) {
   return { banner: statement.tone, trips: Object.fromEntries(verdicts) }
 }
 
-export const FRESH = { doubt: null, knownUntil: Infinity, unreadDays: [] }
+export { FRESH }
+
 const NOBODY = travelSchema.parse({})
 
 export function stateAt(strikes: Strike[], at: string, user?: unknown) {

@@ -1,5 +1,4 @@
 // Shorthand for tests: notices in, and readable hours out.
-import { METRO_LINES } from '@/constants/metroLines'
 import { readFeed } from '@/lib/notices'
 import { lanesOf } from '@/lib/strikes/lanes'
 import { segmentsOn } from '@/lib/strikes/timeline'
@@ -38,11 +37,7 @@ export const strikesOf = (...samples) => readFeed(feedOf(...samples), at('06:00'
 
 export const strikeOf = (sample) => strikesOf(sample)[0]
 
-export const lineWithId = (id) => METRO_LINES.find((line) => line.id === id)
-
 export const travelOf = (travel = {}) => travelSchema.parse({ regionCodes: ['03'], ...travel })
-
-export const filtersOf = travelOf
 
 export const TOWNS = {
   milan: { name: 'Milano', provinceCode: '015' },
@@ -56,7 +51,7 @@ export const TOWNS = {
   venice: { name: 'Venezia', provinceCode: '027' },
 }
 
-export { FRESH } from '@/scripts/lib/moments'
+export { FRESH } from '@/lib/answers/doubt'
 
 const MARKS = { risk: '', unknown: '?', guaranteed: '+', usual: '~' }
 
