@@ -13,7 +13,7 @@ import { useJump } from '@/components/upcoming/useJump'
 import { useLinkedDay } from '@/components/upcoming/useLinkedDay'
 import { DoubtNote, ItalianTimeNote, OfflineBadge } from '@/components/widgets/DataNotes'
 import { unwatchedIn } from '@/lib/answers/days'
-import { OWN_TRAVEL, UPCOMING_DAYS, isUpcoming, scopeOf } from '@/lib/answers/upcoming'
+import { OWN_TRAVEL, UPCOMING_DAYS, isUpcoming, scopeOf, type Choice } from '@/lib/answers/upcoming'
 import { useTrust } from '@/lib/hooks/useFeed'
 import { useToday } from '@/lib/hooks/useLive'
 import { usePreferences } from '@/lib/hooks/usePreferences'
@@ -41,6 +41,14 @@ function UpcomingScreen() {
     },
     [jump],
   )
+  // The list of regions is longer than the screen, and folds away under the thumb.
+  const show = useCallback(
+    (next: Choice) => {
+      setChoice(next)
+      if (next.area !== scope.area) list.current?.scrollToOffset({ offset: 0, animated: false })
+    },
+    [list, scope.area],
+  )
   // Today's week is about the user's own travel, so its links show that.
   useLinkedDay((day) => {
     setChoice(OWN_TRAVEL)
@@ -60,7 +68,7 @@ function UpcomingScreen() {
           testID="upcoming-check-trip"
         />
       </View>
-      <ScopePicker scope={scope} onChange={setChoice} />
+      <ScopePicker scope={scope} onChange={show} />
       <DoubtNote />
       {unwatchedIn(scope.shown).map((what) => (
         <Footnote key={what}>{t(`caution.${what}`)}</Footnote>

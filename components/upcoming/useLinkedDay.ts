@@ -10,6 +10,8 @@ export function useLinkedDay(onDay: (day: Day) => void): void {
   useEffect(() => {
     if (!day) return
     report(parseDay(String(day).trim()))
-    navigation.setParams({ day: undefined } as never)
+    // When the link starts the app, the navigator mounts after this effect, and would put the day back.
+    const timer = setTimeout(() => navigation.setParams({ day: undefined } as never))
+    return () => clearTimeout(timer)
   }, [day, navigation])
 }
