@@ -1,12 +1,11 @@
 import { useCallback, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
+import { DayChips } from '@/components/map/DayChips'
 import { MapKey } from '@/components/map/MapKey'
 import { MapTypes } from '@/components/map/MapTypes'
 import { OpenRegion } from '@/components/map/OpenRegion'
 import { RegionMap } from '@/components/map/RegionMap'
 import { onceShown } from '@/components/shell/onceShown'
-import { Chip } from '@/components/ui/Chip'
-import { Strip } from '@/components/ui/Strip'
 import { Deferred } from '@/components/ui/Deferred'
 import { layout } from '@/components/ui/layout'
 import { Footnote, Note } from '@/components/ui/Note'
@@ -19,13 +18,10 @@ import { useAnswer, type Facts } from '@/lib/hooks/useAnswer'
 import { useToday } from '@/lib/hooks/useLive'
 import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { range } from '@/lib/lists'
 import { MODES } from '@/lib/strikes/model'
-import { dayName } from '@/lib/wording/dates'
 
 function MapScreen() {
-  const wording = useWording()
-  const { t } = wording
+  const { t } = useWording()
   const own = usePreference('sectors')
   const today = useToday()
   const contentStyle = useContentStyle()
@@ -53,16 +49,7 @@ function MapScreen() {
   return (
     <TabFrame>
       <ScrollView contentContainerStyle={[contentStyle, styles.content]} testID="map">
-        <Strip>
-          {range(today, today + MAP_DAYS).map((option) => (
-            <Chip
-              key={option}
-              label={dayName(wording, option, today)}
-              selected={option === day}
-              onPress={() => setDay(option)}
-            />
-          ))}
-        </Strip>
+        <DayChips today={today} chosen={day} onChoose={setDay} />
         <MapTypes own={own} showsAll={showsAll} hidden={hidden} onShowAll={setShowsAll} />
         {doubt ? <Note text={t(`doubt.${doubt}`)} /> : quiet === 'unpublished' && <QuietNote quiet={quiet} />}
         <Deferred>
