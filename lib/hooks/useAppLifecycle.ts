@@ -12,7 +12,7 @@ import { keepRefreshed, loadSavedState } from '@/lib/refresh/refresh'
 
 function onReturn() {
   tick()
-  applyLanguage()
+  void applyLanguage()
 }
 
 /** While the app stays open, reminders are refilled as they fire. */
@@ -32,8 +32,7 @@ function keepCurrent(): () => void {
     keepRefreshed(),
     preferencesStore.subscribe((state, before) => {
       if (state.value === before.value) return
-      applyLanguage()
-      void reconcileReminders()
+      void applyLanguage().then(reconcileReminders)
     }),
   ]
   // Expo Go and restricted devices have no background tasks. The app still syncs when it is opened.
@@ -46,9 +45,8 @@ export function useAppLifecycle(): boolean {
   const [isLoaded, setLoaded] = useState(false)
   useEffect(() => {
     loadFonts()
-    void loadSavedState().then(() => {
+    void Promise.all([loadSavedState(), preferencesStore.load().then(applyLanguage)]).then(() => {
       tick()
-      applyLanguage()
       setLoaded(true)
     })
   }, [])

@@ -1,8 +1,8 @@
 import hash from '@emotion/hash'
-import { AxiosError, create, isAxiosError } from 'axios'
+import { create, isAxiosError } from 'axios'
 import { FeedError, MAX_FEED_BYTES } from '@/lib/notices/feedError'
 import { conditionalHeaders } from './conditionalHeaders'
-import type { SyncFault } from './feedFormat'
+import { DownloadError } from './faultOf'
 
 const CALENDAR_URL =
   'https://raw.githubusercontent.com/ondata/liberiamoli-tutti/main/scioperi/data/cgsse/cgsse_data.jsonl'
@@ -26,7 +26,7 @@ export async function downloadFeed(knownEtag: string | null): Promise<Download |
   }
   // Android reports axios's own timeout as a network error.
   const timer = setTimeout(
-    () => abort(new AxiosError('no answer in time', 'ETIMEDOUT')),
+    () => abort(new DownloadError('timeout', 'no answer in time')),
     feedClient.defaults.timeout,
   )
   try {
@@ -42,15 +42,9 @@ export async function downloadFeed(knownEtag: string | null): Promise<Download |
     const etag = typeof response.headers.etag === 'string' ? response.headers.etag : null
     return { text: response.data, etag, fingerprint: etag ?? hash(response.data) }
   } catch (error) {
-    throw reason ?? error
+    const status = isAxiosError(error) ? (error.response?.status ?? 0) : 0
+    throw reason ?? new DownloadError(status >= 300 ? 'server' : 'network', String(error))
   } finally {
     clearTimeout(timer)
   }
-}
-
-export function faultOf(error: unknown): SyncFault {
-  if (error instanceof FeedError) return error.fault
-  if (!isAxiosError(error)) return 'unexpected'
-  if (error.code === 'ETIMEDOUT') return 'timeout'
-  return error.response && error.response.status >= 300 ? 'server' : 'network'
 }

@@ -5,7 +5,8 @@ import { now } from '@/lib/clock'
 import { logFault } from '@/lib/storage/faultLog'
 import { HOUR, MINUTE } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import { downloadFeed, faultOf, type Download } from './download'
+import type { Download } from './download'
+import { faultOf } from './faultOf'
 import { FEED_KEY, currentFeed, loadFeed, queryClient, saveFeed } from './feedCache'
 import { isReusable, type SavedFeed, type Snapshot } from './feedFormat'
 
@@ -25,7 +26,7 @@ async function snapshotOf({ text, fingerprint }: Download, saved: SavedFeed | un
   const previous = saved?.snapshot ?? null
   const isSameFile = previous?.fingerprint === fingerprint
   if (isSameFile && isReusable(previous, now())) return previous
-  const { readSnapshot } = await import('./savedFeed')
+  const { readSnapshot } = await import('./onDemand')
   const snapshot = readSnapshot(text, fingerprint, previous, now(), (faults) => {
     void logFault('skipped rows', faults.slice(0, FAULTS_LOGGED).join('; '))
   })
@@ -41,6 +42,7 @@ async function refreshed(): Promise<SavedFeed> {
   // A 304 would keep what an older reader, or a wrong clock, made of the file.
   const knownEtag = before?.snapshot && isReusable(before.snapshot, now()) ? before.sync.etag : null
   try {
+    const { downloadFeed } = await import('./download')
     const download = await downloadFeed(knownEtag)
     const snapshot = download ? await snapshotOf(download, currentFeed()) : before!.snapshot!
     const etag = download ? download.etag : knownEtag
