@@ -103,6 +103,10 @@ describe('places', () => {
     expect(readArea(published)).toMatchObject({ scope, regionCodes, provinceCodes, unplaced: false })
   })
 
+  test.each(['???', 'ＲＯＭＡ', '-'])('%s is shown in every region', (published) => {
+    expect(readArea(published)).toMatchObject({ unplaced: true, regionCodes: [] })
+  })
+
   test('an unknown area keeps its name', () => {
     expect(readArea('ATLANTIDE')).toMatchObject({
       unplaced: true,

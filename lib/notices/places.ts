@@ -37,6 +37,8 @@ const placesByKey = lazily(() => {
 type Reading = { name: string; scope: Strike['scope']; places: Place[] }
 
 function readKey(key: string): Omit<Reading, 'name'> | undefined {
+  // A name with no Latin letters has the same empty key as Dello, whose name is a linking word.
+  if (key === '') return undefined
   if (NATIONWIDE.includes(key)) return { scope: 'national', places: [] }
   const place = placesByKey().get(key)
   if (place) return { scope: place.provinceCode ? 'provincial' : 'regional', places: [place] }
