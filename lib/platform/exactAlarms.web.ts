@@ -1,3 +1,0 @@
-export const exactAlarmsStartDenied = (): boolean => false
-
-export const requestExactAlarms = async (): Promise<boolean> => false
