@@ -7,7 +7,7 @@ import { IconTile, Row } from '@/components/ui/Row'
 import { ModalScreen } from '@/components/ui/Screen'
 import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
-import { DoubtNote, LastUpdated, StorageNote } from '@/components/widgets/DataNotes'
+import { LastUpdated, StorageNote } from '@/components/widgets/DataNotes'
 import { RingingNote } from '@/components/widgets/RingingNote'
 import { colours } from '@/constants/theme'
 import { useToday } from '@/lib/hooks/useLive'
@@ -43,7 +43,6 @@ export function SavedTrip({ trip, isJustSaved, onEdit, onDelete }: Props) {
         </View>
       )}
       <StorageNote />
-      <DoubtNote />
       <TripVerdict answer={answer} />
       {trip.company && <Note text={t('tripField.unknownCompany', { name: trip.company })} tone="grey" />}
       {answer.state !== 'past' && <Footnote>{t('trip.watched')}</Footnote>}

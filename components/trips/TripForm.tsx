@@ -7,7 +7,6 @@ import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
 import { ModalScreen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
-import { DoubtNote } from '@/components/widgets/DataNotes'
 import { colours, tones } from '@/constants/theme'
 import {
   MAX_YEARS_AHEAD,
@@ -34,7 +33,6 @@ function Outcome({ trip }: { trip: Trip }) {
   const answer = useTripAnswer(trip)
   return (
     <>
-      <DoubtNote />
       <TripVerdict answer={answer} />
       <Footnote>{useWording().t('trip.watched')}</Footnote>
       <TripAdvice answer={answer} />

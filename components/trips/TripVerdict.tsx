@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { DayTimeline } from '@/components/timeline/DayTimeline'
 import { Card, CardBody } from '@/components/ui/Card'
 import { layout } from '@/components/ui/layout'
-import { Footnote } from '@/components/ui/Note'
+import { Footnote, Note } from '@/components/ui/Note'
 import { Row } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
 import { ItalianTimeNote } from '@/components/widgets/DataNotes'
@@ -44,7 +44,7 @@ function StrikeBehind({ notice, mode }: { notice: Strike; mode: Mode }) {
 export function TripVerdict({ answer }: { answer: TripAnswer }) {
   const wording = useWording()
   const { t } = wording
-  const { trip, state, day, departure, segments, delays, safe, notices } = answer
+  const { trip, state, day, departure, segments, delays, safe, notices, doubt } = answer
   const remarks = useLive(useCallback((now) => tripRemarks(wording, answer, now), [wording, answer]))
   const marks = departure === null ? [] : [departure]
   const showsDelays = delays.length > 0 && (segments.length === 0 || answer.verdict === 'delays')
@@ -62,6 +62,7 @@ export function TripVerdict({ answer }: { answer: TripAnswer }) {
             {remark}
           </Text>
         ))}
+        {doubt && <Note text={t(`doubt.${doubt}`)} />}
         {segments.length > 0 && <DayTimeline day={day} segments={segments} marks={marks} />}
         {showsDelays && <Footnote>{t('tripReason.delayHours')}</Footnote>}
         {showsDelays && <DayTimeline day={day} segments={delays} marks={marks} />}

@@ -68,6 +68,13 @@ describe('with no strike', () => {
   })
 })
 
+test('an unreadable notice puts only its own days in doubt', () => {
+  const trust = { ...TRUST, unreadDays: [{ first: FRIDAY + 2, last: FRIDAY + 2 }] }
+  const [before, on] = [1, 2].map((days) => said([{}], { day: FRIDAY + days, time: '12:00' }, { trust }))
+  expect([before.state, on.state]).toEqual(['clear', 'unsure'])
+  expect(on.shared).toContain(english.t('doubt.unreadNotice'))
+})
+
 test('a departure at risk has its strike, and the safe hours that have not passed', () => {
   expect(said([WITH_WINDOW], { time: '14:30' })).toMatchObject({
     state: 'atRisk',

@@ -8,7 +8,7 @@ import { isLongDistance } from '@/lib/travel/interests'
 import type { Travel, Trip } from '@/lib/travel/model'
 import { TRAINS_STOP_ON_EVE, generalStrikeAfter } from '@/lib/travel/overlaps'
 import { tripStatus, type TripStatus, type Verdict } from '@/lib/travel/trips'
-import { quietOn, type Quiet, type Trust } from './doubt'
+import { doubtOn, quietOn, type Doubt, type Quiet, type Trust } from './doubt'
 import { nextDayOfTrip } from './tripList'
 
 /** `usual` is guaranteed only by an operator's usual windows. `eve` is a train on the night before a general strike. */
@@ -19,6 +19,7 @@ export type TripAnswer = TripStatus & {
   state: TripState
   /** What its day would be called with no strike. Null until there is any data. */
   quiet: Quiet | null
+  doubt: Doubt | null
   /** A notice of each stoppage that reaches it, those behind the verdict first. */
   notices: Strike[]
   /** The ways out of the risk that have not passed. Null unless a departure is at risk. */
@@ -82,6 +83,7 @@ export function answerTrip(
     trip,
     state: day < today ? 'past' : stateOf(status, quiet, trainsOnEve && leavesFrom(trip, TRAINS_STOP_ON_EVE)),
     quiet,
+    doubt: trust && day >= today ? doubtOn(trust, day) : null,
     notices: [...own, ...general.filter((notice) => !own.includes(notice))],
     safe: day < today ? null : safeHoursOf(status, now),
     trainsOnEve,

@@ -65,7 +65,7 @@ export function tripRemarks(wording: Wording, answer: TripAnswer, now: Instant):
   const { t } = wording
   const { state, quiet, exceptions, trainsOnEve, mayBeListed } = answer
   if (state === 'past') return []
-  const mayWorsen = state !== 'atRisk' && quiet !== null && quiet !== 'clear'
+  const mayWorsen = state !== 'atRisk' && (quiet === 'clearSoFar' || quiet === 'unpublished')
   const remarks = [
     exceptText(wording, exceptions),
     mayBeListed && t('tripReason.lists'),
@@ -92,13 +92,14 @@ export function safeHoursText(
 /** A verdict for someone else, who may read it on another day and in another country. */
 export function tripShareText(wording: Wording, answer: TripAnswer, now: Instant): string {
   const { t } = wording
-  const { trip, day, state, notices } = answer
+  const { trip, day, state, notices, doubt } = answer
   return [
     tripName(wording, trip),
     factsAfter(wording, dayText(wording, day, 'full'), trip),
     verdictText(wording, state),
     tripReason(wording, answer, now),
     ...tripRemarks(wording, answer, now),
+    ...(doubt ? [t(`doubt.${doubt}`)] : []),
     ...notices.map((notice) => `${strikeName(wording, notice)} · ${placeText(wording, notice)}`),
     t('trip.checkedOn', { app: t('app.name'), date: dayText(wording, romeDay(now), 'full') }),
   ].join('\n')
