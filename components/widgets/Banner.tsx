@@ -124,7 +124,7 @@ export function Banner({ answer }: { answer: TodayAnswer }) {
 
 const styles = StyleSheet.create({
   sky: { paddingHorizontal: space.gutter, paddingBottom: space.tight },
-  top: { justifyContent: 'space-between' },
+  top: { justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 0 },
   ribbon: {
     marginBottom: space.small,
     paddingHorizontal: space.gap,
