@@ -4,7 +4,6 @@ import { DateField, TimeField } from '@/components/pickers/WallFields'
 import { IconButton } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { Chip, RemovableChip } from '@/components/ui/Chip'
-import { Strip } from '@/components/ui/Strip'
 import { layout } from '@/components/ui/layout'
 import { Footnote, Note } from '@/components/ui/Note'
 import { Row } from '@/components/ui/Row'
@@ -117,7 +116,7 @@ export function TripFields({
   const { draft, onChange } = props
   return (
     <>
-      <Strip>
+      <View style={layout.wrap}>
         {MODES.map((mode) => (
           <Chip
             key={mode}
@@ -127,7 +126,7 @@ export function TripFields({
             onPress={() => onChange({ mode })}
           />
         ))}
-      </Strip>
+      </View>
       <When {...props} />
       {dateProblem && <Note text={dateProblem} tone="red" />}
       <EndField end="from" {...props} />

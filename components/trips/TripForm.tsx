@@ -6,8 +6,6 @@ import { Button } from '@/components/ui/Button'
 import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
 import { ModalScreen } from '@/components/ui/Screen'
-import { Text } from '@/components/ui/Text'
-import { colours, tones } from '@/constants/theme'
 import {
   MAX_YEARS_AHEAD,
   dateProblemOf,
@@ -22,12 +20,11 @@ import { useWording } from '@/lib/hooks/useWording'
 import { askPermission } from '@/lib/reminders/actions'
 import { hasRoomFor, saveTrip } from '@/lib/storage/trips'
 import type { Trip } from '@/lib/travel/model'
-import { FormBar } from './FormBar'
+import { LeavingBar, SaveBar } from './FormBars'
 import { TripAdvice } from './TripAdvice'
 import { TripFields } from './TripFields'
-import { TripVerdict, useTripReason } from './TripVerdict'
+import { TripVerdict } from './TripVerdict'
 import { useTripAnswer } from './useTrips'
-import { VerdictTag } from './VerdictTag'
 
 function Outcome({ trip }: { trip: Trip }) {
   const answer = useTripAnswer(trip)
@@ -37,21 +34,6 @@ function Outcome({ trip }: { trip: Trip }) {
       <Footnote>{useWording().t('trip.watched')}</Footnote>
       <TripAdvice answer={answer} />
     </>
-  )
-}
-
-/** The reason is in full on the page. */
-function ShortVerdict({ trip }: { trip: Trip }) {
-  const answer = useTripAnswer(trip)
-  return (
-    <View style={layout.stack}>
-      <View style={layout.wrap}>
-        <VerdictTag state={answer.state} testID="trip-bar-verdict" />
-      </View>
-      <Text variant="caption" numberOfLines={3}>
-        {useTripReason(answer)}
-      </Text>
-    </View>
   )
 }
 
@@ -105,28 +87,16 @@ export function TripForm({ initial, onLeave, onSaved }: Props) {
         {onLeave && <Button label={t('action.cancel')} onPress={onLeave} />}
         {!problem && <Outcome trip={trip} />}
       </ModalScreen>
-      <FormBar>
-        {leaving ? (
-          <>
-            <Text role="alert">{t('trip.unsaved')}</Text>
-            <Button label={t('trip.keepEditing')} onPress={() => setLeaving(null)} primary />
-            <Button label={t('trip.discard')} onPress={() => navigation.dispatch(leaving)} />
-          </>
-        ) : (
-          <View style={layout.wideRow}>
-            <View style={layout.fill} aria-live="polite">
-              {message ? (
-                <Text colour={refusal ? tones.red.text : colours.muted} role={refusal ? 'alert' : undefined}>
-                  {problemText(message)}
-                </Text>
-              ) : (
-                <ShortVerdict trip={trip} />
-              )}
-            </View>
-            <Button label={t('trip.save')} onPress={save} primary={!problem} testID="trip-save" />
-          </View>
-        )}
-      </FormBar>
+      {leaving ? (
+        <LeavingBar onStay={() => setLeaving(null)} onLeave={() => navigation.dispatch(leaving)} />
+      ) : (
+        <SaveBar
+          trip={trip}
+          problem={message && problemText(message)}
+          isRefused={refusal !== null}
+          onSave={save}
+        />
+      )}
     </View>
   )
 }

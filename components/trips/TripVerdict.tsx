@@ -14,14 +14,10 @@ import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
 import type { Mode, Strike } from '@/lib/strikes/model'
 import { placeText, strikeGloss, strikeName } from '@/lib/wording/titles'
-import { safeHoursText, tripReason, tripRemarks } from '@/lib/wording/trips'
+import { safeHoursText, tripRemarks } from '@/lib/wording/trips'
 import { capitalised } from '@/lib/wording/wording'
+import { useTripReason } from './useTrips'
 import { VerdictTag } from './VerdictTag'
-
-export function useTripReason(answer: TripAnswer): string {
-  const wording = useWording()
-  return useLive(useCallback((now) => tripReason(wording, answer, now), [wording, answer]))
-}
 
 function StrikeBehind({ notice, mode }: { notice: Strike; mode: Mode }) {
   const wording = useWording()

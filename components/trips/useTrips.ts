@@ -2,14 +2,21 @@ import { useCallback, useMemo } from 'react'
 import { answerTrip, type TripAnswer } from '@/lib/answers/trip'
 import { tripListOf, type TripList } from '@/lib/answers/tripList'
 import { useAnswer } from '@/lib/hooks/useAnswer'
-import { useToday } from '@/lib/hooks/useLive'
+import { useLive, useToday } from '@/lib/hooks/useLive'
 import { usePreferences } from '@/lib/hooks/usePreferences'
+import { useWording } from '@/lib/hooks/useWording'
 import type { Trip } from '@/lib/travel/model'
+import { tripReason } from '@/lib/wording/trips'
 
 export const useTripAnswer = (trip: Trip): TripAnswer =>
   useAnswer(
     useCallback(({ strikes, travel, trust, now }) => answerTrip(trip, strikes, travel, trust, now), [trip]),
   )
+
+export function useTripReason(answer: TripAnswer): string {
+  const wording = useWording()
+  return useLive(useCallback((now) => tripReason(wording, answer, now), [wording, answer]))
+}
 
 export function useTripList(): TripList {
   const travel = usePreferences()

@@ -1,4 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs'
+import { AxeBuilder } from '@axe-core/playwright'
 import { isoDate, parseDay } from '@/lib/time/days'
 import { AIR, FRIDAY, at, freshFeedOf } from '../support/notices'
 import { expect, test } from './app'
@@ -8,6 +9,12 @@ const REAL_FEED = '../shared/feed'
 
 const button = (page, name) => page.getByRole('button', { name, exact: true })
 const tripRow = (page, name) => page.getByRole('button', { name })
+
+/** The check of every route sees these screens only while they are empty. */
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze()
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`)).toEqual([])
+}
 
 async function fillTrip(page, { type, date, time, company, ...places }) {
   await page.getByTestId('trip-check').click()
@@ -43,6 +50,7 @@ test('a flight is checked on a small phone, saved, and follows its strike', asyn
   await expect(page.getByTestId('trip-bar-verdict')).toHaveText('Clear so far')
   await expect(page.getByTestId('trip-bar-verdict')).toBeInViewport()
   await expect(page.getByTestId('trip-save')).toBeInViewport()
+  await expectAccessible(page)
   await page.getByTestId('trip-save').click()
   await expect(page.getByTestId('trip-edit')).toBeVisible()
 
@@ -51,6 +59,7 @@ test('a flight is checked on a small phone, saved, and follows its strike', asyn
   await tripRow(page, /^Flight Rome Fiumicino – Naples.*At risk$/).click()
   await expect(page.getByTestId('trip-reason')).toHaveText('16:30 is at risk; the strike ends at 17:00.')
   await expect(page.getByTestId('departure-mark')).toBeVisible()
+  await expectAccessible(page)
   await page.getByTestId('trip-strike-1').click()
   await expect(page).toHaveURL(/\/strike\/1$/)
 

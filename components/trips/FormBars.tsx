@@ -1,0 +1,82 @@
+// What stays under the trip's form while that scrolls.
+import type { ReactNode } from 'react'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Button } from '@/components/ui/Button'
+import { layout } from '@/components/ui/layout'
+import { Text } from '@/components/ui/Text'
+import { colours, space, tones } from '@/constants/theme'
+import { useWording } from '@/lib/hooks/useWording'
+import type { Trip } from '@/lib/travel/model'
+import { useTripAnswer, useTripReason } from './useTrips'
+import { VerdictTag } from './VerdictTag'
+
+const LEAST_TEXT_WIDTH = 140
+/** With larger text the reason would cover the form, and it is on the page too. */
+const LARGEST_SCALE_WITH_REASON = 1.3
+
+function Bar({ children }: { children: ReactNode }) {
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <View style={[styles.bar, layout.divided, { paddingBottom: bottom }]}>
+      <View style={[layout.column, styles.content]} testID="trip-bar">
+        {children}
+      </View>
+    </View>
+  )
+}
+
+function ShortVerdict({ trip }: { trip: Trip }) {
+  const answer = useTripAnswer(trip)
+  const reason = useTripReason(answer)
+  const { fontScale } = useWindowDimensions()
+  return (
+    <>
+      <View style={layout.wrap}>
+        <VerdictTag state={answer.state} testID="trip-bar-verdict" />
+      </View>
+      {fontScale <= LARGEST_SCALE_WITH_REASON && <Text variant="caption">{reason}</Text>}
+    </>
+  )
+}
+
+type SaveProps = { trip: Trip; problem: string | null; isRefused: boolean; onSave(): void }
+
+/** The verdict so far, or what keeps the form from having one. */
+export function SaveBar({ trip, problem, isRefused, onSave }: SaveProps) {
+  const { t } = useWording()
+  const minWidth = LEAST_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, 2)
+  return (
+    <Bar>
+      <View style={layout.wrap}>
+        <View style={[layout.fill, styles.verdict, { minWidth }]} aria-live="polite">
+          {problem ? (
+            <Text colour={isRefused ? tones.red.text : colours.muted} role={isRefused ? 'alert' : undefined}>
+              {problem}
+            </Text>
+          ) : (
+            <ShortVerdict trip={trip} />
+          )}
+        </View>
+        <Button label={t('trip.save')} onPress={onSave} primary={!problem} testID="trip-save" />
+      </View>
+    </Bar>
+  )
+}
+
+export function LeavingBar({ onStay, onLeave }: { onStay(): void; onLeave(): void }) {
+  const { t } = useWording()
+  return (
+    <Bar>
+      <Text role="alert">{t('trip.unsaved')}</Text>
+      <Button label={t('trip.keepEditing')} onPress={onStay} primary />
+      <Button label={t('trip.discard')} onPress={onLeave} />
+    </Bar>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colours.bars },
+  content: { paddingHorizontal: space.gutter, paddingVertical: space.gap, gap: space.small },
+  verdict: { gap: space.tight },
+})
