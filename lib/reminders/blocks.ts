@@ -1,6 +1,7 @@
 // What a notification says of one strike or trip: the same answer as Today would give.
 import { leadAmong, leadAt, type Lead } from '@/lib/answers/lead'
-import { unique } from '@/lib/lists'
+import { common, intersects, unique } from '@/lib/lists'
+import { narrowed } from '@/lib/strikes/lanes'
 import type { Strike } from '@/lib/strikes/model'
 import { servicesOn, type ServiceHours } from '@/lib/strikes/services'
 import type { Segment } from '@/lib/strikes/timeline'
@@ -62,6 +63,21 @@ function leadOf(concerns: Concern[], moment: Instant, { strikes, preferences }: 
   return { ...lead, ...leadService(servicesOn(lanes, day, unique([...lanes, ...everyLane])), moment) }
 }
 
+function sourceOf(wording: Wording, { concern, services }: StrikeDay, moment: Instant) {
+  const service = leadService(services, moment)?.service
+  const notice = service?.lanes[0]!.strike ?? concern.stoppage.notices[0]
+  return { service, source: sourceText(wording, notice, service?.segments ?? []), strikeId: notice.id }
+}
+
+/** "Trains · TRENITALIA · all Italy · 09:00–17:00" */
+function briefBlock(wording: Wording, day: StrikeDay, moment: Instant): Block {
+  const { service, source, strikeId } = sourceOf(wording, day, moment)
+  const lines = service
+    ? [`${capitalised(coveredModesText(wording, service.covers))} · ${source}`]
+    : [source, wording.t('miss.noTransport')]
+  return { lines, strikeId }
+}
+
 /** One sentence about the lead service, then a line for each of a day's stoppages. */
 export function dayBlocks(days: StrikeDay[], at: Instant, context: Context): Block[] {
   const { wording } = context
@@ -73,16 +89,12 @@ export function dayBlocks(days: StrikeDay[], at: Instant, context: Context): Blo
   )
   const isLead = ({ concern }: StrikeDay) => concern.stoppage.key === (lead && stoppageKey(lead.notice))
   return [...days.filter(isLead), ...days.filter((one) => !isLead(one))].map((one, index) => {
-    const service = leadService(one.services, moment)?.service
-    const notice = service?.lanes[0]!.strike ?? one.concern.stoppage.notices[0]
-    const source = sourceText(wording, notice, service?.segments ?? [])
-    const lines =
-      lead && index === 0
-        ? [leadSentence(wording, lead, moment), [source, ...leadRemarks(wording, lead)].join(' · ')]
-        : service
-          ? [`${capitalised(coveredModesText(wording, service.covers))} · ${source}`]
-          : [source, wording.t('miss.noTransport')]
-    return { lines, strikeId: notice.id }
+    if (!lead || index > 0) return briefBlock(wording, one, moment)
+    const { source, strikeId } = sourceOf(wording, one, moment)
+    return {
+      lines: [leadSentence(wording, lead, moment), [source, ...leadRemarks(wording, lead)].join(' · ')],
+      strikeId,
+    }
   })
 }
 
@@ -110,13 +122,30 @@ export function tripBlock(watch: TripWatch, at: Instant, { strikes, wording }: C
   }
 }
 
-export const daysLeft = (stoppage: Stoppage, at: Instant, { preferences }: Context) =>
+const daysLeft = (stoppage: Stoppage, at: Instant, { preferences }: Context) =>
   daysOf(stoppage, preferences, romeDay(at)).filter(({ end }) => end > at)
 
 export function nextDayBlocks(stoppage: Stoppage, at: Instant, context: Context): Block[] {
   const [next] = daysLeft(stoppage, at, context)
   if (!next) return [nameBlock(context.wording, stoppage)]
   return dayBlocks([next], at, context).map((block) => dated(context.wording, next.day, block))
+}
+
+/** What `other` does on the day, and to the transport, of a strike that is off. */
+export function stillOnBlocks(off: Stoppage, other: Stoppage, at: Instant, context: Context): Block[] {
+  const modes = off.notices.flatMap((notice) => notice.modes)
+  const days = daysLeft(other, at, context).flatMap((one) => {
+    const lanes = one.concern.lanes.flatMap((lane) =>
+      intersects(lane.covers.modes, modes) ? narrowed(lane, { modes: common(lane.covers.modes, modes) }) : [],
+    )
+    const services = servicesOn(lanes, one.day)
+    return services.length > 0 && off.firstDay <= one.day && one.day <= off.lastDay
+      ? { ...one, services }
+      : []
+  })
+  const shared = days.find(({ day }) => day === mainDay(off)) ?? days[0]
+  if (!shared) return []
+  return [dated(context.wording, shared.day, briefBlock(context.wording, shared, momentOn(shared.day, at)))]
 }
 
 function serviceText(wording: Wording, { covers, segments }: ServiceHours, implied: string[]): string {
@@ -141,7 +170,7 @@ export function changedBlocks(stoppage: Stoppage, knew: Standing, at: Instant, c
   const services = changedOn(day).slice(0, MAX_SERVICES)
   const lines = [
     whoText(wording, stoppage),
-    ...services.map((service) => serviceText(wording, service, companiesNamed(notice))),
+    ...unique(services.map((service) => serviceText(wording, service, companiesNamed(notice)))),
   ]
   return [dated(wording, day.day, { lines, strikeId: notice.id })]
 }

@@ -11,7 +11,7 @@ import {
   changedBlocks,
   dated,
   dayBlocks,
-  daysLeft,
+  stillOnBlocks,
   nameBlock,
   nextDayBlocks,
   tripBlock,
@@ -98,8 +98,7 @@ function toldOf(news: News, at: Instant, context: Context): Told[] {
     return [{ kind, blocks: nextDayBlocks(stoppage, at, context) }]
   const stillOn = keptOnBy(stoppage, strikes, preferences)
     .filter((other) => knew?.level !== 'yours' || isYours(concernOf(other, preferences)))
-    .filter((other) => daysLeft(other, at, context).length > 0)
-    .flatMap((other) => nextDayBlocks(other, at, context))
+    .flatMap((other) => stillOnBlocks(stoppage, other, at, context))
   return [
     { kind, blocks: [nameBlock(wording, stoppage)] },
     { kind: 'stillOn', blocks: stillOn },

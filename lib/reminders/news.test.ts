@@ -46,9 +46,17 @@ describe('a stoppage that is called off', () => {
   test('never reads as all clear while another strike stops the same service', async () => {
     const [message] = await newsOf([NINE, GENERAL], [{ ...NINE, ...REVOKED }, GENERAL], M1)
     expect(textOf(message)).toMatch(
-      /^Another strike is still on\nFri 12 Mar · M1 [^]*\nStrike revoked:\n.*ATM MILANO/,
+      /^Another strike is still on\nFri 12 Mar · Metro · General strike · .*\nStrike revoked:\n.*ATM MILANO/,
     )
     expect(message.strikeId).toBe('2')
+  })
+
+  test('names the other strike for its own day and transport', async () => {
+    const eve = { ...GENERAL, text: "24 ore, ferrovie dalle 21 dell'11/3 alle 21 del 12/3" }
+    const [{ body }] = await newsOf([AIR, eve], [{ ...AIR, ...REVOKED }, eve], {
+      followedLineIds: ['milan-m1'],
+    })
+    expect(body).toMatch(/^Fri 12 Mar · Flights · General strike/)
   })
 
   test('is told once, when the last of its unions withdraws', async () => {

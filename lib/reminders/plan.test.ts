@@ -42,6 +42,14 @@ describe('default reminders', () => {
     expect((await userWith(samples, preferences)).times()).toEqual(expected),
   )
 
+  test.each([
+    ['dalle 5 alle 9', '0 05:30'],
+    ['dalle 9 alle 13', '0 07:00'],
+  ])('come before a 06:30 commute only when it is at risk: %s', async (text, time) => {
+    const trips = [{ id: 'out', mode: 'metro', lineId: 'milan-m1', weekdays: [5], time: '06:30' }]
+    expect((await userWith([{ text }], { ...M1, trips })).times()).toEqual(['-1 20:00', time])
+  })
+
   test('can be switched on for any stoppage, and removed one by one', async () => {
     const user = await userWith([ATAC])
     await user.set({ kind: 'defaults', on: true })

@@ -2,11 +2,21 @@
 import { groupBy } from '@/lib/lists'
 import type { Mode } from '@/lib/strikes/model'
 import { HOUR, MINUTE, parseMinutes, type Day, type Instant } from '@/lib/time/days'
-import { romeDay } from '@/lib/time/rome'
+import { romeDay, romeMinutes } from '@/lib/time/rome'
 import type { Travel } from '@/lib/travel/model'
 import type { Stoppage } from '@/lib/travel/stoppages'
+import { tripsBetween } from '@/lib/travel/tripDays'
+import { tripStatus } from '@/lib/travel/trips'
 import { SLOTS, type Setting, type Slot } from './model'
-import { daysOf, ownStart, type Situation, type StrikeDay, type TripWatch, type Watch } from './watches'
+import {
+  daysOf,
+  everydayTravel,
+  ownStart,
+  type Situation,
+  type StrikeDay,
+  type TripWatch,
+  type Watch,
+} from './watches'
 
 export type Custom = Extract<Setting, { kind: 'custom' }>
 
@@ -53,10 +63,31 @@ const fixedBell = (fireAt: Instant, usefulUntil: Instant): Bell => ({
   usefulUntil,
 })
 
+const CHECK_IN_MODES: Mode[] = ['flight', 'ferry']
+
+/** About when the user leaves home for a trip, if it has a time. */
+export const setsOff = ({ trip, status }: Pick<TripWatch, 'trip' | 'status'>): Instant | null =>
+  status.departure && status.departure - (CHECK_IN_MODES.includes(trip.mode) ? 3 : 1) * HOUR
+
+/** The morning reminder must not come after a commute at risk has left. Someone abroad is not making it. */
+function beforeCommute(bell: Bell, day: Day, { strikes, preferences, zone }: Situation): Bell {
+  const travel = everydayTravel(preferences)
+  const times = tripsBetween(travel, day).flatMap((trip) => {
+    const leavesFirst = trip.time !== null && trip.time <= preferences.morningTime
+    if (!leavesFirst || zone.minutesAt(bell.fireAt) !== romeMinutes(bell.fireAt)) return []
+    const status = tripStatus(strikes, trip, day, travel)
+    return status.verdict === 'atRisk' ? setsOff({ trip, status })! : []
+  })
+  return { ...bell, fireAt: Math.min(bell.fireAt, ...times) }
+}
+
 /** The evening and morning of each day that a stoppage disrupts, be they on or off, and even after its end. */
 export const slotsOf = (watch: Watch, situation: Situation): Due[] =>
   daysOf(watch.stoppage, watch.travel, romeDay(situation.now)).flatMap(({ day, end }) =>
-    SLOTS.map((kind) => ({ ...until(slotBell(kind, day, situation), end), kind, day, watch })),
+    SLOTS.map((kind) => {
+      const bell = until(slotBell(kind, day, situation), end)
+      return { ...(kind === 'morning' ? beforeCommute(bell, day, situation) : bell), kind, day, watch }
+    }),
   )
 
 export const canRing = ({ fireAt, usefulUntil }: Bell): boolean => fireAt < usefulUntil
@@ -122,12 +153,6 @@ export const stoppageDues = (watch: Watch, situation: Situation): Due[] => [
   ),
   ...ownDues(watch, situation),
 ]
-
-const CHECK_IN_MODES: Mode[] = ['flight', 'ferry']
-
-/** About when the user leaves home for a trip, if it has a time. */
-export const setsOff = ({ trip, status }: TripWatch): Instant | null =>
-  status.departure && status.departure - (CHECK_IN_MODES.includes(trip.mode) ? 3 : 1) * HOUR
 
 /** A trip at risk has its evening and morning reminders, brought forward where it leaves before them. */
 export function tripDues(trip: TripWatch, situation: Situation): Due[] {

@@ -12,14 +12,14 @@ export type Sync = { now: Instant; strikes: Strike[] }
 /** The strikes that a phone would have held after each sync. */
 export function history(rows: string[], firstSeen: Day[]): Sync[] {
   let snapshot: Snapshot | null = null
-  let file = ''
   return range(Math.min(...firstSeen), Math.max(...firstSeen)).flatMap((day) =>
     SYNC_HOURS.flatMap((hour) => {
-      if (hour === SYNC_HOURS[1]) file = rows.filter((_, index) => firstSeen[index]! <= day).join('\n')
-      if (file === '') return []
       const now = romeInstant(day, hour * 60)
-      snapshot = readSnapshot(file, String(file.length), snapshot, now)
-      return { now, strikes: snapshot.strikes }
+      if (hour === SYNC_HOURS[1] && firstSeen.includes(day)) {
+        const file = rows.filter((_, index) => firstSeen[index]! <= day).join('\n')
+        snapshot = readSnapshot(file, String(day), snapshot, now)
+      }
+      return snapshot ? { now, strikes: snapshot.strikes } : []
     }),
   )
 }
