@@ -21,7 +21,9 @@ export function expo(args: string[], env: Record<string, string> = {}, cwd?: str
 }
 
 const SOURCES =
-  'app assets components constants generated lib public index.ts app.config.ts babel.config.js metro.config.js'
+  'app assets components constants generated lib public index.ts app.config.ts babel.config.js metro.config.js'.split(
+    ' ',
+  )
 
 function lastChange(path: string): number {
   const stats = statSync(path)
@@ -31,11 +33,9 @@ function lastChange(path: string): number {
   )
 }
 
-export function isStale(folder: string): boolean {
+export function isStale(folder: string, sources = SOURCES): boolean {
   const marker = join(folder, 'metadata.json')
-  return (
-    !existsSync(marker) || SOURCES.split(' ').some((source) => lastChange(source) > statSync(marker).mtimeMs)
-  )
+  return !existsSync(marker) || sources.some((source) => lastChange(source) > statSync(marker).mtimeMs)
 }
 
 export function exportBundle(

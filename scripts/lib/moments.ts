@@ -87,8 +87,6 @@ function answerFor(strikes: Strike[], travel: Travel, instant: Instant) {
   return { banner: statement.tone, trips: Object.fromEntries(verdicts) }
 }
 
-export { FRESH }
-
 const NOBODY = travelSchema.parse({})
 
 export function stateAt(strikes: Strike[], at: string, user?: unknown) {
