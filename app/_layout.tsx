@@ -2,6 +2,7 @@ import { Stack } from 'expo-router'
 import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect } from 'react'
+import { fetchTheRest } from '@/components/later/fetchTheRest'
 import { RefreshToast } from '@/components/shell/RefreshToast'
 import { NavigationTheme } from '@/components/shell/NavigationTheme'
 import { IconButton } from '@/components/ui/Button'
@@ -22,6 +23,7 @@ function Screens() {
   const { fontFamily } = useFontStyles().semibold
   useNotificationTaps()
   useEffect(() => hide(), [])
+  useEffect(() => void fetchTheRest(), [])
   useEffect(() => setPageLanguage(language), [language])
 
   const modal = (title: string) => ({
