@@ -1,4 +1,5 @@
 // How far a strike reaches: to which companies, and to which places.
+import { distance } from 'fastest-levenshtein'
 import { AIRPORTS, CONTROL_CENTRE_PROVINCES, type Airport } from '@/constants/airports'
 import { ISLANDS } from '@/constants/islands'
 import { operatorsWithIds, type Operator } from '@/constants/operators'
@@ -20,13 +21,17 @@ const namedOperators = memoByObject((strike: Strike): Operator[] =>
 const hasRole = (strike: Strike, role: Operator['role']) =>
   namedOperators(strike).some((one) => one.role === role)
 
+const LETTERS_PER_SLIP = 3
+
 export function namesCompany(strike: Strike, { operator, company }: Interest): boolean {
   if (strike.indirect) return false
   if (operator) return namedOperators(strike).includes(operator) && !strike.sectorWide
   if (!company) return false
   const typed = nameKey(company)
   const keys = strike.companies.flatMap((one) => [companyKey(one), nameKey(one.name)])
-  return keys.some((key) => key.includes(typed) || typed.includes(key))
+  // A slip of the thumb must not turn a strike into an all clear.
+  const slips = Math.floor(typed.length / LETTERS_PER_SLIP)
+  return keys.some((key) => key.includes(typed) || typed.includes(key) || distance(key, typed) <= slips)
 }
 
 /** Whether a strike is about the company of an interest. With none given, every company's strike counts. */

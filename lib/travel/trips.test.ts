@@ -127,6 +127,16 @@ describe('flights', () => {
     expect(verdict(AIR, flight('FCO', { company: 'Altra Air' }))).toBe('clear')
   })
 
+  test('a misspelt company is taken for the one that strikes', () => {
+    const typed = (company) => verdict([{ ...AIR, company: 'RYANAIR' }], flight('FCO', { company }))
+    expect(['Ryanar', 'Rayanair', 'Ryaniar', 'Air Serbia'].map(typed)).toEqual([
+      'atRisk',
+      'atRisk',
+      'atRisk',
+      'clear',
+    ])
+  })
+
   test("a ground firm's strike may delay flights at its own airport only", () => {
     const security = { ...AIR, company: 'ADR SECURITY', area: 'FIUMICINO' }
     expect(verdict(security, flight('FCO', { operatorId: 'ryanair' }))).toBe('delays')
