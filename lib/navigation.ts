@@ -1,10 +1,18 @@
 import { router } from 'expo-router'
+import { isoDate, type Day } from '@/lib/time/days'
 
 export const openStrike = (id: string): void => router.push({ pathname: '/strike/[id]', params: { id } })
 
 export const openLine = (id: string): void => router.push({ pathname: '/line/[id]', params: { id } })
 
 export const openOperator = (id: string): void => router.push({ pathname: '/operator/[id]', params: { id } })
+
+export const openTrip = (id: string): void => router.push({ pathname: '/trip/[id]', params: { id } })
+
+export const openTripCheck = (date?: Day): void =>
+  router.push({ pathname: '/trip/new', params: date === undefined ? {} : { date: isoDate(date) } })
+
+export const openTrips = (): void => router.push('/trips')
 
 /** A screen opened by its address has nothing behind it. */
 export const closeScreen = (): void => (router.canGoBack() ? router.back() : router.replace('/'))

@@ -19,7 +19,7 @@ import { useToday } from '@/lib/hooks/useLive'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Day } from '@/lib/time/days'
-import { openTripCheck } from '@/lib/tripNavigation'
+import { openTripCheck } from '@/lib/navigation'
 
 function UpcomingScreen() {
   const { t } = useWording()

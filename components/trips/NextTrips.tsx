@@ -1,7 +1,7 @@
 import { Card } from '@/components/ui/Card'
 import { Row } from '@/components/ui/Row'
 import { useWording } from '@/lib/hooks/useWording'
-import { openTrips } from '@/lib/tripNavigation'
+import { openTrips } from '@/lib/navigation'
 import { CheckTripRow, CommuteRow, TripRow } from './TripRows'
 import { useTripList } from './useTrips'
 

@@ -1,10 +1,9 @@
 import { useNavigationContainerRef } from 'expo-router'
 import { useEffect } from 'react'
-import { openStrike } from '@/lib/navigation'
+import { openStrike, openTrip } from '@/lib/navigation'
 import { refresh } from '@/lib/refresh/refresh'
 import type { Subject } from '@/lib/reminders/localScheduler'
 import { scheduler } from '@/lib/reminders/scheduler'
-import { openTrip } from '@/lib/tripNavigation'
 
 function open({ strikeId, tripId }: Subject): void {
   if (tripId) openTrip(tripId)
