@@ -71,8 +71,7 @@ export function daysOf(stoppage: Stoppage, travel: Travel, today: Day): StrikeDa
   })
 }
 
-/** When the user's lead service is first stopped. Null where nobody published that. */
-export function ownStart(stoppage: Stoppage, travel: Travel): Instant | null {
+function readStart(stoppage: Stoppage, travel: Travel): Instant | null {
   const { lanes } = partIn(stoppage, travel)!
   if (lanes.length === 0) return null
   const day = nextDayOf(lanes.slice(0, 1), stoppage.firstDay)
@@ -83,6 +82,13 @@ export function ownStart(stoppage: Stoppage, travel: Travel): Instant | null {
   // A strike for the whole day begins, for a rider, when its first window closes.
   return romeMinutes(segments[0]!.start) === 0 ? risk.start : segments[0]!.start
 }
+
+const starts = memoByObject((travel: Travel) =>
+  memoByObject((stoppage: Stoppage) => readStart(stoppage, travel)),
+)
+
+/** When the user's lead service is first stopped. Null where nobody published that. */
+export const ownStart = (stoppage: Stoppage, travel: Travel): Instant | null => starts(travel)(stoppage)
 
 export type Watch = {
   stoppage: Stoppage

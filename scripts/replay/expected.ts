@@ -1,6 +1,7 @@
 // What a user should be told, worked out from what Today and Upcoming show them. Nothing here asks the planner.
 import { cardOf } from '@/lib/answers/cards'
 import { range } from '@/lib/lists'
+import { memoByObject } from '@/lib/memo'
 import { strikesOnDay } from '@/lib/strikes/laneDays'
 import { isWindow, type Segment } from '@/lib/strikes/timeline'
 import { MINUTE, parseDay, parseMinutes, type Day, type Instant } from '@/lib/time/days'
@@ -57,6 +58,10 @@ function startOf(stoppage: Stoppage, travel: Travel): Instant | null {
   return romeMinutes(segments[0]!.start) === 0 ? risk.start : segments[0]!.start
 }
 
+const starts = memoByObject((travel: Travel) =>
+  memoByObject((stoppage: Stoppage) => startOf(stoppage, travel)),
+)
+
 export type Reminder = {
   /** It rings once under this name. */
   name: string
@@ -99,7 +104,7 @@ export function remindersAt(step: Step, { preferences }: User, red: RedDay[], ow
     const { stoppage } = set
     if (stoppage.status !== 'scheduled') return []
     const days = red.filter((one) => one.stoppage === stoppage)
-    const start = startOf(stoppage, preferences)
+    const start = starts(preferences)(stoppage)
     const at = (fireAt: Instant, about: Instant) => ({
       name: `own at ${fireAt}`,
       fireAt,
