@@ -140,12 +140,16 @@ function withCues({ lead, hours, tail }: Run): Run {
   return { lead, hours: timings, tail }
 }
 
+const isAside = (words: Token[]) =>
+  has(words, 'include', 'guarantee', 'denied', 'misfit') ||
+  words.find((word) => !isIdle(word) && !isSeparator(word))?.kind === 'reason'
+
 function parted(run: Run, steps: Step[]): Run[] {
   if (run.hours.length < 2) return [run]
   const behind = attached(run.tail)
   const who = behind.filter(saysWho)
   const isRemark = who.every(({ kind }) => kind === 'unknown') && !has(behind, 'for', 'staff')
-  const isFollowed = who.length > 0 && !isRemark && !has(behind, 'include')
+  const isFollowed = who.length > 0 && !isRemark && !isAside(behind)
   for (const { name, seam } of isFollowed ? TAIL_SEAM_RULES : LEAD_SEAM_RULES) {
     const at = seam({ ...run, tail: behind })
     if (at < 1) continue
@@ -169,9 +173,8 @@ function latest(hours: Timing[]): Timing[] {
   return kept.filter((_, at) => at !== withdrawn)
 }
 
-const isAside = (words: Token[]) =>
-  has(words, 'include', 'guarantee', 'denied', 'misfit') ||
-  words.find((word) => !isIdle(word) && !isSeparator(word))?.kind === 'reason'
+const isSetApartRemark = (part: Token[]) =>
+  isSeparator(part[0]) && part.find(saysWho)?.kind === 'unknown' && !has(part, 'only', 'for')
 
 /** The words after some hours that may be their subject, up to an aside about who is included or guaranteed. */
 function trailingSubject({ lead, tail }: Run): Token[] {
@@ -182,10 +185,8 @@ function trailingSubject({ lead, tail }: Run): Token[] {
     return isAside(words) || has(words, 'unknown') ? [] : words
   }
   const parts = splitAt(sentence, ({ kind }) => kind === 'comma' || kind === 'dash' || kind === 'open')
-  const [first = []] = parts.filter((part) => part.some(saysWho))
-  const isRemark =
-    isSeparator(first[0]) && first.filter(saysWho)[0]?.kind === 'unknown' && !has(first, 'only', 'for')
-  return isRemark ? [] : parts.slice(0, parts.some(isAside) ? parts.findIndex(isAside) : undefined).flat()
+  const cut = parts.findIndex((part) => isAside(part) || isSetApartRemark(part))
+  return parts.slice(0, cut < 0 ? undefined : cut).flat()
 }
 
 function clauseOf(run: Run, loose: Token[][]): Clause {

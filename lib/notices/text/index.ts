@@ -6,8 +6,7 @@ import type { Strike } from '@/lib/strikes/model'
 import type { Day } from '@/lib/time/days'
 import { readClauses, type Clauses } from './clauses'
 import { readExclusions, type Placed } from './exclusions'
-import { GRAMMAR } from './grammar'
-import { rewrite } from './grammar/rewrite'
+import { applyGrammar } from './grammar'
 import { limitOf } from './limits'
 import { withNames } from './naming'
 import { isGeneral, type Notice, type RowDays } from './notice'
@@ -36,7 +35,7 @@ export type TextReading = Pick<
 /** The stages that depend on nothing but the text. */
 export function parseText(text: string): ParsedText {
   const steps: Step[] = []
-  const tokens = text.length > MAX_TEXT_LENGTH ? [] : rewrite(readWords(text, steps), GRAMMAR, steps)
+  const tokens = text.length > MAX_TEXT_LENGTH ? [] : applyGrammar(readWords(text, steps), steps)
   return { ...readClauses(tokens, steps), tokens, steps }
 }
 
@@ -78,6 +77,11 @@ function namedDays(tokens: Token[], row: RowDays): Day[] {
 const modesIn = (words: Token[]): Mode[] =>
   meaningsOf(words, 'mode').flatMap(({ entry }) => (entry.modes.length < MODES.length ? entry.modes : []))
 
+/** Words that belong to no clause undo a limit if they name other services, or go on with its list. */
+const mayNameOthers = (words: Token[]) =>
+  has(words, 'mode', 'lines', 'operator', 'place', 'include') ||
+  (!isStop(words[0]) && has(words, 'unknown', 'misfit'))
+
 /** What a parsed text means for one notice. */
 export function readText(parsed: ParsedText, row: Omit<Notice, 'steps' | 'unread'>): TextReading {
   const { tokens, clauses } = parsed
@@ -98,7 +102,7 @@ export function readText(parsed: ParsedText, row: Omit<Notice, 'steps' | 'unread
     namedDays: namedDays(tokens, row.days),
   }
   const plans = readPlans(statements, text, notice)
-  const mentionsOthers = has(loose.flat(), 'mode', 'lines', 'operator', 'place', 'include')
+  const mentionsOthers = loose.some(mayNameOthers)
   return {
     modes,
     services: readServices(plans, modes, mentionsOthers, notice),

@@ -1,11 +1,12 @@
 // The vocabulary and the names of places as tables, built on first use.
 import { AIRPORTS } from '@/constants/airports'
+import { unique } from '@/lib/lists'
 import { lazily, memoByKey } from '@/lib/memo'
 import { provincesWithMunicipality } from '../municipalities'
 import { fold } from '../names'
 import { noPhrases, phraseNode } from '../phrases'
 import { namedPlaces } from '../places'
-import type { BareKind, Meaning, MeaningOf } from './tokens'
+import type { BareKind, Kind, Meaning, MeaningOf } from './tokens'
 import { isOneEditAway, isSwap } from './typos'
 import * as vocabulary from './vocabulary'
 
@@ -21,7 +22,7 @@ export const ofThe = new Set(vocabulary.TIME_WORDS.ofThe.split(', '))
 export const stemOf = (word: string): string =>
   word.length < 5 || unstemmed.has(word)
     ? word
-    : `${word.slice(0, 3)}${word.slice(3).replace(/[aeiou]+$/, '')}-`
+    : `${word.slice(0, 3)}${word.slice(3).replace(/i?[aeiou]$/, '')}-`
 
 /** `spellings` holds each word of the vocabulary in its order, with its stem. */
 const grammar = lazily(() => {
@@ -91,35 +92,51 @@ export const hourWordNear = (typed: string): string | undefined =>
     .find((meant) => isOneEditAway(typed, meant))
 
 const SHORTEST_WITH_TYPO = 4
+const SHORTEST_INFLECTED = 6
 
+/** Doubling the wrong consonant is one slip: "marritimo". */
+const undoubled = memoByKey((word: string) => word.replace(/(.)\1/g, '$1'))
+
+/** A word with another ending than the vocabulary's may have a letter missing, extra or swapped, but not wrong. */
 function isNear(typed: string, stem: string, meant: string): boolean {
-  if (Math.abs(typed.length - meant.length) > 1) return false
-  if (typed.length < SHORTEST_WITH_TYPO)
-    return meant.length === typed.length
-      ? isSwap(typed, meant)
-      : meant.length > typed.length && isOneEditAway(typed, meant)
-  return isOneEditAway(typed, meant) || (typed.length > 5 && isOneEditAway(stem, stemOf(meant)))
+  if (typed.length < SHORTEST_WITH_TYPO && typed.length >= meant.length)
+    return typed.length === meant.length && isSwap(typed, meant)
+  if (isOneEditAway(typed, meant)) return true
+  if (typed.length < SHORTEST_INFLECTED) return false
+  const other = stemOf(meant)
+  if (undoubled(stem) === undoubled(other)) return true
+  return other.length === stem.length ? isSwap(stem, other) : isOneEditAway(stem, other)
 }
 
-/** Where a space is missing from two grammar words, or -1. A short first one is too often a mere prefix. */
+export const kindOf = (word: string): Kind =>
+  grammarPhrases().next.get(stemOf(word))?.value?.kind ?? 'neutral'
+
+/** A short first word is too often a mere prefix, and two modes together are a name: "Trambus". */
+function areTwoWords(first: string, second: string): boolean {
+  const isFirst = (first.length > 3 || linkWords().includes(first)) && (isSpelt(first) || fillers.has(first))
+  const isSecond = isFirst && (isGrammar(stemOf(second)) || fillers.has(second) || ofThe.has(second))
+  return isSecond && !(kindOf(first) === 'mode' && kindOf(second) === 'mode')
+}
+
+/** Where a space is missing from two grammar words, or -1. */
 export const missingSpaceIn = memoByKey((typed: string): number => {
-  const isWord = (word: string) => isGrammar(stemOf(word)) || fillers.has(word) || ofThe.has(word)
-  for (let at = 3; at < typed.length - 2; at++) {
-    const first = typed.slice(0, at)
-    if (
-      (at > 3 || linkWords().includes(first)) &&
-      (isSpelt(first) || fillers.has(first)) &&
-      isWord(typed.slice(at))
-    )
-      return at
-  }
+  for (let at = 3; at < typed.length - 2; at++)
+    if (areTwoWords(typed.slice(0, at), typed.slice(at))) return at
   return -1
 })
+
+/** One edit leaves one of a word's first two letters among the first two. */
+const startingNear = memoByKey((letter: string) =>
+  grammar().spellings.filter((word) => word[0] === letter || word[1] === letter),
+)
 
 /** The grammar words that an unknown word is one edit away from. A municipality's name is no typo. */
 export const wordsNear = memoByKey((typed: string): string[] => {
   if (typed.length < 3) return []
   const stem = stemOf(typed)
-  const near = grammar().spellings.filter((meant) => isNear(typed, stem, meant))
-  return near.length > 0 && provincesWithMunicipality(typed).length > 0 ? [] : near
+  const near = unique([...startingNear(typed[0]!), ...startingNear(typed[1]!)]).filter(
+    (meant) => Math.abs(typed.length - meant.length) < 2 && isNear(typed, stem, meant),
+  )
+  if (near.length === 0 || provincesWithMunicipality(typed).length > 0) return []
+  return [...near.filter((meant) => isSwap(typed, meant)), ...near]
 })

@@ -1,6 +1,6 @@
 // Each statement's hours, and those of whatever no statement singles out. Nothing narrows unless it is understood.
 import { without } from '@/lib/lists'
-import { MINUTES_PER_DAY, type Day } from '@/lib/time/days'
+import type { Day } from '@/lib/time/days'
 import { isGeneral, type Notice } from './notice'
 import { areTwoShort, startsEarly } from './roles'
 import { asUnknown, covers, daysPlan, readPlan, together, type Plan } from './schedule'
@@ -13,7 +13,7 @@ import {
   spellsOut,
   type Statement,
 } from './statements'
-import { dayOf, wholeDays } from './stretches'
+import { dayOf, lastEndOf, wholeDays, type Stretch } from './stretches'
 import { isWide, type Subject } from './subjects'
 import { isDate, isRange, isTold, rangesOf, tokensOf, type Timing } from './timings'
 import { has, isIdle, isSeparator, tokenOf } from './tokens'
@@ -126,24 +126,21 @@ function onRowDays(plan: Plan, { days }: Notice): Plan {
   return { stretches: stretches.filter(({ start, end }) => end > start), windows: [], isDoubtful: false }
 }
 
-/** A day at either end of the row that no hours touch and no date names has unknown hours. */
-function emptyDays(plans: Plan[], { namedDays }: Text, { days }: Notice): Plan['stretches'] {
+/**
+ * A day at either end of the row that no hours touch and no date names has unknown hours. If some words were
+ * not understood, so has the night that leads to it.
+ */
+function emptyDays(plans: Plan[], { namedDays }: Text, { days, unread }: Notice): Stretch[] {
   const stretches = plans.flatMap((plan) => plan.stretches)
-  const first = dayOf(Math.min(...stretches.map(({ start }) => start)))
-  const last = dayOf(
-    Math.max(...stretches.map(({ end, days: count }) => end + (count - 1) * MINUTES_PER_DAY)),
-  )
-  const lastTouched = dayOf(
-    Math.max(...stretches.map(({ end, days: count }) => end - 1 + (count - 1) * MINUTES_PER_DAY)),
-  )
+  const start = Math.min(...stretches.map((stretch) => stretch.start))
+  const end = Math.max(...stretches.map(lastEndOf))
+  const row = wholeDays(days, false)
+  const touched =
+    unread.length > 0 ? { start, end } : wholeDays({ first: dayOf(start), last: dayOf(end - 1) }, false)
   return [
-    ...(first > days.first && !namedDays.includes(days.first)
-      ? [{ first: days.first, last: first - 1 }]
-      : []),
-    ...(last < days.last && !namedDays.includes(days.last)
-      ? [{ first: lastTouched + 1, last: days.last }]
-      : []),
-  ].map((empty) => wholeDays(empty, false))
+    ...(dayOf(start) > days.first && !namedDays.includes(days.first) ? [{ ...row, end: touched.start }] : []),
+    ...(dayOf(end) < days.last && !namedDays.includes(days.last) ? [{ ...row, start: touched.end }] : []),
+  ]
 }
 
 /** "Restante personale" after those who run the services covers only what they leave. */

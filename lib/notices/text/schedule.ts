@@ -4,7 +4,16 @@ import { MINUTES_PER_DAY } from '@/lib/time/days'
 import type { Notice, RowDays } from './notice'
 import { readRoles, type Surroundings } from './roles'
 import { daysIn, sectionsOf, type Section } from './sections'
-import { dayOf, placeRanges, plain, toSpan, wholeDays, type Setting, type Stretch } from './stretches'
+import {
+  dayOf,
+  lastEndOf,
+  placeRanges,
+  plain,
+  toSpan,
+  wholeDays,
+  type Setting,
+  type Stretch,
+} from './stretches'
 import { lengthOf, rangesOf, tokensOf, type Timing } from './timings'
 import { has } from './tokens'
 import { readWindows } from './windows'
@@ -127,8 +136,6 @@ function joined(stretches: Stretch[]): { spans: Stretch[]; gaps: Stretch[] } {
   }
   return { spans, gaps }
 }
-
-const lastEndOf = ({ end, days }: Stretch) => end + (days - 1) * MINUTES_PER_DAY
 
 export type Schedule = { spans: Span[]; windows: Span[]; isDoubtful: boolean }
 

@@ -45,7 +45,7 @@ export const TAIL_SEAM_RULES: SeamRule[] = [
     seam: ({ lead, hours, tail }) => {
       if (!lead.some(saysWho) || !(namesService(tail) || has(tail, 'remainingStaff', 'everyoneElse')))
         return 0
-      return Math.max(lastSeam(hours, isPause), 0) || lastSeam(hours, isSeparator)
+      return has(tail, 'unknown') ? 0 : Math.max(lastSeam(hours, isPause), 0) || lastSeam(hours, isSeparator)
     },
     examples: { 'metro 9-13, 14-18 per i bus': '"9-13" | "14-18"' },
   },

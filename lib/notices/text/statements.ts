@@ -18,7 +18,7 @@ import {
   type Cue,
   type Timing,
 } from './timings'
-import { has, isIdle, isSeparator, saysWho, type Rule, type Token } from './tokens'
+import { has, isIdle, isSeparator, saysWho, tokenOf, type Rule, type Token } from './tokens'
 
 export type Statement = {
   subject: Subject
@@ -151,6 +151,8 @@ function ownerOf(statement: Statement, earlier: Statement[], notice: Notice): St
   if (!main || !isWide(subject) || subject.aside || (isGeneral(notice) && subject !== EVERYONE))
     return undefined
   if (has(subject.words, 'joiner', 'misfit', 'remainingStaff')) return undefined
+  // Clock times with no subject, after another's clause, may be that one's.
+  if (subject === EVERYONE && hasRange(statement) && earlier.at(-1) !== main) return undefined
   const belongs = isDefault(statement)
     ? isAnnouncement(main) || isAnnouncement(statement)
     : spellsOut(statement, main)
@@ -182,6 +184,19 @@ export const mayBeOtherTrade = ({ subject }: Statement, notice: Notice): boolean
   !namesTransport(subject) &&
   !has(subject.words, 'misfit', 'joiner', 'include')
 
+/** On a row of several days, the unknown word in "dalle 9 alle 17 del …" may be the day on which they end. */
+function withUnreadDate(hours: Timing[], words: Token[], { days }: Notice): Timing[] {
+  const [first, second] = words.filter(({ start }) => start > hours[0]!.token.start)
+  const mayBeDate =
+    days.last > days.first &&
+    first?.kind === 'ofThe' &&
+    (second?.kind === 'unknown' || second?.kind === 'chatter') &&
+    isRange(hours.at(-1)!)
+  return mayBeDate
+    ? [...hours, { token: tokenOf([first, second], { kind: 'stray' }), cue: null, before: [] }]
+    : hours
+}
+
 function addTo(owner: Statement, { subject, hours, closing, hasRemark }: Statement): void {
   if (owner.subject === EVERYONE && subject.isExact) owner.subject = subject
   Object.assign(owner, {
@@ -198,7 +213,13 @@ export function readStatements(clauses: Clause[], isJoiners: (token: Token) => b
     const read = underHeading(readSubject(withNames(words, notice), notice), previous?.subject)
     const subject = at > 0 && isJoiners(hours[0]!.token) ? { ...read, isExact: false } : read
     if (!subject.aside) notice.unread.push(...unreadIn(subject.words))
-    let statement: Statement = { subject, leads, hours, closing, hasRemark: subject.isUnread }
+    let statement: Statement = {
+      subject,
+      leads,
+      hours: withUnreadDate(hours, words, notice),
+      closing,
+      hasRemark: subject.isUnread || has(words, 'reason'),
+    }
     if (
       at === 0 &&
       !hours.some(isTold) &&

@@ -31,6 +31,8 @@ export function plain(start: number, end: number, known = true, days = 1): Stret
   return { start, end, days, known, fromServiceStart: false, toServiceEnd: false }
 }
 
+export const lastEndOf = ({ end, days }: Stretch): number => end + (days - 1) * MINUTES_PER_DAY
+
 export const wholeDays = ({ first, last }: RowDays, known: boolean): Stretch =>
   plain(first * MINUTES_PER_DAY, (last + 1) * MINUTES_PER_DAY, known)
 

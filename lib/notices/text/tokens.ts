@@ -67,8 +67,10 @@ export function meaningsOf<K extends Kind>(tokens: readonly Token[], ...kinds: K
   return found
 }
 
-export const has = (tokens: readonly Token[], ...kinds: Kind[]): boolean =>
-  tokens.some(({ kind }) => kinds.includes(kind))
+export function has(tokens: readonly Token[], ...kinds: Kind[]): boolean {
+  for (let at = 0; at < tokens.length; at++) if (kinds.includes(tokens[at]!.kind)) return true
+  return false
+}
 
 export function lastIndexWhere<T>(items: readonly T[], test: (item: T, at: number) => boolean): number {
   let at = items.length - 1
@@ -96,7 +98,7 @@ export function quote(tokens: readonly Token[]): string {
 const kindsIn = (list: string) => list.split(/\s+/) as Kind[]
 
 const IDLE = `neutral chatter staff firms placeWord every linked strike with for ofThe fromDay toDay from after to at between
-  start end day sameDay band arrangement local locally national onwards law remark colon open close route`
+  start end day sameDay band arrangement local locally national onwards turn law remark colon open close route`
 const WHO = `mode metroLine lines name place operator otherCompany otherTrade offices operating remainingStaff
   everyoneElse crew part unit garage line letter some unknown misfit`
 

@@ -84,7 +84,9 @@ export const TIME_WORDS = {
   sameDay: 'stesso giorno, giorno stesso, medesimo giorno, giorno sciopero, primo giorno',
   wholeDay: `intera giornata, giornata intera, tutta giornata, intero giorno, tutto giorno, giornata completa,
     intera durata giornata, intero arco giornata, intero servizio giornaliero`,
-  shift: `turno, intero turno, intera prestazione, prestazione, mezzo turno, metà turno, mezza giornata, straordinario,
+  /** Says when only with other words, as in `shift`. */
+  turn: 'turno, prestazione',
+  shift: `intero turno, intera prestazione, mezzo turno, metà turno, mezza giornata, straordinario,
     turno mattutino, turno pomeridiano, turno notturno, turno mattina, giornata lavorativa, orario lavoro,
     intero orario`,
   /** Says something about time that the reader cannot put on a clock. */
@@ -123,7 +125,7 @@ export const CUES = {
     a esclusione, ad esclusione, fatta esclusione, revocato per, revocato limitatamente, revoca per, sospeso per`,
   /** Like `exclude`, but after another exclusion it takes some of that back. */
   except:
-    'eccezione, ad eccezione, a eccezione, fatta eccezione, eccezion fatta, eccetto, eccettuato, tranne, salvo, fuorché',
+    'eccezione, ad eccezione, a eccezione, fatta eccezione, eccezion fatta, eccetto, eccetto che, eccettuato, tranne, tranne che, salvo, fuorché',
   include: 'compreso, ivi compreso, incluso, inclusione, anche',
   takesPart: `sciopera, sciopererà, scioperano, sciopereranno, riguarda, riguarderà, riguardante, interessa, interesserà,
     coinvolge, coinvolgerà, coinvolto, partecipa, partecipano, parteciperà, si applica, esteso`,
@@ -194,7 +196,7 @@ export const GROUPS = {
 export const IDLE_WORDS = {
   /** Changes nothing wherever it stands. */
   neutral: `settore, comparto, sett, categorie, servizio, serv, attività, seguenti, gruppo, spa, srl, scarl, area, ambito,
-    utenza, passeggeri, viaggiatori, persone, tipo, tipologia, genere, forma, natura, sue, civile, collegamenti, pubblico e privato, mezzi, rete, sistema, operante, impiegato, ccnl,
+    utenza, passeggeri, viaggiatori, persone, mondo, tipo, tipologia, genere, forma, natura, sue, civile, collegamenti, pubblico e privato, mezzi, rete, sistema, operante, impiegato, ccnl,
     sono, sarà, saranno, verrà, verranno, viene, vengono, resta, restano, rimane, rimangono, intende, intendono, essere,
     presente, dall astensione, dalla protesta, dall agitazione, dalla mobilitazione,
     dalla proclamazione, ora locale, ora italiana, tutta italia, territorio nazionale, sedi territoriali, appartenente,
@@ -206,7 +208,7 @@ export const IDLE_WORDS = {
     regolamento, appartenenza, proprio, programmato, diurno, relativo, effettuato, effettuarsi, svolgerà, svolgersi,
     collettiva, complessive, consecutive, continuative, totali, pari, corse, partenza, arrivo, montante, smontante,
     vigenti, sensi, base alla, base al, base a, base, secondo, così, nuovo, nuovamente, ancora, ripresa, quindi, successivamente, prefetto, ministro,
-    ministeriale, prefettizia, commissione, commissione garanzia, garante, consuete, rispettive, durante, interruzioni,
+    ministeriale, prefettizia, commissione, commissione garanzia, consuete, rispettive, durante, interruzioni,
     predetta, ricadente, via, singolo, ambito provinciale, livello provinciale, ambito regionale, livello regionale`,
 }
 
@@ -237,7 +239,7 @@ export const LOCAL_TRANSPORT: ModeWords = {
 export const MODE_WORDS: ModeWords[] = [
   {
     modes: ['train'],
-    words: `ferroviario, ferrovie, ferr, trasporto ferroviario, circolazione ferroviaria, tpl ferroviario,
+    words: `ferroviario, ferrovie, trasporto ferroviario, circolazione ferroviaria, tpl ferroviario,
       ferroviarie tpl, ferroviarie trasporto pubblico locale, ferroviario merci e viaggiatori, ferroviario merci e passeggeri,
       trasporto ferroviario merci e viaggiatori, trasporto ferroviario merci e passeggeri, trasp ferroviario, ferrovieri`,
   },
@@ -256,7 +258,7 @@ export const MODE_WORDS: ModeWords[] = [
   { modes: ['tram'], countable: true, words: 'tram' },
   {
     modes: ['flight'],
-    words: 'aereo, aero, trasporto aereo, trasporto aero, trasp aereo, aviazione, cielo, aria',
+    words: 'aereo, aero, trasporto aereo, trasporto aero, trasp aereo, aviazione, cielo',
   },
   { modes: ['flight'], vague: true, countable: true, words: 'voli, volo' },
   { modes: ['flight'], vague: true, partial: true, words: 'aeroporto, aeroportuale, scalo' },
@@ -268,7 +270,7 @@ export const MODE_WORDS: ModeWords[] = [
   { modes: ['taxi'], words: 'taxi, tassisti, trasporto pubblico non linea' },
   LOCAL_TRANSPORT,
   { modes: ['bus', 'tram'], vague: true, words: 'superficie' },
-  { modes: ['metro', 'train'], vague: true, partial: true, words: 'ferro, rotaia' },
+  { modes: ['metro', 'train'], vague: true, partial: true, words: 'ferro, ferr, rotaia' },
   { modes: ['train', ...LOCAL_MODES, 'taxi'], vague: true, words: 'terrestre, via terra, trasporti terra' },
   { modes: [...MODES], vague: true, words: 'trasporti, trasp, trasporti pubblici e privati, mobilità' },
   { modes: LOCAL_MODES, vague: true, network: 'urban', words: 'urbano, urb, suburbano, cittadino' },

@@ -9,6 +9,7 @@ import {
   hourWordNear,
   isGrammar,
   isSpelt,
+  kindOf,
   linkWordNear,
   missingSpaceIn,
   ofThe,
@@ -85,8 +86,8 @@ type Placed = { piece: Piece; start: number; end: number }
 
 function unglued(text: string, start: number): Placed[] {
   const piece = readPiece(text)
-  const space = piece.isKnown || wordsNear(piece.key).length > 0 ? -1 : missingSpaceIn(piece.key)
-  if (space < 0) return [{ piece, start, end: start + text.length }]
+  const space = piece.isKnown ? -1 : missingSpaceIn(piece.key)
+  if (space < 0 || wordsNear(piece.key).length > 0) return [{ piece, start, end: start + text.length }]
   return [text.slice(0, space), text.slice(space)].flatMap((word, at) =>
     fillers.has(word) ? [] : unglued(word, start + at * space),
   )
@@ -141,12 +142,18 @@ const TIME_KINDS: Kind[] = [
 ]
 
 /** "Marco" is no slip for "marzo", unless a number stands by. */
-const tellsTime = (word: string) =>
-  TIME_KINDS.includes(grammarPhrases().next.get(stemOf(word))?.value?.kind ?? 'unknown')
+const tellsTime = (word: string) => TIME_KINDS.includes(kindOf(word))
 
-/** One wrong letter too easily makes another short word: "care" and "mare". */
-const isPlainSlip = (typed: string, meant: string) =>
-  typed.length > 5 || typed.length !== meant.length || isSwap(typed, meant)
+/** A short word is too easily another: "care" is no slip for "mare", nor "Sarca" for "sarà". */
+function isPlainSlip(typed: string, meant: string): boolean {
+  if (typed.length > 5 || isSwap(typed, meant)) return true
+  return (
+    typed.length > 3 &&
+    typed.length !== meant.length &&
+    kindOf(meant) !== 'neutral' &&
+    kindOf(meant) !== 'chatter'
+  )
+}
 
 /** Of several words that a typo is near, the one that makes a phrase with a neighbour, or else the first. */
 function meantAt(pieces: Piece[], at: number): string | undefined {

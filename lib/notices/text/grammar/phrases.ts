@@ -19,7 +19,7 @@ export const PHRASE_RULES: GrammarRule[] = [
   },
   {
     name: 'a denied guarantee',
-    pattern: `([guarantee respect band] ${FEW})+ not (${FEW} [guarantee respect])? | not ${FEW} [guarantee respect band]+`,
+    pattern: `[guarantee respect band] [IDLE guarantee respect]{0,8} not (${FEW} [guarantee respect])? | not ${FEW} [guarantee respect band]+`,
     read: as('denied'),
     examples: {
       '24 ore senza fasce di garanzia': 'denied',
@@ -41,7 +41,7 @@ export const PHRASE_RULES: GrammarRule[] = [
   },
   {
     name: 'staff who run no service',
-    pattern: `not [linked TO ofThe with]{0,4} operating ([ofThe neutral]? mode)?`,
+    pattern: `not [linked neutral takesPart affected unknown TO ofThe with]{0,4} operating ([ofThe neutral]? mode)?`,
     read: as('offices'),
     examples: {
       'personale non viaggiante': 'offices',
@@ -56,7 +56,7 @@ export const PHRASE_RULES: GrammarRule[] = [
   },
   {
     name: 'the usual formula',
-    pattern: `(respect | [with exclude except] [IDLE]{0,3} guarantee | guarantee (?=${FEW} respect)) ([IDLE]{0,4} [respect guarantee band])*`,
+    pattern: `(respect | [with exclude except] [IDLE]{0,3} guarantee | guarantee (?=${FEW} respect)) ([IDLE]{0,4} [respect guarantee band]){0,4}`,
     read: as('respect'),
     examples: {
       'nel rispetto delle fasce di garanzia': 'respect',

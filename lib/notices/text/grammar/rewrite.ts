@@ -1,5 +1,5 @@
 // Rules that join tokens. Each is a regular expression whose letters are kinds of token.
-import { memoByObject } from '@/lib/memo'
+import { memoByKey, memoByObject } from '@/lib/memo'
 import { CLASSES, tokenOf, type BareKind, type Meaning, type Rule, type Step, type Token } from '../tokens'
 
 export type GrammarRule = Rule & {
@@ -27,12 +27,12 @@ const compiled = memoByObject(
   ({ pattern }: GrammarRule) => new RegExp(pattern.replace(/[a-z]+/gi, lettersOf).replace(/\s/g, ''), 'g'),
 )
 
-const shapeOf = (tokens: Token[]) => tokens.map(({ kind }) => letterOf(kind)).join('')
+const shapeOf = (tokens: Token[]) =>
+  tokens.map((token) => letters.get(token.kind) ?? letterOf(token.kind)).join('')
 
-/** Returns the same list if the rule joined nothing. */
 function applied(rule: GrammarRule, tokens: Token[], shape: string, steps: Step[]): Token[] {
   const pattern = compiled(rule)
-  let joined: Token[] | null = null
+  const joined: Token[] = []
   let done = 0
   pattern.lastIndex = 0
   for (let match; (match = pattern.exec(shape));) {
@@ -43,19 +43,29 @@ function applied(rule: GrammarRule, tokens: Token[], shape: string, steps: Step[
       continue
     }
     steps.push({ rule: rule.name, tokens: parts, made })
-    ;(joined ??= []).push(...tokens.slice(done, match.index), tokenOf(parts, made))
+    joined.push(...tokens.slice(done, match.index), tokenOf(parts, made))
     done = pattern.lastIndex
   }
-  return joined ? joined.concat(tokens.slice(done)) : tokens
+  return joined.concat(tokens.slice(done))
 }
 
-/** Applies each rule once, in order, wherever it matches. */
-export function rewrite(words: Token[], rules: GrammarRule[], steps: Step[]): Token[] {
-  let tokens = words
-  let shape = shapeOf(tokens)
-  for (const rule of rules) {
-    const next = applied(rule, tokens, shape, steps)
-    if (next !== tokens) shape = shapeOf((tokens = next))
+/** Makes a function that applies each rule once, in order, wherever it matches. */
+export function rewriter(rules: GrammarRule[]): (words: Token[], steps: Step[]) => Token[] {
+  // Most notices differ only in their figures, so the search for a shape's next rule is remembered.
+  const nextRules = rules.map((_, first) =>
+    memoByKey((shape: string) => {
+      let at = first
+      while (at < rules.length && shape.search(compiled(rules[at]!)) < 0) at++
+      return at
+    }),
+  )
+  return (words, steps) => {
+    let tokens = words
+    for (let at = 0; at < rules.length; at++) {
+      const shape = shapeOf(tokens)
+      at = nextRules[at]!(shape)
+      if (at < rules.length) tokens = applied(rules[at]!, tokens, shape, steps)
+    }
+    return tokens
   }
-  return tokens
 }

@@ -46,13 +46,12 @@ const time =
 
 function minutesAfterAnd(parts: Token[]): Meaning | null {
   const [hour, link, { meaning, start }] = parts as [Token, Token, Token]
-  const fraction = meaning.kind === 'partOfHour' ? meaning.minutes : meaningsOf(parts, 'number')[1]!.whole
+  const fraction = 'minutes' in meaning ? meaning.minutes : meaningsOf(parts, 'number').at(-1)!.whole
   // In "tra le ore 9 e le 15" an article comes between.
-  const isMinutes =
-    meaning.kind === 'partOfHour' || (start - link.end < 2 && (fraction % 5 === 0 || fraction > 24))
-  return isMinutes
-    ? { kind: 'decimal', whole: meaningsOf([hour], 'number')[0]!.whole, fraction, digits: 2 }
-    : null
+  const isMinutes = 'minutes' in meaning || (start - link.end < 2 && (fraction % 5 === 0 || fraction > 24))
+  const moment = momentOf(hour)
+  if (!isMinutes || !moment) return null
+  return { kind: 'decimal', whole: (moment.minutes / 60) % 24, fraction, digits: 2 }
 }
 
 const MINUTES_IN: Partial<Record<Kind, number>> = { hour: 60, minutes: 1, day: MINUTES_PER_DAY }
@@ -100,7 +99,8 @@ function bareRangeOf(parts: Token[]): Meaning | null {
 function halfRangeOf(parts: Token[]): Meaning {
   const [moment] = momentsOf(parts)
   if (!moment) return { kind: 'stray' }
-  if (moment.ofShift || (moment.inWords && moment.minutes === 0)) return { kind: 'shift' }
+  if (moment.ofShift) return { kind: 'shift' }
+  if (moment.inWords && moment.minutes === 0) return { kind: 'stray' }
   const dated = { ...moment, date: meaningsOf(parts, 'date')[0]?.date ?? null }
   return parts[0]!.kind === 'since'
     ? { kind: 'range', from: dated, to: null }
@@ -138,15 +138,28 @@ const NOT_A_CLOCK = '(?<![FROM to between hour dash slash])'
 export const TIME_RULES: GrammarRule[] = [
   {
     name: 'the start or end of some shift',
-    pattern: '[start end] [ofThe chatter every]* shift',
+    pattern: '[start end] [ofThe chatter every]{0,3} [shift turn]',
     read: (parts) => ({ kind: parts[0]!.kind === 'start' ? 'shiftStart' : 'shiftEnd' }),
     examples: { "alla fine dell'ultimo turno": 'shiftEnd' },
   },
   {
+    name: 'a whole shift',
+    pattern: 'every [ofThe chatter]{0,3} turn',
+    read: as('shift'),
+    examples: { "per l'intera durata del turno": 'shift' },
+  },
+  {
     name: 'minutes after "and"',
-    pattern: '(?<=[FROM TO hour]) number and (partOfHour | number (?![hour dash slash] [FIGURE]))',
+    pattern:
+      '(?<=[FROM TO hour]) [number noon midnight] and (partOfHour | number (?![hour dash slash] [FIGURE]))',
     read: minutesAfterAnd,
     examples: { 'dalle 8 e 30 alle 12': '8.30', 'dalle 8 e un quarto alle 12': '8.15' },
+  },
+  {
+    name: 'a length before it was reduced',
+    pattern: '(?<=reduced) from number hour? (?=at number hour)',
+    read: as('remark'),
+    examples: { 'ridotto da 24 a 4 ore': 'remark' },
   },
   {
     name: 'a length',
@@ -159,11 +172,11 @@ export const TIME_RULES: GrammarRule[] = [
     },
   },
   {
-    name: 'a length after a mark',
+    name: 'a length where a time might stand',
     pattern:
-      '(?<=[dash slash]) number hour (?![FIGURE]) (?<![FIGURE] [dash slash] number hour) | (?<=dash) number hour (?=[for FROM comma colon])',
+      '(?<=[dash slash]) number hour (?![FIGURE]) (?<![FIGURE] [dash slash] number hour) | (?<=dash) number hour (?=[for FROM comma colon]) | (?<=from) number hour (?![FIGURE TO dash])',
     read: lengthOf,
-    examples: { 'metro - 4 ore': '240 minutes' },
+    examples: { 'metro - 4 ore': '240 minutes', 'sciopero da 4 ore': '240 minutes' },
   },
   {
     name: 'a range with "between"',
@@ -279,8 +292,11 @@ export const TIME_RULES: GrammarRule[] = [
   },
   {
     name: 'an hour, or part of one',
-    pattern: 'partOfHour hour | hour (?=[comma colon]? range)',
-    read: (parts) => ({ kind: 'length', minutes: meaningsOf(parts, 'partOfHour')[0]?.minutes ?? 60 }),
+    pattern: 'partOfHour hour | hour (and partOfHour | (?=[comma colon]? range))',
+    read: (parts) => ({
+      kind: 'length',
+      minutes: (parts[0]!.kind === 'hour' ? 60 : 0) + (meaningsOf(parts, 'partOfHour')[0]?.minutes ?? 0),
+    }),
     examples: { "un'ora, dalle 9 alle 10": '60 minutes', "mezz'ora dalle 9": '30 minutes' },
   },
   {
@@ -291,7 +307,7 @@ export const TIME_RULES: GrammarRule[] = [
   },
   {
     name: 'a slip for "and"',
-    pattern: '(?<=range) unknown (?=range)',
+    pattern: '(?<=range) [unknown letter] (?=range)',
     read: (parts) => (parts[0]!.key.length < 3 ? { kind: 'and' } : null),
     examples: { 'dalle 9 alle 12 r dalle 15 alle 18': 'and' },
   },
@@ -314,7 +330,8 @@ export const TIME_RULES: GrammarRule[] = [
   },
   {
     name: 'a number that counts something',
-    pattern: 'number (?=[unknown strike staff firms neutral chatter shift mode line]) | [minutes partOfHour]',
+    pattern:
+      'number (?=[unknown strike staff firms neutral chatter shift turn mode line]) | [minutes partOfHour]',
     read: as('unknown'),
     examples: { '2° sciopero': 'unknown' },
   },
