@@ -3,18 +3,37 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import * as fc from 'fast-check'
+import { REGION_CODES } from '@/constants/regions'
+import { answerStoppage } from '@/lib/answers/stoppage'
+import { answerToday } from '@/lib/answers/today'
+import { wordingFor } from '@/lib/i18n/translator'
 import { range } from '@/lib/lists'
 import { lanesOf } from '@/lib/strikes/lanes'
 import { strikeSchema } from '@/lib/strikes/model'
 import { dayInterval, occurrences } from '@/lib/strikes/spans'
 import { isWindow, segmentsIn, segmentsOn } from '@/lib/strikes/timeline'
 import { parseDay } from '@/lib/time/days'
-import { AIR, ALL_LOCAL, ATAC, BUSES, GENERAL, RAIL, feedOf, strikeOf } from '@/tests/support/notices'
+import { romeInstant } from '@/lib/time/rome'
+import { stoppagesOf } from '@/lib/travel/stoppages'
+import { bannerText } from '@/lib/wording/banner'
+import { cardHours, cardRemarks } from '@/lib/wording/cards'
+import {
+  AIR,
+  ALL_LOCAL,
+  ATAC,
+  BUSES,
+  FRESH,
+  GENERAL,
+  RAIL,
+  feedOf,
+  strikeOf,
+  travelOf,
+} from '@/tests/support/notices'
 
 const SEEDED = { seed: 20270106, numRuns: 600 }
 
 const PIECES =
-  `dalle|alle|ore|del|e|a|per|,|.|-|/|(|fine servizio|inizio servizio|intera giornata|24 ore|4 ore|fasce garantite|non|escluso|metro|bus|ferrovie|tpl|vvf|uffici|restante personale|milano|atac|linea|a|che|marzo|giorno successivo|27/3|28/3|31/10|99999999999999999999 ore|9|21|0|24`.split(
+  `dalle|alle|ore|del|e|a|per|,|.|-|/|(|fine servizio|inizio servizio|intera giornata|24 ore|4 ore|fasce garantite|non|escluso|metro|bus|ferrovie|tpl|vvf|uffici|restante personale|milano|atac|linea|a|che|marzo|giorno successivo|27/3|28/3|31/10|del 27/3|del 30/3|sabato|tranne|solo|ridotto|aderisce|;|:|)|xyz|sera|fino alle 8|malpensa|brunate|99999999999999999999 ore|9|21|0|24`.split(
     '|',
   )
 const time = fc.tuple(fc.nat(24), fc.constantFrom('00', '01', '30', '59')).map((parts) => parts.join('.'))
@@ -36,14 +55,14 @@ const notice = fc
   })
   .map(({ who, first, days, text }) => ({ ...who, first, last: first + days, text }))
 
-const forAnyStrike = (check) =>
+const forAnyStrike = (check, numRuns = SEEDED.numRuns) =>
   fc.assert(
     fc.property(notice, (sample) => {
       const strike = strikeOf(sample)
       fc.pre(strike !== undefined)
       check(strike)
     }),
-    SEEDED,
+    { ...SEEDED, numRuns },
   )
 
 const length = (intervals) => intervals.reduce((sum, { start, end }) => sum + end - start, 0)
@@ -94,6 +113,31 @@ test('the days of a split add up to the whole', () => {
       )
     }
   })
+})
+
+test('no reading makes a timeline or a sentence throw', () => {
+  const wording = wordingFor('en')
+  const travel = travelOf({ regionCodes: [...REGION_CODES], followedLineIds: ['milan-m1', 'rome-a'] })
+  forAnyStrike((strike) => {
+    for (const day of [strike.firstDay - 1, strike.firstDay, strike.firstDay + 1, strike.lastDay + 1]) {
+      const now = romeInstant(day, 10 * 60)
+      const today = answerToday([strike], travel, FRESH, now)
+      const cards = today.cards.map((card) => [cardHours(wording, card), cardRemarks(wording, card)])
+      const detail = answerStoppage(stoppagesOf([strike])[0], [strike], travel, now)
+      expect(JSON.stringify([bannerText(wording, today, now), cards])).not.toMatch(/NaN|undefined|Invalid/)
+      expect(detail.end.day).toBeGreaterThanOrEqual(detail.start.day)
+    }
+  }, 300)
+})
+
+test('a text of the greatest length is read, whatever it repeats', () => {
+  fc.assert(
+    fc.property(fc.array(fc.constantFrom(...PIECES), { minLength: 1, maxLength: 3 }), (pieces) => {
+      const text = `24 ore escluso ${`${pieces.join(' ')} `.repeat(1000)}`.slice(0, 1980)
+      expect(strikeOf({ text: `${text} dalle 9 alle 13` }).services).not.toHaveLength(0)
+    }),
+    { ...SEEDED, numRuns: 150 },
+  )
 })
 
 test("results do not depend on the device's zone", () => {
