@@ -6,6 +6,7 @@ import {
   has,
   isHours,
   isIdle,
+  isPause,
   isSeparator,
   isStop,
   lastIndexWhere,
@@ -42,10 +43,7 @@ function takeExclusions(tokens: Token[], exclusions: ExclusionClause[]): Token[]
       kept.push(token)
       continue
     }
-    const edge = lastIndexWhere(
-      kept,
-      (one) => isHours(one) || isStop(one) || one.kind === 'comma' || one.kind === 'dash',
-    )
+    const edge = lastIndexWhere(kept, (one) => isHours(one) || isStop(one) || isPause(one))
     const isItsOwn = !isHours(kept[edge]) && kept.some(isHours)
     exclusions.push({ token, before: isItsOwn ? kept.splice(edge + 1) : kept.slice(edge + 1) })
     kept.push({ ...tokenOf([token], { kind: 'comma' }), end: token.start })
@@ -82,7 +80,7 @@ const isIdleFormula = (token: Token, before: Token[]) =>
   token.kind === 'setLocally' && before.every((word) => !saysWho(word) || word.kind === 'unknown')
 
 function timingOf(token: Token, before: Token[], previous?: Timing): Timing {
-  const carried = previous && isTold(previous) ? previous.cue : null
+  const carried = previous && isTold(previous) && !has(before, 'close') ? previous.cue : null
   return { token, before, cue: cueIn(before) ?? (carried && has(before, 'stop') ? 'mention' : carried) }
 }
 
@@ -184,7 +182,7 @@ function trailingSubject({ lead, tail }: Run): Token[] {
     const words = attached(sentence)
     return isAside(words) || has(words, 'unknown') ? [] : words
   }
-  const parts = splitAt(sentence, ({ kind }) => kind === 'comma' || kind === 'dash' || kind === 'open')
+  const parts = splitAt(sentence, (word) => isPause(word) || word.kind === 'open')
   const cut = parts.findIndex((part) => isAside(part) || isSetApartRemark(part))
   return parts.slice(0, cut < 0 ? undefined : cut).flat()
 }
@@ -201,6 +199,22 @@ function clauseOf(run: Run, loose: Token[][]): Clause {
   }
 }
 
+const isPreamble = (part: Token[]) =>
+  !has(part, 'guarantee', 'respect') &&
+  (has(part, 'include', 'misfit', 'joiner', 'reason') ||
+    (part.find(saysWho)?.kind === 'unknown' && !has(part, 'for', 'staff')))
+
+/** How many of a text's first words are sentences or remarks of their own, and no subject of its first hours. */
+function preambleOf(lead: Token[]): number {
+  const closes = (word: Token, at: number) => {
+    const earlier = lead.slice(0, at)
+    return isStop(word)
+      ? earlier.some(namesSomeone)
+      : isPause(word) && isPreamble(splitAt(earlier, isPause).at(-1) ?? [])
+  }
+  return Math.max(lastIndexWhere(lead, closes), 0)
+}
+
 export function readClauses(tokens: Token[], steps: Step[]): Clauses {
   const exclusions: ExclusionClause[] = []
   const { runs, rest } = intoRuns(has(tokens, 'exclusion') ? takeExclusions(tokens, exclusions) : tokens)
@@ -209,13 +223,7 @@ export function readClauses(tokens: Token[], steps: Step[]): Clauses {
     const [previous, next] = [runs[at - 1], runs[at + 1]]
     const split = previous
       ? boundaryOf(previous, run, next?.lead ?? rest, !next, steps)
-      : Math.max(
-          lastIndexWhere(
-            run.lead,
-            (word, index) => isStop(word) && run.lead.slice(0, index).some(namesSomeone),
-          ),
-          0,
-        )
+      : preambleOf(run.lead)
     if (previous) previous.tail = run.lead.slice(0, split)
     else loose.push(run.lead.slice(0, split))
     run.lead = run.lead.slice(split)

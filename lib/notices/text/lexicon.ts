@@ -42,7 +42,7 @@ const grammar = lazily(() => {
   for (const [kind, list] of Object.entries({ ...IDLE_WORDS, ...GROUPS }))
     add(list, { kind: kind as BareKind })
   vocabulary.MONTHS.split(' ').forEach((name, index) => add(name, { kind: 'month', month: index + 1 }))
-  vocabulary.WEEKDAYS.split(' ').forEach((name, weekday) => add(name, { kind: 'weekday', weekday }))
+  vocabulary.WEEKDAYS.forEach((name, weekday) => add(name, { kind: 'weekday', weekday }))
   for (const [name, whole] of Object.entries(vocabulary.NUMBER_WORDS))
     add(name, { kind: 'number', whole, digits: 2 })
   for (const [name, minutes] of Object.entries(vocabulary.PARTS_OF_AN_HOUR))

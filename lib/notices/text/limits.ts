@@ -5,10 +5,13 @@ import type { Subject } from './subjects'
 import { isPartOfMode, namesPlaceOrCompany } from './targets'
 import { has, saysWho, splitAt } from './tokens'
 
+const isOneNetwork = ({ network, words }: Subject) =>
+  network !== null && !(has(words, 'and') && network === 'urban')
+
 const isPart = (subject: Subject) =>
   has(subject.words, 'part', 'unit', 'crew', 'lines') ||
   subject.aside !== null ||
-  subject.network !== null ||
+  isOneNetwork(subject) ||
   isPartOfMode(subject)
 
 /** "Il personale della metro", but not "personale viaggiante e metro". */

@@ -71,6 +71,7 @@ const capitalised = (name: string) =>
 function townOf(words: Token[], notice: Notice): MeaningOf<'place'> | null {
   const written = quote(words)
   const town = TOWN_ALIASES[written.toLowerCase()] ?? capitalised(written)
+  if (placeKey(town) === '') return null
   const places = provincesWithMunicipality(placeKey(town))
     .map(province)
     .filter((place) => isInArea(place, notice))

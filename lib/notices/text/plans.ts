@@ -71,7 +71,8 @@ function planOf(statement: Statement, main: Statement | undefined, text: Text, n
   const hours = isMain ? statement.hours : hoursOf(statement, main, notice)
   const row = { ...notice.days, mayStartOnEve: !isMain && (isGeneral(notice) || main !== undefined) }
   const mayBeWindows =
-    (statement.hasRemark && (statement.leads || startsEarly(hours))) ||
+    (statement.hasRemark && statement.leads) ||
+    (notice.unread.length > 0 && startsEarly(hours)) ||
     (!isMain && !isGeneral(notice) && main !== undefined && isDayLong(main))
   const plan = readPlan(
     hours,
@@ -201,8 +202,7 @@ function withUnread(parts: Planned[]): Planned[] {
 export function readPlans(statements: Statement[], text: Text, notice: Notice): Plans {
   const mains = mainOf(statements, notice)
   const others = statements.filter((one) => !isDefault(one))
-  const statesMain = mains.length > 0
-  const hasMain = statesMain || isGeneral(notice)
+  const hasMain = mains.length > 0 || isGeneral(notice)
   const plan = (statement: Statement) => planOf(statement, mains[0], text, notice)
   const remarks = others.filter((one) => isUnreadRemark(one, hasMain, notice))
   const trades = others.filter((one) => mayBeOtherTrade(one, notice))
@@ -231,7 +231,7 @@ export function readPlans(statements: Statement[], text: Text, notice: Notice): 
   return {
     parts: parts.map((part) => ({ ...part, plan: finished(part.plan, false) })),
     rest: finished(general, !isGeneral(notice) && own.some(({ subject }) => subject.isUnread)),
-    speaksOfAll: statesMain || remarks.length > 0,
+    speaksOfAll: fallbacks.length > 0 || remarks.length > 0,
     hasMain,
   }
 }

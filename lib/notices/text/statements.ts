@@ -186,15 +186,13 @@ export const mayBeOtherTrade = ({ subject }: Statement, notice: Notice): boolean
 
 /** On a row of several days, the unknown word in "dalle 9 alle 17 del …" may be the day on which they end. */
 function withUnreadDate(hours: Timing[], words: Token[], { days }: Notice): Timing[] {
-  const [first, second] = words.filter(({ start }) => start > hours[0]!.token.start)
-  const mayBeDate =
-    days.last > days.first &&
-    first?.kind === 'ofThe' &&
-    (second?.kind === 'unknown' || second?.kind === 'chatter') &&
-    isRange(hours.at(-1)!)
-  return mayBeDate
-    ? [...hours, { token: tokenOf([first, second], { kind: 'stray' }), cue: null, before: [] }]
-    : hours
+  const next = words.find(
+    ({ start, kind }) => start > hours[0]!.token.start && kind !== 'ofThe' && kind !== 'day',
+  )
+  const [range] = rangesOf(hours.slice(-1))
+  const isOpen = days.last > days.first && range !== undefined && !range.to?.date
+  if (!isOpen || (next?.kind !== 'unknown' && next?.kind !== 'chatter')) return hours
+  return [...hours, { token: tokenOf([next], { kind: 'stray' }), cue: null, before: [] }]
 }
 
 function addTo(owner: Statement, { subject, hours, closing, hasRemark }: Statement): void {

@@ -114,9 +114,11 @@ function modesOfItems(items: Token[][], named: Named): Named {
   return entries.length > 0 ? { ...named, modes: modesMeant(listed) } : named
 }
 
-function networkOf({ modeWords }: Named): Network | null {
+/** In "extraurbano e metropolitana" the network is one item's, and so no limit. A metro is always urban. */
+function networkOf({ modeWords, modes }: Named): Network | null {
   const networks = unique(modeWords.flatMap((entry) => entry.network ?? []))
-  return networks.length === 1 ? networks[0]! : null
+  const [only = null] = networks
+  return networks.length === 1 && (only === 'urban' || !modes.includes('metro')) ? only : null
 }
 
 /** Urban and interurban services together are all that a company runs. */

@@ -104,6 +104,9 @@ describe('the hours of one service on one day', () => {
     ['astensione dallo straordinario', UNKNOWN],
     ['vedi delibera 12/449 del 2012', UNKNOWN],
     ['dalle 9.00 alle 73.00', '?09:00-24:00'],
+    ['24 ore con servizio ridotto dalle 6 alle 9 e dalle 12 alle 15', UNKNOWN],
+    ['4 ore nel rispetto delle fasce (5.30-8.45 e 15-18) dalle 9 alle 13', '09:00-13:00'],
+    ['fascegarantite 6-9 e 12-15', WINDOWS],
     ['dalle 8.00 alle 12.00 e dalle 23.00', '08:00-12:00 ?12:00-24:00'],
   ])('%j is %s', (text, hours) => expect(hoursOf(strikeOf({ ...BUSES, text }))).toBe(hours))
 
@@ -235,6 +238,30 @@ describe('who the hours are for', () => {
     ])
   })
 
+  test('a mode that a later clause singles out leaves the earlier ones', () => {
+    const { services } = strikeOf({
+      company: 'BUSITALIA',
+      area: 'UMBRIA',
+      text: 'perugia fasce garantite 6-9, terni fasce garantite 7-10, servizi ferroviari fasce garantite 5-8',
+    })
+    expect(services.map(({ label, modes }) => [label, modes])).toEqual([
+      ['perugia', ['bus']],
+      ['terni', ['bus']],
+      ['servizi ferroviari', ['train']],
+    ])
+  })
+
+  test.each([
+    ['metro dalle 9 alle 13', UNKNOWN],
+    ['dalle 9 alle 13 per la metro', '09:00-13:00'],
+    ['solo metro dalle 9 alle 13', ''],
+    ['dalle 9 alle 13 personale della metro', ''],
+    ['dalle 9 alle 13 personale della metro, pincopallini', '09:00-13:00'],
+    ['personale viaggiante metro dalle 9 alle 13, restante personale 24 ore', ALL_DAY],
+  ])('%j leaves the buses with %j', (text, hours) =>
+    expect(hoursOf(strikeOf({ text: `${text}; senza fasce di garanzia` }), 'bus')).toBe(hours),
+  )
+
   test('windows stay with the service that they follow', () => {
     const strike = strikeOf({ text: 'metro dalle 5 alle 13 con fascia garantita 6-9, bus dalle 14 alle 18' })
     expect([hoursOf(strike, 'metro'), hoursOf(strike, 'bus')]).toEqual([
@@ -313,6 +340,7 @@ describe('who the hours are for', () => {
     ],
     ['dalle 20 alle 24 personale della linea 8', 'personale della linea 8'],
     ['dalle 20 alle 24 deposito di Porta Maggiore', 'deposito di Porta Maggiore'],
+    ['dalle 20 alle 24 per la rimessa di Sarca', 'rimessa di Sarca'],
     ['dalle 20 alle 24 personale viaggiante', null],
     ['dalle 20 alle 24 per tutti i lavoratori di atac spa', null],
   ])('%j is limited to %j', (text, part) => expect(strikeOf({ ...ATAC, text }).limitedTo).toBe(part))
@@ -345,6 +373,19 @@ describe('exclusions', () => {
     ['escluse le ferrovie appulo lucane e trenord', ALL],
     ['escluso il personale di terra del trasporto aereo', ALL],
     ['escluso il trasporto pubblico locale di roma', ALL],
+    ['esclusi i trasporti tranne quello aereo', 'flight'],
+    ['esclusi i trasporti, il tpl aderisce', 'metro bus tram'],
+    ['esclusioni: 1) trasporto aereo; 2) ferrovie', 'metro bus tram ferry taxi'],
+    ['escluso il trasporto aereo e i treni già in viaggio', 'train metro bus tram ferry taxi'],
+    ['esclusi bus e treni già in viaggio', ALL],
+    ['escluse varie aziende del tpl e delle ferrovie', ALL],
+    ['escluso il trasporto merci ferroviario, marittimo e aereo', ALL],
+    ['esclusi il tpl e le ferrovie della Pincopallia', ALL],
+    ['esclusa la sanità, trasporti compresi', ALL],
+    ["revocata l'esclusione del trasporto aereo", ALL],
+    ['non sono, in ogni caso, esclusi i trasporti', ALL],
+    ['escluso il servizio meteo', ALL],
+    ['escluse le vetture già in esercizio', ALL],
   ])('a general strike %j keeps the modes %j', (words, modes) => {
     expect(strikeOf({ ...GENERAL, text: `intera giornata, ${words}` }).modes.join(' ')).toBe(modes)
   })
@@ -370,5 +411,89 @@ describe('exclusions', () => {
 
   test('denied windows switch the usual ones off', () => {
     expect(hoursOf(strikeOf({ ...ATAC, text: '24 ore senza fasce di garanzia' }))).toBe(ALL_DAY)
+  })
+})
+
+describe('places in the text', () => {
+  const excludedBy = (who, words) => strikeOf({ ...who, text: `24 ore, ${words}` }).exclusions
+
+  test.each([
+    ["esclusi i voli da e per l'aeroporto di Trapani", ['TPS'], ['081']],
+    ['esclusi i voli da e per Roma', ['FCO', 'CIA'], ['058']],
+    ['tranne Milano Orio al Serio', ['BGY'], ['016']],
+    ['escluso lo scalo di Lampedusa', ['LMP'], ['084']],
+    ['esclusi i voli per la Sardegna', undefined, []],
+  ])('%j frees the airports %j', (words, airportCodes, provinceCodes) => {
+    expect(excludedBy(AIR, words).map((one) => [one.airportCodes, one.provinceCodes])).toEqual([
+      [airportCodes, provinceCodes],
+    ])
+  })
+
+  test.each([
+    ['escluso il comune di Sesto San Giovanni', ['Sesto San Giovanni'], '015'],
+    ['esclusa spoleto', ['Spoleto'], '054'],
+    ['esclusa Trento', undefined, '022'],
+    ['esclusa la provincia di Fermo', undefined, '109'],
+  ])('%j frees the towns %j', (words, townNames, provinceCode) => {
+    expect(excludedBy(ALL_LOCAL, words).map((one) => [one.townNames, one.provinceCodes])).toEqual([
+      [townNames, [provinceCode]],
+    ])
+  })
+
+  test.each([
+    'esclusi tpl e ferrovie della Sardegna',
+    'esclusi tpl e ferrovie, in Sardegna',
+    'esclusi in Sardegna il tpl e le ferrovie',
+    'per la Sardegna sono esclusi tpl e ferrovie',
+  ])('%j holds for both, and only there', (words) => {
+    expect(excludedBy(GENERAL, words)).toMatchObject([
+      { modes: ['metro', 'bus', 'tram'], regionCodes: ['20'] },
+      { modes: ['train'], regionCodes: ['20'] },
+    ])
+  })
+
+  test("an exclusion in one mode's clause is that mode's", () => {
+    expect(excludedBy(GENERAL, 'ferrovie dalle 9 alle 17 esclusa la Sardegna')).toMatchObject([
+      { modes: ['train'] },
+    ])
+  })
+
+  test('an airport can have hours of its own', () => {
+    const { services } = strikeOf({ ...AIR, text: "24 ore, per l'aeroporto di Comiso dalle 12 alle 16" })
+    expect(services.map(({ airportCodes }) => airportCodes)).toEqual([undefined, ['CIY']])
+  })
+})
+
+describe('words that are not understood', () => {
+  test.each([
+    ['4 ore nel rispetto delle fasce di garanzia, dalle 9 alle 13, per il rinnovo del contratto', null],
+    ['dalle 9 alle 13 in materia di sicurezza', 'materia di sicurezza'],
+    ['dalle 9 alle 13. Vedi allegato', 'Vedi allegato'],
+    ['dalle 8 alle 12 e dalle 23', 'dalle 23'],
+  ])('%j leaves %j unread', (text, unread) => expect(strikeOf({ text }).unreadText).toBe(unread))
+
+  test('only what was applied is called excluded', () => {
+    expect(
+      strikeOf({ ...GENERAL, text: '24 ore, esclusi i taxi, varie aziende del tpl e le ferrovie' }),
+    ).toMatchObject({
+      exclusionText: 'taxi; ferrovie',
+      unreadText: 'varie aziende del tpl',
+    })
+  })
+
+  test('those that hold a time make the hours unknown, with no usual windows', () => {
+    const strike = strikeOf({ text: 'dalle 9 alle 13, con possibile proroga fino alle 17' })
+    expect([strike.hoursKnown, hoursOf(strike, 'metro')]).toEqual([false, UNKNOWN])
+  })
+
+  test("a named company's last mode is never excluded", () => {
+    expect(strikeOf({ ...AIR, text: '24 ore esclusi i voli' })).toMatchObject({
+      modes: ['flight'],
+      exclusionText: null,
+    })
+  })
+
+  test("the provider's stray bracket is not quoted", () => {
+    expect(strikeOf({ text: 'dalle 9 alle 13]' }).noticeText).toBe('dalle 9 alle 13')
   })
 })

@@ -130,6 +130,7 @@ function testFor(kinds: Kind[]): (token: Token | undefined) => boolean {
 export const saysWho = testFor(CLASSES.WHO)
 export const isHours = testFor(CLASSES.HOURS)
 export const isComma = testFor(CLASSES.COMMA)
+export const isPause = testFor(['comma', 'dash'])
 export const isStop = testFor(CLASSES.STOP)
 export const isSeparator = testFor([...CLASSES.COMMA, ...CLASSES.STOP])
 export const isIdle = testFor(CLASSES.IDLE)

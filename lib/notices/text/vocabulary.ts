@@ -8,9 +8,13 @@ export const FILLERS = `il lo la l i gli le un una uno di d in nel nell nella ne
   sui sulle ai agli allo della dello delle degli dai dagli dallo presso quello quella quelli quelle circa inoltre
   altresì comunque pertanto si è e' ° º ^ & * • [ ] " ' ’ ‘ “ ” « » \``
 
+/** Fillers that open an item of its own in a list, and those that say where. */
+export const ARTICLES = 'il lo la l i gli le'
+export const IN_PLACE = 'in nel nell nella nello nei nelle negli'
+
 /** A full stop after one of these ends no sentence. */
 export const ABBREVIATIONS = `vv ff serv lav escl trasp ferr coop art artt min pers soc dip div prov az dir reg sett op
-  ex ca gg oo ss nr prot ord amm extraurb urb f l n p s v`
+  ex ca gg oo ss nr prot ord amm extraurb urb org sind lun mar mer gio ven sab dom f l n p s v`
 
 /** Words that differ from another only in their ending, and mean something else. */
 export const UNSTEMMED = 'sciopera sciopererà salve salvi prima dalle giorni mezzi'
@@ -18,7 +22,16 @@ export const UNSTEMMED = 'sciopera sciopererà salve salvi prima dalle giorni me
 export const MONTHS =
   'gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre'
 
-export const WEEKDAYS = 'domenica lunedì martedì mercoledì giovedì venerdì sabato'
+/** "Mar" could be March too, so Tuesday has no short form. */
+export const WEEKDAYS = [
+  'domenica, dom',
+  'lunedì, lun',
+  'martedì',
+  'mercoledì, mer',
+  'giovedì, gio',
+  'venerdì, ven',
+  'sabato, sab',
+]
 
 export const NUMBER_WORDS: Record<string, number> = {
   due: 2,
@@ -78,7 +91,7 @@ export const TIME_WORDS = {
   morning: 'mattina, mattinata, mattutino, antimeridiano, notte',
   afternoon: 'pomeriggio, pomeridiano, sera, serata, serale',
   day: 'giorno, giorni, giornata, data, gg',
-  nextDay: `giorno successivo, giorno seguente, giorno dopo, giornata successiva, indomani, secondo giorno,
+  nextDay: `giorno successivo, giorno seguente, giorno dopo, giornata successiva, giornata seguente, giornata dopo, indomani, secondo giorno,
     mattina successiva, mattino seguente, mattino dopo, sera successiva, notte successiva`,
   previousDay: 'giorno precedente, giorno prima, giorno antecedente, sera precedente, sera prima, vigilia',
   sameDay: 'stesso giorno, giorno stesso, medesimo giorno, giorno sciopero, primo giorno',
@@ -111,7 +124,7 @@ export const CUES = {
   condition: 'se, qualora, ove, laddove, purché, quando, già, ma, però, parzialmente, parte, eventuale',
   only: 'solo, sola, soli, sole, soltanto, solamente, esclusivamente, unicamente, limitatamente',
   every: 'tutto, ogni, ciascun, intero, qualsiasi, qualunque',
-  not: 'non, senza, nessuna, nessun, alcuna esclusione, neppure, nemmeno, neanche, mai, assenza, no',
+  not: 'non, senza, nessuna, nessun, alcuna esclusione, neppure, nemmeno, neanche, niente, mai, assenza, no',
   guarantee: `garanzia, garantito, garantendo, garantire, garantisce, garantiranno, assicurato, assicurando, protette,
     tutelate, fasce tutela, fasce servizio, fasce garantite, fasce garanzia, fasce rispetto, regolare, regolarmente, effettuate corse, corse effettuate, corse saranno effettuate,
     servizio effettuato, servizio sarà effettuato, servizio attivo, servizio sarà attivo, circolano, circoleranno,
@@ -121,7 +134,7 @@ export const CUES = {
     fatto salvo, fatte salve, fatti salvi, ferme restando, servizi minimi, servizi essenziali, servizi pubblici essenziali,
     servizi indispensabili, prestazioni indispensabili, prestazioni minime, minimi, essenziali, indispensabili`,
   band: 'fascia, fasce orarie, finestre',
-  exclude: `escluso, escl, esclusione, escludono, escludendo, escludere, esonerato, esonero, esentato, esente, esenzione,
+  exclude: `escluso, escl, esclusione, esclude, escluderà, escludono, escludendo, escludere, esonerato, esonero, esentato, esente, esenzione,
     a esclusione, ad esclusione, fatta esclusione, revocato per, revocato limitatamente, revoca per, sospeso per`,
   /** Like `exclude`, but after another exclusion it takes some of that back. */
   except:
@@ -173,7 +186,7 @@ export const GROUPS = {
     restanti lavoratori, altri lavoratori, altri dipendenti, restanti dipendenti`,
   everyoneElse: `altri settori, restanti settori, rimanenti settori, altre categorie, restanti categorie, altri comparti,
     altri servizi, restanti servizi, rimanenti servizi, altre linee, restanti linee, resto rete, resto servizio,
-    altri mezzi, altri, altrove, altre città, altre regioni, altri bacini, altre aziende`,
+    altri mezzi, altri, tutto resto, altrove, altre città, altre regioni, altri bacini, altre aziende`,
   crew: 'navigante, piloti, assistenti volo, personale cabina',
   /** Some of a mode's staff or services. */
   part: `terra, front line, control room, sala operativa, vigilanza, controllo, varchi, accesso varchi, handling, pulizie,
@@ -185,7 +198,7 @@ export const GROUPS = {
   garage: 'rimessa, capolinea',
   line: 'linea',
   letter: 'b, c, b1',
-  some: 'varie, alcune, talune, certe, numerose, molte',
+  some: 'varie, alcune, talune, certe, numerose, molte, servizio ridotto, corse ridotte',
   staff:
     'personale, maestranze, pers, lavoratori, lavoratrici, lav ri, lav, dipendenti, agenti, operatori, dip',
   firms: 'aziende, società, imprese, compagnie, vettori, gestori, soc, az, ditta',
@@ -196,7 +209,7 @@ export const GROUPS = {
 export const IDLE_WORDS = {
   /** Changes nothing wherever it stands. */
   neutral: `settore, comparto, sett, categorie, servizio, serv, attività, seguenti, gruppo, spa, srl, scarl, area, ambito,
-    utenza, passeggeri, viaggiatori, persone, mondo, tipo, tipologia, genere, forma, natura, sue, civile, collegamenti, pubblico e privato, mezzi, rete, sistema, operante, impiegato, ccnl,
+    utenza, passeggeri, viaggiatori, persone, mondo, tipo, tipologia, genere, forma, natura, sue, loro, civile, collegamenti, pubblico e privato, mezzi, rete, sistema, operante, impiegato, ccnl,
     sono, sarà, saranno, verrà, verranno, viene, vengono, resta, restano, rimane, rimangono, intende, intendono, essere,
     presente, dall astensione, dalla protesta, dall agitazione, dalla mobilitazione,
     dalla proclamazione, ora locale, ora italiana, tutta italia, territorio nazionale, sedi territoriali, appartenente,

@@ -114,7 +114,7 @@ export const DATE_RULES: GrammarRule[] = [
   },
   {
     name: 'the number of a law',
-    pattern: 'number slash number',
+    pattern: '(?<!ofThe) number slash number',
     read: (parts) => (wholesOf(parts).some((whole) => whole > 31) ? { kind: 'remark' } : null),
     examples: { 'in base alla l. 146/90': 'remark' },
   },

@@ -4,7 +4,7 @@ import { as, type GrammarRule } from './rewrite'
 
 const isCue = ({ kind }: Token) => kind === 'exclude' || kind === 'except'
 
-const OPENERS: Kind[] = ['strike', 'from', 'fromDay', 'toDay', 'colon', 'comma', 'for', 'ofThe', 'include']
+const OPENERS: Kind[] = ['strike', 'from', 'fromDay', 'toDay', 'colon', 'comma', 'ofThe', 'include']
 
 function exclusionOf(parts: Token[]): Meaning | null {
   if (!parts.some(saysWho)) return null
@@ -19,11 +19,11 @@ const CLOCK = '[range length dayLength wholeDay shift setLocally]'
 /** What one item is made of. A bracket inside it closes inside it. */
 const WORD = `(open [^close HOURS STOP]{1,20} close | (?![open close]) [IDLE WHO only condition which not reason affected] | which takesPart | date (?![IDLE WHO]* ${CLOCK}) | (?<=${CUE} [IDLE WHO condition which]*) [stray shift])`
 /** A comma and "for" open the next clause, unless a place follows. */
-const NEXT_CLAUSE = '[comma dash] and? for (?!only? [placeWord name])'
+const NEXT_CLAUSE = '[comma dash] and? for (?!only? [placeWord name firms])'
 /** So may any comma of a list that runs into hours, and the first is the safest. */
 const NEXT_SUBJECT = `comma ((?!${NEXT_CLAUSE}) [IDLE WHO COMMA])* [WHO] [IDLE]* ${CLOCK}`
 const LIST = `(${WORD} | (?!${NEXT_CLAUSE} | ${NEXT_SUBJECT}) [COMMA])+`
-const LIST_END = `(?=$ | [STOP comma dash close] | and? include [IDLE]* [WHO] | and? [with open]? ${CUE} | and for)`
+const LIST_END = `(?=$ | [STOP comma dash close] | [COMMA] joiner | and? include [IDLE]* [WHO] | and? [with open]? ${CUE} | and for)`
 
 export const EXCLUSION_RULES: GrammarRule[] = [
   {

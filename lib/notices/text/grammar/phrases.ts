@@ -9,7 +9,7 @@ const NAME = '[ofThe chatter part]{0,2} (unknown ofThe?){1,4}'
 export const PHRASE_RULES: GrammarRule[] = [
   {
     name: 'a denied exclusion',
-    pattern: 'not [IDLE WHO takesPart]{0,6} [exclude except]',
+    pattern: 'not ([IDLE WHO takesPart]{0,6} | [IDLE]{0,3} comma [IDLE unknown]{1,6} comma) [exclude except]',
     read: as('include'),
     examples: {
       'nessun settore escluso': 'include',
@@ -85,6 +85,12 @@ export const PHRASE_RULES: GrammarRule[] = [
       '(joins [IDLE unknown include]*)? union (mode? [IDLE unknown COMMA]{0,4} union)* mode? ([neutral unknown]* joins)? unknown* | joins ([IDLE include]* unknown+)?',
     read: as('joiner'),
     examples: { 'aderisce il sindacato Esempio': 'joiner', 'adesione della Cub Trasporti': 'joiner' },
+  },
+  {
+    name: 'someone else strikes too',
+    pattern: 'takesPart include unknown+ | include unknown+ [IDLE]{0,3} [takesPart remark]',
+    read: as('joiner'),
+    examples: { '24 ore; sciopera anche Esempio': 'joiner' },
   },
   {
     name: 'a unit with its name',
