@@ -1,18 +1,30 @@
-import { useLocalSearchParams } from 'expo-router'
+import { Stack, router, useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { TripForm } from '@/components/trips/TripForm'
 import { TripScreen } from '@/components/trips/TripScreen'
 import { blankDraft } from '@/lib/answers/tripDraft'
 import { useToday } from '@/lib/hooks/useLive'
+import { useWording } from '@/lib/hooks/useWording'
 import { newTripId } from '@/lib/storage/trips'
 import { parseDay } from '@/lib/time/days'
 
 export default function CheckTripScreen() {
-  const { date = '' } = useLocalSearchParams<{ date?: string }>()
+  const { t } = useWording()
+  // Once saved, the address holds the trip, so that a reload shows it again.
+  const { date = '', saved } = useLocalSearchParams<{ date?: string; saved?: string }>()
   const today = useToday()
-  const [id] = useState(newTripId)
+  const [id] = useState(() => saved ?? newTripId())
   const day = parseDay(date)
+  const form = (
+    <TripForm
+      initial={blankDraft(id, Number.isNaN(day) ? today : day)}
+      onSaved={() => router.setParams({ saved: id })}
+    />
+  )
   return (
-    <TripScreen id={id} unsaved={<TripForm initial={blankDraft(id, Number.isNaN(day) ? today : day)} />} />
+    <>
+      {saved && <Stack.Screen options={{ title: t('trip.title') }} />}
+      <TripScreen id={id} unsaved={form} />
+    </>
   )
 }
