@@ -584,6 +584,15 @@ export const LOCAL_OPERATORS: Operator[] = [
     ],
   },
   {
+    id: 'fal',
+    name: 'Ferrovie Appulo Lucane',
+    modes: ['train', 'bus'],
+    regionCodes: ['16', '17'],
+    provinceCodes: ['072', '076', '077'],
+    matchNames: ['FERROVIE APPULO LUCANE', 'FAL'],
+    usualWindows: [],
+  },
+  {
     id: 'atb-bergamo',
     name: 'ATB Bergamo',
     modes: ['bus', 'tram'],

@@ -4,6 +4,7 @@ import { lanesExtent, lanesOn, nextDayOf } from '@/lib/strikes/laneDays'
 import type { Strike } from '@/lib/strikes/model'
 import { parseMinutes, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant, romeMinutes } from '@/lib/time/rome'
+import type { Concern } from '@/lib/travel/concern'
 import { followInterest, statusOf, stoppagesReaching, type Follow, type Status } from '@/lib/travel/follows'
 import { exceptionsOf } from '@/lib/travel/impact'
 import { tripInterest, type Interest } from '@/lib/travel/interests'
@@ -83,13 +84,14 @@ export function comingStrikes(
       const day = nextDayOf(lanes, today)
       if (day === Infinity) return []
       const miss = impacts.some(({ effect }) => effect === 'stops') ? null : 'limited'
-      const concern = {
+      const concern: Concern = {
         stoppage,
         miss,
         lanes: inLeadOrder(lanesOn(lanes, day), travel),
+        aside: [],
         exceptions: exceptionsOf(impacts),
         isFollowed: true,
-      } as const
+      }
       return { card: cardOf(concern, day, now), lastDay: romeDay(lanesExtent(lanes).end - 1) }
     })
     .sort((a, b) => a.card.day - b.card.day)

@@ -1,4 +1,5 @@
 // Today's state for each transport type that the user has ticked.
+import type { Lane } from '@/lib/strikes/lanes'
 import { occurrences } from '@/lib/strikes/spans'
 import { LOCAL_MODES, MODES, type Mode } from '@/lib/strikes/model'
 import type { Instant } from '@/lib/time/days'
@@ -26,13 +27,21 @@ export function tilesOf(concerns: Concern[], travel: Travel, unsure: readonly Mo
     travel.regionCodes.length === 0 && [...LOCAL_MODES, 'taxi'].includes(mode)
 
   const tileOf = (mode: Mode): Tile[] => {
-    const struck = concerns.flatMap(({ miss, lanes }): Tile[] => {
-      const state = miss ? STATE_BY_MISS[miss] : 'strike'
-      const own = lanes.filter(({ covers }) => covers.modes.includes(mode))
+    const tileFor = (lanes: Lane[], state: Tile['state'] | undefined): Tile[] => {
+      // A metro line that is a railway is still the metro to those who ride it.
+      const own = lanes.filter(
+        ({ covers }) =>
+          covers.modes.includes(mode) ||
+          (mode === 'metro' && covers.lineIds.length > 0 && covers.modes[0] === 'train'),
+      )
       if (!state || own.length === 0) return []
       const goesOn = own.some(({ service }) => occurrences(service.spans, restOfDay).length > 0)
       return [{ mode, state: goesOn ? state : 'ended', noticeId: own[0]!.strike.id }]
-    })
+    }
+    const struck = concerns.flatMap(({ miss, lanes, aside }) => [
+      ...tileFor(lanes, miss ? STATE_BY_MISS[miss] : 'strike'),
+      ...(existsFor(mode, travel) ? tileFor(aside, 'nearby') : []),
+    ])
     if (struck.length > 0)
       return struck.sort((a, b) => STATES.indexOf(a.state) - STATES.indexOf(b.state)).slice(0, 1)
     if (!existsFor(mode, travel)) return []

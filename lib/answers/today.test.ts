@@ -167,6 +167,36 @@ describe('hours are joined by service', () => {
     }
   })
 
+  test('on the first evening of an overnight strike, the morning’s window is not called its end', () => {
+    const overnight = { ...RAIL, last: FRIDAY + 1, text: 'dalle 21 alle 21' }
+    expect(textOf([overnight], {}, '23:00').sentence).toMatch(
+      /at risk until Sat 13 Mar, 06:00, then usually runs until Sat 13 Mar, 09:00\.$/,
+    )
+    expect(chips([overnight], {}, '23:00')[2]).toBe('Usually guaranteed: Sat 06:00–09:00')
+    expect(cardHours(wording, answer([overnight], {}, '10:00', FRIDAY + 1).cards[0]).hours).toBe(
+      'until 21:00',
+    )
+  })
+
+  test('an operator’s service that is stopped leads, by name, while its others run', () => {
+    const venice = { regionCodes: ['05'], towns: [TOWNS.venice], followedOperatorIds: ['actv'] }
+    expect(textOf([GENERAL], venice, '07:30').sentence).toBe('ACTV (Ferries) is at risk until 24:00.')
+  })
+
+  test('one notice to the end of service and one for all day make one bar', () => {
+    const amts = { company: 'AMTS', area: 'CATANIA' }
+    const [card] = answer([{ ...amts, text: 'dalle 10.30 a fine servizio' }, amts], {
+      regionCodes: ['19'],
+    }).cards
+    expect(card.services).toHaveLength(1)
+  })
+
+  test('Como leads with its funicular, and has no metro or trams', () => {
+    const como = { towns: [{ name: 'Como', provinceCode: '013' }], sectors: ['metro', 'bus', 'tram'] }
+    expect(textOf([THREE_CITIES], como, '16:00').sentence).toMatch(/Funicular.* is at risk until 16:30/)
+    expect(tiles([THREE_CITIES], como, '16:00')).toEqual(['bus strike'])
+  })
+
   test('the chips reach back and ahead across midnight', () => {
     const overnight = { ...RAIL, first: FRIDAY - 1, last: FRIDAY, text: 'dalle 21 alle 21' }
     expect(chips([overnight], {}).slice(0, 2)).toEqual(['Since: Thu 21:00', 'Until: 21:00'])
@@ -291,6 +321,13 @@ test('each type has its own tile, and local ones are not known without a region'
     'train ended',
     'bus unsure',
     'ferry clear',
+  ])
+})
+
+test('a type that is only for trips is not called clear in the user’s own general strike', () => {
+  expect(tiles([GENERAL], { sectors: ['bus', 'flight'], occasionalSectors: ['flight'] })).toEqual([
+    'bus strike',
+    'flight nearby',
   ])
 })
 

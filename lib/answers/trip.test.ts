@@ -208,3 +208,12 @@ describe('the form', () => {
     expect(JSON.stringify(tripOf(draftOf(trip, FRIDAY)))).toBe(JSON.stringify(trip))
   })
 })
+
+test('a train that leaves before a strike is warned that it may run into it', () => {
+  const remarks = (time, places) =>
+    said([{ ...RAIL, text: 'dalle 21 alle 24' }], { mode: 'train', time, places }).remarks
+  expect(remarks('15:00', [milan, rome])).toEqual([
+    'Trains are at risk from 21:00: one still under way then may stop short.',
+  ])
+  expect(remarks('15:00', [milan, monza])).toEqual([])
+})

@@ -1,8 +1,8 @@
 // What the app says about one trip: the rule's verdict, weighed against how far ahead the calendar is known.
 import type { Strike } from '@/lib/strikes/model'
 import { safeAround, type SafeEdge } from '@/lib/strikes/safeHours'
-import { segmentAt } from '@/lib/strikes/timeline'
-import { parseMinutes, type Day, type Instant } from '@/lib/time/days'
+import { isWindow, segmentAt } from '@/lib/strikes/timeline'
+import { HOUR, parseMinutes, type Day, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { isLongDistance } from '@/lib/travel/interests'
 import type { Travel, Trip } from '@/lib/travel/model'
@@ -26,6 +26,8 @@ export type TripAnswer = TripStatus & {
   safe: { before: SafeEdge | null; after: SafeEdge | null } | null
   /** Tomorrow's general strike may stop it, or stop it on its way. */
   trainsOnEve: boolean
+  /** When trains come to be at risk, if this one may still be under way by then. */
+  riskOnTheWay: Instant | null
   /** It is a long-distance train at risk, which may be on a list of guaranteed ones. */
   mayBeListed: boolean
 }
@@ -63,6 +65,15 @@ function safeHoursOf({ verdict, departure, segments, lastNight }: TripStatus, no
   return { before: before && before.at > now ? before : null, after }
 }
 
+const LONGEST_RUN = { regional: 3 * HOUR, longDistance: 12 * HOUR }
+
+function riskOnTheWay(trip: Trip, { verdict, departure, segments }: TripStatus): Instant | null {
+  if (trip.mode !== 'train' || verdict !== 'clear' || departure === null) return null
+  const risk = segments.find((segment) => segment.start > departure && !isWindow(segment))
+  const reach = departure + LONGEST_RUN[isLongDistance(trip) ? 'longDistance' : 'regional']
+  return risk && risk.start < reach ? risk.start : null
+}
+
 /** A repeating trip is answered for its next day. */
 export function answerTrip(
   trip: Trip,
@@ -87,6 +98,7 @@ export function answerTrip(
     notices: [...own, ...general.filter((notice) => !own.includes(notice))],
     safe: day < today ? null : safeHoursOf(status, now),
     trainsOnEve,
+    riskOnTheWay: riskOnTheWay(trip, status),
     mayBeListed: status.verdict === 'atRisk' && isLongDistance(trip),
   }
 }

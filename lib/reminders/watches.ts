@@ -40,7 +40,7 @@ export function partIn(stoppage: Stoppage, travel: Travel, day: Day | null = nul
   const whole = concernOf(stoppage, travel)
   if (!whole) {
     const lanes = stoppage.notices.flatMap(lanesOf)
-    return { stoppage, miss: 'elsewhere', lanes, exceptions: [], isFollowed: false }
+    return { stoppage, miss: 'elsewhere', lanes, aside: [], exceptions: [], isFollowed: false }
   }
   const part = concernOf(stoppage, travel, day)
   return isYours(whole) && !isYours(part) ? null : part

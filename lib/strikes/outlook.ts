@@ -19,7 +19,7 @@ export type Outlook = {
   /** The current or next unbroken stretch of strike. An edge that nobody published is null. */
   start: Edge | null
   end: Edge | null
-  /** Today's current or next window. */
+  /** The current or next window, today or later in the same stretch. */
   window: Segment | null
 }
 
@@ -86,7 +86,7 @@ export function outlookOf(service: ServiceDay, now: Instant): Outlook {
       ? { at: startAt, inWords: first.fromServiceStart && first.kind !== 'usual' }
       : null,
     end: isPublished(lanes, last) ? endEdge(last) : null,
-    window: segments.find((segment) => isWindow(segment) && segment.end > now) ?? null,
+    window: all.slice(index, Math.max(shown, lastJoined(all, index)) + 1).find(isWindow) ?? null,
   }
 }
 

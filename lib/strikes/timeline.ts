@@ -17,6 +17,8 @@ export type Segment = Interval & {
   toServiceEnd: boolean
   /** It is cut off here only because the day ends. */
   runsOn: boolean
+  /** It starts here only because the day does. */
+  ranIn: boolean
 }
 
 export const isWindow = ({ kind }: Pick<Segment, 'kind'>): boolean =>
@@ -37,6 +39,7 @@ function laneSegments(lane: Lane, within: Interval, segments: Segment[]): void {
         fromServiceStart:
           (span.fromServiceStart && cursor === span.start) || (kind === 'usual' && romeMinutes(cursor) === 0),
         toServiceEnd: span.toServiceEnd && until === span.end,
+        ranIn: cursor === within.start && span.start < cursor,
         runsOn: until === within.end && span.end > until,
       })
       cursor = until
@@ -66,12 +69,21 @@ function union(segments: Segment[]): Segment[] {
     if (!worst) continue
     if (last?.end !== start || last.kind !== worst.kind) {
       const fromServiceStart = worst.fromServiceStart && worst.start === start
+      const ranIn = segments.some((segment) => segment.ranIn && segment.start === start)
       result.push(
-        (last = { start, end, kind: worst.kind, fromServiceStart, toServiceEnd: false, runsOn: false }),
+        (last = {
+          start,
+          end,
+          kind: worst.kind,
+          fromServiceStart,
+          toServiceEnd: false,
+          runsOn: false,
+          ranIn,
+        }),
       )
     }
     last.end = end
-    last.toServiceEnd = worst.toServiceEnd && worst.end === end
+    last.toServiceEnd = segments.some((segment) => segment.toServiceEnd && segment.end === end)
   }
   if (last && segments.some((segment) => segment.runsOn))
     Object.assign(last, { runsOn: true, toServiceEnd: false })

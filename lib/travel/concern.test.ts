@@ -22,6 +22,8 @@ const LATINA = { company: 'AUTOLINEE ESEMPIO', area: 'LATINA' }
 const FERRY = { sector: 'Trasporto marittimo', company: 'MOBY', area: 'LIVORNO' }
 const NO_PALERMO = { ...AIR, text: '24 ore, esclusi i voli da e per Palermo' }
 const NO_LINATE = { ...AIR, company: 'ENAV', text: '24 ore, esclusi i voli da e per Linate' }
+const FAL = { company: 'FERROVIE APPULO LUCANE', area: 'BARI' }
+const NO_AMT = { ...ALL_LOCAL, text: '24 ore, esclusa AMT Genova' }
 const NO_TRENORD = { ...RAIL, company: 'GRUPPO FSI, RFI', text: 'dalle 9 alle 13, esclusa Trenord' }
 const flight = (date) => ({ id: 't', mode: 'flight', date, places: [{ ...rome, airportCode: 'FCO' }] })
 
@@ -76,6 +78,31 @@ test.each([
     'vaporetti in a strike of local transport',
     ALL_LOCAL,
     { regionCodes: ['05'], towns: [venice], sectors: ['ferry'] },
+    'yours',
+  ],
+
+  [
+    'a local railway’s notice, across a region’s border',
+    FAL,
+    { regionCodes: ['17'], towns: [{ name: 'Matera', provinceCode: '077' }] },
+    'yours',
+  ],
+  [
+    'the same where it does not run',
+    FAL,
+    { regionCodes: ['16'], towns: [{ name: 'Lecce', provinceCode: '075' }] },
+    'otherTown',
+  ],
+  [
+    'a city’s one operator excluded',
+    NO_AMT,
+    { regionCodes: ['07'], towns: [{ name: 'Genova', provinceCode: '010' }] },
+    'excluded',
+  ],
+  [
+    'the same in a small town, which may have others',
+    NO_AMT,
+    { regionCodes: ['07'], towns: [{ name: 'Rapallo', provinceCode: '010' }] },
     'yours',
   ],
 

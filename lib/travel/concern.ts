@@ -11,7 +11,7 @@ import { exceptionsOf, impactOn, type Impact } from './impact'
 import { interestsOf, tripInterest, type Interest } from './interests'
 import type { Travel } from './model'
 import { isAtPortOf } from './reach'
-import { inLeadOrder } from './serviceOrder'
+import { inLeadOrder, withRealModes } from './serviceOrder'
 import { isScheduled, stoppagesBetween, type Stoppage } from './stoppages'
 import { tripsBetween } from './tripDays'
 
@@ -36,6 +36,8 @@ export type Concern = {
   miss: Miss | null
   /** The user's own services in it, the one that matters most first. Where it has none of theirs, all of its own. */
   lanes: Lane[]
+  /** What else it stops: types that are only for trips, and other parts of a followed line's company. */
+  aside: Lane[]
   exceptions: Target[]
   /** It stops a trip or something followed. */
   isFollowed: boolean
@@ -86,16 +88,21 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Conce
   )
   const own = [...chosen, ...byType]
   const exceptions = exceptionsOf(own)
-  const chosenLanes = lanesWith('stops', chosen)
+  const chosenLanes = chosen.flatMap((impact) => inLeadOrder(lanesWith('stops', [impact]), travel))
+  const ofTypes = (lanes: Lane[]) => withRealModes(lanes, travel)
   const concern = (miss: Miss | null, lanes: Lane[], first: Lane[] = []): Concern => ({
     stoppage,
     miss,
     lanes: inLeadOrder(lanes, travel, first),
+    aside: [
+      ...impactsOf(occasional).flatMap((impact) => onDay(impact.lanes)),
+      ...lanesWith('companyOnly', chosen),
+    ],
     exceptions,
     isFollowed: chosenLanes.length > 0,
   })
   const typeLanes = lanesWith('stops', byType)
-  if (chosenLanes.length + typeLanes.length > 0) return concern(null, typeLanes, chosenLanes)
+  if (chosenLanes.length + typeLanes.length > 0) return concern(null, ofTypes(typeLanes), chosenLanes)
 
   const reasons: [Miss, () => Lane[]][] = [
     ['delays', () => lanesWith('delays', own)],
@@ -105,7 +112,7 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Conce
   ]
   for (const [miss, lanesFor] of reasons) {
     const lanes = lanesFor()
-    if (lanes.length > 0) return concern(miss, lanes)
+    if (lanes.length > 0) return concern(miss, ofTypes(lanes))
   }
 
   const all = onDay(notices.flatMap(lanesOf))

@@ -63,7 +63,7 @@ test.each([
   [
     'overnight',
     [{ last: FRIDAY + 1, text: 'dalle 15 alle 2' }],
-    'strike | Service at risk until Sat 13 Mar, 02:00 | Strike tomorrow: 00:00–02:00.',
+    'strike | Service at risk until Sat 13 Mar, 02:00 | Strike tomorrow: until 02:00.',
   ],
   [
     'general',

@@ -122,7 +122,9 @@ export function statusOf(
     limits: limits.every(Boolean) ? unique(limits as string[]) : [],
     exceptions: exceptionsOf(today),
     undrawn: unique(
-      todayLanes.flatMap(({ usual }) => (usual && (usual.weak || usual.hours.length === 0) ? usual : [])),
+      (lead?.service.lanes ?? []).flatMap(({ usual }) =>
+        usual && (usual.weak || usual.hours.length === 0) ? usual : [],
+      ),
     ),
     lastNight,
     next:

@@ -35,6 +35,7 @@ function hitsOn(strike: Strike, interest: Interest, reaches: typeof reachesSpot)
     const isUnplaced =
       hits.length === 0 &&
       !interest.line &&
+      !strike.sectorWide &&
       !strike.services.some(({ regionCodes }) => regionCodes.length > 0)
     const isCalledHere = (spot: Spot | null) =>
       !spot || (!interest.operator && holdsProvince(strike, spot.provinceCode))

@@ -1,5 +1,6 @@
 // Which of a notice's hours are those of an interest.
 import { operatorsWithIds, type Operator } from '@/constants/operators'
+import { mainCityOf } from '@/constants/towns'
 import { common, intersects, unique } from '@/lib/lists'
 import { holdsProvince } from '@/lib/strikes/area'
 import { lanesOf, narrowed, operatorLanes, type Lane } from '@/lib/strikes/lanes'
@@ -7,6 +8,7 @@ import { LOCAL_MODES, type Mode, type Service, type Strike } from '@/lib/strikes
 import { holdsServices, narrowness } from '@/lib/strikes/services'
 import { holdsSpot, localOperatorsIn } from './exclusions'
 import { servedProvinces, type Interest, type Spot } from './interests'
+import { PROVINCES_WITH } from './networks'
 import { namesCompany } from './reach'
 
 /** A local operator's railway or boats belong to local transport, and so strike with the buses. */
@@ -91,16 +93,25 @@ function overrules(lane: Lane, wider: Lane, mode: Mode, spot: Spot | null): bool
     (wider.service.regionCodes.length > 0 && lane.service.regionCodes.length === 0) ||
     (wider.service.network && !lane.service.network)
   if (isWider || narrowness(lane) <= narrowness(wider) || !holdsSpot(lane.covers, spot)) return false
-  // A town's own operators stand for its buses, trams and metro.
+  // The table's operators stand for a main city's buses, trams and metro. A smaller town may have others.
+  const isMainCity = spot !== null && spot.name === mainCityOf(spot.provinceCode)?.it
   const standsForTown =
-    lane.service === wider.service && wider.covers.companies.length === 0 && LOCAL_MODES.includes(mode)
+    isMainCity &&
+    lane.service === wider.service &&
+    wider.covers.companies.length === 0 &&
+    LOCAL_MODES.includes(mode)
   return standsForTown || holdsServices(lane.covers, wider.covers, mode)
 }
 
 /** The lanes that give the hours of one mode at one spot. */
 export function lanesAt(lanes: Lane[], interest: Interest, mode: Mode, spot: Spot | null): Lane[] {
   const ofMode = lanes.filter(({ covers }) => covers.modes.includes(mode))
-  const here = ofMode.filter((lane) => runsAt(lane, interest, spot))
+  // A sector's strike stops no trams or metro in a town that has none.
+  const lacksMode =
+    interest.kind === 'type' && spot?.name && PROVINCES_WITH[mode]?.includes(spot.provinceCode) === false
+  const here = ofMode.filter(
+    (lane) => runsAt(lane, interest, spot) && !(lacksMode && lane.covers.companies.length === 0),
+  )
   if (interest.line) return here.sort((a, b) => closenessToLine(b) - closenessToLine(a)).slice(0, 1)
   return here.filter((lane) => !here.some((other) => overrules(other, lane, mode, spot)))
 }

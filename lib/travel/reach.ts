@@ -117,7 +117,8 @@ export function reachesSpot(strike: Strike, interest: Interest, mode: Mode, spot
   if (interest.kind === 'type') {
     // Only local transport is limited to the user's towns, and only once they have said which these are.
     const goesByRegion = interest.homes.length === 0 || mode === 'flight' || mode === 'ferry'
-    if (!namesRegion(strike, regionOf(provinceCode))) return false
+    if (!namesRegion(strike, regionOf(provinceCode)))
+      return !goesByRegion && !strike.mainline && reachesFromHeadOffice(strike, provinceCode)
     return goesByRegion || reachesProvince(strike, mode, provinceCode)
   }
   if (interest.line && strike.sectorWide) return strike.unplaced || holdsProvince(strike, provinceCode)

@@ -1,6 +1,4 @@
 // Which of a strike's services speaks for it.
-import { CITIES } from '@/constants/metroLines'
-import { TRAM_PROVINCES } from '@/constants/regions'
 import { intersects, without } from '@/lib/lists'
 import { holdsProvince, regionOf } from '@/lib/strikes/area'
 import { isAmong } from '@/lib/strikes/companies'
@@ -10,12 +8,8 @@ import { outlookOf, type Outlook } from '@/lib/strikes/outlook'
 import type { ServiceDay } from '@/lib/strikes/services'
 import type { Instant } from '@/lib/time/days'
 import type { Travel } from './model'
+import { PROVINCES_WITH } from './networks'
 import { townsIn } from './towns'
-
-const RUNS_IN: Partial<Record<Mode, readonly string[]>> = {
-  tram: TRAM_PROVINCES,
-  metro: Object.values(CITIES).map(({ provinceCode }) => provinceCode),
-}
 
 function isUsersProvince({ regionCodes, towns }: Travel, provinceCode: string): boolean {
   const own = townsIn(towns, regionOf(provinceCode))
@@ -25,18 +19,16 @@ function isUsersProvince({ regionCodes, towns }: Travel, provinceCode: string): 
 
 /** Whether the user's places have a type at all. Only some provinces have trams or a metro. */
 export const existsFor = (mode: Mode, travel: Travel): boolean =>
-  RUNS_IN[mode]?.some((code) => isUsersProvince(travel, code)) ?? true
+  PROVINCES_WITH[mode]?.some((code) => isUsersProvince(travel, code)) ?? true
 
-/** Lanes less the trams and metros that their places lack, unless that leaves nothing to say. */
-export function withRealModes(lanes: Lane[], travel: Travel): Lane[] {
+/** Lanes less the trams and metros that their places lack, unless that leaves nothing to say. With `travel`, only its places count. */
+export function withRealModes(lanes: Lane[], travel?: Travel): Lane[] {
   const real = lanes.flatMap((lane) => {
     const { covers, strike } = lane
     const isThere = (code: string) =>
-      holdsProvince(covers, code) &&
-      holdsProvince(strike, code) &&
-      (covers.companies.length > 0 || strike.scope !== 'national' || isUsersProvince(travel, code))
+      holdsProvince(covers, code) && holdsProvince(strike, code) && (!travel || isUsersProvince(travel, code))
     const modes = covers.modes.filter(
-      (mode) => covers.lineIds.length > 0 || (RUNS_IN[mode]?.some(isThere) ?? true),
+      (mode) => covers.lineIds.length > 0 || (PROVINCES_WITH[mode]?.some(isThere) ?? true),
     )
     if (modes.length === covers.modes.length) return [lane]
     return modes.length > 0 ? [narrowed(lane, { modes })] : []
@@ -48,8 +40,8 @@ const isSideService = ({ network, lineIds }: Coverage) =>
   network === 'funicular' ? 3 : network === 'interurban' ? 2 : lineIds.length > 0 ? 1 : 0
 
 /** Lower comes first: hours for the user's own town, a city's main network, its own operator, then by type. */
-function rank({ covers, service }: Lane, homes: string[]): number {
-  const isHome = covers.network !== 'funicular' && intersects(service.provinceCodes, homes)
+function rank({ covers, service, strike }: Lane, homes: string[]): number {
+  const isHome = strike.provinceCodes.length !== 1 && intersects(service.provinceCodes, homes)
   const isLocalOperator = covers.companies.length > 0 && intersects(covers.modes, LOCAL_MODES)
   const firstMode = MODES.findIndex(
     (mode) => covers.modes.includes(mode) && (mode !== 'train' || !isLocalOperator),
@@ -60,7 +52,7 @@ function rank({ covers, service }: Lane, homes: string[]): number {
 /** `first` keep their order, and lead: they are those of trips and of what the user follows. */
 export function inLeadOrder(lanes: Lane[], travel: Travel, first: Lane[] = []): Lane[] {
   const homes = travel.towns.map(({ provinceCode }) => provinceCode)
-  const real = withRealModes(without(lanes, first), travel)
+  const real = withRealModes(without(lanes, first))
   return [...first, ...real.sort((a, b) => rank(a, homes) - rank(b, homes))]
 }
 
@@ -72,10 +64,10 @@ export const byUrgency = (a: Pick<Standing, 'outlook'>, b: Pick<Standing, 'outlo
   URGENCY[a.outlook.phase] - URGENCY[b.outlook.phase] ||
   (a.outlook.phase === 'ended' ? b.outlook.until.at - a.outlook.until.at : 0)
 
-/** Two parts of one company's network, such as its buses in two towns, of which neither is the main one. */
+/** Two parts of one company's network, such as its buses in two towns or its boats, of which neither is the main one. */
 const arePeers = (a: Coverage, b: Coverage) =>
   isSideService(a) === isSideService(b) &&
-  a.modes[0] === b.modes[0] &&
+  (a.companies.length > 0 || a.modes[0] === b.modes[0]) &&
   a.companies.length === b.companies.length &&
   a.companies.every((company) => isAmong(company, b.companies))
 

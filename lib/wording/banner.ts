@@ -2,6 +2,7 @@
 import type { Lead } from '@/lib/answers/lead'
 import type { Statement, TodayAnswer } from '@/lib/answers/today'
 import type { Edge } from '@/lib/strikes/outlook'
+import type { Segment } from '@/lib/strikes/timeline'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeInstant, romeTime } from '@/lib/time/rome'
 import { missText } from './cards'
@@ -36,6 +37,14 @@ function factsOf(wording: Wording, { outlook, service }: Lead, today: Day): Fact
       ? time
       : `${dayText(wording, day, Math.abs(day - today) > 5 ? 'short' : 'weekday')} ${time}`
   }
+  const windowText = (next: Segment) => {
+    const hours = next.fromServiceStart
+      ? t('hours.until', { time: endTime(next.end) })
+      : rangeText(wording, next)
+    return romeDay(next.start) === today
+      ? hours
+      : `${dayText(wording, romeDay(next.start), 'weekday')} ${hours}`
+  }
   const hadWindow = service.segments.some(({ kind }) => kind === 'usual' || kind === 'guaranteed')
   const variesByOperator =
     service.covers[0].companies.length === 0 &&
@@ -62,11 +71,7 @@ function factsOf(wording: Wording, { outlook, service }: Lead, today: Day): Fact
     {
       icon: 'guaranteed',
       label: t(window?.kind === 'usual' ? 'banner.usual' : 'banner.guaranteed'),
-      value: !window
-        ? noWindow
-        : window.fromServiceStart
-          ? t('hours.until', { time: endTime(window.end) })
-          : rangeText(wording, window),
+      value: window ? windowText(window) : noWindow,
     },
   ]
   return facts.map((fact) => ({ ...fact, value: capitalised(fact.value) }))

@@ -1,7 +1,7 @@
 // "18:10 is at risk; service is guaranteed until 18:00."
 import { safeAround, type SafeEdge } from '@/lib/strikes/safeHours'
 import { segmentAt } from '@/lib/strikes/timeline'
-import type { Instant } from '@/lib/time/days'
+import { HOUR, type Instant } from '@/lib/time/days'
 import { romeTime } from '@/lib/time/rome'
 import type { TripStatus } from '@/lib/travel/trips'
 import type { Wording } from './wording'
@@ -10,7 +10,9 @@ import type { Wording } from './wording'
 export const safeEdgeText = ({ t }: Wording, { at, kind }: SafeEdge, side: 'before' | 'after'): string =>
   t(`${side}Risk.${kind}`, { time: romeTime(at) })
 
-/** The nearer way out of the risk, of those that have not passed. */
+const WORTH_WAITING = 4 * HOUR
+
+/** The nearer way out of the risk, of those that are close and have not passed. */
 function nearestSafe(
   wording: Wording,
   { segments }: TripStatus,
@@ -18,10 +20,11 @@ function nearestSafe(
   now: Instant,
 ): string | null {
   const { before, after } = safeAround(segments, departure)
-  const earlier = before && before.at > now ? before : null
-  if (earlier && (!after || departure - earlier.at <= after.at - departure))
+  const earlier = before && before.at > now && departure - before.at <= WORTH_WAITING ? before : null
+  const later = after && after.at - departure <= WORTH_WAITING ? after : null
+  if (earlier && (!later || departure - earlier.at <= later.at - departure))
     return safeEdgeText(wording, earlier, 'before')
-  return after && safeEdgeText(wording, after, 'after')
+  return later && safeEdgeText(wording, later, 'after')
 }
 
 export function departureText(

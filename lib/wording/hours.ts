@@ -44,7 +44,12 @@ function strikeRanges(segments: Segment[]): Segment[] {
     if (segment.kind !== 'risk' && (segment.kind !== 'usual' || isBesideUnknown)) return
     const last = ranges.at(-1)
     if (last?.end === segment.start)
-      ranges[ranges.length - 1] = { ...segment, start: last.start, fromServiceStart: last.fromServiceStart }
+      ranges[ranges.length - 1] = {
+        ...segment,
+        start: last.start,
+        fromServiceStart: last.fromServiceStart,
+        ranIn: last.ranIn,
+      }
     else ranges.push(segment)
   })
   return ranges
@@ -58,6 +63,7 @@ export function hoursText(wording: Wording, segments: Segment[], runsOnUntil: Ed
   if (hasUnknown && ranges.length === 0) return t('hours.unknown')
   const hours = (ranges.length > 0 ? ranges : segments)
     .map((range) => {
+      if (range.ranIn && !isWholeDays(range)) return t('hours.until', { time: endTime(range.end) })
       if (!range.runsOn || isWholeDays(range)) return rangeText(wording, range)
       const from = t('hours.from', { time: romeTime(range.start) })
       return runsOnUntil ? `${from} ${untilText(wording, runsOnUntil, romeDay(range.start))}` : from

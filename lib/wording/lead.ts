@@ -51,14 +51,17 @@ export function leadSubject(wording: Wording, lead: Lead): { text: string; isNam
   const isPart = without(
     carrier.modes,
     covers.flatMap(({ modes }) => modes),
-  ).some((mode) => !notice.modes.includes(mode) || (notice.services.length > 1 && !notice.sectorWide))
+  ).some(
+    (mode) =>
+      lead.hoursDiffer || !notice.modes.includes(mode) || (notice.services.length > 1 && !notice.sectorWide),
+  )
   const needsType = isPart || (isRegional && carrier.regionCodes.length === 0)
   const names = carriers.map(({ name }) => name).join(', ')
   return { text: withMarks(names, [...(needsType ? [type] : []), ...marks]), isName: carriers.length === 1 }
 }
 
 /** A window after which the strike is over, and service simply goes on. */
-const endsStrike = (window: Segment, ahead: Segment[]) => window === ahead.at(-1) && !closesDay(window)
+const endsStrike = (window: Segment, { end }: Outlook) => window.end === end?.at && !closesDay(window)
 
 const throughText = ({ t }: Wording, isUsual: boolean) =>
   t(isUsual ? 'lead.usuallyRunsThrough' : 'lead.runsThrough')
@@ -76,8 +79,9 @@ function leading(segments: Segment[]): Segment[] {
 }
 
 /** A service that runs now: until when, and when it next does. */
-function runningState(wording: Wording, { phase, until, ahead, end }: Outlook, day: Day): string[] {
+function runningState(wording: Wording, outlook: Outlook, day: Day): string[] {
   const { t } = wording
+  const { phase, until, ahead, end } = outlook
   const riskAt = ahead.findIndex((segment) => !isWindow(segment))
   const isUsual =
     phase === 'usual' || ahead.slice(0, riskAt < 0 ? undefined : riskAt).some(({ kind }) => kind === 'usual')
@@ -93,7 +97,7 @@ function runningState(wording: Wording, { phase, until, ahead, end }: Outlook, d
     ),
   })
   if (next?.start === last.end && isWindow(next) && romeDay(next.start) === day) {
-    const hours = endsStrike(next, ahead)
+    const hours = endsStrike(next, outlook)
       ? t('hours.from', { time: romeTime(next.start) })
       : rangeText(wording, next)
     return [runs, t(next.kind === 'usual' && !isUsual ? 'lead.thenUsually' : 'lead.then', { hours })]
@@ -107,10 +111,11 @@ function runningState(wording: Wording, { phase, until, ahead, end }: Outlook, d
   ]
 }
 
-function stoppedState(wording: Wording, { phase, until, ahead, window }: Outlook, day: Day): string[] {
+function stoppedState(wording: Wording, outlook: Outlook, day: Day): string[] {
   const { t } = wording
+  const { phase, until, ahead, window } = outlook
   if (phase === 'hoursUnknown') {
-    const hours = window && rangeText(wording, window)
+    const hours = window && romeDay(window.start) === day && rangeText(wording, window)
     return [
       t('lead.unknown'),
       ...(hours ? [t(window.kind === 'usual' ? 'lead.butUsually' : 'lead.but', { hours })] : []),
@@ -120,7 +125,7 @@ function stoppedState(wording: Wording, { phase, until, ahead, window }: Outlook
   const [next] = ahead
   if (next?.start !== until.at) return [atRisk]
   if (!isWindow(next)) return [atRisk, t('lead.thenUnknown')]
-  if (endsStrike(next, ahead))
+  if (endsStrike(next, outlook))
     return [atRisk, t('lead.then', { hours: throughText(wording, next.kind === 'usual') })]
   return [
     atRisk,

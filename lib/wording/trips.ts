@@ -5,7 +5,7 @@ import type { TripAnswer, TripState } from '@/lib/answers/trip'
 import type { Commute } from '@/lib/answers/tripList'
 import { unique } from '@/lib/lists'
 import { dayFrom, formatMinutes, partsOf, type Day, type Instant } from '@/lib/time/days'
-import { romeDay } from '@/lib/time/rome'
+import { romeDay, romeTime } from '@/lib/time/rome'
 import { isLongDistance } from '@/lib/travel/interests'
 import type { Trip } from '@/lib/travel/model'
 import { dayName, dayText } from './dates'
@@ -63,13 +63,14 @@ export function tripReason(wording: Wording, answer: TripAnswer, now: Instant): 
 /** What qualifies the reason. */
 export function tripRemarks(wording: Wording, answer: TripAnswer, now: Instant): string[] {
   const { t } = wording
-  const { state, quiet, exceptions, trainsOnEve, mayBeListed } = answer
+  const { state, quiet, exceptions, trainsOnEve, riskOnTheWay, mayBeListed } = answer
   if (state === 'past') return []
   const mayWorsen = state !== 'atRisk' && (quiet === 'clearSoFar' || quiet === 'unpublished')
   const remarks = [
     exceptText(wording, exceptions),
     mayBeListed && t('tripReason.lists'),
     trainsOnEve && t('caution.trainsOnEve'),
+    riskOnTheWay !== null && t('caution.underWay', { time: romeTime(riskOnTheWay) }),
     mayWorsen && t(`tripReason.${quiet}`),
   ]
   const reason = tripReason(wording, answer, now)

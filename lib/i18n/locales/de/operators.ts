@@ -39,6 +39,7 @@ export const operators = {
     autoguidovie: 'Busse um Mailand, Monza, Pavia, Cremona und Bologna',
     net: 'Busse in Monza und nordöstlich von Mailand',
     'atm-messina': 'Busse und Tram in Messina',
+    fal: 'Lokalbahnen und Busse zwischen Bari, Matera und Potenza',
     fse: 'Lokalbahnen und Busse zwischen Bari und dem Salento',
     'atb-bergamo': 'Busse und Tram in Bergamo',
     kyma: 'Busse in Tarent',

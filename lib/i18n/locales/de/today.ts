@@ -32,7 +32,7 @@ export const today = {
     onlyForTrips: '{{modes}}: nur für Reisen.',
     excluded: 'Ihre Wege sind ausgenommen.',
     otherTown: 'Nicht in Ihren Orten.',
-    port: 'In einem Hafen, der Ihre Inseln bedient.',
+    port: 'Nicht in Ihren Regionen, aber in einem Hafen, der Ihre Inseln bedient.',
     otherType: 'Keines Ihrer Verkehrsmittel.',
   },
   modeState: {
@@ -141,6 +141,7 @@ export const today = {
     noType: 'Kein Verkehrsmittel gewählt: Die meisten Streiks werden nicht beobachtet.',
     lastNight: 'Der Streik von gestern Abend kann noch nachwirken.',
     trainsOnEve: 'Vor einem Generalstreik fallen Züge oft schon ab 21:00 am Vorabend aus.',
+    underWay: 'Ab {{time}} drohen Zugausfälle: Ein Zug, der dann noch unterwegs ist, kann vorzeitig enden.',
   },
   dayState: {
     yours: 'Streik auf Ihren Wegen',

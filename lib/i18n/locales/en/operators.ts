@@ -39,6 +39,7 @@ export const operators = {
     autoguidovie: 'buses around Milan, Monza, Pavia, Cremona and Bologna',
     net: 'buses in Monza and north-east of Milan',
     'atm-messina': 'Messina’s buses and tram',
+    fal: 'local trains and buses between Bari, Matera and Potenza',
     fse: 'local trains and buses between Bari and Salento',
     'atb-bergamo': 'Bergamo’s buses and tram',
     kyma: 'Taranto’s buses',

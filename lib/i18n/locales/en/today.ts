@@ -32,7 +32,7 @@ export const today = {
     onlyForTrips: '{{modes}}: only for trips.',
     excluded: 'Your travel is excluded.',
     otherTown: 'Not in your towns.',
-    port: 'At a port that serves your islands.',
+    port: 'Not in your regions, but at a port that serves your islands.',
     otherType: 'Not one of your transport types.',
   },
   modeState: {
@@ -141,6 +141,7 @@ export const today = {
     noType: 'No transport type is ticked, so most strikes are not watched.',
     lastNight: 'Last night’s strike may still affect service.',
     trainsOnEve: 'Before a general strike, trains often stop from 21:00 the evening before.',
+    underWay: 'Trains are at risk from {{time}}: one still under way then may stop short.',
   },
   dayState: {
     yours: 'Your strike',

@@ -39,6 +39,7 @@ export const operators = {
     autoguidovie: 'bus autour de Milan, Monza, Pavie, Crémone et Bologne',
     net: 'bus de Monza et du nord-est de Milan',
     'atm-messina': 'bus et tram de Messine',
+    fal: 'trains locaux et bus entre Bari, Matera et Potenza',
     fse: 'trains locaux et bus entre Bari et le Salento',
     'atb-bergamo': 'bus et tram de Bergame',
     kyma: 'bus de Tarente',

@@ -32,7 +32,7 @@ export const today = {
     onlyForTrips: '{{modes}} : seulement pour les voyages.',
     excluded: 'Vos trajets sont exclus.',
     otherTown: 'Hors de vos villes.',
-    port: 'Dans un port qui dessert vos îles.',
+    port: 'Hors de vos régions, mais dans un port qui dessert vos îles.',
     otherType: 'Ce n’est pas un de vos modes de transport.',
   },
   modeState: {
@@ -141,6 +141,8 @@ export const today = {
     noType: 'Aucun transport coché : la plupart des grèves ne sont pas suivies.',
     lastNight: 'La grève d’hier soir peut encore perturber le service.',
     trainsOnEve: 'Avant une grève générale, les trains s’arrêtent souvent dès 21:00 la veille.',
+    underWay:
+      'Les trains sont menacés dès {{time}} : un train encore en route peut s’arrêter avant son terminus.',
   },
   dayState: {
     yours: 'Grève sur vos trajets',

@@ -39,6 +39,7 @@ export const operators = {
     autoguidovie: 'bus intorno a Milano, Monza, Pavia, Cremona e Bologna',
     net: 'bus di Monza e a nord-est di Milano',
     'atm-messina': 'bus e tram di Messina',
+    fal: 'treni locali e bus tra Bari, Matera e Potenza',
     fse: 'treni locali e bus tra Bari e il Salento',
     'atb-bergamo': 'bus e tram di Bergamo',
     kyma: 'bus di Taranto',

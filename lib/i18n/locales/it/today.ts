@@ -32,7 +32,7 @@ export const today = {
     onlyForTrips: '{{modes}}: solo per i viaggi.',
     excluded: 'I tuoi mezzi sono esclusi.',
     otherTown: 'Non riguarda i tuoi comuni.',
-    port: 'In un porto che collega le tue isole.',
+    port: 'Fuori dalle tue regioni, ma in un porto che collega le tue isole.',
     otherType: 'Non è tra i tuoi tipi di trasporto.',
   },
   modeState: {
@@ -141,6 +141,7 @@ export const today = {
     noType: 'Nessun mezzo scelto: quasi tutti gli scioperi non sono controllati.',
     lastNight: 'Lo sciopero di ieri sera può avere ancora effetti.',
     trainsOnEve: 'Prima di uno sciopero generale i treni si fermano spesso dalle 21:00 della vigilia.',
+    underWay: 'I treni sono a rischio dalle {{time}}: uno ancora in viaggio può fermarsi prima.',
   },
   dayState: {
     yours: 'Sciopero sui tuoi mezzi',

@@ -45,7 +45,7 @@ export const common = {
     long: 'EEEE, d MMMM',
     full: 'd MMMM yyyy',
     italianTime: 'Години страйків подано за італійським часом.',
-    weekday: 'EEE',
+    weekday: 'EEEEEE',
   },
   hours: {
     allDay: 'увесь день',
