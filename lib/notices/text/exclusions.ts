@@ -1,5 +1,6 @@
 // What a notice's exclusions free, each within the clause that it stands in.
 import { MODES, type Mode } from '@/constants/modes'
+import { operatorsWithIds } from '@/constants/operators'
 import { common, intersects, without } from '@/lib/lists'
 import type { Target } from '@/lib/strikes/model'
 import type { ExclusionClause } from './clauses'
@@ -46,22 +47,19 @@ function takenBack(items: Item[], others: Item[], clause: Token): Item[] {
 export type Placed = ExclusionClause & { scope: Subject; isJoiners: boolean }
 
 function itemsOf({ token, before, scope, isJoiners }: Placed, notice: Notice): Item[] {
-  const [{ list } = { list: [] }] = meaningsOf([token], 'exclusion')
-  const lead = withNames(before, notice)
   if (isJoiners) return []
+  const lead = withNames(before, notice)
   if (lead.some(isUnreadWord)) {
     notice.unread.push([...lead, token])
     return []
   }
-  const own = readSubject(lead, notice)
+  // An aside on who is included does not say whom the exclusion is about.
+  const own = has(lead, 'include') ? EVERYONE : readSubject(lead, notice)
+  const { list } = meaningsOf([token], 'exclusion')[0]!
   const items = readItems(list, notice).map((item) => within(own === EVERYONE ? scope : own, item))
+  // "Per la sanità è escluso il trasporto aereo" frees no whole mode.
   const isConfined = own.aside !== null || !own.isExact
-  return isConfined && !namesPlace(items[0] ?? EVERYONE)
-    ? items.map((item) => ({
-        ...item,
-        verdict: item.verdict === 'frees' && item.operatorIds.length === 0 ? 'nothing' : item.verdict,
-      }))
-    : items
+  return items.filter((item) => !isConfined || item.verdict !== 'frees' || namesPlaceOrCompany(item))
 }
 
 function isNested({ token, before }: Placed, previous: Placed | undefined): boolean {
@@ -85,10 +83,12 @@ function leavesNothing(item: Item, items: Item[], notice: Notice): boolean {
       without(trade.operatorIds, item.operatorIds).length === 0
     )
   const freed = items.filter((other) => !namesPlaceOrCompany(other)).flatMap((other) => other.modes)
-  return without(trade.modes, freed).length === 0
+  const modesByCompany = [
+    trade.modes,
+    ...operatorsWithIds(trade.operatorIds).map(({ modes }) => common(modes, trade.modes)),
+  ]
+  return modesByCompany.some((modes) => intersects(modes, item.modes) && without(modes, freed).length === 0)
 }
-
-const wordsOf = ({ words }: Item) => words
 
 /** `struck` are the modes that the text says elsewhere do strike. They outlast a wider exclusion. */
 export function readExclusions(clauses: Placed[], struck: Mode[], notice: Notice): Excluded {
@@ -102,7 +102,7 @@ export function readExclusions(clauses: Placed[], struck: Mode[], notice: Notice
     )
   })
   const all = lists.flat()
-  for (const item of all) if (item.verdict === 'unread') notice.unread.push(wordsOf(item))
+  for (const item of all) if (item.verdict === 'unread') notice.unread.push(item.words)
   const freeing = all
     .filter((item) => item.verdict === 'frees' && (item.modes.length > 0 || namesPlaceOrCompany(item)))
     .map((item) => {
@@ -120,6 +120,6 @@ export function readExclusions(clauses: Placed[], struck: Mode[], notice: Notice
       const { modes, operatorIds, lineIds } = item
       return { modes, operatorIds, lineIds, ...placesIn(item) }
     }),
-    text: applied.length > 0 ? quoteRuns(applied.map(wordsOf)) : null,
+    text: applied.length > 0 ? quoteRuns(applied.map(({ words }) => words)) : null,
   }
 }

@@ -384,6 +384,7 @@ describe('exclusions', () => {
     ['esclusa la sanità, trasporti compresi', ALL],
     ["revocata l'esclusione del trasporto aereo", ALL],
     ['non sono, in ogni caso, esclusi i trasporti', ALL],
+    ['compreso il primo turno per i turnisti con esclusione dei trasporti', ''],
     ['escluso il servizio meteo', ALL],
     ['escluse le vetture già in esercizio', ALL],
   ])('a general strike %j keeps the modes %j', (words, modes) => {
@@ -491,6 +492,11 @@ describe('words that are not understood', () => {
       modes: ['flight'],
       exclusionText: null,
     })
+  })
+
+  test('nor is that of one company among several', () => {
+    const strike = strikeOf({ company: 'ATM MILANO, NET', text: '24 ore esclusi i bus' })
+    expect(strike.modes).toContain('bus')
   })
 
   test("the provider's stray bracket is not quoted", () => {

@@ -1,5 +1,15 @@
+// A grammar word that is one edit away is read as that word. Names are never corrected.
+import { unique } from '@/lib/lists'
+import { lazily, memoByKey } from '@/lib/memo'
+import { provincesWithMunicipality } from '../municipalities'
+import { fillers, grammarPhrases, grammarWords, isGrammar, isSpelt, kindOf, ofThe, stemOf } from './lexicon'
+import type { Kind } from './tokens'
+import { TIME_WORDS } from './vocabulary'
+
+type Spelt = { key: string; stem: string }
+
 /** Whether two neighbouring letters, and nothing else, have changed places. */
-export function isSwap(typed: string, meant: string): boolean {
+function isSwap(typed: string, meant: string): boolean {
   const at = firstDifference(typed, meant)
   return (
     typed[at] === meant[at + 1] && typed[at + 1] === meant[at] && typed.slice(at + 2) === meant.slice(at + 2)
@@ -7,7 +17,7 @@ export function isSwap(typed: string, meant: string): boolean {
 }
 
 /** Whether one letter is wrong, missing, extra or swapped with the next. */
-export function isOneEditAway(typed: string, meant: string): boolean {
+function isOneEditAway(typed: string, meant: string): boolean {
   const extra = typed.length - meant.length
   if (extra > 1 || extra < -1) return false
   const at = firstDifference(typed, meant)
@@ -19,4 +29,113 @@ function firstDifference(first: string, second: string): number {
   let at = 0
   while (at < first.length && first[at] === second[at]) at++
   return at
+}
+
+/** The words in and around a time, which a number beside them gives away however short they are. */
+const linkWords = lazily(() => {
+  const { hour, from, to, ofThe: of } = TIME_WORDS
+  return [hour, from, to, of].flatMap((list) => list.split(', ')).filter((word) => /^\w{3,5}$/.test(word))
+})
+
+const linkWordNear = (typed: string): string | undefined =>
+  linkWords().find((meant) => isOneEditAway(typed, meant))
+
+const hourWordNear = (typed: string): string | undefined =>
+  linkWords()
+    .slice(0, 1)
+    .find((meant) => isOneEditAway(typed, meant))
+
+const SHORTEST_WITH_TYPO = 4
+const SHORTEST_INFLECTED = 6
+
+/** Doubling the wrong consonant is one slip: "marritimo". */
+const undoubled = memoByKey((word: string) => word.replace(/(.)\1/g, '$1'))
+
+/** A word with another ending than the vocabulary's may have a letter missing, extra or swapped, but not wrong. */
+function isNear(typed: string, stem: string, meant: string): boolean {
+  if (typed.length < SHORTEST_WITH_TYPO && typed.length >= meant.length)
+    return typed.length === meant.length && isSwap(typed, meant)
+  if (isOneEditAway(typed, meant)) return true
+  if (typed.length < SHORTEST_INFLECTED) return false
+  const other = stemOf(meant)
+  if (undoubled(stem) === undoubled(other)) return true
+  return other.length === stem.length ? isSwap(stem, other) : isOneEditAway(stem, other)
+}
+
+/** One edit leaves one of a word's first two letters among the first two. */
+const startingNear = memoByKey((letter: string) =>
+  grammarWords().filter((word) => word[0] === letter || word[1] === letter),
+)
+
+/** The grammar words that an unknown word is one edit away from. A municipality's name is no typo. */
+const wordsNear = memoByKey((typed: string): string[] => {
+  if (typed.length < 3) return []
+  const stem = stemOf(typed)
+  const near = unique([...startingNear(typed[0]!), ...startingNear(typed[1]!)]).filter(
+    (meant) => Math.abs(typed.length - meant.length) < 2 && isNear(typed, stem, meant),
+  )
+  if (near.length === 0 || provincesWithMunicipality(typed).length > 0) return []
+  return [...near.filter((meant) => isSwap(typed, meant)), ...near]
+})
+
+/** A short first word is too often a mere prefix, and two modes together are a name: "Trambus". */
+function areTwoWords(first: string, second: string): boolean {
+  const isFirst = (first.length > 3 || linkWords().includes(first)) && (isSpelt(first) || fillers.has(first))
+  const isSecond = isFirst && (isGrammar(stemOf(second)) || fillers.has(second) || ofThe.has(second))
+  return isSecond && !(kindOf(first) === 'mode' && kindOf(second) === 'mode')
+}
+
+/** Where a space is missing from two grammar words, or -1. A typo is the likelier slip. */
+export const missingSpaceIn = memoByKey((typed: string): number => {
+  for (let at = 3; at < typed.length - 2; at++)
+    if (areTwoWords(typed.slice(0, at), typed.slice(at))) return wordsNear(typed).length > 0 ? -1 : at
+  return -1
+})
+
+const isFigure = (piece?: Spelt) => piece !== undefined && /^\d/.test(piece.key)
+const isHourWord = (piece?: Spelt) =>
+  piece !== undefined && grammarPhrases().next.get(piece.stem)?.value?.kind === 'hour'
+
+const TIME_KINDS: Kind[] = [
+  'number',
+  'month',
+  'weekday',
+  'partOfHour',
+  'morning',
+  'afternoon',
+  'stray',
+  'hour',
+  'noon',
+  'midnight',
+  'shift',
+]
+
+/** "Marco" is no slip for "marzo", unless a number stands by. */
+const tellsTime = (word: string) => TIME_KINDS.includes(kindOf(word))
+
+/** A short word is too easily another: "care" is no slip for "mare", nor "Sarca" for "sarà". */
+function isPlainSlip(typed: string, meant: string): boolean {
+  if (typed.length > 5 || isSwap(typed, meant)) return true
+  return (
+    typed.length > 3 &&
+    typed.length !== meant.length &&
+    kindOf(meant) !== 'neutral' &&
+    kindOf(meant) !== 'chatter'
+  )
+}
+
+/** Of several words that a typo is near, the one that makes a phrase with a neighbour, or else the first. */
+export function meantAt(pieces: Spelt[], at: number): string | undefined {
+  const [before, { key }, after] = [pieces[at - 1], pieces[at]!, pieces[at + 1]]
+  const link = (isFigure(after) || isHourWord(after)) && linkWordNear(key)
+  if (link) return link
+  const unit = isFigure(before) && hourWordNear(key)
+  if (unit) return unit
+  const isBesideFigure = pieces.slice(Math.max(at - 2, 0), at + 2).some(isFigure)
+  const near = wordsNear(key)
+  const follows = (first = '', second = '') => grammarPhrases().next.get(first)?.next.has(second)
+  return (
+    near.find((word) => follows(before?.stem, stemOf(word)) || follows(stemOf(word), after?.stem)) ??
+    near.find((word) => isPlainSlip(key, word) && (isBesideFigure || !tellsTime(word)))
+  )
 }

@@ -3,23 +3,9 @@ import { memoByKey } from '@/lib/memo'
 import { fold } from '../names'
 import { namesIn } from '../operatorNames'
 import { longestPhrase } from '../phrases'
-import {
-  fillers,
-  grammarPhrases,
-  hourWordNear,
-  isGrammar,
-  isSpelt,
-  kindOf,
-  linkWordNear,
-  missingSpaceIn,
-  ofThe,
-  placePhrases,
-  setOf,
-  stemOf,
-  wordsNear,
-} from './lexicon'
-import type { Kind, Mark, Meaning, MeaningOf, Step, Token } from './tokens'
-import { isSwap } from './typos'
+import { fillers, grammarPhrases, isGrammar, isSpelt, ofThe, placePhrases, setOf, stemOf } from './lexicon'
+import type { Mark, Meaning, MeaningOf, Step, Token } from './tokens'
+import { meantAt, missingSpaceIn } from './typos'
 import { ABBREVIATIONS } from './vocabulary'
 
 // A dotted date, a time with a slip in its separator, any other number, a line such as M1, initials, a word, or one mark.
@@ -87,7 +73,7 @@ type Placed = { piece: Piece; start: number; end: number }
 function unglued(text: string, start: number): Placed[] {
   const piece = readPiece(text)
   const space = piece.isKnown ? -1 : missingSpaceIn(piece.key)
-  if (space < 0 || wordsNear(piece.key).length > 0) return [{ piece, start, end: start + text.length }]
+  if (space < 0) return [{ piece, start, end: start + text.length }]
   return [text.slice(0, space), text.slice(space)].flatMap((word, at) =>
     fillers.has(word) ? [] : unglued(word, start + at * space),
   )
@@ -121,54 +107,6 @@ function namesAmong(pieces: Piece[]): Map<number, Found> {
     if (place && place.end > (names.get(at)?.end ?? 0)) names.set(at, place)
   })
   return names
-}
-
-const isFigure = (piece?: Piece) => piece !== undefined && /^\d/.test(piece.key)
-const isHourWord = (piece?: Piece) =>
-  piece !== undefined && grammarPhrases().next.get(piece.stem)?.value?.kind === 'hour'
-
-const TIME_KINDS: Kind[] = [
-  'number',
-  'month',
-  'weekday',
-  'partOfHour',
-  'morning',
-  'afternoon',
-  'stray',
-  'hour',
-  'noon',
-  'midnight',
-  'shift',
-]
-
-/** "Marco" is no slip for "marzo", unless a number stands by. */
-const tellsTime = (word: string) => TIME_KINDS.includes(kindOf(word))
-
-/** A short word is too easily another: "care" is no slip for "mare", nor "Sarca" for "sarà". */
-function isPlainSlip(typed: string, meant: string): boolean {
-  if (typed.length > 5 || isSwap(typed, meant)) return true
-  return (
-    typed.length > 3 &&
-    typed.length !== meant.length &&
-    kindOf(meant) !== 'neutral' &&
-    kindOf(meant) !== 'chatter'
-  )
-}
-
-/** Of several words that a typo is near, the one that makes a phrase with a neighbour, or else the first. */
-function meantAt(pieces: Piece[], at: number): string | undefined {
-  const [before, { key }, after] = [pieces[at - 1], pieces[at]!, pieces[at + 1]]
-  const link = (isFigure(after) || isHourWord(after)) && linkWordNear(key)
-  if (link) return link
-  const unit = isFigure(before) && hourWordNear(key)
-  if (unit) return unit
-  const isBesideFigure = pieces.slice(Math.max(at - 2, 0), at + 2).some(isFigure)
-  const near = wordsNear(key)
-  const follows = (first = '', second = '') => grammarPhrases().next.get(first)?.next.has(second)
-  return (
-    near.find((word) => follows(before?.stem, stemOf(word)) || follows(stemOf(word), after?.stem)) ??
-    near.find((word) => isPlainSlip(key, word) && (isBesideFigure || !tellsTime(word)))
-  )
 }
 
 /** A name goes before a stem: Trento is not "trenta". But "fermo" is a stoppage unless it is called a province. */
