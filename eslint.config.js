@@ -9,7 +9,10 @@ const STORE = ['zod', 'zustand/vanilla']
 
 /** Each layer may import itself, the layers above it, and the packages beside it. Anything else is refused. */
 const LAYERS = [
-  { paths: ['constants', 'lib/lists', 'lib/memo', 'lib/serial', 'lib/time'], packages: ['date-fns-tz'] },
+  {
+    paths: ['constants', 'lib/lists', 'lib/memo', 'lib/serial', 'lib/steps', 'lib/time'],
+    packages: ['date-fns-tz'],
+  },
   { paths: ['lib/strikes'], packages: ZOD },
   { paths: ['lib/notices'], packages: ZOD },
   { paths: ['lib/travel'], packages: [...ZOD, 'fastest-levenshtein'] },

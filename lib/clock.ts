@@ -12,7 +12,7 @@ export const now = (): Instant => Date.now()
 export const uptime = (): number => performance.now()
 
 /** Asked of the system each time, since Hermes' Date keeps the zone that the app started in. */
-function currentZone(): DeviceZone {
+export function currentZone(): DeviceZone {
   try {
     return zoneNamed(getCalendars()[0].timeZone ?? undefined)
   } catch {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react'
+import { startTransition, useEffect, useEffectEvent, useState } from 'react'
 import { Keyboard, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
@@ -47,7 +47,8 @@ export function PlaceSearch({
 
   function type(text: string) {
     setTyped(text)
-    onType?.(text)
+    // A form that listens is drawn again after the keystroke, not within it.
+    startTransition(() => onType?.(text))
   }
 
   function pick(place: Place) {

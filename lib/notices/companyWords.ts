@@ -1,5 +1,4 @@
 // What the words of one company's name say about it.
-import { distance } from 'fastest-levenshtein'
 import { AIRPORTS } from '@/constants/airports'
 import { PROVINCES, REGION_NAMES } from '@/constants/regions'
 import { intersects, unique } from '@/lib/lists'
@@ -8,6 +7,7 @@ import { FREIGHT_ENDING, TRAIT_WORDS } from './companyVocabulary'
 import { nameWords } from './names'
 import { namesIn, type FoundName } from './operatorNames'
 import { longestPhrase, noPhrases, phraseNode } from './phrases'
+import { isOneEditAway } from './text/typos'
 
 /** `name` is any word that the vocabulary lacks. */
 export type Trait = keyof typeof TRAIT_WORDS | 'place' | 'name'
@@ -42,16 +42,9 @@ const typoTargets = lazily(() => {
   return unique([...words.filter((word) => word.length >= 7), ...formsOf(TRAIT_WORDS.all).flat()])
 })
 
-function isOneEditAway(word: string, target: string): boolean {
-  if (word[0] !== target[0] || Math.abs(word.length - target.length) > 1) return false
-  if (distance(word, target) === 1) return true
-  const at = [...word].findIndex((letter, index) => letter !== target[index])
-  return `${word.slice(0, at)}${word[at + 1]}${word[at]}${word.slice(at + 2)}` === target
-}
-
 const mended = memoByKey((word: string): string => {
   if (vocabulary().next.has(word)) return word
-  return typoTargets().find((target) => isOneEditAway(word, target)) ?? word
+  return typoTargets().find((target) => word[0] === target[0] && isOneEditAway(word, target)) ?? word
 })
 
 function traitsOf(words: string[]): Trait[] {

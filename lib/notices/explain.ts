@@ -1,4 +1,5 @@
 // How a notice was read, in words, for `inspect --explain`.
+import { finish } from '@/lib/steps'
 import { isRegionCode, PROVINCES, REGION_NAMES } from '@/constants/regions'
 import type { Service, Span, Target } from '@/lib/strikes/model'
 import { formatMinutes } from '@/lib/time/days'
@@ -72,7 +73,8 @@ function serviceLines(service: Service): string[] {
   ]
 }
 
-export const rowWithId = (file: string, id: string) => readRows(file.replace(/^\uFEFF/, '')).notices.get(id)
+export const rowWithId = (file: string, id: string) =>
+  finish(readRows(file.replace(/^\uFEFF/, ''))).notices.get(id)
 
 /** What each rule made of one notice of a feed, which words were left unread, and the result. */
 export function explainNotice(file: string, id: string): string {

@@ -1,3 +1,4 @@
+import { finish, type Steps } from '@/lib/steps'
 import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { FeedError, MAX_FEED_BYTES } from './feedError'
@@ -19,7 +20,7 @@ export const byStart = (a: Strike, b: Strike): number => a.firstDay - b.firstDay
  * The passenger strikes of a feed, less the provider's notices that ended before `from`.
  * Throws a FeedError for a file that is refused whole, which does not depend on `from`.
  */
-export function readFeed(file: string, now: Instant, from: Day = -Infinity): FeedReading {
+export function* readFeedInSteps(file: string, now: Instant, from: Day = -Infinity): Steps<FeedReading> {
   if (file.length > MAX_FEED_BYTES) throw new FeedError('tooLarge')
   const text = file.startsWith('\uFEFF') ? file.slice(1) : file
   const opening = /\S/.exec(text)?.[0]
@@ -28,8 +29,11 @@ export function readFeed(file: string, now: Instant, from: Day = -Infinity): Fee
     const strikes = readRecords(text).sort(byStart)
     return { format: 'records', strikes, skipped: 0, notices: new Map(), unread: [], faults: [] }
   }
-  const rows = readRows(text)
+  const rows = yield* readRows(text)
   const wanted = (row: Row) => row.last >= from && mayConcernPassengers(row.settore)
-  const strikes = rowsToStrikes([...rows.notices.values()].filter(wanted), new Date(now).toISOString())
+  const strikes = yield* rowsToStrikes([...rows.notices.values()].filter(wanted), new Date(now).toISOString())
   return { ...rows, format: 'calendar', strikes: strikes.sort(byStart), skipped: rows.faults.length }
 }
+
+export const readFeed = (file: string, now: Instant, from?: Day): FeedReading =>
+  finish(readFeedInSteps(file, now, from))

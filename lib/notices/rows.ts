@@ -1,5 +1,6 @@
 // The provider's JSON Lines, down to the last row of each notice. Every row is checked, however old.
 import { memoByKey } from '@/lib/memo'
+import type { Steps } from '@/lib/steps'
 import { parseDay, type Day } from '@/lib/time/days'
 import { FeedError } from './feedError'
 import { noticeNumber } from './links'
@@ -9,6 +10,7 @@ import { mayConcernPassengers } from './trade'
 const MAX_INVALID_SHARE = 0.05
 /** Far more than 32 MB of real rows, and a bound on the work for a file of tiny lines. */
 const MAX_LINES = 500_000
+const LINES_IN_STEP = 500
 
 export type Row = {
   id: string
@@ -83,7 +85,12 @@ function toRow(fields: Fields): Row | string {
   if (typeof fields.ambito_geografico !== 'string') return 'ambito_geografico'
   if (!isOptionalText(fields.modalita)) return 'modalita'
   if (!isOptionalText(fields.sindacato)) return 'sindacato'
-  return Object.assign(fields, { id, first, last, revocato }) as Row
+  const row = fields as Row
+  row.id = id
+  row.first = first
+  row.last = last
+  row.revocato = revocato
+  return row
 }
 
 function toUnread(fields: Fields): UnreadRow | null {
@@ -96,7 +103,7 @@ function toUnread(fields: Fields): UnreadRow | null {
 }
 
 /** Throws a FeedError for a file that is refused whole. */
-export function readRows(text: string): Rows {
+export function* readRows(text: string): Steps<Rows> {
   const lines = text.split('\n', MAX_LINES + 1)
   if (lines.length > MAX_LINES) throw new FeedError('invalidRows', `over ${MAX_LINES} lines`)
   const all: Fields[] = []
@@ -104,7 +111,7 @@ export function readRows(text: string): Rows {
   const unread = new Map<string, UnreadRow>()
   const faults: string[] = []
 
-  lines.forEach((line, index) => {
+  function readLine(line: string, index: number): void {
     if (!isFilled(line)) return
     let fields = parseLine(line, index + 1)
     let row = 'modalita' in fields ? toRow(fields) : 'modalita'
@@ -118,7 +125,11 @@ export function readRows(text: string): Rows {
     faults.push(`line ${index + 1}: ${row}`)
     const remains = toUnread(fields)
     if (remains) unread.set(remains.id || `line ${index + 1}`, remains)
-  })
+  }
+  for (let first = 0; first < lines.length; first += LINES_IN_STEP) {
+    lines.slice(first, first + LINES_IN_STEP).forEach((line, offset) => readLine(line, first + offset))
+    yield
+  }
 
   checkShape(all, notices.size + faults.length)
   if (faults.length > all.length * MAX_INVALID_SHARE)

@@ -1,5 +1,6 @@
 import { unique } from '@/lib/lists'
 import { memoByKey } from '@/lib/memo'
+import { mapInSteps, type Steps } from '@/lib/steps'
 import type { Span, Strike } from '@/lib/strikes/model'
 import { extentOf, isWholeDays } from '@/lib/strikes/spans'
 import { dayFrom, type Day } from '@/lib/time/days'
@@ -97,8 +98,9 @@ function rowToStrike(row: Row, readAt: string, parse: typeof parseText): Strike 
 }
 
 /** Notices that stop no passenger service are left out. */
-export function rowsToStrikes(rows: Row[], readAt: string): Strike[] {
+export function* rowsToStrikes(rows: Row[], readAt: string): Steps<Strike[]> {
   // Half the notices of a file repeat another's wording.
   const parse = memoByKey(parseText)
-  return rows.map((row) => rowToStrike(row, readAt, parse)).filter((strike) => strike !== null)
+  const strikes = yield* mapInSteps(rows, (row) => rowToStrike(row, readAt, parse))
+  return strikes.filter((strike) => strike !== null)
 }

@@ -2,6 +2,7 @@
 import hash from '@emotion/hash'
 import { groupBy, type Group } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
+import { mapInSteps, type Steps } from '@/lib/steps'
 import type { Preferences } from '@/lib/storage/preferencesSchema'
 import type { Strike } from '@/lib/strikes/model'
 import { MINUTE, type Instant } from '@/lib/time/days'
@@ -45,12 +46,12 @@ function notificationOf(rings: Group<Ring>, context: Context): PlannedNotificati
 }
 
 /** The nearest `most` to come, after those that are due and still of use. */
-export function notificationsOf(
+export function* notificationsOf(
   dues: Due[],
   news: News[],
   most: number,
   context: Context,
-): PlannedNotification[] {
+): Steps<PlannedNotification[]> {
   const rings: Ring[] = [
     ...dues.map((due) => ({ ...due, due })),
     ...news.flatMap(({ fireAt }, index) =>
@@ -64,7 +65,8 @@ export function notificationsOf(
     ({ fireAt }) => Math.floor(fireAt / MINUTE),
   )
   const dueCount = minutes.filter(([{ fireAt }]) => fireAt <= context.now).length
-  return minutes.slice(0, dueCount + most).flatMap((group) => notificationOf(group, context))
+  const nearest = minutes.slice(0, dueCount + most)
+  return (yield* mapInSteps(nearest, (group) => notificationOf(group, context))).flat()
 }
 
 /** All that one sync brings is one message. Its id says what it is about, whenever and however it is worded. */

@@ -1,4 +1,5 @@
 // From strikes, preferences, what the user has set and the time to the notifications that should exist.
+import { finish, mapInSteps, type Steps } from '@/lib/steps'
 import { MINUTE, parseDay } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { isScheduled, stoppagesOf } from '@/lib/travel/stoppages'
@@ -54,29 +55,28 @@ function reminderOf(due: Due, notifications: PlannedNotification[], enabled: boo
 
 type Part<Known> = Review<Known> & { dues: Due[] }
 
-function planStoppages(choices: Choice[], situation: Situation): Part<KnownStoppage>[] {
+function* planStoppages(choices: Choice[], situation: Situation): Steps<Part<KnownStoppage>[]> {
   const { strikes, preferences, saved, now } = situation
   const chosen = byStoppage(choices, strikes)
   const known = byStoppage(saved.stoppages, strikes)
   const missing = (known.get(undefined) ?? []).filter(({ standing }) => standing.end > now)
-  const parts = stoppagesOf(strikes)
-    .filter(({ lastDay }) => lastDay >= romeDay(now))
-    .map((stoppage) => {
-      const settings = (chosen.get(stoppage) ?? []).map(({ setting }) => setting)
-      const watch = watchOf(stoppage, settings, preferences)
-      const dues = isScheduled(stoppage) ? stoppageDues(watch, situation) : []
-      const entries = known.get(stoppage) ?? []
-      const before = entries.find(({ key }) => key === stoppage.key) ?? entries[0]
-      return { dues, ...reviewStoppage(watch, dues, before, situation) }
-    })
+  const current = stoppagesOf(strikes).filter(({ lastDay }) => lastDay >= romeDay(now))
+  const parts = yield* mapInSteps(current, (stoppage) => {
+    const settings = (chosen.get(stoppage) ?? []).map(({ setting }) => setting)
+    const watch = watchOf(stoppage, settings, preferences)
+    const dues = isScheduled(stoppage) ? stoppageDues(watch, situation) : []
+    const entries = known.get(stoppage) ?? []
+    const before = entries.find(({ key }) => key === stoppage.key) ?? entries[0]
+    return { dues, ...reviewStoppage(watch, dues, before, situation) }
+  })
   return [{ dues: [], news: [], known: missing }, ...parts]
 }
 
-function planTrips(situation: Situation): Part<KnownTrip>[] {
+function planTrips(situation: Situation): Steps<Part<KnownTrip>[][]> {
   const { strikes, preferences, saved, now } = situation
   const known = new Map(saved.trips.map((one) => [one.trip, one]))
   const lastNight = strikes.reduce((last, { lastDay }) => Math.max(last, lastDay + 1), 0)
-  return datedTrips(preferences, romeDay(now)).flatMap((trip): Part<KnownTrip>[] => {
+  return mapInSteps(datedTrips(preferences, romeDay(now)), (trip): Part<KnownTrip>[] => {
     const before = known.get(tripKey(trip))
     // Beyond the last strike there is nothing to judge, so far-off trips cost next to nothing.
     if (parseDay(trip.date!) > lastNight && (!before || (before.verdict === 'clear' && !before.held)))
@@ -90,16 +90,16 @@ function planTrips(situation: Situation): Part<KnownTrip>[] {
   })
 }
 
-export function planReminders(input: PlanInput): Plan {
+export function* planInSteps(input: PlanInput): Steps<Plan> {
   const { preferences, saved, permitted } = input
   const choices = currentChoices(input)
-  const stoppages = planStoppages(choices, input)
-  const trips = planTrips(input)
+  const stoppages = yield* planStoppages(choices, input)
+  const trips = (yield* planTrips(input)).flat()
   const dues = [...trips, ...stoppages].flatMap((one) => one.dues)
   const news = [...trips, ...stoppages].flatMap((one) => one.news)
   const urgent = news.filter(({ fireAt }) => fireAt === null)
   const messages = permitted && urgent.length > 0 ? [newsMessage(urgent, input)] : []
-  const notifications = permitted ? notificationsOf(dues, news, MAX_PENDING, input) : []
+  const notifications = permitted ? yield* notificationsOf(dues, news, MAX_PENDING, input) : []
   return {
     notifications,
     saved: {
@@ -113,3 +113,5 @@ export function planReminders(input: PlanInput): Plan {
     },
   }
 }
+
+export const planReminders = (input: PlanInput): Plan => finish(planInSteps(input))

@@ -1,16 +1,17 @@
 import { replaceEqualDeep } from '@tanstack/react-query'
 import { createStore } from 'zustand/vanilla'
-import { deviceZone, now } from '@/lib/clock'
+import { currentZone, now } from '@/lib/clock'
 import { serial } from '@/lib/serial'
 import { logFault } from '@/lib/storage/faultLog'
 import { currentWording } from '@/lib/storage/language'
 import { preferencesStore } from '@/lib/storage/preferences'
 import { reflectsStorage } from '@/lib/storage/userStore'
 import { currentFeed } from '@/lib/sync/feedCache'
+import { inSlices } from '@/lib/sync/inSlices'
 import { matchPending, showNow } from './applyPlan'
 import type { Permission } from './localScheduler'
 import type { Message, Reminder } from './model'
-import { planReminders } from './plan'
+import { planInSteps } from './plan'
 import { scheduler } from './scheduler'
 import { remindersStore } from './store'
 
@@ -39,15 +40,24 @@ async function reconcile(): Promise<void> {
   // Planning from data that failed to load would cancel reminders that the user still wants.
   if (!strikes || !reflectsStorage(preferences) || !reflectsStorage(reminders)) return
 
-  const plan = planReminders({
-    strikes,
-    preferences: preferences.value,
-    saved: reminders.value,
-    permitted: permission === 'granted',
-    now: now(),
-    zone: deviceZone,
-    wording: currentWording(),
-  })
+  const plan = await inSlices(
+    planInSteps({
+      strikes,
+      preferences: preferences.value,
+      saved: reminders.value,
+      permitted: permission === 'granted',
+      now: now(),
+      zone: currentZone(),
+      wording: currentWording(),
+    }),
+  )
+  // Something was changed during a pause. Saving this plan could undo it.
+  if (
+    remindersStore.getState().value !== reminders.value ||
+    preferencesStore.getState().value !== preferences.value ||
+    currentFeed()?.snapshot?.strikes !== strikes
+  )
+    return reconcile()
   const saved = replaceEqualDeep(reminders.value, plan.saved)
   if (saved !== reminders.value) await remindersStore.update(() => saved)
   const cancelled = reminders.value.reminders.filter(

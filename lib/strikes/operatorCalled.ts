@@ -1,7 +1,7 @@
 import { OPERATORS, type Operator } from '@/constants/operators'
 import type { Mode } from '@/constants/modes'
 import { unique } from '@/lib/lists'
-import { lazily } from '@/lib/memo'
+import { memoByKey } from '@/lib/memo'
 
 const LEGAL_FORM = /[\s,]+(?:s\.?p\.?a|s\.?r\.?l|s\.?c\.?a\.?r\.?l|ltd|limited)\.?\s*$/
 
@@ -14,9 +14,9 @@ export const companyKey = (name: string): string =>
     .normalize('NFD')
     .replace(/[\u0300-\u036f\s.,&'’"()/-]/g, '')
 
-const operatorsByKey = lazily(() => {
+const operatorsByKey = memoByKey((mode: Mode) => {
   const byKey = new Map<string, Operator[]>()
-  for (const operator of OPERATORS) {
+  for (const operator of OPERATORS.filter(({ modes }) => modes.includes(mode))) {
     const { name, matchNames, sharedNames = [], brands = [] } = operator
     for (const key of unique([name, ...matchNames, ...sharedNames, ...brands].map(companyKey))) {
       byKey.set(key, [...(byKey.get(key) ?? []), operator])
@@ -27,6 +27,6 @@ const operatorsByKey = lazily(() => {
 
 /** The operator that a person means by a name. None if it is unknown, or if several of that mode share it. */
 export function operatorCalled(name: string, mode: Mode): Operator | undefined {
-  const meant = (operatorsByKey().get(companyKey(name)) ?? []).filter(({ modes }) => modes.includes(mode))
+  const meant = operatorsByKey(mode).get(companyKey(name)) ?? []
   return meant.length === 1 ? meant[0] : undefined
 }

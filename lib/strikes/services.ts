@@ -49,13 +49,15 @@ export const narrowness = ({ service, covers }: Lane): number =>
   (covers.companies.length > 0 ? 2 : 0) +
   (covers.regionCodes.length > 0 ? 1 : 0)
 
+const noticeOf = ({ strike }: Lane) => strike.id
+
 /** A lane, and what each other notice says about all of it. */
-function joined(lane: Lane, mode: Mode, notices: Group<Lane>[]): Lane[] {
-  const others = notices.flatMap((lanes) => {
-    if (lanes[0].strike === lane.strike) return []
-    const holding = lanes.filter((other) => holdsLane(other, lane, mode))
-    const narrowest = Math.max(...holding.map(narrowness))
-    return holding.filter((other) => narrowness(other) === narrowest)
+function joined(lane: Lane, mode: Mode, byNotice: Lane[]): Lane[] {
+  const holding = byNotice.filter((other) => other.strike !== lane.strike && holdsLane(other, lane, mode))
+  const others = groupBy(holding, noticeOf).flatMap((lanes) => {
+    if (lanes.length === 1) return lanes
+    const narrowest = Math.max(...lanes.map(narrowness))
+    return lanes.filter((other) => narrowness(other) === narrowest)
   })
   return [lane, ...others]
 }
@@ -65,15 +67,16 @@ const identityOf = ({ covers, strike, usual }: Lane) =>
 
 /** The services of some lanes on a day, in their order. `context` holds every lane that may add to their hours. */
 export function servicesOn(lanes: readonly Lane[], day: Day, context = lanes): ServiceDay[] {
-  const notices = groupBy(context, ({ strike }) => strike.id)
+  const byNotice = groupBy(context, noticeOf).flat()
+  const positions = new Map(context.map((lane, index) => [lane, index]))
   // Each union's notice repeats the others' lanes, which need joining only once.
   const distinct = groupBy(lanesOn(lanes, day), identityOf).flatMap((alike) =>
     alike.filter(({ strike }) => strike === alike[0].strike),
   )
   const parts = distinct.flatMap((lane) =>
     groupBy(
-      lane.covers.modes.map((mode) => ({ mode, lanes: joined(lane, mode, notices) })),
-      (part) => part.lanes.map((other) => context.indexOf(other)).join(),
+      lane.covers.modes.map((mode) => ({ mode, lanes: joined(lane, mode, byNotice) })),
+      (part) => part.lanes.map((other) => positions.get(other)).join(),
     ).map((group) => ({
       covers: { ...lane.covers, modes: group.map(({ mode }) => mode) },
       lanes: group[0].lanes,

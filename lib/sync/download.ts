@@ -1,8 +1,11 @@
 import hash from '@emotion/hash'
 import { create, isAxiosError } from 'axios'
+import { range } from '@/lib/lists'
 import { FeedError, MAX_FEED_BYTES } from '@/lib/notices/feedError'
+import { mapInSteps } from '@/lib/steps'
 import { conditionalHeaders } from './conditionalHeaders'
 import { DownloadError } from './faultOf'
+import { inSlices } from './inSlices'
 
 const CALENDAR_URL =
   'https://raw.githubusercontent.com/ondata/liberiamoli-tutti/main/scioperi/data/cgsse/cgsse_data.jsonl'
@@ -15,6 +18,15 @@ export const feedClient = create({
 })
 
 export type Download = { text: string; etag: string | null; fingerprint: string }
+
+const HASHED_AT_ONCE = 2_000_000
+
+async function hashOf(text: string): Promise<string> {
+  const pieces = range(0, text.length / HASHED_AT_ONCE).map((index) =>
+    text.slice(index * HASHED_AT_ONCE, (index + 1) * HASHED_AT_ONCE),
+  )
+  return (await inSlices(mapInSteps(pieces, hash))).join()
+}
 
 /** Null when the server says that the file with this ETag is still current. */
 export async function downloadFeed(knownEtag: string | null): Promise<Download | null> {
@@ -40,7 +52,7 @@ export async function downloadFeed(knownEtag: string | null): Promise<Download |
     })
     if (response.status === 304) return null
     const etag = typeof response.headers.etag === 'string' ? response.headers.etag : null
-    return { text: response.data, etag, fingerprint: etag ?? hash(response.data) }
+    return { text: response.data, etag, fingerprint: etag ?? (await hashOf(response.data)) }
   } catch (error) {
     const status = isAxiosError(error) ? (error.response?.status ?? 0) : 0
     throw reason ?? new DownloadError(status >= 300 ? 'server' : 'network', String(error))

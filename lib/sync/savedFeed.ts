@@ -1,7 +1,8 @@
 // The pure step from the saved strikes and a new file to the next saved strikes. It brings in the whole reader.
 import { unique } from '@/lib/lists'
-import { byStart, readFeed, type FeedReading } from '@/lib/notices'
+import { byStart, readFeedInSteps, type FeedReading } from '@/lib/notices'
 import { READER_VERSION } from '@/lib/notices/version'
+import { finish, type Steps } from '@/lib/steps'
 import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
@@ -58,16 +59,16 @@ function asManyAsFit(strikes: Strike[]): Pick<Snapshot, 'strikes' | 'keptUntil'>
 }
 
 /** Throws a FeedError for a file that is refused. `onSkipped` hears the line and field of each invalid row. */
-export function readSnapshot(
+export function* readSnapshotInSteps(
   text: string,
   fingerprint: string,
   previous: Snapshot | null,
   now: Instant,
   onSkipped?: (faults: string[]) => void,
-): Snapshot {
+): Steps<Snapshot> {
   const today = romeDay(now)
   const from = today - DAYS_KEPT_BEHIND
-  const reading = readFeed(text, now, from)
+  const reading = yield* readFeedInSteps(text, now, from)
   if (reading.skipped > 0) onSkipped?.(reading.faults)
   const isCalendar = reading.format === 'calendar'
   if (previous && isCalendar) noteHistory(reading.strikes, previous.strikes)
@@ -88,3 +89,6 @@ export function readSnapshot(
     changedAt: previous?.fingerprint === fingerprint ? previous.changedAt : new Date(now).toISOString(),
   }
 }
+
+export const readSnapshot = (...input: Parameters<typeof readSnapshotInSteps>): Snapshot =>
+  finish(readSnapshotInSteps(...input))

@@ -9,6 +9,7 @@ import type { Download } from './download'
 import { faultOf } from './faultOf'
 import { FEED_KEY, currentFeed, loadFeed, queryClient, saveFeed } from './feedCache'
 import { isReusable, type SavedFeed, type Snapshot } from './feedFormat'
+import { inSlices } from './inSlices'
 
 const FRESH_FOR = 15 * MINUTE
 /** The library takes a stale time of 0 for fresh after the clock is set back. */
@@ -26,10 +27,12 @@ async function snapshotOf({ text, fingerprint }: Download, saved: SavedFeed | un
   const previous = saved?.snapshot ?? null
   const isSameFile = previous?.fingerprint === fingerprint
   if (isSameFile && isReusable(previous, now())) return previous
-  const { readSnapshot } = await import('./onDemand')
-  const snapshot = readSnapshot(text, fingerprint, previous, now(), (faults) => {
-    void logFault('skipped rows', faults.slice(0, FAULTS_LOGGED).join('; '))
-  })
+  const { readSnapshotInSteps } = await import('./onDemand')
+  const snapshot = await inSlices(
+    readSnapshotInSteps(text, fingerprint, previous, now(), (faults) => {
+      void logFault('skipped rows', faults.slice(0, FAULTS_LOGGED).join('; '))
+    }),
+  )
   // A file changed after the last check, whatever the clock says now.
   const checkedAt = saved?.sync.lastSuccessAt ?? ''
   return !isSameFile && checkedAt > snapshot.changedAt ? { ...snapshot, changedAt: checkedAt } : snapshot
