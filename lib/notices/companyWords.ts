@@ -4,10 +4,10 @@ import { PROVINCES, REGION_NAMES } from '@/constants/regions'
 import { intersects, unique } from '@/lib/lists'
 import { lazily, memoByKey } from '@/lib/memo'
 import { FREIGHT_ENDING, TRAIT_WORDS } from './companyVocabulary'
+import { isOneEditAway } from './edits'
 import { nameWords } from './names'
 import { namesIn, type FoundName } from './operatorNames'
 import { longestPhrase, noPhrases, phraseNode } from './phrases'
-import { isOneEditAway } from './text/typos'
 
 /** `name` is any word that the vocabulary lacks. */
 export type Trait = keyof typeof TRAIT_WORDS | 'place' | 'name'
@@ -19,7 +19,7 @@ function inflected(phrase: string): string[] {
   return [...'oaie'].flatMap((ending) => inflected(phrase.replace('*', ending).replace('ii', 'i')))
 }
 
-const formsOf = (list: string) => list.split(',').flatMap(inflected).map(nameWords)
+const formsOf = memoByKey((list: string) => list.split(',').flatMap(inflected).map(nameWords))
 
 const vocabulary = lazily(() => {
   const phrases = noPhrases<Trait>()

@@ -1,35 +1,13 @@
 // A grammar word that is one edit away is read as that word. Names are never corrected.
 import { unique } from '@/lib/lists'
 import { lazily, memoByKey } from '@/lib/memo'
+import { isOneEditAway, isSwap } from '../edits'
 import { provincesWithMunicipality } from '../municipalities'
 import { fillers, grammarPhrases, grammarWords, isGrammar, isSpelt, kindOf, ofThe, stemOf } from './lexicon'
 import type { Kind } from './tokens'
 import { TIME_WORDS } from './vocabulary'
 
 type Spelt = { key: string; stem: string }
-
-/** Whether two neighbouring letters, and nothing else, have changed places. */
-function isSwap(typed: string, meant: string): boolean {
-  const at = firstDifference(typed, meant)
-  return (
-    typed[at] === meant[at + 1] && typed[at + 1] === meant[at] && typed.slice(at + 2) === meant.slice(at + 2)
-  )
-}
-
-/** Whether one letter is wrong, missing, extra or swapped with the next. */
-function isOneEditAway(typed: string, meant: string): boolean {
-  const extra = typed.length - meant.length
-  if (extra > 1 || extra < -1) return false
-  const at = firstDifference(typed, meant)
-  if (extra !== 0) return typed.slice(extra > 0 ? at + 1 : at) === meant.slice(extra > 0 ? at : at + 1)
-  return typed.slice(at + 1) === meant.slice(at + 1) || isSwap(typed, meant)
-}
-
-function firstDifference(first: string, second: string): number {
-  let at = 0
-  while (at < first.length && first[at] === second[at]) at++
-  return at
-}
 
 /** The words in and around a time, which a number beside them gives away however short they are. */
 const linkWords = lazily(() => {
