@@ -14,7 +14,7 @@ const LAYERS = [
     packages: ['date-fns-tz'],
   },
   { paths: ['lib/strikes'], packages: ZOD },
-  { paths: ['lib/notices'], packages: ZOD },
+  { paths: ['lib/notices'], packages: [...ZOD, 'fastest-levenshtein'] },
   { paths: ['lib/travel'], packages: [...ZOD, 'fastest-levenshtein'] },
   { paths: ['lib/answers'], packages: [] },
   { paths: ['lib/wording'], packages: ['date-fns', 'i18next'] },
