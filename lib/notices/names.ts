@@ -8,7 +8,10 @@ export function fold(text: string): string {
 
 /** A name's words, so that "Reggio di Calabria" and "REGGIO CALABRIA" come out alike. */
 export function nameWords(name: string): string[] {
-  return (fold(name).match(/[a-z0-9]+/g) ?? []).filter((word) => !LINKING_WORDS.has(word))
+  return fold(name)
+    .replace(/[^a-z0-9 ]/g, ' ')
+    .split(' ')
+    .filter((word) => word !== '' && !LINKING_WORDS.has(word))
 }
 
 export const placeKey = (name: string): string => nameWords(name).join('')

@@ -7,8 +7,8 @@ export const noPhrases = <Value>(): Phrases<Value> => ({ next: new Map() })
 export function phraseNode<Value>(root: Phrases<Value>, words: readonly string[]): Phrases<Value> {
   let node = root
   for (const word of words) {
-    const child = node.next.get(word) ?? noPhrases<Value>()
-    node.next.set(word, child)
+    let child = node.next.get(word)
+    if (!child) node.next.set(word, (child = noPhrases<Value>()))
     node = child
   }
   return node

@@ -49,15 +49,14 @@ function parseLine(line: string, lineNumber: number): Fields {
 const withPlainKeys = (fields: Fields): Fields =>
   Object.fromEntries(Object.entries(fields).map(([key, field]) => [key.trim().toLowerCase(), field]))
 
+const tidiedDate = (text: string) =>
+  text
+    .trim()
+    .replace(/[T ].*/i, '')
+    .replace(/[/.]/g, '-')
+
 const dayIn = memoByKey((field: unknown): Day =>
-  typeof field === 'string'
-    ? parseDay(
-        field
-          .trim()
-          .replace(/[T ].*/i, '')
-          .replace(/[/.]/g, '-'),
-      )
-    : NaN,
+  typeof field === 'string' ? parseDay(field) || parseDay(tidiedDate(field)) : NaN,
 )
 
 const idIn = ({ dettagli_link: link }: Fields) => (typeof link === 'string' ? noticeNumber(link) : '')
@@ -75,7 +74,7 @@ const isOptionalText = (field: unknown) => typeof field === 'string' || field ==
 function toRow(fields: Fields): Row | string {
   const id = idIn(fields)
   const first = dayIn(fields.data_dal_iso)
-  const last = dayIn(fields.data_al_iso)
+  const last = fields.data_al_iso === fields.data_dal_iso ? first : dayIn(fields.data_al_iso)
   const revocato = flagIn(fields.revocato)
   if (id === '') return 'dettagli_link'
   if (!(first <= last)) return 'data_dal_iso or data_al_iso'
@@ -112,7 +111,7 @@ export function* readRows(text: string): Steps<Rows> {
   const faults: string[] = []
 
   function readLine(line: string, index: number): void {
-    if (!isFilled(line)) return
+    if (line[0] !== '{' && !isFilled(line)) return
     let fields = parseLine(line, index + 1)
     let row = 'modalita' in fields ? toRow(fields) : 'modalita'
     if (typeof row === 'string') row = toRow((fields = withPlainKeys(fields)))
@@ -127,7 +126,8 @@ export function* readRows(text: string): Steps<Rows> {
     if (remains) unread.set(remains.id || `line ${index + 1}`, remains)
   }
   for (let first = 0; first < lines.length; first += LINES_IN_STEP) {
-    lines.slice(first, first + LINES_IN_STEP).forEach((line, offset) => readLine(line, first + offset))
+    const end = Math.min(first + LINES_IN_STEP, lines.length)
+    for (let index = first; index < end; index++) readLine(lines[index]!, index)
     yield
   }
 

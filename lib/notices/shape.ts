@@ -4,10 +4,7 @@ import { mayConcernPassengers } from './trade'
 
 export type Fields = Record<string, unknown>
 
-/** Trimming copies a text, which the first letter mostly spares. */
-export const isFilled = (field: unknown): field is string =>
-  typeof field === 'string' &&
-  ((field.charCodeAt(0) > 32 && field.charCodeAt(0) < 127) || field.trim() !== '')
+export const isFilled = (field: unknown): field is string => typeof field === 'string' && field.trim() !== ''
 
 /** From this many rows on, what all of them lack is no coincidence. */
 const SOME_ROWS = 20

@@ -17,8 +17,10 @@ export const isoDate = memoByKey((day: Day) => new Date(day * DAY).toISOString()
 
 /** The day of a `YYYY-MM-DD` date, or NaN if there is no such date. */
 export const parseDay = memoByKey((text: string): Day => {
-  const day = /^\d{4}-\d\d-\d\d$/.test(text) ? Date.parse(text) / DAY : NaN
-  return !Number.isNaN(day) && isoDate(day) === text ? day : NaN
+  if (!/^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/.test(text)) return NaN
+  const day = Date.parse(text) / DAY
+  // Engines run 30 February on into March.
+  return text.slice(8) <= '28' || (!Number.isNaN(day) && isoDate(day) === text) ? day : NaN
 })
 
 export function partsOf(day: Day): { year: number; month: number; date: number } {

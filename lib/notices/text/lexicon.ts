@@ -7,7 +7,7 @@ import { namedPlaces } from '../places'
 import type { BareKind, Kind, Meaning, MeaningOf } from './tokens'
 import * as vocabulary from './vocabulary'
 
-export const setOf = (words: string): Set<string> => new Set(words.split(/\s+/))
+export const setOf = (words: string): Set<string> => new Set(words.match(/\S+/g))
 
 export const fillers = setOf(vocabulary.FILLERS)
 const unstemmed = setOf(fold(vocabulary.UNSTEMMED))
@@ -27,8 +27,8 @@ const grammar = lazily(() => {
   const spellings = new Map<string, string>()
   const spelt = (word: string) => spellings.get(word) ?? spellings.set(word, stemOf(word)).get(word)!
   const add = (list: string, meaning: Meaning) => {
-    for (const phrase of fold(list).split(/,\s+/)) {
-      const words = phrase.replace('/', ' / ').split(' ')
+    for (const phrase of fold(list).split(',')) {
+      const words = phrase.trim().replace('/', ' / ').split(' ')
       phraseNode(phrases, words.filter((word) => !fillers.has(word)).map(spelt)).value ??= meaning
     }
   }
@@ -66,9 +66,7 @@ export const isGrammar = (stem: string): boolean => grammar().stems.has(stem)
 export const placePhrases = lazily(() => {
   const phrases = noPhrases<MeaningOf<'name'>>()
   const named = (name: string) => {
-    const words = fold(name)
-      .split(/[^a-z]+/)
-      .filter((word) => !fillers.has(word) && !ofThe.has(word))
+    const words = (fold(name).match(/[a-z]+/g) ?? []).filter((word) => !fillers.has(word) && !ofThe.has(word))
     return (phraseNode(phrases, words).value ??= { kind: 'name' })
   }
   for (const [name, place] of namedPlaces()) named(name).place = place
