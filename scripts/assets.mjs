@@ -53,7 +53,6 @@ const ICONS = {
   edit: ['mdiPencil', 'pencil'],
   remove: ['mdiDelete', 'trash.fill'],
   advice: ['mdiLightbulbOn', 'lightbulb.fill'],
-  refund: ['mdiCashRefund', 'eurosign.circle.fill'],
   forward: ['mdiChevronRight', 'chevron.right'],
 }
 

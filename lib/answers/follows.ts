@@ -15,7 +15,7 @@ import { tripsBetween } from '@/lib/travel/tripDays'
 import { cardOf, type StrikeCard } from './cards'
 import { doubtOn, type Trust } from './doubt'
 
-export const FOLLOW_DAYS = 30
+const FOLLOW_DAYS = 30
 
 export type FollowCard = Omit<Status, 'status'> & {
   follow: Follow

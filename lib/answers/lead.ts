@@ -27,7 +27,7 @@ export type Lead = {
 }
 
 /** The day's trips that have not left yet, the earliest first. */
-export function tripsLeft(
+function tripsLeft(
   strikes: readonly Strike[],
   travel: Travel,
   now: Instant,

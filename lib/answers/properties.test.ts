@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { METRO_LINES } from '@/constants/metroLines'
 import { wordingFor } from '@/lib/i18n/translator'
 import { intersects, unique } from '@/lib/lists'

@@ -25,12 +25,7 @@ export type Coverage = Pick<
 
 export type Lane = { strike: Strike; service: Service; covers: Coverage; usual: UsualWindows | null }
 
-export function laneOf(
-  strike: Strike,
-  service: Service,
-  modes: Mode[],
-  usual: UsualWindows | null = null,
-): Lane {
+function laneOf(strike: Strike, service: Service, modes: Mode[], usual: UsualWindows | null = null): Lane {
   const { lineIds, network, regionCodes, provinceCodes, airportCodes, townNames, label, operatorIds } =
     service
   const named = strike.sectorWide ? [] : strike.companies

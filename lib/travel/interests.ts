@@ -61,7 +61,7 @@ function spotsIn(regionCode: string, towns: Place[], isFlight: boolean): Spot[] 
 }
 
 /** Some transport types, in the user's towns, or in the whole of each region that has none. */
-export function typeInterests(travel: Travel, modes: Mode[]): Interest[] {
+function typeInterests(travel: Travel, modes: Mode[]): Interest[] {
   const interestsIn = (regionCode: string | null) =>
     [without<Mode>(modes, ['flight']), common<Mode>(modes, ['flight'])].flatMap((own): Interest[] => {
       const towns = regionCode ? townsIn(travel.towns, regionCode) : []

@@ -43,7 +43,7 @@ export function coveredModesText(wording: Wording, covers: readonly Coverage[]):
       )
 }
 
-export const regionNames = ({ t }: Wording, codes: readonly string[]): string[] =>
+const regionNames = ({ t }: Wording, codes: readonly string[]): string[] =>
   codes.filter(isRegionCode).map((code) => t(`region.${code}`))
 
 type Places = Pick<Target, 'regionCodes' | 'provinceCodes' | 'airportCodes' | 'townNames'>

@@ -4,7 +4,7 @@ import * as sentences from '@/lib/wording/cards'
 import * as titles from '@/lib/wording/titles'
 import { flip, launch, press, relaunch, returnToApp, settle, waitUntil } from '../support/app'
 import { calendar, savePreferences, saved } from '../support/device'
-import { FRIDAY, GENERAL, WITH_WINDOW, at, feedOf, freshFeedOf } from '../support/notices'
+import { FRIDAY, WITH_WINDOW, at, feedOf, freshFeedOf } from '../support/notices'
 import { phone, setOnline } from '../support/phone'
 
 const M1 = { followedLineIds: ['milan-m1'] }
