@@ -170,7 +170,7 @@ describe('hours are joined by service', () => {
   test('on the first evening of an overnight strike, the morning’s window is not called its end', () => {
     const overnight = { ...RAIL, last: FRIDAY + 1, text: 'dalle 21 alle 21' }
     expect(textOf([overnight], {}, '23:00').sentence).toMatch(
-      /at risk until Sat 13 Mar, 06:00, then usually runs until Sat 13 Mar, 09:00\.$/,
+      /at risk until Sat 13 Mar, 06:00, then usually runs until 09:00\.$/,
     )
     expect(chips([overnight], {}, '23:00')[2]).toBe('Usually guaranteed: Sat 06:00–09:00')
     expect(cardHours(wording, answer([overnight], {}, '10:00', FRIDAY + 1).cards[0]).hours).toBe(

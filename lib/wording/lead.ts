@@ -37,7 +37,9 @@ export function leadSubject(wording: Wording, lead: Lead): { text: string; isNam
     ({ companies }) => !carrier || carriers.some(({ id }) => id === companies[0]?.operatorId),
   )
   const isRegional =
-    notice.mainline && first.modes.join() === 'train' && service.segments.some(({ kind }) => kind === 'usual')
+    notice.mainline &&
+    first.modes.join() === 'train' &&
+    [...service.segments, ...lead.outlook.ahead].some(({ kind }) => kind === 'usual')
   const type = isRegional ? wording.t('lead.regionalTrains') : coveredModesText(wording, covers)
   const marks = distinctions(wording, covers)
   if (!carrier) {
@@ -130,7 +132,7 @@ function stoppedState(wording: Wording, outlook: Outlook, day: Day): string[] {
   return [
     atRisk,
     t(next.kind === 'usual' ? 'lead.thenUsuallyRuns' : 'lead.thenRuns', {
-      until: untilText(wording, edgeOf(next), day),
+      until: untilText(wording, edgeOf(next), romeDay(next.start)),
     }),
   ]
 }
