@@ -7,15 +7,39 @@ import { bundleFiles, expo } from './lib/expo'
 const SCRATCH = 'dist/prebuild'
 const NOT_FOR_RELEASE = ['ESEMPIO', 'Sample notices', '/feed.jsonl', '127.0.0.1', 'example.org/calendario']
 
-function checkBundle(platform: string): void {
-  const code = bundleFiles(platform)
+const codeOf = (platform: string) =>
+  bundleFiles(platform)
     .map((file) => readFileSync(file, 'latin1'))
     .join('')
+
+function checkBundle(platform: string): void {
+  const code = codeOf(platform)
   assert(
     code.includes('ondata/liberiamoli-tutti/main/scioperi'),
     `the ${platform} bundle lacks the calendar's address`,
   )
   for (const text of NOT_FOR_RELEASE) assert(!code.includes(text), `the ${platform} bundle holds "${text}"`)
+}
+
+/** A text that each part holds, and Today does not. */
+const FETCHED_LATER = {
+  'the municipalities': 'Cocquio',
+  'the reader': 'autoferrotranvieri',
+  German: 'Heute',
+  'the map': 'FeatureCollection',
+  axios: 'ERR_BAD_RESPONSE',
+  Paper: 'onPrimaryContainer',
+}
+
+/** One plain import, or two `import()`s that share a module, would put it back into the page's first load. */
+function checkFirstLoad(): void {
+  const scripts = [...readFileSync('dist/web/index.html', 'utf8').matchAll(/<script src="([^"]+)"/g)]
+  const first = scripts.map(([, path]) => readFileSync(`dist/web${path}`, 'latin1')).join('')
+  const all = codeOf('web')
+  for (const [part, text] of Object.entries(FETCHED_LATER)) {
+    assert(all.includes(text), `"${text}" no longer marks ${part}`)
+    assert(!first.includes(text), `Today's first load holds ${part}`)
+  }
 }
 
 async function checkNativeProjects(): Promise<void> {
@@ -49,6 +73,7 @@ async function checkNativeProjects(): Promise<void> {
 
 runCommand(async () => {
   for (const platform of ['web', 'ios', 'android']) checkBundle(platform)
+  checkFirstLoad()
   await checkNativeProjects()
   console.log(
     'The bundles hold no sample or local address, and the native projects ask only for what is used.',
