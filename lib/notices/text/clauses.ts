@@ -79,9 +79,21 @@ function isHeading(tokens: Token[], at: number): boolean {
 const isIdleFormula = (token: Token, before: Token[]) =>
   token.kind === 'setLocally' && before.every((word) => !saysWho(word) || word.kind === 'unknown')
 
+/** A cue ends with the bracket that it stands in. A whole bracket is only an aside. */
+const leavesBracket = (words: Token[]) =>
+  words.find(({ kind }) => kind === 'open' || kind === 'close')?.kind === 'close'
+
 function timingOf(token: Token, before: Token[], previous?: Timing): Timing {
-  const carried = previous && isTold(previous) && !has(before, 'close') ? previous.cue : null
+  const carried = previous && isTold(previous) && !leavesBracket(before) ? previous.cue : null
   return { token, before, cue: cueIn(before) ?? (carried && has(before, 'stop') ? 'mention' : carried) }
+}
+
+/** "(metro compresa)," adds nobody to hours that are everyone's. */
+function onlyIncludes(words: Token[], { lead }: Run): boolean {
+  const last = lastIndexWhere(words, saysWho)
+  const isOneItem = !words.slice(words.findIndex(saysWho), last).some(isPause) && !words.some(isStop)
+  const isClosed = words[last + 1]?.kind === 'include' && words.slice(last).some(isSeparator)
+  return isOneItem && isClosed && !lead.some(saysWho)
 }
 
 /** Hours with nobody named between them. `lead` is for now every word since the run before. */
@@ -92,7 +104,8 @@ function intoRuns(tokens: Token[]): { runs: Run[]; rest: Token[] } {
     if (!isHours(token) || isHeading(tokens, at) || (runs.length > 0 && isIdleFormula(token, words)))
       return words.push(token)
     const last = runs.at(-1)
-    if (last && !words.some(namesSomeone)) last.hours.push(timingOf(token, words, last.hours.at(-1)))
+    if (last && (!words.some(namesSomeone) || onlyIncludes(words, last)))
+      last.hours.push(timingOf(token, words, last.hours.at(-1)))
     else runs.push({ lead: words, hours: [{ token, before: [], cue: null }], tail: [] })
     words = []
   })
@@ -179,7 +192,8 @@ function trailingSubject({ lead, tail }: Run): Token[] {
   const end = tail.findIndex((word) => isStop(word) || word.kind === 'joiner')
   const sentence = end < 0 ? tail : tail.slice(0, end)
   if (lead.some(saysWho)) {
-    const words = attached(sentence)
+    const isList = attached(sentence).some(saysWho) && !isAside(sentence) && !has(sentence, 'unknown')
+    const words = isList ? splitAt(sentence, isPause)[0]! : attached(sentence)
     return isAside(words) || has(words, 'unknown') ? [] : words
   }
   const parts = splitAt(sentence, (word) => isPause(word) || word.kind === 'open')
@@ -208,9 +222,11 @@ const isPreamble = (part: Token[]) =>
 function preambleOf(lead: Token[]): number {
   const closes = (word: Token, at: number) => {
     const earlier = lead.slice(0, at)
-    return isStop(word)
-      ? earlier.some(namesSomeone)
-      : isPause(word) && isPreamble(splitAt(earlier, isPause).at(-1) ?? [])
+    if (isStop(word)) return earlier.some(namesSomeone)
+    if (!isPause(word)) return false
+    const part = splitAt(earlier, isPause).at(-1) ?? []
+    // "Treni garantiti, personale viaggiante dalle…": the hours are the second subject's alone.
+    return isPreamble(part) || (has(part, 'guarantee') && part.some(saysWho) && lead.slice(at).some(saysWho))
   }
   return Math.max(lastIndexWhere(lead, closes), 0)
 }

@@ -44,6 +44,8 @@ const REMARKS = [
   'esclusi i mezzi già in viaggio',
   'escluse varie aziende del tpl',
   'compresi gli uffici',
+  'garantiti gli scuolabus',
+  'insieme ai lavoratori della scuola',
   'salvo revoca',
   'con possibile proroga di 2 ore',
 ]

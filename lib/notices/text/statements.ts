@@ -62,7 +62,9 @@ export const REMARK_RULES: RemarkRule[] = [
     isRemark: false,
     applies: ({ subject: { aside, isUnread, words }, leads, isAlone, notice }) =>
       isGeneral(notice) &&
-      (aside !== null || (leads && isUnread && (!isAlone || has(words, 'for', 'staff')))),
+      (aside !== null ||
+        (leads && has(words, 'otherTrade')) ||
+        (leads && isUnread && (!isAlone || has(words, 'for', 'staff')))),
     examples: { 'general | per i pincopallini dalle 9 alle 13': 'subject' },
   },
   {
@@ -232,8 +234,8 @@ export function readStatements(clauses: Clause[], isJoiners: (token: Token) => b
   })
   const passenger = all.filter(({ subject }) => subject.aside !== 'otherTrade')
   const operating = passenger.filter((statement) => !statement.subject.aside && !worksAside(statement, all))
-  // A company's strike with no other hours keeps those that it has, whoever they are for.
-  const statements =
-    operating.length > 0 || isGeneral(notice) ? operating : passenger.length > 0 ? passenger : all
+  // A company's strike with no other hours keeps those that it has, whoever they are for, but not their windows.
+  const others = passenger.length > 0 ? passenger : all.filter(({ hours }) => !hours.some(isTold))
+  const statements = operating.length > 0 || isGeneral(notice) ? operating : others
   return { statements, subjects }
 }

@@ -142,13 +142,22 @@ function opensWithRemark(words: Token[]): boolean {
   return words[first]?.kind === 'unknown' && has(words.slice(first), 'comma')
 }
 
+/** Whether a list is of those who run no service, and which of its items count. */
+function sortedOut(items: Token[][], isOpen: boolean, notice: Notice) {
+  const words = items.flat()
+  // In a company's strike, hours drop out only if all the words about another trade are understood.
+  if (!isGeneral(notice) && has(words, 'otherTrade') && words.some(isUnreadWord))
+    return { aside: null, counted: items }
+  const aside = isOpen ? null : asideOfAll(items, notice)
+  return { aside, counted: aside ? items : items.filter((item) => !asideOf(item)) }
+}
+
 export function readSubject(words: Token[], notice: Notice): Subject {
   if (!words.some((word) => saysWho(word) || word.kind === 'joiner' || namesSomeoneAside(word)))
     return EVERYONE
   const all = splitAt(words, isComma).filter((item) => item.some(saysWho))
   const isOpen = has(words, 'include', 'misfit') || opensWithRemark(words)
-  const aside = isOpen ? null : asideOfAll(all, notice)
-  const counted = aside ? all : all.filter((item) => !asideOf(item))
+  const { aside, counted } = sortedOut(all, isOpen, notice)
   const named = modesOfItems(counted, namedIn(counted.flat(), notice))
   const target = isOpen ? { ...named, ...EVERYONE } : widened(named, counted)
   const isUnread = counted.flat().some(isUnreadWord) || words.some(namesSomeoneAside)

@@ -118,6 +118,7 @@ export const CLASSES = {
   TO: kindsIn('to toDay at'),
   /** A time of day in words. */
   EDGE: kindsIn('start end serviceStart serviceEnd shiftStart shiftEnd midnight noon'),
+  DAYPART: kindsIn('morning afternoon evening night'),
   /** A time of day in figures. */
   FIGURE: kindsIn('number decimal garbled'),
 }

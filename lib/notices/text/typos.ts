@@ -4,7 +4,7 @@ import { lazily, memoByKey } from '@/lib/memo'
 import { isOneEditAway, isSwap } from '../edits'
 import { provincesWithMunicipality } from '../municipalities'
 import { fillers, grammarPhrases, grammarWords, isGrammar, isSpelt, kindOf, ofThe, stemOf } from './lexicon'
-import type { Kind } from './tokens'
+import { CLASSES, type Kind } from './tokens'
 import { TIME_WORDS } from './vocabulary'
 
 type Spelt = { key: string; stem: string }
@@ -79,8 +79,7 @@ const TIME_KINDS: Kind[] = [
   'month',
   'weekday',
   'partOfHour',
-  'morning',
-  'afternoon',
+  ...CLASSES.DAYPART,
   'stray',
   'hour',
   'noon',

@@ -1,17 +1,8 @@
-// Invented wordings, model-labelled before the reader was run on them. Each row starts on Friday 12 March.
-// A label is "+mode time" for stopped, "-mode time" for running, or "line time status". "1/" is a day later.
-import { romeIso } from '@/lib/time/rome'
-import { stateAt } from '@/scripts/lib/moments'
-import { AIR, ALL_LOCAL, ATAC, BUSES, FRIDAY, GENERAL, RAIL, at, strikeOf } from '@/tests/support/notices'
+// Invented wordings by the kind of misreading, model-labelled before the reader was run on them.
+import { AIR, ALL_LOCAL, ATAC, BUSES, GENERAL, RAIL } from '@/tests/support/notices'
+import { ANM, ATM, FERRY, GTT, SECTORS, checkWordings, over } from '@/tests/support/wordings'
 
-const ATM = {}
-const GTT = { company: 'GTT', area: 'TORINO' }
-const ANM = { company: 'ANM', area: 'NAPOLI' }
-const FERRY = { sector: 'Trasporto marittimo', company: 'TRAGHETTI ESEMPIO', area: 'SICILIA' }
-const SECTORS = { ...ALL_LOCAL, sector: 'Trasporto ferroviario, Trasporto pubblico locale, Trasporto aereo' }
-const over = (days, who) => ({ ...who, last: FRIDAY + days - 1 })
-
-const WORDINGS = {
+checkWordings({
   negation: [
     [
       GENERAL,
@@ -356,6 +347,14 @@ const WORDINGS = {
       '+flight 13:00, -flight 22:00',
     ],
   ],
+  'an aside between hours': [
+    [ATAC, 'dalle 9 alle 12 (metro compresa), dalle 21 alle 23', '+bus 10:00, +metro 22:00'],
+    [BUSES, 'fasce garantite 6-9 e (esclusi gli amministrativi) 12-15', '+bus 10:00, -bus 13:00, +bus 16:00'],
+    [BUSES, 'dalle 9 alle 12 e, scuolabus garantiti, dalle 15 alle 18', '+bus 10:00, +bus 16:00'],
+    [BUSES, 'scuolabus garantiti dalle 7 alle 9', '+bus 08:00'],
+    [BUSES, 'treni garantiti, personale viaggiante dalle 20 alle 24', '+bus 21:00, -bus 12:00'],
+    [GENERAL, 'senza esclusioni: per i vvf dalle 9 alle 13, ferrovie dalle 9 alle 17', '+metro 22:00'],
+  ],
   'times that are not understood': [
     [
       ATM,
@@ -365,25 +364,4 @@ const WORDINGS = {
     [ATAC, 'dalle 8.30 alle 12.30 e nella fascia serale', 'rome-a 18:00 strike, rome-a 21:00 strike'],
     [GTT, '24 ore, con interruzioni possibili anche attorno alle 13', 'turin-1 13:00 strike'],
   ],
-}
-
-function answerTo(strike, label) {
-  const [subject, when, status] = label.split(' ')
-  const [time, days = 0] = when.split('/').reverse()
-  const { lines, stopped } = stateAt([strike], romeIso(at(time, FRIDAY + Number(days))))
-  if (status) return `${subject} ${when} ${lines[subject]}`
-  const mode = subject.slice(1)
-  return `${stopped[strike.id]?.includes(mode) ? '+' : '-'}${mode} ${when}`
-}
-
-describe.each(Object.entries(WORDINGS))('%s', (_, wordings) => {
-  test.each(wordings.map(([who, text, labels]) => [text, who, labels]))('%j', (text, who, labels) => {
-    const strike = strikeOf({ ...who, text })
-    expect(
-      labels
-        .split(', ')
-        .map((label) => answerTo(strike, label))
-        .join(', '),
-    ).toBe(labels)
-  })
 })

@@ -20,6 +20,8 @@ const writtenIn = (parts: Token[]): WrittenDate[] => meaningsOf(parts, 'date').m
 
 const AFTER_DATE_WORD = '(?<=[ofThe day weekday])'
 const NOT_A_TIME = '(?<![from to hour between dash])'
+/** The middle of "6-9 / 12-15". */
+const BETWEEN_RANGES = '(?<=(?<!slash) [FIGURE] dash) number slash number dash [FIGURE] (?!slash)'
 
 export const DATE_RULES: GrammarRule[] = [
   {
@@ -42,7 +44,7 @@ export const DATE_RULES: GrammarRule[] = [
   },
   {
     name: 'a date with a slash',
-    pattern: '(?<![from to hour between] | [band guarantee respect] [colon open]?) number slash number',
+    pattern: `(?<![from to hour between] | [band guarantee respect] [colon open]?) (?!${BETWEEN_RANGES}) number slash number`,
     read: dayAndMonth,
     examples: { "dalle 21 dell'11/3 alle 21": '11/3', 'dal 10/8': '10/8' },
   },

@@ -55,6 +55,13 @@ export const PHRASE_RULES: GrammarRule[] = [
     examples: { 'il tpl non aderisce': 'exclude', 'lo sciopero non riguarda la metro': 'exclude' },
   },
   {
+    name: "another trade's guarantee",
+    pattern:
+      '(guarantee [neutral]* otherTrade unknown? | (?<=^ | [STOP comma dash open]) otherTrade guarantee) (?=$ | [STOP comma dash close] | colon? [WHO])',
+    read: as('remark'),
+    examples: { 'dalle 9 alle 12 e (garantiti gli scuolabus) dalle 15 alle 18': 'remark' },
+  },
+  {
     name: 'the usual formula',
     pattern: `(respect | [with exclude except] [IDLE]{0,3} guarantee | guarantee (?=${FEW} respect)) ([IDLE]{0,4} [respect guarantee band]){0,4}`,
     read: as('respect'),

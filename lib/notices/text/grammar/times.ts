@@ -1,7 +1,7 @@
 // Lengths, times of day, and the ranges between them.
 import { MINUTES_PER_DAY } from '@/lib/time/days'
 import { minutesOf } from '../timings'
-import { has, meaningsOf, type Kind, type Meaning, type Moment, type Token } from '../tokens'
+import { meaningsOf, type Kind, type Meaning, type Moment, type Token } from '../tokens'
 import { as, type GrammarRule } from './rewrite'
 
 const NOON = 12 * 60
@@ -67,10 +67,19 @@ function lengthOf(parts: Token[]): Meaning {
   return { kind: minutes >= MINUTES_PER_DAY ? 'dayLength' : 'length', minutes }
 }
 
-function inTheAfternoon(parts: Token[]): Meaning {
+/** The first and last hour that a part of the day puts twelve hours later. "Le 2 di notte" stays. */
+const LATE_HOURS: Partial<Record<Kind, [number, number]>> = {
+  afternoon: [0, 11],
+  evening: [1, 12],
+  night: [7, 12],
+}
+
+function inPartOfDay(parts: Token[]): Meaning {
   const { kind, moment } = meaningsOf(parts, 'since', 'until', 'clock')[0]!
-  const isLate = moment && has(parts, 'afternoon') && moment.minutes < NOON
-  return { kind, moment: isLate ? momentAt(moment.minutes + NOON) : moment }
+  const late = LATE_HOURS[parts.at(-1)!.kind]
+  if (!moment || !late || moment.minutes < late[0] * 60 || moment.minutes >= (late[1] + 1) * 60)
+    return { kind, moment }
+  return { kind, moment: momentAt((moment.minutes + NOON) % MINUTES_PER_DAY || MINUTES_PER_DAY) }
 }
 
 const LONGEST_ASIDE = 5
@@ -231,9 +240,14 @@ export const TIME_RULES: GrammarRule[] = [
   },
   {
     name: 'a time with its part of the day',
-    pattern: '[since until clock] ofThe? [morning afternoon]',
-    read: inTheAfternoon,
-    examples: { 'dalle 9 alle 5 del pomeriggio': 'until 17:00' },
+    pattern: '[since until clock] ofThe? [DAYPART]',
+    read: inPartOfDay,
+    examples: {
+      'dalle 9 alle 5 del pomeriggio': 'until 17:00',
+      'dalle 9 alle 11 di notte': 'until 23:00',
+      'dalle 20 alle 12.30 di notte': 'until 00:30',
+      'dalle 20 alle 2 di notte': 'until 02:00',
+    },
   },
   {
     name: 'a range from one date to another',
@@ -337,7 +351,7 @@ export const TIME_RULES: GrammarRule[] = [
   },
   {
     name: 'a time that is part of nothing',
-    pattern: '[clock number month morning afternoon hour]',
+    pattern: '[clock number month DAYPART hour]',
     read: (parts) => ({
       kind: meaningsOf(parts, 'number').some(({ whole }) => whole > 31) ? 'unknown' : 'stray',
     }),
