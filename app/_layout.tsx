@@ -52,7 +52,7 @@ function Screens() {
   )
 }
 
-export default function RootLayout() {
+export default function AppShell() {
   const isLoaded = useAppLifecycle()
   return (
     <NavigationTheme>

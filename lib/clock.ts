@@ -4,8 +4,6 @@ import { createStore } from 'zustand/vanilla'
 import { MINUTE, type Instant } from './time/days'
 import { zoneNamed, type DeviceZone } from './time/zone'
 
-export type { DeviceZone }
-
 export const now = (): Instant => Date.now()
 
 /** On a phone, React Native counts this from the system's start. Android leaves deep sleep out. */

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import type { MultiPolygon, Position } from 'geojson'
 import { REGION_CODES, REGION_NAMES } from '@/constants/regions'
-import { KNOWN_TOWNS } from '@/constants/towns'
+import { KNOWN_TOWNS } from '@/constants/knownTowns'
 import { BUCKETS, bucketOf } from '@/lib/notices/municipalities'
 import { placeKey } from '@/lib/notices/names'
 

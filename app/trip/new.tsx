@@ -5,7 +5,7 @@ import { TripScreen } from '@/components/trips/TripScreen'
 import { blankDraft } from '@/lib/answers/tripDraft'
 import { useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
-import { newTripId } from '@/lib/storage/trips'
+import { newTripId } from '@/lib/storage/tripChanges'
 import { parseDay } from '@/lib/time/days'
 
 export default function CheckTripScreen() {

@@ -4,11 +4,11 @@ import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
-import type { AdviceFact, AdviceLink } from '@/constants/advice'
+import type { AdviceFact, AdviceLink } from '@/constants/adviceFacts'
 import { colours, space } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
 import { leaveForPage } from '@/lib/platform/links'
-import { adviceDateText, adviceText } from '@/lib/wording/advice'
+import { adviceDateText, adviceText } from '@/lib/wording/adviceText'
 
 function Link({ kind, url }: AdviceLink) {
   const { t } = useWording()

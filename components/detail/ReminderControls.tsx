@@ -21,7 +21,7 @@ import { deliveryStore } from '@/lib/reminders/reconcile'
 import { scheduler } from '@/lib/reminders/scheduler'
 import { remindersStore } from '@/lib/reminders/store'
 import type { Stoppage } from '@/lib/travel/stoppages'
-import { dayText } from '@/lib/wording/dates'
+import { dayText } from '@/lib/wording/dateText'
 
 export function ReminderControls({ stoppage }: { stoppage: Stoppage }) {
   const wording = useWording()

@@ -7,7 +7,7 @@ import { usePreference, usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { intersects, unique } from '@/lib/lists'
 import { setPreferences, toggleFilter } from '@/lib/storage/preferences'
-import { nameKey } from '@/lib/strikes/companies'
+import { nameKey } from '@/lib/strikes/companyKeys'
 import { isMuted } from '@/lib/travel/concern'
 
 function FollowChoice({ operator: { id, name } }: { operator: Operator }) {

@@ -10,7 +10,7 @@ import { colours } from '@/constants/theme'
 import type { StoppageAnswer } from '@/lib/answers/stoppage'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
-import { missText } from '@/lib/wording/cards'
+import { missText } from '@/lib/wording/cardText'
 import { modesText, placeText, strikeGloss, strikeName } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
 

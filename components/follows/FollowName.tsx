@@ -5,8 +5,8 @@ import { LineBadge } from '@/components/widgets/LineBadge'
 import { linesWithIds } from '@/constants/metroLines'
 import { space } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
-import type { Follow } from '@/lib/travel/follows'
-import { operatorOf } from '@/lib/wording/follows'
+import type { Follow } from '@/lib/travel/followStatus'
+import { operatorOf } from '@/lib/wording/followText'
 import { cityOf } from '@/lib/wording/titles'
 
 /** A line's badge and city, or an operator's icon and name. */

@@ -10,8 +10,8 @@ import type { FollowCard } from '@/lib/answers/follows'
 import { useFollowCard } from '@/lib/hooks/useAnswer'
 import { useLive } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
-import type { Follow } from '@/lib/travel/follows'
-import { followNotes, phaseText } from '@/lib/wording/follows'
+import type { Follow } from '@/lib/travel/followStatus'
+import { followNotes, phaseText } from '@/lib/wording/followText'
 import { timeLeftText } from '@/lib/wording/hours'
 
 const LOOKS: Record<FollowCard['status'], { tone: Tone; icon: IconName }> = {

@@ -5,7 +5,7 @@ import { MAP_DAYS } from '@/lib/answers/map'
 import { useWording } from '@/lib/hooks/useWording'
 import { range } from '@/lib/lists'
 import type { Day } from '@/lib/time/days'
-import { dayName } from '@/lib/wording/dates'
+import { dayName } from '@/lib/wording/dateText'
 
 /** As many as a phone shows without scrolling. */
 const DRAWN_FIRST = 4

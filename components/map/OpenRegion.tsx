@@ -12,7 +12,7 @@ import { useWording } from '@/lib/hooks/useWording'
 import type { Mode } from '@/lib/strikes/model'
 import type { Day } from '@/lib/time/days'
 import { typesText } from '@/lib/wording/calendar'
-import { dayName } from '@/lib/wording/dates'
+import { dayName } from '@/lib/wording/dateText'
 import { RegionSheet } from './RegionSheet'
 
 type Props = {

@@ -7,7 +7,7 @@ import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Group } from '@/lib/lists'
 import { OPERATOR_KINDS, suggestFollows } from '@/lib/travel/suggestions'
-import { provinceName } from '@/lib/wording/places'
+import { provinceName } from '@/lib/wording/placeText'
 import { shortList } from '@/lib/wording/wording'
 import { LineRow, OperatorRow } from './FollowRows'
 

@@ -16,7 +16,7 @@ import { useWording } from '@/lib/hooks/useWording'
 import { openLine, openOperator } from '@/lib/navigation'
 import { preferencesStore, toggleFilter } from '@/lib/storage/preferences'
 import { operatorGloss } from '@/lib/wording/glosses'
-import { provinceName } from '@/lib/wording/places'
+import { provinceName } from '@/lib/wording/placeText'
 import { capitalised } from '@/lib/wording/wording'
 
 const KINDS = {

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button'
 import { deviceZone } from '@/lib/clock'
 import { useWording } from '@/lib/hooks/useWording'
 import { formatMinutes } from '@/lib/time/days'
-import { dayText, deviceTimeText } from '@/lib/wording/dates'
+import { dayText, deviceTimeText } from '@/lib/wording/dateText'
 import type { MomentFieldProps } from './fieldProps'
 
 function pick(mode: 'date' | 'time', value: Date, onPicked: (date: Date) => void) {

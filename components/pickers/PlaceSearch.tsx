@@ -10,7 +10,7 @@ import { usePlaceSearch } from '@/lib/hooks/usePlaceSearch'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Place } from '@/lib/travel/model'
 import type { AirportOrder } from '@/lib/travel/placeSearch'
-import { townName, whereaboutsText } from '@/lib/wording/places'
+import { townName, whereaboutsText } from '@/lib/wording/placeText'
 
 type Props = {
   label: string

@@ -6,7 +6,7 @@ import { Footnote } from '@/components/ui/Note'
 import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { addTown, removeTown } from '@/lib/storage/preferences'
-import { distinctTownNames } from '@/lib/wording/places'
+import { distinctTownNames } from '@/lib/wording/placeText'
 import { PlaceSearch } from './PlaceSearch'
 import { RegionPicker } from './RegionPicker'
 

@@ -4,7 +4,7 @@ import { REGION_CODES } from '@/constants/regions'
 import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { toggleFilter } from '@/lib/storage/preferences'
-import { mainCitiesText } from '@/lib/wording/places'
+import { mainCitiesText } from '@/lib/wording/placeText'
 
 export function RegionPicker() {
   const wording = useWording()

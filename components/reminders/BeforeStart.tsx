@@ -9,7 +9,7 @@ import { clearFromStoppage, setOnStoppage } from '@/lib/reminders/actions'
 import type { Controls } from '@/lib/reminders/controls'
 import { romeDay, romeTime } from '@/lib/time/rome'
 import type { Stoppage } from '@/lib/travel/stoppages'
-import { dayText } from '@/lib/wording/dates'
+import { dayText } from '@/lib/wording/dateText'
 
 export function BeforeStart({ stoppage, controls }: { stoppage: Stoppage; controls: Controls }) {
   const wording = useWording()

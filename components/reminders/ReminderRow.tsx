@@ -8,7 +8,7 @@ import type { Listed } from '@/lib/reminders/controls'
 import { deliveryStore } from '@/lib/reminders/reconcile'
 import { romeMinutes, romeTime } from '@/lib/time/rome'
 import type { Stoppage } from '@/lib/travel/stoppages'
-import { deviceTimeText } from '@/lib/wording/dates'
+import { deviceTimeText } from '@/lib/wording/dateText'
 
 export function ReminderRow({ stoppage, reminder }: { stoppage: Stoppage; reminder: Listed }) {
   const wording = useWording()

@@ -10,9 +10,9 @@ import { isSameFollow, returnsNextDay, type CommuteTimes as Times } from '@/lib/
 import { useWording } from '@/lib/hooks/useWording'
 import { range, toggled } from '@/lib/lists'
 import { askPermission } from '@/lib/reminders/actions'
-import { removeCommute, saveCommute } from '@/lib/storage/trips'
-import type { Follow } from '@/lib/travel/follows'
-import { weekdayText } from '@/lib/wording/trips'
+import { removeCommute, saveCommute } from '@/lib/storage/tripChanges'
+import type { Follow } from '@/lib/travel/followStatus'
+import { weekdayText } from '@/lib/wording/tripText'
 import { FieldRow } from './FieldRow'
 import { useTripList } from './useTrips'
 

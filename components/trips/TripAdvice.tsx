@@ -9,7 +9,7 @@ import { useWording } from '@/lib/hooks/useWording'
 import { HOUR } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
 import { tripInterest } from '@/lib/travel/interests'
-import { tripName, tripShareText } from '@/lib/wording/trips'
+import { tripName, tripShareText } from '@/lib/wording/tripText'
 
 /** What to do about a strike that reaches the trip, and the ways to pass its verdict on. */
 export function TripAdvice({ answer }: { answer: TripAnswer }) {

@@ -12,7 +12,7 @@ import { useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import { openLine, openOperator, openTrip, openTripCheck } from '@/lib/navigation'
 import type { Trip } from '@/lib/travel/model'
-import { commuteFacts, commuteName, tripFacts, tripName } from '@/lib/wording/trips'
+import { commuteFacts, commuteName, tripFacts, tripName } from '@/lib/wording/tripText'
 import { useTripAnswer } from './useTrips'
 import { VerdictTag } from './VerdictTag'
 

@@ -4,7 +4,7 @@ import { DAY_LOOKS } from '@/components/widgets/dayLooks'
 import type { Tone } from '@/constants/theme'
 import type { TripState } from '@/lib/answers/trip'
 import { useWording } from '@/lib/hooks/useWording'
-import { verdictText } from '@/lib/wording/trips'
+import { verdictText } from '@/lib/wording/tripText'
 
 const LOOKS: Record<TripState, { tone: Tone; icon: IconName }> = {
   ...DAY_LOOKS,

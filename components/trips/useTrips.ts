@@ -6,7 +6,7 @@ import { useLive, useToday } from '@/lib/hooks/useLive'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Trip } from '@/lib/travel/model'
-import { tripReason } from '@/lib/wording/trips'
+import { tripReason } from '@/lib/wording/tripText'
 
 export const useTripAnswer = (trip: Trip): TripAnswer =>
   useAnswer(

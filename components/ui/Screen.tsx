@@ -7,9 +7,6 @@ import { layout } from './layout'
 import { TabFrame } from './TabFrame'
 import { Text } from './Text'
 
-export { TabFrame }
-export { usePullToRefresh } from './usePullToRefresh'
-
 /** Padding that keeps scrolled content clear of the system's bars. A header already clears the top one. */
 export function useContentStyle(hasHeader = false): ViewStyle {
   const { top, bottom } = useSafeAreaInsets()

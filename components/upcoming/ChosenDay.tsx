@@ -11,7 +11,7 @@ import { useWording } from '@/lib/hooks/useWording'
 import type { Day } from '@/lib/time/days'
 import { openTripCheck } from '@/lib/navigation'
 import { areaText, typesText } from '@/lib/wording/calendar'
-import { dayName, dayText } from '@/lib/wording/dates'
+import { dayName, dayText } from '@/lib/wording/dateText'
 import { QuietNote } from './QuietNote'
 
 type Props = { day: Day; scope: Scope; onClear(): void }

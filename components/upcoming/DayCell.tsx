@@ -12,7 +12,7 @@ import { useWording } from '@/lib/hooks/useWording'
 import { common } from '@/lib/lists'
 import { isoDate, partsOf, type Day } from '@/lib/time/days'
 import { dayStateText } from '@/lib/wording/calendar'
-import { dayText } from '@/lib/wording/dates'
+import { dayText } from '@/lib/wording/dateText'
 
 function Mark({ state }: { state: DayState }) {
   const { icon, tone } = DAY_LOOKS[state]

@@ -13,7 +13,7 @@ import { useWording } from '@/lib/hooks/useWording'
 import { range } from '@/lib/lists'
 import type { Day } from '@/lib/time/days'
 import { monthsText } from '@/lib/wording/calendar'
-import { dayText } from '@/lib/wording/dates'
+import { dayText } from '@/lib/wording/dateText'
 import { Weeks } from './Weeks'
 
 /** On a shorter screen a month would hide the whole list, so the grid starts as one week. */

@@ -4,7 +4,8 @@ import { SectionLabel } from '@/components/ui/Card'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
-import { useContentStyle, usePullToRefresh } from '@/components/ui/Screen'
+import { useContentStyle } from '@/components/ui/Screen'
+import { usePullToRefresh } from '@/components/ui/usePullToRefresh'
 import { NoData } from '@/components/widgets/DataNotes'
 import { StrikeRow } from '@/components/widgets/StrikeRow'
 import type { StrikeCard } from '@/lib/answers/cards'
@@ -14,7 +15,7 @@ import { useTrust } from '@/lib/hooks/useFeed'
 import { useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Day } from '@/lib/time/days'
-import { dayName } from '@/lib/wording/dates'
+import { dayName } from '@/lib/wording/dateText'
 
 const CARDS_PER_PAGE = 12
 

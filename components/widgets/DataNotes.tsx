@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { layout } from '@/components/ui/layout'
 import { Footnote, Note } from '@/components/ui/Note'
-import { Skeleton } from '@/components/ui/Skeleton'
+import { LoadingCards } from '@/components/ui/LoadingCards'
 import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
 import { doubtOn } from '@/lib/answers/doubt'
@@ -19,7 +19,7 @@ import { feedCacheStore } from '@/lib/sync/feedCache'
 import { refresh } from '@/lib/refresh/refresh'
 import type { Instant } from '@/lib/time/days'
 import { romeMinutes } from '@/lib/time/rome'
-import { deviceTimeText } from '@/lib/wording/dates'
+import { deviceTimeText } from '@/lib/wording/dateText'
 
 export function NoData() {
   const { t } = useWording()
@@ -31,7 +31,7 @@ export function NoData() {
         <Text variant="lead" style={layout.centred}>
           {`${t('data.loading')}…`}
         </Text>
-        <Skeleton label={t('data.loading')} />
+        <LoadingCards label={t('data.loading')} />
       </View>
     )
   }

@@ -11,7 +11,7 @@ import { colours, space } from '@/constants/theme'
 import type { FollowCard } from '@/lib/answers/follows'
 import { useWording } from '@/lib/hooks/useWording'
 import { openLine, openOperator } from '@/lib/navigation'
-import { operatorOf } from '@/lib/wording/follows'
+import { operatorOf } from '@/lib/wording/followText'
 import { hoursText } from '@/lib/wording/hours'
 import { coverageTitle } from '@/lib/wording/titles'
 

@@ -11,7 +11,7 @@ import { useLive, useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import { refresh } from '@/lib/refresh/refresh'
 import { formatMinutes } from '@/lib/time/days'
-import { dayText } from '@/lib/wording/dates'
+import { dayText } from '@/lib/wording/dateText'
 
 /** When the app last checked the calendar. It says nothing of the file's own age, which the app cannot know. */
 export function FreshnessPill() {

@@ -14,7 +14,7 @@ import type { StrikeCard } from '@/lib/answers/cards'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
 import type { Mode, Strike } from '@/lib/strikes/model'
-import { cardHours, cardRemarks, cardScope } from '@/lib/wording/cards'
+import { cardHours, cardRemarks, cardScope } from '@/lib/wording/cardText'
 import { strikeGloss, strikeName } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
 

@@ -7,11 +7,11 @@ import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { space, tones } from '@/constants/theme'
-import type { DayMark } from '@/lib/answers/days'
+import type { DayMark } from '@/lib/answers/dayMarks'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
 import { isoDate, partsOf } from '@/lib/time/days'
-import { dayText } from '@/lib/wording/dates'
+import { dayText } from '@/lib/wording/dateText'
 import { DAY_LOOKS } from './dayLooks'
 
 function openDay({ day, noticeIds: [only, ...more] }: DayMark) {

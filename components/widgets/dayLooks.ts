@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui/icons'
 import type { Tone } from '@/constants/theme'
-import type { DayMark } from '@/lib/answers/days'
+import type { DayMark } from '@/lib/answers/dayMarks'
 
 /** Each state of a day has a shape of its own, as well as a colour. */
 export const DAY_LOOKS: Record<DayMark['state'], { tone: Tone; icon: IconName }> = {

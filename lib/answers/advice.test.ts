@@ -1,9 +1,9 @@
-import { ADVICE_TOPICS, AIRPORT_LINKS } from '@/constants/advice'
+import { ADVICE_TOPICS, AIRPORT_LINKS } from '@/constants/adviceFacts'
 import { MODES } from '@/constants/modes'
 import { operatorsWithIds } from '@/constants/operators'
 import { en } from '@/lib/i18n/locales/en'
 import { wordingFor } from '@/lib/i18n/translator'
-import { adviceDateText, adviceText } from '@/lib/wording/advice'
+import { adviceDateText, adviceText } from '@/lib/wording/adviceText'
 import { adviceFor } from './advice'
 
 const ask = (question) =>

@@ -1,5 +1,5 @@
 // Which advice suits a strike or a trip.
-import { ADVICE_TOPICS, AIRPORT_LINKS, type AdviceFact, type AdviceTopicId } from '@/constants/advice'
+import { ADVICE_TOPICS, AIRPORT_LINKS, type AdviceFact, type AdviceTopicId } from '@/constants/adviceFacts'
 import type { Mode } from '@/constants/modes'
 import { operatorsWithIds, type Operator } from '@/constants/operators'
 import { intersects } from '@/lib/lists'

@@ -5,7 +5,13 @@ import type { Strike } from '@/lib/strikes/model'
 import { parseMinutes, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant, romeMinutes } from '@/lib/time/rome'
 import type { Concern } from '@/lib/travel/concern'
-import { followInterest, statusOf, stoppagesReaching, type Follow, type Status } from '@/lib/travel/follows'
+import {
+  followInterest,
+  statusOf,
+  stoppagesReaching,
+  type Follow,
+  type Status,
+} from '@/lib/travel/followStatus'
 import { exceptionsOf } from '@/lib/travel/impact'
 import { tripInterest, type Interest } from '@/lib/travel/interests'
 import type { Travel } from '@/lib/travel/model'

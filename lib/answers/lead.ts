@@ -6,7 +6,7 @@ import { plainHours, servicesOn, type ServiceHours } from '@/lib/strikes/service
 import type { Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { concernsOn, isYours, type Concern } from '@/lib/travel/concern'
-import { followInterest, followsOf, statusOf } from '@/lib/travel/follows'
+import { followInterest, followsOf, statusOf } from '@/lib/travel/followStatus'
 import { tripInterest, type Interest } from '@/lib/travel/interests'
 import type { Travel, Trip } from '@/lib/travel/model'
 import { byUrgency, leadService } from '@/lib/travel/serviceOrder'

@@ -2,7 +2,7 @@ import { wordingFor } from '@/lib/i18n/translator'
 import { readFeed } from '@/lib/notices'
 import { isShortNotice } from '@/lib/strikes/notices'
 import { bannerText, ribbonText } from '@/lib/wording/banner'
-import { cardHours } from '@/lib/wording/cards'
+import { cardHours } from '@/lib/wording/cardText'
 import {
   AIR,
   ALL_LOCAL,

@@ -2,7 +2,7 @@ import { OPERATORS, isFollowable } from '@/constants/operators'
 import { wordingFor } from '@/lib/i18n/translator'
 import { isoDate } from '@/lib/time/days'
 import { searchCarriers } from '@/lib/travel/carrierSearch'
-import { safeHoursText, tripReason, tripRemarks, tripShareText } from '@/lib/wording/trips'
+import { safeHoursText, tripReason, tripRemarks, tripShareText } from '@/lib/wording/tripText'
 import { LANGUAGES } from '@/lib/wording/wording'
 import {
   AIR,

@@ -1,7 +1,7 @@
 // Saved trips and commutes in order. No verdict is worked out here, so a long list costs little.
 import { groupBy } from '@/lib/lists'
 import { parseDay, parseMinutes, type Day } from '@/lib/time/days'
-import { followInterest, followsOf, type Follow } from '@/lib/travel/follows'
+import { followInterest, followsOf, type Follow } from '@/lib/travel/followStatus'
 import type { Travel, Trip } from '@/lib/travel/model'
 import { weekdayOf } from '@/lib/travel/tripDays'
 
@@ -33,7 +33,7 @@ export type CommuteTimes = { weekdays: number[]; out: number; back: number }
 
 export type Commute = CommuteTimes & { follow: Follow; isFollowed: boolean }
 
-export function commutesOf(travel: Travel): Commute[] {
+function commutesOf(travel: Travel): Commute[] {
   const legs = travel.trips.flatMap((trip) => {
     const follow = followOfLeg(trip, travel)
     return follow ? { follow, weekdays: trip.weekdays, minutes: parseMinutes(trip.time!) } : []

@@ -1,7 +1,7 @@
 import { range } from '@/lib/lists'
 import { isoDate, parseDay } from '@/lib/time/days'
 import { AIR, ATAC, FRIDAY, GENERAL, RAIL, at, strikesOf, travelOf } from '@/tests/support/notices'
-import { markOf } from './days'
+import { markOf } from './dayMarks'
 import { gridPage } from './monthGrid'
 import { OWN_TRAVEL, scopeOf, stateOn, upcomingPage } from './upcoming'
 

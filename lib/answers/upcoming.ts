@@ -9,7 +9,7 @@ import { travelSchema, type Travel } from '@/lib/travel/model'
 import { isScheduled } from '@/lib/travel/stoppages'
 import { browsedCard, byStanding, isGeneral, ofTypes } from './browsing'
 import type { StrikeCard } from './cards'
-import { markOf, type DayMark } from './days'
+import { markOf, type DayMark } from './dayMarks'
 import { doubtOn, type Trust } from './doubt'
 
 export const UPCOMING_DAYS = 60

@@ -1,5 +1,5 @@
 import { parseDay } from '@/lib/time/days'
-import { dayText } from '@/lib/wording/dates'
+import { dayText } from '@/lib/wording/dateText'
 import { LANGUAGES } from '@/lib/wording/wording'
 import { packFor } from './packs'
 import { wordingFor } from './translator'

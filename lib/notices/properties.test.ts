@@ -16,7 +16,7 @@ import { parseDay } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
 import { stoppagesOf } from '@/lib/travel/stoppages'
 import { bannerText } from '@/lib/wording/banner'
-import { cardHours, cardRemarks } from '@/lib/wording/cards'
+import { cardHours, cardRemarks } from '@/lib/wording/cardText'
 import {
   AIR,
   ALL_LOCAL,

@@ -3,7 +3,7 @@ import { memoByKey } from '@/lib/memo'
 import type { Steps } from '@/lib/steps'
 import { parseDay, type Day } from '@/lib/time/days'
 import { FeedError } from './feedError'
-import { noticeNumber } from './links'
+import { noticeNumber } from './noticeLinks'
 import { checkShape, isFilled, type Fields } from './shape'
 import { mayConcernPassengers } from './trade'
 

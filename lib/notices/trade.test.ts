@@ -3,7 +3,7 @@ import { isFollowable, LAND_OPERATORS } from '@/constants/operators'
 import { PROVINCES } from '@/constants/regions'
 import { splitCompanies } from './companyField'
 import { readArea } from './places'
-import { readRecords } from './records'
+import { readRecords } from './specRecords'
 import { readTrade } from './trade'
 import { recordsOf } from '@/tests/support/notices'
 

@@ -6,7 +6,7 @@ import type { Instant } from '@/lib/time/days'
 import { romeDay, romeInstant, romeMinutes } from '@/lib/time/rome'
 import { concernOf, isYours } from '@/lib/travel/concern'
 import { generalStrikeAfter, keptOnBy } from '@/lib/travel/overlaps'
-import { dayText } from '@/lib/wording/dates'
+import { dayText } from '@/lib/wording/dateText'
 import {
   changedBlocks,
   dated,

@@ -36,7 +36,7 @@ export const everydayTravel = memoByObject((travel: Travel): Travel => {
 })
 
 /** The user's part in a stoppage on one day. It is all of it for one that their filters hide. */
-export function partIn(stoppage: Stoppage, travel: Travel, day: Day | null = null): Concern | null {
+function partIn(stoppage: Stoppage, travel: Travel, day: Day | null = null): Concern | null {
   const whole = concernOf(stoppage, travel)
   if (!whole) {
     const lanes = stoppage.notices.flatMap(lanesOf)

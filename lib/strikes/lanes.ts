@@ -10,7 +10,7 @@ import { common, intersects, unique, without } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { HOUR } from '@/lib/time/days'
 import { holdsProvince, provincesOfArea, regionOf } from './area'
-import { asCompany, type Company } from './companies'
+import { asCompany, type Company } from './companyKeys'
 import { MODES, type Mode, type Service, type Strike } from './model'
 import { isWholeDays } from './spans'
 

@@ -2,7 +2,7 @@
 import { DAY, parseDay, type Instant } from '@/lib/time/days'
 import type { Strike } from './model'
 
-export const REVOKED_DAYS_SHOWN = 3
+const REVOKED_DAYS_SHOWN = 3
 
 /** The notice that the law asks for. */
 export const DAYS_OF_NOTICE = 10

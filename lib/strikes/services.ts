@@ -2,7 +2,7 @@
 import { groupBy, type Group } from '@/lib/lists'
 import type { Day } from '@/lib/time/days'
 import { holdsArea, type Codes } from './area'
-import { isAmong, stopsOthers } from './companies'
+import { isAmong, stopsOthers } from './companyKeys'
 import { lanesOn } from './laneDays'
 import type { Coverage, Lane } from './lanes'
 import type { Mode } from './model'

@@ -5,7 +5,7 @@ import { romeMinutes } from '@/lib/time/rome'
 import type { Lane } from './lanes'
 import type { Service } from './model'
 import { dayInterval, occurrences, type Interval } from './spans'
-import { windowsOf } from './windows'
+import { windowsOf } from './laneWindows'
 
 /** Where strikes overlap, the most severe one shows. */
 const SEVERITY = { guaranteed: 0, usual: 1, unknown: 2, risk: 3 }

@@ -8,8 +8,6 @@ import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import type { Snapshot } from './feedFormat'
 
-export type { Snapshot }
-
 /** A dated trip stays for a week, and a strike can run a day past its row's last date. */
 const DAYS_KEPT_BEHIND = 8
 /** Android cannot read back a record of 2 MB. A busy month takes a sixth of this. */

@@ -2,7 +2,7 @@
 import { intersects } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { namesRegion, provincesOfRegion } from '@/lib/strikes/area'
-import { companyKey, nameKey } from '@/lib/strikes/companies'
+import { companyKey, nameKey } from '@/lib/strikes/companyKeys'
 import { lanesOn } from '@/lib/strikes/laneDays'
 import { lanesOf, type Lane } from '@/lib/strikes/lanes'
 import type { Strike, Target } from '@/lib/strikes/model'

@@ -1,4 +1,4 @@
-import { FERRY_TOWNS, KNOWN_TOWNS } from '@/constants/towns'
+import { FERRY_TOWNS, KNOWN_TOWNS } from '@/constants/knownTowns'
 import { searchPlaces } from './placeSearch'
 
 const found = (typed, airports) =>

@@ -1,7 +1,7 @@
 // Finds towns and airports by what someone types. It loads the municipalities, so import it on demand.
 import { distance } from 'fastest-levenshtein'
 import { AIRPORTS, type Airport } from '@/constants/airports'
-import { AIRPORT_WORDS, KNOWN_TOWNS, LANDMARKS, mainCityOf, type PlaceNames } from '@/constants/towns'
+import { AIRPORT_WORDS, KNOWN_TOWNS, LANDMARKS, mainCityOf, type PlaceNames } from '@/constants/knownTowns'
 import { lazily } from '@/lib/memo'
 import { listMunicipalities } from '@/lib/notices/municipalities'
 import { fold, nameWords } from '@/lib/notices/names'

@@ -1,4 +1,4 @@
-import { FERRY_TOWNS } from '@/constants/towns'
+import { FERRY_TOWNS } from '@/constants/knownTowns'
 import { common, without } from '@/lib/lists'
 import type { Mode } from '@/lib/strikes/model'
 import type { Place, Travel } from './model'

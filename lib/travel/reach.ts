@@ -6,7 +6,7 @@ import { operatorsWithIds, type Operator } from '@/constants/operators'
 import { intersects } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { holdsProvince, namesRegion, regionOf } from '@/lib/strikes/area'
-import { companyKey, nameKey } from '@/lib/strikes/companies'
+import { companyKey, nameKey } from '@/lib/strikes/companyKeys'
 import type { Mode, Strike } from '@/lib/strikes/model'
 import { servedProvinces, type Interest, type Spot } from './interests'
 

@@ -1,7 +1,7 @@
 // Which of a strike's services speaks for it.
 import { intersects, without } from '@/lib/lists'
 import { holdsProvince, regionOf } from '@/lib/strikes/area'
-import { isAmong } from '@/lib/strikes/companies'
+import { isAmong } from '@/lib/strikes/companyKeys'
 import { narrowed, type Coverage, type Lane } from '@/lib/strikes/lanes'
 import { LOCAL_MODES, MODES, type Mode } from '@/lib/strikes/model'
 import { outlookOf, type Outlook } from '@/lib/strikes/outlook'

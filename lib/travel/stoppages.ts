@@ -1,7 +1,7 @@
 // One stoppage is often many notices, one for each union. It is what users see and choose.
 import { groupBy, unique, type Group } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
-import { companyKey } from '@/lib/strikes/companies'
+import { companyKey } from '@/lib/strikes/companyKeys'
 import type { Strike } from '@/lib/strikes/model'
 import { isStillListed } from '@/lib/strikes/notices'
 import type { Day, Instant } from '@/lib/time/days'

@@ -1,7 +1,7 @@
 // A user's towns and regions, which change together.
 import { airportWithCode } from '@/constants/airports'
 import { PROVINCES } from '@/constants/regions'
-import { mainCityOf } from '@/constants/towns'
+import { mainCityOf } from '@/constants/knownTowns'
 import { toggled, unique } from '@/lib/lists'
 import type { Place, Travel } from './model'
 

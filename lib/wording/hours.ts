@@ -6,7 +6,7 @@ import { isWholeDays } from '@/lib/strikes/spans'
 import type { Segment } from '@/lib/strikes/timeline'
 import { MINUTE, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeMinutes, romeTime } from '@/lib/time/rome'
-import { dayText } from './dates'
+import { dayText } from './dateText'
 import { capitalised, type Wording } from './wording'
 
 /** An end at midnight belongs to the day that it closes. */

@@ -1,7 +1,7 @@
 // A stoppage as text to pass on, or to keep in a calendar.
 import type { StoppageAnswer, Timeline } from '@/lib/answers/stoppage'
 import type { DayRun } from '@/lib/strikes/dayRuns'
-import { dayText } from './dates'
+import { dayText } from './dateText'
 import { segmentSentence } from './hours'
 import { companiesNamed, coverageTitle, exceptText, modesText, placeText, strikeName } from './titles'
 import { capitalised, type Wording } from './wording'

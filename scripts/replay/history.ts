@@ -1,6 +1,7 @@
 import { range } from '@/lib/lists'
 import type { Strike } from '@/lib/strikes/model'
-import { readSnapshot, type Snapshot } from '@/lib/sync/savedFeed'
+import type { Snapshot } from '@/lib/sync/feedFormat'
+import { readSnapshot } from '@/lib/sync/savedFeed'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
 

@@ -7,7 +7,7 @@ import { DAY, parseMinutes, type Instant } from '@/lib/time/days'
 import { addRomeDays, romeDay, romeInstant, romeIso } from '@/lib/time/rome'
 import { allNotices, stoppagesOf, type Stoppage } from '@/lib/travel/stoppages'
 import { strikeName } from '@/lib/wording/titles'
-import { tripName } from '@/lib/wording/trips'
+import { tripName } from '@/lib/wording/tripText'
 import {
   hoursAhead,
   isSame,

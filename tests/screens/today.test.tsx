@@ -1,6 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native'
 import * as strikeRules from '@/lib/answers/today'
-import * as sentences from '@/lib/wording/cards'
+import * as sentences from '@/lib/wording/cardText'
 import * as titles from '@/lib/wording/titles'
 import { flip, launch, press, relaunch, returnToApp, settle, waitUntil } from '../support/app'
 import { calendar, savePreferences, saved } from '../support/device'

@@ -16,7 +16,7 @@ import {
 } from './stretches'
 import { lengthOf, rangesOf, tokensOf, type Timing } from './timings'
 import { has } from './tokens'
-import { readWindows } from './windows'
+import { readWindows } from './statedWindows'
 
 /** `isDoubtful` says that some of the hours were not understood, and so may cross the usual windows. */
 export type Plan = { stretches: Stretch[]; windows: Span[]; isDoubtful: boolean }

@@ -2,7 +2,7 @@
 import type { Span } from '@/lib/strikes/model'
 import { MINUTES_PER_DAY, dayFrom, partsOf, type Day } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
-import { momentAt } from './grammar/times'
+import { momentAt } from './grammar/timeRules'
 import type { RowDays } from './notice'
 import type { Range } from './timings'
 import type { Moment, WrittenDate } from './tokens'

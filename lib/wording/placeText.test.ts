@@ -1,7 +1,7 @@
 import { AIRPORTS } from '@/constants/airports'
 import { PROVINCES } from '@/constants/regions'
 import { wordingFor } from '@/lib/i18n/translator'
-import { airportName, provinceName, publishedPlaceName, townName } from './places'
+import { airportName, provinceName, publishedPlaceName, townName } from './placeText'
 import { LANGUAGES } from './wording'
 
 const inEach = (name) => LANGUAGES.map((language) => name(wordingFor(language)))

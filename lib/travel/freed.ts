@@ -3,7 +3,7 @@ import { LAND_OPERATORS, operatorsWithIds, type Operator } from '@/constants/ope
 import { groupBy, intersects } from '@/lib/lists'
 import { memoByKey } from '@/lib/memo'
 import { holdsProvince, regionOf } from '@/lib/strikes/area'
-import { nameKey } from '@/lib/strikes/companies'
+import { nameKey } from '@/lib/strikes/companyKeys'
 import type { Coverage } from '@/lib/strikes/lanes'
 import type { Mode, Strike, Target } from '@/lib/strikes/model'
 import { servedProvinces, type Interest, type Spot } from './interests'

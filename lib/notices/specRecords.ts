@@ -7,9 +7,9 @@ import { MODES, recordSchema, type Mode, type Strike, type StrikeRecord } from '
 import { parseMinutes } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { FeedError } from './feedError'
-import { safeLink } from './links'
+import { safeLink } from './noticeLinks'
 import { readCompaniesOf } from './trade'
-import { dailyWindow } from './text/windows'
+import { dailyWindow } from './text/statedWindows'
 
 const recordsSchema = z.array(
   recordSchema.refine(({ startAt, endAt }) => Date.parse(startAt) < Date.parse(endAt), {

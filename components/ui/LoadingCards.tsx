@@ -5,7 +5,7 @@ import { layout } from './layout'
 
 const HEIGHTS = [84, 220, 110]
 
-export function Skeleton({ label }: { label: string }) {
+export function LoadingCards({ label }: { label: string }) {
   const [opacity] = useState(() => new Animated.Value(1))
   const isStill = useReducedMotion()
   useEffect(() => {

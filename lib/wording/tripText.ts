@@ -8,10 +8,10 @@ import { dayFrom, formatMinutes, partsOf, type Day, type Instant } from '@/lib/t
 import { romeDay, romeTime } from '@/lib/time/rome'
 import { isLongDistance } from '@/lib/travel/interests'
 import type { Trip } from '@/lib/travel/model'
-import { dayName, dayText } from './dates'
+import { dayName, dayText } from './dateText'
 import { departureText, safeEdgeText } from './departures'
 import { hoursText } from './hours'
-import { townName } from './places'
+import { townName } from './placeText'
 import { exceptText, linesText, placeText, strikeName } from './titles'
 import { capitalised, type Wording } from './wording'
 

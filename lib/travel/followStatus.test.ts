@@ -2,8 +2,8 @@ import { METRO_LINES } from '@/constants/metroLines'
 import { wordingFor } from '@/lib/i18n/translator'
 import { readFeed } from '@/lib/notices'
 import { comingStrikes, followCard } from '@/lib/answers/follows'
-import { cardHours } from '@/lib/wording/cards'
-import { followNotes, phaseText } from '@/lib/wording/follows'
+import { cardHours } from '@/lib/wording/cardText'
+import { followNotes, phaseText } from '@/lib/wording/followText'
 import {
   ALL_LOCAL,
   ATAC,

@@ -1,6 +1,6 @@
-import type { AdviceFact } from '@/constants/advice'
+import type { AdviceFact } from '@/constants/adviceFacts'
 import { parseDay } from '@/lib/time/days'
-import { dayText } from './dates'
+import { dayText } from './dateText'
 import type { Wording } from './wording'
 
 const hoursText = (hours: string[] = []) => hours.join(', ').replaceAll('-', '–')

@@ -11,7 +11,7 @@ import { now } from '@/lib/clock'
 import { unique } from '@/lib/lists'
 import { formatMinutes } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import { followInterest, type Follow } from '@/lib/travel/follows'
+import { followInterest, type Follow } from '@/lib/travel/followStatus'
 import type { Travel, Trip } from '@/lib/travel/model'
 import { preferencesStore } from './preferences'
 

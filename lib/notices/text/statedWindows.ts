@@ -1,7 +1,7 @@
 // Guaranteed windows that a notice states.
 import type { Span } from '@/lib/strikes/model'
 import { DAY, MINUTES_PER_DAY } from '@/lib/time/days'
-import { momentAt } from './grammar/times'
+import { momentAt } from './grammar/timeRules'
 import type { RowDays } from './notice'
 import { placeDated, plain, toSpan } from './stretches'
 import type { Range } from './timings'

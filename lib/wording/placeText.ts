@@ -1,7 +1,7 @@
 // Names of towns, provinces and airports. Today uses these, so they must not load the municipalities.
 import { airportWithCode } from '@/constants/airports'
 import { PROVINCES, isRegionCode } from '@/constants/regions'
-import { AIRPORT_WORDS, KNOWN_TOWNS, LANDMARKS, mainCityOf, type PlaceNames } from '@/constants/towns'
+import { AIRPORT_WORDS, KNOWN_TOWNS, LANDMARKS, mainCityOf, type PlaceNames } from '@/constants/knownTowns'
 import { lazily } from '@/lib/memo'
 import { placeKey } from '@/lib/notices/names'
 import type { Place } from '@/lib/travel/model'
