@@ -74,7 +74,7 @@ function serviceLines(service: Service): string[] {
 }
 
 export const rowWithId = (file: string, id: string) =>
-  finish(readRows(file.replace(/^\uFEFF/, ''))).notices.get(id)
+  finish(readRows(file.replace(/^\uFEFF/, ''), (row) => row.id === id)).rows[0]
 
 /** What each rule made of one notice of a feed, which words were left unread, and the result. */
 export function explainNotice(file: string, id: string): string {

@@ -3,11 +3,11 @@ import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { FeedError, MAX_FEED_BYTES } from './feedError'
 import { readRecords } from './specRecords'
-import { readRows, type Row, type Rows } from './rows'
+import { readRows, type Rows } from './rows'
 import { rowsToStrikes } from './strikes'
 import { mayConcernPassengers } from './trade'
 
-export type FeedReading = Rows & {
+export type FeedReading = Omit<Rows, 'rows'> & {
   strikes: Strike[]
   /** The provider's rows, or records in the specification's shape. */
   format: 'calendar' | 'records'
@@ -27,12 +27,14 @@ export function* readFeedInSteps(file: string, now: Instant, from: Day = -Infini
   if (!opening) throw new FeedError('empty')
   if (opening === '[') {
     const strikes = readRecords(text).sort(byStart)
-    return { format: 'records', strikes, skipped: 0, notices: new Map(), unread: [], faults: [] }
+    return { format: 'records', strikes, skipped: 0, firstDays: new Map(), unread: [], faults: [] }
   }
-  const rows = yield* readRows(text)
-  const wanted = (row: Row) => row.last >= from && mayConcernPassengers(row.settore)
-  const strikes = yield* rowsToStrikes([...rows.notices.values()].filter(wanted), new Date(now).toISOString())
-  return { ...rows, format: 'calendar', strikes: strikes.sort(byStart), skipped: rows.faults.length }
+  const { rows, ...rest } = yield* readRows(
+    text,
+    (row) => row.last >= from && mayConcernPassengers(row.settore),
+  )
+  const strikes = yield* rowsToStrikes(rows, new Date(now).toISOString())
+  return { ...rest, format: 'calendar', strikes: strikes.sort(byStart), skipped: rest.faults.length }
 }
 
 export const readFeed = (file: string, now: Instant, from?: Day): FeedReading =>

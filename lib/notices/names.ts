@@ -3,7 +3,7 @@ const LINKING_WORDS = new Set('di d de del dell della dello dei degli delle e ed
 /** Lower case without accents, the form in which every name and word is compared. */
 export function fold(text: string): string {
   const lower = text.toLowerCase()
-  return /[^ -~]/.test(lower) ? lower.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : lower
+  return /[^\s -~]/.test(lower) ? lower.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : lower
 }
 
 /** A name's words, so that "Reggio di Calabria" and "REGGIO CALABRIA" come out alike. */

@@ -4,7 +4,7 @@ import type { Steps } from '@/lib/steps'
 import { parseDay, type Day } from '@/lib/time/days'
 import { FeedError } from './feedError'
 import { noticeNumber } from './noticeLinks'
-import { checkShape, isFilled, type Fields } from './shape'
+import { checkShape, isFilled, noteShape, unseenShape, type Fields } from './shape'
 import { mayConcernPassengers } from './trade'
 
 const MAX_INVALID_SHARE = 0.05
@@ -29,8 +29,10 @@ export type Row = {
 export type UnreadRow = { id: string; days: { first: Day; last: Day } | null }
 
 export type Rows = {
-  /** The last valid row of each notice, of every trade. */
-  notices: Map<string, Row>
+  /** The last valid row of each notice, if it is wanted. */
+  rows: Row[]
+  /** By the number of every notice, of every trade. */
+  firstDays: Map<string, Day>
   unread: UnreadRow[]
   /** The line and field of each invalid row. */
   faults: string[]
@@ -101,12 +103,21 @@ function toUnread(fields: Fields): UnreadRow | null {
   return { id: idIn(fields), days: mayBeOn ? { first: Math.min(...days), last: Math.max(...days) } : null }
 }
 
-/** Throws a FeedError for a file that is refused whole. */
-export function* readRows(text: string): Steps<Rows> {
-  const lines = text.split('\n', MAX_LINES + 1)
-  if (lines.length > MAX_LINES) throw new FeedError('invalidRows', `over ${MAX_LINES} lines`)
-  const all: Fields[] = []
-  const notices = new Map<string, Row>()
+/** Where each line ends. The lines themselves are cut one at a time, so that the file is never held twice. */
+function lineEndsOf(text: string): number[] {
+  const ends = []
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1))
+    if (ends.push(at) > MAX_LINES) throw new FeedError('invalidRows', `over ${MAX_LINES} lines`)
+  ends.push(text.length)
+  return ends
+}
+
+/** Throws a FeedError for a file that is refused whole, which does not depend on `isWanted`. */
+export function* readRows(text: string, isWanted: (row: Row) => boolean): Steps<Rows> {
+  const ends = lineEndsOf(text)
+  const shape = unseenShape()
+  const rows = new Map<string, Row>()
+  const firstDays = new Map<string, Day>()
   const unread = new Map<string, UnreadRow>()
   const faults: string[] = []
 
@@ -115,9 +126,11 @@ export function* readRows(text: string): Steps<Rows> {
     let fields = parseLine(line, index + 1)
     let row = 'modalita' in fields ? toRow(fields) : 'modalita'
     if (typeof row === 'string') row = toRow((fields = withPlainKeys(fields)))
-    all.push(fields)
+    noteShape(shape, fields)
     if (typeof row !== 'string') {
-      notices.set(row.id, row)
+      firstDays.set(row.id, row.first)
+      if (isWanted(row)) rows.set(row.id, row)
+      else rows.delete(row.id)
       if (unread.size > 0) unread.delete(row.id)
       return
     }
@@ -125,14 +138,13 @@ export function* readRows(text: string): Steps<Rows> {
     const remains = toUnread(fields)
     if (remains) unread.set(remains.id || `line ${index + 1}`, remains)
   }
-  for (let first = 0; first < lines.length; first += LINES_IN_STEP) {
-    const end = Math.min(first + LINES_IN_STEP, lines.length)
-    for (let index = first; index < end; index++) readLine(lines[index]!, index)
-    yield
+  for (let index = 0, start = 0; index < ends.length; start = ends[index++]! + 1) {
+    readLine(text.slice(start, ends[index]), index)
+    if (index % LINES_IN_STEP === LINES_IN_STEP - 1) yield
   }
 
-  checkShape(all, notices.size + faults.length)
-  if (faults.length > all.length * MAX_INVALID_SHARE)
-    throw new FeedError('invalidRows', `${faults.length} of ${all.length}, the first on ${faults[0]}`)
-  return { notices, unread: [...unread.values()], faults }
+  checkShape(shape, firstDays.size + faults.length)
+  if (faults.length > shape.rows * MAX_INVALID_SHARE)
+    throw new FeedError('invalidRows', `${faults.length} of ${shape.rows}, the first on ${faults[0]}`)
+  return { rows: [...rows.values()], firstDays, unread: [...unread.values()], faults }
 }

@@ -23,17 +23,30 @@ const JUDGED_FROM = {
 /** Edits give the calendar's notices 1.3 rows each. */
 const MAX_ROWS_PER_NOTICE = 10
 
+type Field = keyof typeof JUDGED_FROM
+
+/** What the rows so far have had. */
+type Shape = { rows: number; blankFields: Field[]; hasTransport: boolean }
+
+export const unseenShape = (): Shape => ({
+  rows: 0,
+  blankFields: Object.keys(JUDGED_FROM) as Field[],
+  hasTransport: false,
+})
+
+export function noteShape(shape: Shape, row: Fields): void {
+  shape.rows++
+  if (shape.blankFields.length > 0)
+    shape.blankFields = shape.blankFields.filter((name) => !isFilled(row[name]))
+  shape.hasTransport ||= isFilled(row.settore) && mayConcernPassengers(row.settore)
+}
+
 /** Throws a FeedError for a file whose shape has changed. */
-export function checkShape(rows: Fields[], noticeCount: number): void {
-  for (const [name, judgedFrom] of Object.entries(JUDGED_FROM)) {
-    if (rows.length >= judgedFrom && !rows.some((row) => isFilled(row[name])))
-      throw new FeedError('changedShape', `no row has ${name}`)
-  }
-  if (rows.length >= SOME_ROWS && rows.length > noticeCount * MAX_ROWS_PER_NOTICE)
-    throw new FeedError('changedShape', `the links of ${rows.length} rows give ${noticeCount} notices`)
-  if (
-    rows.length >= MANY_ROWS &&
-    !rows.some(({ settore }) => isFilled(settore) && mayConcernPassengers(settore))
-  )
+export function checkShape({ rows, blankFields, hasTransport }: Shape, noticeCount: number): void {
+  const blank = blankFields.find((name) => rows >= JUDGED_FROM[name])
+  if (blank) throw new FeedError('changedShape', `no row has ${blank}`)
+  if (rows >= SOME_ROWS && rows > noticeCount * MAX_ROWS_PER_NOTICE)
+    throw new FeedError('changedShape', `the links of ${rows} rows give ${noticeCount} notices`)
+  if (rows >= MANY_ROWS && !hasTransport)
     throw new FeedError('changedShape', 'no settore is one of transport')
 }

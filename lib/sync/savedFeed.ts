@@ -1,5 +1,4 @@
 // The pure step from the saved strikes and a new file to the next saved strikes. It brings in the whole reader.
-import { unique } from '@/lib/lists'
 import { byStart, readFeedInSteps, type FeedReading } from '@/lib/notices'
 import { READER_VERSION } from '@/lib/notices/version'
 import { finish, type Steps } from '@/lib/steps'
@@ -30,11 +29,11 @@ function noteHistory(strikes: Strike[], earlier: Strike[]): void {
 }
 
 /** The provider never removes a notice, so only a row that was read may change or end a saved strike. */
-function withSaved({ strikes, notices, unread }: FeedReading, saved: Strike[], now: Instant, from: Day) {
+function withSaved({ strikes, firstDays, unread }: FeedReading, saved: Strike[], now: Instant, from: Day) {
   const unreadIds = new Set(unread.map(({ id }) => id))
   const standing = saved.filter(({ id, lastDay }) => unreadIds.has(id) && lastDay >= from)
   const missing = saved.filter(
-    ({ id, endAt }) => !notices.has(id) && !unreadIds.has(id) && Date.parse(endAt) > now,
+    ({ id, endAt }) => !firstDays.has(id) && !unreadIds.has(id) && Date.parse(endAt) > now,
   )
   const byId = new Map([...strikes, ...standing, ...missing].map((strike) => [strike.id, strike]))
   const unreadDays = unread.flatMap(({ id, days }) => {
@@ -78,9 +77,7 @@ export function* readSnapshotInSteps(
     ...doubts,
     format: reading.format,
     skipped: reading.skipped,
-    noticeDays: unique([...reading.notices.values()].map(({ first }) => first))
-      .sort((a, b) => b - a)
-      .slice(0, NOTICE_DAYS_KEPT),
+    noticeDays: [...new Set(reading.firstDays.values())].sort((a, b) => b - a).slice(0, NOTICE_DAYS_KEPT),
     readerVersion: READER_VERSION,
     readOn: today,
     fingerprint,

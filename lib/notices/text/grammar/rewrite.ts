@@ -24,7 +24,7 @@ const lettersOf = (name: string): string =>
   name in CLASSES ? CLASSES[name as keyof typeof CLASSES].map(letterOf).join('') : letterOf(name)
 
 const compiled = memoByObject(
-  ({ pattern }: GrammarRule) => new RegExp(pattern.replace(/[a-zA-Z]+/g, lettersOf).replace(/\s/g, ''), 'g'),
+  ({ pattern }: GrammarRule) => new RegExp(pattern.replace(/[a-zA-Z]+/g, lettersOf).replaceAll(' ', ''), 'g'),
 )
 
 const shapeOf = (tokens: Token[]) =>
