@@ -1,7 +1,7 @@
 import { FlatList, View } from 'react-native'
 import { NextTrips } from '@/components/trips/NextTrips'
 import { SectionLabel } from '@/components/ui/Card'
-import { Deferred } from '@/components/ui/Deferred'
+import { Deferred, useHasOpened } from '@/components/ui/Deferred'
 import { layout } from '@/components/ui/layout'
 import { useContentStyle } from '@/components/ui/Screen'
 import { TabFrame } from '@/components/ui/TabFrame'
@@ -26,6 +26,8 @@ const renderCard = ({ item }: { item: StrikeCard }) => <StrikeRow card={item} wi
 export default function TodayScreen() {
   const { t } = useWording()
   const answer = useAnswer(today)
+  // The banner is the answer, so nothing below it holds it up.
+  const details = useHasOpened() ? answer : null
   const header = (
     <View style={layout.cards}>
       {answer && <StatStrip tiles={answer.tiles} />}
@@ -33,9 +35,10 @@ export default function TodayScreen() {
       <LastUpdated />
       <StorageNote />
       <SkippedNote />
-      {answer ? <FollowsCard follows={answer.follows} /> : <NoData />}
+      {details && <FollowsCard follows={details.follows} />}
+      {!answer && <NoData />}
       <RingingNote />
-      {answer && answer.cards.length > 0 && <SectionLabel>{t('today.strikes')}</SectionLabel>}
+      {details && details.cards.length > 0 && <SectionLabel>{t('today.strikes')}</SectionLabel>}
     </View>
   )
   const footer = (
@@ -51,7 +54,7 @@ export default function TodayScreen() {
     <TabFrame>
       <FlatList
         testID="today"
-        data={answer?.cards}
+        data={details?.cards}
         keyExtractor={(card) => card.key}
         renderItem={renderCard}
         initialNumToRender={4}

@@ -1,6 +1,9 @@
 import { useDeferredValue, type ReactNode } from 'react'
 
-/** Draws its children just after the rest of the screen, in slices, so that opening the screen never stalls. */
+/** False for a screen's first drawing. What waits for it is drawn just after, in slices. */
+export const useHasOpened = (): boolean => useDeferredValue(true, false)
+
+/** Draws its children after the rest of the screen, so that opening the screen never stalls. */
 export function Deferred({ children }: { children: ReactNode }) {
-  return useDeferredValue(true, false) ? children : null
+  return useHasOpened() ? children : null
 }

@@ -8,7 +8,7 @@ import { remindersStore } from '@/lib/reminders/store'
 import { preferencesStore } from '@/lib/storage/preferences'
 import { backgroundSync } from '@/lib/refresh/backgroundSync'
 import { reportFocusAndNetwork } from '@/lib/sync/connection'
-import { keepRefreshed, loadSavedState } from '@/lib/refresh/refresh'
+import { keepRefreshed, loadForScreens } from '@/lib/refresh/refresh'
 
 function onReturn() {
   tick()
@@ -45,7 +45,7 @@ export function useAppLifecycle(): boolean {
   const [isLoaded, setLoaded] = useState(false)
   useEffect(() => {
     loadFonts()
-    void Promise.all([loadSavedState(), preferencesStore.load().then(applyLanguage)]).then(() => {
+    void loadForScreens().then(() => {
       tick()
       setLoaded(true)
     })

@@ -1,4 +1,3 @@
-import { FontDisplay, loadAsync } from 'expo-font'
 import type { TextStyle } from 'react-native'
 import type { Weight } from '@/constants/theme'
 import { FONT_FILES } from './fontFiles'
@@ -9,7 +8,8 @@ const INTER = { light: inter('light'), regular: inter('regular'), semibold: inte
 /** The browser swaps Inter in by itself, so text never waits and nothing is drawn twice. */
 export const useFontStyles = (): Record<Weight, TextStyle> => INTER
 
+/** Not through expo-font, which measures text again and again to see when a font has arrived. */
 export function loadFonts(): void {
-  const faces = Object.entries(FONT_FILES).map(([name, uri]) => [name, { uri, display: FontDisplay.SWAP }])
-  loadAsync(Object.fromEntries(faces)).catch(() => {})
+  for (const [name, address] of Object.entries(FONT_FILES))
+    document.fonts.add(new FontFace(name, `url("${address}")`, { display: 'swap' }))
 }

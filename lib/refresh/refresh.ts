@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla'
 import { tick } from '@/lib/clock'
 import { reconcileReminders } from '@/lib/reminders/reconcile'
 import { remindersStore } from '@/lib/reminders/store'
+import { applyLanguage } from '@/lib/storage/language'
 import { preferencesStore } from '@/lib/storage/preferences'
 import { loadFeed } from '@/lib/sync/feedCache'
 import type { SavedFeed, SyncFault } from '@/lib/sync/feedFormat'
@@ -14,6 +15,11 @@ export const refreshFailureStore = createStore<SyncFault | null>(() => null)
 
 export async function loadSavedState(): Promise<void> {
   await Promise.all([preferencesStore.load(), remindersStore.load(), loadFeed()])
+}
+
+/** What is saved, and the user's language. */
+export async function loadForScreens(): Promise<void> {
+  await Promise.all([preferencesStore.load().then(applyLanguage), loadSavedState()])
 }
 
 /** Reminders are reconciled whether or not the download worked. */
