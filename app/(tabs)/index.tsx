@@ -1,7 +1,7 @@
 import { FlatList, View } from 'react-native'
 import { NextTrips } from '@/components/trips/NextTrips'
 import { SectionLabel } from '@/components/ui/Card'
-import { Deferred, useHasOpened } from '@/components/ui/Deferred'
+import { useHasOpened } from '@/components/ui/Deferred'
 import { layout } from '@/components/ui/layout'
 import { useContentStyle } from '@/components/ui/Screen'
 import { TabFrame } from '@/components/ui/TabFrame'
@@ -27,40 +27,41 @@ export default function TodayScreen() {
   const { t } = useWording()
   const answer = useAnswer(today)
   // The banner is the answer, so nothing below it holds it up.
-  const details = useHasOpened() ? answer : null
+  const hasOpened = useHasOpened()
   const header = (
     <View style={layout.cards}>
       {answer && <StatStrip tiles={answer.tiles} />}
       {answer && <Banner answer={answer} />}
-      <LastUpdated />
-      <StorageNote />
-      <SkippedNote />
-      {details && <FollowsCard follows={details.follows} />}
-      {!answer && <NoData />}
-      <RingingNote />
-      {details && details.cards.length > 0 && <SectionLabel>{t('today.strikes')}</SectionLabel>}
+      {hasOpened && (
+        <>
+          <LastUpdated />
+          <StorageNote />
+          <SkippedNote />
+          {answer ? <FollowsCard follows={answer.follows} /> : <NoData />}
+          <RingingNote />
+          {answer && answer.cards.length > 0 && <SectionLabel>{t('today.strikes')}</SectionLabel>}
+        </>
+      )}
     </View>
   )
   const footer = (
-    <Deferred>
-      <View style={layout.cards}>
-        {answer && <WeekStrip week={answer.week} />}
-        <NextTrips />
-        {answer && <Invitations />}
-      </View>
-    </Deferred>
+    <View style={layout.cards}>
+      {answer && <WeekStrip week={answer.week} />}
+      <NextTrips />
+      {answer && <Invitations />}
+    </View>
   )
   return (
     <TabFrame>
       <FlatList
         testID="today"
-        data={details?.cards}
+        data={hasOpened ? answer?.cards : null}
         keyExtractor={(card) => card.key}
         renderItem={renderCard}
         initialNumToRender={4}
         maxToRenderPerBatch={4}
         ListHeaderComponent={header}
-        ListFooterComponent={footer}
+        ListFooterComponent={hasOpened ? footer : null}
         contentContainerStyle={useContentStyle()}
         refreshControl={usePullToRefresh()}
       />

@@ -10,8 +10,9 @@ export function usePlaceSearch(): Loading & { retry(): void } {
     if (!isWanted) return
     import('@/lib/sync/onDemand').then(
       ({ placeSearch: search }) => {
-        search.prepareSearch()
         setLoading({ search })
+        // In a task of its own, apart from the one that opens the screen.
+        setTimeout(search.prepareSearch)
       },
       () => setLoading({ hasFailed: true }),
     )

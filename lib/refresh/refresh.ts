@@ -17,9 +17,9 @@ export async function loadSavedState(): Promise<void> {
   await Promise.all([preferencesStore.load(), remindersStore.load(), loadFeed()])
 }
 
-/** What is saved, and the user's language. */
+/** What the first screen needs. Reminders follow. */
 export async function loadForScreens(): Promise<void> {
-  await Promise.all([preferencesStore.load().then(applyLanguage), loadSavedState()])
+  await Promise.all([preferencesStore.load().then(applyLanguage), loadFeed()])
 }
 
 /** Reminders are reconciled whether or not the download worked. */

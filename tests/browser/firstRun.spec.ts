@@ -54,11 +54,11 @@ test('a search that could not load says so, keeps the text, and works after Retr
   context,
   open,
 }) => {
-  await context.route('**/placeSearch-*.js', (route) => route.abort())
+  await context.route('**/onDemand-*.js', (route) => route.abort())
   await open('/filters')
   await page.getByLabel('Add your town').fill('Tivoli')
   await expect(page.getByText('The list of towns could not be loaded.')).toBeVisible()
-  await context.unroute('**/placeSearch-*.js')
+  await context.unroute('**/onDemand-*.js')
   await button(page, 'Retry').click()
   await expect(page.getByTestId('town-search-result-0')).toContainText('Province of Rome')
 })

@@ -131,6 +131,7 @@ test('an unchanged feed is a 304, and a broken or unreachable one keeps the stri
   await expect(page.getByText("Couldn't update — showing saved data")).toBeVisible()
   await page.reload()
   await expect(page.getByTestId('strike-9001')).toBeVisible()
+  await page.waitForLoadState('networkidle')
 
   await context.setOffline(true)
   await expect(page.getByText('Offline')).toBeVisible()
