@@ -61,9 +61,12 @@ function* planStoppages(choices: Choice[], situation: Situation): Steps<Part<Kno
   const known = byStoppage(saved.stoppages, strikes)
   const missing = (known.get(undefined) ?? []).filter(({ standing }) => standing.end > now)
   const current = stoppagesOf(strikes).filter(({ lastDay }) => lastDay >= romeDay(now))
-  const parts = yield* mapInSteps(current, (stoppage) => {
+  const watches = yield* mapInSteps(current, (stoppage) => {
     const settings = (chosen.get(stoppage) ?? []).map(({ setting }) => setting)
-    const watch = watchOf(stoppage, settings, preferences)
+    return watchOf(stoppage, settings, preferences)
+  })
+  const parts = yield* mapInSteps(watches, (watch) => {
+    const { stoppage } = watch
     const dues = isScheduled(stoppage) ? stoppageDues(watch, situation) : []
     const entries = known.get(stoppage) ?? []
     const before = entries.find(({ key }) => key === stoppage.key) ?? entries[0]
