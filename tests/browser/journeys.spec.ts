@@ -158,3 +158,16 @@ test.describe('in New York', () => {
     await expect(page.getByText('Strike hours are in Italian time.')).toBeVisible()
   })
 })
+
+test("two browser tabs keep each other's changes", async ({ page, context, site, open }) => {
+  await open('/metro')
+  const other = await context.newPage()
+  await other.goto(`${site}/metro`)
+  await expect(other.getByTestId('line-toggle-milan-m2')).toBeVisible()
+  const followed = () => page.evaluate('JSON.parse(localStorage.preferences).data.followedLineIds')
+
+  await page.getByTestId('line-toggle-milan-m2').click()
+  await expect(other.getByTestId('line-toggle-milan-m2').locator('input')).toBeChecked()
+  await other.getByTestId('line-toggle-milan-m3').click()
+  await expect.poll(followed).toEqual(['milan-m1', 'milan-m2', 'milan-m3'])
+})
