@@ -43,7 +43,7 @@ const typoTargets = lazily(() => {
 })
 
 const mended = memoByKey((word: string): string => {
-  if (vocabulary().next.has(word)) return word
+  if (vocabulary().next?.has(word)) return word
   return typoTargets().find((target) => word[0] === target[0] && isOneEditAway(word, target)) ?? word
 })
 

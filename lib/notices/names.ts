@@ -1,4 +1,5 @@
 const LINKING_WORDS = new Set('di d de del dell della dello dei degli delle e ed nell sull sul'.split(' '))
+const NOT_PLAIN = /[^a-z0-9 ]/g
 
 /** Lower case without accents, the form in which every name and word is compared. */
 export function fold(text: string): string {
@@ -8,10 +9,9 @@ export function fold(text: string): string {
 
 /** A name's words, so that "Reggio di Calabria" and "REGGIO CALABRIA" come out alike. */
 export function nameWords(name: string): string[] {
-  return fold(name)
-    .replace(/[^a-z0-9 ]/g, ' ')
-    .split(' ')
-    .filter((word) => word !== '' && !LINKING_WORDS.has(word))
+  const lower = name.toLowerCase()
+  const plain = lower.search(NOT_PLAIN) < 0 ? lower : fold(lower).replace(NOT_PLAIN, ' ')
+  return plain.split(' ').filter((word) => word !== '' && !LINKING_WORDS.has(word))
 }
 
 export const placeKey = (name: string): string => nameWords(name).join('')

@@ -1,14 +1,16 @@
 /** A trie of word sequences, for matching names and phrases as whole words. */
-export type Phrases<Value> = { value?: Value; next: Map<string, Phrases<Value>> }
+export type Phrases<Value> = { value?: Value; next?: Map<string, Phrases<Value>> }
 
-export const noPhrases = <Value>(): Phrases<Value> => ({ next: new Map() })
+/** Most nodes are leaves, which go without a map. */
+export const noPhrases = <Value>(): Phrases<Value> => ({ value: undefined, next: undefined })
 
 /** The node for a sequence of words, made if it is new. */
 export function phraseNode<Value>(root: Phrases<Value>, words: readonly string[]): Phrases<Value> {
   let node = root
   for (const word of words) {
-    let child = node.next.get(word)
-    if (!child) node.next.set(word, (child = noPhrases<Value>()))
+    const next = (node.next ??= new Map<string, Phrases<Value>>())
+    let child = next.get(word)
+    if (!child) next.set(word, (child = noPhrases<Value>()))
     node = child
   }
   return node
@@ -21,10 +23,10 @@ export function longestPhrase<Value>(
   start: number,
 ): { value: Value; end: number } | undefined {
   let found
-  let node = root.next.get(words[start]!)
+  let node = root.next?.get(words[start]!)
   for (let at = start + 1; node; at++) {
     if (node.value !== undefined) found = { value: node.value, end: at }
-    if (node.next.size === 0) break
+    if (!node.next) break
     while (words[at] === '') at++
     node = node.next.get(words[at]!)
   }

@@ -11,12 +11,13 @@ import { safeLink } from './noticeLinks'
 import { readCompaniesOf } from './trade'
 import { dailyWindow } from './text/statedWindows'
 
-const recordsSchema = z.array(
-  recordSchema.refine(({ startAt, endAt }) => Date.parse(startAt) < Date.parse(endAt), {
-    path: ['endAt'],
-    error: 'must be after startAt',
-  }),
-)
+const recordsSchema = () =>
+  z.array(
+    recordSchema.refine(({ startAt, endAt }) => Date.parse(startAt) < Date.parse(endAt), {
+      path: ['endAt'],
+      error: 'must be after startAt',
+    }),
+  )
 
 /** A record's `companyId`, when the table has it, says who an unknown name is. */
 function whoStrikes(record: StrikeRecord, modes: Mode[]) {
@@ -88,7 +89,7 @@ export function readRecords(text: string): Strike[] {
   } catch {
     throw new FeedError('notJson')
   }
-  const { data, error } = recordsSchema.safeParse(value)
+  const { data, error } = recordsSchema().safeParse(value)
   if (!data)
     throw new FeedError('invalidRecords', `${error.issues[0]!.path.join('.')}: ${error.issues[0]!.message}`)
   return [...new Map(data.map((record) => [record.id, record])).values()].flatMap(recordToStrike)

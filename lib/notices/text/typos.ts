@@ -72,7 +72,7 @@ export const missingSpaceIn = memoByKey((typed: string): number => {
 
 const isFigure = (piece?: Spelt) => piece !== undefined && /^\d/.test(piece.key)
 const isHourWord = (piece?: Spelt) =>
-  piece !== undefined && grammarPhrases().next.get(piece.stem)?.value?.kind === 'hour'
+  piece !== undefined && grammarPhrases().next?.get(piece.stem)?.value?.kind === 'hour'
 
 const TIME_KINDS: Kind[] = [
   'number',
@@ -110,7 +110,7 @@ export function meantAt(pieces: Spelt[], at: number): string | undefined {
   if (unit) return unit
   const isBesideFigure = pieces.slice(Math.max(at - 2, 0), at + 2).some(isFigure)
   const near = wordsNear(key)
-  const follows = (first = '', second = '') => grammarPhrases().next.get(first)?.next.has(second)
+  const follows = (first = '', second = '') => grammarPhrases().next?.get(first)?.next?.has(second)
   return (
     near.find((word) => follows(before?.stem, stemOf(word)) || follows(stemOf(word), after?.stem)) ??
     near.find((word) => isPlainSlip(key, word) && (isBesideFigure || !tellsTime(word)))

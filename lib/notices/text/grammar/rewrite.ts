@@ -23,8 +23,10 @@ function letterOf(kind: string): string {
 const lettersOf = (name: string): string =>
   name in CLASSES ? CLASSES[name as keyof typeof CLASSES].map(letterOf).join('') : letterOf(name)
 
+const inLetters = memoByKey((part: string) => part.replace(/[a-zA-Z]+/g, lettersOf))
+
 const compiled = memoByObject(
-  ({ pattern }: GrammarRule) => new RegExp(pattern.replace(/[a-zA-Z]+/g, lettersOf).replaceAll(' ', ''), 'g'),
+  ({ pattern }: GrammarRule) => new RegExp(pattern.split(' ').map(inLetters).join(''), 'g'),
 )
 
 const shapeOf = (tokens: Token[]) =>
