@@ -1,5 +1,5 @@
 // What a stoppage means for one user: whether it is visible, whether it is theirs, and why not.
-import { intersects } from '@/lib/lists'
+import { intersects, unique } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { namesRegion, provincesOfRegion } from '@/lib/strikes/area'
 import { companyKey, nameKey } from '@/lib/strikes/companyKeys'
@@ -76,8 +76,9 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Conce
   const onDay = (lanes: Lane[]) => (day === null ? lanes : lanesOn(lanes, day))
   const impactsOf = (interests: Interest[], among: Strike[] = notices) =>
     interests.flatMap((interest) => among.map((notice) => impactOn(notice, interest)))
+  // Each of the user's regions meets a national strike's lanes again.
   const lanesWith = (effect: Impact['effect'], impacts: Impact[]) =>
-    impacts.flatMap((impact) => (impact.effect === effect ? onDay(impact.lanes) : []))
+    onDay(unique(impacts.flatMap((impact) => (impact.effect === effect ? impact.lanes : []))))
 
   const { followed, regular, occasional, regionWide } = interestsOf(travel)
   const trips = tripsBetween(travel, day ?? stoppage.firstDay, day ?? stoppage.lastDay)
