@@ -58,7 +58,7 @@ export default function AppShell() {
     <NavigationTheme>
       <StatusBar style="light" />
       {isLoaded && <Screens />}
-      <RefreshToast />
+      {isLoaded && <RefreshToast />}
     </NavigationTheme>
   )
 }

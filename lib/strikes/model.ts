@@ -3,6 +3,9 @@ import { MODES, NETWORKS, type Mode, type Network } from '@/constants/modes'
 
 export { MODES, type Mode, type Network }
 
+// Compiling a schema costs more than it saves, since a record is read once in a run.
+z.config({ jitless: true })
+
 export const LOCAL_MODES: Mode[] = ['metro', 'bus', 'tram']
 
 export const modeSchema = z.enum(MODES)
