@@ -1,5 +1,7 @@
-import { Tabs } from 'expo-router/js-tabs'
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useHasOpened } from '@/components/ui/Deferred'
 import { Icon } from '@/components/ui/Icon'
 import { TAB_BAR_HEIGHT, colours, type } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
@@ -10,8 +12,11 @@ export function AppTabs() {
   const { t } = useWording()
   const font = useFontStyles().regular
   const { bottom } = useSafeAreaInsets()
+  const hasOpened = useHasOpened()
+  const bar = { height: TAB_BAR_HEIGHT + bottom, backgroundColor: colours.bars }
   return (
     <Tabs
+      tabBar={(props) => (hasOpened ? <BottomTabBar {...props} /> : <View style={bar} />)}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colours.accent,
@@ -23,11 +28,7 @@ export function AppTabs() {
           lineHeight: type.overline.lineHeight,
           marginHorizontal: -4,
         },
-        tabBarStyle: {
-          height: TAB_BAR_HEIGHT + bottom,
-          backgroundColor: colours.bars,
-          borderTopColor: colours.hairline,
-        },
+        tabBarStyle: { ...bar, borderTopColor: colours.hairline },
       }}
     >
       {TABS.map(({ route, label, icon }) => (

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient'
 import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { Deferred } from '@/components/ui/Deferred'
 import { Icon } from '@/components/ui/Icon'
 import type { IconName } from '@/components/ui/icons'
 import { layout } from '@/components/ui/layout'
@@ -111,7 +112,9 @@ export function Banner({ answer }: { answer: TodayAnswer }) {
         {noticeId ? <Touchable onPress={() => openStrike(noticeId)}>{words}</Touchable> : words}
       </LinearGradient>
       <View style={styles.ground}>
-        <Landscape tone={statement.tone} />
+        <Deferred>
+          <Landscape tone={statement.tone} />
+        </Deferred>
         <View style={styles.facts}>
           {text.facts.map((fact) => (
             <FactChip key={fact.icon} {...fact} />
