@@ -3,6 +3,7 @@ import { PlacesPicker } from '@/components/pickers/PlacesPicker'
 import { TransportPicker } from '@/components/pickers/TransportPicker'
 import { Button } from '@/components/ui/Button'
 import { SectionLabel } from '@/components/ui/Card'
+import { Deferred } from '@/components/ui/Deferred'
 import { ModalScreen } from '@/components/ui/Screen'
 import { StorageNote } from '@/components/widgets/DataNotes'
 import { useWording } from '@/lib/hooks/useWording'
@@ -16,10 +17,10 @@ export default function FiltersScreen() {
       <StorageNote />
       {only !== 'transport' && <PlacesPicker />}
       {only !== 'regions' && (
-        <>
+        <Deferred>
           <SectionLabel>{t('filters.transport')}</SectionLabel>
           <TransportPicker />
-        </>
+        </Deferred>
       )}
       <Button label={t('action.done')} onPress={closeScreen} primary waits />
     </ModalScreen>

@@ -4,7 +4,6 @@ import { DateField, TimeField } from '@/components/pickers/WallFields'
 import { IconButton } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { Chip, RemovableChip } from '@/components/ui/Chip'
-import { Deferred } from '@/components/ui/Deferred'
 import { layout } from '@/components/ui/layout'
 import { Footnote, Note } from '@/components/ui/Note'
 import { Row } from '@/components/ui/Row'
@@ -128,27 +127,25 @@ export function TripFields({
           />
         ))}
       </View>
-      <Deferred>
-        <When {...props} />
-        {dateProblem && <Note text={dateProblem} tone="red" />}
-        <EndField end="from" {...props} />
-        <EndField end="to" {...props} />
-        {placesOf(draft).length < 2 && <Footnote>{t('tripField.onePlace')}</Footnote>}
-        {draft.mode === 'train' && (
-          <View style={layout.wrap}>
-            {[false, true].map((longDistance) => (
-              <Chip
-                key={`${longDistance}`}
-                label={t(longDistance ? 'tripField.longDistance' : 'tripField.regional')}
-                selected={longDistance === isLongDistance(trip)}
-                onPress={() => onChange({ longDistance })}
-              />
-            ))}
-          </View>
-        )}
-        <LineChoice {...props} />
-        {trip.lineId === null && <CompanyField draft={draft} onChange={(company) => onChange({ company })} />}
-      </Deferred>
+      <When {...props} />
+      {dateProblem && <Note text={dateProblem} tone="red" />}
+      <EndField end="from" {...props} />
+      <EndField end="to" {...props} />
+      {placesOf(draft).length < 2 && <Footnote>{t('tripField.onePlace')}</Footnote>}
+      {draft.mode === 'train' && (
+        <View style={layout.wrap}>
+          {[false, true].map((longDistance) => (
+            <Chip
+              key={`${longDistance}`}
+              label={t(longDistance ? 'tripField.longDistance' : 'tripField.regional')}
+              selected={longDistance === isLongDistance(trip)}
+              onPress={() => onChange({ longDistance })}
+            />
+          ))}
+        </View>
+      )}
+      <LineChoice {...props} />
+      {trip.lineId === null && <CompanyField draft={draft} onChange={(company) => onChange({ company })} />}
     </>
   )
 }

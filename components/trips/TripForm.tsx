@@ -3,6 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/Button'
+import { Deferred } from '@/components/ui/Deferred'
 import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
 import { ModalScreen } from '@/components/ui/Screen'
@@ -78,14 +79,16 @@ export function TripForm({ initial, onLeave, onSaved }: Props) {
   return (
     <View style={layout.screen}>
       <ModalScreen>
-        <TripFields
-          draft={draft}
-          trip={trip}
-          dateProblem={dateProblem && problemText(dateProblem)}
-          onChange={change}
-        />
-        {onLeave && <Button label={t('action.cancel')} onPress={onLeave} />}
-        {!problem && <Outcome trip={trip} />}
+        <Deferred>
+          <TripFields
+            draft={draft}
+            trip={trip}
+            dateProblem={dateProblem && problemText(dateProblem)}
+            onChange={change}
+          />
+          {onLeave && <Button label={t('action.cancel')} onPress={onLeave} />}
+          {!problem && <Outcome trip={trip} />}
+        </Deferred>
       </ModalScreen>
       {leaving ? (
         <LeavingBar onStay={() => setLeaving(null)} onLeave={() => navigation.dispatch(leaving)} />
