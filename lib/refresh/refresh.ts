@@ -23,10 +23,12 @@ export async function loadForScreens(): Promise<void> {
 }
 
 /** Reminders are reconciled whether or not the download worked. */
-function afterSync({ snapshot, sync }: SavedFeed): Promise<void> {
+async function afterSync({ snapshot, sync }: SavedFeed): Promise<void> {
   tick()
   refreshFailureStore.setState(snapshot ? sync.lastError : null, true)
-  return reconcileReminders()
+  // A sync that fails at once can end before they have been read.
+  await remindersStore.load()
+  await reconcileReminders()
 }
 
 /** Always asks the server. Resolves to whether the download worked. */

@@ -93,7 +93,7 @@ function onlyIncludes(words: Token[], { lead }: Run): boolean {
   const last = lastIndexWhere(words, saysWho)
   const isOneItem = !words.slice(words.findIndex(saysWho), last).some(isPause) && !words.some(isStop)
   const isClosed = words[last + 1]?.kind === 'include' && words.slice(last).some(isSeparator)
-  return isOneItem && isClosed && !lead.some(saysWho)
+  return last >= 0 && isOneItem && isClosed && !lead.some(saysWho)
 }
 
 /** Hours with nobody named between them. `lead` is for now every word since the run before. */
