@@ -1,9 +1,10 @@
-import { useCallback, useDeferredValue, useState, type ReactElement, type Ref } from 'react'
+import { useCallback, useState, type ReactElement, type Ref } from 'react'
 import { FlatList, View } from 'react-native'
 import { SectionLabel } from '@/components/ui/Card'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
+import { useHasOpened } from '@/components/ui/Deferred'
 import { useContentStyle } from '@/components/ui/Screen'
 import { usePullToRefresh } from '@/components/ui/usePullToRefresh'
 import { NoData } from '@/components/widgets/DataNotes'
@@ -35,7 +36,7 @@ export function UpcomingList({ scope, chosen, header, ref }: Props) {
   const first = chosen ?? today
   const [paging, setPaging] = useState({ first, area: scope.area, wanted: CARDS_PER_PAGE })
   // The first cards come just after the header, so that opening the tab is two short tasks.
-  const isReady = useDeferredValue(true, false)
+  const isReady = useHasOpened()
   const isSameList = paging.first === first && paging.area === scope.area
   const wanted = !isReady ? 0 : isSameList ? paging.wanted : CARDS_PER_PAGE
   const { cards, hasMore } = useAnswer(

@@ -3,6 +3,7 @@ import { intersects } from '@/lib/lists'
 import { memoByKey } from '@/lib/memo'
 import { EXCLUSION, JOINTS } from './companyVocabulary'
 import { readCompanyWords, SECTOR_TRAITS, type CompanyWords, type Trait } from './companyWords'
+import { withBracketClosed } from './names'
 
 type Joint = keyof typeof JOINTS
 const JOINT_KINDS = Object.keys(JOINTS) as Joint[]
@@ -75,9 +76,6 @@ const CONTINUATIONS: ((meeting: Meeting) => boolean)[] = [
 /** In characters. It keeps the work on a field in proportion to its length. */
 const LONGEST_COMPANY = 200
 
-/** A piece cut from "NET (Nord Est Trasporti)" may have lost its closing bracket. */
-const closed = (text: string) => (text.lastIndexOf('(') > text.lastIndexOf(')') ? `${text})` : text)
-
 /** Each company or phrase of a field, as published. An empty field is one empty phrase. */
 export const splitCompanies = memoByKey((published: string): string[] => {
   const field = published.replace(EXCLUSION, ',')
@@ -95,7 +93,7 @@ export const splitCompanies = memoByKey((published: string): string[] => {
     if (meeting && CONTINUATIONS.some((continues) => continues(meeting))) last.end = fragment.end
     else companies.push(fragment)
   }
-  const texts = companies.map(({ start, end }) => closed(field.slice(start, end).trim()))
+  const texts = companies.map(({ start, end }) => withBracketClosed(field.slice(start, end).trim()))
   const [first = '', ...rest] = texts
   const opening = readCompanyWords(first)
   // "Direzione regionale - Trenitalia"

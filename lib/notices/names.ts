@@ -15,3 +15,7 @@ export function nameWords(name: string): string[] {
 }
 
 export const placeKey = (name: string): string => nameWords(name).join('')
+
+/** A piece cut from "NET (Nord Est Trasporti)" may have lost its closing bracket. */
+export const withBracketClosed = (text: string): string =>
+  text.lastIndexOf('(') > text.lastIndexOf(')') ? `${text})` : text

@@ -1,5 +1,6 @@
 // What the reader's stages hand each other: a word, or a run of words that a rule has understood.
 import type { Airport } from '@/constants/airports'
+import { withBracketClosed } from '../names'
 import type { Candidate } from '../operatorNames'
 import type { Place } from '../places'
 import type { ModeWords, PlainKind } from './vocabulary'
@@ -91,8 +92,7 @@ export function splitAt(tokens: readonly Token[], opens: (token: Token, at: numb
 export function quote(tokens: readonly Token[]): string {
   const [first] = tokens
   if (!first) return ''
-  const text = first.source.slice(first.start, tokens.at(-1)!.end)
-  return text.lastIndexOf('(') > text.lastIndexOf(')') ? `${text})` : text
+  return withBracketClosed(first.source.slice(first.start, tokens.at(-1)!.end))
 }
 
 const kindsIn = (list: string) => list.split(/\s+/) as Kind[]
