@@ -55,15 +55,19 @@ const withoutPush: ConfigPlugin = (base) =>
   })
 
 const FACTORY_IS_READY = '    reactNativeFactory = factory\n'
+// `RCTDevMenuConfiguration.default()` would be nil in a Release build, and Swift would trap on it.
 const START_JAVASCRIPT = `
+    #if !DEBUG
     factory.rootViewFactory.initializeReactHost(
       launchOptions: launchOptions,
       bundleConfiguration: factory.bundleConfiguration,
-      devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default())
+      devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration())
+    #endif
 `
 
 // Expo starts JavaScript when a scene connects, and a launch for a background task has none.
-// A scene that connects later uses the JavaScript that is already running.
+// A scene that connects later uses the JavaScript that is already running. Debug builds keep Expo's own
+// start, since the empty configuration would switch their developer menu off.
 const withJavaScriptAtLaunch: ConfigPlugin = (base) =>
   withAppDelegate(base, (mod) => {
     const { contents } = mod.modResults

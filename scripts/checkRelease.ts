@@ -68,6 +68,8 @@ async function checkNativeProjects(): Promise<void> {
   const delegate = read('ios/ItalyStrikeCalendar/AppDelegate.swift')
   assert.match(delegate, /ExpoReactNativeFactoryProvider[^]*initializeReactHost/)
   assert.doesNotMatch(delegate, /startReactNative/)
+  assert.match(delegate, /devMenuConfiguration: .*\?\? RCTDevMenuConfiguration\(\)\)/)
+  assert.doesNotMatch(delegate, /RCTDevMenuConfiguration\.default/, 'a Release build would stop at launch')
   rmSync(SCRATCH, { recursive: true })
 }
 
