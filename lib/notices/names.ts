@@ -19,3 +19,6 @@ export const placeKey = (name: string): string => nameWords(name).join('')
 /** A piece cut from "NET (Nord Est Trasporti)" may have lost its closing bracket. */
 export const withBracketClosed = (text: string): string =>
   text.lastIndexOf('(') > text.lastIndexOf(')') ? `${text})` : text
+
+export const inTitleCase = (name: string): string =>
+  name.toLowerCase().replace(/(?:^|[ '’-])\S/g, (start) => start.toUpperCase())

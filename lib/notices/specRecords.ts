@@ -75,6 +75,7 @@ function recordToStrike(record: StrikeRecord): Strike[] {
       mainline: modes.includes('train'),
       indirect: false,
       limitedTo: null,
+      limit: null,
       exclusionText: null,
       exclusions: [],
       services: [service],

@@ -91,6 +91,7 @@ function rowToStrike(row: Row, readAt: string, parse: typeof parseText): Strike 
     mainline: trade.mainline,
     indirect: trade.indirect && !text.namesCrew,
     limitedTo: text.limitedTo,
+    limit: text.limit,
     exclusionText: text.exclusionText,
     exclusions: text.exclusions,
     services: text.services,

@@ -51,6 +51,29 @@ const serviceSchema = targetSchema.extend({
 })
 export type Service = z.infer<typeof serviceSchema>
 
+const staffGroupSchema = z.enum([
+  'pilots',
+  'cabinCrew',
+  'ground',
+  'controlRoom',
+  'frontLine',
+  'station',
+  'ticketOffice',
+  'security',
+  'cleaning',
+  'maintenance',
+  'offices',
+])
+
+/** What a strike is confined to, as far as it was understood. */
+const limitSchema = z.union([
+  z.object({ kind: z.enum(['depot', 'terminus', 'unit', 'railway', 'route']), names: texts }),
+  z.object({ kind: z.literal('staff'), names: z.array(staffGroupSchema) }),
+  /** The modes, network, metro lines or airports of its services. */
+  z.object({ kind: z.literal('services') }),
+])
+export type Limit = z.infer<typeof limitSchema>
+
 /** The specification's own record, which a feed may also hold as a JSON array. */
 export const recordSchema = z.object({
   id: z.string().min(1),
@@ -100,6 +123,8 @@ export const strikeSchema = recordSchema.extend({
   indirect: z.boolean(),
   /** The notice's words for the staff, depot or line that it is confined to. */
   limitedTo: z.string().nullable(),
+  /** What those words mean. Null where they can only be quoted. */
+  limit: limitSchema.nullable().default(null),
   /** The notice's words for the exclusions that were applied. */
   exclusionText: z.string().nullable(),
   /** The notice's words that were not understood. */

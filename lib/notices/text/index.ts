@@ -25,7 +25,7 @@ export type ParsedText = Clauses & { tokens: Token[]; steps: Step[] }
 
 export type TextReading = Pick<
   Strike,
-  'modes' | 'services' | 'limitedTo' | 'exclusions' | 'exclusionText' | 'unreadText'
+  'modes' | 'services' | 'limitedTo' | 'limit' | 'exclusions' | 'exclusionText' | 'unreadText'
 > & {
   /** Pilots or cabin crew strike, whatever the company is called. */
   namesCrew: boolean
@@ -106,13 +106,7 @@ export function readText(parsed: ParsedText, row: Omit<Notice, 'steps' | 'unread
   return {
     modes,
     services: readServices(plans, modes, mentionsOthers, notice),
-    limitedTo:
-      plans.speaksOfAll || mentionsOthers
-        ? null
-        : limitOf(
-            plans.parts.map(({ subject }) => subject),
-            notice,
-          ),
+    ...limitOf(plans.speaksOfAll || mentionsOthers ? [] : plans.parts.map(({ subject }) => subject), notice),
     exclusions: excluded.targets,
     exclusionText: excluded.text,
     unreadText: quoteRuns(notice.unread) || null,

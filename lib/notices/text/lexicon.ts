@@ -38,6 +38,7 @@ const grammar = lazily(() => {
   add(vocabulary.ROUTE_WORDS, { kind: 'route' })
   for (const [kind, list] of Object.entries({ ...IDLE_WORDS, ...GROUPS }))
     add(list, { kind: kind as BareKind })
+  for (const { words, ...meaning } of vocabulary.LIMIT_WORDS) add(words, meaning)
   vocabulary.MONTHS.split(' ').forEach((name, index) => add(name, { kind: 'month', month: index + 1 }))
   vocabulary.WEEKDAYS.forEach((name, weekday) => add(name, { kind: 'weekday', weekday }))
   for (const [name, whole] of Object.entries(vocabulary.NUMBER_WORDS))

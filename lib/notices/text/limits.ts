@@ -1,9 +1,13 @@
 // Whether a text confines its whole strike to what it names.
 import { without } from '@/lib/lists'
+import type { Strike } from '@/lib/strikes/model'
+import { namedLimit } from './limitNames'
 import { isGeneral, type Notice } from './notice'
 import type { Subject } from './subjects'
 import { isPartOfMode, namesPlaceOrCompany } from './targets'
 import { has, saysWho, splitAt } from './tokens'
+
+const NO_LIMIT = { limitedTo: null, limit: null }
 
 const isOneNetwork = ({ network, words }: Subject) =>
   network !== null && !(has(words, 'and') && network === 'urban')
@@ -32,12 +36,22 @@ export function isPlainlyLimited(subjects: Subject[], notice: Notice): boolean {
   return notice.trade.sectorWide ? false : isPart(first) || isStaffOfMode(first) || namesPlaceOrCompany(first)
 }
 
-/** The words that confine a whole notice to one depot, line, mode or group of staff. */
-export function limitOf(subjects: Subject[], notice: Notice): string | null {
+/** "Urban services" and "the airport" are how a notice usually says all that its company does. */
+const isTellingPart = (subject: Subject) =>
+  isPart(subject) &&
+  (has(subject.words, 'part', 'unit', 'crew') ||
+    (subject.network !== 'urban' && subject.modes.join() !== 'flight'))
+
+const leavesOutServices = ({ modes, airportCodes, words }: Subject, { trade }: Notice) =>
+  (modes.length > 0 && without(trade.modes, modes).length > 0) ||
+  (airportCodes !== undefined && has(words, 'only'))
+
+/** The words that confine a whole notice to one depot, line, mode, airport or group of staff, and their meaning. */
+export function limitOf(subjects: Subject[], notice: Notice): Pick<Strike, 'limitedTo' | 'limit'> {
   const [only] = subjects
-  if (!only || subjects.length > 1 || only.isUnread || !isPlainlyLimited(subjects, notice)) return null
-  const narrowsModes = only.modes.length > 0 && without(notice.trade.modes, only.modes).length > 0
-  const isOnlyUrbanOrAirport =
-    (only.network === 'urban' || only.modes.join() === 'flight') && !has(only.words, 'part', 'unit', 'crew')
-  return (isPart(only) && !isOnlyUrbanOrAirport) || narrowsModes ? only.label : null
+  if (!only || subjects.length > 1 || only.isUnread || !isPlainlyLimited(subjects, notice)) return NO_LIMIT
+  const isNarrower = leavesOutServices(only, notice)
+  if (!isNarrower && !isTellingPart(only)) return NO_LIMIT
+  const servicesSayIt = isNarrower || only.network !== null || only.lineIds.length > 0
+  return { limitedTo: only.label, limit: namedLimit(only) ?? (servicesSayIt ? { kind: 'services' } : null) }
 }

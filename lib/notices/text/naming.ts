@@ -2,7 +2,7 @@
 import { AIRPORTS, type Airport } from '@/constants/airports'
 import { intersects } from '@/lib/lists'
 import { provincesWithMunicipality } from '../municipalities'
-import { nameWords, placeKey } from '../names'
+import { inTitleCase, nameWords, placeKey } from '../names'
 import { operatorsAmong } from '../operatorNames'
 import { province, type Place } from '../places'
 import { setOf } from './lexicon'
@@ -65,12 +65,9 @@ function placeOf(token: Token, { place, airports }: MeaningOf<'name'>, notice: C
   }
 }
 
-const capitalised = (name: string) =>
-  name.toLowerCase().replace(/(?:^|[ '’-])\S/g, (start) => start.toUpperCase())
-
 function townOf(words: Token[], notice: Notice): MeaningOf<'place'> | null {
   const written = quote(words)
-  const town = TOWN_ALIASES[written.toLowerCase()] ?? capitalised(written)
+  const town = TOWN_ALIASES[written.toLowerCase()] ?? inTitleCase(written)
   if (placeKey(town) === '') return null
   const places = provincesWithMunicipality(placeKey(town))
     .map(province)

@@ -3,7 +3,7 @@ import type { Airport } from '@/constants/airports'
 import { withBracketClosed } from '../names'
 import type { Candidate } from '../operatorNames'
 import type { Place } from '../places'
-import type { ModeWords, PlainKind } from './vocabulary'
+import type { ModeWords, NamedLimit, PlainKind } from './vocabulary'
 
 /** A date as written. Its year, and maybe its month, come from the row. */
 export type WrittenDate = { date: number; month: number | null } | { daysAfter: number } | { weekday: number }
@@ -20,7 +20,7 @@ type MadeKind =
 export type BareKind = PlainKind | Mark | MadeKind
 
 export type Meaning =
-  | { kind: BareKind }
+  | { kind: BareKind; limit?: NamedLimit }
   | { kind: 'number'; whole: number; digits: number }
   | { kind: 'decimal'; whole: number; fraction: number; digits: number }
   | { kind: 'partOfHour'; minutes: number }

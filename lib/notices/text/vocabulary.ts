@@ -1,7 +1,7 @@
 // The words that the reader knows. Entries are compared by stem, so one gender and number stands for all,
 // and fillers inside a phrase are optional: "fine servizio" also reads "fine del servizio".
 import { MODES, type Mode, type Network } from '@/constants/modes'
-import { LOCAL_MODES } from '@/lib/strikes/model'
+import { LOCAL_MODES, type Limit } from '@/lib/strikes/model'
 
 /** Articles and prepositions that carry no meaning of their own. */
 export const FILLERS = `il lo la l i gli le un una uno di d in nel nell nella nello nei nelle negli su sul sull sulla
@@ -176,12 +176,11 @@ export const GROUPS = {
     petrolio, gas, acqua, carburanti, benzinai, telecomunicazioni, giustizia, commercio, turismo, industria,
     metalmeccanici, trasporto scolastico, scolastico, scuolabus, trasporto funebre, meteo, soccorso stradale, anas, sicurezza stradale,
     circolazione e sicurezza stradale`,
-  offices: `impianti fissi, impianti, officine, uffici, amministrativo, amministrazione, normalista, biglietterie,
-    impiegatizio, call center, centralino, magazzini, manutenzione, manutentivo, infrastruttura, operai, giornaliero,
+  offices: `impianti fissi, impianti, normalista, call center, centralino, magazzini, infrastruttura, operai, giornaliero,
     indiretto, tecnico, staff, parcheggi, sosta, ausiliario, ausiliari traffico, verificatori, servizi interni, interno,
     personale fisso, sedentario`,
   operating: `viaggiante, turnista, turnificato, personale mobile, esercizio, movimento, guida,
-    conducenti, autisti, macchinisti, circolazione, agenti stazione, operatori esercizio, macchina, bordo,
+    conducenti, autisti, macchinisti, circolazione, operatori esercizio, macchina, bordo,
     capitreno, equipaggi, operativo, condotta`,
   /** Joins staff to the running of services, or with "not" parts them from it. */
   linked: 'legato, collegato, connesso, addetto, adibito, strumentale, nesso, strumentalità, direttamente',
@@ -190,15 +189,11 @@ export const GROUPS = {
   everyoneElse: `altri settori, restanti settori, rimanenti settori, altre categorie, restanti categorie, altri comparti,
     altri servizi, restanti servizi, rimanenti servizi, altre linee, restanti linee, resto rete, resto servizio,
     altri mezzi, altri, tutto resto, altrove, altre città, altre regioni, altri bacini, altre aziende`,
-  crew: 'navigante, piloti, assistenti volo, personale cabina',
   /** Some of a mode's staff or services. */
-  part: `terra, front line, control room, sala operativa, vigilanza, controllo, varchi, accesso varchi, handling, pulizie,
-    portuali, porti, regionale, lunga percorrenza, alta velocità, intercity, frecce, intercontinentali, internazionali,
+  part: `controllo, portuali, porti, regionale, lunga percorrenza, alta velocità, intercity, frecce, intercontinentali, internazionali,
     charter, business, scarico, carico, dirigenti`,
   /** A unit of a company, whose name may follow. */
-  unit: 'deposito, reparto, divisione, direzione, unità, appalto, sede, stazione, residenza',
-  /** A unit of the buses or trams. */
-  garage: 'rimessa, capolinea',
+  unit: 'appalto',
   line: 'linea',
   letter: 'b, c, b1',
   some: 'varie, alcune, talune, certe, numerose, molte, servizio ridotto, corse ridotte',
@@ -208,6 +203,36 @@ export const GROUPS = {
   placeWord: `regione, provincia, città, città metropolitana, area metropolitana, comune, bacino, territorio, isola, zona,
     reg, prov`,
 }
+
+export type NamedLimit = Exclude<Limit, { kind: 'services' }>
+
+const staff = (...names: (Limit & { kind: 'staff' })['names']): NamedLimit => ({ kind: 'staff', names })
+
+/** More words for who strikes, with what a strike that is limited to them is called. A unit's name follows it. */
+export const LIMIT_WORDS = [
+  { kind: 'crew', words: 'navigante', limit: staff('pilots', 'cabinCrew') },
+  { kind: 'crew', words: 'piloti', limit: staff('pilots') },
+  { kind: 'crew', words: 'assistenti volo, personale cabina', limit: staff('cabinCrew') },
+  { kind: 'part', words: 'terra, handling', limit: staff('ground') },
+  { kind: 'part', words: 'control room, sala operativa', limit: staff('controlRoom') },
+  { kind: 'part', words: 'front line', limit: staff('frontLine') },
+  { kind: 'part', words: 'vigilanza, varchi, accesso varchi', limit: staff('security') },
+  { kind: 'part', words: 'pulizie', limit: staff('cleaning') },
+  { kind: 'operating', words: 'agenti stazione', limit: staff('station') },
+  { kind: 'unit', words: 'stazione', limit: staff('station') },
+  { kind: 'offices', words: 'biglietterie', limit: staff('ticketOffice') },
+  { kind: 'offices', words: 'officine, manutenzione, manutentivo', limit: staff('maintenance') },
+  {
+    kind: 'offices',
+    words: 'uffici, amministrativo, amministrazione, impiegatizio',
+    limit: staff('offices'),
+  },
+  { kind: 'unit', words: 'deposito, residenza', limit: { kind: 'depot', names: [] } },
+  { kind: 'unit', words: 'reparto, divisione, direzione, unità, sede', limit: { kind: 'unit', names: [] } },
+  // A garage is a unit of the buses or trams.
+  { kind: 'garage', words: 'rimessa', limit: { kind: 'depot', names: [] } },
+  { kind: 'garage', words: 'capolinea', limit: { kind: 'terminus', names: [] } },
+] as const satisfies { kind: string; words: string; limit: NamedLimit }[]
 
 export const IDLE_WORDS = {
   /** Changes nothing wherever it stands. */
@@ -229,7 +254,11 @@ export const IDLE_WORDS = {
 }
 
 export type PlainKind =
-  keyof typeof TIME_WORDS | keyof typeof CUES | keyof typeof GROUPS | keyof typeof IDLE_WORDS
+  | keyof typeof TIME_WORDS
+  | keyof typeof CUES
+  | keyof typeof GROUPS
+  | keyof typeof IDLE_WORDS
+  | (typeof LIMIT_WORDS)[number]['kind']
 
 export type ModeWords = {
   words: string
@@ -241,7 +270,15 @@ export type ModeWords = {
   partial?: true
   /** Vehicles, of which the next words may pick some, as opposed to a sector. */
   countable?: true
+  limit?: NamedLimit
 }
+
+const railway = (name: string, words: string): ModeWords => ({
+  words,
+  modes: ['train'],
+  partial: true,
+  limit: { kind: 'railway', names: [name] },
+})
 
 /** A route or a garage. */
 export const SURFACE_ROUTES: ModeWords = { words: '', modes: ['bus', 'tram'], vague: true, partial: true }
@@ -260,11 +297,10 @@ export const MODE_WORDS: ModeWords[] = [
       trasporto ferroviario merci e viaggiatori, trasporto ferroviario merci e passeggeri, trasp ferroviario, ferrovieri`,
   },
   { modes: ['train'], countable: true, words: 'treni, convogli' },
-  {
-    modes: ['train'],
-    partial: true,
-    words: 'linee vesuviane, linee flegree, circumvesuviana, cumana, metromare, trenino, trenino verde, fs',
-  },
+  railway('Circumvesuviana', 'linee vesuviane, circumvesuviana'),
+  railway('Cumana/Circumflegrea', 'linee flegree, cumana, circumflegrea'),
+  railway('Metromare', 'metromare'),
+  { modes: ['train'], partial: true, words: 'trenino, trenino verde, fs' },
   { modes: ['metro'], words: 'metro, metropolitana, metroferro, metroferroviario, sotterranea' },
   { modes: ['metro'], partial: true, words: 'people mover, poma' },
   { modes: ['bus'], words: 'automobilistico, autolinee, gomma, trasporto automobilistico' },

@@ -3,6 +3,7 @@ import { advice } from './advice'
 import { calendar } from './calendar'
 import { common } from './common'
 import { data } from './data'
+import { limits } from './limits'
 import { notice } from './notice'
 import { operators } from './operators'
 import { places } from './places'
@@ -17,6 +18,7 @@ const texts = {
   ...calendar,
   ...common,
   ...data,
+  ...limits,
   ...notice,
   ...operators,
   ...places,

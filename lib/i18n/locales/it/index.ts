@@ -4,6 +4,7 @@ import { advice } from './advice'
 import { calendar } from './calendar'
 import { common } from './common'
 import { data } from './data'
+import { limits } from './limits'
 import { notice } from './notice'
 import { operators } from './operators'
 import { places } from './places'
@@ -18,6 +19,7 @@ const texts: Translation = {
   ...calendar,
   ...common,
   ...data,
+  ...limits,
   ...notice,
   ...operators,
   ...places,

@@ -1,10 +1,18 @@
 // Negation, guarantees, and the asides that say nothing about who strikes.
-import { saysWho } from '../tokens'
-import { LOCAL_TRANSPORT, SURFACE_ROUTES } from '../vocabulary'
+import { inTitleCase } from '../../names'
+import { meaningsOf, quote, saysWho, type Token } from '../tokens'
+import { LOCAL_TRANSPORT, SURFACE_ROUTES, type NamedLimit } from '../vocabulary'
 import { as, type GrammarRule } from './rewrite'
 
 const FEW = '[IDLE]{0,5}'
 const NAME = '[ofThe chatter part]{0,2} (unknown ofThe?){1,4}'
+
+/** A depot or other unit, called by the words after it. */
+function namedUnit(parts: Token[]): NamedLimit | undefined {
+  const { limit } = meaningsOf(parts, 'unit', 'garage')[0]!
+  const name = inTitleCase(quote(parts.slice(1).filter(({ kind }) => kind !== 'ofThe')))
+  return limit && limit.kind !== 'staff' && name ? { kind: limit.kind, names: [name] } : limit
+}
 
 export const PHRASE_RULES: GrammarRule[] = [
   {
@@ -102,13 +110,13 @@ export const PHRASE_RULES: GrammarRule[] = [
   {
     name: 'a unit with its name',
     pattern: `unit ${NAME}`,
-    read: as('unit'),
+    read: (parts) => ({ kind: 'unit', limit: namedUnit(parts) }),
     examples: { 'deposito di Tor Sapienza': 'unit' },
   },
   {
     name: 'a garage with its name',
     pattern: `garage (${NAME})?`,
-    read: () => ({ kind: 'mode', entry: SURFACE_ROUTES }),
+    read: (parts) => ({ kind: 'mode', entry: { ...SURFACE_ROUTES, limit: namedUnit(parts) } }),
     examples: { 'capolinea di via Esempio': 'mode' },
   },
 ]
