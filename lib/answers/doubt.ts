@@ -1,7 +1,10 @@
 // How far the saved data can be trusted.
-import { DAYS_OF_NOTICE } from '@/lib/strikes/notices'
+import type { Strike } from '@/lib/strikes/model'
 import { DAY, type Day, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
+import { concernOf } from '@/lib/travel/concern'
+import type { Travel } from '@/lib/travel/model'
+import { stoppageWithNotice } from '@/lib/travel/stoppages'
 
 /** The calendar is rebuilt daily, so a copy of this age has missed at least one version. */
 const OLD_AFTER = 2 * DAY
@@ -27,21 +30,31 @@ export type Trust = {
 export const FRESH: Trust = { doubt: null, knownUntil: Infinity, unreadDays: [] }
 
 /** What the device knows of the file that it last read. */
-export type FileFacts = {
+type FileFacts = {
+  strikes: Strike[]
   format: 'calendar' | 'records'
   readOn: Day
   changedAt: string
   noticeDays: Day[]
   unreadDays: Days[]
-  missingUntil: Instant | null
+  missing: { id: string; until: Instant }[]
   keptUntil: Day | null
 }
+
+/** The saved feed, as far as the rules need to know it. */
+export type FeedFacts = { snapshot: FileFacts | null; sync: { lastSuccessAt: string | null } }
 
 /** A notice much further ahead than the calendar looks is a slip, and says nothing of the days before it. */
 export const lastNoticeDay = ({ noticeDays }: FileFacts, today: Day): Day =>
   Math.max(...noticeDays.filter((day) => day <= today + 2 * DAYS_PUBLISHED_AHEAD + 1))
 
-function doubtOf(file: FileFacts, checkedAt: Instant, now: Instant): Doubt | null {
+const lacksVisibleNotice = ({ strikes, missing }: FileFacts, travel: Travel, now: Instant) =>
+  missing.some(({ id, until }) => {
+    const stoppage = now < until && stoppageWithNotice(strikes, id)
+    return stoppage && concernOf(stoppage, travel) !== null
+  })
+
+function doubtOf(file: FileFacts, travel: Travel, checkedAt: Instant, now: Instant): Doubt | null {
   const today = romeDay(now)
   const isCalendar = file.format === 'calendar'
   const daysAhead = isCalendar ? lastNoticeDay(file, today) - today : Infinity
@@ -50,17 +63,21 @@ function doubtOf(file: FileFacts, checkedAt: Instant, now: Instant): Doubt | nul
   const isTooOld = now - checkedAt > DAYS_PUBLISHED_AHEAD * DAY || daysAhead < -DAYS_WITHOUT_ANY_NOTICE
   if (isTooOld || clockWentBack || today > (file.keptUntil ?? Infinity)) return 'cannotCover'
   if (now - checkedAt > OLD_AFTER) return 'notRefreshed'
-  if (now < (file.missingUntil ?? -Infinity)) return 'noticesMissing'
+  if (lacksVisibleNotice(file, travel, now)) return 'noticesMissing'
   const isUnchanged = isCalendar && checkedAt - Date.parse(file.changedAt) > SOURCE_STALLED_AFTER
   return isUnchanged || daysAhead < LEAST_DAYS_AHEAD ? 'sourceStalled' : null
 }
 
-export function trustOf(file: FileFacts, checkedAt: Instant, now: Instant): Trust {
+/** Null until there is any data. */
+export function trustOf(feed: FeedFacts | undefined, travel: Travel, now: Instant): Trust | null {
+  if (!feed?.snapshot || !feed.sync.lastSuccessAt) return null
+  const file = feed.snapshot
+  const checkedAt = Date.parse(feed.sync.lastSuccessAt)
   const isCalendar = file.format === 'calendar'
   const publishedAt = isCalendar ? Math.min(Date.parse(file.changedAt), checkedAt) : checkedAt
   const lastDay = isCalendar ? lastNoticeDay(file, romeDay(now)) : Infinity
   return {
-    doubt: doubtOf(file, checkedAt, now),
+    doubt: doubtOf(file, travel, checkedAt, now),
     knownUntil: Math.min(
       romeDay(publishedAt) + DAYS_PUBLISHED_AHEAD,
       lastDay === -Infinity ? file.readOn : lastDay,
@@ -80,5 +97,5 @@ export type Quiet = 'clear' | 'clearSoFar' | 'unpublished' | 'unsure'
 export function quietOn(trust: Trust, day: Day, today: Day): Quiet {
   if (day > Math.max(trust.knownUntil, today)) return 'unpublished'
   if (doubtOn(trust, day)) return 'unsure'
-  return day <= today + DAYS_OF_NOTICE ? 'clear' : 'clearSoFar'
+  return day <= today + 1 ? 'clear' : 'clearSoFar'
 }

@@ -349,10 +349,10 @@ test('the week marks each of the next seven days', () => {
   expect(week.map(({ state }) => state)).toEqual([
     'yours',
     'nearby',
-    'clear',
-    'clear',
-    'clear',
-    'clear',
+    'clearSoFar',
+    'clearSoFar',
+    'clearSoFar',
+    'clearSoFar',
     'unpublished',
   ])
 })

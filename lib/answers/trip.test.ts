@@ -52,8 +52,8 @@ describe('with no strike', () => {
   test.each([
     [-1, 'past'],
     [0, 'clear'],
-    [10, 'clear'],
-    [11, 'clearSoFar'],
+    [1, 'clear'],
+    [2, 'clearSoFar'],
     [28, 'clearSoFar'],
     [29, 'unpublished'],
   ])('%i days ahead is %s', (days, state) => {

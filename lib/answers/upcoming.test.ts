@@ -86,10 +86,10 @@ describe("a day's mark", () => {
 
   test('is about what is shown, and red only for the user’s own', () => {
     const travel = { occasionalSectors: ['flight'] }
-    expect(states(travel)).toBe('yours clear nearby clear clearSoFar unpublished')
-    expect(states(travel, { area: '12' })).toBe('clear nearby nearby clear clearSoFar unpublished')
+    expect(states(travel)).toBe('yours clear nearby clearSoFar clearSoFar unpublished')
+    expect(states(travel, { area: '12' })).toBe('clear nearby nearby clearSoFar clearSoFar unpublished')
     expect(states(travel, { area: 'all', modes: ['bus'] })).toBe(
-      'yours nearby clear clear clearSoFar unpublished',
+      'yours nearby clearSoFar clearSoFar clearSoFar unpublished',
     )
   })
 

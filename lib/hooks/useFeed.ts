@@ -5,6 +5,7 @@ import type { Strike } from '@/lib/strikes/model'
 import { FEED_KEY, queryClient } from '@/lib/sync/feedCache'
 import type { SavedFeed } from '@/lib/sync/feedFormat'
 import { useLive } from './useLive'
+import { usePreferences } from './usePreferences'
 
 /** Screens only watch the feed. Fetching and saving it belong to lib/sync. */
 function useFeedPart<Part>(select: (feed: SavedFeed) => Part): Part | undefined {
@@ -28,12 +29,6 @@ export const useIsOffline = (): boolean => useSyncExternalStore(watchNetwork, ()
 /** Null until there is any data. */
 export function useTrust(): Trust | null {
   const feed = useFeed()
-  const file = feed?.snapshot
-  const checkedAt = feed?.sync.lastSuccessAt
-  return useLive(
-    useCallback(
-      (now) => (file && checkedAt ? trustOf(file, Date.parse(checkedAt), now) : null),
-      [file, checkedAt],
-    ),
-  )
+  const travel = usePreferences()
+  return useLive(useCallback((now) => trustOf(feed, travel, now), [feed, travel]))
 }

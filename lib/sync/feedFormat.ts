@@ -31,7 +31,9 @@ const snapshotSchema = z.object({
   /** The latest days on which notices of any trade begin. */
   noticeDays: z.array(z.number()),
   unreadDays: z.array(z.object({ first: z.number(), last: z.number() })),
-  /** When the last of the saved notices that the file lacks will end. */
+  /** The saved notices that the file lacks, and how long each is kept. */
+  missing: z.array(z.object({ id: z.string(), until: z.number() })).default([]),
+  /** Unused, but release 1.1 opens no feed without it. */
   missingUntil: z.number().nullable(),
   /** The last day that is saved whole, if the file's strikes did not all fit. */
   keptUntil: z.number().nullable(),

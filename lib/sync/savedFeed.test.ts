@@ -1,13 +1,15 @@
 import { doubtOn, quietOn, trustOf } from '@/lib/answers/doubt'
 import { DAY } from '@/lib/time/days'
-import { FRIDAY, at, feedOf, freshFeedOf, recordsOf } from '@/tests/support/notices'
+import { FRIDAY, at, feedOf, freshFeedOf, recordsOf, travelOf } from '@/tests/support/notices'
 import { isReusable } from './feedFormat'
 import { readSnapshot } from './savedFeed'
 
 const NOW = at('10:00')
 const idsOf = ({ strikes }) => strikes.map(({ id }) => id)
+const trustIn = (snapshot, checkedAt, now, travel = travelOf()) =>
+  trustOf({ snapshot, sync: { lastSuccessAt: new Date(checkedAt).toISOString() } }, travel, now)
 const trust = (text, { fetched = 0, changed = fetched } = {}) =>
-  trustOf(readSnapshot(text, 'a', null, NOW - changed * DAY), NOW - fetched * DAY, NOW)
+  trustIn(readSnapshot(text, 'a', null, NOW - changed * DAY), NOW - fetched * DAY, NOW)
 
 test.each([
   ['a fresh file', trust(freshFeedOf()), null],
@@ -38,7 +40,7 @@ test('strikes that do not fit are left out from the far end, and their days are 
   const snapshot = readSnapshot(feedOf(...samples), 'a', null, NOW)
   expect(JSON.stringify(snapshot).length).toBeLessThan(1_000_000)
   expect(snapshot.strikes.filter(({ firstDay }) => firstDay === snapshot.keptUntil)).toHaveLength(70)
-  expect(quietOn(trustOf(snapshot, NOW, NOW), snapshot.keptUntil + 1, FRIDAY)).toBe('unpublished')
+  expect(quietOn(trustIn(snapshot, NOW, NOW), snapshot.keptUntil + 1, FRIDAY)).toBe('unpublished')
   expect(isReusable(snapshot, NOW + DAY)).toBe(false)
 })
 
@@ -59,14 +61,36 @@ test('a revocation is dated when this device first sees it, and only if it saw t
 test('a notice that the file loses is kept, and the file doubted, until it ends', () => {
   const lacking = readSnapshot(freshFeedOf(), 'b', readSnapshot(freshFeedOf({}), 'a', null, NOW), NOW)
   expect(idsOf(readSnapshot(freshFeedOf(), 'c', lacking, NOW))).toEqual(['1'])
-  expect([NOW, NOW + DAY].map((now) => trustOf(lacking, now, now).doubt)).toEqual(['noticesMissing', null])
+  expect([NOW, NOW + DAY].map((now) => trustIn(lacking, now, now).doubt)).toEqual(['noticesMissing', null])
   expect(idsOf(readSnapshot(freshFeedOf(), 'c', lacking, NOW + DAY))).toEqual([])
+})
+
+test('a lost notice casts doubt only for those who can see it, and a revoked one for nobody', () => {
+  const without = (sample) =>
+    readSnapshot(freshFeedOf(), 'b', readSnapshot(freshFeedOf(sample), 'a', null, NOW), NOW)
+  expect(trustIn(without({}), NOW, NOW, travelOf({ regionCodes: ['12'] })).doubt).toBeNull()
+  expect(trustIn(without({ revoked: true }), NOW, NOW).doubt).toBeNull()
+})
+
+test('a mistyped year that the provider deletes is forgotten after 30 days', () => {
+  let snapshot = readSnapshot(freshFeedOf({ first: FRIDAY + 3650 }), 'a', null, NOW)
+  const seen = [0, 29, 30].map((days) => {
+    const now = NOW + days * DAY
+    snapshot = readSnapshot(
+      feedOf({ id: 9, sector: 'Scuola', first: FRIDAY + days + 28 }),
+      `${days}`,
+      snapshot,
+      now,
+    )
+    return [trustIn(snapshot, now, now).doubt, ...idsOf(snapshot)]
+  })
+  expect(seen).toEqual([['noticesMissing', '1'], ['noticesMissing', '1'], [null]])
 })
 
 describe('an invalid row', () => {
   const others = freshFeedOf(...Array.from({ length: 30 }, (_, n) => ({ id: 100 + n, sector: 'Scuola' })))
   const spoilt = (sample) => feedOf(sample).replace('"azienda"', '"impresa"')
-  const doubts = (snapshot) => [FRIDAY, FRIDAY + 2].map((day) => doubtOn(trustOf(snapshot, NOW, NOW), day))
+  const doubts = (snapshot) => [FRIDAY, FRIDAY + 2].map((day) => doubtOn(trustIn(snapshot, NOW, NOW), day))
 
   test.each([
     ['of transport clouds its own days', spoilt({}), 'unreadNotice'],

@@ -3,7 +3,7 @@ import { byStart, readFeedInSteps, type FeedReading } from '@/lib/notices'
 import { READER_VERSION } from '@/lib/notices/version'
 import { finish, type Steps } from '@/lib/steps'
 import type { Strike } from '@/lib/strikes/model'
-import type { Day, Instant } from '@/lib/time/days'
+import { DAY, type Day, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import type { Snapshot } from './feedFormat'
 
@@ -13,6 +13,7 @@ const DAYS_KEPT_BEHIND = 8
 const MAX_SAVED_CHARACTERS = 900_000
 /** Enough to see past a few mistyped years. */
 const NOTICE_DAYS_KEPT = 20
+const MISSING_KEPT_FOR = 30 * DAY
 
 /** The calendar dates neither revocations nor edits, so the device notes when it first sees them. */
 function noteHistory(strikes: Strike[], earlier: Strike[]): void {
@@ -28,13 +29,22 @@ function noteHistory(strikes: Strike[], earlier: Strike[]): void {
   }
 }
 
-/** The provider never removes a notice, so only a row that was read may change or end a saved strike. */
-function withSaved({ strikes, firstDays, unread }: FeedReading, saved: Strike[], now: Instant, from: Day) {
+/** The provider hardly ever removes a notice, so only a row that was read may change or end a saved strike. */
+function withSaved(
+  { strikes, firstDays, unread }: FeedReading,
+  previous: Snapshot | null,
+  now: Instant,
+  from: Day,
+) {
+  const saved = previous?.strikes ?? []
   const unreadIds = new Set(unread.map(({ id }) => id))
   const standing = saved.filter(({ id, lastDay }) => unreadIds.has(id) && lastDay >= from)
-  const missing = saved.filter(
-    ({ id, endAt }) => !firstDays.has(id) && !unreadIds.has(id) && Date.parse(endAt) > now,
-  )
+  const deadlines = new Map(previous?.missing.map(({ id, until }) => [id, until]))
+  const deadlineOf = ({ id, endAt }: Strike) =>
+    deadlines.get(id) ?? Math.min(Date.parse(endAt), now + MISSING_KEPT_FOR)
+  const missing = saved
+    .filter(({ id }) => !firstDays.has(id) && !unreadIds.has(id))
+    .filter((strike) => strike.status !== 'revoked' && deadlineOf(strike) > now)
   const byId = new Map([...strikes, ...standing, ...missing].map((strike) => [strike.id, strike]))
   const unreadDays = unread.flatMap(({ id, days }) => {
     if (!days || days.last < from) return []
@@ -44,7 +54,8 @@ function withSaved({ strikes, firstDays, unread }: FeedReading, saved: Strike[],
   return {
     strikes: [...byId.values()].sort(byStart),
     unreadDays,
-    missingUntil: missing.length > 0 ? Math.max(...missing.map(({ endAt }) => Date.parse(endAt))) : null,
+    missing: missing.map((strike) => ({ id: strike.id, until: deadlineOf(strike) })),
+    missingUntil: null,
   }
 }
 
@@ -70,7 +81,7 @@ export function* readSnapshotInSteps(
   const isCalendar = reading.format === 'calendar'
   if (previous && isCalendar) noteHistory(reading.strikes, previous.strikes)
   // Records are taken as given.
-  const saved = isCalendar && previous?.format === 'calendar' ? previous.strikes : []
+  const saved = isCalendar && previous?.format === 'calendar' ? previous : null
   const { strikes, ...doubts } = withSaved(reading, saved, now, from)
   return {
     ...asManyAsFit(strikes),

@@ -171,7 +171,7 @@ test.each([
     jest.setSystemTime(now)
     await refresh()
   }
-  expect(trustOf(currentFeed().snapshot, MONDAY, MONDAY).doubt).toBeNull()
+  expect(trustOf(currentFeed(), preferences().value, MONDAY).doubt).toBeNull()
 })
 
 test.each([
@@ -241,7 +241,7 @@ test('what release 1.0 saved opens whole and offline, with the same reminders, a
       [{ name: 'ATAC', operatorId: 'atac' }],
       [],
     ])
-    expect(trustOf(currentFeed().snapshot, MONDAY, MONDAY)).toMatchObject({
+    expect(trustOf(currentFeed(), preferences().value, MONDAY)).toMatchObject({
       doubt: null,
       knownUntil: FRIDAY + 26,
     })

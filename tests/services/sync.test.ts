@@ -8,7 +8,7 @@ import { syncFeed } from '@/lib/sync/syncFeed'
 import { romeDay } from '@/lib/time/rome'
 import { listen, sendFeed } from '@/scripts/lib/servers'
 import { restartApp, savePreferences, saved } from '../support/device'
-import { feedOf } from '../support/notices'
+import { feedOf, travelOf } from '../support/notices'
 import { phone } from '../support/phone'
 
 const FEED = feedOf({ first: romeDay(Date.now()) + 3, company: 'MOBILITÀ ESEMPIO' })
@@ -97,7 +97,7 @@ describe('a file that would wipe a strike with reminders pending', () => {
   const GOOD = feedOf(...others, { id: 500, first: today + 3 })
   const lastRow = GOOD.lastIndexOf('{')
   const serve = (text) => (answer = (request, response) => sendFeed(request, response, text))
-  const doubt = () => doubtOn(trustOf(currentFeed().snapshot, Date.now(), Date.now()), today + 3)
+  const doubt = () => doubtOn(trustOf(currentFeed(), travelOf(), Date.now()), today + 3)
 
   test.each([
     ['azienda renamed', GOOD.replaceAll('"azienda"', '"impresa"'), 'changedShape', null, 'azienda'],
