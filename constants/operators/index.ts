@@ -1,4 +1,5 @@
 import { AIRLINES } from './airlines'
+import { BUS_FIRMS } from './buses'
 import { FERRIES } from './ferries'
 import { GROUND_FIRMS } from './ground'
 import { LOCAL_OPERATORS } from './local'
@@ -30,7 +31,7 @@ const AIR_CONTROL: Operator = {
   usualWindows: [],
 }
 
-export const LAND_OPERATORS: Operator[] = [...METRO_OPERATORS, ...RAILWAYS, ...LOCAL_OPERATORS]
+export const LAND_OPERATORS: Operator[] = [...METRO_OPERATORS, ...RAILWAYS, ...LOCAL_OPERATORS, ...BUS_FIRMS]
 export const AIR_OPERATORS: Operator[] = [...AIRLINES, AIR_CONTROL, ...GROUND_FIRMS]
 export const SEA_OPERATORS: Operator[] = FERRIES
 export const OPERATORS: Operator[] = [...LAND_OPERATORS, ...AIR_OPERATORS, ...SEA_OPERATORS]

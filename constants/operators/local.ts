@@ -107,6 +107,7 @@ export const LOCAL_OPERATORS: Operator[] = [
     modes: ['bus', 'tram', 'ferry'],
     regionCodes: ['05'],
     provinceCodes: ['027'],
+    waters: ['lagoon'],
     matchNames: ['ACTV', 'AVM'],
     website: 'https://actv.avmspa.it/it/news',
     usualWindows: [
@@ -181,6 +182,7 @@ export const LOCAL_OPERATORS: Operator[] = [
     modes: ['bus', 'train'],
     regionCodes: ['10'],
     provinceCodes: ['054', '055'],
+    intercity: true,
     matchNames: ['BUSITALIA UMBRIA', 'BUSITALIA'],
     website: 'https://www.fsbusitalia.it/it/umbria/news-umbria.html',
     usualWindows: [
@@ -210,6 +212,7 @@ export const LOCAL_OPERATORS: Operator[] = [
     modes: ['bus', 'tram'],
     regionCodes: ['05'],
     provinceCodes: ['028', '029'],
+    intercity: true,
     matchNames: ['BUSITALIA VENETO', 'BUSITALIA'],
     website: 'https://www.fsbusitalia.it/it/veneto/news-veneto.html',
     usualWindows: [
@@ -243,6 +246,7 @@ export const LOCAL_OPERATORS: Operator[] = [
     modes: ['bus'],
     regionCodes: ['15'],
     provinceCodes: ['065'],
+    intercity: true,
     matchNames: ['BUSITALIA CAMPANIA', 'BUSITALIA'],
     website: 'https://www.fsbusitalia.it/it/campania/news-campania.html',
     usualWindows: [
@@ -514,6 +518,7 @@ export const LOCAL_OPERATORS: Operator[] = [
     regionCodes: ['03', '08'],
     provinceCodes: ['015', '018', '019', '020', '037', '098', '108'],
     byDistrict: true,
+    intercity: true,
     matchNames: ['AUTOGUIDOVIE'],
     usualWindows: [
       {
@@ -574,6 +579,7 @@ export const LOCAL_OPERATORS: Operator[] = [
     modes: ['train', 'bus'],
     regionCodes: ['16'],
     provinceCodes: ['072', '073', '074', '075'],
+    intercity: true,
     matchNames: ['FERROVIE DEL SUD EST', 'FERROVIE DEL SUDEST', 'FSE', 'FS SUD EST'],
     usualWindows: [
       {

@@ -1,6 +1,6 @@
 import type { Operator } from './types'
 
-/** The national railway: its train companies, and RFI, which runs the track. */
+/** The national railway: its train companies, and those who run the track. */
 export const RAILWAYS: Operator[] = [
   {
     id: 'trenitalia',
@@ -30,6 +30,18 @@ export const RAILWAYS: Operator[] = [
     regionCodes: [],
     byDistrict: true,
     matchNames: ['RFI', 'RETE FERROVIARIA ITALIANA'],
+    usualWindows: [],
+  },
+  {
+    id: 'ferrovienord',
+    name: 'Ferrovienord',
+    modes: ['train'],
+    mainline: true,
+    role: 'track',
+    trackOf: ['trenord'],
+    regionCodes: ['03'],
+    provinceCodes: ['012', '013', '015', '017', '108', '003'],
+    matchNames: ['FERROVIENORD', 'FERROVIE NORD'],
     usualWindows: [],
   },
   {

@@ -1,4 +1,5 @@
 import type { Mode, Network } from '../modes'
+import type { Waters } from '../waters'
 
 /** The hours in which an operator normally keeps running during a strike. */
 export type UsualWindows = {
@@ -18,9 +19,6 @@ export type UsualWindows = {
 
 export type GroundWork = 'airport' | 'handling' | 'security' | 'services'
 
-export type Waters =
-  'openSea' | 'strait' | 'tuscany' | 'sicily' | 'sardinia' | 'naples' | 'amalfi' | 'ponza' | 'lakes'
-
 export type Operator = {
   id: string
   name: string
@@ -33,13 +31,18 @@ export type Operator = {
   provinceCodes?: string[]
   /** It strikes district by district. Any other's notice reaches every province that it serves. */
   byDistrict?: true
+  /** Its buses run between towns, so a notice filed under one province may reach the rest of its region. */
+  intercity?: true
+  coaches?: 'longDistance' | 'shuttle'
   /** What it does, if it carries no passengers itself. */
   role?: 'track' | 'airControl' | 'ground'
+  /** The railways that run on its track. None means every mainline one. */
+  trackOf?: string[]
   work?: GroundWork
   /** The airports at which a ground firm is known to work. A notice filed elsewhere goes by its own area. */
   airportCodes?: string[]
-  /** Where a ferry company mainly sails. */
-  waters?: Waters
+  /** Where its boats sail, the main waters first. */
+  waters?: Waters[]
   matchNames: string[]
   /** The names under which it sells its services, which people type and notices do not use. */
   brands?: string[]

@@ -25,7 +25,7 @@ function worksIn({ operator, shared }: Candidate, area: Codes): boolean {
   if (area.regionCodes.length === 0) return !shared
   if (shared) return (operator.homeProvinceCodes ?? []).some((code) => holdsProvince(area, code))
   // A ferry company's notice may be filed under its head office, far from any port.
-  if (operator.regionCodes.length === 0 || operator.waters) return true
+  if (operator.regionCodes.length === 0 || operator.modes[0] === 'ferry') return true
   const servesArea = operator.provinceCodes?.some((code) => holdsProvince(area, code)) ?? false
   return servesArea || intersects(operator.regionCodes, area.regionCodes)
 }

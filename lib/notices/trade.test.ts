@@ -109,7 +109,7 @@ test.each([
   [SEA, 'TRAGHETTI PORTO ESEMPIO', 'ferry, TRAGHETTI PORTO ESEMPIO'],
   [SEA, 'PORTO DI ESEMPIO', 'ferry, PORTO DI ESEMPIO, indirect'],
   [LOCAL, 'AIRPORT BUS ESEMPIO', 'bus tram, AIRPORT BUS ESEMPIO'],
-  [AIR, 'AZIENDE DI HANDLING E FINNAIR', 'flight, FINNAIR'],
+  [AIR, 'AZIENDE DI HANDLING E NORDAIR', 'flight, NORDAIR'],
   [AIR, 'VUELING, SWISSPORT', 'flight, vueling, swissport'],
   // Names match whole, and in their own sector.
   [AIR, 'SWISSPORT', 'flight, swissport, indirect'],
@@ -117,7 +117,7 @@ test.each([
   [AIR, 'ESEMPIO HANDLING S.A.S.', 'flight, ESEMPIO HANDLING S.A.S., indirect'],
   [AIR, 'WIZZ AIR MALTA', 'flight, wizz-air'],
   [AIR, 'MALTA AIR E CREWLINK', 'flight, ryanair'],
-  [AIR, 'AIR MALTA', 'flight, AIR MALTA'],
+  [AIR, 'AIR MALTA', 'flight, km-malta-airlines'],
   [AIR, 'SEA SPA', 'flight, sea, indirect'],
   [RAIL, 'AUTOSTRADALE FERROVIE', 'train, AUTOSTRADALE FERROVIE'],
   [LOCAL, 'SAVE, DAT, NEOS', 'bus tram, SAVE, DAT, NEOS'],
@@ -136,7 +136,7 @@ test.each([
   [LOCAL, 'COMPAGNIA TRASPORTI ESEMPIO', 'bus tram, COMPAGNIA TRASPORTI ESEMPIO'],
   [LOCAL, 'ASSTRA, ANAV E AGENS', 'metro bus tram, sector'],
   [LOCAL, 'SERVIZI AUTOMOBILISTICI SRL', 'bus tram, SERVIZI AUTOMOBILISTICI SRL'],
-  [LOCAL, 'FERROVIENORD', 'train bus tram, FERROVIENORD'],
+  [LOCAL, 'FERROVIENORD', 'train, ferrovienord'],
   [LOCAL, 'MARIO ESEMPIO', 'bus tram, MARIO ESEMPIO'],
   [`${RAIL}, ${LOCAL}`, 'AZIENDE FERROVIARIE E DEL TPL', 'train metro bus tram, sector'],
   [RAIL, 'SOCIETÀ DEL GRUPPO FS', 'train, trenitalia'],
@@ -156,8 +156,8 @@ test.each([
 })
 
 test.each([
-  ['FINNAIR', 'NAZIONALE', false],
-  ['FINNAIR', 'MILANO', true],
+  ['NORDAIR', 'NAZIONALE', false],
+  ['NORDAIR', 'MILANO', true],
   ['ESEMPIO AIRLINES', 'MILANO', false],
   ['VOLOTEA', 'VERONA', false],
   ['AEROPORTI DI ESEMPIO', 'NAZIONALE', true],
@@ -178,7 +178,7 @@ test.each([
 })
 
 test('an unknown company is owned up to, beside known ones', () => {
-  expect(read(AIR, 'EASYJET E FINNAIR').namesOtherCompany).toBe(true)
+  expect(read(AIR, 'EASYJET E NORDAIR').namesOtherCompany).toBe(true)
   expect(read(AIR, 'EASYJET E VOLOTEA').namesOtherCompany).toBe(false)
 })
 
@@ -202,14 +202,14 @@ test('a further company never takes an operator out of a strike', () => {
 })
 
 test("a record's companies are split and named, and its modes are left as given", () => {
-  const [strike] = readRecords(recordsOf({ sector: 'flight', companyName: 'easyJet / Finnair' }))
+  const [strike] = readRecords(recordsOf({ sector: 'flight', companyName: 'easyJet / Nordair' }))
   expect(strike).toMatchObject({
     modes: ['flight'],
     operatorIds: ['easyjet'],
     namesOtherCompany: true,
     companies: [
       { name: 'easyJet', operatorId: 'easyjet' },
-      { name: 'Finnair', operatorId: null },
+      { name: 'Nordair', operatorId: null },
     ],
   })
 })

@@ -15,7 +15,7 @@ test.each([
   ['ACTV', 'ferry', 'actv'],
   ['ATM', 'bus', undefined],
   ['Italo', 'flight', undefined],
-  ['Finnair', 'flight', undefined],
+  ['Nordair', 'flight', undefined],
   ['', 'train', undefined],
 ])('"%s" on a %s is %s', (name, mode, id) => {
   expect(operatorCalled(name, mode)?.id).toBe(id)

@@ -19,7 +19,8 @@ function soleOperators({ kind }: Interest, mode: Mode, spot: Spot | null): Opera
   if (mode === 'metro') return localOperatorsIn(spot.provinceCode).filter(({ modes }) => modes.includes(mode))
   if (mode !== 'train' || kind !== 'type') return []
   return LAND_OPERATORS.filter(
-    ({ mainline, regionCodes }) => mainline && regionCodes.includes(regionOf(spot.provinceCode)),
+    ({ mainline, role, regionCodes }) =>
+      mainline && !role && regionCodes.includes(regionOf(spot.provinceCode)),
   )
 }
 

@@ -19,6 +19,7 @@ test('a town gets its own metro and operators, and a region without towns all of
     'brescia',
     'metro-brescia',
     'brescia-trasporti',
+    'arriva',
     'trenord',
     'trenitalia',
     'italo',
