@@ -1,9 +1,7 @@
 // How a notice was read, in words, for `inspect --explain`.
 import { finish } from '@/lib/steps'
-import { isRegionCode, PROVINCES, REGION_NAMES } from '@/constants/regions'
-import type { Service, Span, Target } from '@/lib/strikes/model'
 import { formatMinutes } from '@/lib/time/days'
-import { romeIso, romeTime } from '@/lib/time/rome'
+import { readingLines } from './readingLines'
 import { readRows } from './rows'
 import { readRow } from './strikes'
 import { quoteRuns } from './text/quoting'
@@ -51,28 +49,6 @@ export const stepText = ({ rule, tokens, made }: Step) => ({
   made: typeof made === 'string' ? made : meaningText(made),
 })
 
-const clockText = (instant: number) => romeIso(instant).slice(0, 16).replace('T', ' ')
-
-const spanText = ({ start, end, days, known }: Span) =>
-  `${clockText(start)} to ${clockText(end)}${days > 1 ? `, on ${days} days` : ''}${known ? '' : ', hours unknown'}`
-
-function targetText(target: Target): string {
-  const { modes, operatorIds, lineIds, regionCodes, provinceCodes, airportCodes, townNames } = target
-  const places = airportCodes ?? townNames ?? provinceCodes.map((code) => PROVINCES[code]?.name ?? code)
-  const where =
-    places.length > 0 ? places : regionCodes.filter(isRegionCode).map((code) => REGION_NAMES[code])
-  return [modes, operatorIds, lineIds, where].flatMap((list) => list.join(', ') || []).join(' · ')
-}
-
-function serviceLines(service: Service): string[] {
-  const windows = service.windows.map(({ start, end }) => `${romeTime(start)}-${romeTime(end)}`)
-  return [
-    `Service: ${targetText(service)}${service.label ? ` ("${service.label}")` : ''}`,
-    ...service.spans.map((span) => `  ${spanText(span)}`),
-    `  windows: ${windows.join(', ') || (service.takesUsualWindows ? 'the usual ones, if any' : 'none')}`,
-  ]
-}
-
 export const rowWithId = (file: string, id: string) =>
   finish(readRows(file.replace(/^\uFEFF/, ''), (row) => row.id === id)).rows[0]
 
@@ -90,9 +66,6 @@ export function explainNotice(file: string, id: string): string {
     '',
     ...steps.map(({ rule, words, made }) => `${rule.padEnd(width)}  ${words} → ${made}`),
     '',
-    `Unread: ${text.unreadText ?? 'nothing'}`,
-    `Modes: ${text.modes.join(', ') || 'none'}`,
-    ...text.exclusions.map((target) => `Excluded: ${targetText(target)}`),
-    ...text.services.flatMap(serviceLines),
+    ...readingLines(text),
   ].join('\n')
 }

@@ -10,7 +10,7 @@ import {
   NATIONWIDE,
   PROVINCE_ALIASES,
   REGION_ALIASES,
-} from './text/vocabulary'
+} from './text/words/vocabulary'
 
 export type Place = { regionCode: string; provinceCode: string | null }
 export type Area = Pick<Strike, 'scope' | 'regionCodes' | 'provinceCodes' | 'placeNames' | 'unplaced'>

@@ -9,7 +9,7 @@ import { romeDay } from '@/lib/time/rome'
 import { FeedError } from './feedError'
 import { safeLink } from './noticeLinks'
 import { readCompaniesOf } from './trade'
-import { dailyWindow } from './text/statedWindows'
+import { dailyWindow } from './text/hours/statedWindows'
 
 const recordsSchema = () =>
   z.array(

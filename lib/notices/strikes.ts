@@ -9,7 +9,7 @@ import { safeLink } from './noticeLinks'
 import { readArea } from './places'
 import type { Row } from './rows'
 import { MAX_TEXT_LENGTH, parseText, readText } from './text'
-import { toSpan, wholeDays } from './text/stretches'
+import { toSpan, wholeDays } from './text/hours/stretches'
 import { readTrade } from './trade'
 
 /** One oversized field must not fill the phone's storage. The official notice has the whole of it. */

@@ -1,7 +1,7 @@
-import { fillers, ofThe } from './lexicon'
-import { isSeparator, lastIndexWhere, quote, splitAt, type Token } from './tokens'
+import { fillers, ofThe } from './words/lexicon'
+import { has, isSeparator, lastIndexWhere, quote, splitAt, type Token } from './tokens'
 
-const isMark = (word: Token) => isSeparator(word) || ['colon', 'open', 'close', 'ofThe'].includes(word.kind)
+const isMark = (word: Token) => isSeparator(word) || has([word], 'colon', 'open', 'close', 'ofThe')
 
 /** Whether only fillers and marks lie between two words. */
 function areNeighbours(first: Token, second: Token): boolean {

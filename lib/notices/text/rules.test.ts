@@ -2,12 +2,15 @@
 import { feedOf, GENERAL } from '@/tests/support/notices'
 import { rowWithId, stepText } from '../explain'
 import { readRow } from '../strikes'
-import { BOUNDARY_RULES } from './boundaries'
+import { BOUNDARY_RULES } from './clauses/boundaries'
 import { GRAMMAR } from './grammar'
-import { ITEM_RULES } from './items'
-import { ROLE_RULES } from './roles'
-import { LEAD_SEAM_RULES, TAIL_SEAM_RULES } from './seams'
-import { REMARK_RULES } from './statements'
+import { ITEM_RULES } from './exclusions/items'
+import { ROLE_RULES } from './hours/roles'
+import { LEAD_SEAM_RULES, TAIL_SEAM_RULES } from './clauses/seams'
+import { REMARK_RULES } from './subjects/statements'
+import { CLASSES } from './tokens'
+import { readWords } from './words'
+import { grammarPhrases } from './words/lexicon'
 
 const RULES = [
   ...GRAMMAR,
@@ -22,9 +25,11 @@ const RULES = [
 /** An example is a notice of ATM Milano's, unless it starts with "general |". */
 const noticeOf = (text) => (text.startsWith('general | ') ? { ...GENERAL, text: text.slice(10) } : { text })
 
+const stepsOf = (text) => readRow(rowWithId(feedOf(noticeOf(text)), '1')).text.steps
+
 const madeBy = (name, text) =>
-  readRow(rowWithId(feedOf(noticeOf(text)), '1'))
-    .text.steps.map(stepText)
+  stepsOf(text)
+    .map(stepText)
     .filter(({ rule }) => rule === name)
     .map(({ made }) => made)
 
@@ -36,4 +41,22 @@ describe.each(RULES)('$name', ({ name, examples }) => {
 
 test('every rule has a name of its own', () => {
   expect(new Set(RULES.map(({ name }) => name)).size).toBe(RULES.length)
+})
+
+describe('the pattern of', () => {
+  const meaningsUnder = ({ value, next = new Map() }) =>
+    [value ?? [], ...[...next.values()].map(meaningsUnder)].flat()
+  const kinds = [
+    ...meaningsUnder(grammarPhrases()),
+    ...readWords(', . ; : - / ( ) 9 9.30 9.300 M1 Roma Pincopallo', []),
+    ...GRAMMAR.flatMap(({ examples }) => Object.keys(examples).flatMap(stepsOf)).map(({ made }) => made),
+  ].map(({ kind }) => kind)
+
+  test.each(GRAMMAR)('$name names only kinds that a word or a rule makes', ({ pattern }) => {
+    // Outside brackets, a class would be read as all its kinds in a row.
+    const withoutClasses = pattern.replace(/\[.*?\]/g, (set) =>
+      set.replace(/\w+/g, (name) => (name in CLASSES ? '' : name)),
+    )
+    expect((withoutClasses.match(/[a-z]+/gi) ?? []).filter((name) => !kinds.includes(name))).toEqual([])
+  })
 })

@@ -3,7 +3,7 @@ import type { Airport } from '@/constants/airports'
 import { withBracketClosed } from '../names'
 import type { Candidate } from '../operatorNames'
 import type { Place } from '../places'
-import type { ModeWords, NamedLimit, PlainKind } from './vocabulary'
+import type { ModeWords, NamedLimit, PlainKind } from './words/vocabulary'
 
 /** A date as written. Its year, and maybe its month, come from the row. */
 export type WrittenDate = { date: number; month: number | null } | { daysAfter: number } | { weekday: number }
@@ -95,33 +95,84 @@ export function quote(tokens: readonly Token[]): string {
   return withBracketClosed(first.source.slice(first.start, tokens.at(-1)!.end))
 }
 
-const kindsIn = (list: string) => list.split(/\s+/) as Kind[]
-
-const IDLE = `neutral chatter staff firms placeWord every linked strike with for ofThe fromDay toDay from after to at between
-  start end day sameDay band arrangement local locally national onwards turn law remark colon open close route`
-const WHO = `mode metroLine lines name place operator otherCompany otherTrade offices operating remainingStaff
-  everyoneElse crew part unit garage line letter some unknown misfit`
-
 /** Classes of kinds, which patterns name in capitals. */
 export const CLASSES = {
   /** Adds nothing to who strikes or when. */
-  IDLE: kindsIn(IDLE),
+  IDLE: [
+    'neutral',
+    'chatter',
+    'staff',
+    'firms',
+    'placeWord',
+    'every',
+    'linked',
+    'strike',
+    'with',
+    'for',
+    'ofThe',
+    'fromDay',
+    'toDay',
+    'from',
+    'after',
+    'to',
+    'at',
+    'between',
+    'start',
+    'end',
+    'day',
+    'sameDay',
+    'band',
+    'arrangement',
+    'local',
+    'locally',
+    'national',
+    'onwards',
+    'turn',
+    'law',
+    'remark',
+    'colon',
+    'open',
+    'close',
+    'route',
+  ],
   /** Says who strikes, or might. */
-  WHO: kindsIn(WHO),
+  WHO: [
+    'mode',
+    'metroLine',
+    'lines',
+    'name',
+    'place',
+    'operator',
+    'otherCompany',
+    'otherTrade',
+    'offices',
+    'operating',
+    'remainingStaff',
+    'everyoneElse',
+    'crew',
+    'part',
+    'unit',
+    'garage',
+    'line',
+    'letter',
+    'some',
+    'unknown',
+    'misfit',
+  ],
   /** Says when. */
-  HOURS: kindsIn('range length dayLength wholeDay shift setLocally stray date period'),
+  HOURS: ['range', 'length', 'dayLength', 'wholeDay', 'shift', 'setLocally', 'stray', 'date', 'period'],
   /** Parts the items of a list. */
-  COMMA: kindsIn('comma dash slash and'),
+  COMMA: ['comma', 'dash', 'slash', 'and'],
   /** Ends a sentence. */
-  STOP: kindsIn('stop semicolon whereas'),
-  FROM: kindsIn('from fromDay after'),
-  TO: kindsIn('to toDay at'),
+  STOP: ['stop', 'semicolon', 'whereas'],
+  FROM: ['from', 'fromDay', 'after'],
+  TO: ['to', 'toDay', 'at'],
   /** A time of day in words. */
-  EDGE: kindsIn('start end serviceStart serviceEnd shiftStart shiftEnd midnight noon'),
-  DAYPART: kindsIn('morning afternoon evening night'),
+  EDGE: ['start', 'end', 'serviceStart', 'serviceEnd', 'shiftStart', 'shiftEnd', 'midnight', 'noon'],
+  DAYPART: ['morning', 'afternoon', 'evening', 'night'],
   /** A time of day in figures. */
-  FIGURE: kindsIn('number decimal garbled'),
-}
+  FIGURE: ['number', 'decimal', 'garbled'],
+} satisfies Record<string, Kind[]>
 
 function testFor(kinds: Kind[]): (token: Token | undefined) => boolean {
   const set = new Set(kinds)

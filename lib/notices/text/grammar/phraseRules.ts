@@ -1,7 +1,7 @@
 // Negation, guarantees, and the asides that say nothing about who strikes.
 import { inTitleCase } from '../../names'
 import { meaningsOf, quote, saysWho, type Token } from '../tokens'
-import { LOCAL_TRANSPORT, SURFACE_ROUTES, type NamedLimit } from '../vocabulary'
+import { LOCAL_TRANSPORT, SURFACE_ROUTES, type NamedLimit } from '../words/vocabulary'
 import { as, type GrammarRule } from './rewrite'
 
 const FEW = '[IDLE]{0,5}'

@@ -1,6 +1,6 @@
 // Lengths, times of day, and the ranges between them.
 import { MINUTES_PER_DAY } from '@/lib/time/days'
-import { minutesOf } from '../timings'
+import { minutesOf } from '../clauses/timings'
 import { meaningsOf, type Kind, type Meaning, type Moment, type Token } from '../tokens'
 import { as, type GrammarRule } from './rewrite'
 

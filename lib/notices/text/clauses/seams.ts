@@ -1,6 +1,6 @@
 // Hours that follow each other are one clause's, unless a subject is meant for only some of them.
 import { addsUp, isDate, isRange, isTold, lengthOf, rangesOf, type Timing } from './timings'
-import { has, isPause, isSeparator, isStop, lastIndexWhere, saysWho, type Rule, type Token } from './tokens'
+import { has, isPause, isSeparator, isStop, lastIndexWhere, saysWho, type Rule, type Token } from '../tokens'
 
 export type Run = { lead: Token[]; hours: Timing[]; tail: Token[] }
 

@@ -1,10 +1,10 @@
 // The vocabulary and the names of places as tables, built on first use.
 import { AIRPORTS } from '@/constants/airports'
 import { lazily } from '@/lib/memo'
-import { fold } from '../names'
-import { noPhrases, phraseNode } from '../phrases'
-import { namedPlaces } from '../places'
-import type { BareKind, Kind, Meaning, MeaningOf } from './tokens'
+import { fold } from '../../names'
+import { noPhrases, phraseNode } from '../../phrases'
+import { namedPlaces } from '../../places'
+import type { BareKind, Kind, Meaning, MeaningOf } from '../tokens'
 import * as vocabulary from './vocabulary'
 
 export const setOf = (words: string): Set<string> => new Set(words.match(/\S+/g))

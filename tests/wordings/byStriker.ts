@@ -1,8 +1,8 @@
 // Invented wordings by who strikes, written and model-labelled without sight of the reader's rules.
 import { AIR, ATAC, GENERAL, RAIL } from '@/tests/support/notices'
-import { ATM, FERRY, GTT, checkWordings, over } from '@/tests/support/wordings'
+import { ATM, FERRY, GTT, over } from '@/tests/support/wordings'
 
-checkWordings({
+export const BY_STRIKER = {
   'a general strike': [
     [
       GENERAL,
@@ -520,4 +520,4 @@ checkWordings({
       'milan-m1 12:00 strike',
     ],
   ],
-})
+}

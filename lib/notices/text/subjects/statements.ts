@@ -1,11 +1,11 @@
 // Stage 5: clauses become statements about passenger services. Other trades' and offices' hours drop out,
 // and a clause that only adds to another, as windows do, joins it.
 import { MODES } from '@/constants/modes'
-import type { Clause } from './clauses'
+import type { Clause } from '../clauses'
 import { withNames } from './naming'
-import { isGeneral, type Notice } from './notice'
-import { areTwoShort, couldBeWindows, fillsTheDay } from './roles'
-import { EVERYONE, isUnreadWord, isWide, readSubject, unreadIn, type Subject } from './subjects'
+import { isGeneral, type Notice } from '../notice'
+import { areTwoShort, couldBeWindows, fillsTheDay } from '../hours/roles'
+import { EVERYONE, isUnreadWord, isWide, readSubject, unreadIn, type Subject } from '.'
 import { namesPlaceOrCompany } from './targets'
 import {
   addsUp,
@@ -17,8 +17,8 @@ import {
   tokensOf,
   type Cue,
   type Timing,
-} from './timings'
-import { has, isIdle, isSeparator, saysWho, tokenOf, type Rule, type Token } from './tokens'
+} from '../clauses/timings'
+import { has, isIdle, isSeparator, saysWho, tokenOf, type Rule, type Token } from '../tokens'
 
 export type Statement = {
   subject: Subject

@@ -2,10 +2,10 @@
 import { without } from '@/lib/lists'
 import type { Strike } from '@/lib/strikes/model'
 import { namedLimit } from './limitNames'
-import { isGeneral, type Notice } from './notice'
-import type { Subject } from './subjects'
-import { isPartOfMode, namesPlaceOrCompany } from './targets'
-import { has, saysWho, splitAt } from './tokens'
+import { isGeneral, type Notice } from '../notice'
+import type { Subject } from '../subjects'
+import { isPartOfMode, namesPlaceOrCompany } from '../subjects/targets'
+import { has, saysWho, splitAt } from '../tokens'
 
 const NO_LIMIT = { limitedTo: null, limit: null }
 

@@ -1,7 +1,7 @@
 // A clause may give different days different hours.
-import type { RowDays } from './notice'
+import type { RowDays } from '../notice'
 import { resolve, type Setting } from './stretches'
-import { isDate, isRange, type Range, type Timing } from './timings'
+import { isDate, isRange, type Range, type Timing } from '../clauses/timings'
 
 /** Hours, and the dates that they are for. */
 export type Section = { dates: Timing[]; hours: Timing[]; datesClose: boolean }

@@ -1,10 +1,10 @@
 // A grammar word that is one edit away is read as that word. Names are never corrected.
 import { unique } from '@/lib/lists'
 import { lazily, memoByKey } from '@/lib/memo'
-import { isOneEditAway, isSwap } from '../edits'
-import { provincesWithMunicipality } from '../municipalities'
+import { isOneEditAway, isSwap } from '../../edits'
+import { provincesWithMunicipality } from '../../municipalities'
 import { fillers, grammarPhrases, grammarWords, isGrammar, isSpelt, kindOf, ofThe, stemOf } from './lexicon'
-import { CLASSES, type Kind } from './tokens'
+import { CLASSES, type Kind } from '../tokens'
 import { TIME_WORDS } from './vocabulary'
 
 type Spelt = { key: string; stem: string }

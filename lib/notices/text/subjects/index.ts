@@ -1,8 +1,8 @@
 // Whom a clause's hours are for.
 import type { Network } from '@/constants/modes'
 import { unique } from '@/lib/lists'
-import { isGeneral, type Notice } from './notice'
-import { quoteRuns } from './quoting'
+import { isGeneral, type Notice } from '../notice'
+import { quoteRuns } from '../quoting'
 import {
   EVERYWHERE,
   isPartOfMode,
@@ -22,7 +22,7 @@ import {
   splitAt,
   type Kind,
   type Token,
-} from './tokens'
+} from '../tokens'
 
 export type Subject = Named & {
   words: Token[]

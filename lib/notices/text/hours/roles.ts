@@ -12,8 +12,8 @@ import {
   type Cue,
   type Range,
   type Timing,
-} from './timings'
-import { has, type Rule, type Step } from './tokens'
+} from '../clauses/timings'
+import { has, type Rule, type Step } from '../tokens'
 
 /** What the rest of the text says about a clause. */
 export type Surroundings = {

@@ -1,10 +1,10 @@
 // Stage 1: text to words, each with its meaning. Fillers drop out.
 import { memoByKey } from '@/lib/memo'
-import { fold } from '../names'
-import { namesIn } from '../operatorNames'
-import { longestPhrase } from '../phrases'
+import { fold } from '../../names'
+import { namesIn } from '../../operatorNames'
+import { longestPhrase } from '../../phrases'
 import { fillers, grammarPhrases, isGrammar, isSpelt, ofThe, placePhrases, setOf, stemOf } from './lexicon'
-import type { Mark, Meaning, MeaningOf, Step, Token } from './tokens'
+import type { Mark, Meaning, MeaningOf, Step, Token } from '../tokens'
 import { meantAt, missingSpaceIn } from './typos'
 import { ABBREVIATIONS } from './vocabulary'
 

@@ -1,7 +1,7 @@
 // Each statement's hours, and those of whatever no statement singles out. Nothing narrows unless it is understood.
 import { without } from '@/lib/lists'
 import type { Day } from '@/lib/time/days'
-import { isGeneral, type Notice } from './notice'
+import { isGeneral, type Notice } from '../notice'
 import { areTwoShort, startsEarly } from './roles'
 import { asUnknown, covers, daysPlan, readPlan, together, type Plan } from './schedule'
 import {
@@ -12,11 +12,11 @@ import {
   mayBeOtherTrade,
   spellsOut,
   type Statement,
-} from './statements'
+} from '../subjects/statements'
 import { dayOf, lastEndOf, wholeDays, type Stretch } from './stretches'
-import { isWide, type Subject } from './subjects'
-import { isDate, isRange, isTold, rangesOf, tokensOf, type Timing } from './timings'
-import { has, isIdle, isSeparator, tokenOf } from './tokens'
+import { isWide, type Subject } from '../subjects'
+import { isDate, isRange, isTold, rangesOf, tokensOf, type Timing } from '../clauses/timings'
+import { has, isIdle, isSeparator, tokenOf } from '../tokens'
 
 export type Planned = { subject: Subject; leads: boolean; plan: Plan }
 

@@ -2,10 +2,10 @@
 import type { Span } from '@/lib/strikes/model'
 import { MINUTES_PER_DAY, dayFrom, partsOf, type Day } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
-import { momentAt } from './grammar/timeRules'
-import type { RowDays } from './notice'
-import type { Range } from './timings'
-import type { Moment, WrittenDate } from './tokens'
+import { momentAt } from '../grammar/timeRules'
+import type { RowDays } from '../notice'
+import type { Range } from '../clauses/timings'
+import type { Moment, WrittenDate } from '../tokens'
 
 export type Setting = RowDays & {
   /** One mode of a general strike, which may start on the eve of the row's first day. */

@@ -1,10 +1,10 @@
 // Guaranteed windows that a notice states.
 import type { Span } from '@/lib/strikes/model'
 import { DAY, MINUTES_PER_DAY } from '@/lib/time/days'
-import { momentAt } from './grammar/timeRules'
-import type { RowDays } from './notice'
+import { momentAt } from '../grammar/timeRules'
+import type { RowDays } from '../notice'
 import { placeDated, plain, toSpan } from './stretches'
-import type { Range } from './timings'
+import type { Range } from '../clauses/timings'
 
 function windowOn(from: number, to: number, { first, last }: RowDays): Span {
   const start = first * MINUTES_PER_DAY

@@ -10,7 +10,7 @@ import {
   type MeaningOf,
   type Moment,
   type Token,
-} from './tokens'
+} from '../tokens'
 
 /**
  * `guarantee` calls the hours guaranteed. `formula` is the usual "respecting the guaranteed windows" right

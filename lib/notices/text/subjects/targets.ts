@@ -4,10 +4,10 @@ import { MODES, type Mode } from '@/constants/modes'
 import { unique } from '@/lib/lists'
 import { holdsProvince, type Codes } from '@/lib/strikes/area'
 import type { Target } from '@/lib/strikes/model'
-import { province } from '../places'
-import type { Notice } from './notice'
-import { has, meaningsOf, type MeaningOf, type Token } from './tokens'
-import { SURFACE_ROUTES, type ModeWords } from './vocabulary'
+import { province } from '../../places'
+import type { Notice } from '../notice'
+import { has, meaningsOf, type MeaningOf, type Token } from '../tokens'
+import { SURFACE_ROUTES, type ModeWords } from '../words/vocabulary'
 
 export type Places = Pick<Target, 'regionCodes' | 'provinceCodes' | 'airportCodes' | 'townNames'>
 

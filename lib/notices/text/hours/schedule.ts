@@ -1,7 +1,7 @@
 // Stage 6: a statement's hours are placed on the calendar.
 import type { Span } from '@/lib/strikes/model'
 import { MINUTES_PER_DAY } from '@/lib/time/days'
-import type { Notice, RowDays } from './notice'
+import type { Notice, RowDays } from '../notice'
 import { readRoles, type Surroundings } from './roles'
 import { daysIn, sectionsOf, type Section } from './sections'
 import {
@@ -14,8 +14,8 @@ import {
   type Setting,
   type Stretch,
 } from './stretches'
-import { lengthOf, rangesOf, tokensOf, type Timing } from './timings'
-import { has } from './tokens'
+import { lengthOf, rangesOf, tokensOf, type Timing } from '../clauses/timings'
+import { has } from '../tokens'
 import { readWindows } from './statedWindows'
 
 /** `isDoubtful` says that some of the hours were not understood, and so may cross the usual windows. */

@@ -1,14 +1,14 @@
 // Stage 4: the notice around a text says which of its words are places and companies.
 import { AIRPORTS, type Airport } from '@/constants/airports'
 import { intersects } from '@/lib/lists'
-import { provincesWithMunicipality } from '../municipalities'
-import { inTitleCase, nameWords, placeKey } from '../names'
-import { operatorsAmong } from '../operatorNames'
-import { province, type Place } from '../places'
-import { setOf } from './lexicon'
-import type { Notice } from './notice'
-import { has, isSeparator, quote, tokenOf, type Meaning, type MeaningOf, type Token } from './tokens'
-import { COMMON_NAMES, TOWN_ALIASES } from './vocabulary'
+import { provincesWithMunicipality } from '../../municipalities'
+import { inTitleCase, nameWords, placeKey } from '../../names'
+import { operatorsAmong } from '../../operatorNames'
+import { province, type Place } from '../../places'
+import { setOf } from '../words/lexicon'
+import type { Notice } from '../notice'
+import { has, isSeparator, quote, tokenOf, type Meaning, type MeaningOf, type Token } from '../tokens'
+import { COMMON_NAMES, TOWN_ALIASES } from '../words/vocabulary'
 
 const commonNames = setOf(COMMON_NAMES)
 const UNKNOWN: Meaning = { kind: 'unknown' }

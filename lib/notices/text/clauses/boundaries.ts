@@ -1,5 +1,5 @@
 // Where the words between two sets of hours stop belonging to the first and start to introduce the second.
-import { has, isComma, isStop, lastIndexWhere, saysWho, type Rule, type Token } from './tokens'
+import { has, isComma, isStop, lastIndexWhere, saysWho, type Rule, type Token } from '../tokens'
 
 export type Gap = {
   words: Token[]

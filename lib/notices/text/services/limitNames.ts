@@ -1,8 +1,8 @@
 // What to call the depot, routes or staff that a strike is limited to.
 import { unique } from '@/lib/lists'
-import type { Subject } from './subjects'
-import { quote, saysWho, splitAt, type Token } from './tokens'
-import type { NamedLimit } from './vocabulary'
+import type { Subject } from '../subjects'
+import { quote, saysWho, splitAt, type Token } from '../tokens'
+import type { NamedLimit } from '../words/vocabulary'
 
 /** The first tells a passenger most. */
 const KINDS: NamedLimit['kind'][] = ['route', 'railway', 'terminus', 'depot', 'staff', 'unit']

@@ -16,7 +16,7 @@ import {
   tokenOf,
   type Step,
   type Token,
-} from './tokens'
+} from '../tokens'
 
 export type Clause = {
   /** The words that say whom its hours are for. */

@@ -2,10 +2,10 @@
 import { MODES } from '@/constants/modes'
 import { operatorsWithIds } from '@/constants/operators'
 import { unique } from '@/lib/lists'
-import { setOf } from './lexicon'
-import { withNames } from './naming'
-import type { Notice } from './notice'
-import { isPartOfMode, namedIn, namesPlace, namesPlaceOrCompany, type Named } from './targets'
+import { setOf } from '../words/lexicon'
+import { withNames } from '../subjects/naming'
+import type { Notice } from '../notice'
+import { isPartOfMode, namedIn, namesPlace, namesPlaceOrCompany, type Named } from '../subjects/targets'
 import {
   has,
   isComma,
@@ -18,8 +18,8 @@ import {
   type Kind,
   type Rule,
   type Token,
-} from './tokens'
-import { ARTICLES, IN_PLACE } from './vocabulary'
+} from '../tokens'
+import { ARTICLES, IN_PLACE } from '../words/vocabulary'
 
 /** An item is unread, or names staff or services that the app does not tell apart, or frees its target. */
 type Verdict = 'unread' | 'nothing' | 'frees'
@@ -80,10 +80,9 @@ function itemsIn(list: Token[]): Token[][] {
     !carriesOn(list.slice(at)) &&
     !isSeparator(list[at - 1])
   const items = splitAt(list, opens)
-  const endsList = (item: Token[], at: number) =>
-    reasonNamesSomeone(item) &&
-    !/^(?:semicolon|comma,and)/.test(items[at + 1]?.map(({ kind }) => kind).join() ?? '')
-  const last = items.findIndex(endsList)
+  const resumes = ([first, second]: Token[] = []) =>
+    first?.kind === 'semicolon' || (first?.kind === 'comma' && second?.kind === 'and')
+  const last = items.findIndex((item, at) => reasonNamesSomeone(item) && !resumes(items[at + 1]))
   return (last < 0 ? items : items.slice(0, last + 1)).map(withoutReason).filter((item) => item.some(saysWho))
 }
 

@@ -5,8 +5,8 @@ import { operatorsWithIds } from '@/constants/operators'
 import { PROVINCES, TRAM_PROVINCES } from '@/constants/regions'
 import { holdsProvince } from '@/lib/strikes/area'
 import type { Service } from '@/lib/strikes/model'
-import type { Notice } from './notice'
-import { namesPlace } from './targets'
+import type { Notice } from '../notice'
+import { namesPlace } from '../subjects/targets'
 
 export type Part = Pick<
   Service,
