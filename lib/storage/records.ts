@@ -5,7 +5,11 @@ import * as z from 'zod'
 /** From one version of a record's data to the next. A record with N of them is at version N + 1. */
 export type Migration = (data: unknown) => unknown
 
-export type Read<Value> = { cause?: unknown } & (
+export type Read<Value> = {
+  cause?: unknown
+  /** The data before the schema dropped what it does not know. */
+  stored?: unknown
+} & (
   | { status: 'ok'; value: Value }
   /** Written by a later release. Its value is here if this one understands it. */
   | { status: 'newer'; value?: Value }
@@ -30,7 +34,7 @@ export async function readRecord<Value>(
     const { version, data } = envelopeSchema.parse(JSON.parse(text))
     if (version > migrations.length + 1) return { status: 'newer', value: schema.safeParse(data).data }
     const migrated = migrations.slice(version - 1).reduce((older, migrate) => migrate(older), data)
-    return { status: 'ok', value: schema.parse(migrated) }
+    return { status: 'ok', value: schema.parse(migrated), stored: migrated }
   } catch (cause) {
     return { status: 'damaged', cause }
   }
@@ -38,3 +42,10 @@ export async function readRecord<Value>(
 
 export const writeRecord = (key: string, data: unknown, migrations: Migration[] = []): Promise<void> =>
   AsyncStorage.setItem(key, JSON.stringify({ version: migrations.length + 1, data }))
+
+/** For a record whose loss is no fault of its own. */
+export const wroteRecord = (key: string, data: unknown): Promise<boolean> =>
+  writeRecord(key, data).then(
+    () => true,
+    () => false,
+  )

@@ -5,6 +5,7 @@ import { serial } from '@/lib/serial'
 import { logFault } from './faultLog'
 import { onChangeElsewhere } from './otherWindows'
 import { readRecord, writeRecord, type Migration, type Read } from './records'
+import { withUnknownFields } from './unknownFields'
 
 export type StorageProblem = 'unreadable' | 'newer' | 'damaged' | 'unsaved'
 
@@ -33,6 +34,7 @@ export function createUserStore<Value>(
     problem: null,
   }))
   let changesBeforeLoad: ((value: Value) => Value)[] = []
+  let stored: unknown
 
   const isRead = () => store.getState().loaded && store.getState().problem !== 'unreadable'
 
@@ -40,8 +42,9 @@ export function createUserStore<Value>(
     if (!reflectsStorage(store.getState())) return
     const { value, problem } = store.getState()
     try {
-      await writeRecord(key, value, migrations)
-      await writeRecord(copyKey, value, migrations)
+      const data = (stored = withUnknownFields(stored, schema.safeParse(stored).data, value))
+      await writeRecord(key, data, migrations)
+      await writeRecord(copyKey, data, migrations)
       if (problem === 'unsaved') store.setState({ problem: null })
     } catch (error) {
       store.setState({ problem: 'unsaved' })
@@ -52,14 +55,16 @@ export function createUserStore<Value>(
   async function readEither(): Promise<Read<Value>> {
     const main = await readRecord(key, schema, migrations)
     if (main.cause) void logFault(`read ${key}`, main.cause)
-    if (main.status !== 'damaged') return main
+    if (main.status !== 'damaged' && main.status !== 'absent') return main
     const copy = await readRecord(copyKey, schema, migrations)
     return copy.status === 'absent' ? main : copy
   }
 
   const load = serial(async () => {
     if (!isRead()) {
-      const { status, value = schema.parse({}) } = await readEither()
+      const read = await readEither()
+      const { status, value = schema.parse({}) } = read
+      stored = read.stored
       const problem = status === 'ok' || status === 'absent' ? null : status
       store.setState({
         value: changesBeforeLoad.reduce((changed, change) => change(changed), value),
@@ -80,9 +85,11 @@ export function createUserStore<Value>(
   }
 
   onChangeElsewhere(key, async () => {
-    const { status, value } = await readRecord(key, schema, migrations)
-    if (status === 'ok' && isRead()) store.setState({ value, problem: null })
-    if (status === 'newer') store.setState({ problem: status })
+    const read = await readRecord(key, schema, migrations)
+    if (read.status === 'newer') store.setState({ problem: read.status })
+    if (read.status !== 'ok' || !isRead()) return
+    stored = read.stored
+    store.setState({ value: read.value, problem: null })
   })
 
   return { ...store, load, update }
