@@ -10,11 +10,12 @@ import { stoppageWithNotice } from '@/lib/travel/stoppages'
 const OLD_AFTER = 2 * DAY
 const SOURCE_STALLED_AFTER = 5 * DAY
 export const DAYS_PUBLISHED_AHEAD = 30
-/** A live calendar always holds a notice this far ahead. */
+/** A new file always holds a notice this far ahead. */
 const LEAST_DAYS_AHEAD = 13
 const DAYS_WITHOUT_ANY_NOTICE = 7
 
-export type Doubt = 'cannotCover' | 'notRefreshed' | 'noticesMissing' | 'sourceStalled' | 'unreadNotice'
+export type Doubt =
+  'cannotCover' | 'notRefreshed' | 'notSaved' | 'noticesMissing' | 'sourceStalled' | 'unreadNotice'
 
 type Days = { first: Day; last: Day }
 
@@ -42,7 +43,10 @@ type FileFacts = {
 }
 
 /** The saved feed, as far as the rules need to know it. */
-export type FeedFacts = { snapshot: FileFacts | null; sync: { lastSuccessAt: string | null } }
+export type FeedFacts = {
+  snapshot: FileFacts | null
+  sync: { lastSuccessAt: string | null; outdated?: boolean }
+}
 
 /** A notice much further ahead than the calendar looks is a slip, and says nothing of the days before it. */
 export const lastNoticeDay = ({ noticeDays }: FileFacts, today: Day): Day =>
@@ -54,32 +58,40 @@ const lacksVisibleNotice = ({ strikes, missing }: FileFacts, travel: Travel, now
     return stoppage && concernOf(stoppage, travel) !== null
   })
 
-function doubtOf(file: FileFacts, travel: Travel, checkedAt: Instant, now: Instant): Doubt | null {
+function cannotCover(file: FileFacts, checkedAt: Instant, now: Instant): boolean {
   const today = romeDay(now)
-  const isCalendar = file.format === 'calendar'
-  const daysAhead = isCalendar ? lastNoticeDay(file, today) - today : Infinity
+  if (now - checkedAt > DAYS_PUBLISHED_AHEAD * DAY || today > (file.keptUntil ?? Infinity)) return true
   // A day's grace, since a clock can be put right across midnight.
-  const clockWentBack = isCalendar && today < file.readOn - 1
-  const isTooOld = now - checkedAt > DAYS_PUBLISHED_AHEAD * DAY || daysAhead < -DAYS_WITHOUT_ANY_NOTICE
-  if (isTooOld || clockWentBack || today > (file.keptUntil ?? Infinity)) return 'cannotCover'
-  if (now - checkedAt > OLD_AFTER) return 'notRefreshed'
-  if (lacksVisibleNotice(file, travel, now)) return 'noticesMissing'
-  const isUnchanged = isCalendar && checkedAt - Date.parse(file.changedAt) > SOURCE_STALLED_AFTER
-  return isUnchanged || daysAhead < LEAST_DAYS_AHEAD ? 'sourceStalled' : null
+  const clockWentBack = today < file.readOn - 1
+  return (
+    file.format === 'calendar' &&
+    (clockWentBack || lastNoticeDay(file, today) < today - DAYS_WITHOUT_ANY_NOTICE)
+  )
 }
 
 /** Null until there is any data. */
 export function trustOf(feed: FeedFacts | undefined, travel: Travel, now: Instant): Trust | null {
   if (!feed?.snapshot || !feed.sync.lastSuccessAt) return null
-  const file = feed.snapshot
+  const { snapshot: file, sync } = feed
   const checkedAt = Date.parse(feed.sync.lastSuccessAt)
   const isCalendar = file.format === 'calendar'
-  const publishedAt = isCalendar ? Math.min(Date.parse(file.changedAt), checkedAt) : checkedAt
+  const firstSeen = isCalendar ? Math.min(Date.parse(file.changedAt), checkedAt) : checkedAt
   const lastDay = isCalendar ? lastNoticeDay(file, romeDay(now)) : Infinity
+
+  function doubt(): Doubt | null {
+    if (cannotCover(file, checkedAt, now)) return 'cannotCover'
+    if (sync.outdated) return 'notSaved'
+    if (now - checkedAt > OLD_AFTER) return 'notRefreshed'
+    if (lacksVisibleNotice(file, travel, now)) return 'noticesMissing'
+    const isStalled =
+      checkedAt - firstSeen > SOURCE_STALLED_AFTER || lastDay - romeDay(firstSeen) < LEAST_DAYS_AHEAD
+    return isStalled ? 'sourceStalled' : null
+  }
+
   return {
-    doubt: doubtOf(file, travel, checkedAt, now),
+    doubt: doubt(),
     knownUntil: Math.min(
-      romeDay(publishedAt) + DAYS_PUBLISHED_AHEAD,
+      romeDay(firstSeen) + DAYS_PUBLISHED_AHEAD,
       lastDay === -Infinity ? file.readOn : lastDay,
       file.keptUntil ?? Infinity,
     ),

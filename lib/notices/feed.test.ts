@@ -162,7 +162,7 @@ describe('rows', () => {
       ['notJson', '<!doctype html><title>404</title>'],
       ['notJson', many(40).slice(0, -30)],
       ['notJson', many(40) + old.slice(0, -3)],
-      ['notJson', many(40) + feedOf({}).slice(0, 90) + old],
+      ['notJson', `<html>\n${'<p>Wi-Fi login</p>\n'.repeat(400_000)}`],
       ['notJson', '[{"id":'],
       ['invalidRows', `${many(18)}{}\n7\n`],
       ['invalidRows', '{"message":"Not Found"}'],

@@ -23,9 +23,8 @@ export const byStart = (a: Strike, b: Strike): number => a.firstDay - b.firstDay
 export function* readFeedInSteps(file: string, now: Instant, from: Day = -Infinity): Steps<FeedReading> {
   if (file.length > MAX_FEED_BYTES) throw new FeedError('tooLarge')
   const text = file.startsWith('\uFEFF') ? file.slice(1) : file
-  const opening = /\S/.exec(text)?.[0]
-  if (!opening) throw new FeedError('empty')
-  if (opening === '[') {
+  if (!/\S/.test(text)) throw new FeedError('empty')
+  if (/^\s*\[\s*[{\]]/.test(text)) {
     const strikes = readRecords(text).sort(byStart)
     return { format: 'records', strikes, skipped: 0, firstDays: new Map(), unread: [], faults: [] }
   }

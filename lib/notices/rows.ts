@@ -1,11 +1,10 @@
 // The provider's JSON Lines, down to the last row of each notice. Every row is checked, however old.
-import { memoByKey } from '@/lib/memo'
 import type { Steps } from '@/lib/steps'
-import { parseDay, type Day } from '@/lib/time/days'
+import type { Day } from '@/lib/time/days'
 import { FeedError } from './feedError'
-import { noticeNumber } from './noticeLinks'
+import { dayIn, flagIn, idIn, withPlainKeys } from './rowFields'
 import { checkShape, isFilled, noteShape, unseenShape, type Fields } from './shape'
-import { mayConcernPassengers } from './trade'
+import { salvagedRows, toUnread, type UnreadRow } from './unreadRows'
 
 const MAX_INVALID_SHARE = 0.05
 /** Far more than 32 MB of real rows, and a bound on the work for a file of tiny lines. */
@@ -25,9 +24,6 @@ export type Row = {
   revocato: boolean
 }
 
-/** What can still be told of an invalid row that may be a passenger strike. */
-export type UnreadRow = { id: string; days: { first: Day; last: Day } | null }
-
 export type Rows = {
   /** The last valid row of each notice, if it is wanted. */
   rows: Row[]
@@ -38,36 +34,13 @@ export type Rows = {
   faults: string[]
 }
 
-function parseLine(line: string, lineNumber: number): Fields {
-  let value: unknown
+function parseLine(line: string): Fields | null {
   try {
-    value = JSON.parse(line)
+    const value: unknown = JSON.parse(line)
+    return typeof value === 'object' && value !== null ? (value as Fields) : {}
   } catch {
-    throw new FeedError('notJson', `line ${lineNumber}`)
+    return null
   }
-  return typeof value === 'object' && value !== null ? (value as Fields) : {}
-}
-
-const withPlainKeys = (fields: Fields): Fields =>
-  Object.fromEntries(Object.entries(fields).map(([key, field]) => [key.trim().toLowerCase(), field]))
-
-const tidiedDate = (text: string) =>
-  text
-    .trim()
-    .replace(/[T ].*/i, '')
-    .replace(/[/.]/g, '-')
-
-const dayIn = memoByKey((field: unknown): Day =>
-  typeof field === 'string' ? parseDay(field) || parseDay(tidiedDate(field)) : NaN,
-)
-
-const idIn = ({ dettagli_link: link }: Fields) => (typeof link === 'string' ? noticeNumber(link) : '')
-
-function flagIn(field: unknown): boolean | undefined {
-  if (typeof field === 'boolean') return field
-  const word = String(field).trim()
-  if (/^(?:true|1|yes|s[iì])$/i.test(word)) return true
-  return /^(?:false|0|no)$/i.test(word) ? false : undefined
 }
 
 const isOptionalText = (field: unknown) => typeof field === 'string' || field === null || field === undefined
@@ -94,15 +67,6 @@ function toRow(fields: Fields): Row | string {
   return row
 }
 
-function toUnread(fields: Fields): UnreadRow | null {
-  if (isFilled(fields.settore) && !mayConcernPassengers(fields.settore)) return null
-  const days = [fields.data_dal_iso, fields.data_al_iso, fields.data_iso, fields.data_sort]
-    .map(dayIn)
-    .filter(Number.isFinite)
-  const mayBeOn = days.length > 0 && flagIn(fields.revocato) !== true
-  return { id: idIn(fields), days: mayBeOn ? { first: Math.min(...days), last: Math.max(...days) } : null }
-}
-
 /** Where each line ends. The lines themselves are cut one at a time, so that the file is never held twice. */
 function lineEndsOf(text: string): number[] {
   const ends = []
@@ -118,25 +82,35 @@ export function* readRows(text: string, isWanted: (row: Row) => boolean): Steps<
   const shape = unseenShape()
   const rows = new Map<string, Row>()
   const firstDays = new Map<string, Day>()
-  const unread = new Map<string, UnreadRow>()
+  const unread = new Map<string | UnreadRow, UnreadRow>()
   const faults: string[] = []
+  let linesNotJson = 0
+
+  function skip(index: number, fault: string, spoilt: Fields[]): void {
+    faults.push(`line ${index + 1}: ${fault}`)
+    for (const remains of spoilt.map(toUnread)) if (remains) unread.set(remains.id || remains, remains)
+  }
+
+  function skipNotJson(line: string, index: number): void {
+    const isCutOff = index === ends.length - 1 && !line.trimEnd().endsWith('}')
+    if (isCutOff || ++linesNotJson > ends.length * MAX_INVALID_SHARE)
+      throw new FeedError('notJson', `line ${index + 1}`)
+    shape.rows++
+    skip(index, 'not JSON', salvagedRows(line))
+  }
 
   function readLine(line: string, index: number): void {
     if (line[0] !== '{' && !isFilled(line)) return
-    let fields = parseLine(line, index + 1)
+    let fields = parseLine(line)
+    if (!fields) return skipNotJson(line, index)
     let row = 'modalita' in fields ? toRow(fields) : 'modalita'
     if (typeof row === 'string') row = toRow((fields = withPlainKeys(fields)))
     noteShape(shape, fields)
-    if (typeof row !== 'string') {
-      firstDays.set(row.id, row.first)
-      if (isWanted(row)) rows.set(row.id, row)
-      else rows.delete(row.id)
-      if (unread.size > 0) unread.delete(row.id)
-      return
-    }
-    faults.push(`line ${index + 1}: ${row}`)
-    const remains = toUnread(fields)
-    if (remains) unread.set(remains.id || `line ${index + 1}`, remains)
+    if (typeof row === 'string') return skip(index, row, [fields])
+    firstDays.set(row.id, row.first)
+    if (isWanted(row)) rows.set(row.id, row)
+    else rows.delete(row.id)
+    if (unread.size > 0) unread.delete(row.id)
   }
   for (let index = 0, start = 0; index < ends.length; start = ends[index++]! + 1) {
     readLine(text.slice(start, ends[index]), index)

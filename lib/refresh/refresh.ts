@@ -3,23 +3,30 @@ import { focusManager } from '@tanstack/react-query'
 import { createStore } from 'zustand/vanilla'
 import { tick } from '@/lib/clock'
 import { reconcileReminders } from '@/lib/reminders/reconcile'
+import { scheduler } from '@/lib/reminders/scheduler'
 import { remindersStore } from '@/lib/reminders/store'
 import { applyLanguage } from '@/lib/storage/language'
 import { preferencesStore } from '@/lib/storage/preferences'
-import { loadFeed } from '@/lib/sync/feedCache'
+import { heedOutdatedMarks, loadFeed } from '@/lib/sync/feedCache'
 import type { SavedFeed, SyncFault } from '@/lib/sync/feedFormat'
 import { isFeedStale, syncFeed, watchFeed } from '@/lib/sync/syncFeed'
 
 /** The failed refresh that the toast has yet to show. */
 export const refreshFailureStore = createStore<SyncFault | null>(() => null)
 
+/** On a full disk, the mark of an outdated feed is left with the system, as a pending notification. */
+async function loadCheckedFeed(): Promise<void> {
+  const [, pending] = await Promise.all([loadFeed(), scheduler.listPending().catch(() => [])])
+  heedOutdatedMarks(pending)
+}
+
 export async function loadSavedState(): Promise<void> {
-  await Promise.all([preferencesStore.load(), remindersStore.load(), loadFeed()])
+  await Promise.all([preferencesStore.load(), remindersStore.load(), loadCheckedFeed()])
 }
 
 /** What the first screen needs. Reminders follow. */
 export async function loadForScreens(): Promise<void> {
-  await Promise.all([preferencesStore.load().then(applyLanguage), loadFeed()])
+  await Promise.all([preferencesStore.load().then(applyLanguage), loadCheckedFeed()])
 }
 
 /** Reminders are reconciled whether or not the download worked. */
@@ -27,7 +34,7 @@ async function afterSync({ snapshot, sync }: SavedFeed): Promise<void> {
   tick()
   refreshFailureStore.setState(snapshot ? sync.lastError : null, true)
   // A sync that fails at once can end before they have been read.
-  await remindersStore.load()
+  await loadSavedState()
   await reconcileReminders()
 }
 

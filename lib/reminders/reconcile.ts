@@ -1,14 +1,16 @@
 import { replaceEqualDeep } from '@tanstack/react-query'
 import { createStore } from 'zustand/vanilla'
+import { DAYS_PUBLISHED_AHEAD } from '@/lib/answers/doubt'
 import { currentZone, now } from '@/lib/clock'
 import { serial } from '@/lib/serial'
 import { logFault } from '@/lib/storage/faultLog'
 import { currentWording } from '@/lib/storage/language'
 import { preferencesStore } from '@/lib/storage/preferences'
 import { reflectsStorage } from '@/lib/storage/userStore'
-import { currentFeed } from '@/lib/sync/feedCache'
+import { currentFeed, feedCacheStore } from '@/lib/sync/feedCache'
 import { inSlices } from '@/lib/sync/inSlices'
-import { matchPending, showNow } from './applyPlan'
+import { DAY } from '@/lib/time/days'
+import { matchPending, showNow, type PlannedNotification } from './applyPlan'
 import type { Permission } from './localScheduler'
 import type { Message, Reminder } from './model'
 import { planInSteps } from './plan'
@@ -31,6 +33,15 @@ async function wasShown({ id }: Message, cancelled: Reminder[]): Promise<boolean
   return !cancelled.some(({ notificationId }) => pending.includes(notificationId!))
 }
 
+/** Tells a later run what a full disk cannot. It rings only if nothing is saved until the old strikes have run out. */
+function outdatedMarks(): PlannedNotification[] {
+  const id = feedCacheStore.getState().unwrittenMark
+  if (!id) return []
+  const { t } = currentWording()
+  const fireAt = now() + DAYS_PUBLISHED_AHEAD * DAY
+  return [{ id, name: id, title: t('app.name'), body: t('storage.unsaved'), fireAt, usefulUntil: fireAt }]
+}
+
 async function reconcile(): Promise<void> {
   const permission = await scheduler.getPermission()
   deliveryStore.setState({ permission })
@@ -39,6 +50,7 @@ async function reconcile(): Promise<void> {
   const reminders = remindersStore.getState()
   // Planning from data that failed to load would cancel reminders that the user still wants.
   if (!strikes || !reflectsStorage(preferences) || !reflectsStorage(reminders)) return
+  if (currentFeed()?.sync.outdated) throw new Error('the saved strikes could undo what newer ones planned')
 
   const plan = await inSlices(
     planInSteps({
@@ -74,7 +86,7 @@ async function reconcile(): Promise<void> {
       outbox: value.outbox.filter(({ id }) => id !== message.id),
     }))
   }
-  await matchPending(scheduler, plan.notifications, now())
+  await matchPending(scheduler, [...outdatedMarks(), ...plan.notifications], now())
 }
 
 /** Brings saved reminders and pending notifications up to date. Safe to call at any time, and twice at once. */

@@ -1,8 +1,10 @@
 import hash from '@emotion/hash'
-import { create, isAxiosError } from 'axios'
+import { create, isAxiosError, type AxiosResponse } from 'axios'
+import { now } from '@/lib/clock'
 import { range } from '@/lib/lists'
 import { FeedError, MAX_FEED_BYTES } from '@/lib/notices/feedError'
 import { mapInSteps } from '@/lib/steps'
+import type { Instant } from '@/lib/time/days'
 import { conditionalHeaders } from './conditionalHeaders'
 import { DownloadError } from './faultOf'
 import { inSlices } from './inSlices'
@@ -17,7 +19,12 @@ export const feedClient = create({
   transformResponse: [],
 })
 
-export type Download = { text: string; etag: string | null; fingerprint: string }
+export type Download = {
+  /** Null when the server says that the file with the known ETag is still current. */
+  file: { text: string; fingerprint: string } | null
+  etag: string | null
+  serverTime: Instant | null
+}
 
 const HASHED_AT_ONCE = 2_000_000
 
@@ -28,8 +35,18 @@ async function hashOf(text: string): Promise<string> {
   return (await inSlices(mapInSteps(pieces, hash))).join()
 }
 
-/** Null when the server says that the file with this ETag is still current. */
-export async function downloadFeed(knownEtag: string | null): Promise<Download | null> {
+const serverTimeOf = ({ headers }: AxiosResponse) => Date.parse(String(headers.date)) || null
+
+/** `Retry-After` is a number of seconds, or a date. */
+function retryAfterOf(response: AxiosResponse): number | null {
+  const header = String(response.headers['retry-after'])
+  const wait = /^\d+$/.test(header)
+    ? Number(header) * 1000
+    : Date.parse(header) - (serverTimeOf(response) ?? now())
+  return wait > 0 ? wait : response.status === 429 ? 0 : null
+}
+
+export async function downloadFeed(knownEtag: string | null): Promise<Download> {
   const stop = new AbortController()
   let reason: Error | undefined
   const abort = (error: Error) => {
@@ -50,12 +67,19 @@ export async function downloadFeed(knownEtag: string | null): Promise<Download |
       onDownloadProgress: ({ loaded, total = 0 }) =>
         Math.max(loaded, total) > MAX_FEED_BYTES && abort(new FeedError('tooLarge')),
     })
-    if (response.status === 304) return null
+    const serverTime = serverTimeOf(response)
+    if (response.status === 304) return { file: null, etag: knownEtag, serverTime }
     const etag = typeof response.headers.etag === 'string' ? response.headers.etag : null
-    return { text: response.data, etag, fingerprint: etag ?? (await hashOf(response.data)) }
+    return {
+      file: { text: response.data, fingerprint: etag ?? (await hashOf(response.data)) },
+      etag,
+      serverTime,
+    }
   } catch (error) {
-    const status = isAxiosError(error) ? (error.response?.status ?? 0) : 0
-    throw reason ?? new DownloadError(status >= 300 ? 'server' : 'network', String(error))
+    const response = isAxiosError(error) ? error.response : undefined
+    if (response && response.status >= 300)
+      throw new DownloadError('server', String(error), retryAfterOf(response))
+    throw reason ?? new DownloadError('network', String(error))
   } finally {
     clearTimeout(timer)
   }

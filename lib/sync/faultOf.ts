@@ -3,10 +3,13 @@ import type { SyncFault } from './feedFormat'
 
 export class DownloadError extends Error {
   readonly fault: SyncFault
+  /** The wait that a busy server asked for, which may be none. Null when it is not busy. */
+  readonly retryAfter: number | null
 
-  constructor(fault: SyncFault, cause: string) {
+  constructor(fault: SyncFault, cause: string, retryAfter: number | null = null) {
     super(cause)
     this.fault = fault
+    this.retryAfter = retryAfter
   }
 }
 

@@ -40,6 +40,8 @@ const snapshotSchema = z.object({
   fingerprint: z.string(),
   /** When this device first saw the file as it is now. */
   changedAt: z.iso.datetime(),
+  /** The same moment by the server's clock, if it told. */
+  servedAt: z.number().nullable().default(null),
 })
 export type Snapshot = z.infer<typeof snapshotSchema>
 
@@ -50,6 +52,10 @@ export const savedFeedSchema = z.object({
     lastAttemptAt: z.iso.datetime(),
     lastError: faultSchema.nullable(),
     etag: z.string().nullable(),
+    /** How long after the last attempt a busy server is left alone. */
+    pauseFor: z.number().optional(),
+    /** The device may have had newer strikes than these, and failed to save them. */
+    outdated: z.boolean().optional(),
   }),
 })
 export type SavedFeed = z.infer<typeof savedFeedSchema>

@@ -17,7 +17,8 @@ test.each([
   ['a file unchanged for 6 days', trust(freshFeedOf(), { changed: 6 }), 'sourceStalled'],
   ['a file with a notice 13 days ahead', trust(feedOf({ first: FRIDAY + 13 })), null],
   ['a file with nothing 13 days ahead', trust(feedOf({ first: FRIDAY + 12 })), 'sourceStalled'],
-  ['the same with a mistyped year', trust(feedOf({}, { first: FRIDAY + 365 })), 'sourceStalled'],
+  ['one that had when it came', trust(feedOf({ first: FRIDAY + 10 }), { changed: 4 }), null],
+  ['one that has only a mistyped year', trust(feedOf({}, { first: FRIDAY + 365 })), 'sourceStalled'],
   ['a copy of 3 days ago', trust(freshFeedOf(), { fetched: 3 }), 'notRefreshed'],
   ['a copy of 31 days ago', trust(freshFeedOf(), { fetched: 31 }), 'cannotCover'],
   ['a file whose last notice is 8 days past', trust(feedOf({ first: FRIDAY - 8 })), 'cannotCover'],
@@ -96,10 +97,27 @@ describe('an invalid row', () => {
     ['of transport clouds its own days', spoilt({}), 'unreadNotice'],
     ['with no sector does too', feedOf({ sector: '' }), 'unreadNotice'],
     ['with no number does too', feedOf({}).replace('sciopero/', 'sciopero?id='), 'unreadNotice'],
+    ['dated 12/03/2027 does too', feedOf({}).replace(/2027-03-12|12-03-2027/g, '12/03/2027'), 'unreadNotice'],
+    ['dated 12.3.27 does too', feedOf({}).replace(/2027-03-12|12-03-2027/g, '12.3.27'), 'unreadNotice'],
+    ['with its date only in `data` does too', feedOf({}).replaceAll('2027-03-12', ''), 'unreadNotice'],
+    [
+      'with a range there does too',
+      feedOf({}).replaceAll('2027-03-12', '').replace('12-03-2027', 'Dal 11-03-2027 al 13-03-2027'),
+      'unreadNotice',
+    ],
+    ['with a mistyped year clouds no years', feedOf({ first: FRIDAY + 3650, last: FRIDAY }), 'unreadNotice'],
+    ['that is not JSON does too', feedOf({}).replace('intera ', '"'), 'unreadNotice'],
+    [
+      'cut short by a school’s does too',
+      feedOf({}).slice(0, 90) + feedOf({ id: 7, sector: 'Scuola' }),
+      'unreadNotice',
+    ],
+    ['of a school that is not JSON does not', feedOf({ sector: 'Scuola' }).replace('intera ', '"'), null],
     ['of another trade does not', spoilt({ sector: 'Scuola' }), null],
     ['that a later row mends does not', spoilt({}) + feedOf({ revoked: true }), null],
   ])('%s', (_name, row, doubt) => {
-    expect(doubts(readSnapshot(others + row, 'a', null, NOW))).toEqual([doubt, null])
+    const snapshot = readSnapshot(others + row, 'a', null, NOW)
+    expect([snapshot.skipped, ...doubts(snapshot)]).toEqual([1, doubt, null])
   })
 
   test('leaves its saved version, and clouds only days that this does not cover', () => {

@@ -1,5 +1,6 @@
 // The pure step from the saved strikes and a new file to the next saved strikes. It brings in the whole reader.
 import { byStart, readFeedInSteps, type FeedReading } from '@/lib/notices'
+import { FeedError } from '@/lib/notices/feedError'
 import { READER_VERSION } from '@/lib/notices/version'
 import { finish, type Steps } from '@/lib/steps'
 import type { Strike } from '@/lib/strikes/model'
@@ -47,9 +48,10 @@ function withSaved(
     .filter((strike) => strike.status !== 'revoked' && deadlineOf(strike) > now)
   const byId = new Map([...strikes, ...standing, ...missing].map((strike) => [strike.id, strike]))
   const unreadDays = unread.flatMap(({ id, days }) => {
-    if (!days || days.last < from) return []
     const known = byId.get(id)
-    return known && known.firstDay <= days.first && days.last <= known.lastDay ? [] : days
+    return days.filter(
+      ({ first, last }) => last >= from && !(known && known.firstDay <= first && last <= known.lastDay),
+    )
   })
   return {
     strikes: [...byId.values()].sort(byStart),
@@ -79,10 +81,13 @@ export function* readSnapshotInSteps(
   const reading = yield* readFeedInSteps(text, now, from)
   if (reading.skipped > 0) onSkipped?.(reading.faults)
   const isCalendar = reading.format === 'calendar'
+  if (!isCalendar && reading.strikes.length === 0 && previous?.format === 'calendar')
+    throw new FeedError('empty')
   if (previous && isCalendar) noteHistory(reading.strikes, previous.strikes)
   // Records are taken as given.
   const saved = isCalendar && previous?.format === 'calendar' ? previous : null
   const { strikes, ...doubts } = withSaved(reading, saved, now, from)
+  const sameFile = previous?.fingerprint === fingerprint ? previous : null
   return {
     ...asManyAsFit(strikes),
     ...doubts,
@@ -92,7 +97,8 @@ export function* readSnapshotInSteps(
     readerVersion: READER_VERSION,
     readOn: today,
     fingerprint,
-    changedAt: previous?.fingerprint === fingerprint ? previous.changedAt : new Date(now).toISOString(),
+    changedAt: sameFile?.changedAt ?? new Date(now).toISOString(),
+    servedAt: sameFile?.servedAt ?? null,
   }
 }
 

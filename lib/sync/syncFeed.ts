@@ -1,14 +1,13 @@
 // The feed's query. React Query decides when it runs, and shares a run among those who ask at once.
 import { QueryObserver } from '@tanstack/react-query'
-import { DAYS_PUBLISHED_AHEAD, lastNoticeDay } from '@/lib/answers/doubt'
 import { now } from '@/lib/clock'
 import { logFault } from '@/lib/storage/faultLog'
-import { HOUR, MINUTE } from '@/lib/time/days'
-import { romeDay } from '@/lib/time/rome'
+import { DAY, HOUR, MINUTE } from '@/lib/time/days'
 import type { Download } from './download'
-import { faultOf } from './faultOf'
+import { DownloadError, faultOf } from './faultOf'
 import { FEED_KEY, currentFeed, loadFeed, queryClient, saveFeed } from './feedCache'
 import { isReusable, type SavedFeed, type Snapshot } from './feedFormat'
+import { withFirstSeenPutRight } from './firstSeen'
 import { inSlices } from './inSlices'
 
 const FRESH_FOR = 15 * MINUTE
@@ -16,15 +15,10 @@ const FRESH_FOR = 15 * MINUTE
 const ALWAYS_STALE = -Infinity
 const FAULTS_LOGGED = 10
 
-/** A file cannot have been seen before it could exist: such a date came from a slow clock, and is put right. */
-function confirmed(snapshot: Snapshot): Snapshot {
-  const daysAhead = lastNoticeDay(snapshot, romeDay(now())) - romeDay(Date.parse(snapshot.changedAt))
-  const isTooEarly = daysAhead > DAYS_PUBLISHED_AHEAD + 1 && Date.parse(snapshot.changedAt) < now()
-  return isTooEarly ? { ...snapshot, changedAt: new Date(now()).toISOString() } : snapshot
-}
-
-async function snapshotOf({ text, fingerprint }: Download, saved: SavedFeed | undefined): Promise<Snapshot> {
+async function snapshotOf({ file, serverTime }: Download, saved: SavedFeed | undefined): Promise<Snapshot> {
   const previous = saved?.snapshot ?? null
+  if (!file) return previous!
+  const { text, fingerprint } = file
   const isSameFile = previous?.fingerprint === fingerprint
   if (isSameFile && isReusable(previous, now())) return previous
   const { readSnapshotInSteps } = await import('./onDemand')
@@ -33,9 +27,25 @@ async function snapshotOf({ text, fingerprint }: Download, saved: SavedFeed | un
       void logFault('skipped rows', faults.slice(0, FAULTS_LOGGED).join('; '))
     }),
   )
+  if (isSameFile) return snapshot
   // A file changed after the last check, whatever the clock says now.
   const checkedAt = saved?.sync.lastSuccessAt ?? ''
-  return !isSameFile && checkedAt > snapshot.changedAt ? { ...snapshot, changedAt: checkedAt } : snapshot
+  return {
+    ...snapshot,
+    servedAt: serverTime,
+    changedAt: checkedAt > snapshot.changedAt ? checkedAt : snapshot.changedAt,
+  }
+}
+
+/** As long as a busy server asks, up to a day. Each refusal in a row doubles the least wait, up to an hour. */
+function pauseAfter(error: unknown, lastPause = 0): number | undefined {
+  if (!(error instanceof DownloadError) || error.retryAfter === null) return undefined
+  return Math.max(MINUTE, Math.min(2 * lastPause, HOUR), Math.min(error.retryAfter, DAY))
+}
+
+function isPaused({ sync }: SavedFeed): boolean {
+  const waited = now() - Date.parse(sync.lastAttemptAt)
+  return waited >= 0 && waited < (sync.pauseFor ?? 0)
 }
 
 /** A failure is part of the result, beside the strikes that it leaves untouched. */
@@ -47,18 +57,24 @@ async function refreshed(): Promise<SavedFeed> {
   try {
     const { downloadFeed } = await import('./download')
     const download = await downloadFeed(knownEtag)
-    const snapshot = download ? await snapshotOf(download, currentFeed()) : before!.snapshot!
-    const etag = download ? download.etag : knownEtag
+    const snapshot = await snapshotOf(download, currentFeed())
     return {
-      snapshot: confirmed(snapshot),
-      sync: { lastSuccessAt: lastAttemptAt, lastAttemptAt, lastError: null, etag },
+      snapshot: withFirstSeenPutRight(snapshot, now(), download.serverTime),
+      sync: { lastSuccessAt: lastAttemptAt, lastAttemptAt, lastError: null, etag: download.etag },
     }
   } catch (error) {
     void logFault('sync', error)
     const saved = currentFeed()
     return {
       snapshot: saved?.snapshot ?? null,
-      sync: { lastSuccessAt: null, etag: null, ...saved?.sync, lastAttemptAt, lastError: faultOf(error) },
+      sync: {
+        lastSuccessAt: null,
+        etag: null,
+        ...saved?.sync,
+        lastAttemptAt,
+        lastError: faultOf(error),
+        pauseFor: pauseAfter(error, saved?.sync.pauseFor),
+      },
     }
   }
 }
@@ -67,15 +83,15 @@ const feedQuery = {
   queryKey: FEED_KEY,
   async queryFn(): Promise<SavedFeed> {
     await loadFeed()
-    const feed = await refreshed()
-    await saveFeed(feed)
-    return feed
+    const saved = currentFeed()
+    return saveFeed(saved && isPaused(saved) ? saved : await refreshed())
   },
 }
 
 function staleTime(): number {
   const feed = currentFeed()
-  if (!feed?.snapshot || feed.sync.lastError || !isReusable(feed.snapshot, now())) return ALWAYS_STALE
+  if (!feed?.snapshot || feed.sync.lastError || feed.sync.outdated || !isReusable(feed.snapshot, now()))
+    return ALWAYS_STALE
   return Date.parse(feed.sync.lastAttemptAt) > now() ? ALWAYS_STALE : FRESH_FOR
 }
 
@@ -86,13 +102,13 @@ export const isFeedStale = (): boolean =>
 export const syncFeed = (): Promise<SavedFeed> =>
   queryClient.fetchQuery({ ...feedQuery, staleTime: ALWAYS_STALE })
 
-/** Syncs a stale feed now, on focus and on reconnection, and any feed hourly. Returns its stop. */
+/** Syncs a stale feed now, on focus and on reconnection, and any feed hourly or after a pause. Returns its stop. */
 export function watchFeed(onSynced: (feed: SavedFeed) => void): () => void {
   const observer = new QueryObserver(queryClient, {
     ...feedQuery,
     staleTime,
     refetchOnReconnect: true,
-    refetchInterval: HOUR,
+    refetchInterval: () => currentFeed()?.sync.pauseFor ?? HOUR,
     notifyOnChangeProps: ['isFetching'],
   })
   queryClient.mount()

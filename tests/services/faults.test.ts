@@ -77,6 +77,23 @@ describe('damaged data', () => {
   })
 })
 
+test.each(['preferences', 'reminders'])('a missing %s key is made good from its copy', async (key) => {
+  phone.disk.delete(key)
+  await restart()
+  await refresh()
+  expectNothingLost()
+})
+
+test("a later release's fields outlast this one's saves", async () => {
+  const later = { theme: 'light', towns: [{ name: 'Milano', provinceCode: '015', district: 'Brera' }] }
+  savePreferences(later)
+  await restart()
+  await setPreferences({ language: 'fr' })
+  await setPreferences({ morningTime: '06:00' })
+  for (const key of ['preferences', 'preferences.copy'])
+    expect(saved(key)).toMatchObject({ ...later, language: 'fr', morningTime: '06:00' })
+})
+
 test("a newer release's records are used where understood, and never written over", async () => {
   for (const [key, text] of phone.disk) phone.disk.set(key, text.replace(/"version":\d+/, '"version":99'))
   const before = new Map(phone.disk)
@@ -108,7 +125,8 @@ test('a full disk is reported, the app goes on, and everything is saved once the
   calendar.answer = freshFeedOf(STRIKE, { first: FRIDAY + 7 })
   await setPreferences({ morningTime: '06:00' })
   await refresh()
-  expect([preferences().problem, feedCacheStore.getState().unsaved, scheduler.pending().length]).toEqual([
+  const reminders = scheduler.pending().filter(({ strikeId }) => strikeId)
+  expect([preferences().problem, feedCacheStore.getState().unsaved, reminders.length]).toEqual([
     'unsaved',
     true,
     5,

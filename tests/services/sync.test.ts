@@ -5,6 +5,7 @@ import { scheduler } from '@/lib/reminders/scheduler'
 import { feedClient } from '@/lib/sync/download'
 import { currentFeed, loadFeed } from '@/lib/sync/feedCache'
 import { syncFeed } from '@/lib/sync/syncFeed'
+import { DAY, HOUR, MINUTE } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { listen, sendFeed } from '@/scripts/lib/servers'
 import { restartApp, savePreferences, saved } from '../support/device'
@@ -69,6 +70,7 @@ test.each([
   ],
   ['a file cut off mid-line', 'notJson', (_request, response) => response.end(FEED.slice(0, -40))],
   ['a login page', 'notJson', (_request, response) => response.end('<html>Wi-Fi login</html>')],
+  ['an empty list', 'empty', (_request, response) => response.end('[]')],
   ['an empty body', 'empty', (_request, response) => response.end()],
   [
     'an oversized body',
@@ -89,6 +91,53 @@ test.each([
     lastSuccessAt: before.sync.lastSuccessAt,
     etag: before.sync.etag,
   })
+})
+
+describe('by a clock that the test sets', () => {
+  const START = Date.now()
+  let clock
+
+  function syncAfter(wait) {
+    clock.mockReturnValue(START + wait)
+    restartApp()
+    return syncFeed()
+  }
+
+  beforeEach(() => void (clock = jest.spyOn(Date, 'now')))
+  afterEach(() => clock.mockRestore())
+
+  async function minutesOfRequests(status, headers, minutes) {
+    await syncAfter(-HOUR)
+    const asked = []
+    answer = (_request, response) => {
+      asked.push((Date.now() - START) / MINUTE)
+      response.writeHead(status, headers).end()
+    }
+    for (const minute of minutes) await syncAfter(minute * MINUTE)
+    return asked
+  }
+
+  const httpDate = (instant) => new Date(instant).toUTCString()
+  test.each([
+    [429, {}, [0, 0.5, 1, 2, 3, 6, 7], [0, 1, 3, 7]],
+    [429, { 'retry-after': '1800' }, [0, 29, 30], [0, 30]],
+    [503, { date: httpDate(HOUR), 'retry-after': httpDate(2 * HOUR) }, [0, 59, 60], [0, 60]],
+    [429, { 'retry-after': '999999999' }, [0, 1439, 1440], [0, 1440]],
+    [429, { 'retry-after': '1800' }, [0, -5], [0, -5]],
+    [500, {}, [0, 0.5], [0, 0.5]],
+  ])('after a %i with %j, syncs at minutes %j ask at %j', async (status, headers, minutes, expected) => {
+    expect(await minutesOfRequests(status, headers, minutes)).toEqual(expected)
+  })
+
+  test.each([-7, 7])(
+    'a file first seen by a clock %i days out is trusted once the clock is right',
+    async (days) => {
+      answer = (request, response) => sendFeed(request, response, feedOf({ first: romeDay(START) + 15 }))
+      await syncAfter(days * DAY)
+      expect(trustOf(await syncAfter(0), travelOf(), START).doubt).toBeNull()
+      expect(trustOf(await syncAfter(6 * DAY), travelOf(), START + 6 * DAY).doubt).toBe('sourceStalled')
+    },
+  )
 })
 
 describe('a file that would wipe a strike with reminders pending', () => {

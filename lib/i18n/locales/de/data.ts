@@ -16,6 +16,8 @@ export const data = {
     cannotCover:
       'Die gespeicherten Daten decken heute nicht ab. Aktualisieren Sie sie oder fragen Sie den Betreiber.',
     notRefreshed: 'Die Daten wurden seit Tagen nicht aktualisiert. Neue Streiks können fehlen.',
+    notSaved:
+      'Die letzte Aktualisierung wurde möglicherweise nicht gespeichert. Gehen Sie online, um sie neu zu laden.',
     noticesMissing:
       'Angekündigte Streiks fehlen in der Quelle. Sie werden weiter angezeigt, aber andere können fehlen.',
     unreadNotice:
@@ -25,7 +27,7 @@ export const data = {
   fault: {
     network: 'Der Kalender war nicht erreichbar.',
     timeout: 'Der Kalender hat zu spät geantwortet.',
-    server: 'Der Server des Kalenders meldete einen Fehler.',
+    server: 'Der Server des Kalenders ist überlastet oder gestört. Versuchen Sie es später erneut.',
     empty: 'Die Datei war leer.',
     tooLarge: 'Die Datei war größer als 32 MB.',
     notJson: 'Die Datei war unvollständig oder kein Kalender.',
@@ -41,5 +43,11 @@ export const data = {
     damaged: 'Beschädigte Einstellungen wurden zurückgesetzt. Bitte prüfen Sie sie.',
     unsaved:
       'Speichern auf diesem Gerät fehlgeschlagen. Geben Sie Speicher frei und versuchen Sie es erneut.',
+  },
+  privacy: {
+    title: 'Datenschutz',
+    kept: 'Kein Konto, keine Werbung, keine Analyse. Ihre Orte, Verkehrsmittel, Fahrten und Erinnerungen bleiben auf diesem Gerät und werden nicht in der Cloud gesichert.',
+    contacted:
+      'Die App lädt den öffentlichen Kalender von GitHub und Karten von Apple oder Google. Diese sehen wie die Websites, deren Links Sie öffnen, Ihre IP-Adresse, aber keine Ihrer Einstellungen.',
   },
 }

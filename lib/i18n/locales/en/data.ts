@@ -15,6 +15,7 @@ export const data = {
   doubt: {
     cannotCover: 'The saved data does not cover today. Refresh it, or check with your operator.',
     notRefreshed: 'The data has not been updated for days. New strikes may be missing.',
+    notSaved: 'The latest update may not have been saved. Connect to load it again.',
     noticesMissing:
       'Some announced strikes have gone from the source. They are still shown, but others may be missing.',
     unreadNotice: 'A notice for this day could not be read. It may be a strike: check with your operator.',
@@ -23,7 +24,7 @@ export const data = {
   fault: {
     network: 'The calendar could not be reached.',
     timeout: 'The calendar took too long to answer.',
-    server: 'The calendar’s server reported an error.',
+    server: 'The calendar’s server is busy or down. Try again later.',
     empty: 'The download was empty.',
     tooLarge: 'The download was over 32 MB.',
     notJson: 'The download was incomplete or not a calendar.',
@@ -37,5 +38,11 @@ export const data = {
     newer: 'Your settings were saved by a newer version. Update the app to keep changes.',
     damaged: 'Some saved settings were damaged and have been reset. Please check them.',
     unsaved: 'Couldn’t save on this device. Free some space and try again.',
+  },
+  privacy: {
+    title: 'Privacy',
+    kept: 'There is no account, advertising or analytics. Your places, rides, trips and reminders stay on this device, and are left out of cloud backups.',
+    contacted:
+      'The app downloads the public calendar from GitHub, and maps from Apple or Google. They see your IP address, as do the sites whose links you open, but none of your settings.',
   },
 }

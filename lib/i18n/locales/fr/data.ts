@@ -17,6 +17,7 @@ export const data = {
       'Les données enregistrées ne couvrent pas ce jour. Actualisez-les ou vérifiez auprès de l’opérateur.',
     notRefreshed:
       'Les données n’ont pas été actualisées depuis des jours. De nouvelles grèves peuvent manquer.',
+    notSaved: 'La dernière mise à jour n’a peut-être pas été enregistrée. Connectez-vous pour la recharger.',
     noticesMissing:
       'Des grèves annoncées ont disparu de la source. Elles restent affichées, mais d’autres peuvent manquer.',
     unreadNotice:
@@ -26,7 +27,7 @@ export const data = {
   fault: {
     network: 'Le calendrier est injoignable.',
     timeout: 'Le calendrier a mis trop de temps à répondre.',
-    server: 'Le serveur du calendrier a signalé une erreur.',
+    server: 'Le serveur du calendrier est saturé ou en panne. Réessayez plus tard.',
     empty: 'Le fichier téléchargé était vide.',
     tooLarge: 'Le fichier dépassait 32 Mo.',
     notJson: 'Le fichier était incomplet ou n’était pas un calendrier.',
@@ -41,5 +42,11 @@ export const data = {
       'Vos réglages viennent d’une version plus récente. Mettez l’app à jour pour garder vos changements.',
     damaged: 'Des réglages endommagés ont été réinitialisés. Vérifiez-les.',
     unsaved: 'Impossible d’enregistrer sur cet appareil. Libérez de l’espace et réessayez.',
+  },
+  privacy: {
+    title: 'Confidentialité',
+    kept: 'Ni compte, ni publicité, ni statistiques. Vos lieux, transports, trajets et rappels restent sur cet appareil et sont exclus des sauvegardes en ligne.',
+    contacted:
+      'L’app télécharge le calendrier public depuis GitHub, et les cartes depuis Apple ou Google. Comme les sites dont vous ouvrez les liens, ils voient votre adresse IP, mais aucun de vos réglages.',
   },
 }

@@ -15,6 +15,7 @@ export const data = {
   doubt: {
     cannotCover: 'I dati salvati non coprono oggi. Aggiornali o verifica con l’operatore.',
     notRefreshed: 'I dati non si aggiornano da giorni. Potrebbero mancare nuovi scioperi.',
+    notSaved: 'L’ultimo aggiornamento potrebbe non essere stato salvato. Connettiti per ricaricarlo.',
     noticesMissing:
       'Alcuni scioperi annunciati sono spariti dalla fonte. Restano visibili, ma potrebbero mancarne altri.',
     unreadNotice:
@@ -24,7 +25,7 @@ export const data = {
   fault: {
     network: 'Il calendario non è raggiungibile.',
     timeout: 'Il calendario non ha risposto in tempo.',
-    server: 'Il server del calendario ha segnalato un errore.',
+    server: 'Il server del calendario è occupato o non funziona. Riprova più tardi.',
     empty: 'Il file scaricato era vuoto.',
     tooLarge: 'Il file superava i 32 MB.',
     notJson: 'Il file era incompleto o non era un calendario.',
@@ -39,5 +40,11 @@ export const data = {
       'Le impostazioni provengono da una versione più recente. Aggiorna l’app per conservare le modifiche.',
     damaged: 'Alcune impostazioni erano danneggiate e sono state ripristinate. Controllale.',
     unsaved: 'Impossibile salvare su questo dispositivo. Libera spazio e riprova.',
+  },
+  privacy: {
+    title: 'Privacy',
+    kept: 'Niente account, pubblicità o statistiche. Luoghi, mezzi, viaggi e promemoria restano su questo dispositivo e sono esclusi dai backup nel cloud.',
+    contacted:
+      'L’app scarica il calendario pubblico da GitHub e le mappe da Apple o Google. Come i siti di cui apri i link, vedono il tuo indirizzo IP, ma nessuna delle tue impostazioni.',
   },
 }
