@@ -4,6 +4,8 @@ import { version } from './package.json'
 
 const APP_ID = 'app.italystrikecalendar'
 const BACKGROUND = '#120905'
+const CALENDAR_PURPOSE =
+  'Used only to add a strike that you choose to your calendar. The app reads none of your events or reminders.'
 const mapKey = process.env.GOOGLE_MAPS_ANDROID_KEY
 
 const config: ExpoConfig = {
@@ -18,6 +20,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,
+    // A backup would copy the user's places and trips to their cloud account. On iOS, AsyncStorage opts out itself.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BACKGROUND },
     // Without this, Android 12 and later deliver reminders late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
@@ -36,8 +40,8 @@ const config: ExpoConfig = {
     'expo-background-task',
     // With the iOS 27 SDK, an app that has no scene manifest stops at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    // Events go through the system's own form, which needs no permission.
-    ['expo-calendar', { calendarPermission: false, remindersPermission: false }],
+    // Nothing asks for these, but the App Store refuses a build that links EventKit without them.
+    ['expo-calendar', { calendarPermission: CALENDAR_PURPOSE, remindersPermission: CALENDAR_PURPOSE }],
     ['expo-localization', { supportedLocales: ['en', 'it', 'fr', 'de', 'uk'] }],
     ['expo-notifications', { icon: './assets/notification.png', color: '#e69c3a' }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BACKGROUND }],

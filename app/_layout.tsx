@@ -3,6 +3,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect } from 'react'
 import { fetchTheRest } from '@/components/later/fetchTheRest'
+import { AboveKeyboard } from '@/components/shell/AboveKeyboard'
 import { RefreshToast } from '@/components/shell/RefreshToast'
 import { NavigationTheme } from '@/components/shell/NavigationTheme'
 import { IconButton } from '@/components/ui/Button'
@@ -57,7 +58,7 @@ export default function AppShell() {
   return (
     <NavigationTheme>
       <StatusBar style="light" />
-      {isLoaded && <Screens />}
+      <AboveKeyboard>{isLoaded && <Screens />}</AboveKeyboard>
       {isLoaded && <RefreshToast />}
     </NavigationTheme>
   )

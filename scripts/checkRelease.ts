@@ -61,7 +61,13 @@ async function checkNativeProjects(): Promise<void> {
   assert.deepEqual(permissions.sort(), ['INTERNET', 'SCHEDULE_EXACT_ALARM', 'VIBRATE'])
   assert.doesNotMatch(read('ios/ItalyStrikeCalendar/ItalyStrikeCalendar.entitlements'), /aps-environment/)
   const info = read('ios/ItalyStrikeCalendar/Info.plist')
-  assert.doesNotMatch(info, /UsageDescription|remote-notification/)
+  assert.doesNotMatch(info, /remote-notification/)
+  assert.deepEqual(info.match(/(?<=NS)\w+(?=UsageDescription)/g)?.sort(), [
+    'Calendars',
+    'CalendarsFullAccess',
+    'Reminders',
+    'RemindersFullAccess',
+  ])
   assert.match(info, /BGTaskSchedulerPermittedIdentifiers/)
   assert.match(info, /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/)
   // The scene shows the screens, and the launch itself starts JavaScript for background tasks.

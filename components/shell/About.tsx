@@ -53,7 +53,13 @@ export function About() {
         <CardBody>
           <Text>{t('detail.disclaimer')}</Text>
           <Text>{t('settings.revokedNote')}</Text>
-          <Text>{t('settings.privacy')}</Text>
+        </CardBody>
+      </Card>
+      <SectionLabel>{t('privacy.title')}</SectionLabel>
+      <Card>
+        <CardBody>
+          <Text>{t('privacy.kept')}</Text>
+          <Text>{t('privacy.contacted')}</Text>
         </CardBody>
       </Card>
       <SectionLabel>{t('settings.credits')}</SectionLabel>

@@ -3,23 +3,24 @@ import { Button } from '@/components/ui/Button'
 import { Note } from '@/components/ui/Note'
 import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
+import { unique } from '@/lib/lists'
 import { exactAlarmsStartDenied, requestExactAlarms } from '@/lib/platform/exactAlarms'
 import { openSystemSettings } from '@/lib/platform/links'
 import { askPermission } from '@/lib/reminders/actions'
 import { deliveryStore, reconcileReminders } from '@/lib/reminders/reconcile'
 import { scheduler } from '@/lib/reminders/scheduler'
 import { remindersStore } from '@/lib/reminders/store'
-import { preferencesStore, setPreferences } from '@/lib/storage/preferences'
+import { preferencesStore } from '@/lib/storage/preferences'
 
 const EXACT_ALARMS = 'exactAlarms'
 
-function closeExactAlarmsNote() {
-  const { dismissed } = preferencesStore.getState().value
-  if (!dismissed.includes(EXACT_ALARMS)) void setPreferences({ dismissed: [...dismissed, EXACT_ALARMS] })
-}
-
+/** The app cannot learn the user's answer, so it asks once. */
 async function allowExactAlarms() {
-  if (await requestExactAlarms()) closeExactAlarmsNote()
+  await requestExactAlarms()
+  await preferencesStore.update((value) => ({
+    ...value,
+    dismissed: unique([...value.dismissed, EXACT_ALARMS]),
+  }))
 }
 
 /** For Settings too, since the grant can be withdrawn without the app knowing. */
@@ -60,7 +61,6 @@ export function RingingNote() {
   return (
     <Note text={t('ringing.late')}>
       <ExactAlarmsButton />
-      <Button label={t('ringing.hide')} onPress={closeExactAlarmsNote} />
     </Note>
   )
 }

@@ -1,7 +1,7 @@
-// No library can read Android's "Alarms & reminders" grant. Only its settings page reports it, as it closes.
+// No library can read Android's "Alarms & reminders" grant. Its settings page can report "cancelled" after one.
 import { isRunningInExpoGo } from 'expo'
 import Constants from 'expo-constants'
-import { ActivityAction, ResultCode, startActivityAsync } from 'expo-intent-launcher'
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher'
 import { Platform } from 'react-native'
 
 const ANDROID_14 = 34
@@ -10,12 +10,8 @@ const ANDROID_14 = 34
 export const exactAlarmsStartDenied = (): boolean =>
   Number(Platform.Version) >= ANDROID_14 && !isRunningInExpoGo()
 
-/** Opens the system's page, and resolves to whether exact alarms were allowed when the user left it. */
-export const requestExactAlarms = (): Promise<boolean> =>
-  startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
-    data: `package:${Constants.expoConfig?.android?.package}`,
-  }).then(
-    ({ resultCode }) => resultCode === ResultCode.Success,
-    // A second tap is refused while the page is open.
-    () => false,
-  )
+export async function requestExactAlarms(): Promise<void> {
+  const data = `package:${Constants.expoConfig?.android?.package}`
+  // A second tap is refused while the page is open.
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data }).catch(() => {})
+}

@@ -2,11 +2,13 @@ import * as Notifications from 'expo-notifications'
 import * as z from 'zod'
 import { uptime } from '@/lib/clock'
 import { currentWording } from '@/lib/storage/language'
-import { readRecord, writeRecord } from '@/lib/storage/records'
+import { readRecord, wroteRecord } from '@/lib/storage/records'
 import { deliveryLogSchema, emptyLog } from './deliveryLog'
 import type { NotificationScheduler, Permission } from './localScheduler'
 
-const CHANNEL = 'reminders'
+const CHANNEL = 'strike-reminders'
+/** Release 1.1's channel did not vibrate, and a channel's settings cannot change once it is made. */
+const STILL_CHANNEL = 'reminders'
 const LOG_KEY = 'deliveries'
 const IS_ANDROID = process.env.EXPO_OS === 'android'
 
@@ -22,22 +24,19 @@ Notifications.setNotificationHandler({
   }),
 })
 
-// Channel calls can throw, as in Expo Go. A notification whose channel is missing goes to the library's own.
-
-/** Android 13 asks for permission only once a channel exists. On iOS there are no channels. */
-async function ensureChannel(): Promise<void> {
-  if (!IS_ANDROID) return
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
+async function ensureChannel() {
+  const old = await Notifications.getNotificationChannelAsync(STILL_CHANNEL)
+  const channel = await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: currentWording().t('reminders.title'),
-    importance: Notifications.AndroidImportance.HIGH,
-  }).catch(() => {})
+    importance: old?.importance ?? Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
+  })
+  if (old) await Notifications.deleteNotificationChannelAsync(STILL_CHANNEL)
+  return channel
 }
 
-async function isChannelOff(): Promise<boolean> {
-  if (!IS_ANDROID) return false
-  const channel = await Notifications.getNotificationChannelAsync(CHANNEL).catch(() => null)
-  return channel?.importance === Notifications.AndroidImportance.NONE
-}
+/** Null on iOS, and where channel calls throw, as in Expo Go. The library then uses a channel of its own. */
+const openChannel = async () => (IS_ANDROID ? ensureChannel().catch(() => null) : null)
 
 export function createPhoneScheduler(): NotificationScheduler {
   // Android reports "never asked" and a first "Don't allow" alike, so the app remembers a refusal itself.
@@ -48,23 +47,31 @@ export function createPhoneScheduler(): NotificationScheduler {
   async function getPermission(): Promise<Permission> {
     const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync()
     if (!granted) return canAskAgain && !wasRefused ? 'undetermined' : 'denied'
-    return status === 'granted' && !(await isChannelOff()) ? 'granted' : 'denied'
+    const isChannelOff = (await openChannel())?.importance === Notifications.AndroidImportance.NONE
+    return status === 'granted' && !isChannelOff ? 'granted' : 'denied'
   }
 
   return {
     rings: true,
     getPermission,
     async requestPermission() {
-      await ensureChannel()
+      // Android 13 asks only once a channel exists.
+      await openChannel()
       wasRefused = !(await Notifications.requestPermissionsAsync()).granted
       return getPermission()
     },
     async schedule(id, fireAt, title, body, subject = {}) {
-      await ensureChannel()
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        // Without undefined values, which iOS may refuse to store.
-        content: { title, body, sound: true, data: JSON.parse(JSON.stringify(subject)) },
+        content: {
+          title,
+          body,
+          sound: true,
+          // Passes a Focus on iOS. A build without the entitlement delivers it as an ordinary one.
+          interruptionLevel: 'timeSensitive',
+          // Without undefined values, which iOS may refuse to store.
+          data: JSON.parse(JSON.stringify(subject)),
+        },
         trigger:
           fireAt === null
             ? { channelId: CHANNEL }
@@ -81,11 +88,7 @@ export function createPhoneScheduler(): NotificationScheduler {
     },
     uptime: () => (IS_ANDROID ? uptime() : null),
     readLog: async () => (await readRecord(LOG_KEY, deliveryLogSchema)).value ?? emptyLog(),
-    writeLog: (log) =>
-      writeRecord(LOG_KEY, log).then(
-        () => true,
-        () => false,
-      ),
+    writeLog: (log) => wroteRecord(LOG_KEY, log),
     onTap(listener) {
       const report = (response: Notifications.NotificationResponse | null) => {
         if (!response) return

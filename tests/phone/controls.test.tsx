@@ -195,3 +195,15 @@ describe('in New York, the picker', () => {
     expect(onChange).not.toHaveBeenCalled()
   })
 })
+
+onAndroid('screens end above the keyboard, and so do their bottom bars', async () => {
+  await launch()
+  const frame = screen.getByTestId('above-keyboard')
+  fireEvent(frame, 'layout', { persist() {}, nativeEvent: { layout: { y: 0, height: 800 } } })
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 276 } }),
+  )
+  expect(frame).toHaveStyle({ paddingBottom: 300 })
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}))
+  expect(frame).toHaveStyle({ paddingBottom: 0 })
+})

@@ -46,6 +46,12 @@ test('with permission, reminders are set and nothing is said', async () => {
   expect([alarmTimes(), system.prompts]).toEqual([ON_TIME, 0])
 })
 
+test('reminders may pass a Focus', async () => {
+  await showNote()
+  const levels = [...system.stored.values()].map(({ request }) => request.content.interruptionLevel)
+  expect(levels).toEqual(['timeSensitive', 'timeSensitive'])
+})
+
 describe('when the prompt was skipped', () => {
   beforeEach(async () => {
     system.isAllowed = false
@@ -85,17 +91,21 @@ describe('when the prompt was skipped', () => {
 })
 
 onAndroid('channels', () => {
-  test('reminders go to one that may interrupt', async () => {
+  test('reminders go to one that may interrupt, and vibrates', async () => {
     await showNote()
     const channelIds = [...system.stored.values()].map(({ request }) => request.trigger.channelId)
-    expect(channelIds).toEqual(['reminders', 'reminders'])
-    expect(system.channels.get('reminders').importance).toBe(AndroidImportance.HIGH)
+    expect(channelIds).toEqual(['strike-reminders', 'strike-reminders'])
+    expect(system.channels.get('strike-reminders')).toMatchObject({
+      importance: AndroidImportance.HIGH,
+      enableVibrate: true,
+    })
   })
 
-  test('one that the user has switched off counts as a refusal', async () => {
-    system.channels.set('reminders', { importance: AndroidImportance.NONE })
+  test.each(['strike-reminders', 'reminders'])('"%s", once switched off, counts as a refusal', async (id) => {
+    system.channels.set(id, { importance: AndroidImportance.NONE })
     await showNote()
     expect(screen.getByText('Open system settings')).toBeOnTheScreen()
+    expect([...system.channels.keys()]).toEqual(['strike-reminders'])
   })
 
   test('calls that throw stop neither the prompt nor the reminders', async () => {
@@ -111,7 +121,8 @@ onAndroid('exact alarms on Android 14', () => {
   async function leaveSettingsPage(isAllowed) {
     launcher.startActivity.mockImplementation(async () => {
       system.allowsExactAlarms = isAllowed
-      return { resultCode: isAllowed ? -1 : 0 }
+      // The page can report "cancelled" after a grant too.
+      return { resultCode: 0 }
     })
     await press('Allow alarms')
     await comeBack()
@@ -135,9 +146,8 @@ onAndroid('exact alarms on Android 14', () => {
     isSilent()
   })
 
-  test('without a grant, the note stays until it is closed', async () => {
+  test('without a grant, the note does not ask again', async () => {
     await leaveSettingsPage(false)
-    await press('Don’t show again')
     killApp()
     await showNote()
     isSilent()

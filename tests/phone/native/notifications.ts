@@ -150,5 +150,8 @@ export const channelManager = nativeModule({
   getNotificationChannelAsync: async (id) => channels().get(id) ?? null,
   // An app can rename its channel, but the importance is the user's from then on.
   setNotificationChannelAsync: async (id, channel) =>
-    channels().set(id, { ...channel, importance: channels().get(id)?.importance ?? channel.importance }),
+    channels()
+      .set(id, { ...channel, importance: channels().get(id)?.importance ?? channel.importance })
+      .get(id),
+  deleteNotificationChannelAsync: async (id) => channels().delete(id),
 })

@@ -11,6 +11,5 @@ export const notice = {
     failed: 'Einige Erinnerungen konnten nicht gestellt werden.',
     late: 'Erinnerungen können bis zu einer Stunde zu spät kommen, wenn „Wecker und Erinnerungen“ nicht erlaubt ist.',
     allowAlarms: 'Wecker erlauben',
-    hide: 'Nicht mehr anzeigen',
   },
 }

@@ -56,7 +56,6 @@ export const settings = {
     version: 'Version {{version}}',
     revokedNote:
       'Abgesagte Streiks bleiben 3 Tage durchgestrichen in den Listen, nachdem die App die Absage gesehen hat. War ein Streik schon beim ersten Laden abgesagt, bleibt er bis 3 Tage nach seinem geplanten Ende.',
-    privacy: 'Kein Konto, keine Werbung, keine Analyse. Ihre Einstellungen bleiben auf diesem Gerät.',
     credits: 'Quellen',
     creditCalendar: 'Streikkalender',
     creditGathering: 'Als offene Daten gesammelt',

@@ -11,6 +11,5 @@ export const notice = {
     failed: 'Some reminders could not be set.',
     late: 'Reminders can be up to an hour late unless you allow “Alarms & reminders”.',
     allowAlarms: 'Allow alarms',
-    hide: 'Don’t show again',
   },
 }

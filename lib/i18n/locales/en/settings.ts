@@ -55,7 +55,6 @@ export const settings = {
     version: 'Version {{version}}',
     revokedNote:
       'Revoked strikes stay in the lists, struck through, for 3 days after the app sees them revoked. One that was already revoked when it arrived stays until 3 days after its planned end.',
-    privacy: 'No account, ads or analytics. Your settings stay on this device.',
     credits: 'Credits',
     creditCalendar: 'Strike calendar',
     creditGathering: 'Gathered as open data',

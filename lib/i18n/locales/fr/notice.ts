@@ -12,6 +12,5 @@ export const notice = {
     failed: 'Certains rappels n’ont pas pu être programmés.',
     late: 'Les rappels peuvent avoir jusqu’à une heure de retard si « Alarmes et rappels » n’est pas autorisé.',
     allowAlarms: 'Autoriser les alarmes',
-    hide: 'Ne plus afficher',
   },
 }

@@ -55,7 +55,6 @@ export const settings = {
     version: 'Version {{version}}',
     revokedNote:
       'Les grèves annulées restent dans les listes, barrées, 3 jours après que l’application a vu l’annulation. Une grève arrivée déjà annulée reste jusqu’à 3 jours après sa fin prévue.',
-    privacy: 'Ni compte, ni publicité, ni statistiques. Vos réglages restent sur cet appareil.',
     credits: 'Crédits',
     creditCalendar: 'Calendrier des grèves',
     creditGathering: 'Collecte en données ouvertes',

@@ -11,6 +11,5 @@ export const notice = {
     failed: 'Non è stato possibile impostare alcuni promemoria.',
     late: 'I promemoria possono tardare fino a un’ora se non consenti «Sveglie e promemoria».',
     allowAlarms: 'Consenti le sveglie',
-    hide: 'Non mostrare più',
   },
 }

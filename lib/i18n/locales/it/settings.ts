@@ -55,7 +55,6 @@ export const settings = {
     version: 'Versione {{version}}',
     revokedNote:
       'Gli scioperi revocati restano negli elenchi, barrati, per 3 giorni da quando l’app vede la revoca. Uno arrivato già revocato resta fino a 3 giorni dopo la fine prevista.',
-    privacy: 'Niente account, pubblicità o statistiche. Le impostazioni restano su questo dispositivo.',
     credits: 'Crediti',
     creditCalendar: 'Calendario degli scioperi',
     creditGathering: 'Raccolta in dati aperti',

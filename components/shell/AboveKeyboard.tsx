@@ -1,0 +1,2 @@
+// Only Android needs it.
+export { Fragment as AboveKeyboard } from 'react'
