@@ -34,3 +34,12 @@ export function range(first: number, last: number): number[] {
   for (let number = first; number <= last; number++) numbers.push(number)
   return numbers
 }
+
+/** A copy in the order of each item's ranks, the first rank counting most. Equals keep their order, on Hermes too. */
+export function sortedBy<T>(items: readonly T[], ranksOf: (item: T) => number[]): T[] {
+  if (items.length < 2) return [...items]
+  return items
+    .map((item, index) => ({ item, ranks: [...ranksOf(item), index] }))
+    .sort((a, b) => a.ranks.reduce((order, rank, at) => order || rank - b.ranks[at]!, 0))
+    .map(({ item }) => item)
+}

@@ -5,7 +5,7 @@ import { LineBadge } from '@/components/widgets/LineBadge'
 import { linesWithIds } from '@/constants/metroLines'
 import { space } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
-import type { Follow } from '@/lib/travel/followStatus'
+import type { Follow } from '@/lib/travel/rides'
 import { operatorOf } from '@/lib/wording/followText'
 import { cityOf } from '@/lib/wording/titles'
 

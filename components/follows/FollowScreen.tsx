@@ -19,7 +19,7 @@ import { useAnswer, useFollowCard } from '@/lib/hooks/useAnswer'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { toggleFilter } from '@/lib/storage/preferences'
-import { followInterest, type Follow } from '@/lib/travel/followStatus'
+import { followRide, type Follow } from '@/lib/travel/rides'
 import { dayName } from '@/lib/wording/dateText'
 import { operatorOf } from '@/lib/wording/followText'
 import { operatorGloss } from '@/lib/wording/glosses'
@@ -73,7 +73,11 @@ function StatusNow({ card }: { card: FollowCard }) {
               {coverageTitle(wording, covers, [operatorOf(follow).name])}
             </Text>
           )}
-          <DayTimeline day={day} segments={segments} marks={departures} />
+          <DayTimeline
+            day={day}
+            segments={segments}
+            marks={departures.flatMap((one) => (one.day === day && one.departure) || [])}
+          />
         </View>
       ))}
       <ItalianTimeNote />
@@ -87,9 +91,9 @@ export function FollowScreen(follow: Follow) {
   const { t } = wording
   const preferences = usePreferences()
   const card = useFollowCard(follow)
-  const interest = followInterest(follow, preferences)
-  if (!card || !interest) return <NotFound text={t('line.notFound')} />
-  const { line } = interest
+  const ride = followRide(follow, preferences)
+  if (!card || !ride) return <NotFound text={t('line.notFound')} />
+  const { line } = ride
   const operator = operatorOf(follow)
   const list = line ? 'followedLineIds' : 'followedOperatorIds'
   return (
@@ -112,7 +116,7 @@ export function FollowScreen(follow: Follow) {
         <StatusNow card={card} />
       </Card>
       <CommuteTimes follow={follow} />
-      <UsualWindows windows={usualWindowsOf(interest)} mainline={Boolean(operator.mainline)} />
+      <UsualWindows windows={usualWindowsOf(ride)} mainline={Boolean(operator.mainline)} />
       <SectionLabel>{t('line.strikes')}</SectionLabel>
       <ComingStrikes card={card} />
       <OperatorLink operator={operator} />

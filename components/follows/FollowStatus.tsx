@@ -10,11 +10,11 @@ import type { FollowCard } from '@/lib/answers/follows'
 import { useFollowCard } from '@/lib/hooks/useAnswer'
 import { useLive } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
-import type { Follow } from '@/lib/travel/followStatus'
+import type { Follow } from '@/lib/travel/rides'
 import { followNotes, phaseText } from '@/lib/wording/followText'
 import { timeLeftText } from '@/lib/wording/hours'
 
-const LOOKS: Record<FollowCard['status'], { tone: Tone; icon: IconName }> = {
+const LOOKS: Record<FollowCard['state'], { tone: Tone; icon: IconName }> = {
   runs: { tone: 'green', icon: 'clear' },
   guaranteed: { tone: 'amber', icon: 'guaranteed' },
   strike: { tone: 'red', icon: 'warning' },
@@ -29,8 +29,8 @@ export function StatusTag({ card, testID }: { card: FollowCard; testID?: string 
   const { t } = useWording()
   return (
     <Tag
-      label={t(`lineStatus.${card.status}`)}
-      {...(card.companyOnly ? NEARBY : LOOKS[card.status])}
+      label={t(`lineStatus.${card.state}`)}
+      {...(card.companyOnly ? NEARBY : LOOKS[card.state])}
       testID={testID}
     />
   )
@@ -45,14 +45,15 @@ export function FollowStatusTag({ testID, ...follow }: Follow & { testID?: strin
 /** The second line with its countdown, and whatever qualifies it. */
 export function StatusReason({ card }: { card: FollowCard }) {
   const wording = useWording()
-  const { outlook, lastNight, next, day } = card
+  const { lastNight, next, day } = card
+  const outlook = card.services[0]?.outlook ?? null
   const isActive = outlook !== null && outlook.phase !== 'ended'
   const countsDownTo =
     isActive && !outlook.until.inWords && outlook.phase !== 'hoursUnknown' ? outlook.until.at : null
   const timeLeft = useLive(
     useCallback((now) => countsDownTo && timeLeftText(wording, countsDownTo, now), [wording, countsDownTo]),
   )
-  const warns = !outlook && (lastNight || (card.status !== 'revoked' && next?.day === day + 1))
+  const warns = !outlook && (lastNight || (card.state !== 'revoked' && next?.day === day + 1))
   const notes = followNotes(wording, card)
   return (
     <View style={layout.lines}>

@@ -8,14 +8,14 @@ import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { HOUR } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
-import { tripInterest } from '@/lib/travel/interests'
+import { tripRide } from '@/lib/travel/rides'
 import { tripName, tripShareText } from '@/lib/wording/tripText'
 
 /** What to do about a strike that reaches the trip, and the ways to pass its verdict on. */
 export function TripAdvice({ answer }: { answer: TripAnswer }) {
   const wording = useWording()
   const { trip, day, departure, state, notices } = answer
-  const { modes, operator, spots, longDistance } = tripInterest(trip, usePreferences())
+  const { modes, operator, spots, longDistance } = tripRide(trip, usePreferences())
   const title = tripName(wording, trip)
   const text = useLive(useCallback((now) => tripShareText(wording, answer, now), [wording, answer]))
   if (state === 'past') return null

@@ -12,7 +12,7 @@ const LOOKS: Record<TripState, { tone: Tone; icon: IconName }> = {
   guaranteed: { tone: 'amber', icon: 'guaranteed' },
   usual: { tone: 'amber', icon: 'guaranteed' },
   delays: { tone: 'amber', icon: 'info' },
-  eve: { tone: 'amber', icon: 'warning' },
+  mayStop: { tone: 'amber', icon: 'warning' },
   past: { tone: 'grey', icon: 'finish' },
 }
 

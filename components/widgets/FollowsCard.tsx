@@ -41,7 +41,13 @@ const FollowRow = memo(function FollowRow({ card }: { card: FollowCard }) {
         </Text>
       )}
       <StatusReason card={card} />
-      {lead && <DayBar day={day} segments={lead.segments} marks={departures} />}
+      {lead && (
+        <DayBar
+          day={day}
+          segments={lead.segments}
+          marks={departures.flatMap((one) => (one.day === day && one.departure) || [])}
+        />
+      )}
       {others.map((service, index) => (
         <Fragment key={index}>
           <Text variant="caption" colour={colours.accent}>

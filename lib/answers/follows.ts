@@ -1,67 +1,36 @@
 // What the card and the screen of a line or an operator say.
 import { FLIGHT_WINDOWS, type UsualWindows } from '@/constants/operators'
-import { lanesExtent, lanesOn, nextDayOf } from '@/lib/strikes/laneDays'
+import { lanesExtent, nextDayOf } from '@/lib/strikes/laneDays'
 import type { Strike } from '@/lib/strikes/model'
-import { parseMinutes, type Day, type Instant } from '@/lib/time/days'
-import { romeDay, romeInstant, romeMinutes } from '@/lib/time/rome'
+import type { Day, Instant } from '@/lib/time/days'
+import { romeDay, romeInstant } from '@/lib/time/rome'
 import type { Concern } from '@/lib/travel/concern'
-import {
-  followInterest,
-  statusOf,
-  stoppagesReaching,
-  type Follow,
-  type Status,
-} from '@/lib/travel/followStatus'
-import { exceptionsOf } from '@/lib/travel/impact'
-import { tripInterest, type Interest } from '@/lib/travel/interests'
+import { exceptionsOf, impactOn } from '@/lib/travel/impact'
 import type { Travel } from '@/lib/travel/model'
-import { TRAINS_STOP_ON_EVE, generalStrikeAfter } from '@/lib/travel/overlaps'
+import { followRide, type Follow, type Ride } from '@/lib/travel/rides'
 import { inLeadOrder } from '@/lib/travel/serviceOrder'
-import { tripsBetween } from '@/lib/travel/tripDays'
+import { statusOf, type RideStatus } from '@/lib/travel/status'
+import { isScheduled, stoppagesBetween } from '@/lib/travel/stoppages'
 import { cardOf, type StrikeCard } from './cards'
 import { doubtOn, type Trust } from './doubt'
 
 const FOLLOW_DAYS = 30
 
-export type FollowCard = Omit<Status, 'status'> & {
+export type FollowCard = Omit<RideStatus, 'state'> & {
   follow: Follow
   /** Old data can still show a strike, but cannot vouch for its absence. */
-  status: Status['status'] | 'unsure'
+  state: RideStatus['state'] | 'unsure'
   isDoubtful: boolean
-  /** Tomorrow's general strike may stop its trains tonight. */
-  trainsOnEve: boolean
-  /** Today's commute times on it. */
-  departures: Instant[]
+  /** How its next strike day begins. */
+  next: RideStatus | null
 }
 
-function cardFor(
-  follow: Follow,
-  interest: Interest,
-  strikes: readonly Strike[],
-  travel: Travel,
-  trust: Trust | null,
-  now: Instant,
-): FollowCard {
-  const status = statusOf(strikes, interest, travel, now)
-  const { day, next } = status
-  const isDoubtful = !trust || doubtOn(trust, day) !== null
-  const trainsOnEve = Boolean(
-    interest.operator?.mainline && next?.day === day + 1 && generalStrikeAfter(strikes, day),
-  )
-  const isUnsure = isDoubtful || (trainsOnEve && romeMinutes(now) >= TRAINS_STOP_ON_EVE)
-  return {
-    ...status,
-    follow,
-    status: isUnsure && status.status === 'runs' ? 'unsure' : status.status,
-    isDoubtful,
-    trainsOnEve,
-    departures: tripsBetween(travel, day).flatMap((trip) =>
-      trip.time !== null && tripInterest(trip, travel) === interest
-        ? romeInstant(day, parseMinutes(trip.time))
-        : [],
-    ),
-  }
-}
+/** The stoppages that reach a ride between two days, revoked ones included. */
+const stoppagesReaching = (strikes: readonly Strike[], ride: Ride, first: Day, last: Day, now: Instant) =>
+  stoppagesBetween(strikes, first, last, now).map((stoppage) => {
+    const impacts = stoppage.notices.map((notice) => impactOn(notice, ride))
+    return { stoppage, impacts, lanes: impacts.flatMap(({ lanes }) => lanes) }
+  })
 
 /** Null for something that cannot be followed. */
 export function followCard(
@@ -71,8 +40,23 @@ export function followCard(
   trust: Trust | null,
   now: Instant,
 ): FollowCard | null {
-  const interest = followInterest(follow, travel)
-  return interest ? cardFor(follow, interest, strikes, travel, trust, now) : null
+  const ride = followRide(follow, travel)
+  if (!ride) return null
+  const status = statusOf(strikes, ride, travel, now)
+  const isDoubtful = !trust || doubtOn(trust, status.day) !== null
+  const later = stoppagesReaching(strikes, ride, status.day + 1, Infinity, now)
+  const nextDay = nextDayOf(
+    later.flatMap(({ stoppage, lanes }) => (isScheduled(stoppage) ? lanes : [])),
+    status.day + 1,
+  )
+  const isUnsure = status.mayBeStopped ? !status.isHit : isDoubtful && status.state === 'runs'
+  return {
+    ...status,
+    follow,
+    state: isUnsure ? 'unsure' : status.state,
+    isDoubtful,
+    next: nextDay === Infinity ? null : statusOf(strikes, ride, travel, romeInstant(nextDay)),
+  }
 }
 
 export type ComingStrike = { card: StrikeCard; lastDay: Day }
@@ -85,7 +69,7 @@ export function comingStrikes(
   now: Instant,
 ): ComingStrike[] {
   const today = romeDay(now)
-  return stoppagesReaching(strikes, followInterest(follow, travel)!, today, today + FOLLOW_DAYS, now)
+  return stoppagesReaching(strikes, followRide(follow, travel)!, today, today + FOLLOW_DAYS, now)
     .flatMap(({ stoppage, impacts, lanes }) => {
       const day = nextDayOf(lanes, today)
       if (day === Infinity) return []
@@ -93,7 +77,7 @@ export function comingStrikes(
       const concern: Concern = {
         stoppage,
         miss,
-        lanes: inLeadOrder(lanesOn(lanes, day), travel),
+        lanes: inLeadOrder(lanes, travel),
         aside: [],
         exceptions: exceptionsOf(impacts),
         isFollowed: true,
@@ -104,7 +88,7 @@ export function comingStrikes(
 }
 
 /** The table's windows for a line, or for each of an operator's services. */
-export function usualWindowsOf({ operator, line, modes }: Interest): UsualWindows[] {
+export function usualWindowsOf({ operator, line, modes }: Ride): UsualWindows[] {
   if (modes[0] === 'flight') return [FLIGHT_WINDOWS]
   const all = operator?.usualWindows ?? []
   if (!line) return all

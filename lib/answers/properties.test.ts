@@ -186,7 +186,7 @@ test('banner, tiles, cards, followed services and detail agree', () => {
         if (statement.tone === 'green') expect(state).toBe('clear')
       }
       const metro = tiles.find(({ mode }) => mode === 'metro')
-      for (const { follow, status, companyOnly } of follows) {
+      for (const { follow, state: status, companyOnly } of follows) {
         if (follow.kind === 'line' && status === 'strike' && !companyOnly)
           expect(metro?.state ?? 'strike').toBe('strike')
         if (status === 'strike' || status === 'guaranteed')

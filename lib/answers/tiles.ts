@@ -6,7 +6,7 @@ import type { Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import type { Concern } from '@/lib/travel/concern'
 import type { Travel } from '@/lib/travel/model'
-import { existsFor } from '@/lib/travel/serviceOrder'
+import { existsFor } from '@/lib/travel/rides'
 
 const STATES = ['strike', 'delays', 'nearby', 'ended', 'unsure', 'clear'] as const
 

@@ -1,20 +1,18 @@
 // Everything that Today says, as plain data. Nothing on screen works any of it out again.
 import { range } from '@/lib/lists'
-import { modesOf } from '@/lib/strikes/lanes'
 import { MODES, type Strike } from '@/lib/strikes/model'
-import { lingers } from '@/lib/strikes/outlook'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeInstant, romeMinutes } from '@/lib/time/rome'
-import { concernOf, concernsOn, isYours, type Concern } from '@/lib/travel/concern'
-import { followsOf } from '@/lib/travel/followStatus'
+import { concernsOn } from '@/lib/travel/concern'
+import { followsOf } from '@/lib/travel/rides'
 import type { Travel } from '@/lib/travel/model'
-import { TRAINS_STOP_ON_EVE, generalStrikeAfter } from '@/lib/travel/overlaps'
+import { statusesAt } from '@/lib/travel/status'
 import { isScheduled, stoppageKey } from '@/lib/travel/stoppages'
 import { cardOf, type StrikeCard } from './cards'
 import { markOf, unwatchedIn, type DayMark, type Unwatched } from './dayMarks'
 import { doubtOn, type Doubt, type Trust } from './doubt'
 import { followCard, type FollowCard } from './follows'
-import { leadAt, type Lead } from './lead'
+import { leadsAt, type Lead } from './lead'
 import { tilesOf, type Tile } from './tiles'
 
 export type Statement =
@@ -72,18 +70,6 @@ function statementOf(
   return { tone: isSure ? 'green' : 'grey', headline: 'none' }
 }
 
-function stopsTrainsTomorrow(strikes: readonly Strike[], travel: Travel, day: Day): boolean {
-  const general = generalStrikeAfter(strikes, day)
-  const concern = general && concernOf(general, travel, day + 1)
-  return Boolean(
-    concern &&
-    (travel.sectors.includes('train') || (isYours(concern) && modesOf(concern.lanes).includes('train'))),
-  )
-}
-
-const lingeringModes = (yesterday: Concern[], now: Instant) =>
-  modesOf(yesterday.filter(isYours).flatMap(({ lanes }) => lanes.filter((lane) => lingers([lane], now))))
-
 export function answerToday(
   strikes: readonly Strike[],
   travel: Travel,
@@ -93,7 +79,7 @@ export function answerToday(
   const day = romeDay(now)
   const concerns = concernsOn(strikes, travel, day, now)
   const hasEnded = (card: StrikeCard) => Number(card.status !== 'scheduled')
-  const lead = leadAt(strikes, travel, now)
+  const [lead = null] = leadsAt(strikes, travel, now)
   const isLead = (card: StrikeCard) => Number(lead !== null && card.key === stoppageKey(lead.notice))
   const cards = concerns
     .map((concern) => cardOf(concern, day, now))
@@ -101,14 +87,14 @@ export function answerToday(
 
   const doubt = doubtOn(trust, day)
   const unwatched = unwatchedIn(travel)
-  const lastNight = lingeringModes(concernsOn(strikes, travel, day - 1, now), now)
-  const trainsOnEve = stopsTrainsTomorrow(strikes, travel, day)
-  const trainsMayHaveStopped = trainsOnEve && romeMinutes(now) >= TRAINS_STOP_ON_EVE
-  const unsure = doubt ? MODES : [...lastNight, ...(trainsMayHaveStopped ? (['train'] as const) : [])]
+  const statuses = statusesAt(strikes, travel, now)
+  const mayBeStopped = statuses.flatMap((one) => (one.mayBeStopped ? (one.lastNight ?? one.eve)!.covers : []))
+  const unsure = doubt ? MODES : mayBeStopped.flatMap(({ modes }) => modes)
 
   const statement = statementOf(lead, cards, doubt, unsure.length === 0 && unwatched.length === 0)
   const notice = lead?.notice ?? ('card' in statement ? statement.card.notice : null)
-  const tomorrow = romeMinutes(now) >= NOON ? leadAt(strikes, travel, romeInstant(day + 1)) : null
+  const tomorrow =
+    romeMinutes(now) >= NOON ? (leadsAt(strikes, travel, romeInstant(day + 1))[0] ?? null) : null
   return {
     day,
     statement,
@@ -116,8 +102,8 @@ export function answerToday(
     others: Math.max(cards.filter(({ status }) => status === 'scheduled').length - 1, 0),
     doubt,
     cautions: [
-      ...(lastNight.length > 0 ? (['lastNight'] as const) : []),
-      ...(trainsOnEve ? (['trainsOnEve'] as const) : []),
+      ...(statuses.some(({ lastNight }) => lastNight) ? (['lastNight'] as const) : []),
+      ...(statuses.some(({ eve }) => eve) ? (['trainsOnEve'] as const) : []),
       ...unwatched,
     ],
     tomorrow,

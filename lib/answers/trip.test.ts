@@ -111,15 +111,15 @@ test('an exception that leaves it at risk is named', () => {
 })
 
 test.each([
-  ['train', '12:00', 'clear', false],
+  ['train', '08:00', 'clear', false],
   ['train', '19:30', 'clear', true],
-  ['train', '21:30', 'eve', true],
-  ['train', null, 'eve', true],
+  ['train', '21:30', 'mayStop', true],
+  ['train', null, 'mayStop', true],
   ['bus', '21:30', 'clear', false],
 ])('on the eve of a general strike, a %s at %s is %s', (mode, time, state, isWarned) => {
   const answer = said([{ ...GENERAL, first: FRIDAY + 1 }], { mode, time, places: [milan, rome] })
   expect(answer.state).toBe(state)
-  expect(answer.shared.includes('trains often stop from 21:00')).toBe(isWarned)
+  expect(answer.shared.includes('21:00')).toBe(isWarned)
   expect(answer.noticeIds).toEqual(isWarned ? ['1'] : [])
 })
 

@@ -1,7 +1,7 @@
 // Saved trips and commutes in order. No verdict is worked out here, so a long list costs little.
 import { groupBy } from '@/lib/lists'
 import { parseDay, parseMinutes, type Day } from '@/lib/time/days'
-import { followInterest, followsOf, type Follow } from '@/lib/travel/followStatus'
+import { followRide, followsOf, type Follow } from '@/lib/travel/rides'
 import type { Travel, Trip } from '@/lib/travel/model'
 import { weekdayOf } from '@/lib/travel/tripDays'
 
@@ -23,7 +23,7 @@ export function followOfLeg(trip: Trip, travel: Travel): Follow | null {
   const { date, time, places, lineId, operatorId } = trip
   if (date !== null || time === null || places.length > 0) return null
   const follow: Follow = lineId ? { kind: 'line', id: lineId } : { kind: 'operator', id: operatorId ?? '' }
-  return followInterest(follow, travel) ? follow : null
+  return followRide(follow, travel) ? follow : null
 }
 
 export const isSameFollow = (a: Follow | null, b: Follow): boolean => a?.kind === b.kind && a.id === b.id

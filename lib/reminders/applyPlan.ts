@@ -1,7 +1,7 @@
 import { DAY, MINUTE, type Instant } from '@/lib/time/days'
 import type { DeliveryLog, LogEntry } from './deliveryLog'
 import type { Notification, NotificationScheduler } from './localScheduler'
-import { MAX_PENDING } from './plan'
+import { MAX_PENDING } from './model'
 
 export type PlannedNotification = Notification & {
   /** The same in every zone and with any text. A name rings once. The id changes with the time and the text. */

@@ -1,5 +1,5 @@
 // What a notification says of one strike or trip: the same answer as Today would give.
-import { leadAmong, leadAt, type Lead } from '@/lib/answers/lead'
+import { leadsAt } from '@/lib/answers/lead'
 import { common, intersects, unique } from '@/lib/lists'
 import { narrowed } from '@/lib/strikes/lanes'
 import type { Strike } from '@/lib/strikes/model'
@@ -7,9 +7,9 @@ import { servicesOn, type ServiceHours } from '@/lib/strikes/services'
 import type { Segment } from '@/lib/strikes/timeline'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
-import { concernsOn, type Concern } from '@/lib/travel/concern'
-import { leadService } from '@/lib/travel/serviceOrder'
-import { isScheduled, stoppageKey, type Stoppage } from '@/lib/travel/stoppages'
+import type { Concern } from '@/lib/travel/concern'
+import { serviceStatuses } from '@/lib/travel/status'
+import { stoppageKey, type Stoppage } from '@/lib/travel/stoppages'
 import { dayText } from '@/lib/wording/dateText'
 import { departureText } from '@/lib/wording/departures'
 import { hoursText, rangeText } from '@/lib/wording/hours'
@@ -47,25 +47,15 @@ const sourceText = (wording: Wording, notice: Strike, hours: Segment[]) =>
     .filter(Boolean)
     .join(' · ')
 
-/** The lead of some of a day's stoppages. Its hours take in every strike, or "runs until" could be untrue. */
-function leadOf(concerns: Concern[], moment: Instant, { strikes, preferences }: Context): Lead | undefined {
-  const concernFor = (lead: Lead | null | undefined) =>
-    lead && concerns.find(({ stoppage }) => stoppage.key === stoppageKey(lead.notice))
-  const todays = leadAt(strikes, preferences, moment)
-  if (concernFor(todays)) return todays!
-  const lead = leadAmong(concerns, moment)
-  if (!lead) return undefined
-  const day = romeDay(moment)
-  const everyLane = concernsOn(strikes, preferences, day, moment).flatMap(({ stoppage, lanes }) =>
-    isScheduled(stoppage) ? lanes : [],
+/** Today's lead among some stoppages. Its hours take in every strike, or "runs until" could be untrue. */
+const leadOf = (concerns: Concern[], moment: Instant, { strikes, preferences }: Context) =>
+  leadsAt(strikes, preferences, moment).find(({ stoppageKeys }) =>
+    concerns.some(({ stoppage }) => stoppageKeys.includes(stoppage.key)),
   )
-  const { lanes } = concernFor(lead) ?? concerns[0]!
-  return { ...lead, ...leadService(servicesOn(lanes, day, unique([...lanes, ...everyLane])), moment) }
-}
 
-function sourceOf(wording: Wording, { concern, services }: StrikeDay, moment: Instant) {
-  const service = leadService(services, moment)?.service
-  const notice = service?.lanes[0]!.strike ?? concern.stoppage.notices[0]
+function sourceOf(wording: Wording, { concern, day }: StrikeDay, moment: Instant) {
+  const [service] = serviceStatuses(concern.lanes, day, moment)
+  const notice = service?.notice ?? concern.stoppage.notices[0]
   return { service, source: sourceText(wording, notice, service?.segments ?? []), strikeId: notice.id }
 }
 
@@ -99,16 +89,15 @@ export function dayBlocks(days: StrikeDay[], at: Instant, context: Context): Blo
 }
 
 function tripAnswer(wording: Wording, { status }: TripWatch, at: Instant): string {
-  const { departure, verdict, segments, noticeIds } = status
-  if (noticeIds.length === 0) return wording.t('notification.noStrike')
-  if (departure !== null) return departureText(wording, { ...status, departure }, at)
-  const isUsual = verdict === 'guaranteed' && segments.some(({ kind }) => kind === 'usual')
-  return `${verdictText(wording, isUsual ? 'usual' : verdict)}.`
+  const { departure, verdict, basis, notices } = status
+  if (notices.length === 0) return wording.t('notification.noStrike')
+  if (departure !== null) return departureText(wording, status, at)
+  return `${verdictText(wording, basis === 'usual' ? basis : verdict)}.`
 }
 
-export function tripBlock(watch: TripWatch, at: Instant, { strikes, wording }: Context): Block {
-  const { segments, delays, noticeIds } = watch.status
-  const notice = strikes.find(({ id }) => id === noticeIds[0])
+export function tripBlock(watch: TripWatch, at: Instant, { wording }: Context): Block {
+  const { segments, delays, notices } = watch.status
+  const [notice] = notices
   return {
     lines: [
       wording.t('lead.departures', {
@@ -140,7 +129,7 @@ export function stillOnBlocks(off: Stoppage, other: Stoppage, at: Instant, conte
     )
     const services = servicesOn(lanes, one.day)
     return services.length > 0 && off.firstDay <= one.day && one.day <= off.lastDay
-      ? { ...one, services }
+      ? { ...one, concern: { ...one.concern, lanes } }
       : []
   })
   const shared = days.find(({ day }) => day === mainDay(off)) ?? days[0]

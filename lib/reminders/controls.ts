@@ -50,7 +50,7 @@ export function controlsOf(stoppage: Stoppage, situation: Situation): Controls |
   const defaults = dues.filter(({ setting }) => !setting)
   const ofTrips = datedTrips(preferences, stoppage.firstDay, stoppage.lastDay + 1)
     .map((trip) => tripWatch(trip, situation))
-    .filter(({ status }) => allNotices(stoppage).some(({ id }) => status.noticeIds.includes(id)))
+    .filter(({ status }) => allNotices(stoppage).some((notice) => status.notices.includes(notice)))
     .flatMap((trip) => tripDues(trip, situation))
     .filter(isComing)
     .filter((due, index, all) => all.findIndex(({ name }) => name === due.name) === index)

@@ -1,6 +1,6 @@
 import type { Instant } from '@/lib/time/days'
 import { emptyLog, type DeliveryLog } from './deliveryLog'
-import { MAX_PENDING } from './plan'
+import { MAX_PENDING } from './model'
 
 export type Permission = 'granted' | 'denied' | 'undetermined'
 

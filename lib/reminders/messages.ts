@@ -1,11 +1,11 @@
 // Puts the reminders and news of one minute into one notification.
 import { groupBy, unique } from '@/lib/lists'
-import { modesOf } from '@/lib/strikes/lanes'
 import { isWindow } from '@/lib/strikes/timeline'
 import type { Instant } from '@/lib/time/days'
-import { romeDay, romeInstant, romeMinutes } from '@/lib/time/rome'
+import { romeDay, romeMinutes } from '@/lib/time/rome'
 import { concernOf, isYours } from '@/lib/travel/concern'
-import { generalStrikeAfter, keptOnBy } from '@/lib/travel/overlaps'
+import { keptOnBy } from '@/lib/travel/overlaps'
+import { statusesAt } from '@/lib/travel/status'
 import { dayText } from '@/lib/wording/dateText'
 import {
   changedBlocks,
@@ -50,17 +50,8 @@ function daysSpokenOf({ watch, day, setting }: Due, at: Instant, { preferences }
   )
 }
 
-function stopsTrainsOnEve({ day, concern }: StrikeDay, at: Instant, { strikes }: Context): boolean {
-  const isAhead = at < romeInstant(day)
-  return (
-    isAhead &&
-    modesOf(concern.lanes).includes('train') &&
-    generalStrikeAfter(strikes, day - 1) === concern.stoppage
-  )
-}
-
 function reminderSection(dues: Due[], at: Instant, context: Context): Section {
-  const { wording, zone } = context
+  const { strikes, preferences, wording, zone } = context
   const trips = unique(dues.flatMap(({ trip }) => trip ?? []))
   const spoken = dues.flatMap((due) => daysSpokenOf(due, at, context))
   const days = groupBy(spoken, ({ day, concern }) => `${day}${concern.stoppage.key}`).map(([one]) => one)
@@ -73,7 +64,7 @@ function reminderSection(dues: Due[], at: Instant, context: Context): Section {
       ...trips.filter(({ status }) => status.day === date).map((trip) => tripBlock(trip, at, context)),
       ...(own.length > 0 ? dayBlocks(own, at, context) : []),
     ]
-    if (own.some((one) => stopsTrainsOnEve(one, at, context)))
+    if (date === romeDay(at) + 1 && statusesAt(strikes, preferences, at).some(({ eve }) => eve))
       all[0]!.lines.push(wording.t('caution.trainsOnEve'))
     return index === 0 ? all : all.map((block) => dated(wording, date, block))
   })

@@ -2,6 +2,9 @@ import * as z from 'zod'
 
 export const MINUTES_BEFORE_START = [15, 30, 60, 120]
 
+/** iOS keeps only 64 pending notifications for an app. */
+export const MAX_PENDING = 60
+
 export const SLOTS = ['evening', 'morning'] as const
 export type Slot = (typeof SLOTS)[number]
 
@@ -51,7 +54,7 @@ const standingSchema = z.object({
 })
 export type Standing = z.infer<typeof standingSchema>
 
-const verdictSchema = z.enum(['atRisk', 'guaranteed', 'delays', 'clear'])
+const verdictSchema = z.enum(['atRisk', 'mayStop', 'guaranteed', 'delays', 'clear'])
 
 /** News that waits for the morning, with what the user knew before it. */
 const heldSchema = <Knew>(knew: z.ZodType<Knew>) => z.object({ fireAt: z.number(), knew }).nullable()

@@ -128,7 +128,7 @@ export function reviewStoppage(
   return { known: known(held), news: heldKind ? [{ ...held, kind: heldKind, watch }] : [] }
 }
 
-const RISK: Record<Verdict, number> = { clear: 0, guaranteed: 1, delays: 2, atRisk: 3 }
+const RISK: Record<Verdict, number> = { clear: 0, guaranteed: 1, delays: 2, mayStop: 3, atRisk: 4 }
 
 export const tripKey = memoByObject((trip: Trip): string => hash(JSON.stringify(trip)))
 
@@ -139,7 +139,8 @@ export function reviewTrip(
   situation: Situation,
 ): Review<KnownTrip> {
   const { strikes, now } = situation
-  const { verdict, noticeIds, day } = trip.status
+  const { verdict, notices, day } = trip.status
+  const noticeIds = notices.map(({ id }) => id)
   const known = (held: KnownTrip['held']) => [{ trip: tripKey(trip.trip), verdict, noticeIds, held }]
   const newsSince = (knew: Verdict, fireAt: Instant | null): News[] =>
     knew === verdict ? [] : [{ kind: RISK[verdict] > RISK[knew] ? 'tripWorse' : 'tripBetter', trip, fireAt }]

@@ -6,14 +6,19 @@ import { isScheduled, stoppagesOf } from '@/lib/travel/stoppages'
 import type { Wording } from '@/lib/wording/wording'
 import { anchorOf, byStoppage, stoppageAt } from './anchors'
 import type { PlannedNotification } from './applyPlan'
-import type { Choice, KnownStoppage, KnownTrip, Reminder, SavedReminders } from './model'
+import {
+  MAX_PENDING,
+  type Choice,
+  type KnownStoppage,
+  type KnownTrip,
+  type Reminder,
+  type SavedReminders,
+} from './model'
 import { basisOf, reviewStoppage, reviewTrip, tripKey, type Review } from './news'
 import { newsMessage, notificationsOf } from './notifications'
 import { moved, stoppageDues, tripDues, type Due } from './times'
 import { datedTrips, tripWatch, watchOf, type Situation } from './watches'
 
-/** iOS keeps only 64 pending notifications for an app. */
-export const MAX_PENDING = 60
 /** What the user set for strikes that have left the feed is kept, since a wrong clock can hide them for a while. */
 const MAX_ORPHANS = 100
 
@@ -43,7 +48,7 @@ function reminderOf(due: Due, notifications: PlannedNotification[], enabled: boo
   const { kind, name, fireAt, setting, watch, trip } = due
   return {
     id: `${watch ? watch.stoppage.notices[0].id : trip.trip.id}:${kind}:${fireAt}`,
-    strikeId: watch ? watch.stoppage.notices[0].id : trip.status.noticeIds[0]!,
+    strikeId: watch ? watch.stoppage.notices[0].id : trip.status.notices[0]!.id,
     kind,
     name,
     fireAt: new Date(fireAt).toISOString(),

@@ -6,7 +6,7 @@ import { romeDay, romeMinutes } from '@/lib/time/rome'
 import type { Travel } from '@/lib/travel/model'
 import type { Stoppage } from '@/lib/travel/stoppages'
 import { tripsBetween } from '@/lib/travel/tripDays'
-import { tripStatus } from '@/lib/travel/trips'
+import { mayNotRun, tripStatus } from '@/lib/travel/trips'
 import { SLOTS, type Setting, type Slot } from './model'
 import {
   daysOf,
@@ -156,9 +156,9 @@ export const stoppageDues = (watch: Watch, situation: Situation): Due[] => [
 
 /** A trip at risk has its evening and morning reminders, brought forward where it leaves before them. */
 export function tripDues(trip: TripWatch, situation: Situation): Due[] {
-  const { verdict, day, departure, segments } = trip.status
-  if (verdict !== 'atRisk') return []
-  const end = departure ?? segments.at(-1)!.end
+  const { day, departure, segments } = trip.status
+  if (!mayNotRun(trip.status)) return []
+  const end = departure ?? segments.at(-1)?.end ?? trip.end
   const latest = setsOff(trip)
   return SLOTS.map((kind): Due => {
     const bell = until(slotBell(kind, day, situation), end)

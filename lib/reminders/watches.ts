@@ -13,7 +13,6 @@ import { romeInstant, romeMinutes } from '@/lib/time/rome'
 import type { DeviceZone } from '@/lib/time/zone'
 import { concernOf, isYours, type Concern } from '@/lib/travel/concern'
 import type { Travel, Trip } from '@/lib/travel/model'
-import { leadService } from '@/lib/travel/serviceOrder'
 import { isScheduled, type Stoppage } from '@/lib/travel/stoppages'
 import { tripStatus, type TripStatus } from '@/lib/travel/trips'
 import type { SavedReminders, Setting } from './model'
@@ -75,8 +74,8 @@ function readStart(stoppage: Stoppage, travel: Travel): Instant | null {
   const { lanes } = partIn(stoppage, travel)!
   if (lanes.length === 0) return null
   const day = nextDayOf(lanes.slice(0, 1), stoppage.firstDay)
-  const lead = day === Infinity ? null : leadService(servicesOn(lanes, day), romeInstant(day))
-  const segments = lead ? segmentsIn(lead.service.lanes, dayInterval(stoppage.firstDay, day)) : []
+  const [lead] = day === Infinity ? [] : servicesOn(lanes, day)
+  const segments = lead ? segmentsIn(lead.lanes, dayInterval(stoppage.firstDay, day)) : []
   const risk = segments.find((segment) => !isWindow(segment))
   if (risk?.kind !== 'risk' || risk.fromServiceStart) return null
   // A strike for the whole day begins, for a rider, when its first window closes.

@@ -11,7 +11,7 @@ import { now } from '@/lib/clock'
 import { unique } from '@/lib/lists'
 import { formatMinutes } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import { followInterest, type Follow } from '@/lib/travel/followStatus'
+import { followRide, type Follow } from '@/lib/travel/rides'
 import type { Travel, Trip } from '@/lib/travel/model'
 import { preferencesStore } from './preferences'
 
@@ -38,7 +38,7 @@ function legsOf(follow: Follow, times: CommuteTimes, travel: Travel): Trip[] {
   const { kind, id } = follow
   const leg = (way: 'out' | 'back', daysLater: number): Trip => ({
     id: `${kind}-${id}-${way}`,
-    mode: followInterest(follow, travel)!.modes[0]!,
+    mode: followRide(follow, travel)!.modes[0]!,
     date: null,
     weekdays: times.weekdays.map((weekday) => ((weekday - 1 + daysLater) % 7) + 1).sort(),
     time: formatMinutes(times[way]),

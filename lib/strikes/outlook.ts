@@ -1,11 +1,11 @@
 // How one service stands at a moment of a strike day, and what comes next.
 import type { Instant } from '@/lib/time/days'
-import { romeDay, romeInstant, romeMinutes } from '@/lib/time/rome'
+import { romeDay, romeInstant } from '@/lib/time/rome'
 import { lanesExtent } from './laneDays'
 import type { Lane } from './lanes'
 import type { ServiceDay } from './services'
 import { dayInterval } from './spans'
-import { isWindow, segmentsIn, segmentsOn, type Segment } from './timeline'
+import { isWindow, segmentsIn, type Segment } from './timeline'
 
 /** A moment that is shown in words when the notice says "start" or "end of service". */
 export type Edge = { at: Instant; inWords: boolean }
@@ -90,10 +90,8 @@ export function outlookOf(service: ServiceDay, now: Instant): Outlook {
   }
 }
 
-/** The last trains of a day run until about this time on the next. */
-const NIGHT_ENDS = 3 * 60
+export const isStopped = ({ phase }: Outlook): boolean => phase === 'atRisk' || phase === 'hoursUnknown'
 
-/** Whether yesterday's strike ran to the end of service, which may not have come yet. */
-export const lingers = (lanes: readonly Lane[], now: Instant): boolean =>
-  romeMinutes(now) < NIGHT_ENDS &&
-  lanes.some((lane) => segmentsOn([lane], romeDay(now) - 1).at(-1)?.toServiceEnd)
+/** Lower is worse: stopped now, stopping later, or running until the strike is over. */
+export const urgencyOf = (outlook: Outlook): number =>
+  isStopped(outlook) ? 0 : outlook.ahead.every(isWindow) ? 2 : 1

@@ -4,7 +4,7 @@ import { OPERATORS, isFollowable, type Operator } from '@/constants/operators'
 import { intersects } from '@/lib/lists'
 import type { Mode } from '@/lib/strikes/model'
 import { companyKey } from '@/lib/strikes/operatorCalled'
-import { servedProvinces } from './interests'
+import { servedProvinces } from './rides'
 import type { Place } from './model'
 
 const MOST_RESULTS = 4

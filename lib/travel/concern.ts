@@ -8,10 +8,11 @@ import { lanesOf, type Lane } from '@/lib/strikes/lanes'
 import type { Strike, Target } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { exceptionsOf, impactOn, type Impact } from './impact'
-import { interestsOf, tripInterest, type Interest } from './interests'
+import { ridesOf, tripRide, type Ride } from './rides'
 import type { Travel } from './model'
 import { isAtPortOf } from './reach'
-import { inLeadOrder, withRealModes } from './serviceOrder'
+import { withRealModes } from './networks'
+import { inLeadOrder } from './serviceOrder'
 import { isScheduled, stoppagesBetween, type Stoppage } from './stoppages'
 import { tripsBetween } from './tripDays'
 
@@ -60,7 +61,7 @@ const servesIslands = (strike: Strike, { sectors, regionCodes }: Travel) =>
   sectors.includes('ferry') &&
   regionCodes.flatMap(provincesOfRegion).some((code) => isAtPortOf(strike, code))
 
-/** Why no interest of the user's is hit, where the rule found none. */
+/** Why no ride of the user's is hit, where the rule found none. */
 function missByFilters({ notices }: Stoppage, travel: Travel): Miss | null {
   if (!notices.some((notice) => passesFilters(notice, travel))) {
     return notices.some((notice) => servesIslands(notice, travel)) ? 'port' : null
@@ -74,15 +75,15 @@ function missByFilters({ notices }: Stoppage, travel: Travel): Miss | null {
 function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Concern | null {
   const { notices } = stoppage
   const onDay = (lanes: Lane[]) => (day === null ? lanes : lanesOn(lanes, day))
-  const impactsOf = (interests: Interest[], among: Strike[] = notices) =>
-    interests.flatMap((interest) => among.map((notice) => impactOn(notice, interest)))
+  const impactsOf = (rides: Ride[], among: Strike[] = notices) =>
+    rides.flatMap((ride) => among.map((notice) => impactOn(notice, ride)))
   // Each of the user's regions meets a national strike's lanes again.
   const lanesWith = (effect: Impact['effect'], impacts: Impact[]) =>
     onDay(unique(impacts.flatMap((impact) => (impact.effect === effect ? impact.lanes : []))))
 
-  const { followed, regular, occasional, regionWide } = interestsOf(travel)
+  const { followed, regular, occasional, regionWide } = ridesOf(travel)
   const trips = tripsBetween(travel, day ?? stoppage.firstDay, day ?? stoppage.lastDay)
-  const chosen = impactsOf([...trips.map((trip) => tripInterest(trip, travel)), ...followed])
+  const chosen = impactsOf([...trips.map((trip) => tripRide(trip, travel)), ...followed])
   const byType = impactsOf(
     regular,
     notices.filter((notice) => !isMuted(notice, travel)),
@@ -90,11 +91,10 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Conce
   const own = [...chosen, ...byType]
   const exceptions = exceptionsOf(own)
   const chosenLanes = chosen.flatMap((impact) => inLeadOrder(lanesWith('stops', [impact]), travel))
-  const ofTypes = (lanes: Lane[]) => withRealModes(lanes, travel)
   const concern = (miss: Miss | null, lanes: Lane[], first: Lane[] = []): Concern => ({
     stoppage,
     miss,
-    lanes: inLeadOrder(lanes, travel, first),
+    lanes: unique([...first, ...inLeadOrder(lanes, travel)]),
     aside: [
       ...impactsOf(occasional).flatMap((impact) => onDay(impact.lanes)),
       ...lanesWith('companyOnly', chosen),
@@ -103,7 +103,7 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Conce
     isFollowed: chosenLanes.length > 0,
   })
   const typeLanes = lanesWith('stops', byType)
-  if (chosenLanes.length + typeLanes.length > 0) return concern(null, ofTypes(typeLanes), chosenLanes)
+  if (chosenLanes.length + typeLanes.length > 0) return concern(null, typeLanes, chosenLanes)
 
   const reasons: [Miss, () => Lane[]][] = [
     ['delays', () => lanesWith('delays', own)],
@@ -113,10 +113,10 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Conce
   ]
   for (const [miss, lanesFor] of reasons) {
     const lanes = lanesFor()
-    if (lanes.length > 0) return concern(miss, ofTypes(lanes))
+    if (lanes.length > 0) return concern(miss, lanes)
   }
 
-  const all = onDay(notices.flatMap(lanesOf))
+  const all = withRealModes(onDay(notices.flatMap(lanesOf)))
   if (all.length === 0 && notices[0].modes.length > 0) return null
   if (lanesWith('companyOnly', chosen).length > 0) return concern('limited', all)
   const miss = missByFilters(stoppage, travel)

@@ -6,7 +6,7 @@ import { holdsProvince, regionOf } from '@/lib/strikes/area'
 import { nameKey } from '@/lib/strikes/companyKeys'
 import type { Coverage } from '@/lib/strikes/lanes'
 import type { Mode, Strike, Target } from '@/lib/strikes/model'
-import { servedProvinces, type Interest, type Spot } from './interests'
+import { servedProvinces, type Ride, type Spot } from './rides'
 
 /** The table's local operators in a province. */
 export const localOperatorsIn = memoByKey((provinceCode: string): Operator[] =>
@@ -14,7 +14,7 @@ export const localOperatorsIn = memoByKey((provinceCode: string): Operator[] =>
 )
 
 /** Those who run all of a type in a place: its metro's operators, or its region's own railway. */
-function soleOperators({ kind }: Interest, mode: Mode, spot: Spot | null): Operator[] {
+function soleOperators({ kind }: Ride, mode: Mode, spot: Spot | null): Operator[] {
   if (!spot) return []
   if (mode === 'metro') return localOperatorsIn(spot.provinceCode).filter(({ modes }) => modes.includes(mode))
   if (mode !== 'train' || kind !== 'type') return []
@@ -49,7 +49,7 @@ const allAmong = (items: (string | null)[], list: string[]) =>
 
 export function frees(
   exclusion: Target,
-  interest: Interest,
+  ride: Ride,
   covers: Coverage,
   mode: Mode,
   spot: Spot | null,
@@ -60,9 +60,9 @@ export function frees(
       covers.companies.map(({ operatorId }) => operatorId),
       operatorIds,
     ) ||
-    (!interest.operator &&
+    (!ride.operator &&
       allAmong(
-        soleOperators(interest, mode, spot).map(({ id }) => id),
+        soleOperators(ride, mode, spot).map(({ id }) => id),
         operatorIds,
       ))
   // The place in "FSE Bari" only tells which company is meant.
@@ -76,8 +76,8 @@ export function frees(
   )
 }
 
-/** Whether an exclusion frees some of an interest, and so is worth naming to the user. */
-export function touches(exclusion: Target, { modes, spots, operator, line }: Interest): boolean {
+/** Whether an exclusion frees some of a ride, and so is worth naming to the user. */
+export function touches(exclusion: Target, { modes, spots, operator, line }: Ride): boolean {
   const operators = operatorsWithIds(exclusion.operatorIds)
   const works = (one: Operator, { provinceCode }: Spot) =>
     intersects(one.modes, modes) &&

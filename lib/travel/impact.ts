@@ -1,20 +1,21 @@
-// The one rule: what a notice means for one interest, service by service.
+// The one rule: what a notice means for one ride, service by service.
 import { common, intersects, unique } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { holdsProvince } from '@/lib/strikes/area'
 import { narrowed, operatorLanes, type Lane } from '@/lib/strikes/lanes'
 import { LOCAL_MODES, type Mode, type Strike, type Target } from '@/lib/strikes/model'
 import { frees, madeByAll, touches } from './freed'
-import type { Interest, Spot } from './interests'
+import type { Ride, Spot } from './rides'
+import { withRealModes } from './networks'
 import { lanesAt, lanesFor } from './ownLanes'
 import { hasGroundStaff, mayDelayAllFlights, namesCompany, reachesCompany, reachesSpot } from './reach'
 
 export type Impact = {
   /** `companyOnly` is a strike at another part of a line's company, such as a bus depot. */
   effect: 'stops' | 'delays' | 'companyOnly' | 'none'
-  /** The interest's own services in the notice. */
+  /** The ride's own services in the notice. */
   lanes: Lane[]
-  /** The exclusions that free some of the interest, or all of it. */
+  /** The exclusions that free some of the ride, or all of it. */
   exceptions: Target[]
 }
 
@@ -22,43 +23,43 @@ const NO_IMPACT: Impact = { effect: 'none', lanes: [], exceptions: [] }
 
 type Hit = { lane: Lane; mode: Mode; spot: Spot | null }
 
-function hitsOn(strike: Strike, interest: Interest, reaches: typeof reachesSpot): Hit[] {
-  const lanes = lanesFor(strike, interest)
+function hitsOn(strike: Strike, ride: Ride, reaches: typeof reachesSpot): Hit[] {
+  const lanes = lanesFor(strike, ride)
   const modes = unique(lanes.flatMap(({ covers }) => covers.modes))
-  const spots = interest.spots.length > 0 ? interest.spots : [null]
-  return (interest.kind === 'operator' ? modes : common(interest.modes, modes)).flatMap((mode) => {
-    const reached = spots.filter((spot) => reaches(strike, interest, mode, spot))
+  const spots = ride.spots.length > 0 ? ride.spots : [null]
+  return (ride.kind === 'operator' ? modes : common(ride.modes, modes)).flatMap((mode) => {
+    const reached = spots.filter((spot) => reaches(strike, ride, mode, spot))
     const hits = reached.flatMap((spot) =>
-      lanesAt(lanes, interest, mode, spot).map((lane) => ({ lane, mode, spot })),
+      lanesAt(lanes, ride, mode, spot).map((lane) => ({ lane, mode, spot })),
     )
     // The notice says that it is here, so where no service seems to be, the app cannot tell which one is.
     const isUnplaced =
       hits.length === 0 &&
-      !interest.line &&
+      !ride.line &&
       !strike.sectorWide &&
       !strike.services.some(({ regionCodes }) => regionCodes.length > 0)
     const isCalledHere = (spot: Spot | null) =>
-      !spot || (!interest.operator && holdsProvince(strike, spot.provinceCode))
+      !spot || (!ride.operator && holdsProvince(strike, spot.provinceCode))
     return isUnplaced
       ? reached
           .filter(isCalledHere)
-          .flatMap((spot) => lanesAt(lanes, interest, mode, null).map((lane) => ({ lane, mode, spot })))
+          .flatMap((spot) => lanesAt(lanes, ride, mode, null).map((lane) => ({ lane, mode, spot })))
       : hits
   })
 }
 
-function notExcluded(strike: Strike, interest: Interest, hits: Hit[]): Hit[] {
+function notExcluded(strike: Strike, ride: Ride, hits: Hit[]): Hit[] {
   if (strike.exclusions.length === 0) return hits
   const isFreed = ({ lane, mode }: Hit, spot: Spot | null) =>
-    strike.exclusions.some((exclusion) => frees(exclusion, interest, lane.covers, mode, spot))
+    strike.exclusions.some((exclusion) => frees(exclusion, ride, lane.covers, mode, spot))
   // An airline or air traffic control spares the flights to and from an airport, whatever their other end.
-  const ends = strike.sectorWide || strike.indirect ? [] : (interest.ends ?? [])
+  const ends = strike.sectorWide || strike.indirect ? [] : (ride.ends ?? [])
   const sparesAnEnd = (hit: Hit) => ends.some((end) => end.every((spot) => isFreed(hit, spot)))
   return hits.filter((hit) => !isFreed(hit, hit.spot) && !sparesAnEnd(hit))
 }
 
 /** Each lane once, with the modes for which it was hit. A followed operator's lanes in the user's towns stand for it. */
-function lanesHit(all: Hit[], { kind, homes }: Interest): Lane[] {
+function lanesHit(all: Hit[], { kind, homes }: Ride): Lane[] {
   const atHome =
     kind === 'operator' ? all.filter(({ spot }) => spot && homes.includes(spot.provinceCode)) : []
   const hits = atHome.length > 0 ? atHome : all
@@ -71,8 +72,8 @@ function lanesHit(all: Hit[], { kind, homes }: Interest): Lane[] {
 }
 
 /** As the spec says, a line shows its company's status, unless the notice excludes the line. */
-function companyImpact(strike: Strike, interest: Interest, exceptions: Target[]): Impact {
-  const { line, operator, modes, spots } = interest
+function companyImpact(strike: Strike, ride: Ride, exceptions: Target[]): Impact {
+  const { line, operator, modes, spots } = ride
   const [service] = strike.services
   const excludesMetro = strike.exclusionText !== null && !intersects(strike.modes, modes)
   const counts =
@@ -82,9 +83,9 @@ function companyImpact(strike: Strike, interest: Interest, exceptions: Target[])
     !line.railway &&
     !excludesMetro &&
     exceptions.length === 0 &&
-    namesCompany(strike, interest) &&
+    namesCompany(strike, ride) &&
     intersects(strike.modes, LOCAL_MODES) &&
-    reachesSpot(strike, interest, 'metro', spots[0]!)
+    reachesSpot(strike, ride, 'metro', spots[0]!)
   if (!counts) return { ...NO_IMPACT, exceptions }
   const lanes = operatorLanes(strike, { ...service, lineIds: [line.id], network: null }, modes, operator)
   // A record in the spec's own shape has one sector, and stands for all of its company.
@@ -92,30 +93,27 @@ function companyImpact(strike: Strike, interest: Interest, exceptions: Target[])
 }
 
 /** What reaches a flight that a strike does not stop: a control centre far away, or ground staff beside another airline. */
-function sideHits(strike: Strike, interest: Interest): Hit[] {
-  if (interest.kind !== 'trip' || interest.modes[0] !== 'flight') return []
-  if (mayDelayAllFlights(strike)) return hitsOn(strike, interest, () => true)
+function sideHits(strike: Strike, ride: Ride): Hit[] {
+  if (ride.kind !== 'trip' || ride.modes[0] !== 'flight') return []
+  if (mayDelayAllFlights(strike)) return hitsOn(strike, ride, () => true)
   return hasGroundStaff(strike)
-    ? hitsOn(strike, { ...interest, operator: undefined, company: undefined }, reachesSpot)
+    ? hitsOn(strike, { ...ride, operator: undefined, company: undefined }, reachesSpot)
     : []
 }
 
-function readImpact(strike: Strike, interest: Interest): Impact {
-  if (!strike.sectorWide && !interest.operator && !intersects(strike.modes, interest.modes)) return NO_IMPACT
-  const reached = reachesCompany(strike, interest) ? hitsOn(strike, interest, reachesSpot) : []
-  const hits = reached.length > 0 ? reached : sideHits(strike, interest)
-  const exceptions =
-    hits.length > 0 || interest.line ? strike.exclusions.filter((one) => touches(one, interest)) : []
-  const lanes = lanesHit(notExcluded(strike, interest, hits), interest)
-  if (lanes.length === 0) return companyImpact(strike, interest, exceptions)
+function readImpact(strike: Strike, ride: Ride): Impact {
+  if (!strike.sectorWide && !ride.operator && !intersects(strike.modes, ride.modes)) return NO_IMPACT
+  const reached = reachesCompany(strike, ride) ? hitsOn(strike, ride, reachesSpot) : []
+  const hits = reached.length > 0 ? reached : sideHits(strike, ride)
+  const exceptions = hits.length > 0 || ride.line ? strike.exclusions.filter((one) => touches(one, ride)) : []
+  const lanes = withRealModes(lanesHit(notExcluded(strike, ride, hits), ride), ride.spots)
+  if (lanes.length === 0) return companyImpact(strike, ride, exceptions)
   return { effect: strike.indirect || reached.length === 0 ? 'delays' : 'stops', lanes, exceptions }
 }
 
-const impacts = memoByObject((interest: Interest) =>
-  memoByObject((strike: Strike) => readImpact(strike, interest)),
-)
+const impacts = memoByObject((ride: Ride) => memoByObject((strike: Strike) => readImpact(strike, ride)))
 
-export const impactOn = (strike: Strike, interest: Interest): Impact => impacts(interest)(strike)
+export const impactOn = (strike: Strike, ride: Ride): Impact => impacts(ride)(strike)
 
 /** The exceptions that hold across some impacts. */
 export const exceptionsOf = (all: Impact[]): Target[] =>
@@ -123,3 +121,7 @@ export const exceptionsOf = (all: Impact[]): Target[] =>
     all.flatMap(({ exceptions }) => exceptions),
     all.flatMap(({ lanes: [lane] }) => lane?.strike ?? []),
   )
+
+/** Each lane once: every region of the user's meets a national strike's lanes again. */
+export const lanesWith = (effect: Impact['effect'], all: Impact[]): Lane[] =>
+  unique(all.flatMap((impact) => (impact.effect === effect ? impact.lanes : [])))

@@ -1,10 +1,8 @@
-// What other strikes mean for a stoppage that reads as good news, and what a general strike may leave unsaid.
+// What other strikes mean for a stoppage that reads as good news.
 import { intersects } from '@/lib/lists'
 import { lanesOf, type Lane } from '@/lib/strikes/lanes'
 import type { Strike } from '@/lib/strikes/model'
 import { holdsLane } from '@/lib/strikes/services'
-import { isWholeDays } from '@/lib/strikes/spans'
-import type { Day } from '@/lib/time/days'
 import { concernOf, isYours } from './concern'
 import type { Travel } from './model'
 import { isScheduled, stoppagesOf, type Stoppage } from './stoppages'
@@ -31,26 +29,3 @@ export function keptOnBy(stoppage: Stoppage, strikes: readonly Strike[], travel:
       other.notices.flatMap(lanesOf).some((lane) => lanes.some((own) => sharesService(own, lane))),
   )
 }
-
-const givesTrainsNoHours = ({ services }: Strike) =>
-  services.some(
-    ({ modes, label, spans }) => label === null && modes.includes('train') && spans.every(isWholeDays),
-  )
-
-/** Trains often stop from this time on the eve of an all-day general strike, whether its notices say so or not. */
-export const TRAINS_STOP_ON_EVE = 21 * 60
-
-/** The national general strike that begins after `eve`, and includes trains without giving them hours. */
-export const generalStrikeAfter = (strikes: readonly Strike[], eve: Day): Stoppage | undefined =>
-  stoppagesOf(strikes).find(
-    ({ status, firstDay, notices }) =>
-      firstDay === eve + 1 &&
-      status === 'scheduled' &&
-      notices.some(
-        (notice) =>
-          notice.sector === 'general' &&
-          notice.scope === 'national' &&
-          notice.allDay &&
-          givesTrainsNoHours(notice),
-      ),
-  )

@@ -1,5 +1,6 @@
-// Which of a notice's hours are those of an interest.
+// Which of a notice's hours are those of a ride.
 import { operatorsWithIds, type Operator } from '@/constants/operators'
+import { FUNICULAR_ONLY } from '@/constants/cityNetworks'
 import { mainCityOf } from '@/constants/knownTowns'
 import { common, intersects, unique } from '@/lib/lists'
 import { holdsProvince } from '@/lib/strikes/area'
@@ -7,8 +8,8 @@ import { lanesOf, narrowed, operatorLanes, type Lane } from '@/lib/strikes/lanes
 import { LOCAL_MODES, type Mode, type Service, type Strike } from '@/lib/strikes/model'
 import { holdsServices, narrowness } from '@/lib/strikes/services'
 import { holdsSpot, localOperatorsIn } from './freed'
-import { servedProvinces, type Interest, type Spot } from './interests'
-import { PROVINCES_WITH } from './networks'
+import { servedProvinces, type Ride, type Spot } from './rides'
+import { existsIn, withRealModes } from './networks'
 import { namesCompany } from './reach'
 
 /** A local operator's railway or boats belong to local transport, and so strike with the buses. */
@@ -33,7 +34,7 @@ function lanesOfOperator(strike: Strike, operator: Operator, wanted: Mode[]): La
 }
 
 /** A sector's strike names no operator, but those of the user's towns take part with their usual windows. */
-function townLanes(strike: Strike, { kind, homes, modes, longDistance }: Interest): Lane[] {
+function townLanes(strike: Strike, { kind, homes, modes, longDistance }: Ride): Lane[] {
   if (!strike.sectorWide || strike.indirect || longDistance) return []
   const operators = unique(homes.flatMap(localOperatorsIn))
   return operators.flatMap((operator) => {
@@ -43,15 +44,18 @@ function townLanes(strike: Strike, { kind, homes, modes, longDistance }: Interes
   })
 }
 
-/** The lanes of a notice that an interest can be on, under its own operator's windows. */
-export function lanesFor(strike: Strike, interest: Interest): Lane[] {
-  const { kind, operator, line, modes, longDistance } = interest
+/** The lanes of a notice that a ride can be on, under its own operator's windows. */
+export function lanesFor(strike: Strike, ride: Ride): Lane[] {
+  const { kind, operator, line, modes, longDistance } = ride
   if (!operator || strike.indirect) {
-    const lanes = [...townLanes(strike, interest), ...lanesOf(strike)]
+    const lanes = [
+      ...townLanes(strike, ride),
+      ...(strike.namesOtherCompany ? withRealModes(lanesOf(strike)) : lanesOf(strike)),
+    ]
     return longDistance ? lanes.map(withoutWindows) : lanes
   }
   // Its own notice can give an operator a mode that the table lacks.
-  const isAlone = kind === 'operator' && strike.companies.length === 1 && namesCompany(strike, interest)
+  const isAlone = kind === 'operator' && strike.companies.length === 1 && namesCompany(strike, ride)
   const lanes = lanesOfOperator(strike, operator, isAlone ? strike.modes : modes)
   if (!line) return longDistance ? lanes.map(withoutWindows) : lanes
   return lanes
@@ -63,14 +67,14 @@ export function lanesFor(strike: Strike, interest: Interest): Lane[] {
 const withoutWindows = (lane: Lane): Lane =>
   lane.usual ? { ...lane, usual: { ...lane.usual, hours: [], holidayHours: undefined } } : lane
 
-function runsAt({ covers }: Lane, interest: Interest, spot: Spot | null): boolean {
+function runsAt({ covers }: Lane, ride: Ride, spot: Spot | null): boolean {
   if (!spot) return true
   const operators = operatorsWithIds(covers.companies.map(({ operatorId }) => operatorId ?? ''))
   const isElsewhere = (operator: Operator) =>
     operator.provinceCodes && !operator.mainline && !operator.provinceCodes.includes(spot.provinceCode)
   const isOtherAirport = spot.airportCode && covers.airportCodes?.includes(spot.airportCode) === false
   const isOtherOperator =
-    !interest.operator &&
+    !ride.operator &&
     operators.length === covers.companies.length &&
     operators.length > 0 &&
     operators.every(isElsewhere)
@@ -103,15 +107,26 @@ function overrules(lane: Lane, wider: Lane, mode: Mode, spot: Spot | null): bool
   return standsForTown || holdsServices(lane.covers, wider.covers, mode)
 }
 
+/** Where an operator runs only a funicular, its own hours count, or else the company's without their usual windows. */
+function asFunicular(lanes: Lane[], operatorId: string | undefined, mode: Mode): Lane[] {
+  const isFunicular = ({ covers }: Lane) => covers.network === 'funicular'
+  return lanes.flatMap((lane) => {
+    if (isFunicular(lane) || !lane.covers.companies.some((one) => one.operatorId === operatorId)) return lane
+    return mode !== 'bus' || lanes.some(isFunicular)
+      ? []
+      : narrowed({ ...lane, usual: null }, { network: 'funicular' })
+  })
+}
+
 /** The lanes that give the hours of one mode at one spot. */
-export function lanesAt(lanes: Lane[], interest: Interest, mode: Mode, spot: Spot | null): Lane[] {
+export function lanesAt(lanes: Lane[], ride: Ride, mode: Mode, spot: Spot | null): Lane[] {
   const ofMode = lanes.filter(({ covers }) => covers.modes.includes(mode))
   // A sector's strike stops no trams or metro in a town that has none.
-  const lacksMode =
-    interest.kind === 'type' && spot?.name && PROVINCES_WITH[mode]?.includes(spot.provinceCode) === false
+  const lacksMode = ride.kind === 'type' && spot?.name && !existsIn(mode, [spot])
   const here = ofMode.filter(
-    (lane) => runsAt(lane, interest, spot) && !(lacksMode && lane.covers.companies.length === 0),
+    (lane) => runsAt(lane, ride, spot) && !(lacksMode && lane.covers.companies.length === 0),
   )
-  if (interest.line) return here.sort((a, b) => closenessToLine(b) - closenessToLine(a)).slice(0, 1)
-  return here.filter((lane) => !here.some((other) => overrules(other, lane, mode, spot)))
+  if (ride.line) return here.sort((a, b) => closenessToLine(b) - closenessToLine(a)).slice(0, 1)
+  const kept = here.filter((lane) => !here.some((other) => overrules(other, lane, mode, spot)))
+  return spot?.name ? asFunicular(kept, FUNICULAR_ONLY[spot.provinceCode], mode) : kept
 }

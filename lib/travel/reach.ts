@@ -8,7 +8,7 @@ import { memoByObject } from '@/lib/memo'
 import { holdsProvince, namesRegion, regionOf } from '@/lib/strikes/area'
 import { companyKey, nameKey } from '@/lib/strikes/companyKeys'
 import type { Mode, Strike } from '@/lib/strikes/model'
-import { servedProvinces, type Interest, type Spot } from './interests'
+import { servedProvinces, type Ride, type Spot } from './rides'
 
 const namedOperators = memoByObject((strike: Strike): Operator[] =>
   operatorsWithIds([
@@ -23,7 +23,7 @@ const hasRole = (strike: Strike, role: Operator['role']) =>
 
 const LETTERS_PER_SLIP = 3
 
-export function namesCompany(strike: Strike, { operator, company }: Interest): boolean {
+export function namesCompany(strike: Strike, { operator, company }: Ride): boolean {
   if (strike.indirect) return false
   if (operator) return namedOperators(strike).includes(operator) && !strike.sectorWide
   if (!company) return false
@@ -34,20 +34,17 @@ export function namesCompany(strike: Strike, { operator, company }: Interest): b
   return keys.some((key) => key.includes(typed) || typed.includes(key) || distance(key, typed) <= slips)
 }
 
-/** Whether a strike is about the company of an interest. With none given, every company's strike counts. */
-export function reachesCompany(strike: Strike, interest: Interest): boolean {
-  const { kind, operator, company, longDistance } = interest
+/** Whether a strike is about the company of a ride. With none given, every company's strike counts. */
+export function reachesCompany(strike: Strike, ride: Ride): boolean {
+  const { kind, operator, company, longDistance } = ride
   if (longDistance && !strike.mainline) return false
   if (!operator && !company) return true
-  const isMainline = operator ? Boolean(operator.mainline) : interest.modes.includes('train')
+  const isMainline = operator ? Boolean(operator.mainline) : ride.modes.includes('train')
   // Support firms work for whoever uses their airport, port or station, and are not the operator that one follows.
-  if (strike.indirect)
-    return kind === 'trip' && (isMainline || intersects(interest.modes, ['flight', 'ferry']))
+  if (strike.indirect) return kind === 'trip' && (isMainline || intersects(ride.modes, ['flight', 'ferry']))
   if (strike.sectorWide) return !operator?.mainline || strike.mainline
   return (
-    namesCompany(strike, interest) ||
-    hasRole(strike, 'airControl') ||
-    (isMainline && hasRole(strike, 'track'))
+    namesCompany(strike, ride) || hasRole(strike, 'airControl') || (isMainline && hasRole(strike, 'track'))
   )
 }
 
@@ -109,21 +106,21 @@ function reachesProvince(strike: Strike, mode: Mode, provinceCode: string): bool
   return mode === 'ferry' && !namesOnlyKnown(strike) && isAtPortOf(strike, provinceCode)
 }
 
-/** Whether a strike is called at one of an interest's places. */
-export function reachesSpot(strike: Strike, interest: Interest, mode: Mode, spot: Spot | null): boolean {
-  const isNamed = namesCompany(strike, interest)
+/** Whether a strike is called at one of a ride's places. */
+export function reachesSpot(strike: Strike, ride: Ride, mode: Mode, spot: Spot | null): boolean {
+  const isNamed = namesCompany(strike, ride)
   if (!spot) return isNamed || strike.scope === 'national'
   const { provinceCode, airportCode } = spot
-  if (interest.kind === 'type') {
+  if (ride.kind === 'type') {
     // Only local transport is limited to the user's towns, and only once they have said which these are.
-    const goesByRegion = interest.homes.length === 0 || mode === 'flight' || mode === 'ferry'
+    const goesByRegion = ride.homes.length === 0 || mode === 'flight' || mode === 'ferry'
     if (!namesRegion(strike, regionOf(provinceCode)))
       return !goesByRegion && !strike.mainline && reachesFromHeadOffice(strike, provinceCode)
     return goesByRegion || reachesProvince(strike, mode, provinceCode)
   }
-  if (interest.line && strike.sectorWide) return strike.unplaced || holdsProvince(strike, provinceCode)
-  if (interest.line) return namesRegion(strike, regionOf(provinceCode))
-  if (isNamed && !interest.operator?.byDistrict) return true
+  if (ride.line && strike.sectorWide) return strike.unplaced || holdsProvince(strike, provinceCode)
+  if (ride.line) return namesRegion(strike, regionOf(provinceCode))
+  if (isNamed && !ride.operator?.byDistrict) return true
   if (mode === 'flight' && airportCode) return airportsOf(strike).some(({ code }) => code === airportCode)
   return reachesProvince(strike, mode, provinceCode)
 }

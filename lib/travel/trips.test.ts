@@ -13,7 +13,7 @@ import {
   travelOf,
 } from '@/tests/support/notices'
 import { concernsOn, isYours } from './concern'
-import { isLongDistance } from './interests'
+import { isLongDistance } from './rides'
 import { tripsBetween } from './tripDays'
 import { tripStatus } from './trips'
 
@@ -69,8 +69,8 @@ describe('the departure', () => {
     expect(verdict({ revoked: true }, metro('12:00'))).toBe('clear')
   })
 
-  test('after midnight is at risk from a strike that ran to the end of service', () => {
-    expect(verdict(WITH_WINDOW, metro('00:20'), FRIDAY + 1)).toBe('atRisk')
+  test('after midnight may be stopped by a strike that ran to the end of service', () => {
+    expect(verdict(WITH_WINDOW, metro('00:20'), FRIDAY + 1)).toBe('mayStop')
     expect(verdict(WITH_WINDOW, metro('06:00'), FRIDAY + 1)).toBe('clear')
   })
 })

@@ -25,7 +25,7 @@ export type BannerText = {
   facts: Fact[]
 }
 
-function factsOf(wording: Wording, { outlook, service }: Lead, today: Day): Fact[] {
+function factsOf(wording: Wording, { outlook, ...service }: Lead, today: Day): Fact[] {
   const { t } = wording
   const { phase, start, end, window } = outlook
   const edgeText = (edge: Edge | null, words: 'serviceStart' | 'serviceEnd') => {
@@ -134,5 +134,5 @@ export function bannerText(wording: Wording, answer: TodayAnswer, now: Instant):
 export const ribbonText = (wording: Wording, lead: Lead): string =>
   wording.t('banner.ribbon', {
     service: leadSubject(wording, lead).text,
-    hours: hoursText(wording, lead.service.segments),
+    hours: hoursText(wording, lead.segments),
   })

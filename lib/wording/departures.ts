@@ -1,6 +1,5 @@
 // "18:10 is at risk; service is guaranteed until 18:00."
 import { safeAround, type SafeEdge } from '@/lib/strikes/safeHours'
-import { segmentAt } from '@/lib/strikes/timeline'
 import { HOUR, type Instant } from '@/lib/time/days'
 import { romeTime } from '@/lib/time/rome'
 import type { TripStatus } from '@/lib/travel/trips'
@@ -27,19 +26,14 @@ function nearestSafe(
   return later && safeEdgeText(wording, later, 'after')
 }
 
-export function departureText(
-  wording: Wording,
-  status: TripStatus & { departure: Instant },
-  now: Instant,
-): string {
+export function departureText(wording: Wording, status: TripStatus, now: Instant): string {
   const { t } = wording
-  const { verdict, departure, segments, delays } = status
+  const { verdict, basis } = status
+  const departure = status.departure!
   const time = romeTime(departure)
-  const kind = (segmentAt(segments, departure) ?? segmentAt(delays, departure))?.kind
-  if (verdict === 'guaranteed')
-    return `${t(kind === 'usual' ? 'departure.usual' : 'departure.guaranteed', { time })}.`
-  if (verdict !== 'atRisk') return `${t(`departure.${verdict}`, { time })}.`
-  const risk = t(kind === 'unknown' ? 'departure.unknown' : 'departure.atRisk', { time })
+  if (verdict === 'mayStop') return `${t('departure.atRisk', { time })}.`
+  if (verdict !== 'atRisk') return `${t(`departure.${basis === 'usual' ? basis : verdict}`, { time })}.`
+  const risk = t(basis === 'unknown' ? 'departure.unknown' : 'departure.atRisk', { time })
   const safe = nearestSafe(wording, status, departure, now)
   return safe ? t('departure.withWayOut', { risk, safe }) : `${risk}.`
 }

@@ -6,7 +6,7 @@ import { unique } from '@/lib/lists'
 import type { Outlook } from '@/lib/strikes/outlook'
 import { isWindow } from '@/lib/strikes/timeline'
 import { romeTime } from '@/lib/time/rome'
-import type { Follow } from '@/lib/travel/followStatus'
+import type { Follow } from '@/lib/travel/rides'
 import { dayText } from './dateText'
 import { endTime, hoursText, undrawnText, untilText } from './hours'
 import { exceptText } from './titles'
@@ -15,18 +15,18 @@ import type { Wording } from './wording'
 export const operatorOf = ({ kind, id }: Follow): Operator =>
   operatorWithId(kind === 'line' ? linesWithIds([id])[0]!.operatorId : id)!
 
-function nextStrikeText(wording: Wording, { next }: FollowCard): string | null {
+function nextStrikeText(wording: Wording, { next, day }: FollowCard): string | null {
   if (!next) return null
-  const [tomorrow] = next.services
-  return tomorrow
-    ? wording.t('line.tomorrow', { hours: hoursText(wording, tomorrow.segments) })
+  return next.day === day + 1
+    ? wording.t('line.tomorrow', { hours: hoursText(wording, next.services[0]!.segments) })
     : wording.t('today.next', { day: dayText(wording, next.day) })
 }
 
 /** The second line: why it has its status, and until when. */
 export function phaseText(wording: Wording, card: FollowCard): string {
   const { t } = wording
-  const { outlook, status, lastNight, isDoubtful, day } = card
+  const { state: status, lastNight, isDoubtful, day } = card
+  const outlook = card.services[0]?.outlook
   if (outlook?.phase === 'ended') return t('line.ended', { time: endTime(outlook.until.at) })
   if (outlook?.phase === 'hoursUnknown' && outlook.ahead.length === 0) return t('line.noHours')
   if (outlook) return t(`line.${outlook.phase}`, { until: untilText(wording, outlook.until, day) })
@@ -48,20 +48,22 @@ function thenText({ t }: Wording, { phase, until, ahead: [next, after] }: Outloo
 /** What qualifies the status: what comes next, and how sure it is that this service takes part. */
 export function followNotes(wording: Wording, card: FollowCard): string[] {
   const { t } = wording
-  const { follow, outlook, next, day, status, lastNight } = card
+  const { follow, next, day, state: status, lastNight } = card
+  const { outlook, notNamed, notice, undrawn = [] } = card.services[0] ?? {}
   const operator = operatorOf(follow).name
   const during = (now: Outlook) => [
     lastNight && now.phase === 'notBegun' && `${t('line.lastNight')}.`,
     thenText(wording, now),
-    card.notNamed && t('line.notNamed', { operator }),
-    ...card.limits.map((part) => t(card.companyOnly ? 'line.otherPart' : 'line.limited', { operator, part })),
+    notNamed && t('line.notNamed', { operator }),
+    notice?.limitedTo &&
+      t(card.companyOnly ? 'line.otherPart' : 'line.limited', { operator, part: notice.limitedTo }),
     exceptText(wording, card.exceptions),
-    ...card.undrawn.map((usual) => undrawnText(wording, usual)),
+    ...undrawn.map((usual) => undrawnText(wording, usual)),
   ]
   const saysNextAlready = !outlook && !lastNight && status !== 'revoked'
   return unique([
     ...(outlook && outlook.phase !== 'ended' ? during(outlook) : []),
     !saysNextAlready && next?.day === day + 1 && `${nextStrikeText(wording, card)}.`,
-    card.trainsOnEve && t('caution.trainsOnEve'),
+    card.eve && t('caution.trainsOnEve'),
   ]).flatMap((note) => note || [])
 }

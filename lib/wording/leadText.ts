@@ -16,7 +16,7 @@ import { capitalised, type Wording } from './wording'
 const MOST_NAMES = 3
 
 /** The table's carriers behind a service, if that is all of them. A sector's strike is told through one of them. */
-function carriersOf({ notice, service: { covers } }: Lead): Operator[] {
+function carriersOf({ notice, covers }: Lead): Operator[] {
   const companies = (notice.sectorWide ? covers.slice(0, 1) : covers).flatMap((one) => one.companies)
   const ids = unique(companies.map(({ operatorId }) => operatorId ?? ''))
   const carriers = operatorsWithIds(ids).filter(({ role }) => !role)
@@ -28,18 +28,18 @@ const withMarks = (text: string, marks: string[]) =>
 
 /** A line or known operators by name, and anything else by its type and place. */
 export function leadSubject(wording: Wording, lead: Lead): { text: string; isName: boolean } {
-  const { notice, service } = lead
-  const [first] = service.covers
+  const { notice } = lead
+  const [first] = lead.covers
   if (first.lineIds.length > 0) return { text: linesText(wording, linesWithIds(first.lineIds)), isName: true }
   const carriers = carriersOf(lead)
   const [carrier] = carriers
-  const covers = service.covers.filter(
+  const covers = lead.covers.filter(
     ({ companies }) => !carrier || carriers.some(({ id }) => id === companies[0]?.operatorId),
   )
   const isRegional =
     notice.mainline &&
     first.modes.join() === 'train' &&
-    [...service.segments, ...lead.outlook.ahead].some(({ kind }) => kind === 'usual')
+    [...lead.segments, ...lead.outlook.ahead].some(({ kind }) => kind === 'usual')
   const type = isRegional ? wording.t('lead.regionalTrains') : coveredModesText(wording, covers)
   const marks = distinctions(wording, covers)
   if (!carrier) {

@@ -6,7 +6,7 @@ import type { Commute } from '@/lib/answers/tripList'
 import { unique } from '@/lib/lists'
 import { dayFrom, formatMinutes, partsOf, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeTime } from '@/lib/time/rome'
-import { isLongDistance } from '@/lib/travel/interests'
+import { isLongDistance } from '@/lib/travel/rides'
 import type { Trip } from '@/lib/travel/model'
 import { dayName, dayText } from './dateText'
 import { departureText, safeEdgeText } from './departures'
@@ -50,12 +50,11 @@ export const verdictText = ({ t }: Wording, state: TripState): string => t(`verd
 /** Why it has its verdict, in one sentence. */
 export function tripReason(wording: Wording, answer: TripAnswer, now: Instant): string {
   const { t } = wording
-  const { state, verdict, quiet, departure, segments, delays, lastNight } = answer
+  const { state, verdict, quiet, departure, segments, delays, basis } = answer
   if (state === 'past') return t('tripReason.past')
-  if (state === 'eve') return t('caution.trainsOnEve')
-  if (lastNight) return t('caution.lastNight')
+  if (verdict === 'mayStop') return t(basis === 'eve' ? 'caution.trainsOnEve' : 'caution.lastNight')
   if (departure !== null && segments.length + delays.length > 0 && state !== 'unsure')
-    return departureText(wording, { ...answer, departure }, now)
+    return departureText(wording, answer, now)
   if (verdict === 'clear') return t(`tripReason.${quiet ?? 'noData'}`)
   return t(`tripReason.${verdict}`, { hours: hoursText(wording, segments) })
 }
@@ -63,14 +62,13 @@ export function tripReason(wording: Wording, answer: TripAnswer, now: Instant): 
 /** What qualifies the reason. */
 export function tripRemarks(wording: Wording, answer: TripAnswer, now: Instant): string[] {
   const { t } = wording
-  const { state, quiet, exceptions, trainsOnEve, riskOnTheWay, mayBeListed } = answer
+  const { state, quiet, exceptions, arriveBy, trip } = answer
   if (state === 'past') return []
   const mayWorsen = state !== 'atRisk' && (quiet === 'clearSoFar' || quiet === 'unpublished')
   const remarks = [
     exceptText(wording, exceptions),
-    mayBeListed && t('tripReason.lists'),
-    trainsOnEve && t('caution.trainsOnEve'),
-    riskOnTheWay !== null && t('caution.underWay', { time: romeTime(riskOnTheWay) }),
+    state === 'atRisk' && isLongDistance(trip) && t('tripReason.lists'),
+    arriveBy !== null && t('caution.underWay', { time: romeTime(arriveBy) }),
     mayWorsen && t(`tripReason.${quiet}`),
   ]
   const reason = tripReason(wording, answer, now)

@@ -15,8 +15,8 @@ import { operatorCalled } from '@/lib/strikes/operatorCalled'
 import { isWindow, segmentAt, segmentsOn } from '@/lib/strikes/timeline'
 import { isoDate, parseDay, type Instant } from '@/lib/time/days'
 import { romeDay, romeTime } from '@/lib/time/rome'
-import { statusOf } from '@/lib/travel/followStatus'
-import { lineInterest } from '@/lib/travel/interests'
+import { statusOf } from '@/lib/travel/status'
+import { lineRide } from '@/lib/travel/rides'
 import { travelSchema, type Place, type Travel } from '@/lib/travel/model'
 import { presetOccasional } from '@/lib/travel/presets'
 import { tripStatus } from '@/lib/travel/trips'
@@ -95,10 +95,7 @@ export function stateAt(strikes: Strike[], at: string, user?: unknown) {
     const modes = strike.status === 'scheduled' ? stoppedModes(strike, instant) : []
     return modes.length > 0 ? [[strike.id, modes] as const] : []
   })
-  const lines = METRO_LINES.map((line) => [
-    line.id,
-    statusOf(strikes, lineInterest(line), NOBODY, instant).status,
-  ])
+  const lines = METRO_LINES.map((line) => [line.id, statusOf(strikes, lineRide(line), NOBODY, instant).state])
   return {
     at,
     lines: Object.fromEntries(lines),

@@ -59,7 +59,7 @@ export const trips = {
     guaranteed: 'Garantiert',
     usual: 'Meist garantiert',
     delays: 'Verspätung möglich',
-    eve: 'Ab 21:00 unsicher',
+    mayStop: 'Ab 21:00 unsicher',
     clear: 'Frei',
     clearSoFar: 'Bisher frei',
     unpublished: 'Noch nicht veröffentlicht',

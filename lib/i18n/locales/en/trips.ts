@@ -59,7 +59,7 @@ export const trips = {
     guaranteed: 'Guaranteed',
     usual: 'Usually guaranteed',
     delays: 'Delays possible',
-    eve: 'May stop from 21:00',
+    mayStop: 'May stop from 21:00',
     clear: 'Clear',
     clearSoFar: 'Clear so far',
     unpublished: 'Not published yet',

@@ -59,7 +59,7 @@ export const trips = {
     guaranteed: 'Garanti',
     usual: 'D’ordinaire garanti',
     delays: 'Retards possibles',
-    eve: 'Arrêt possible dès 21:00',
+    mayStop: 'Arrêt possible dès 21:00',
     clear: 'Libre',
     clearSoFar: 'Libre pour l’instant',
     unpublished: 'Pas encore publié',

@@ -59,7 +59,7 @@ export const trips = {
     guaranteed: 'Garantito',
     usual: 'Di solito garantito',
     delays: 'Possibili ritardi',
-    eve: 'Può fermarsi dalle 21:00',
+    mayStop: 'Può fermarsi dalle 21:00',
     clear: 'Libero',
     clearSoFar: 'Libero per ora',
     unpublished: 'Non ancora pubblicato',

@@ -59,7 +59,7 @@ export const trips = {
     guaranteed: 'Гарантовано',
     usual: 'Зазвичай гарантовано',
     delays: 'Можливі затримки',
-    eve: 'Може зупинитися з 21:00',
+    mayStop: 'Може зупинитися з 21:00',
     clear: 'Вільно',
     clearSoFar: 'Поки що вільно',
     unpublished: 'Ще не опубліковано',

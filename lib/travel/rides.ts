@@ -1,19 +1,24 @@
 // Whatever the user travels on, in the one form that the impact rule takes: a type in a place, a line, an operator or a trip.
 import { AIRPORTS, type Airport } from '@/constants/airports'
 import { CITIES, linesWithIds, type MetroLine } from '@/constants/metroLines'
-import { operatorsWithIds, operatorWithId, type Operator } from '@/constants/operators'
+import { isFollowable, operatorsWithIds, operatorWithId, type Operator } from '@/constants/operators'
 import { REGION_CODES } from '@/constants/regions'
-import { common, unique, without } from '@/lib/lists'
+import { common, groupBy, unique, without } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { provincesOfRegion, regionOf } from '@/lib/strikes/area'
 import type { Mode } from '@/lib/strikes/model'
+import type { Day } from '@/lib/time/days'
 import type { Place, Travel, Trip } from './model'
+import { existsIn } from './networks'
 import { townsIn } from './towns'
+import { tripsBetween } from './tripDays'
 
-/** A place in which an interest counts. It has a name only where the user chose it. */
+/** A place in which a ride counts. It has a name only where the user chose it. */
 export type Spot = { provinceCode: string; name?: string; airportCode?: string }
 
-export type Interest = {
+export type Ride = {
+  /** Equal for two rides that are the same. */
+  key: string
   kind: 'type' | 'line' | 'operator' | 'trip'
   modes: Mode[]
   /** With none, only national strikes and its own company's reach it. */
@@ -60,21 +65,31 @@ function spotsIn(regionCode: string, towns: Place[], isFlight: boolean): Spot[] 
   return airports.length > 0 ? airports : whole
 }
 
+/** Whether the user's places have a type at all. */
+export const existsFor = (mode: Mode, { regionCodes, towns }: Travel): boolean =>
+  existsIn(
+    mode,
+    regionCodes.flatMap((code) => spotsIn(code, townsIn(towns, code), false)),
+  )
+
 /** Some transport types, in the user's towns, or in the whole of each region that has none. */
-function typeInterests(travel: Travel, modes: Mode[]): Interest[] {
-  const interestsIn = (regionCode: string | null) =>
-    [without<Mode>(modes, ['flight']), common<Mode>(modes, ['flight'])].flatMap((own): Interest[] => {
+function typeRides(travel: Travel, modes: Mode[]): Ride[] {
+  const ridesIn = (regionCode: string | null) =>
+    [without<Mode>(modes, ['flight']), common<Mode>(modes, ['flight'])].flatMap((own): Ride[] => {
       const towns = regionCode ? townsIn(travel.towns, regionCode) : []
       const spots = regionCode ? spotsIn(regionCode, towns, own[0] === 'flight') : []
-      return own.length > 0 ? [{ kind: 'type', modes: own, spots, homes: homesOf(towns) }] : []
+      return own.length > 0
+        ? [{ key: `type/${regionCode}/${own}`, kind: 'type', modes: own, spots, homes: homesOf(towns) }]
+        : []
     })
-  return travel.regionCodes.length > 0 ? travel.regionCodes.flatMap(interestsIn) : interestsIn(null)
+  return travel.regionCodes.length > 0 ? travel.regionCodes.flatMap(ridesIn) : ridesIn(null)
 }
 
-export const lineInterest = memoByObject((line: MetroLine): Interest => {
+export const lineRide = memoByObject((line: MetroLine): Ride => {
   const { provinceCode } = CITIES[line.city]
   const operator = operatorWithId(line.operatorId)
   return {
+    key: `line/${line.id}`,
     kind: 'line',
     modes: [line.railway ? 'train' : 'metro'],
     spots: [{ provinceCode }],
@@ -104,8 +119,9 @@ function operatorSpots(operator: Operator, travel: Travel): Spot[] {
   })
 }
 
-const operatorInterests = memoByObject((travel: Travel) =>
-  memoByObject((operator: Operator): Interest => ({
+const operatorRides = memoByObject((travel: Travel) =>
+  memoByObject((operator: Operator): Ride => ({
+    key: `operator/${operator.id}`,
     kind: 'operator',
     modes: operator.modes,
     spots: operatorSpots(operator, travel),
@@ -114,27 +130,27 @@ const operatorInterests = memoByObject((travel: Travel) =>
   })),
 )
 
-export const operatorInterest = (operator: Operator, travel: Travel): Interest =>
-  operatorInterests(travel)(operator)
+export const operatorRide = (operator: Operator, travel: Travel): Ride => operatorRides(travel)(operator)
 
 /** Unless the user says, a train between regions is long-distance. */
 export const isLongDistance = ({ mode, longDistance, places }: Trip): boolean =>
   mode === 'train' && (longDistance ?? unique(homesOf(places).map(regionOf)).length > 1)
 
-function tripInterestOf(trip: Trip, travel: Travel): Interest {
+function tripRideOf(trip: Trip, travel: Travel): Ride {
   const [line] = linesWithIds([trip.lineId ?? ''])
-  if (line) return lineInterest(line)
+  if (line) return lineRide(line)
   const operator = operatorWithId(trip.operatorId ?? '')
   // A commute names no place, and is the operator as the user follows it.
-  if (operator && trip.places.length === 0 && trip.date === null) return operatorInterest(operator, travel)
+  if (operator && trip.places.length === 0 && trip.date === null) return operatorRide(operator, travel)
   const everywhere = { ...travel, towns: [], regionCodes: REGION_CODES }
   const ends = trip.mode === 'flight' ? trip.places.map(airportsFor) : undefined
   const spots = ends?.flat() ?? trip.places
   const unplaced = () =>
     operator
       ? operatorSpots(operator, everywhere)
-      : typeInterests(everywhere, [trip.mode]).flatMap((one) => one.spots)
+      : typeRides(everywhere, [trip.mode]).flatMap((one) => one.spots)
   return {
+    key: JSON.stringify([trip.mode, trip.places, trip.operatorId, trip.company, trip.longDistance]),
     kind: 'trip',
     modes: [trip.mode],
     spots: spots.length > 0 ? spots : unplaced(),
@@ -146,28 +162,47 @@ function tripInterestOf(trip: Trip, travel: Travel): Interest {
   }
 }
 
-const tripInterests = memoByObject((travel: Travel) =>
-  memoByObject((trip: Trip) => tripInterestOf(trip, travel)),
-)
+const tripRides = memoByObject((travel: Travel) => memoByObject((trip: Trip) => tripRideOf(trip, travel)))
 
-export const tripInterest = (trip: Trip, travel: Travel): Interest => tripInterests(travel)(trip)
+export const tripRide = (trip: Trip, travel: Travel): Ride => tripRides(travel)(trip)
 
-export type Interests = {
+export type Rides = {
   /** Lines, then operators. */
-  followed: Interest[]
-  regular: Interest[]
+  followed: Ride[]
+  regular: Ride[]
   /** The types that are only for trips. */
-  occasional: Interest[]
+  occasional: Ride[]
   /** Every ticked type in the whole of the user's regions. */
-  regionWide: Interest[]
+  regionWide: Ride[]
 }
 
-export const interestsOf = memoByObject((travel: Travel): Interests => ({
+export const ridesOf = memoByObject((travel: Travel): Rides => ({
   followed: [
-    ...linesWithIds(travel.followedLineIds).map(lineInterest),
-    ...operatorsWithIds(travel.followedOperatorIds).map((operator) => operatorInterest(operator, travel)),
+    ...linesWithIds(travel.followedLineIds).map(lineRide),
+    ...operatorsWithIds(travel.followedOperatorIds).map((operator) => operatorRide(operator, travel)),
   ],
-  regular: typeInterests(travel, without(travel.sectors, travel.occasionalSectors)),
-  occasional: typeInterests(travel, common(travel.sectors, travel.occasionalSectors)),
-  regionWide: typeInterests({ ...travel, towns: [] }, travel.sectors),
+  regular: typeRides(travel, without(travel.sectors, travel.occasionalSectors)),
+  occasional: typeRides(travel, common(travel.sectors, travel.occasionalSectors)),
+  regionWide: typeRides({ ...travel, towns: [] }, travel.sectors),
 }))
+
+/** The user's rides on some days: trips, lines, operators, then whole types. */
+export function ridesBetween(travel: Travel, first: Day, last = first): Ride[] {
+  const { followed, regular } = ridesOf(travel)
+  const trips = tripsBetween(travel, first, last).map((trip) => tripRide(trip, travel))
+  return groupBy([...trips, ...followed, ...regular], ({ key }) => key).map(([ride]) => ride)
+}
+
+/** A line or an operator, as an address or a saved list names it. */
+export type Follow = { kind: 'line' | 'operator'; id: string }
+
+export const followsOf = ({ followedLineIds, followedOperatorIds }: Travel): Follow[] => [
+  ...linesWithIds(followedLineIds).map(({ id }): Follow => ({ kind: 'line', id })),
+  ...followedOperatorIds.filter(operatorWithId).map((id): Follow => ({ kind: 'operator', id })),
+]
+
+export function followRide({ kind, id }: Follow, travel: Travel): Ride | undefined {
+  if (kind === 'line') return linesWithIds([id]).map(lineRide)[0]
+  const operator = operatorWithId(id)
+  return operator && isFollowable(operator) ? operatorRide(operator, travel) : undefined
+}

@@ -24,7 +24,7 @@ const wording = wordingFor('en')
 function card(samples, time, { line = 'milan-m1', operator, day = FRIDAY, travel } = {}) {
   const follow = operator ? { kind: 'operator', id: operator } : { kind: 'line', id: line }
   const state = followCard(follow, strikesOf(...samples), travelOf(travel), FRESH, at(time, day))
-  return [state.status, phaseText(wording, state), ...followNotes(wording, state)].join(' | ')
+  return [state.state, phaseText(wording, state), ...followNotes(wording, state)].join(' | ')
 }
 
 describe('a day with a guaranteed window', () => {
@@ -35,7 +35,7 @@ describe('a day with a guaranteed window', () => {
     [0, '08:45', 'strike | Service at risk until 15:00 | Then a guaranteed window.'],
     [0, '15:00', 'guaranteed | Guaranteed until 18:00 | Then at risk again.'],
     [0, '18:00', 'strike | Service at risk until end of service'],
-    [1, '02:59', 'runs | Last night’s strike may still affect it'],
+    [1, '02:59', 'unsure | Last night’s strike may still affect it'],
     [1, '03:00', 'runs | No strike announced'],
   ])('day %i at %s', (days, time, text) =>
     expect(card([WITH_WINDOW], time, { day: FRIDAY + days })).toBe(text),
@@ -111,7 +111,7 @@ describe('the lines that a strike reaches', () => {
   const reached = (strikes) =>
     METRO_LINES.filter(
       (line) =>
-        followCard({ kind: 'line', id: line.id }, strikes, travelOf(), FRESH, at('11:00')).status !== 'runs',
+        followCard({ kind: 'line', id: line.id }, strikes, travelOf(), FRESH, at('11:00')).state !== 'runs',
     )
       .map(({ id }) => id)
       .join(' ')
@@ -250,7 +250,7 @@ describe('the coming strikes of a line', () => {
     const after = (days) => {
       const strikes = [{ ...strike, revokedAt: new Date(at('09:00', FRIDAY - days)).toISOString() }]
       return [
-        followCard({ kind: 'line', id: 'milan-m1' }, strikes, travelOf(), FRESH, at('10:00')).status,
+        followCard({ kind: 'line', id: 'milan-m1' }, strikes, travelOf(), FRESH, at('10:00')).state,
         coming(strikes).length,
       ]
     }

@@ -1,0 +1,173 @@
+// The one status of a ride at an instant. Screens, notifications, the widget and `inspect` only word it.
+import type { UsualWindows } from '@/constants/operators'
+import { groupBy, sortedBy, unique, type Group } from '@/lib/lists'
+import { lanesOn } from '@/lib/strikes/laneDays'
+import type { Coverage, Lane } from '@/lib/strikes/lanes'
+import type { Strike, Target } from '@/lib/strikes/model'
+import { outlookOf, urgencyOf, type Outlook } from '@/lib/strikes/outlook'
+import { servicesOn } from '@/lib/strikes/services'
+import type { Segment } from '@/lib/strikes/timeline'
+import { MINUTE, type Day, type Instant } from '@/lib/time/days'
+import { romeDay, romeInstant } from '@/lib/time/rome'
+import { impactOn } from './impact'
+import type { Travel } from './model'
+import { eveStart, nightEnd, rideDay } from './rideDay'
+import { ridesBetween, tripRide, type Ride } from './rides'
+import { inLeadOrder, isMainService } from './serviceOrder'
+import { stoppageKey, stoppagesBetween } from './stoppages'
+import { tripsBetween } from './tripDays'
+import { departureOn, tripStatus, type TripStatus } from './trips'
+
+/** A notice, and what it is about. */
+export type Cause = { notice: Strike; covers: Group<Coverage> }
+
+export type ServiceStatus = Cause & {
+  /** The day's hours, joined across every notice that stops it. */
+  segments: Segment[]
+  outlook: Outlook
+  /** Every stoppage that adds to those hours. */
+  stoppageKeys: string[]
+  /** It is a town's own network, and not another firm's or another municipality's service. */
+  isMain: boolean
+  /** Its notices are all for a whole sector, so its company may not take part. */
+  notNamed: boolean
+  /** Windows that are worth a mention, though they are not drawn. */
+  undrawn: UsualWindows[]
+}
+
+export const hasEnded = ({ outlook }: ServiceStatus): boolean => outlook.phase === 'ended'
+
+/** How some lanes' services stand on a day, in the lanes' order but for those that have ended. */
+export function serviceStatuses(
+  lanes: Lane[],
+  day: Day,
+  now: Instant,
+  isMain: (lane: Lane) => boolean = () => true,
+): ServiceStatus[] {
+  const all = groupBy(lanes, (lane) => Number(isMain(lane)))
+    .flatMap((part) => servicesOn(part, day, lanes))
+    .map((service) => ({
+      notice: service.lanes[0]!.strike,
+      covers: service.covers,
+      segments: service.segments,
+      outlook: outlookOf(service, Math.max(now, romeInstant(day))),
+      stoppageKeys: unique(lanesOn(service.lanes, day).map(({ strike }) => stoppageKey(strike))),
+      isMain: isMain(service.lanes[0]!),
+      notNamed: lanesOn(service.lanes, day).every(({ strike }) => strike.sectorWide),
+      undrawn: unique(
+        service.lanes.flatMap(({ usual }) =>
+          usual && (usual.weak || usual.hours.length === 0) ? usual : [],
+        ),
+      ),
+    }))
+  return sortedBy(all, (one) => [Number(hasEnded(one)), hasEnded(one) ? -one.outlook.until.at : 0])
+}
+
+export type RideStatus = {
+  ride: Ride
+  day: Day
+  /** The specification's status of a line. */
+  state: 'runs' | 'strike' | 'guaranteed' | 'revoked'
+  /** A strike of its own has yet to end today. */
+  isHit: boolean
+  /** Its services that strike today, the one that speaks for it first. */
+  services: ServiceStatus[]
+  /** Those services are another part of its company. */
+  companyOnly: boolean
+  /** Its trips that have yet to leave, those of the coming night included. */
+  departures: TripStatus[]
+  delays: Cause | null
+  lastNight: Cause | null
+  eve: Cause | null
+  /** Last night's strike or tomorrow's may be stopping it now. */
+  mayBeStopped: boolean
+  exceptions: Target[]
+  changesAt: Instant
+}
+
+const STATES = {
+  notBegun: 'strike',
+  atRisk: 'strike',
+  hoursUnknown: 'strike',
+  guaranteed: 'guaranteed',
+  usual: 'guaranteed',
+  ended: 'runs',
+} as const
+
+const causeOf = ([first, ...rest]: Lane[]): Cause | null =>
+  first ? { notice: first.strike, covers: [first.covers, ...rest.map(({ covers }) => covers)] } : null
+
+function tripsLeft(travel: Travel, now: Instant) {
+  const today = romeDay(now)
+  return [today, today + 1].flatMap((day) =>
+    tripsBetween(travel, day).flatMap((trip) => {
+      const at = departureOn(trip, day) ?? romeInstant(day + 1) - MINUTE
+      return now < at + MINUTE && at < nightEnd(today + 1)
+        ? { trip, day, at, ride: tripRide(trip, travel) }
+        : []
+    }),
+  )
+}
+
+const isCalledOff = (strikes: readonly Strike[], ride: Ride, day: Day, now: Instant) =>
+  stoppagesBetween(strikes, day, day, now).some(
+    ({ status, notices }) =>
+      status === 'revoked' && notices.some((notice) => lanesOn(impactOn(notice, ride).lanes, day).length > 0),
+  )
+
+export function statusOf(strikes: readonly Strike[], ride: Ride, travel: Travel, now: Instant): RideStatus {
+  const day = romeDay(now)
+  const lanes = rideDay(strikes, ride, day)
+  const standing = (among: Lane[]) =>
+    sortedBy(
+      serviceStatuses(inLeadOrder(among, travel, ride), day, now, (lane) =>
+        isMainService(lane, travel, ride),
+      ),
+      (one) => (hasEnded(one) ? [2, 0] : [Number(!one.isMain), urgencyOf(one.outlook)]),
+    )
+  const own = standing(lanes.stops)
+  const isHit = !own.every(hasEnded)
+  // A bus depot's hours are the line's only while no strike of its own is left today.
+  const ofCompany = isHit ? [] : standing(lanes.companyOnly).filter((one) => !hasEnded(one))
+  const services = ofCompany.length > 0 ? ofCompany : own
+  const delays = standing(lanes.delays).find((one) => !hasEnded(one))
+  const lastNight = now < nightEnd(day) ? causeOf(lanes.lastNight) : null
+  const eve = causeOf(lanes.eve)
+  const left = tripsLeft(travel, now)
+    .filter((one) => one.ride.key === ride.key)
+    .sort((a, b) => a.at - b.at)
+  const quiet = () => (!lastNight && isCalledOff(strikes, ride, day, now) ? 'revoked' : 'runs')
+  const changes = [
+    ...[...services, ...(delays ? [delays] : [])].map(({ outlook }) => outlook.until.at),
+    ...left.map(({ at }) => at + MINUTE),
+    lastNight ? nightEnd(day) : now,
+    eve ? eveStart(day) : now,
+  ]
+  return {
+    ride,
+    day,
+    state: services[0] ? STATES[services[0].outlook.phase] : quiet(),
+    isHit,
+    services,
+    companyOnly: ofCompany.length > 0,
+    departures: left.map((one) => tripStatus(strikes, one.trip, one.day, travel)),
+    delays: delays ?? null,
+    lastNight,
+    eve,
+    mayBeStopped: lastNight !== null || (eve !== null && now >= eveStart(day)),
+    exceptions: lanes.exceptions,
+    changesAt: Math.min(romeInstant(day + 1), ...changes.filter((at) => at > now)),
+  }
+}
+
+/** The status of each of the user's rides. A trip in the small hours of tomorrow brings only its departure. */
+export function statusesAt(strikes: readonly Strike[], travel: Travel, now: Instant): RideStatus[] {
+  const day = romeDay(now)
+  const statuses = ridesBetween(travel, day).map((ride) => statusOf(strikes, ride, travel, now))
+  for (const { ride } of tripsLeft(travel, now)) {
+    if (statuses.some((status) => status.ride.key === ride.key)) continue
+    const { departures } = statusOf(strikes, ride, travel, now)
+    statuses.push({ ...statusOf([], ride, travel, now), departures })
+  }
+  return statuses
+}
