@@ -42,7 +42,3 @@ export const FUNICULAR_ONLY: Record<string, string> = { '013': 'atm-milano' }
 
 /** The province whose boats are its everyday transport. */
 export const VENICE = '027'
-
-/** Firms whose coaches cross their region, wherever a notice is filed. Each has several regional companies. */
-export const INTERCITY_BUS_FIRM =
-  /\b(?:interbus|sais|a\.?s\.?t|azienda siciliana trasporti|sita|arriva|busitalia|autoguidovie|fse|sud[ -]est|air)\b/i

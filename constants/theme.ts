@@ -11,8 +11,9 @@ export const colours = {
   hairline: 'rgba(255,255,255,0.08)',
   outline: '#7d6d5b',
   track: '#3a2c20',
+  running: '#8fbf9a',
   frost: 'rgba(18,9,5,0.45)',
-  deepFrost: 'rgba(18,9,5,0.8)',
+  deepFrost: 'rgba(18,9,5,0.9)',
   frostEdge: 'rgba(255,255,255,0.16)',
   fade: 'rgba(18,9,5,0.75)',
   clear: 'rgba(18,9,5,0)',
@@ -79,7 +80,7 @@ export const MAX_WIDTH = 640
 export type Weight = 'light' | 'regular' | 'semibold'
 
 export const type = {
-  hero: { fontSize: 36, lineHeight: 42, weight: 'light' },
+  hero: { fontSize: 30, lineHeight: 36, weight: 'light' },
   answer: { fontSize: 17, lineHeight: 23, weight: 'semibold' },
   title: { fontSize: 22, lineHeight: 28, weight: 'semibold' },
   headline: { fontSize: 17, lineHeight: 22, weight: 'semibold' },

@@ -7,9 +7,10 @@ import { useContentStyle } from '@/components/ui/Screen'
 import { TabFrame } from '@/components/ui/TabFrame'
 import { usePullToRefresh } from '@/components/ui/usePullToRefresh'
 import { Banner } from '@/components/widgets/Banner'
-import { LastUpdated, NoData, SkippedNote, StorageNote } from '@/components/widgets/DataNotes'
+import { ItalianTimeNote, NoData, SkippedNote, StorageNote } from '@/components/widgets/DataNotes'
 import { FollowsCard } from '@/components/widgets/FollowsCard'
 import { Invitations } from '@/components/widgets/Invitations'
+import { OtherStrikes } from '@/components/widgets/OtherStrikes'
 import { RingingNote } from '@/components/widgets/RingingNote'
 import { StatStrip } from '@/components/widgets/StatStrip'
 import { StrikeRow } from '@/components/widgets/StrikeRow'
@@ -18,6 +19,7 @@ import type { StrikeCard } from '@/lib/answers/cards'
 import { answerToday } from '@/lib/answers/today'
 import { useAnswer, type Facts } from '@/lib/hooks/useAnswer'
 import { useWording } from '@/lib/hooks/useWording'
+import { without } from '@/lib/lists'
 
 const today = ({ strikes, travel, trust, now }: Facts) => trust && answerToday(strikes, travel, trust, now)
 
@@ -28,24 +30,26 @@ export default function TodayScreen() {
   const answer = useAnswer(today)
   // The banner is the answer, so nothing below it holds it up.
   const hasOpened = useHasOpened()
+  const cards = answer?.cards.filter(({ level }) => level !== 'elsewhere') ?? []
   const header = (
     <View style={layout.cards}>
       {answer && <StatStrip tiles={answer.tiles} />}
       {answer && <Banner answer={answer} />}
       {hasOpened && (
         <>
-          <LastUpdated />
+          <ItalianTimeNote />
           <StorageNote />
           <SkippedNote />
           {answer ? <FollowsCard follows={answer.follows} /> : <NoData />}
           <RingingNote />
-          {answer && answer.cards.length > 0 && <SectionLabel>{t('today.strikes')}</SectionLabel>}
+          {cards.length > 0 && <SectionLabel>{t('today.strikes')}</SectionLabel>}
         </>
       )}
     </View>
   )
   const footer = (
     <View style={layout.cards}>
+      {answer && <OtherStrikes cards={without(answer.cards, cards)} />}
       {answer && <WeekStrip week={answer.week} />}
       <NextTrips />
       {answer && <Invitations />}
@@ -55,7 +59,7 @@ export default function TodayScreen() {
     <TabFrame>
       <FlatList
         testID="today"
-        data={hasOpened ? answer?.cards : null}
+        data={hasOpened ? cards : null}
         keyExtractor={(card) => card.key}
         renderItem={renderCard}
         initialNumToRender={4}

@@ -71,7 +71,7 @@ function UpcomingScreen() {
       </View>
       <ScopePicker scope={scope} onChange={show} />
       <DoubtNote />
-      {unwatchedIn(scope.shown).map((what) => (
+      {unwatchedIn(scope.shown, today).map((what) => (
         <Footnote key={what}>{t(`caution.${what}`)}</Footnote>
       ))}
       {hasData && <MonthGrid scope={scope} chosen={chosen} onChoose={choose} />}

@@ -8,7 +8,7 @@ import { useWording } from '@/lib/hooks/useWording'
 import { intersects, unique } from '@/lib/lists'
 import { setPreferences, toggleFilter } from '@/lib/storage/preferences'
 import { nameKey } from '@/lib/strikes/companyKeys'
-import { isMuted } from '@/lib/travel/concern'
+import { isMuted } from '@/lib/travel/impact'
 
 function FollowChoice({ operator: { id, name } }: { operator: Operator }) {
   const { t } = useWording()
@@ -44,7 +44,7 @@ export function StrikeChoices({
     setPreferences({ mutedCompanies: mutedCompanies.filter((name) => !own.includes(nameKey(name))) })
   // What the user follows is theirs whatever they mute.
   const canMute = mutableNames.length > 0 && !isFollowed && !intersects(followableIds, followedOperatorIds)
-  if (canMute && isMuted(notice, preferences)) {
+  if (canMute && isMuted(notice, mutedCompanies)) {
     return (
       <Note text={t('detail.muted', { name: mutableNames.join(', ') })} tone="grey">
         <Button label={t('action.undo')} icon="undo" onPress={unmute} testID="unmute" />

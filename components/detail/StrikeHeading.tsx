@@ -5,30 +5,33 @@ import { Footnote, Note, Quote } from '@/components/ui/Note'
 import { IconTile } from '@/components/ui/Row'
 import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
-import { strikeIcon } from '@/components/widgets/StrikeRow'
+import { LEVEL_TONES, strikeIcon } from '@/components/widgets/StrikeRow'
 import { colours } from '@/constants/theme'
 import type { StoppageAnswer } from '@/lib/answers/stoppage'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
-import { missText } from '@/lib/wording/cardText'
+import { openNotice } from '@/lib/platform/links'
+import { limitSentence, missText } from '@/lib/wording/cardText'
 import { modesText, placeText, strikeGloss, strikeName } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
 
 export function StrikeHeading({ answer }: { answer: StoppageAnswer }) {
   const wording = useWording()
   const { t } = wording
-  const { notice, status, miss, modes, limitedTo, keptOnBy, unread } = answer
+  const { notice, status, level, hasBegun, modes, limited, keptOnBy, unread } = answer
   const isOff = status === 'revoked' || status === 'postponed'
   const gloss = notice.companyIsPhrase ? notice.companyName : strikeGloss(wording, notice)
-  const reason = isOff ? null : missText(wording, { miss, limitedTo, modes: answer.own.modes })
+  const reason = isOff ? null : missText(wording, answer)
+  const limit = limitSentence(wording, limited)
+  const { id, noticeUrl } = notice
   return (
     <>
       <View style={layout.wrap}>
         <Tag
           solid
-          label={t(`strike.${status}`)}
-          tone={status !== 'scheduled' ? 'grey' : miss ? 'amber' : 'red'}
-          icon={isOff ? 'revoked' : status === 'ended' ? 'finish' : miss ? 'info' : 'warning'}
+          label={t(`strike.${status !== 'scheduled' ? status : hasBegun ? 'underWay' : 'announced'}`)}
+          tone={status === 'scheduled' ? LEVEL_TONES[level] : 'grey'}
+          icon={isOff ? 'revoked' : status === 'ended' ? 'finish' : level === 'yours' ? 'warning' : 'info'}
         />
         {answer.isShortNotice && <Tag label={t('strike.shortNotice')} tone="amber" icon="clock" />}
       </View>
@@ -44,6 +47,9 @@ export function StrikeHeading({ answer }: { answer: StoppageAnswer }) {
         </View>
       </View>
       {gloss && <Footnote>{capitalised(gloss)}</Footnote>}
+      {noticeUrl && (
+        <Button label={t('detail.openNotice')} icon="notice" onPress={() => openNotice({ id, noticeUrl })} />
+      )}
       {status === 'revoked' && <Note text={t('detail.revokedNote')} tone="grey" />}
       {keptOnBy && (
         <Note text={t('detail.stillOn')}>
@@ -51,7 +57,11 @@ export function StrikeHeading({ answer }: { answer: StoppageAnswer }) {
         </Note>
       )}
       {reason && <Note text={reason} tone="grey" />}
-      {limitedTo && miss !== 'limited' && <Note text={t('miss.limited', { part: limitedTo })} tone="grey" />}
+      {limit && (
+        <Note text={limit} tone="grey">
+          {limited?.limit && <Quote>{limited.limitedTo!}</Quote>}
+        </Note>
+      )}
       {!isOff && unread.length > 0 && (
         <Note text={t('detail.unread')}>
           <Quote>{unread.join('\n')}</Quote>

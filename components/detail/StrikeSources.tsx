@@ -27,13 +27,12 @@ function Notice({ notice, isOneOfMany }: { notice: Strike; isOneOfMany: boolean 
         </View>
       )}
       {noticeText !== '' && <Quote>{noticeText}</Quote>}
-      {noticeUrl && (
+      {isOneOfMany && noticeUrl && (
         <Button
           label={t('detail.openNotice')}
-          spokenLabel={isOneOfMany ? `${t('detail.openNotice')}: ${name}` : undefined}
+          spokenLabel={`${t('detail.openNotice')}: ${name}`}
           icon="notice"
           onPress={() => openNotice({ id, noticeUrl })}
-          primary={!isOneOfMany}
         />
       )}
     </CardBody>
@@ -47,7 +46,7 @@ export function StrikeSources({ stoppage }: { stoppage: Stoppage }) {
   const isOneOfMany = notices.length > 1
   return (
     <>
-      {notices.some(({ noticeText, noticeUrl }) => isOneOfMany || noticeText || noticeUrl) && (
+      {notices.some(({ noticeText }) => isOneOfMany || noticeText) && (
         <Card title={t(isOneOfMany ? 'detail.notices' : 'detail.text')} icon="notice">
           {notices.map((notice) => (
             <Notice key={notice.id} notice={notice} isOneOfMany={isOneOfMany} />

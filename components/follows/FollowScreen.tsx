@@ -14,6 +14,7 @@ import { Toggle } from '@/components/ui/Toggle'
 import { DoubtNote, ItalianTimeNote, NoData } from '@/components/widgets/DataNotes'
 import { StrikeRow } from '@/components/widgets/StrikeRow'
 import { colours } from '@/constants/theme'
+import { marksOf } from '@/lib/answers/alerts'
 import { comingStrikes, usualWindowsOf, type FollowCard } from '@/lib/answers/follows'
 import { useAnswer, useFollowCard } from '@/lib/hooks/useAnswer'
 import { usePreferences } from '@/lib/hooks/usePreferences'
@@ -59,7 +60,7 @@ function ComingStrikes({ card: { follow, day } }: { card: FollowCard }) {
 
 function StatusNow({ card }: { card: FollowCard }) {
   const wording = useWording()
-  const { follow, day, services, departures } = card
+  const { follow, day, services } = card
   return (
     <CardBody>
       <View style={layout.wrap}>
@@ -73,11 +74,7 @@ function StatusNow({ card }: { card: FollowCard }) {
               {coverageTitle(wording, covers, [operatorOf(follow).name])}
             </Text>
           )}
-          <DayTimeline
-            day={day}
-            segments={segments}
-            marks={departures.flatMap((one) => (one.day === day && one.departure) || [])}
-          />
+          <DayTimeline day={day} segments={segments} marks={marksOf(card)} />
         </View>
       ))}
       <ItalianTimeNote />

@@ -11,7 +11,8 @@ import { useFollowCard } from '@/lib/hooks/useAnswer'
 import { useLive } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Follow } from '@/lib/travel/rides'
-import { followNotes, phaseText } from '@/lib/wording/followText'
+import { mayNotRun } from '@/lib/travel/trips'
+import { departureLines, followNotes, phaseText } from '@/lib/wording/followText'
 import { timeLeftText } from '@/lib/wording/hours'
 
 const LOOKS: Record<FollowCard['state'], { tone: Tone; icon: IconName }> = {
@@ -45,15 +46,15 @@ export function FollowStatusTag({ testID, ...follow }: Follow & { testID?: strin
 /** The second line with its countdown, and whatever qualifies it. */
 export function StatusReason({ card }: { card: FollowCard }) {
   const wording = useWording()
-  const { lastNight, next, day } = card
+  const { mayBeStopped, isHit, delays, next, day } = card
   const outlook = card.services[0]?.outlook ?? null
   const isActive = outlook !== null && outlook.phase !== 'ended'
   const countsDownTo =
-    isActive && !outlook.until.inWords && outlook.phase !== 'hoursUnknown' ? outlook.until.at : null
+    isActive && isHit && !outlook.until.inWords && outlook.phase !== 'hoursUnknown' ? outlook.until.at : null
   const timeLeft = useLive(
     useCallback((now) => countsDownTo && timeLeftText(wording, countsDownTo, now), [wording, countsDownTo]),
   )
-  const warns = !outlook && (lastNight || (card.state !== 'revoked' && next?.day === day + 1))
+  const warns = !outlook && (mayBeStopped || delays || (card.state !== 'revoked' && next?.day === day + 1))
   const notes = followNotes(wording, card)
   return (
     <View style={layout.lines}>
@@ -64,6 +65,11 @@ export function StatusReason({ card }: { card: FollowCard }) {
       >
         {[phaseText(wording, card), timeLeft].filter(Boolean).join(' · ')}
       </Text>
+      {departureLines(wording, card).map(({ text, trip }) => (
+        <Text key={text} colour={mayNotRun(trip) ? tones.red.text : undefined}>
+          {text}
+        </Text>
+      ))}
       {notes.length > 0 && <Footnote>{notes.join(' ')}</Footnote>}
     </View>
   )

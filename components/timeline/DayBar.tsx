@@ -5,8 +5,8 @@ import { MAX_WIDTH, colours, space, type } from '@/constants/theme'
 import { Text } from '@/components/ui/Text'
 import { useLive } from '@/lib/hooks/useLive'
 import { unique } from '@/lib/lists'
-import { edgeLabels, fractionOf, hourTicks, type Mark } from '@/lib/strikes/barMarks'
-import type { Segment } from '@/lib/strikes/timeline'
+import { fractionOf, hourTicks, timeLabels, type Mark } from '@/lib/strikes/barMarks'
+import { widened, type Segment } from '@/lib/strikes/timeline'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeTime } from '@/lib/time/rome'
 import { SegmentShape } from './Shapes'
@@ -60,35 +60,44 @@ type Props = {
   /** The user's own departures. */
   marks?: Instant[]
   compact?: boolean
+  /** Labels keep the notice's own minutes. */
+  exact?: boolean
   faded?: boolean
 }
 
 /** One Italian day, 23 to 25 hours long. Screen readers skip it: the words beside it say the same. */
-export const DayBar = memo(function DayBar({ day, segments, marks = [], compact, faded }: Props) {
+export const DayBar = memo(function DayBar({ day, segments, marks = [], compact, exact, faded }: Props) {
   const { width, fontScale } = useWindowDimensions()
   const sizes = { width: LABEL_WIDTH * fontScale, barWidth: Math.min(width, MAX_WIDTH) - MARGINS }
   const height = compact ? 14 : 26
   const ticks = hourTicks(day)
-  const departures = unique(marks).map((instant) => ({
-    at: fractionOf(instant, day),
-    text: romeTime(instant),
-  }))
+  const labels = (times: Instant[]) => timeLabels(times, day, sizes.width / sizes.barWidth)
+  const edges = (exact ? segments : segments.map(widened)).flatMap(({ start, end }) => [start, end])
+  const bounds = [
+    0,
+    ...segments.flatMap(({ start, end }) => [start, end]).map((at) => fractionOf(at, day)),
+    1,
+  ]
   return (
     <View aria-hidden style={styles.bar} testID="day-bar">
-      {!compact && <Labels marks={edgeLabels(segments, day, sizes.width / sizes.barWidth)} {...sizes} />}
+      {!compact && <Labels marks={labels(edges)} {...sizes} />}
       <View>
         <Svg width="100%" height={height + 4}>
-          <Rect y={height / 2 - 1.5} width="100%" height={3} fill={colours.track} />
-          {segments.map(({ kind, start, end }) => (
-            <SegmentShape
-              key={start}
-              kind={kind}
-              x={percent(fractionOf(start, day))}
-              width={percent(fractionOf(end, day) - fractionOf(start, day))}
-              height={height}
-              faded={faded}
-            />
-          ))}
+          {bounds
+            .slice(1)
+            .map(
+              (end, index) =>
+                end > bounds[index]! && (
+                  <SegmentShape
+                    key={index}
+                    kind={segments[(index - 1) / 2]?.kind ?? 'running'}
+                    x={percent(bounds[index]!)}
+                    width={percent(end - bounds[index]!)}
+                    height={height}
+                    faded={faded}
+                  />
+                ),
+            )}
           {ticks.map(({ at }) => (
             <Rect
               key={at}
@@ -101,12 +110,16 @@ export const DayBar = memo(function DayBar({ day, segments, marks = [], compact,
           ))}
         </Svg>
         <NowMark day={day} />
-        {departures.map(({ at }) => (
-          <View key={at} style={[styles.departure, { left: percent(at) }]} testID="departure-mark" />
+        {unique(marks).map((at) => (
+          <View
+            key={at}
+            style={[styles.departure, { left: percent(fractionOf(at, day)) }]}
+            testID="departure-mark"
+          />
         ))}
       </View>
-      {departures.length > 0 ? (
-        <Labels marks={departures} {...sizes} colour={colours.accent} />
+      {marks.length > 0 ? (
+        <Labels marks={labels(marks)} {...sizes} colour={colours.accent} />
       ) : (
         <Labels marks={ticks} {...sizes} colour={colours.muted} />
       )}

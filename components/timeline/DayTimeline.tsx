@@ -22,7 +22,7 @@ export function DayTimeline({ day, segments, marks, faded }: Props) {
   const currentStart = useLive(useCallback((now) => segmentAt(segments, now)?.start, [segments]))
   return (
     <View style={layout.stack}>
-      <DayBar day={day} segments={segments} marks={marks} faded={faded} />
+      <DayBar day={day} segments={segments} marks={marks} faded={faded} exact />
       {segments.map((segment) => (
         <View key={segment.start} style={layout.row}>
           <Svg width={BULLET} height={BULLET} aria-hidden>

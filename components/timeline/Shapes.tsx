@@ -1,10 +1,10 @@
 import { useId } from 'react'
 import { Defs, Line, Pattern, Rect } from 'react-native-svg'
-import { tones } from '@/constants/theme'
+import { colours, tones } from '@/constants/theme'
 import type { SegmentKind } from '@/lib/strikes/timeline'
 
 type Props = {
-  kind: SegmentKind
+  kind: SegmentKind | 'running'
   x: string | number
   width: string | number
   height: number
@@ -16,10 +16,14 @@ export function SegmentShape({ kind, x, width, height, faded }: Props) {
   const hatch = `hatch${useId().replace(/\W/g, '')}`
   const red = (faded ? tones.grey : tones.red).solid
   const green = (faded ? tones.grey : tones.green).solid
-  const low = { x, width, y: height * 0.28, height: height * 0.44 }
+  const low = { x, width, y: height * 0.2, height: height * 0.6 }
   if (kind === 'risk') return <Rect x={x} width={width} height={height} fill={red} />
+  if (kind === 'running') return <Rect {...low} fill={faded ? colours.outline : colours.running} />
   if (kind === 'guaranteed') return <Rect {...low} fill={green} />
-  if (kind === 'usual') return <Rect {...low} fill={tones.green.tint} stroke={green} strokeWidth={1.5} />
+  if (kind === 'usual')
+    return (
+      <Rect {...low} fill={green} fillOpacity={0.55} stroke={green} strokeWidth={2} strokeDasharray="4 2" />
+    )
   return (
     <>
       <Defs>

@@ -13,6 +13,7 @@ import { useLive } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
 import type { Mode, Strike } from '@/lib/strikes/model'
+import { limitSentence } from '@/lib/wording/cardText'
 import { placeText, strikeGloss, strikeName } from '@/lib/wording/titles'
 import { safeHoursText, tripRemarks } from '@/lib/wording/tripText'
 import { capitalised } from '@/lib/wording/wording'
@@ -21,15 +22,12 @@ import { VerdictTag } from './VerdictTag'
 
 function StrikeBehind({ notice, mode }: { notice: Strike; mode: Mode }) {
   const wording = useWording()
-  const { limitedTo } = notice
   const about = [strikeGloss(wording, notice), placeText(wording, notice)].filter(Boolean).join(' · ')
   return (
     <Row
       icon={strikeIcon(notice, [mode])}
       title={strikeName(wording, notice)}
-      subtitle={capitalised(
-        limitedTo ? `${about}\n${wording.t('miss.limited', { part: limitedTo })}` : about,
-      )}
+      subtitle={capitalised([about, limitSentence(wording, notice)].filter(Boolean).join('\n'))}
       onPress={() => openStrike(notice.id)}
       testID={`trip-strike-${notice.id}`}
     />

@@ -3,13 +3,15 @@ import { View } from 'react-native'
 import { Button, IconButton } from '@/components/ui/Button'
 import { SectionLabel } from '@/components/ui/Card'
 import { layout } from '@/components/ui/layout'
-import { Footnote } from '@/components/ui/Note'
-import { stateOn, type Scope } from '@/lib/answers/upcoming'
+import { Footnote, Note } from '@/components/ui/Note'
+import { isQuiet } from '@/lib/answers/dayMarks'
+import { shownOn, stateOn, type Scope } from '@/lib/answers/upcoming'
 import { useAnswer, type Facts } from '@/lib/hooks/useAnswer'
 import { useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Day } from '@/lib/time/days'
 import { openTripCheck } from '@/lib/navigation'
+import { isScheduled } from '@/lib/travel/stoppages'
 import { areaText, typesText } from '@/lib/wording/calendar'
 import { dayName, dayText } from '@/lib/wording/dateText'
 import { QuietNote } from './QuietNote'
@@ -21,9 +23,12 @@ export function ChosenDay({ day, scope, onClear }: Props) {
   const wording = useWording()
   const { t } = wording
   const today = useToday()
-  const state = useAnswer(
+  const { state, isListed } = useAnswer(
     useCallback(
-      ({ strikes, trust, now }: Facts) => trust && stateOn(strikes, scope, trust, day, now),
+      ({ strikes, trust, now }: Facts) => ({
+        state: trust && stateOn(strikes, scope, trust, day, now),
+        isListed: shownOn(strikes, scope, day, now).some(({ stoppage }) => isScheduled(stoppage)),
+      }),
       [scope, day],
     ),
   )
@@ -36,7 +41,12 @@ export function ChosenDay({ day, scope, onClear }: Props) {
         </View>
         <IconButton icon="close" label={t('upcoming.fromToday')} onPress={onClear} />
       </View>
-      {state && state !== 'yours' && state !== 'nearby' && (
+      {state === 'eve' ? (
+        <Note text={t('caution.trainsOnEve')} />
+      ) : (
+        state && !isQuiet(state) && !isListed && <Note text={t('upcoming.hidden')} />
+      )}
+      {state && isQuiet(state) && (
         <QuietNote quiet={state}>
           <Footnote>{t('upcoming.showing', { what })}</Footnote>
           <Button

@@ -53,7 +53,7 @@ export const DayCell = memo(function DayCell({ day, stateOf, scope, isToday, isC
       </View>
     )
   }
-  const hasStrike = state === 'yours' || state === 'nearby'
+  const hasStrike = state === 'yours' || state === 'nearby' || state === 'eve'
   const label = [
     isToday && wording.t('date.today'),
     `${dayText(wording, day, 'long')}: ${dayStateText(wording, state, scope)}`,

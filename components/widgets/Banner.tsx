@@ -7,46 +7,51 @@ import type { IconName } from '@/components/ui/icons'
 import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
-import { HAIRLINE, colours, radius, space, tones } from '@/constants/theme'
-import type { Lead } from '@/lib/answers/lead'
-import type { Statement, TodayAnswer } from '@/lib/answers/today'
+import { colours, radius, space, tones } from '@/constants/theme'
+import { noticeBehind, type Alert } from '@/lib/answers/alerts'
+import type { TodayAnswer } from '@/lib/answers/today'
 import { useLive } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
-import { bannerText, ribbonText, type BannerText, type Fact } from '@/lib/wording/banner'
+import { bannerText, ribbonText, type BannerText } from '@/lib/wording/banner'
+import { BannerPanel } from './BannerPanel'
+import { OfflineBadge } from './DataNotes'
 import { FreshnessPill } from './FreshnessPill'
 import { LANDSCAPE_HEIGHT, Landscape } from './Landscape'
 import { PlacesPill } from './PlacesPill'
 
-function iconOf(statement: Statement): IconName {
-  if (statement.tone !== 'grey')
-    return ({ red: 'warning', amber: 'info', green: 'clear' } as const)[statement.tone]
-  return 'endedAt' in statement ? 'finish' : 'unknown'
-}
+const ICONS = { red: 'warning', amber: 'info', green: 'clear', grey: 'unknown' } as const
 
-function Ribbon({ lead }: { lead: Lead }) {
+const iconOf = ({ tone, alerts }: TodayAnswer): IconName =>
+  tone === 'grey' && alerts[0]?.kind === 'ended' ? 'finish' : ICONS[tone]
+
+function Ribbon({ alerts }: { alerts: Alert[] }) {
   const wording = useWording()
   return (
     <Touchable
-      onPress={() => openStrike(lead.notice.id)}
+      onPress={() => openStrike(noticeBehind(alerts[0]!)!.id)}
       style={[layout.row, styles.ribbon]}
       testID="tomorrow-ribbon"
     >
       <Icon name="warning" size={16} colour={colours.background} />
       <Text variant="pill" colour={colours.background} style={layout.fill}>
-        {ribbonText(wording, lead)}
+        {ribbonText(wording, alerts)}
       </Text>
       <Icon name="forward" size={16} colour={colours.background} />
     </Touchable>
   )
 }
 
-function Words({ text, statement }: { text: BannerText; statement: Statement }) {
+function Words({ text, answer }: { text: BannerText; answer: TodayAnswer }) {
   return (
     <View testID="today-banner" aria-live="polite" style={styles.statement}>
       <View style={layout.row}>
-        <Icon name={iconOf(statement)} size={text.overline ? 18 : 24} colour={tones[statement.tone].text} />
-        {text.overline && <Text variant="row">{text.overline}</Text>}
+        <Icon name={iconOf(answer)} size={text.overline ? 18 : 24} colour={tones[answer.tone].text} />
+        {text.overline && (
+          <Text variant="row" style={layout.shrink}>
+            {text.overline}
+          </Text>
+        )}
       </View>
       <Text
         variant="hero"
@@ -57,20 +62,16 @@ function Words({ text, statement }: { text: BannerText; statement: Statement }) 
       >
         {text.headline}
       </Text>
-      {text.sentence && (
+      {text.detail && (
         <Text
-          variant={statement.tone === 'red' ? 'answer' : 'lead'}
+          variant={answer.tone === 'red' ? 'answer' : 'lead'}
           colour={colours.white}
           style={layout.centred}
         >
-          {text.sentence}
+          {text.detail}
         </Text>
       )}
-      {text.smallPrint && (
-        <Text variant="caption" style={layout.centred}>
-          {text.smallPrint}
-        </Text>
-      )}
+      {text.remarks.length > 0 && <Text style={layout.centred}>{text.remarks.join(' ')}</Text>}
       {text.warnings.map((warning) => (
         <Text key={warning} variant="row" colour={tones.amber.text} style={layout.centred}>
           {warning}
@@ -80,46 +81,29 @@ function Words({ text, statement }: { text: BannerText; statement: Statement }) 
   )
 }
 
-function FactChip({ icon, label, value }: Fact) {
-  return (
-    <View accessible style={styles.fact}>
-      <View style={styles.factLabel}>
-        <Icon name={icon} size={13} />
-        <Text variant="tick" style={[layout.centred, layout.shrink]}>
-          {label}
-        </Text>
-      </View>
-      <Text variant="row" colour={colours.white} style={layout.centred}>
-        {value}
-      </Text>
-    </View>
-  )
-}
-
 export function Banner({ answer }: { answer: TodayAnswer }) {
   const wording = useWording()
   const text = useLive(useCallback((now) => bannerText(wording, answer, now), [wording, answer]))
-  const { statement, noticeId, tomorrow } = answer
-  const words = <Words text={text} statement={statement} />
+  const { tone, tomorrow, alerts, cards } = answer
+  const [lead] = alerts
+  const noticeId = ((lead && noticeBehind(lead)) ?? (text.overline ? cards[0]?.notice : null))?.id
+  const words = <Words text={text} answer={answer} />
   return (
     <View style={layout.bleed}>
-      <LinearGradient colors={tones[statement.tone].sky} style={styles.sky}>
+      <LinearGradient colors={tones[tone].sky} style={styles.sky}>
         <View style={[layout.row, styles.top]}>
           <PlacesPill />
+          <OfflineBadge />
           <FreshnessPill />
         </View>
-        {tomorrow && <Ribbon lead={tomorrow} />}
+        {tomorrow.length > 0 && <Ribbon alerts={tomorrow} />}
         {noticeId ? <Touchable onPress={() => openStrike(noticeId)}>{words}</Touchable> : words}
       </LinearGradient>
       <View style={styles.ground}>
         <Deferred>
-          <Landscape tone={statement.tone} />
+          <Landscape tone={tone} />
         </Deferred>
-        <View style={styles.facts}>
-          {text.facts.map((fact) => (
-            <FactChip key={fact.icon} {...fact} />
-          ))}
-        </View>
+        {lead && <BannerPanel lead={lead} lines={text.lines} />}
       </View>
     </View>
   )
@@ -139,26 +123,7 @@ const styles = StyleSheet.create({
   ground: {
     minHeight: LANDSCAPE_HEIGHT,
     justifyContent: 'flex-end',
-    paddingTop: 84,
+    paddingTop: 78,
     paddingBottom: space.small,
   },
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.tight + space.hair,
-    marginHorizontal: space.gap,
-  },
-  fact: {
-    flexGrow: 1,
-    flexShrink: 1,
-    justifyContent: 'center',
-    gap: space.hair,
-    paddingHorizontal: space.tight,
-    paddingVertical: space.small,
-    backgroundColor: colours.deepFrost,
-    borderWidth: HAIRLINE,
-    borderColor: colours.frostEdge,
-    borderRadius: radius.card,
-  },
-  factLabel: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.tight },
 })

@@ -8,6 +8,7 @@ import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { colours, space } from '@/constants/theme'
+import { marksOf } from '@/lib/answers/alerts'
 import type { FollowCard } from '@/lib/answers/follows'
 import { useWording } from '@/lib/hooks/useWording'
 import { openLine, openOperator } from '@/lib/navigation'
@@ -20,7 +21,7 @@ const MAX_BARS = 3
 
 const FollowRow = memo(function FollowRow({ card }: { card: FollowCard }) {
   const wording = useWording()
-  const { follow, day, services, departures } = card
+  const { follow, day, services } = card
   const { kind, id } = follow
   const [lead, ...others] = services.slice(0, MAX_BARS)
   const titleOf = (service: (typeof services)[0]) =>
@@ -41,13 +42,7 @@ const FollowRow = memo(function FollowRow({ card }: { card: FollowCard }) {
         </Text>
       )}
       <StatusReason card={card} />
-      {lead && (
-        <DayBar
-          day={day}
-          segments={lead.segments}
-          marks={departures.flatMap((one) => (one.day === day && one.departure) || [])}
-        />
-      )}
+      {lead && <DayBar day={day} segments={lead.segments} marks={marksOf(card)} />}
       {others.map((service, index) => (
         <Fragment key={index}>
           <Text variant="caption" colour={colours.accent}>

@@ -11,8 +11,8 @@ import { openStrike } from '@/lib/navigation'
 
 const TONES: Record<Tile['state'], Tone> = {
   strike: 'red',
+  other: 'amber',
   delays: 'amber',
-  nearby: 'amber',
   ended: 'grey',
   unsure: 'grey',
   clear: 'green',

@@ -24,14 +24,16 @@ export function strikeIcon({ sector }: Strike, modes: Mode[]): IconName {
   return modes.includes(sector) ? sector : (modes[0] ?? sector)
 }
 
+export const LEVEL_TONES = { yours: 'red', nearby: 'amber', elsewhere: 'grey' } as const
+
 type Props = { card: StrikeCard; date?: string; withTimeline?: boolean; onOpen?(id: string): void }
 
 export const StrikeRow = memo(function StrikeRow({ card, date, withTimeline, onOpen = openStrike }: Props) {
   const wording = useWording()
-  const { notice, status, miss, modes, services, day } = card
+  const { notice, status, level, modes, services, day } = card
   const isOff = status === 'revoked' || status === 'postponed'
   const isOn = status === 'scheduled'
-  const hasBar = withTimeline && isOn && !miss
+  const hasBar = withTimeline && isOn && level === 'yours'
   const hours = cardHours(wording, card)
   const remarks = cardRemarks(wording, card)
   // A local operator's gloss would only repeat its types and town.
@@ -46,10 +48,7 @@ export const StrikeRow = memo(function StrikeRow({ card, date, withTimeline, onO
     >
       {date && <Text variant="row">{date}</Text>}
       <View style={layout.wideRow}>
-        <IconTile
-          name={strikeIcon(notice, modes)}
-          colour={tones[!isOn ? 'grey' : miss ? 'amber' : 'red'].solid}
-        />
+        <IconTile name={strikeIcon(notice, modes)} colour={tones[isOn ? LEVEL_TONES[level] : 'grey'].solid} />
         <View style={[layout.fill, layout.lines]}>
           <Text variant="cardTitle" numberOfLines={3} struck={isOff} muted={isOff}>
             {strikeName(wording, notice)}

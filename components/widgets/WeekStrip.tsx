@@ -38,7 +38,10 @@ export const WeekStrip = memo(function WeekStrip({ week }: { week: DayMark[] }) 
               key={mark.day}
               onPress={() => openDay(mark)}
               aria-label={`${dayText(wording, mark.day, 'long')}: ${t(`dayState.${mark.state}`)}`}
-              style={[styles.day, mark.noticeIds.length > 0 && { backgroundColor: tones[tone].tint }]}
+              style={[
+                styles.day,
+                (tone === 'red' || tone === 'amber') && { backgroundColor: tones[tone].tint },
+              ]}
               testID={`week-${isoDate(mark.day)}`}
             >
               <Text variant="overline">{dayText(wording, mark.day, 'weekday')}</Text>

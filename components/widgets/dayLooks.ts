@@ -6,6 +6,8 @@ import type { DayMark } from '@/lib/answers/dayMarks'
 export const DAY_LOOKS: Record<DayMark['state'], { tone: Tone; icon: IconName }> = {
   yours: { tone: 'red', icon: 'warning' },
   nearby: { tone: 'amber', icon: 'info' },
+  eve: { tone: 'amber', icon: 'train' },
+  elsewhere: { tone: 'green', icon: 'info' },
   clear: { tone: 'green', icon: 'clear' },
   clearSoFar: { tone: 'grey', icon: 'check' },
   unpublished: { tone: 'grey', icon: 'clock' },

@@ -1,9 +1,14 @@
 // What there is to say about the user's rides, the worst first. Today, notifications and the widget share this order.
+import { operatorWithId, type Operator } from '@/constants/operators'
 import { groupBy, sortedBy } from '@/lib/lists'
+import type { Strike } from '@/lib/strikes/model'
 import { isStopped, urgencyOf } from '@/lib/strikes/outlook'
-import { shapeOf } from '@/lib/strikes/timeline'
+import { shapeOf, type Segment } from '@/lib/strikes/timeline'
+import type { Day, Instant } from '@/lib/time/days'
+import { romeInstant } from '@/lib/time/rome'
+import type { Travel } from '@/lib/travel/model'
 import type { Ride } from '@/lib/travel/rides'
-import { hasEnded, type Cause, type RideStatus, type ServiceStatus } from '@/lib/travel/status'
+import { hasEnded, statusesAt, type Cause, type RideStatus, type ServiceStatus } from '@/lib/travel/status'
 import { mayNotRun, type TripStatus } from '@/lib/travel/trips'
 
 export type Alert = { status: RideStatus } & (
@@ -14,7 +19,33 @@ export type Alert = { status: RideStatus } & (
 )
 
 export const noticeBehind = (alert: Alert) =>
-  alert.kind === 'departure' ? alert.trip.notices[0] : alert.cause.notice
+  alert.kind === 'departure'
+    ? (alert.trip.notices[0] ?? alert.status.services[0]?.notice)
+    : alert.cause.notice
+
+export const isSafe = (alert: Alert): boolean => alert.kind === 'departure' && !mayNotRun(alert.trip)
+
+/** Its departures of the day, to mark on a bar. */
+export const marksOf = ({ departures, day }: Pick<RideStatus, 'departures' | 'day'>): Instant[] =>
+  departures.flatMap((one) => (one.day === day && one.departure) || [])
+
+/** The day's hours behind an alert, if its ride has a strike left. */
+export function barOf(alert: Alert): { day: Day; segments: Segment[]; marks: Instant[] } | null {
+  const { day, isHit, services } = alert.status
+  const own =
+    alert.kind === 'service'
+      ? alert.cause
+      : alert.kind === 'departure' && alert.trip.day === day && alert.trip
+  return isHit ? { day, segments: (own || services[0]!).segments, marks: marksOf(alert.status) } : null
+}
+
+/** The operator that a general strike may stop, though it does not name it. */
+export function unnamedOperatorOf(alert: Alert): Operator | undefined {
+  const { ride, isHit, services } = alert.status
+  const service = alert.kind === 'service' ? alert.cause : services[0]
+  if (!isHit || !service?.notNamed) return undefined
+  return ride.operator ?? operatorWithId(service.covers[0].companies[0]?.operatorId ?? '')
+}
 
 const ORDER = [
   'departureAtRisk',
@@ -45,6 +76,9 @@ function placeOf(alert: Alert): (typeof ORDER)[number] {
   return !alert.cause.isMain ? 'partOfRide' : departures.length > 0 ? 'rideWithSafeDepartures' : 'ride'
 }
 
+/** Whether it makes the day at least amber. */
+export const warns = (alert: Alert): boolean => ORDER.indexOf(placeOf(alert)) < ORDER.indexOf('lastNight')
+
 const KINDS: Ride['kind'][] = ['trip', 'line', 'operator', 'type']
 
 const rankOf = (alert: Alert) => [
@@ -69,7 +103,9 @@ function alertsAbout(status: RideStatus): Alert[] {
       cause,
     })),
     ...(['eve', 'delays', 'lastNight'] as const).flatMap((one) =>
-      status[one] ? { status, kind: one, cause: status[one] } : [],
+      status[one] && !departures.some(({ basis, verdict }) => basis === one || verdict === one)
+        ? { status, kind: one, cause: status[one] }
+        : [],
     ),
   ]
 }
@@ -93,4 +129,12 @@ export function alertsOf(statuses: RideStatus[]): Alert[] {
     )
     return { ...first, cause: { ...first.cause, covers } } as Alert
   })
+}
+
+/** What a later day's strikes do to the user's rides. None unless that day is red. */
+export function alertsAhead(strikes: readonly Strike[], travel: Travel, day: Day): Alert[] {
+  const hit = statusesAt(strikes, travel, romeInstant(day)).filter(({ isHit }) => isHit)
+  return alertsOf(hit).filter(
+    ({ kind, status }) => kind === (status.departures.length > 0 ? 'departure' : 'service'),
+  )
 }

@@ -3,7 +3,8 @@ import { modesOf } from '@/lib/strikes/lanes'
 import type { Mode, Strike, Target } from '@/lib/strikes/model'
 import type { Edge } from '@/lib/strikes/outlook'
 import type { Day, Instant } from '@/lib/time/days'
-import type { Concern, Miss } from '@/lib/travel/concern'
+import type { Concern, Level, Miss } from '@/lib/travel/concern'
+import { limitedNotice } from '@/lib/travel/stoppages'
 import { hasEnded, serviceStatuses, type ServiceStatus } from '@/lib/travel/status'
 
 export type StrikeCard = {
@@ -12,7 +13,7 @@ export type StrikeCard = {
   /** The notice that gives its name and place, and opens it. */
   notice: Strike
   status: Strike['status'] | 'ended'
-  /** Null when it is the user's own. */
+  level: Level
   miss: Miss | null
   modes: Mode[]
   /** The user's own services, the lead one first. */
@@ -20,11 +21,14 @@ export type StrikeCard = {
   /** When the lead service's strike ends, if it runs on past midnight. */
   runsOnUntil: Edge | null
   exceptions: Target[]
-  /** The notice's words for what it is confined to, if all of its notices are. */
-  limitedTo: string | null
+  limited: Strike | null
 }
 
-export function cardOf({ stoppage, miss, lanes, exceptions }: Concern, day: Day, now: Instant): StrikeCard {
+export function cardOf(
+  { stoppage, level, miss, lanes, exceptions }: Concern,
+  day: Day,
+  now: Instant,
+): StrikeCard {
   const { key, status, notices } = stoppage
   const services = serviceStatuses(lanes, day, now)
   const [lead] = services
@@ -33,11 +37,12 @@ export function cardOf({ stoppage, miss, lanes, exceptions }: Concern, day: Day,
     day,
     notice: lanes[0]?.strike ?? notices[0],
     status: status === 'scheduled' && lead && hasEnded(lead) ? 'ended' : status,
+    level,
     miss,
     modes: modesOf(services.flatMap(({ covers }) => covers.map((one) => ({ covers: one })))),
     services,
     runsOnUntil: lead?.segments.at(-1)?.runsOn ? lead.outlook.end : null,
     exceptions,
-    limitedTo: notices.every(({ limitedTo }) => limitedTo) ? notices[0].limitedTo : null,
+    limited: limitedNotice(stoppage),
   }
 }

@@ -2,25 +2,30 @@
 import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import { concernsOn, isYours } from '@/lib/travel/concern'
+import { concernsOn, type Level } from '@/lib/travel/concern'
 import type { Travel } from '@/lib/travel/model'
+import { rideDay } from '@/lib/travel/rideDay'
+import { ridesBetween } from '@/lib/travel/rides'
 import { isScheduled } from '@/lib/travel/stoppages'
 import { quietOn, type Quiet, type Trust } from './doubt'
 
 /** What the user has left out, so that the absence of a strike says little. */
-export type Unwatched = 'noRegion' | 'noType'
+export type Unwatched = 'noRegion' | 'noType' | 'noRide'
 
-export const unwatchedIn = ({ regionCodes, sectors }: Travel): Unwatched[] => [
-  ...(regionCodes.length === 0 ? (['noRegion'] as const) : []),
-  ...(sectors.length === 0 ? (['noType'] as const) : []),
-]
+export function unwatchedIn(travel: Travel, day: Day): Unwatched[] {
+  const lacks = travel.sectors.length === 0 ? 'noType' : ridesBetween(travel, day).length === 0 && 'noRide'
+  return ([travel.regionCodes.length === 0 && 'noRegion', lacks] as const).flatMap((one) => one || [])
+}
 
 export type DayMark = {
   day: Day
-  state: 'yours' | 'nearby' | Quiet
+  state: Level | 'eve' | Quiet
   /** A notice of each stoppage that gives the day its state. */
   noticeIds: string[]
 }
+
+export const isQuiet = (state: DayMark['state']): state is Quiet =>
+  !['yours', 'nearby', 'elsewhere', 'eve'].includes(state)
 
 export function markOf(
   strikes: readonly Strike[],
@@ -29,14 +34,21 @@ export function markOf(
   day: Day,
   now: Instant,
 ): DayMark {
-  const scheduled = concernsOn(strikes, travel, day, now).filter(({ stoppage }) => isScheduled(stoppage))
-  const yours = scheduled.filter(isYours)
-  const noticeIds = (yours.length > 0 ? yours : scheduled).map(({ stoppage }) => stoppage.notices[0].id)
-  if (scheduled.length > 0) return { day, state: yours.length > 0 ? 'yours' : 'nearby', noticeIds }
+  // Another region's general strike is listed everywhere, but marks only its own.
+  const scheduled = concernsOn(strikes, travel, day, now).filter(
+    ({ stoppage, miss }) => isScheduled(stoppage) && miss !== 'otherRegion',
+  )
+  const level = scheduled[0]?.level
+  const noticeIds = scheduled.flatMap((one) => (one.level === level ? one.stoppage.notices[0].id : []))
+  if (level === 'yours') return { day, state: level, noticeIds }
+  const [eve] = ridesBetween(travel, day).flatMap((ride) =>
+    ride.modes.includes('train') ? rideDay(strikes, ride, day).eve : [],
+  )
+  if (eve) return { day, state: 'eve', noticeIds: [eve.strike.id] }
+  if (level === 'nearby') return { day, state: level, noticeIds }
   const quiet = quietOn(trust, day, romeDay(now))
-  return {
-    day,
-    state: quiet !== 'unpublished' && unwatchedIn(travel).length > 0 ? 'unsure' : quiet,
-    noticeIds,
-  }
+  if (quiet === 'unpublished') return { day, state: quiet, noticeIds: [] }
+  if (quiet === 'unsure' || unwatchedIn(travel, day).length > 0)
+    return { day, state: 'unsure', noticeIds: [] }
+  return { day, state: level ?? quiet, noticeIds }
 }

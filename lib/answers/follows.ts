@@ -5,7 +5,7 @@ import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import type { Concern } from '@/lib/travel/concern'
-import { exceptionsOf, impactOn } from '@/lib/travel/impact'
+import { exceptionsOf, impactOn, lanesWith, type Impact } from '@/lib/travel/impact'
 import type { Travel } from '@/lib/travel/model'
 import { followRide, type Follow, type Ride } from '@/lib/travel/rides'
 import { inLeadOrder } from '@/lib/travel/serviceOrder'
@@ -46,7 +46,7 @@ export function followCard(
   const isDoubtful = !trust || doubtOn(trust, status.day) !== null
   const later = stoppagesReaching(strikes, ride, status.day + 1, Infinity, now)
   const nextDay = nextDayOf(
-    later.flatMap(({ stoppage, lanes }) => (isScheduled(stoppage) ? lanes : [])),
+    later.flatMap(({ stoppage, impacts }) => (isScheduled(stoppage) ? lanesWith('stops', impacts) : [])),
     status.day + 1,
   )
   const isUnsure = status.mayBeStopped ? !status.isHit : isDoubtful && status.state === 'runs'
@@ -73,12 +73,12 @@ export function comingStrikes(
     .flatMap(({ stoppage, impacts, lanes }) => {
       const day = nextDayOf(lanes, today)
       if (day === Infinity) return []
-      const miss = impacts.some(({ effect }) => effect === 'stops') ? null : 'limited'
+      const has = (effect: Impact['effect']) => impacts.some((impact) => impact.effect === effect)
       const concern: Concern = {
         stoppage,
-        miss,
+        level: has('stops') ? 'yours' : 'nearby',
+        miss: has('stops') ? null : has('delays') ? 'delays' : 'limited',
         lanes: inLeadOrder(lanes, travel),
-        aside: [],
         exceptions: exceptionsOf(impacts),
         isFollowed: true,
       }

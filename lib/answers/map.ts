@@ -66,6 +66,12 @@ export function answerMap(
   }
 }
 
+/** A strike at a mainland port does not shade its islands, but their sheets list it. */
+const atPortsOf = (code: RegionCode, stoppages: Stoppage[], day: Day): Concern[] =>
+  stoppages
+    .flatMap((stoppage) => concernOf(stoppage, allTravelIn(code), day) ?? [])
+    .filter(({ miss }) => miss === 'port')
+
 /** A region's stoppages of some types, the called-off ones last. */
 export const regionCards = (
   strikes: readonly Strike[],
@@ -73,7 +79,8 @@ export const regionCards = (
   { code, modes, day }: { code: RegionCode; modes: readonly Mode[]; day: Day },
   now: Instant,
 ): StrikeCard[] =>
-  concernsIn(code, stoppagesBetween(strikes, day, day, now), day)
+  [concernsIn, atPortsOf]
+    .flatMap((among) => among(code, stoppagesBetween(strikes, day, day, now), day))
     .flatMap((concern) => shownAs(concern, modes) ?? [])
     .map((seen) => browsedCard(seen, travel, day, now))
     .sort(byStanding)

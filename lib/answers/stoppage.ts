@@ -6,19 +6,19 @@ import { holdsProvince, regionOf } from '@/lib/strikes/area'
 import { companyName, stopsOthers } from '@/lib/strikes/companyKeys'
 import { dayRuns, type DayRun } from '@/lib/strikes/dayRuns'
 import { lanesExtent } from '@/lib/strikes/laneDays'
-import { lanesOf, modesOf, narrowed, type Lane } from '@/lib/strikes/lanes'
+import { modesOf, narrowed, type Lane } from '@/lib/strikes/lanes'
 import { MODES, type Mode, type Span, type Strike, type Target } from '@/lib/strikes/model'
 import { isShortNotice } from '@/lib/strikes/notices'
 import { holdsServices } from '@/lib/strikes/services'
 import { lastEnd } from '@/lib/strikes/spans'
 import type { Day, Instant } from '@/lib/time/days'
-import { romeDay } from '@/lib/time/rome'
-import { concernOf, type Miss } from '@/lib/travel/concern'
+import { romeDay, romeInstant } from '@/lib/time/rome'
+import { concernOf, lanesIn, type Level, type Miss } from '@/lib/travel/concern'
 import { madeByAll } from '@/lib/travel/freed'
 import type { Travel } from '@/lib/travel/model'
 import { keptOnBy } from '@/lib/travel/overlaps'
 import { inLeadOrder } from '@/lib/travel/serviceOrder'
-import { isScheduled, type Stoppage } from '@/lib/travel/stoppages'
+import { isScheduled, limitedNotice, type Stoppage } from '@/lib/travel/stoppages'
 import type { AdviceQuestion } from './advice'
 import { windowNotesOf, type WindowNote } from './windowNotes'
 
@@ -31,13 +31,14 @@ export type StoppageAnswer = {
   /** The notice that gives its name and place. */
   notice: Strike
   status: Strike['status'] | 'ended'
-  /** Null when it is the user's own, or when their filters hide it. */
+  hasBegun: boolean
+  level: Level
   miss: Miss | null
   modes: Mode[]
   /** It stops a trip or something followed. */
   isFollowed: boolean
   isShortNotice: boolean
-  limitedTo: string | null
+  limited: Strike | null
   /** The user's own services, or all of them where it has none of theirs. */
   own: Timeline
   others: Timeline | null
@@ -141,21 +142,23 @@ export function answerStoppage(
   const { notices } = stoppage
   const today = romeDay(now)
   const concern = concernOf(stoppage, travel)
-  const all = inLeadOrder(notices.flatMap(lanesOf), { ...travel, regionCodes: [], towns: [] })
+  const all = inLeadOrder(lanesIn(stoppage), { ...travel, regionCodes: [], towns: [] })
   const own = concern?.lanes ?? all
   const rest = besides(all, own)
   const notice = own[0]?.strike ?? notices[0]
   const { start, end } = boundsOf(own, notice)
-  const hasEnded = now >= (own.length > 0 ? lanesExtent(own).end : Date.parse(notice.endAt))
+  const hasEnded = now >= (end.at ?? romeInstant(end.day + 1))
   const companies = notice.sectorWide ? [] : notices.flatMap((one) => one.companies)
   return {
     notice,
     status: isScheduled(stoppage) && hasEnded ? 'ended' : stoppage.status,
-    miss: concern ? concern.miss : notice.indirect ? 'indirect' : null,
+    hasBegun: now >= (start.at ?? romeInstant(start.day)),
+    level: concern?.level ?? 'elsewhere',
+    miss: concern ? concern.miss : 'notARide',
     modes: modesOf([...own, ...all]),
     isFollowed: concern?.isFollowed ?? false,
     isShortNotice: notices.every(isShortNotice),
-    limitedTo: notices.every(({ limitedTo }) => limitedTo) ? notice.limitedTo : null,
+    limited: limitedNotice(stoppage),
     own: timelineOf(own, today),
     others: rest.length > 0 ? timelineOf(rest, today) : null,
     start,

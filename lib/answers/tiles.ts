@@ -1,55 +1,51 @@
 // Today's state for each transport type that the user has ticked.
-import type { Lane } from '@/lib/strikes/lanes'
-import { occurrences } from '@/lib/strikes/spans'
-import { LOCAL_MODES, MODES, type Mode } from '@/lib/strikes/model'
+import { sortedBy } from '@/lib/lists'
+import { LOCAL_MODES, MODES, type Mode, type Strike } from '@/lib/strikes/model'
 import type { Instant } from '@/lib/time/days'
-import { romeDay, romeInstant } from '@/lib/time/rome'
-import type { Concern } from '@/lib/travel/concern'
 import type { Travel } from '@/lib/travel/model'
-import { existsFor } from '@/lib/travel/rides'
+import { existsFor, ridesOf } from '@/lib/travel/rides'
+import { hasEnded, statusOf, type Cause } from '@/lib/travel/status'
+import type { BannerAnswer } from './banner'
 
-const STATES = ['strike', 'delays', 'nearby', 'ended', 'unsure', 'clear'] as const
+/** `other` is a strike of that type in the user's places, on none of their rides. */
+const STATES = ['strike', 'other', 'delays', 'unsure', 'ended', 'clear'] as const
 
 export type Tile = { mode: Mode; state: (typeof STATES)[number]; noticeId: string | null }
 
-/** A strike in another town, or of a muted company, leaves the type as it is for this user. */
-const STATE_BY_MISS: Partial<Record<NonNullable<Concern['miss']>, Tile['state']>> = {
-  delays: 'delays',
-  onlyForTrips: 'nearby',
-  indirect: 'nearby',
-  port: 'nearby',
-}
+/** A metro line that is a railway is still the metro to those who ride it. */
+const isAbout = ({ covers }: Cause, mode: Mode) =>
+  covers.some(({ modes, lineIds }) => modes.includes(mode) || (mode === 'metro' && lineIds.length > 0))
 
-/** `concerns` are today's scheduled ones. `unsure` are the types that cannot be called clear. */
-export function tilesOf(concerns: Concern[], travel: Travel, unsure: readonly Mode[], now: Instant): Tile[] {
-  const restOfDay = { start: now, end: romeInstant(romeDay(now) + 1) }
-  const isUnplaced = (mode: Mode) =>
-    travel.regionCodes.length === 0 && [...LOCAL_MODES, 'taxi'].includes(mode)
-
-  const tileOf = (mode: Mode): Tile[] => {
-    const tileFor = (lanes: Lane[], state: Tile['state'] | undefined): Tile[] => {
-      // A metro line that is a railway is still the metro to those who ride it.
-      const own = lanes.filter(
-        ({ covers }) =>
-          covers.modes.includes(mode) ||
-          (mode === 'metro' && covers.lineIds.length > 0 && covers.modes[0] === 'train'),
-      )
-      if (!state || own.length === 0) return []
-      const goesOn = own.some(({ service }) => occurrences(service.spans, restOfDay).length > 0)
-      return [{ mode, state: goesOn ? state : 'ended', noticeId: own[0]!.strike.id }]
-    }
-    const struck = concerns.flatMap(({ miss, lanes, aside }) => [
-      ...tileFor(lanes, miss ? STATE_BY_MISS[miss] : 'strike'),
-      ...(existsFor(mode, travel) ? tileFor(aside, 'nearby') : []),
-    ])
-    if (struck.length > 0)
-      return struck.sort((a, b) => STATES.indexOf(a.state) - STATES.indexOf(b.state)).slice(0, 1)
-    if (!existsFor(mode, travel)) return []
-    return [{ mode, state: unsure.includes(mode) || isUnplaced(mode) ? 'unsure' : 'clear', noticeId: null }]
+export function tilesOf(
+  strikes: readonly Strike[],
+  travel: Travel,
+  banner: BannerAnswer,
+  now: Instant,
+): Tile[] {
+  const { statuses, doubt } = banner
+  const all = [...statuses, ...ridesOf(travel).around.map((ride) => statusOf(strikes, ride, travel, now))]
+  const services = all.flatMap((status) => status.services)
+  const causes: Record<Tile['state'], Cause[]> = {
+    strike: statuses
+      .flatMap((status) => (status.isHit ? status.services : []))
+      .filter((one) => !hasEnded(one)),
+    other: services.filter((one) => !hasEnded(one)),
+    delays: all.flatMap(({ delays }) => delays ?? []),
+    unsure: all.flatMap(({ mayBeStopped, lastNight, eve }) => (mayBeStopped && (lastNight ?? eve)) || []),
+    ended: statuses.flatMap((status) => status.services),
+    clear: [],
   }
+  const tiles = MODES.filter((mode) => travel.sectors.includes(mode)).flatMap((mode): Tile[] => {
+    for (const state of STATES) {
+      const cause = causes[state].find((one) => isAbout(one, mode))
+      if (cause && (state === 'strike' || existsFor(mode, travel)))
+        return [{ mode, state, noticeId: cause.notice.id }]
+    }
+    const isUnplaced = travel.regionCodes.length === 0 && [...LOCAL_MODES, 'taxi'].includes(mode)
+    return existsFor(mode, travel)
+      ? [{ mode, state: doubt || isUnplaced ? 'unsure' : 'clear', noticeId: null }]
+      : []
+  })
   // The strip scrolls, so whatever is disrupted comes first.
-  const urgency = ({ state }: Tile) => Math.min(STATES.indexOf(state), STATES.indexOf('ended'))
-  return MODES.filter((mode) => travel.sectors.includes(mode))
-    .flatMap(tileOf)
-    .sort((a, b) => urgency(a) - urgency(b))
+  return sortedBy(tiles, ({ state, noticeId }) => [noticeId ? STATES.indexOf(state) : STATES.length])
 }

@@ -1,8 +1,12 @@
+import { MODES } from '@/constants/modes'
 import { wordingFor } from '@/lib/i18n/translator'
 import { readFeed } from '@/lib/notices'
 import { isShortNotice } from '@/lib/strikes/notices'
+import { stoppagesOf } from '@/lib/travel/stoppages'
 import { bannerText, ribbonText } from '@/lib/wording/banner'
 import { cardHours } from '@/lib/wording/cardText'
+import { departureLines } from '@/lib/wording/followText'
+import { exclusionName } from '@/lib/wording/titles'
 import {
   AIR,
   ALL_LOCAL,
@@ -14,21 +18,38 @@ import {
   TOWNS,
   WITH_WINDOW,
   at,
+  drawn,
   recordsOf,
   strikesOf,
   travelOf,
 } from '@/tests/support/notices'
+import { answerStoppage } from './stoppage'
 import { answerToday } from './today'
 
 const wording = wordingFor('en')
-const M1 = { followedLineIds: ['milan-m1'] }
-const LAZIO = { regionCodes: ['12'] }
-const PUGLIA = { ...GENERAL, sector: 'Generale regionale', area: 'PUGLIA' }
-const EVE = { ...GENERAL, text: "24 ore, ferrovie dalle 21 dell'11/3 alle 21 del 12/3" }
+const EVERYDAY = { occasionalSectors: ['flight', 'ferry', 'taxi'] }
+const PICKED = { occasionalSectors: [...MODES] }
+const MILAN = { ...EVERYDAY, towns: [TOWNS.milan] }
+const NAPLES = { ...EVERYDAY, regionCodes: ['15'], towns: [{ name: 'Napoli', provinceCode: '063' }] }
+const M1 = { ...PICKED, followedLineIds: ['milan-m1'] }
+const METRO_B = { ...PICKED, regionCodes: ['12'], towns: [TOWNS.rome], followedLineIds: ['rome-b'] }
+const TRENORD = { ...RAIL, company: 'TRENORD', area: 'LOMBARDIA' }
+const OVERNIGHT = { ...RAIL, last: FRIDAY + 1, text: 'dalle 21 alle 21' }
+const WITH_EVE = { ...GENERAL, text: "24 ore, ferrovie dalle 21 dell'11/3 alle 21 del 12/3" }
 const THREE_CITIES = {
   company: 'ATM MILANO, NET',
   area: 'COMO, MILANO, MONZA E DELLA BRIANZA',
   text: 'atm milano 8.45-15 e dalle 18 a fine servizio, net monza 9-11.50 e dalle 14.50 a fine servizio, funicolare di como 8.30-16.30',
+}
+
+const legs = (ride, ...times) =>
+  times.map((time) => ({ id: time, time, weekdays: [1, 2, 3, 4, 5, 6], ...ride }))
+const onM1 = (...times) => legs({ mode: 'metro', lineId: 'milan-m1' }, ...times)
+const onTrenord = (...times) => legs({ mode: 'train', operatorId: 'trenord' }, ...times)
+const TWO_LEGS = {
+  ...M1,
+  followedOperatorIds: ['trenord'],
+  trips: [...onTrenord('08:10', '18:50'), ...onM1('08:55', '18:20')],
 }
 
 const answer = (samples, travel, time = '10:00', day = FRIDAY, trust = FRESH) =>
@@ -37,100 +58,141 @@ const answer = (samples, travel, time = '10:00', day = FRIDAY, trust = FRESH) =>
 const textOf = (samples, travel, time = '10:00', day = FRIDAY, trust = FRESH) =>
   bannerText(wording, answer(samples, travel, time, day, trust), at(time, day))
 
-function banner(...args) {
-  const { headline, sentence, warnings } = textOf(...args)
-  return [answer(...args).statement.tone, headline, sentence, ...warnings].filter(Boolean).join(' | ')
+function said(...args) {
+  const { headline, detail, lines } = textOf(...args)
+  return [headline, detail, ...lines.map(({ text }) => text)].filter(Boolean).join(' | ')
 }
 
-const chips = (...args) => textOf(...args).facts.map(({ label, value }) => `${label}: ${value}`)
+function banner(...args) {
+  const { overline, headline } = textOf(...args)
+  return [answer(...args).tone, overline, headline].filter(Boolean).join(' | ')
+}
+
 const tiles = (...args) => answer(...args).tiles.map(({ mode, state }) => `${mode} ${state}`)
 
-describe('the sentence follows the lead service through its day', () => {
+describe('the answer follows a ride through its day', () => {
   test.each([
-    ['07:00', 'M1 runs until 08:45, then 15:00–18:00.'],
-    ['10:00', 'M1 is at risk until 15:00, then runs until 18:00.'],
-    ['16:00', 'M1 runs until 18:00, then is at risk until end of service.'],
-    ['19:00', 'M1 is at risk until end of service.'],
-  ])('at %s', (time, sentence) => expect(textOf([WITH_WINDOW], M1, time).sentence).toBe(sentence))
+    ['07:00', 'M1 runs until 08:45 | Then 15:00–18:00'],
+    ['10:00', 'M1 is at risk until 15:00 | Service again 15:00–18:00'],
+    ['16:00', 'M1 runs until 18:00 | Then on strike until end of service'],
+    ['19:00', 'M1 is at risk until end of service'],
+  ])('at %s', (time, text) => expect(said([WITH_WINDOW], M1, time)).toBe(text))
 
   test.each([
-    [{ text: 'dalle 11 alle 15' }, 'ATM Milano runs until 11:00, then from 15:00.'],
-    [{ text: 'dalle 11 alle 23.59' }, 'ATM Milano runs until 11:00, then is at risk until 23:59.'],
-    [{ text: '4 ore' }, 'ATM Milano may stop at hours that are unknown, but usually runs 15:00–18:00.'],
+    [{ text: 'dalle 11 alle 15' }, 'ATM Milano runs until 11:00 | Then from 15:00'],
+    [{ text: 'dalle 11.01 alle 14.59' }, 'ATM Milano runs until 11:00 | Then from 15:00'],
+    [{ text: 'dalle 11 alle 23.59' }, 'ATM Milano runs until 11:00 | Then on strike until 24:00'],
+    [
+      { text: '4 ore' },
+      'ATM Milano may stop at any time | The strike’s hours are unknown. Usually runs again 15:00–18:00',
+    ],
     [
       { company: 'AUTOLINEE ESEMPIO', area: 'PAVIA', text: 'dalle 9 alle 13' },
-      'Buses (Pavia): service is at risk until 13:00.',
+      'AUTOLINEE ESEMPIO buses are at risk until 13:00',
     ],
-    [{ ...AIR, company: 'ENAV', text: 'dalle 9 alle 13' }, 'Flights: service is at risk until 13:00.'],
+    [{ ...AIR, company: 'ENAV', text: 'dalle 9 alle 13' }, 'Flights are at risk until 13:00'],
     [
       { ...RAIL, text: 'dalle 9 alle 19' },
-      'Trenitalia (regional trains) is at risk until 18:00, then is usually guaranteed until the strike ends.',
+      'Trenitalia trains are at risk until 18:00 | Regional trains usually run from 18:00',
     ],
     [
-      { ...AIR, company: 'AIR FRANCE, KLM', text: 'dalle 11 alle 13' },
-      'Air France, KLM: service runs until 11:00, then from 13:00.',
+      { ...AIR, company: 'EASYJET', text: 'dalle 18 alle 21' },
+      'easyJet flights usually run until the strike ends',
     ],
-    [{ ...AIR, text: 'dalle 18 alle 21' }, 'Flights: service is usually guaranteed until the strike ends.'],
-  ])('%j', (sample, sentence) => expect(textOf([sample], {}).sentence).toBe(sentence))
+  ])('%j', (sample, text) => expect(said([sample], {})).toBe(text))
+
+  test('lines with the same hours share a sentence', () => {
+    expect(said([{ text: 'dalle 9 alle 13' }], { ...M1, followedLineIds: ['milan-m1', 'milan-m3'] })).toBe(
+      'M1 and M3 are at risk until 13:00',
+    )
+  })
+
+  test('a general strike that does not name the operator says "may"', () => {
+    expect(said([GENERAL], METRO_B, '07:00')).toBe(
+      'Metro B may stop at 08:30 | Usually runs again 17:00–20:00',
+    )
+  })
 })
 
-describe('the lead', () => {
-  test('is a ride that is stopped now, before one that stops later', () => {
-    const samples = [AIR, { ...RAIL, company: 'TRENORD' }, { text: 'dalle 18 alle 22' }]
-    const trenord = { followedOperatorIds: ['trenord'] }
-    expect(textOf(samples, { ...M1, ...trenord }).sentence).toMatch(/^Trenord is at risk/)
-    expect(textOf(samples, trenord).sentence).toMatch(/^Trenord is at risk/)
-    expect(textOf(samples, trenord).smallPrint).toMatch(/2 other strikes$/)
+describe('the worst comes first', () => {
+  test('a departure at risk, before an earlier one that is safe', () => {
+    expect(said([GENERAL], TWO_LEGS, '07:00').split(' | ')).toEqual([
+      'Your 08:55 on M1 is at risk',
+      'Service is usually guaranteed until 08:45.',
+      'Your 18:20 on M1 is at risk',
+      'Your 08:10 on Trenord is usually guaranteed if it arrives by 09:00',
+      'Your 18:50 on Trenord is usually guaranteed if it arrives by 21:00',
+    ])
   })
 
-  test('is the strike under way, and not those of the evening', () => {
-    const evening = { ...RAIL, last: FRIDAY + 1, text: 'dalle 21 alle 18' }
-    expect(
-      textOf([evening, { ...evening, company: 'ITALO' }, { ...ATAC, text: 'dalle 8.30 alle 12.30' }], LAZIO)
-        .sentence,
-    ).toBe('ATAC is at risk until 12:30.')
-  })
-
-  test('is the general strike before an island bus', () => {
-    const samples = [{ company: 'AUTOLINEE ESEMPIO', area: 'PONZA', text: 'dalle 6 alle 15' }, GENERAL]
-    expect(textOf(samples, LAZIO, '07:30').smallPrint).toMatch(/General strike/)
-  })
-
-  test('in a general strike is the town’s own operator, followed or not', () => {
-    expect(textOf([GENERAL], { regionCodes: ['08'], towns: [TOWNS.bologna] }, '07:30').sentence).toBe(
-      'TPER usually runs until 08:30, then 16:30–19:30.',
+  test('a ride that is stopped now, then one that stops later, then whole types', () => {
+    const samples = [AIR, { ...TRENORD, text: 'dalle 9 alle 13' }, { text: 'dalle 18 alle 22' }]
+    const travel = { ...M1, followedOperatorIds: ['trenord'], sectors: ['flight'], occasionalSectors: [] }
+    expect(said(samples, travel)).toMatch(
+      /^Trenord is at risk.* \| M1 runs until 18:00.* \| ESEMPIO AIRWAYS flights/,
     )
   })
 
-  test('is a commute, with an answer for each of its times that is left', () => {
-    const trip = (id, time) => ({ id, time, mode: 'metro', lineId: 'milan-m1', weekdays: [1, 2, 3, 4, 5] })
-    const travel = { ...M1, trips: [trip('back', '18:10'), trip('out', '07:40')] }
-    expect(textOf([{ text: '24 ore, garantite le fasce 6-8.45 e 15-18' }], travel, '07:00').sentence).toBe(
-      'M1: 07:40 is guaranteed. 18:10 is at risk; service is guaranteed until 18:00.',
+  test('a safe departure never hides a ride that is stopped', () => {
+    expect(said([WITH_WINDOW], { ...M1, trips: onM1('16:00') })).toMatch(
+      /^Your 16:00 on M1 is guaranteed \| M1 is at risk until 15:00/,
     )
-    expect(textOf([WITH_WINDOW], travel, '09:00').sentence).toBe(
-      'M1: 18:10 is at risk; service is guaranteed until 18:00.',
+  })
+
+  test('a town’s main network leads before other firms, though these are worse off', () => {
+    expect(said([ALL_LOCAL], NAPLES, '19:45')).toMatch(/^[^|]*ANM.*Also affected: .*EAV/)
+    expect(said([GENERAL], NAPLES, '07:00')).toMatch(/^ANM buses and trams may stop at 08:30/)
+  })
+
+  test('another municipality’s service leads only once the city’s strike is over, and by name', () => {
+    const sample = {
+      text: 'superficie e metropolitana 8.45-15, extraurbano trezzo 8.45-15 e dalle 18 a fine servizio',
+    }
+    expect(textOf([sample], MILAN).headline).toBe('ATM Milano is at risk until 15:00')
+    expect(textOf([sample], MILAN, '16:00').headline).toMatch(/Trezzo.* run until 18:00/)
+    const commuter = {
+      ...MILAN,
+      ...PICKED,
+      trips: legs({ mode: 'metro', operatorId: 'atm-milano' }, '19:00'),
+    }
+    expect(textOf([sample], commuter).headline).toBe('Your 19:00 on ATM Milano is outside the strike')
+  })
+})
+
+describe('a departure after midnight', () => {
+  const LATE = { ...M1, trips: onM1('14:00', '00:15') }
+
+  test.each(['00:05', '10:00', '23:00'])('is judged on the strike’s own day, at %s', (time) => {
+    expect(said([WITH_WINDOW], LATE, time)).toContain('Your 00:15 tonight on M1 is at risk')
+    expect(said([WITH_WINDOW], LATE, time)).not.toContain('outside')
+  })
+
+  test('leads the next day until it has left', () => {
+    expect(banner([WITH_WINDOW], LATE, '00:05', FRIDAY + 1)).toBe(
+      'amber | No strike today | Your 00:15 on M1 is at risk',
     )
   })
 })
 
 describe('hours are joined by service', () => {
   test('Milan does not get the hours of Monza or Como', () => {
-    expect(textOf([THREE_CITIES], {}, '16:00').sentence).toBe(
-      'ATM Milano runs until 18:00, then is at risk until end of service.',
-    )
-    expect(textOf([THREE_CITIES], { towns: [TOWNS.monza] }, '16:00').sentence).toMatch(
-      /^NET .*Monza.* is at risk until end of service/,
+    expect(textOf([THREE_CITIES], {}, '16:00').headline).toBe('ATM Milano runs until 18:00')
+    expect(textOf([THREE_CITIES], { towns: [TOWNS.monza] }, '16:00').headline).toBe(
+      'NET buses (Monza) are at risk until end of service',
     )
   })
 
-  test('a company’s hours do not overrule those of its funicular', () => {
-    const como = { towns: [{ name: 'Como', provinceCode: '013' }] }
-    const sample = {
-      ...THREE_CITIES,
-      text: 'atm milano dalle 8.45 alle 15, funicolare di como dalle 8.30 alle 16.30',
-    }
-    expect(textOf([sample], como, '16:00').sentence).toMatch(/Funicular.* is at risk until 16:30/)
+  test('Como has its funicular’s own hours, and never Milan’s windows', () => {
+    const como = { towns: [{ name: 'Como', provinceCode: '013' }], sectors: ['metro', 'bus', 'tram'] }
+    expect(said([THREE_CITIES], como, '16:00')).toMatch(/^ATM Milano funiculars.* are at risk until 16:30$/)
+    expect(said([{}], como, '16:00')).toBe('ATM Milano funiculars are at risk until 24:00')
+    expect(tiles([THREE_CITIES], como, '16:00')).toEqual(['bus strike'])
+  })
+
+  test('a funicular keeps its own usual window, however many unions strike', () => {
+    const [{ services }] = answer([GENERAL, GENERAL], NAPLES).cards
+    const funicular = services.find(({ covers }) => covers.some(({ network }) => network === 'funicular'))
+    expect(drawn(funicular.segments)).toMatch(/^~00:00-09:20 /)
   })
 
   test('notices of one service are joined, and a revoked twin is no second card', () => {
@@ -157,27 +219,8 @@ describe('hours are joined by service', () => {
 
   test('no window is promised that another strike takes away', () => {
     const other = { ...ALL_LOCAL, text: 'dalle 14 alle 19 senza fasce di garanzia' }
-    for (const travel of [M1, {}]) {
-      expect(textOf([WITH_WINDOW, other], travel, '15:30').sentence).toMatch(
-        /is at risk until end of service/,
-      )
-    }
-  })
-
-  test('on the first evening of an overnight strike, the morning’s window is not called its end', () => {
-    const overnight = { ...RAIL, last: FRIDAY + 1, text: 'dalle 21 alle 21' }
-    expect(textOf([overnight], {}, '23:00').sentence).toMatch(
-      /at risk until Sat 13 Mar, 06:00, then usually runs until 09:00\.$/,
-    )
-    expect(chips([overnight], {}, '23:00')[2]).toBe('Usually guaranteed: Sat 06:00–09:00')
-    expect(cardHours(wording, answer([overnight], {}, '10:00', FRIDAY + 1).cards[0]).hours).toBe(
-      'until 21:00',
-    )
-  })
-
-  test('an operator’s service that is stopped leads, by name, while its others run', () => {
-    const venice = { regionCodes: ['05'], towns: [TOWNS.venice], followedOperatorIds: ['actv'] }
-    expect(textOf([GENERAL], venice, '07:30').sentence).toBe('ACTV (Ferries) is at risk until 24:00.')
+    for (const travel of [M1, MILAN])
+      expect(textOf([WITH_WINDOW, other], travel, '15:30').headline).toMatch(/at risk until end of service/)
   })
 
   test('one notice to the end of service and one for all day make one bar', () => {
@@ -188,89 +231,101 @@ describe('hours are joined by service', () => {
     expect(card.services).toHaveLength(1)
   })
 
-  test('Como leads with its funicular, and has no metro or trams', () => {
-    const como = { towns: [{ name: 'Como', provinceCode: '013' }], sectors: ['metro', 'bus', 'tram'] }
-    expect(textOf([THREE_CITIES], como, '16:00').sentence).toMatch(/Funicular.* is at risk until 16:30/)
-    expect(tiles([THREE_CITIES], como, '16:00')).toEqual(['bus strike'])
-  })
-
-  test('the chips reach back and ahead across midnight', () => {
-    const overnight = { ...RAIL, first: FRIDAY - 1, last: FRIDAY, text: 'dalle 21 alle 21' }
-    expect(chips([overnight], {}).slice(0, 2)).toEqual(['Since: Thu 21:00', 'Until: 21:00'])
-    expect(chips([{ last: FRIDAY + 40 }], {})[1]).toBe('Until: Wed 21 Apr 24:00')
+  test.each([
+    [[OVERNIGHT], FRIDAY, 'Sat 21:00'],
+    [[WITH_EVE, GENERAL], FRIDAY - 1, 'Fri 24:00'],
+  ])('an overnight strike has one end, on the banner and its card', (samples, day, end) => {
+    expect(textOf(samples, MILAN, '19:00', day).detail).toBe(`Then on strike until ${end}`)
+    expect(cardHours(wording, answer(samples, MILAN, '19:00', day).cards[0]).hours).toBe(
+      `from 21:00 until ${end}`,
+    )
   })
 })
 
 describe('colour', () => {
-  const QUIET = 'green | No strike today | Nothing announced for your places and transport.'
+  const QUIET = 'green | No strike today'
   test.each([
-    ['a revoked strike', [{ revoked: true }], {}, QUIET],
-    ['one that ended at midnight', [{ first: FRIDAY - 1, text: 'dalle 20 alle 24' }], {}, QUIET],
+    ['a revoked strike', { ...ATAC, revoked: true }, QUIET],
+    ['one that ended at midnight', { ...ATAC, first: FRIDAY - 1, text: 'dalle 20 alle 24' }, QUIET],
+    [
+      'one to come',
+      { ...ATAC, text: 'dalle 20 alle 24' },
+      'red | Strike today · ATAC | Metro B runs until 20:00',
+    ],
     [
       'one that has ended',
-      [{ ...RAIL, first: FRIDAY - 1, last: FRIDAY, text: 'dalle 3 alle 2' }],
-      {},
-      'grey | Strike today | Ended at 02:00',
+      { ...ATAC, text: 'dalle 5 alle 9' },
+      'grey | Strike today · ATAC | Ended at 09:00',
     ],
     [
-      'support staff',
-      [{ ...AIR, company: 'ESEMPIO HANDLING' }],
-      {},
-      'amber | Delays possible | Flights: support staff only, may cause delays.',
+      'other trains',
+      { ...RAIL, company: 'ITALO' },
+      'amber | Strike today · Italo trains | No strike on Metro B',
     ],
     [
-      'a type that is only for trips',
-      [AIR],
-      { occasionalSectors: ['flight'] },
-      'amber | Not on your travel | Flights: only for trips.',
+      'other trains, ended',
+      { ...RAIL, text: 'dalle 5 alle 9' },
+      'green | Strike today · Trenitalia trains | No strike on Metro B',
     ],
-    ['another region’s general strike', [PUGLIA], {}, 'amber | Not on your travel | Not in your regions.'],
+    [
+      'flights',
+      { ...AIR, company: 'EASYJET' },
+      'green | Strike today · easyJet flights | No strike on Metro B',
+    ],
+    [
+      'another region',
+      { ...GENERAL, area: 'PUGLIA' },
+      'green | Strike today · general strike, Apulia | No strike on Metro B',
+    ],
     [
       'no transport',
-      [{ ...GENERAL, text: '24 ore, esclusi i trasporti' }],
-      {},
-      'amber | Not on your travel | Transport is excluded.',
+      { ...GENERAL, text: '24 ore, esclusi i trasporti' },
+      'green | Strike today · general strike | No strike on Metro B',
     ],
     [
-      'an excluded region',
-      [{ ...ALL_LOCAL, text: '24 ore, esclusa la Lombardia' }],
-      {},
-      'amber | Not on your travel | Except Lombardy.',
+      'another line',
+      { ...ATAC, text: 'dalle 9 alle 13 solo metro C' },
+      'amber | Strike today · ATAC metro | Only metro C is on strike',
     ],
-    [
-      'a bus depot',
-      [{ text: 'dalle 9 alle 13 rimessa di Sarca' }],
-      { sectors: ['metro'], ...M1 },
-      'amber | Not on your travel | Limited to “rimessa di Sarca”.',
-    ],
-  ])('%s', (_name, samples, travel, text) => expect(banner(samples, travel)).toBe(text))
+  ])('%s', (_name, sample, text) => expect(banner([sample], METRO_B)).toBe(text))
 
-  test('is never green on what is not watched or not known', () => {
-    expect(banner([{}], { regionCodes: [] })).toBe(
-      'grey | No strike today | No region is chosen, so local strikes are not watched.',
+  test('support staff may delay a ride', () => {
+    expect(banner([{ ...AIR, company: 'ESEMPIO HANDLING' }], {})).toMatch(
+      /^amber .* Delays possible on flights$/,
     )
-    expect(banner([{}], { sectors: [] })).toMatch(/^grey \| No strike today \| No transport type is ticked/)
-    expect(banner([WITH_WINDOW], {}, '00:10', FRIDAY + 1)).toBe(
-      'grey | No strike today | Last night’s strike may still affect service.',
+  })
+
+  test('is never green, and reassures nobody, on what is not watched or not known', () => {
+    expect(banner([AIR, ATAC], { ...EVERYDAY, regionCodes: [] })).toMatch(
+      /^grey .* Local strikes are not watched$/,
+    )
+    expect(banner([AIR], PICKED)).toMatch(/^grey .* No ride is watched$/)
+    expect(banner([{}], { sectors: [] })).toBe('grey | No strike today')
+    expect(banner([AIR], M1, '10:00', FRIDAY, { ...FRESH, doubt: 'notRefreshed' })).toMatch(
+      /^grey .* Today is not known$/,
+    )
+    expect(banner([WITH_WINDOW], M1, '00:10', FRIDAY + 1)).toBe(
+      'grey | No strike today | Last night’s strike may still affect M1',
     )
     expect(tiles([WITH_WINDOW], { sectors: ['train', 'bus'] }, '00:10', FRIDAY + 1)).toEqual([
-      'train clear',
       'bus unsure',
+      'train clear',
     ])
-    expect(banner([WITH_WINDOW], {}, '03:00', FRIDAY + 1)).toBe(QUIET)
+    expect(banner([WITH_WINDOW], M1, '03:00', FRIDAY + 1)).toBe(QUIET)
   })
 
   test('old data vouches for nothing, on the banner, the tiles, the lines and the week alike', () => {
     const today = answer([ATAC], M1, '10:00', FRIDAY, { ...FRESH, doubt: 'notRefreshed' })
-    expect(today.statement.tone).toBe('grey')
-    expect(new Set([...today.tiles, ...today.week].map(({ state }) => state))).toEqual(new Set(['unsure']))
-    expect(today.follows[0].state).toBe('unsure')
+    expect(today.tone).toBe('grey')
+    expect(new Set([...today.tiles, ...today.week, ...today.follows].map(({ state }) => state))).toEqual(
+      new Set(['unsure']),
+    )
   })
 
   test('a postponed record is listed, but raises no banner', () => {
     const { strikes } = readFeed(recordsOf({ status: 'postponed' }), 0)
     expect(answerToday(strikes, travelOf(M1), FRESH, at('10:00'))).toMatchObject({
-      statement: { tone: 'green' },
+      tone: 'green',
       cards: [{ status: 'postponed' }],
       follows: [{ state: 'runs' }],
     })
@@ -279,19 +334,16 @@ describe('colour', () => {
 
 describe('the eve', () => {
   test('of a general strike is red only for those who take trains', () => {
-    expect(banner([EVE], {}, '10:00', FRIDAY - 1)).toMatch(
-      /^red .*Regional trains: service runs until 21:00|^red .*Trains: service runs until 21:00/,
-    )
-    expect(banner([EVE], { sectors: ['metro'] }, '10:00', FRIDAY - 1)).toMatch(
-      /^amber .* not affected on this day/,
-    )
+    expect(banner([WITH_EVE], MILAN, '10:00', FRIDAY - 1)).toMatch(/^red .*Trains may stop at 21:00$/)
+    expect(banner([WITH_EVE], M1, '10:00', FRIDAY - 1)).toMatch(/^amber .* No strike on M1$/)
   })
 
-  test('of one that gives trains no hours warns of them, in words alone', () => {
-    expect(banner([GENERAL], {}, '22:00', FRIDAY - 1)).toBe(
-      'grey | No strike today | Before a general strike, trains often stop from 21:00 the evening before.',
+  test('of one that gives trains no hours is amber all day for a train ride, in the week too', () => {
+    expect(banner([GENERAL], MILAN, '08:00', FRIDAY - 1)).toBe(
+      'amber | No strike today | Trains may stop from 21:00',
     )
-    expect(banner([GENERAL], { sectors: ['bus'] }, '22:00', FRIDAY - 1)).toMatch(/^green/)
+    expect(answer([GENERAL], MILAN, '08:00', FRIDAY - 2).week[0].state).toBe('eve')
+    expect(banner([GENERAL], M1, '22:00', FRIDAY - 1)).toMatch(/^green/)
   })
 
   test('has a ribbon from noon, for the user’s own strike', () => {
@@ -299,10 +351,17 @@ describe('the eve', () => {
     expect(ribbonText(wording, tomorrow('12:00'))).toBe(
       'Strike tomorrow · M1: 08:45–15:00, 18:00–end of service',
     )
-    expect([tomorrow('11:59'), tomorrow('12:00', { occasionalSectors: ['metro', 'bus', 'tram'] })]).toEqual([
-      null,
-      null,
-    ])
+    expect([tomorrow('11:59'), tomorrow('12:00', PICKED)]).toEqual([[], []])
+  })
+
+  test('says which of tomorrow’s departures is at risk, and each card judges its own', () => {
+    const { tomorrow, follows } = answer([GENERAL], TWO_LEGS, '20:05', FRIDAY - 1)
+    expect(ribbonText(wording, tomorrow)).toBe(
+      'Strike tomorrow · Your 08:55 on M1 is at risk. Also affected: your 18:20 on M1',
+    )
+    expect(departureLines(wording, follows[1])[0].text).toBe(
+      'Tomorrow: Your 08:10 is usually guaranteed if it arrives by 09:00',
+    )
   })
 })
 
@@ -321,37 +380,50 @@ test('each type has its own tile, and local ones are not known without a region'
   ])
 })
 
-test('a type that is only for trips is not called clear in the user’s own general strike', () => {
-  expect(tiles([GENERAL], { sectors: ['bus', 'flight'], occasionalSectors: ['flight'] })).toEqual([
+test('a type that is no ride is not called clear in the user’s own general strike', () => {
+  expect(tiles([GENERAL], { sectors: ['bus', 'flight'], ...EVERYDAY })).toEqual([
     'bus strike',
-    'flight nearby',
+    'flight other',
   ])
 })
 
-test('trams and metros are named only where there are some', () => {
-  const latina = { company: 'AUTOLINEE ESEMPIO', area: 'LATINA' }
-  expect(answer([latina], LAZIO).cards[0].modes).toEqual(['bus'])
+test('trams and metros are named only where they are stopped', () => {
+  const modes = (area) =>
+    answer([{ company: 'AUTOLINEE ESEMPIO', area }], { regionCodes: ['12'] }).cards[0].modes
+  expect([modes('LATINA'), modes('ROMA')]).toEqual([['bus'], ['bus']])
   expect(
     tiles([GENERAL], { regionCodes: ['08'], towns: [TOWNS.bologna], sectors: ['metro', 'bus', 'tram'] }),
   ).toEqual(['bus strike'])
 })
 
+describe('a strike’s screen', () => {
+  function detail(sample, travel) {
+    const strikes = strikesOf(sample)
+    return answerStoppage(stoppagesOf(strikes)[0], strikes, travelOf(travel), at('06:00'))
+  }
+
+  test('names the place of a company that is excluded only there', () => {
+    const { excluded } = detail({ ...GENERAL, text: '24 ore, escluso enav roma' }, {})
+    expect(excluded.targets.map((target) => exclusionName(wording, target))).toEqual(['ENAV (Rome)'])
+  })
+
+  test.each(['PUGLIA', 'LATINA'])('lends no windows of Rome’s to a general strike in %s', (area) => {
+    expect(JSON.stringify(detail({ ...GENERAL, area }, METRO_B).own)).not.toMatch(/atac|cotral/)
+  })
+})
+
 test('the week marks each of the next seven days', () => {
   const samples = [
     { first: FRIDAY + 1 },
-    { ...AIR, company: 'ESEMPIO HANDLING', first: FRIDAY + 2 },
-    { first: FRIDAY + 3, revoked: true },
+    { ...RAIL, first: FRIDAY + 2 },
+    { ...AIR, first: FRIDAY + 3 },
+    { first: FRIDAY + 4, revoked: true },
+    { ...GENERAL, area: 'LECCE', first: FRIDAY + 5 },
   ]
-  const { week } = answer(samples, {}, '10:00', FRIDAY, { ...FRESH, knownUntil: FRIDAY + 6 })
-  expect(week.map(({ state }) => state)).toEqual([
-    'yours',
-    'nearby',
-    'clearSoFar',
-    'clearSoFar',
-    'clearSoFar',
-    'clearSoFar',
-    'unpublished',
-  ])
+  const { week } = answer(samples, M1, '10:00', FRIDAY, { ...FRESH, knownUntil: FRIDAY + 6 })
+  expect(week.map(({ state }) => state).join(' ')).toBe(
+    'yours nearby elsewhere clearSoFar clearSoFar clearSoFar unpublished',
+  )
 })
 
 test.each([

@@ -78,7 +78,7 @@ test('an unreadable notice puts only its own days in doubt', () => {
 test('a departure at risk has its strike, and the safe hours that have not passed', () => {
   expect(said([WITH_WINDOW], { time: '14:30' })).toMatchObject({
     state: 'atRisk',
-    reason: '14:30 is at risk; service is guaranteed from 15:00.',
+    reason: 'Your 14:30 trip is at risk. Service is guaranteed from 15:00.',
     safe: ['Earlier: the strike starts at 08:45.', 'Later: service is guaranteed from 15:00.'],
     noticeIds: ['1'],
   })
@@ -96,7 +96,7 @@ test('a usual window is called usual, and far ahead it may still get worse', () 
   const regional = { mode: 'train', places: [milan, monza], time: '07:00' }
   expect(said([RAIL], regional, { now: at('06:00', FRIDAY - 15) })).toMatchObject({
     state: 'usual',
-    reason: '07:00 is usually guaranteed.',
+    reason: 'Your 07:00 trip is usually guaranteed.',
     remarks: ['More strikes may still be announced.'],
   })
   expect(said([WITH_WINDOW], { time: '16:00' }).state).toBe('guaranteed')
@@ -129,7 +129,7 @@ test('the shared text stands alone, in each language', () => {
     'Train Milan – Rome',
     '12 March 2027, 07:00 · Trenitalia · Long-distance',
     'At risk',
-    '07:00 is at risk.',
+    'Your 07:00 trip is at risk.',
     'Long-distance trains have no guaranteed hours, only a list of guaranteed trains.',
     'TRENITALIA · all Italy',
     'Checked with Italy Strike Calendar on 12 March 2027. Times are Italian.',
@@ -210,10 +210,8 @@ describe('the form', () => {
 })
 
 test('a train that leaves before a strike is warned that it may run into it', () => {
-  const remarks = (time, places) =>
-    said([{ ...RAIL, text: 'dalle 21 alle 24' }], { mode: 'train', time, places }).remarks
-  expect(remarks('15:00', [milan, rome])).toEqual([
-    'Trains are at risk from 21:00: one still under way then may stop short.',
-  ])
-  expect(remarks('15:00', [milan, monza])).toEqual([])
+  const reason = (time, places) =>
+    said([{ ...RAIL, text: 'dalle 21 alle 24' }], { mode: 'train', time, places }).reason
+  expect(reason('15:00', [milan, rome])).toMatch(/if it arrives by 21:00/)
+  expect(reason('15:00', [milan, monza])).not.toMatch(/arrives/)
 })

@@ -33,8 +33,8 @@ describe('the list', () => {
 
   test("does not call another region's strike the user's own", () => {
     const strikes = strikesOf(ATAC, {}, RAIL)
-    expect(listed(strikes, {}, { area: '12' })).toEqual(['3 yours', '1 elsewhere'])
-    expect(listed(strikes, {}, { area: 'all' })).toEqual(['2 yours', '3 yours', '1 elsewhere'])
+    expect(listed(strikes, {}, { area: '12' })).toEqual(['3 yours', '1 notARide'])
+    expect(listed(strikes, {}, { area: 'all' })).toEqual(['2 yours', '3 yours', '1 notARide'])
   })
 
   test('one region is shown whole, and without what the user follows elsewhere', () => {
@@ -63,7 +63,7 @@ describe('the list', () => {
   })
 
   test('a type that the user has not ticked can be shown, and is not called theirs', () => {
-    expect(listed(strikesOf(AIR), { sectors: ['train'] }, { modes: ['flight'] })).toEqual(['1 otherType'])
+    expect(listed(strikesOf(AIR), { sectors: ['train'] }, { modes: ['flight'] })).toEqual(['1 notARide'])
   })
 
   test("under a type chip a general strike gives that type's hours, and stays theirs", () => {
@@ -86,11 +86,16 @@ describe("a day's mark", () => {
 
   test('is about what is shown, and red only for the user’s own', () => {
     const travel = { occasionalSectors: ['flight'] }
-    expect(states(travel)).toBe('yours clear nearby clearSoFar clearSoFar unpublished')
+    expect(states(travel)).toBe('yours clear elsewhere clearSoFar clearSoFar unpublished')
     expect(states(travel, { area: '12' })).toBe('clear nearby nearby clearSoFar clearSoFar unpublished')
     expect(states(travel, { area: 'all', modes: ['bus'] })).toBe(
-      'yours nearby clearSoFar clearSoFar clearSoFar unpublished',
+      'yours nearby elsewhere clearSoFar clearSoFar unpublished',
     )
+  })
+
+  test('stays when the chips hide its strike', () => {
+    expect(states({}, { modes: ['train'] })).toBe(states({}))
+    expect(states({}, { area: '12', modes: ['train'] })).toMatch(/^clear nearby /)
   })
 
   test('is never clear on doubtful data, or where nothing is watched', () => {

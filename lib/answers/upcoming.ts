@@ -1,7 +1,7 @@
 // Strikes by day, for Upcoming.
 import { REGION_CODES, type RegionCode } from '@/constants/regions'
 import { groupBy, range } from '@/lib/lists'
-import type { Mode, Strike } from '@/lib/strikes/model'
+import { MODES, type Mode, type Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { concernOf, concernsOn, isYours, type Concern } from '@/lib/travel/concern'
@@ -9,7 +9,7 @@ import { travelSchema, type Travel } from '@/lib/travel/model'
 import { isScheduled } from '@/lib/travel/stoppages'
 import { browsedCard, byStanding, isGeneral, ofTypes } from './browsing'
 import type { StrikeCard } from './cards'
-import { markOf, type DayMark } from './dayMarks'
+import { isQuiet, markOf, type DayMark } from './dayMarks'
 import { doubtOn, type Trust } from './doubt'
 
 export const UPCOMING_DAYS = 60
@@ -32,20 +32,22 @@ export type Scope = Choice & {
   travel: Travel
   /** The places and types that are shown. */
   shown: Travel
+  /** Those places, with every type. */
+  unfiltered: Travel
 }
 
 /** The rule remembers its results by travel, so a scope is worth keeping. */
 export function scopeOf(travel: Travel, { area, modes }: Choice): Scope {
-  if (area === 'mine' && modes.length === 0) return { area, modes, travel, shown: travel }
+  if (area === 'mine' && modes.length === 0) return { area, modes, travel, shown: travel, unfiltered: travel }
   const shown = travelSchema.parse({
     regionCodes: area === 'mine' ? travel.regionCodes : area === 'all' ? REGION_CODES : [area],
     towns: area === 'mine' ? travel.towns : [],
     sectors: modes.length > 0 ? modes : travel.sectors,
   })
-  return { area, modes, travel, shown }
+  return { area, modes, travel, shown, unfiltered: { ...shown, sectors: [...MODES] } }
 }
 
-function shownOn(strikes: readonly Strike[], scope: Scope, day: Day, now: Instant): Concern[] {
+export function shownOn(strikes: readonly Strike[], scope: Scope, day: Day, now: Instant): Concern[] {
   const { area, modes, travel, shown } = scope
   // Trips and what is followed show too, with the user's own hours, unless one region is asked for.
   const travels = shown !== travel && (area === 'mine' || area === 'all') ? [travel, shown] : [shown]
@@ -65,11 +67,17 @@ export function stateOn(
   day: Day,
   now: Instant,
 ): DayState {
-  const { travel, shown } = scope
-  if (shown === travel) return markOf(strikes, travel, trust, day, now).state
-  const scheduled = shownOn(strikes, scope, day, now).filter(({ stoppage }) => isScheduled(stoppage))
-  if (scheduled.length === 0) return markOf([], shown, trust, day, now).state
-  return scheduled.some(({ stoppage }) => isYours(concernOf(stoppage, travel, day))) ? 'yours' : 'nearby'
+  const { area, travel, shown, unfiltered } = scope
+  const own = markOf(strikes, travel, trust, day, now).state
+  if (shown === travel) return own
+  // A strike that the chips hide still marks its day.
+  const there = concernsOn(strikes, unfiltered, day, now).filter(
+    ({ stoppage, miss }) => isScheduled(stoppage) && miss !== 'otherRegion',
+  )
+  if ((area === 'mine' || area === 'all') && !isQuiet(own)) return own
+  if (there.some(({ stoppage }) => isYours(concernOf(stoppage, travel, day)))) return 'yours'
+  if (there.length === 0) return markOf(strikes, unfiltered, trust, day, now).state
+  return area === 'mine' ? 'elsewhere' : 'nearby'
 }
 
 export type UpcomingPage = { cards: StrikeCard[]; hasMore: boolean }

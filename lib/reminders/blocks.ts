@@ -1,5 +1,5 @@
 // What a notification says of one strike or trip: the same answer as Today would give.
-import { leadsAt } from '@/lib/answers/lead'
+import { alertsOf, noticeBehind } from '@/lib/answers/alerts'
 import { common, intersects, unique } from '@/lib/lists'
 import { narrowed } from '@/lib/strikes/lanes'
 import type { Strike } from '@/lib/strikes/model'
@@ -8,12 +8,12 @@ import type { Segment } from '@/lib/strikes/timeline'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import type { Concern } from '@/lib/travel/concern'
-import { serviceStatuses } from '@/lib/travel/status'
+import { serviceStatuses, statusesAt } from '@/lib/travel/status'
 import { stoppageKey, type Stoppage } from '@/lib/travel/stoppages'
 import { dayText } from '@/lib/wording/dateText'
-import { departureText } from '@/lib/wording/departures'
+import { departureReason, departureText } from '@/lib/wording/departures'
 import { hoursText, rangeText } from '@/lib/wording/hours'
-import { leadRemarks, leadSentence } from '@/lib/wording/leadText'
+import { alertText } from '@/lib/wording/alertText'
 import { companiesNamed, coverageTitle, coveredModesText, placeText, strikeName } from '@/lib/wording/titles'
 import { tripName, verdictText } from '@/lib/wording/tripText'
 import { capitalised, type Wording } from '@/lib/wording/wording'
@@ -47,10 +47,12 @@ const sourceText = (wording: Wording, notice: Strike, hours: Segment[]) =>
     .filter(Boolean)
     .join(' · ')
 
-/** Today's lead among some stoppages. Its hours take in every strike, or "runs until" could be untrue. */
-const leadOf = (concerns: Concern[], moment: Instant, { strikes, preferences }: Context) =>
-  leadsAt(strikes, preferences, moment).find(({ stoppageKeys }) =>
-    concerns.some(({ stoppage }) => stoppageKeys.includes(stoppage.key)),
+/** Today's alerts about some stoppages. Their hours take in every strike, or "runs until" could be untrue. */
+const alertsAbout = (concerns: Concern[], moment: Instant, { strikes, preferences }: Context) =>
+  alertsOf(statusesAt(strikes, preferences, moment)).filter((alert) =>
+    (alert.kind === 'service' ? [alert.cause] : alert.kind === 'departure' ? alert.status.services : []).some(
+      ({ stoppageKeys }) => concerns.some(({ stoppage }) => stoppageKeys.includes(stoppage.key)),
+    ),
   )
 
 function sourceOf(wording: Wording, { concern, day }: StrikeDay, moment: Instant) {
@@ -72,17 +74,21 @@ function briefBlock(wording: Wording, day: StrikeDay, moment: Instant): Block {
 export function dayBlocks(days: StrikeDay[], at: Instant, context: Context): Block[] {
   const { wording } = context
   const moment = momentOn(days[0]!.day, at)
-  const lead = leadOf(
+  const alerts = alertsAbout(
     days.map(({ concern }) => concern),
     moment,
     context,
   )
-  const isLead = ({ concern }: StrikeDay) => concern.stoppage.key === (lead && stoppageKey(lead.notice))
+  const notice = alerts[0] && noticeBehind(alerts[0])
+  const isLead = ({ concern }: StrikeDay) => concern.stoppage.key === (notice && stoppageKey(notice))
   return [...days.filter(isLead), ...days.filter((one) => !isLead(one))].map((one, index) => {
-    if (!lead || index > 0) return briefBlock(wording, one, moment)
+    if (!notice || index > 0) return briefBlock(wording, one, moment)
     const { source, strikeId } = sourceOf(wording, one, moment)
+    const said = alerts
+      .filter(({ kind }, at) => at === 0 || kind === 'departure')
+      .map((alert) => alertText(wording, alert, moment))
     return {
-      lines: [leadSentence(wording, lead, moment), [source, ...leadRemarks(wording, lead)].join(' · ')],
+      lines: [...said.map(({ headline, detail }) => [headline, detail].filter(Boolean).join('. ')), source],
       strikeId,
     }
   })
@@ -91,7 +97,10 @@ export function dayBlocks(days: StrikeDay[], at: Instant, context: Context): Blo
 function tripAnswer(wording: Wording, { status }: TripWatch, at: Instant): string {
   const { departure, verdict, basis, notices } = status
   if (notices.length === 0) return wording.t('notification.noStrike')
-  if (departure !== null) return departureText(wording, status, at)
+  if (departure !== null)
+    return [`${departureText(wording, status, status.trip.time!)}.`, departureReason(wording, status, at)]
+      .filter(Boolean)
+      .join(' ')
   return `${verdictText(wording, basis === 'usual' ? basis : verdict)}.`
 }
 
@@ -100,9 +109,9 @@ export function tripBlock(watch: TripWatch, at: Instant, { wording }: Context): 
   const [notice] = notices
   return {
     lines: [
-      wording.t('lead.departures', {
-        service: tripName(wording, watch.trip),
-        times: tripAnswer(wording, watch, at),
+      wording.t('answer.labelled', {
+        name: tripName(wording, watch.trip),
+        text: tripAnswer(wording, watch, at),
       }),
       ...(notice ? [sourceText(wording, notice, segments.length > 0 ? segments : delays)] : []),
     ],

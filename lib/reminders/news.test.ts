@@ -155,7 +155,7 @@ describe('the early notice', () => {
   test('is one message for a stoppage of theirs, however many unions join, and its end is told too', async () => {
     const user = await userWith([ATAC], EARLY)
     expect((await user.sync([ATAC, NINE, AIR])).map(textOf)).toEqual([
-      'Strike just announced\nFri 12 Mar · M1 runs until 09:00, then from 13:00.\nATM MILANO · Milan · 09:00–13:00',
+      'Strike just announced\nFri 12 Mar · M1 runs until 09:00. Then from 13:00\nATM MILANO · Milan · 09:00–13:00',
     ])
     expect(await user.sync([ATAC, NINE, AIR, NINE])).toEqual([])
     const off = { ...NINE, ...REVOKED }
@@ -224,7 +224,7 @@ describe('a saved trip', () => {
     const news = await user.sync([NOON])
     expect(news).toMatchObject([{ tripId: 't', title: 'A strike affects your trip' }])
     expect(news[0].body).toMatch(
-      /^Fri 12 Mar · Flight Rome Fiumicino: 14:00 is at risk; the strike starts at 12:00\./,
+      /^Fri 12 Mar · Flight Rome Fiumicino: 14:00 is at risk\. The strike starts at 12:00\./,
     )
     expect(await user.sync([NOON, { ...NOON, company: 'CAMPIONE AIRLINES' }])).toEqual([])
     expect(

@@ -244,7 +244,7 @@ describe('pending notifications', () => {
     user.scheduler.switchOn()
     await user.run()
     expect(user.scheduler.fired()).toMatchObject([
-      { title: 'Strike today', body: expect.stringMatching(/^M1 is at risk until 13:00\./) },
+      { title: 'Strike today', body: expect.stringMatching(/^M1 is at risk until 13:00/) },
     ])
   })
 

@@ -39,7 +39,7 @@ function partIn(stoppage: Stoppage, travel: Travel, day: Day | null = null): Con
   const whole = concernOf(stoppage, travel)
   if (!whole) {
     const lanes = stoppage.notices.flatMap(lanesOf)
-    return { stoppage, miss: 'elsewhere', lanes, aside: [], exceptions: [], isFollowed: false }
+    return { stoppage, level: 'elsewhere', miss: 'notARide', lanes, exceptions: [], isFollowed: false }
   }
   const part = concernOf(stoppage, travel, day)
   return isYours(whole) && !isYours(part) ? null : part

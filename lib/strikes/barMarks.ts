@@ -3,7 +3,6 @@ import { memoByKey } from '@/lib/memo'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeInstant, romeTime } from '@/lib/time/rome'
 import { dayInterval } from './spans'
-import type { Segment } from './timeline'
 
 export type Mark = { at: number; text: string }
 
@@ -23,11 +22,11 @@ export const hourTicks = memoByKey((day: Day): Mark[] =>
 /** How far a label may move aside and still be read as its edge's. */
 const MAX_NUDGE = 0.3
 
-/** The times at the edges of segments. One that would run into the one before moves a little, or is left out. */
-export function edgeLabels(segments: Segment[], day: Day, labelWidth: number): Mark[] {
+/** Some times of a day, in order. One that would run into the one before moves a little, or is left out. */
+export function timeLabels(times: Instant[], day: Day, labelWidth: number): Mark[] {
   const marks: Mark[] = []
   let free = 0
-  for (const edge of segments.flatMap(({ start, end }) => [start, end])) {
+  for (const edge of times) {
     const at = fractionOf(edge, day)
     const centred = Math.min(Math.max(at - labelWidth / 2, 0), 1 - labelWidth)
     const left = Math.max(centred, free)

@@ -70,9 +70,13 @@ const ALMOST_A_DAY = 23 * HOUR
 const isAllDay = (service: Service) =>
   service.spans.every((span) => isWholeDays(span) || !span.known || span.end - span.start >= ALMOST_A_DAY)
 
+const isShort = ({ spans }: Service) =>
+  spans.every(({ known }) => known) &&
+  spans.reduce((length, { start, end }) => length + end - start, 0) <= 4 * HOUR
+
 /** A short strike is already placed around its operator's windows, so they are not added to it. */
 const takesLocalWindows = (strike: Strike, service: Service) =>
-  service.takesUsualWindows && (strike.sectorWide || isAllDay(service))
+  service.takesUsualWindows && (strike.sectorWide ? !isShort(service) : isAllDay(service))
 
 function suits(usual: UsualWindows, service: Service, strike: Strike): boolean {
   if (service.network === 'funicular' && usual.network !== 'funicular') return false

@@ -16,11 +16,8 @@ export type Outlook = {
   until: Edge
   /** What follows the phase today, or adjoins it after midnight. */
   ahead: Segment[]
-  /** The current or next unbroken stretch of strike. An edge that nobody published is null. */
-  start: Edge | null
+  /** The end of the current or next unbroken stretch of strike, unless nobody published it. */
   end: Edge | null
-  /** The current or next window, today or later in the same stretch. */
-  window: Segment | null
 }
 
 const DAYS_FOLLOWED = 7
@@ -29,12 +26,11 @@ const PHASES = { risk: 'atRisk', unknown: 'hoursUnknown', guaranteed: 'guarantee
 const adjoins = (before: Segment, after: Segment) => before.end === after.start && !before.toServiceEnd
 const endOf = ({ end, toServiceEnd }: Segment): Edge => ({ at: end, inWords: toServiceEnd })
 
-/** Today's segments, between those of the days around that run into them. */
+/** Today's segments, and those of the days after that they run into. */
 function around({ lanes, segments }: ServiceDay, now: Instant): Segment[] {
   const day = romeDay(now)
-  const { start, end } = dayInterval(day)
+  const { end } = dayInterval(day)
   return [
-    ...(segments[0]!.start === start ? segmentsIn(lanes, dayInterval(day - DAYS_FOLLOWED, day - 1)) : []),
     ...segments,
     ...(segments.at(-1)!.end === end ? segmentsIn(lanes, dayInterval(day + 1, day + DAYS_FOLLOWED)) : []),
   ]
@@ -44,12 +40,6 @@ function lastJoined(all: Segment[], from: number, alike: (next: Segment) => bool
   let last = from
   while (all[last + 1] && adjoins(all[last]!, all[last + 1]!) && alike(all[last + 1]!)) last++
   return last
-}
-
-function firstJoined(all: Segment[], from: number): number {
-  let first = from
-  while (first > 0 && adjoins(all[first - 1]!, all[first]!)) first--
-  return first
 }
 
 /** A usual window is drawn over unknown hours too, where its edges are not the strike's. */
@@ -62,16 +52,14 @@ export function outlookOf(service: ServiceDay, now: Instant): Outlook {
   const next = segments.find((segment) => segment.end > now)
   if (!next) {
     const until = endOf(segments.at(-1)!)
-    return { phase: 'ended', until, ahead: [], start: null, end: until, window: null }
+    return { phase: 'ended', until, ahead: [], end: until }
   }
   const day = romeDay(now)
   const extent = lanesExtent(lanes)
   const all = around(service, now)
   const index = all.indexOf(next)
-  const first = all[firstJoined(all, index)]!
   const last = all[lastJoined(all, index)]!
-  // A strike longer than the days followed goes on to its own edges.
-  const startAt = first.start <= romeInstant(day - DAYS_FOLLOWED) ? extent.start : first.start
+  // A strike longer than the days followed goes on to its own end.
   const endEdge = (segment: Segment) =>
     segment.end >= romeInstant(day + DAYS_FOLLOWED + 1) ? { at: extent.end, inWords: false } : endOf(segment)
 
@@ -82,11 +70,7 @@ export function outlookOf(service: ServiceDay, now: Instant): Outlook {
     phase: hasBegun ? PHASES[next.kind] : 'notBegun',
     until: hasBegun ? endEdge(all[phaseEnd]!) : { at: next.start, inWords: false },
     ahead: all.slice(phaseEnd + 1, shown + 1),
-    start: isPublished(lanes, first)
-      ? { at: startAt, inWords: first.fromServiceStart && first.kind !== 'usual' }
-      : null,
     end: isPublished(lanes, last) ? endEdge(last) : null,
-    window: all.slice(index, Math.max(shown, lastJoined(all, index)) + 1).find(isWindow) ?? null,
   }
 }
 

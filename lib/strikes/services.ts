@@ -47,7 +47,8 @@ export const narrowness = ({ service, covers }: Lane): number =>
   (service.regionCodes.length > 0 ? 8 : 0) +
   (service.network ? 4 : 0) +
   (covers.companies.length > 0 ? 2 : 0) +
-  (covers.regionCodes.length > 0 ? 1 : 0)
+  (covers.regionCodes.length > 0 ? 1 : 0) +
+  (covers.network || covers.lineIds.length > 0 ? 0.5 : 0)
 
 const noticeOf = ({ strike }: Lane) => strike.id
 

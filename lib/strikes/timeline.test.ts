@@ -1,7 +1,7 @@
 import { HOUR, parseDay } from '@/lib/time/days'
 import { isSundayOrHoliday } from '@/lib/time/holidays'
 import { AIR, ATAC, BUSES, FRIDAY, RAIL, at, drawn, hoursOf, strikeOf } from '@/tests/support/notices'
-import { edgeLabels, fractionOf } from './barMarks'
+import { fractionOf, timeLabels } from './barMarks'
 import { lanesOf } from './lanes'
 import { dayRuns } from './dayRuns'
 import { segmentsOn } from './timeline'
@@ -131,5 +131,11 @@ describe('the days that are drawn', () => {
 
 test('edge times that would overlap move a little, or are left out', () => {
   const segments = segmentsOn(lanesOf(strikeOf({ text: 'dalle 9 alle 10 e dalle 15 alle 18' })), FRIDAY)
-  expect(edgeLabels(segments, FRIDAY, 0.13).map(({ text }) => text)).toEqual(['09:00', '15:00', '18:00'])
+  expect(
+    timeLabels(
+      segments.flatMap(({ start, end }) => [start, end]),
+      FRIDAY,
+      0.13,
+    ).map(({ text }) => text),
+  ).toEqual(['09:00', '15:00', '18:00'])
 })

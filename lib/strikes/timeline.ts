@@ -1,6 +1,6 @@
 // What happens when: lanes become ordered segments that never overlap.
 import { memoByObject } from '@/lib/memo'
-import type { Day, Instant } from '@/lib/time/days'
+import { MINUTE, type Day, type Instant } from '@/lib/time/days'
 import { romeMinutes } from '@/lib/time/rome'
 import type { Lane } from './lanes'
 import type { Service } from './model'
@@ -130,3 +130,13 @@ export const shapeOf = (segments: Segment[]): string =>
         `${kind}${romeMinutes(start)}-${romeMinutes(end)}${toServiceEnd}`,
     )
     .join()
+
+// Notices write 09:01–16:59 for 09:00–17:00.
+export const roundedDown = (at: Instant): Instant => (romeMinutes(at) % 15 === 1 ? at - MINUTE : at)
+export const roundedUp = (at: Instant): Instant => (romeMinutes(at) % 15 === 14 ? at + MINUTE : at)
+
+/** A segment as sentences give it. A strike can only grow, and a window only shrink. */
+export const widened = (segment: Segment): Segment =>
+  isWindow(segment)
+    ? { ...segment, start: roundedUp(segment.start), end: roundedDown(segment.end) }
+    : { ...segment, start: roundedDown(segment.start), end: roundedUp(segment.end) }

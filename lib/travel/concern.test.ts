@@ -1,3 +1,4 @@
+import { MODES } from '@/constants/modes'
 import { DAY } from '@/lib/time/days'
 import {
   AIR,
@@ -41,7 +42,7 @@ test.each([
     'a general strike elsewhere, with nothing chosen',
     { ...GENERAL, area: 'PUGLIA' },
     { regionCodes: [], sectors: [] },
-    'elsewhere',
+    'otherRegion',
   ],
   [
     'a followed line, with nothing chosen',
@@ -106,7 +107,7 @@ test.each([
     'yours',
   ],
 
-  ['a type that is only for trips', AIR, { occasionalSectors: ['flight'] }, 'onlyForTrips'],
+  ['a ticked type that is no ride', AIR, { occasionalSectors: ['flight'] }, 'notARide'],
   [
     'the same on the day of a trip',
     AIR,
@@ -117,7 +118,7 @@ test.each([
     'the same on another day',
     AIR,
     { occasionalSectors: ['flight'], trips: [flight('2027-03-13')] },
-    'onlyForTrips',
+    'notARide',
   ],
   ['a trip, with nothing ticked', AIR, { sectors: [], trips: [flight('2027-03-12')] }, 'yours'],
   [
@@ -198,6 +199,46 @@ test.each([
     'yours',
   ],
 ])('%s', (_name, sample, travel, expected) => expect(level(sample, travel)).toBe(expected))
+
+const PICKED = { occasionalSectors: [...MODES] }
+const METRO_B = { ...ROME, ...PICKED, followedLineIds: ['rome-b'] }
+const TRENORD = { ...PICKED, towns: [milan], followedOperatorIds: ['trenord'] }
+const track = (area) => ({ ...RAIL, company: 'RFI', area })
+
+test.each([
+  ['other trains', { ...RAIL, company: 'ITALO' }, METRO_B, 'nearby'],
+  ['other buses in town', { company: 'AUTOLINEE ESEMPIO', area: 'ROMA' }, METRO_B, 'nearby'],
+  ['another line', { ...ATAC, text: 'dalle 9 alle 13 solo metro C' }, METRO_B, 'nearby'],
+  ['taxis in town', { sector: 'Taxi', company: 'TAXI', area: 'ROMA' }, METRO_B, 'nearby'],
+  ['flights', AIR, METRO_B, 'elsewhere'],
+  ['another province', LATINA, METRO_B, 'elsewhere'],
+  ['a muted company', RAIL, { ...METRO_B, mutedCompanies: ['Trenitalia'] }, 'elsewhere'],
+  [
+    'an intercity bus firm in the region',
+    { company: 'INTERBUS', area: 'ENNA' },
+    { ...SICILY, towns: [palermo] },
+    'nearby',
+  ],
+  ['track staff in the region', track('BRESCIA'), TRENORD, 'yours'],
+  ['track staff at a line’s end', track('VERONA'), TRENORD, 'nearby'],
+  ['track staff in the next region', track('BOLOGNA'), TRENORD, 'nearby'],
+  ['the same with no region chosen', track('VERONA'), { ...TRENORD, regionCodes: [], towns: [] }, 'yours'],
+  ['the next region’s general strike', { ...GENERAL, area: 'VENETO' }, TRENORD, 'nearby'],
+  [
+    'track staff far along a national railway',
+    track('BARI'),
+    { ...TRENORD, followedOperatorIds: ['trenitalia'] },
+    'nearby',
+  ],
+  [
+    'another firm, to a tram rider',
+    { company: 'AUTOLINEE ESEMPIO', area: 'ROMA' },
+    { ...ROME, sectors: ['tram'] },
+    'nearby',
+  ],
+])('the level of %s', (_name, sample, travel, expected) => {
+  expect(concernsOn(strikesOf(sample), travelOf(travel), FRIDAY, at('10:00'))[0].level).toBe(expected)
+})
 
 test('an exclusion that leaves the strike yours is named, unless another notice lacks it', () => {
   const exceptions = (...samples) =>

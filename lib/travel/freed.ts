@@ -42,6 +42,10 @@ const isOneNetwork = ({ regionCodes, byDistrict, modes, usualWindows }: Operator
   modes[0] !== 'ferry' &&
   !usualWindows.some(({ provinceCodes }) => provinceCodes)
 
+/** The place in "FSE Bari" only tells which company is meant. */
+export const freesWholeCompany = ({ operatorIds, townNames }: Target): boolean =>
+  operatorIds.length > 0 && !townNames && operatorsWithIds(operatorIds).every(isOneNetwork)
+
 const isFor = ({ modes }: Target, mode: Mode) => modes.length === 0 || modes.includes(mode)
 
 const allAmong = (items: (string | null)[], list: string[]) =>
@@ -65,14 +69,11 @@ export function frees(
         soleOperators(ride, mode, spot).map(({ id }) => id),
         operatorIds,
       ))
-  // The place in "FSE Bari" only tells which company is meant.
-  const isWholeCompany =
-    operatorIds.length > 0 && !exclusion.townNames && operatorsWithIds(operatorIds).every(isOneNetwork)
   return (
     isFor(exclusion, mode) &&
     isCompany &&
     allAmong(covers.lineIds, lineIds) &&
-    (isWholeCompany || holdsSpot(exclusion, spot))
+    (freesWholeCompany(exclusion) || holdsSpot(exclusion, spot))
   )
 }
 

@@ -2,13 +2,22 @@
 import { common, intersects, unique } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { holdsProvince } from '@/lib/strikes/area'
+import { companyKey, nameKey } from '@/lib/strikes/companyKeys'
 import { narrowed, operatorLanes, type Lane } from '@/lib/strikes/lanes'
 import { LOCAL_MODES, type Mode, type Strike, type Target } from '@/lib/strikes/model'
 import { frees, madeByAll, touches } from './freed'
 import type { Ride, Spot } from './rides'
 import { withRealModes } from './networks'
 import { lanesAt, lanesFor } from './ownLanes'
-import { hasGroundStaff, mayDelayAllFlights, namesCompany, reachesCompany, reachesSpot } from './reach'
+import {
+  hasGroundStaff,
+  isDownTheLine,
+  isIntercityBusIn,
+  mayDelayAllFlights,
+  namesCompany,
+  reachesCompany,
+  reachesSpot,
+} from './reach'
 
 export type Impact = {
   /** `companyOnly` is a strike at another part of a line's company, such as a bus depot. */
@@ -92,8 +101,11 @@ function companyImpact(strike: Strike, ride: Ride, exceptions: Target[]): Impact
   return { effect: strike.noticeText === '' ? 'stops' : 'companyOnly', lanes: lanes.slice(0, 1), exceptions }
 }
 
-/** What reaches a flight that a strike does not stop: a control centre far away, or ground staff beside another airline. */
+/** What may delay a ride without stopping it: track staff or a control centre far away, ground staff, intercity buses. */
 function sideHits(strike: Strike, ride: Ride): Hit[] {
+  if (isDownTheLine(strike, ride)) return hitsOn(strike, { ...ride, spots: [] }, () => true)
+  if (isIntercityBusIn(strike, ride))
+    return hitsOn(strike, { ...ride, spots: [] }, (...[, , mode]) => mode === 'bus')
   if (ride.kind !== 'trip' || ride.modes[0] !== 'flight') return []
   if (mayDelayAllFlights(strike)) return hitsOn(strike, ride, () => true)
   return hasGroundStaff(strike)
@@ -101,9 +113,17 @@ function sideHits(strike: Strike, ride: Ride): Hit[] {
     : []
 }
 
+export function isMuted({ sectorWide, companies }: Strike, names: string[] = []): boolean {
+  if (names.length === 0 || sectorWide || companies.length === 0) return false
+  const muted = names.map(nameKey)
+  return companies.every((company) => intersects([companyKey(company), nameKey(company.name)], muted))
+}
+
 function readImpact(strike: Strike, ride: Ride): Impact {
   if (!strike.sectorWide && !ride.operator && !intersects(strike.modes, ride.modes)) return NO_IMPACT
-  const reached = reachesCompany(strike, ride) ? hitsOn(strike, ride, reachesSpot) : []
+  if (isMuted(strike, ride.muted)) return NO_IMPACT
+  const reached =
+    reachesCompany(strike, ride) && !isDownTheLine(strike, ride) ? hitsOn(strike, ride, reachesSpot) : []
   const hits = reached.length > 0 ? reached : sideHits(strike, ride)
   const exceptions = hits.length > 0 || ride.line ? strike.exclusions.filter((one) => touches(one, ride)) : []
   const lanes = withRealModes(lanesHit(notExcluded(strike, ride, hits), ride), ride.spots)

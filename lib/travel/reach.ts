@@ -40,8 +40,9 @@ export function reachesCompany(strike: Strike, ride: Ride): boolean {
   if (longDistance && !strike.mainline) return false
   if (!operator && !company) return true
   const isMainline = operator ? Boolean(operator.mainline) : ride.modes.includes('train')
-  // Support firms work for whoever uses their airport, port or station, and are not the operator that one follows.
-  if (strike.indirect) return kind === 'trip' && (isMainline || intersects(ride.modes, ['flight', 'ferry']))
+  // Support firms work for whoever uses their airport, port or station.
+  if (strike.indirect)
+    return kind !== 'line' && (isMainline || ride.modes[0] === 'flight' || ride.modes[0] === 'ferry')
   if (strike.sectorWide) return !operator?.mainline || strike.mainline
   return (
     namesCompany(strike, ride) || hasRole(strike, 'airControl') || (isMainline && hasRole(strike, 'track'))
@@ -130,3 +131,27 @@ export const mayDelayAllFlights = (strike: Strike): boolean =>
   hasRole(strike, 'airControl') && CONTROL_CENTRE_PROVINCES.some((code) => holdsProvince(strike, code))
 
 export const hasGroundStaff = (strike: Strike): boolean => hasRole(strike, 'ground')
+
+/** Whether others' strike lies on a part of a followed railway's network that is outside the user's regions. */
+export function isDownTheLine(strike: Strike, ride: Ride): boolean {
+  const { operator, regionCodes = [] } = ride
+  if (!operator?.mainline || regionCodes.length === 0 || namesCompany(strike, ride)) return false
+  const isTrack = hasRole(strike, 'track') && !strike.sectorWide
+  const near = isTrack ? regionCodes : [...regionCodes, ...operator.regionCodes]
+  const served = servedProvinces(operator)
+  const isOnNetwork =
+    served.length === 0 ? isTrack : served.some((code) => reachesProvince(strike, 'train', code))
+  return (
+    strike.mainline &&
+    reachesCompany(strike, ride) &&
+    isOnNetwork &&
+    !near.some((code) => namesRegion(strike, code))
+  )
+}
+
+export const isIntercityBusIn = (strike: Strike, { kind, spots }: Ride): boolean =>
+  kind === 'type' &&
+  !strike.sectorWide &&
+  strike.modes.includes('bus') &&
+  spots.some(({ provinceCode }) => namesRegion(strike, regionOf(provinceCode))) &&
+  namedOperators(strike).some(({ intercity }) => intercity)

@@ -1,12 +1,12 @@
 // Whatever the user travels on, in the one form that the impact rule takes: a type in a place, a line, an operator or a trip.
 import { AIRPORTS, type Airport } from '@/constants/airports'
 import { CITIES, linesWithIds, type MetroLine } from '@/constants/metroLines'
-import { isFollowable, operatorsWithIds, operatorWithId, type Operator } from '@/constants/operators'
+import { isFollowable, operatorWithId, type Operator } from '@/constants/operators'
 import { REGION_CODES } from '@/constants/regions'
 import { common, groupBy, unique, without } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { provincesOfRegion, regionOf } from '@/lib/strikes/area'
-import type { Mode } from '@/lib/strikes/model'
+import { MODES, type Mode } from '@/lib/strikes/model'
 import type { Day } from '@/lib/time/days'
 import type { Place, Travel, Trip } from './model'
 import { existsIn } from './networks'
@@ -25,6 +25,10 @@ export type Ride = {
   spots: Spot[]
   /** The user's own towns or stops, whose services come before the rest. */
   homes: string[]
+  /** The companies that a whole type leaves out. */
+  muted?: string[]
+  /** The user's regions on a followed railway's network. */
+  regionCodes?: string[]
   operator?: Operator
   line?: MetroLine
   /** A company that the table lacks. */
@@ -79,7 +83,16 @@ function typeRides(travel: Travel, modes: Mode[]): Ride[] {
       const towns = regionCode ? townsIn(travel.towns, regionCode) : []
       const spots = regionCode ? spotsIn(regionCode, towns, own[0] === 'flight') : []
       return own.length > 0
-        ? [{ key: `type/${regionCode}/${own}`, kind: 'type', modes: own, spots, homes: homesOf(towns) }]
+        ? [
+            {
+              key: `type/${regionCode}/${own}`,
+              kind: 'type',
+              modes: own,
+              spots,
+              homes: homesOf(towns),
+              muted: travel.mutedCompanies,
+            },
+          ]
         : []
     })
   return travel.regionCodes.length > 0 ? travel.regionCodes.flatMap(ridesIn) : ridesIn(null)
@@ -103,6 +116,11 @@ export const servedProvinces = memoByObject(
   (operator: Operator): string[] => operator.provinceCodes ?? operator.regionCodes.flatMap(provincesOfRegion),
 )
 
+function regionsOn(operator: Operator, { regionCodes }: Travel): string[] {
+  const served = servedProvinces(operator).map(regionOf)
+  return served.length === 0 ? regionCodes : common(regionCodes, served)
+}
+
 /** An operator that strikes district by district counts in the user's towns, where they tell which district that is. */
 function operatorSpots(operator: Operator, travel: Travel): Spot[] {
   const served = servedProvinces(operator)
@@ -111,7 +129,8 @@ function operatorSpots(operator: Operator, travel: Travel): Spot[] {
       spotsIn(code, townsIn(travel.towns, code), operator.modes[0] === 'flight'),
     )
   }
-  return unique(served.map(regionOf)).flatMap((regionCode) => {
+  const own = operator.byDistrict ? regionsOn(operator, travel) : []
+  return (own.length > 0 ? own : unique(served.map(regionOf))).flatMap((regionCode) => {
     const towns = townsIn(travel.towns, regionCode)
     const isPinned =
       operator.byDistrict && towns.length > 0 && towns.every((town) => served.includes(town.provinceCode))
@@ -126,6 +145,7 @@ const operatorRides = memoByObject((travel: Travel) =>
     modes: operator.modes,
     spots: operatorSpots(operator, travel),
     homes: homesOf(travel.towns),
+    regionCodes: regionsOn(operator, travel),
     operator,
   })),
 )
@@ -166,31 +186,18 @@ const tripRides = memoByObject((travel: Travel) => memoByObject((trip: Trip) => 
 
 export const tripRide = (trip: Trip, travel: Travel): Ride => tripRides(travel)(trip)
 
-export type Rides = {
-  /** Lines, then operators. */
-  followed: Ride[]
-  regular: Ride[]
-  /** The types that are only for trips. */
-  occasional: Ride[]
-  /** Every ticked type in the whole of the user's regions. */
-  regionWide: Ride[]
-}
-
-export const ridesOf = memoByObject((travel: Travel): Rides => ({
-  followed: [
-    ...linesWithIds(travel.followedLineIds).map(lineRide),
-    ...operatorsWithIds(travel.followedOperatorIds).map((operator) => operatorRide(operator, travel)),
-  ],
-  regular: typeRides(travel, without(travel.sectors, travel.occasionalSectors)),
-  occasional: typeRides(travel, common(travel.sectors, travel.occasionalSectors)),
-  regionWide: typeRides({ ...travel, towns: [] }, travel.sectors),
+export const ridesOf = memoByObject((travel: Travel) => ({
+  followed: followsOf(travel).flatMap((follow) => followRide(follow, travel) ?? []),
+  wholeTypes: typeRides(travel, without(travel.sectors, travel.occasionalSectors)),
+  /** Every type in the user's places, be it a ride or not. */
+  around: typeRides(travel, [...MODES]),
 }))
 
 /** The user's rides on some days: trips, lines, operators, then whole types. */
 export function ridesBetween(travel: Travel, first: Day, last = first): Ride[] {
-  const { followed, regular } = ridesOf(travel)
+  const { followed, wholeTypes } = ridesOf(travel)
   const trips = tripsBetween(travel, first, last).map((trip) => tripRide(trip, travel))
-  return groupBy([...trips, ...followed, ...regular], ({ key }) => key).map(([ride]) => ride)
+  return groupBy([...trips, ...followed, ...wholeTypes], ({ key }) => key).map(([ride]) => ride)
 }
 
 /** A line or an operator, as an address or a saved list names it. */

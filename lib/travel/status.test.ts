@@ -31,9 +31,9 @@ describe('a day with a guaranteed window', () => {
   test.each([
     [-3, '10:00', 'runs | Next strike: Fri 12 March'],
     [-1, '22:00', 'runs | Strike tomorrow: 08:45–15:00, 18:00–end of service'],
-    [0, '08:44', 'strike | Running until 08:45'],
-    [0, '08:45', 'strike | Service at risk until 15:00 | Then a guaranteed window.'],
-    [0, '15:00', 'guaranteed | Guaranteed until 18:00 | Then at risk again.'],
+    [0, '08:44', 'strike | Running until 08:45 | Then 15:00–18:00.'],
+    [0, '08:45', 'strike | Service at risk until 15:00 | Service again 15:00–18:00.'],
+    [0, '15:00', 'guaranteed | Guaranteed until 18:00 | Then on strike until end of service.'],
     [0, '18:00', 'strike | Service at risk until end of service'],
     [1, '02:59', 'unsure | Last night’s strike may still affect it'],
     [1, '03:00', 'runs | No strike announced'],
@@ -48,12 +48,12 @@ test.each([
   [
     'called off beside one that is on',
     [{ revoked: true }, { text: 'dalle 18 alle 22' }],
-    'strike | Running until 18:00',
+    'strike | Running until 18:00 | Then from 22:00.',
   ],
   [
     'in a window while another has yet to begin',
     [WITH_WINDOW, { text: 'dalle 17 alle 22' }],
-    'guaranteed | Guaranteed until 17:00 | Then at risk again.',
+    'guaranteed | Guaranteed until 17:00 | Then on strike until end of service.',
   ],
   [
     'in a window while another stops service',
@@ -63,17 +63,17 @@ test.each([
   [
     'overnight',
     [{ last: FRIDAY + 1, text: 'dalle 15 alle 2' }],
-    'strike | Service at risk until Sat 13 Mar, 02:00 | Strike tomorrow: until 02:00.',
+    'strike | Service at risk until Sat 02:00 | Strike tomorrow: until 02:00.',
   ],
   [
     'general',
     [GENERAL],
-    'guaranteed | Usually guaranteed until 18:00 | Then at risk again. | ATM Milano is not named and may not take part.',
+    'guaranteed | Usually guaranteed until 18:00 | Then on strike until 24:00. | ATM Milano is not named and may not take part.',
   ],
   [
     'at one depot',
     [{ text: 'dalle 15 alle 19 rimessa di Sarca' }],
-    'strike | Service at risk until 19:00 | The notice is about another part of ATM Milano: “rimessa di Sarca”.',
+    'strike | Strike limited to the Sarca depot',
   ],
   [
     'with other hours for other lines',
@@ -90,7 +90,7 @@ test.each([
 test("last night's strike is mentioned until 03:00, also before today's", () => {
   const samples = [{ ...WITH_WINDOW, first: FRIDAY - 1 }, { text: 'dalle 18 alle 22' }]
   expect(card(samples, '00:20')).toBe(
-    'strike | Running until 18:00 | Last night’s strike may still affect it.',
+    'strike | Running until 18:00 | Last night’s strike may still affect it. | Then from 22:00.',
   )
 })
 
@@ -173,11 +173,10 @@ describe('the lines that a strike reaches', () => {
   )
 })
 
-test('a strike that opens with a window says when the risk starts', () => {
-  const sample = { ...ALL_LOCAL, area: 'NAPOLI', text: 'dalle 8.30 alle 12.30' }
-  expect(card([sample], '08:00', { line: 'naples-1' })).toMatch(
-    /^strike \| Running until 08:30 \| Then usually guaranteed until 09:07, and at risk after that\./,
-  )
+test('a usual window never cuts into a sector’s short strike', () => {
+  const sector = (text) => card([{ ...ALL_LOCAL, area: 'NAPOLI', text }], '08:45', { line: 'naples-1' })
+  expect(sector('dalle 8.30 alle 12.30')).toMatch(/^strike \| Service at risk until 12:30/)
+  expect(sector('dalle 8.30 alle 16.30')).toMatch(/^guaranteed \| Usually guaranteed until 09:07/)
 })
 
 test('known hours that run into unknown ones end where they were published to', () => {
@@ -193,7 +192,7 @@ describe('an operator', () => {
 
   test('has its usual windows in a general strike', () => {
     expect(card([GENERAL], '07:30', TPER)).toBe(
-      'guaranteed | Usually guaranteed until 08:30 | Then at risk again. | TPER is not named and may not take part.',
+      'guaranteed | Usually guaranteed until 08:30 | Usually runs again 16:30–19:30. | TPER is not named and may not take part.',
     )
   })
 
@@ -239,10 +238,7 @@ describe('the coming strikes of a line', () => {
       strikesOf({ ...RAIL, last: FRIDAY + 1, text: 'dalle 21 alle 21' }),
       'naples-2',
     )
-    expect([lastDay, cardHours(wording, card).hours]).toEqual([
-      FRIDAY + 1,
-      'from 21:00 until Sat 13 Mar, 21:00',
-    ])
+    expect([lastDay, cardHours(wording, card).hours]).toEqual([FRIDAY + 1, 'from 21:00 until Sat 21:00'])
   })
 
   test('hold a revoked strike for just as long as the line says "revoked"', () => {

@@ -16,7 +16,7 @@ import { ridesBetween, tripRide, type Ride } from './rides'
 import { inLeadOrder, isMainService } from './serviceOrder'
 import { stoppageKey, stoppagesBetween } from './stoppages'
 import { tripsBetween } from './tripDays'
-import { departureOn, tripStatus, type TripStatus } from './trips'
+import { departureOn, mayNotRun, tripStatus, type TripStatus } from './trips'
 
 /** A notice, and what it is about. */
 export type Cause = { notice: Strike; covers: Group<Coverage> }
@@ -31,6 +31,8 @@ export type ServiceStatus = Cause & {
   isMain: boolean
   /** Its notices are all for a whole sector, so its company may not take part. */
   notNamed: boolean
+  /** Every notice behind its hours is confined to a depot, a line or some staff. */
+  isLimited: boolean
   /** Windows that are worth a mention, though they are not drawn. */
   undrawn: UsualWindows[]
 }
@@ -54,6 +56,7 @@ export function serviceStatuses(
       stoppageKeys: unique(lanesOn(service.lanes, day).map(({ strike }) => stoppageKey(strike))),
       isMain: isMain(service.lanes[0]!),
       notNamed: lanesOn(service.lanes, day).every(({ strike }) => strike.sectorWide),
+      isLimited: lanesOn(service.lanes, day).every(({ strike }) => strike.limitedTo),
       undrawn: unique(
         service.lanes.flatMap(({ usual }) =>
           usual && (usual.weak || usual.hours.length === 0) ? usual : [],
@@ -136,6 +139,8 @@ export function statusOf(strikes: readonly Strike[], ride: Ride, travel: Travel,
   const left = tripsLeft(travel, now)
     .filter((one) => one.ride.key === ride.key)
     .sort((a, b) => a.at - b.at)
+  // Just after midnight, a night commute is due twice: that it is safe now says nothing of tonight.
+  const judged = left.map((one) => tripStatus(strikes, one.trip, one.day, travel))
   const quiet = () => (!lastNight && isCalledOff(strikes, ride, day, now) ? 'revoked' : 'runs')
   const changes = [
     ...[...services, ...(delays ? [delays] : [])].map(({ outlook }) => outlook.until.at),
@@ -150,7 +155,9 @@ export function statusOf(strikes: readonly Strike[], ride: Ride, travel: Travel,
     isHit,
     services,
     companyOnly: ofCompany.length > 0,
-    departures: left.map((one) => tripStatus(strikes, one.trip, one.day, travel)),
+    departures: groupBy(judged, ({ trip }) => trip.id).flatMap((same) =>
+      same.some(mayNotRun) ? same.filter(mayNotRun) : same[0],
+    ),
     delays: delays ?? null,
     lastNight,
     eve,

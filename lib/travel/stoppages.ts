@@ -73,3 +73,7 @@ export const stoppagesBetween = (
     ({ firstDay, lastDay, notices }) =>
       firstDay <= last && first <= lastDay && notices.some((notice) => isStillListed(notice, now)),
   )
+
+/** A notice that says what the stoppage is confined to, if all of its notices are confined. */
+export const limitedNotice = ({ notices }: Pick<Stoppage, 'notices'>): Strike | null =>
+  notices.every(({ limitedTo }) => limitedTo) ? notices[0] : null

@@ -25,4 +25,4 @@ export const areaText = (wording: Wording, { area, shown }: Scope): string =>
 
 /** A strike in a region that the user only looks at is not near them. */
 export const dayStateText = ({ t }: Wording, state: DayState, { area }: Scope): string =>
-  state === 'nearby' && area !== 'mine' ? t('upcoming.notYours') : t(`dayState.${state}`)
+  state === 'nearby' && area !== 'mine' ? t('strike.title') : t(`dayState.${state}`)

@@ -1,7 +1,9 @@
 // A stoppage's card in words.
 import type { StrikeCard } from '@/lib/answers/cards'
+import type { Strike } from '@/lib/strikes/model'
 import { hoursText } from './hours'
-import { companiesNamed, coverageTitle, coveredModesText, exceptText, modesText, placeText } from './titles'
+import { limitText } from './limitText'
+import { companiesNamed, coverageTitle, coveredModesText, exceptText, placeText } from './titles'
 import { capitalised, type Wording } from './wording'
 
 /** "Buses, Trams · Milan" */
@@ -35,32 +37,31 @@ export function cardHours(
   }
 }
 
-type Missed = Pick<StrikeCard, 'miss' | 'modes' | 'limitedTo'> & Partial<Pick<StrikeCard, 'exceptions'>>
+/** "Limited to the Magliana depot." Words that were not understood are quoted. */
+export function limitSentence(wording: Wording, notice: Strike | null): string | null {
+  if (!notice?.limitedTo) return null
+  const part = limitText(wording, notice)
+  return part ? wording.t('miss.limitedTo', { part }) : wording.t('miss.limited', { part: notice.limitedTo })
+}
 
-/** Why a strike is nearby, and not the user's own. */
+/** Why a strike is not the user's own, where its limit does not say so. */
 export function missText(
   wording: Wording,
-  { miss, modes, limitedTo, exceptions = [] }: Missed,
+  { miss, notice }: Pick<StrikeCard, 'miss' | 'notice'>,
 ): string | null {
-  const { t } = wording
-  if (miss === null) return null
-  if (miss === 'excluded') return exceptText(wording, exceptions) ?? t('miss.excluded')
-  if (miss === 'limited' && !limitedTo) return t('miss.otherModes')
-  return t(`miss.${miss === 'delays' ? 'indirect' : miss}`, {
-    part: limitedTo ?? '',
-    modes: modesText(wording, modes),
-  })
+  if (notice.indirect) return wording.t('miss.indirect')
+  return miss && wording.t(`miss.${miss === 'limited' ? 'notARide' : miss}`)
 }
 
 /** The small print of a card. */
 export function cardRemarks(wording: Wording, card: StrikeCard): string[] {
-  const { t } = wording
-  const { status, miss, limitedTo, exceptions } = card
+  const { status, miss, limited, exceptions } = card
   if (status === 'revoked' || status === 'postponed') return []
+  const except = exceptText(wording, exceptions)
   return [
-    cardHours(wording, card)?.differ && t('strike.hoursDiffer'),
-    missText(wording, card),
-    miss !== 'excluded' && exceptText(wording, exceptions),
-    miss !== 'limited' && limitedTo && t('miss.limited', { part: limitedTo }),
+    cardHours(wording, card)?.differ && wording.t('strike.hoursDiffer'),
+    limitSentence(wording, limited),
+    !(miss === 'limited' && limited) && !(miss === 'excluded' && except) && missText(wording, card),
+    except,
   ].flatMap((remark) => remark || [])
 }

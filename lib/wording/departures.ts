@@ -1,39 +1,54 @@
-// "18:10 is at risk; service is guaranteed until 18:00."
+// "Your 18:10 on M2 is at risk", "Service is guaranteed until 18:00".
 import { safeAround, type SafeEdge } from '@/lib/strikes/safeHours'
-import { HOUR, type Instant } from '@/lib/time/days'
+import { roundedDown, roundedUp } from '@/lib/strikes/timeline'
+import { HOUR, type Day, type Instant } from '@/lib/time/days'
 import { romeTime } from '@/lib/time/rome'
+import type { Ride } from '@/lib/travel/rides'
 import type { TripStatus } from '@/lib/travel/trips'
-import type { Wording } from './wording'
+import { endTime } from './hours'
+import { rideName } from './rideNames'
+import { capitalised, type Wording } from './wording'
 
 /** "service is guaranteed until 18:00", "the strike ends at 15:00". */
 export const safeEdgeText = ({ t }: Wording, { at, kind }: SafeEdge, side: 'before' | 'after'): string =>
-  t(`${side}Risk.${kind}`, { time: romeTime(at) })
+  t(`${side}Risk.${kind}`, { time: romeTime((side === 'before' ? roundedDown : roundedUp)(at)) })
+
+/** "your 08:55 on M2", as seen on `today`. Without a ride, the screen around it names that. */
+export function departureName(wording: Wording, { trip, day }: TripStatus, today: Day, ride?: Ride): string {
+  const { t } = wording
+  if (trip.time === null) return t('departure.untimed')
+  const time = day > today ? t('departure.tonight', { time: trip.time }) : trip.time
+  if (trip.places.length > 0) return t('departure.trip', { time })
+  return ride
+    ? t('departure.onRide', { time, ride: rideName(wording, ride) })
+    : t('departure.plain', { time })
+}
+
+export function departureText(
+  { t }: Wording,
+  { verdict, basis, arriveBy }: TripStatus,
+  name: string,
+): string {
+  const kind = basis === 'usual' ? basis : basis === 'lastNight' ? 'atRisk' : verdict
+  const text = capitalised(t(`departure.${kind}`, { name }))
+  return arriveBy === null ? text : t('departure.ifArrives', { text, time: endTime(roundedDown(arriveBy)) })
+}
 
 const WORTH_WAITING = 4 * HOUR
 
-/** The nearer way out of the risk, of those that are close and have not passed. */
-function nearestSafe(
-  wording: Wording,
-  { segments }: TripStatus,
-  departure: Instant,
-  now: Instant,
-): string | null {
+/** Why it may not run, or else the nearer way out of the risk, of those that are close and have not passed. */
+export function departureReason(wording: Wording, status: TripStatus, now: Instant): string | null {
+  const { t } = wording
+  const { verdict, basis, departure, segments } = status
+  if (verdict === 'mayStop') return t(basis === 'eve' ? 'caution.trainsOnEve' : 'caution.lastNight')
+  if (basis === 'unknown') return `${t('answer.unknown')}.`
+  if (verdict !== 'atRisk' || departure === null) return null
   const { before, after } = safeAround(segments, departure)
   const earlier = before && before.at > now && departure - before.at <= WORTH_WAITING ? before : null
   const later = after && after.at - departure <= WORTH_WAITING ? after : null
-  if (earlier && (!later || departure - earlier.at <= later.at - departure))
-    return safeEdgeText(wording, earlier, 'before')
-  return later && safeEdgeText(wording, later, 'after')
-}
-
-export function departureText(wording: Wording, status: TripStatus, now: Instant): string {
-  const { t } = wording
-  const { verdict, basis } = status
-  const departure = status.departure!
-  const time = romeTime(departure)
-  if (verdict === 'mayStop') return `${t('departure.atRisk', { time })}.`
-  if (verdict !== 'atRisk') return `${t(`departure.${basis === 'usual' ? basis : verdict}`, { time })}.`
-  const risk = t(basis === 'unknown' ? 'departure.unknown' : 'departure.atRisk', { time })
-  const safe = nearestSafe(wording, status, departure, now)
-  return safe ? t('departure.withWayOut', { risk, safe }) : `${risk}.`
+  const wayOut =
+    earlier && (!later || departure - earlier.at <= later.at - departure)
+      ? safeEdgeText(wording, earlier, 'before')
+      : later && safeEdgeText(wording, later, 'after')
+  return wayOut && `${capitalised(wayOut)}.`
 }

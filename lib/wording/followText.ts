@@ -3,12 +3,19 @@ import { linesWithIds } from '@/constants/metroLines'
 import { operatorWithId, type Operator } from '@/constants/operators'
 import type { FollowCard } from '@/lib/answers/follows'
 import { unique } from '@/lib/lists'
-import type { Outlook } from '@/lib/strikes/outlook'
-import { isWindow } from '@/lib/strikes/timeline'
-import { romeTime } from '@/lib/time/rome'
+import { isStopped } from '@/lib/strikes/outlook'
+import { roundedDown, roundedUp } from '@/lib/strikes/timeline'
+import type { Day } from '@/lib/time/days'
 import type { Follow } from '@/lib/travel/rides'
+import type { ServiceStatus } from '@/lib/travel/status'
+import type { TripStatus } from '@/lib/travel/trips'
+import { limitHeadline } from './alertText'
+import { limitSentence } from './cardText'
 import { dayText } from './dateText'
-import { endTime, hoursText, undrawnText, untilText } from './hours'
+import { departureName, departureText } from './departures'
+import { dayHoursText, endTime, undrawnText, untilText } from './hours'
+import { subjectOf } from './rideNames'
+import { serviceStatement } from './serviceText'
 import { exceptText } from './titles'
 import type { Wording } from './wording'
 
@@ -18,52 +25,64 @@ export const operatorOf = ({ kind, id }: Follow): Operator =>
 function nextStrikeText(wording: Wording, { next, day }: FollowCard): string | null {
   if (!next) return null
   return next.day === day + 1
-    ? wording.t('line.tomorrow', { hours: hoursText(wording, next.services[0]!.segments) })
+    ? wording.t('line.tomorrow', { hours: dayHoursText(wording, next.services[0]!.segments) })
     : wording.t('today.next', { day: dayText(wording, next.day) })
 }
 
 /** The second line: why it has its status, and until when. */
 export function phaseText(wording: Wording, card: FollowCard): string {
   const { t } = wording
-  const { state: status, lastNight, isDoubtful, day } = card
+  const { state, lastNight, isDoubtful, day, delays } = card
   const outlook = card.services[0]?.outlook
-  if (outlook?.phase === 'ended') return t('line.ended', { time: endTime(outlook.until.at) })
+  if (card.mayBeStopped && !card.isHit) return t(lastNight ? 'line.lastNight' : 'line.eve')
+  if (card.companyOnly) return limitHeadline(wording, card.services[0]!.notice, card.ride.operator!.name)
+  if (outlook?.phase === 'ended') return t('line.ended', { time: endTime(roundedUp(outlook.until.at)) })
   if (outlook?.phase === 'hoursUnknown' && outlook.ahead.length === 0) return t('line.noHours')
-  if (outlook) return t(`line.${outlook.phase}`, { until: untilText(wording, outlook.until, day) })
-  if (lastNight) return t('line.lastNight')
-  if (status === 'revoked') return t('line.calledOff')
+  if (outlook) {
+    const at = (isStopped(outlook) ? roundedUp : roundedDown)(outlook.until.at)
+    return t(`line.${outlook.phase}`, { until: untilText(wording, { ...outlook.until, at }, day) })
+  }
+  if (delays) return t('verdict.delays')
+  if (state === 'revoked') return t('line.calledOff')
   return nextStrikeText(wording, card) ?? t(isDoubtful ? 'line.stale' : 'line.quiet')
-}
-
-function thenText({ t }: Wording, { phase, until, ahead: [next, after] }: Outlook): string | null {
-  if (next?.start !== until.at) return null
-  if (phase === 'guaranteed' || phase === 'usual') return isWindow(next) ? null : t('line.thenAtRisk')
-  if (!isWindow(next)) return phase === 'atRisk' ? t('line.thenUnknown') : null
-  if (phase !== 'notBegun' || after?.start !== next.end) return t('line.thenGuaranteed')
-  return t(next.kind === 'usual' ? 'line.usualBeforeRisk' : 'line.guaranteedBeforeRisk', {
-    time: romeTime(next.end),
-  })
 }
 
 /** What qualifies the status: what comes next, and how sure it is that this service takes part. */
 export function followNotes(wording: Wording, card: FollowCard): string[] {
   const { t } = wording
-  const { follow, next, day, state: status, lastNight } = card
-  const { outlook, notNamed, notice, undrawn = [] } = card.services[0] ?? {}
-  const operator = operatorOf(follow).name
-  const during = (now: Outlook) => [
-    lastNight && now.phase === 'notBegun' && `${t('line.lastNight')}.`,
-    thenText(wording, now),
-    notNamed && t('line.notNamed', { operator }),
-    notice?.limitedTo &&
-      t(card.companyOnly ? 'line.otherPart' : 'line.limited', { operator, part: notice.limitedTo }),
+  const { ride, next, day, lastNight } = card
+  const [lead] = card.services
+  const operator = ride.operator!.name
+  const during = (service: ServiceStatus) => [
+    lastNight && t('line.lastNight'),
+    serviceStatement(wording, subjectOf(wording, service, ride), service, day).detail,
+    service.notNamed && t('line.notNamed', { operator }),
+    service.isLimited && limitSentence(wording, service.notice),
     exceptText(wording, card.exceptions),
-    ...undrawn.map((usual) => undrawnText(wording, usual)),
+    ...service.undrawn.map((usual) => undrawnText(wording, usual)),
   ]
-  const saysNextAlready = !outlook && !lastNight && status !== 'revoked'
-  return unique([
-    ...(outlook && outlook.phase !== 'ended' ? during(outlook) : []),
-    !saysNextAlready && next?.day === day + 1 && `${nextStrikeText(wording, card)}.`,
+  const notes = [
+    ...(lead && card.isHit ? during(lead) : []),
+    next?.day === day + 1 && nextStrikeText(wording, card),
     card.eve && t('caution.trainsOnEve'),
-  ]).flatMap((note) => note || [])
+  ]
+  const said = phaseText(wording, card)
+  return unique(notes).flatMap((note) => (note && note !== said ? note.replace(/\.?$/, '.') : []))
+}
+
+/** Each departure that is left today, then tomorrow's, on days when a strike touches the ride. */
+export function departureLines(wording: Wording, card: FollowCard): { text: string; trip: TripStatus }[] {
+  const { day, departures, next } = card
+  const line = (trip: TripStatus, on: Day) => departureText(wording, trip, departureName(wording, trip, on))
+  const today = departures.some(({ notices }) => notices.length > 0) ? departures : []
+  const tomorrow = (next?.day === day + 1 ? next.departures : []).filter(
+    ({ departure }) => !today.some((other) => other.departure === departure),
+  )
+  return [
+    ...today.map((trip) => ({ trip, text: line(trip, day) })),
+    ...tomorrow.map((trip) => ({
+      trip,
+      text: wording.t('answer.labelled', { name: wording.t('date.tomorrow'), text: line(trip, day + 1) }),
+    })),
+  ]
 }

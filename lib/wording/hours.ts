@@ -3,7 +3,7 @@ import type { Bound } from '@/lib/answers/stoppage'
 import type { WindowNote } from '@/lib/answers/windowNotes'
 import type { Edge } from '@/lib/strikes/outlook'
 import { isWholeDays } from '@/lib/strikes/spans'
-import type { Segment } from '@/lib/strikes/timeline'
+import { roundedUp, widened, type Segment } from '@/lib/strikes/timeline'
 import { MINUTE, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeMinutes, romeTime } from '@/lib/time/rome'
 import { dayText } from './dateText'
@@ -62,20 +62,38 @@ export function hoursText(wording: Wording, segments: Segment[], runsOnUntil: Ed
   const hasUnknown = segments.some(({ kind }) => kind === 'unknown')
   if (hasUnknown && ranges.length === 0) return t('hours.unknown')
   const hours = (ranges.length > 0 ? ranges : segments)
-    .map((range) => {
+    .map((exact) => {
+      const range = widened({ ...exact, kind: 'risk' })
       if (range.ranIn && !isWholeDays(range)) return t('hours.until', { time: endTime(range.end) })
       if (!range.runsOn || isWholeDays(range)) return rangeText(wording, range)
       const from = t('hours.from', { time: romeTime(range.start) })
-      return runsOnUntil ? `${from} ${untilText(wording, runsOnUntil, romeDay(range.start))}` : from
+      return runsOnUntil
+        ? `${from} ${untilText(wording, { ...runsOnUntil, at: roundedUp(runsOnUntil.at) }, romeDay(range.start))}`
+        : from
     })
     .join(', ')
   return hasUnknown ? t('hours.partlyUnknown', { hours }) : hours
 }
 
+/** A day's strike hours, with the usual windows that they leave out. */
+export function dayHoursText(wording: Wording, segments: Segment[]): string {
+  const hours = hoursText(wording, segments)
+  const windows = segments
+    .filter(({ kind }) => kind === 'usual')
+    .map(widened)
+    .map((one) =>
+      one.fromServiceStart ? wording.t('hours.until', { time: endTime(one.end) }) : rangeText(wording, one),
+    )
+  return windows.length > 0 ? wording.t('hours.butUsually', { hours, windows: windows.join(', ') }) : hours
+}
+
 export function untilText(wording: Wording, { at, inWords }: Edge, today: Day): string {
   const day = romeDay(at - 1)
-  if (day !== today)
-    return wording.t('hours.untilDay', { day: dayText(wording, day, 'short'), time: endTime(at) })
+  if (day > today)
+    return wording.t('hours.untilDay', {
+      day: dayText(wording, day, day - today > 5 ? 'short' : 'weekday'),
+      time: endTime(at),
+    })
   return inWords ? wording.t('hours.untilServiceEnd') : wording.t('hours.until', { time: endTime(at) })
 }
 

@@ -3,19 +3,14 @@ import { linesWithIds } from '@/constants/metroLines'
 import { unique } from '@/lib/lists'
 import type { Service, Strike } from '@/lib/strikes/model'
 import { airportName } from './placeText'
-import type { Wording } from './wording'
-
-const joined = ({ t }: Wording, items: string[]): string =>
-  items.length > 1
-    ? t('limit.and', { most: items.slice(0, -1).join(', '), last: items.at(-1) })
-    : items.join()
+import { listText, type Wording } from './wording'
 
 function serviceNames(wording: Wording, { lineIds, airportCodes, network, modes }: Service): string[] {
   const { t } = wording
   const lines = linesWithIds(lineIds).map(({ code }) => code)
-  if (lines.length > 0) return [t('limit.metroLines', { names: joined(wording, lines) })]
+  if (lines.length > 0) return [t('limit.metroLines', { names: listText(wording, lines) })]
   const airports = airportCodes?.map((code) => airportName(wording, code))
-  if (airports) return [t('limit.airports', { names: joined(wording, airports) })]
+  if (airports) return [t('limit.airports', { names: listText(wording, airports) })]
   // Funiculars and interurban services count as buses, and may stand beside another mode.
   return network === 'urban'
     ? [t('limitService.urban')]
@@ -30,11 +25,11 @@ export function limitText(
   const { t } = wording
   if (!limit) return null
   if (limit.kind === 'services')
-    return joined(wording, unique(services.flatMap((service) => serviceNames(wording, service)))) || null
+    return listText(wording, unique(services.flatMap((service) => serviceNames(wording, service)))) || null
   if (limit.kind === 'staff')
-    return joined(
+    return listText(
       wording,
       limit.names.map((group) => t(`limitStaff.${group}`)),
     )
-  return t(`limit.${limit.kind}`, { count: limit.names.length, names: joined(wording, limit.names) })
+  return t(`limit.${limit.kind}`, { count: limit.names.length, names: listText(wording, limit.names) })
 }

@@ -1,6 +1,7 @@
 // A stoppage as text to pass on, or to keep in a calendar.
 import type { StoppageAnswer, Timeline } from '@/lib/answers/stoppage'
 import type { DayRun } from '@/lib/strikes/dayRuns'
+import { limitSentence } from './cardText'
 import { dayText } from './dateText'
 import { segmentSentence } from './hours'
 import { companiesNamed, coverageTitle, exceptText, modesText, placeText, strikeName } from './titles'
@@ -29,7 +30,7 @@ const timelineText = (wording: Wording, { runs, goesOnUntil }: Timeline, implied
 
 export function sharedStrike(wording: Wording, answer: StoppageAnswer): { title: string; text: string } {
   const { t } = wording
-  const { notice, status, own, others, excluded, limitedTo } = answer
+  const { notice, status, own, others, excluded, limited } = answer
   const isOff = status === 'revoked' || status === 'postponed'
   const name = [
     !notice.companyIsPhrase && t('strike.title'),
@@ -42,8 +43,8 @@ export function sharedStrike(wording: Wording, answer: StoppageAnswer): { title:
     : timelineText(wording, own, companiesNamed(notice))
   const remarks = [
     notice.modes.length === 0 && t('miss.noTransport'),
-    notice.indirect && t('miss.indirect', { modes: modesText(wording, answer.modes) }),
-    limitedTo && t('miss.limited', { part: limitedTo }),
+    notice.indirect && t('miss.indirect'),
+    limitSentence(wording, limited),
     exceptText(wording, excluded.targets),
     others && `${t('detail.otherServices')}: ${modesText(wording, others.modes)}.`,
     t('date.italianTime'),

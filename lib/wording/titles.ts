@@ -1,5 +1,5 @@
 // What strikes, transport, lines and services are called.
-import { CITIES, linesWithIds, type MetroLine } from '@/constants/metroLines'
+import { CITIES, METRO_LINES, linesWithIds, type MetroLine } from '@/constants/metroLines'
 import { operatorsWithIds } from '@/constants/operators'
 import { isRegionCode } from '@/constants/regions'
 import { common, groupBy, unique, without } from '@/lib/lists'
@@ -8,10 +8,11 @@ import { companyName } from '@/lib/strikes/companyKeys'
 import type { Coverage } from '@/lib/strikes/lanes'
 import { MODES, type Mode, type Strike, type Target } from '@/lib/strikes/model'
 import { holdsServices } from '@/lib/strikes/services'
+import { freesWholeCompany } from '@/lib/travel/freed'
 import type { Travel } from '@/lib/travel/model'
 import { operatorGloss } from './glosses'
 import { airportName, provinceName, publishedPlaceName, townName } from './placeText'
-import { shortList, type Wording } from './wording'
+import { listText, shortList, type Wording } from './wording'
 
 /** The company as published. A phrase for a whole sector is no name, and is translated. */
 export function strikeName({ t }: Wording, strike: Strike): string {
@@ -74,14 +75,18 @@ export function placeText(wording: Wording, strike: Strike, most = 3): string {
 export const cityOf = (wording: Wording, line: MetroLine): string =>
   provinceName(wording, CITIES[line.city].provinceCode)
 
-/** Lines by city: "M1, M2, Rome metro A, B". */
+/** "M2", "Metro B", or "Turin metro" for a city's only line. */
 export function linesText(wording: Wording, lines: MetroLine[]): string {
   return groupBy(lines, (line) => line.city)
     .map((group) => {
-      const codes = group.map((line) => line.code).join(', ')
-      if (/^M\d/.test(codes)) return codes
-      const metro = wording.t('line.metro', { city: cityOf(wording, group[0]) })
-      return codes === 'M' ? metro : `${metro} ${codes}`
+      const [first] = group
+      const codes = listText(
+        wording,
+        group.map((line) => line.code),
+      )
+      if (METRO_LINES.every((line) => line === first || line.city !== first.city))
+        return wording.t('line.metro', { city: cityOf(wording, first) })
+      return /^M\d/.test(codes) ? codes : wording.t('line.named', { codes })
     })
     .join(', ')
 }
@@ -135,8 +140,9 @@ export function exclusionName(wording: Wording, target: Target): string {
     ...operatorsWithIds(target.operatorIds).map(({ name }) => name),
     linesText(wording, linesWithIds(target.lineIds)),
   ]
-  if (who.some(Boolean)) return who.filter(Boolean).join(' · ')
   const places = placeNames(wording, target).join(', ')
+  const isPart = places && target.operatorIds.length > 0 && !freesWholeCompany(target)
+  if (who.some(Boolean)) return who.filter(Boolean).join(' · ') + (isPart ? ` (${places})` : '')
   if (places && (target.modes.join() === 'flight' || target.airportCodes))
     return wording.t('strike.flightsAt', { places })
   return [modesText(wording, target.modes), places].filter(Boolean).join(' · ')

@@ -5,11 +5,11 @@ import type { TripAnswer, TripState } from '@/lib/answers/trip'
 import type { Commute } from '@/lib/answers/tripList'
 import { unique } from '@/lib/lists'
 import { dayFrom, formatMinutes, partsOf, type Day, type Instant } from '@/lib/time/days'
-import { romeDay, romeTime } from '@/lib/time/rome'
+import { romeDay } from '@/lib/time/rome'
 import { isLongDistance } from '@/lib/travel/rides'
 import type { Trip } from '@/lib/travel/model'
 import { dayName, dayText } from './dateText'
-import { departureText, safeEdgeText } from './departures'
+import { departureName, departureReason, departureText, safeEdgeText } from './departures'
 import { hoursText } from './hours'
 import { townName } from './placeText'
 import { exceptText, linesText, placeText, strikeName } from './titles'
@@ -50,11 +50,16 @@ export const verdictText = ({ t }: Wording, state: TripState): string => t(`verd
 /** Why it has its verdict, in one sentence. */
 export function tripReason(wording: Wording, answer: TripAnswer, now: Instant): string {
   const { t } = wording
-  const { state, verdict, quiet, departure, segments, delays, basis } = answer
+  const { state, verdict, quiet, departure, segments, notices } = answer
   if (state === 'past') return t('tripReason.past')
-  if (verdict === 'mayStop') return t(basis === 'eve' ? 'caution.trainsOnEve' : 'caution.lastNight')
-  if (departure !== null && segments.length + delays.length > 0 && state !== 'unsure')
-    return departureText(wording, answer, now)
+  if (verdict === 'mayStop') return departureReason(wording, answer, now)!
+  if (departure !== null && notices.length > 0 && state !== 'unsure')
+    return [
+      `${departureText(wording, answer, departureName(wording, answer, answer.day))}.`,
+      departureReason(wording, answer, now),
+    ]
+      .filter(Boolean)
+      .join(' ')
   if (verdict === 'clear') return t(`tripReason.${quiet ?? 'noData'}`)
   return t(`tripReason.${verdict}`, { hours: hoursText(wording, segments) })
 }
@@ -62,13 +67,12 @@ export function tripReason(wording: Wording, answer: TripAnswer, now: Instant): 
 /** What qualifies the reason. */
 export function tripRemarks(wording: Wording, answer: TripAnswer, now: Instant): string[] {
   const { t } = wording
-  const { state, quiet, exceptions, arriveBy, trip } = answer
+  const { state, quiet, exceptions, trip } = answer
   if (state === 'past') return []
   const mayWorsen = state !== 'atRisk' && (quiet === 'clearSoFar' || quiet === 'unpublished')
   const remarks = [
     exceptText(wording, exceptions),
     state === 'atRisk' && isLongDistance(trip) && t('tripReason.lists'),
-    arriveBy !== null && t('caution.underWay', { time: romeTime(arriveBy) }),
     mayWorsen && t(`tripReason.${quiet}`),
   ]
   const reason = tripReason(wording, answer, now)

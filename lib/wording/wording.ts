@@ -19,7 +19,15 @@ export const isLanguage = (code: string | null): code is Language =>
 /** What turns facts into words, for screens and notifications alike. */
 export type Wording = { t: TFunction; language: Language; dateLocale: Locale }
 
-export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1)
+/** A name such as "easyJet" keeps its spelling. */
+export const capitalised = (text: string): string =>
+  /^[a-z]+[A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1)
+
+/** "metro, buses and trams" */
+export const listText = ({ t }: Wording, items: string[], word: 'and' | 'or' = 'and'): string =>
+  items.length > 1
+    ? t(`list.${word}`, { most: items.slice(0, -1).join(', '), last: items.at(-1) })
+    : items.join()
 
 /** The first few items, and how many are left out. */
 export const shortList = (items: string[], most: number): string =>

@@ -4,7 +4,7 @@ import { airportWithCode } from '@/constants/airports'
 import { METRO_LINES } from '@/constants/metroLines'
 import { mainCityOf } from '@/constants/knownTowns'
 import { FRESH } from '@/lib/answers/doubt'
-import { answerToday } from '@/lib/answers/today'
+import { answerBanner } from '@/lib/answers/banner'
 import { common, unique } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { regionOf } from '@/lib/strikes/area'
@@ -79,12 +79,15 @@ function stoppedModes(strike: Strike, instant: Instant) {
 }
 
 function answerFor(strikes: Strike[], travel: Travel, instant: Instant) {
-  const { statement } = answerToday(strikes, travel, FRESH, instant)
-  const verdicts = travel.trips.map((trip) => [
-    trip.id,
-    tripStatus(strikes, trip, parseDay(trip.date!), travel).verdict,
-  ])
-  return { banner: statement.tone, trips: Object.fromEntries(verdicts) }
+  const { tone } = answerBanner(strikes, travel, FRESH, instant)
+  const trips = travel.trips.map((trip) => tripStatus(strikes, trip, parseDay(trip.date!), travel))
+  return {
+    banner: tone,
+    trips: Object.fromEntries(trips.map(({ trip, verdict }) => [trip.id, verdict])),
+    arriveBy: Object.fromEntries(
+      trips.flatMap(({ trip, arriveBy }) => (arriveBy ? [[trip.id, romeTime(arriveBy)]] : [])),
+    ),
+  }
 }
 
 const NOBODY = travelSchema.parse({})

@@ -7,12 +7,12 @@ export const calendar = {
     generalOnly: 'Nur Generalstreiks',
     checkTripOn: 'Reise am {{day}} prüfen',
     fromToday: 'Ab heute',
-    notYours: 'Streik, nicht auf Ihren Wegen',
     outOfRange: 'Das ist kein Datum in den nächsten {{days}} Tagen.',
     empty: 'Für diese Filter ist bisher kein Streik angekündigt.',
     emptyUnsure: 'In dieser Liste können Streiks fehlen.',
     noticeRule:
       'Weitere Streiks können angekündigt werden, meist weniger als drei Wochen vorher. In der Regel gilt eine Frist von 10 Tagen, manche kommen aber später.',
+    hidden: 'Die Filter oben verbergen einen Streik an diesem Tag.',
   },
   grid: {
     previousMonth: 'Voriger Monat',

@@ -61,6 +61,8 @@ export const common = {
     anyTime: 'jederzeit',
     partlyUnknown: '{{hours}}; weitere Zeiten unbekannt',
     leftWholeHours: 'noch {{hours}} Std.',
+    at: 'ab {{time}}',
+    butUsually: '{{hours}}; meist garantiert {{windows}}',
   },
   error: {
     title: 'Etwas ist schiefgelaufen',

@@ -1,6 +1,5 @@
 export const limits = {
   limit: {
-    and: '{{most}} und {{last}}',
     metroLines: 'die U-Bahn {{names}}',
     airports: 'Flüge von und nach {{names}}',
     depot_one: 'der Betriebshof {{names}}',

@@ -2,8 +2,7 @@ export const strike = {
   strike: {
     title: 'Streik',
     general: 'Generalstreik',
-    sectorWide: 'Branchenstreik',
-    scheduled: 'Geplant',
+    sectorWide: 'Streik bei allen Unternehmen',
     revoked: 'Abgesagt',
     postponed: 'Verschoben',
     ended: 'Beendet',
@@ -11,6 +10,8 @@ export const strike = {
     hoursDiffer: 'Andere Dienste haben andere Zeiten.',
     except: 'Ausgenommen: {{what}}.',
     flightsAt: 'Flüge von und nach {{places}}',
+    announced: 'Angekündigt',
+    underWay: 'Läuft',
   },
   scope: {
     national: 'Landesweit',

@@ -7,12 +7,12 @@ export const calendar = {
     generalOnly: 'General strikes only',
     checkTripOn: 'Check a trip on {{day}}',
     fromToday: 'From today',
-    notYours: 'Strike, not on your travel',
     outOfRange: 'That is not a date in the next {{days}} days.',
     empty: 'No strike announced for these filters so far.',
     emptyUnsure: 'Strikes may be missing from this list.',
     noticeRule:
       'More strikes may be announced, most of them less than three weeks ahead. They normally need 10 days’ notice, but some come later.',
+    hidden: 'The filters above hide a strike on this day.',
   },
   grid: {
     previousMonth: 'Previous month',

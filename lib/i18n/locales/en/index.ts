@@ -1,5 +1,6 @@
 import { enUS as dateLocale } from 'date-fns/locale/en-US'
 import { advice } from './advice'
+import { answers } from './answers'
 import { calendar } from './calendar'
 import { common } from './common'
 import { data } from './data'
@@ -15,6 +16,7 @@ import { trips } from './trips'
 
 const texts = {
   ...advice,
+  ...answers,
   ...calendar,
   ...common,
   ...data,

@@ -1,7 +1,6 @@
 // Each follows "Limited to:" or "Only", so it is in the nominative and starts in lower case.
 export const limits = {
   limit: {
-    and: '{{most}} and {{last}}',
     metroLines: 'metro {{names}}',
     airports: 'flights at {{names}}',
     depot_one: 'the {{names}} depot',

@@ -2,8 +2,7 @@ export const strike = {
   strike: {
     title: 'Strike',
     general: 'General strike',
-    sectorWide: 'Sector-wide strike',
-    scheduled: 'Scheduled',
+    sectorWide: 'Strike at all companies',
     revoked: 'Revoked',
     postponed: 'Postponed',
     ended: 'Ended',
@@ -11,6 +10,8 @@ export const strike = {
     hoursDiffer: 'Other services have other hours.',
     except: 'Except {{what}}.',
     flightsAt: 'flights to and from {{places}}',
+    announced: 'Announced',
+    underWay: 'Under way',
   },
   scope: {
     national: 'National',

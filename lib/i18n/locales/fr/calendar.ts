@@ -7,12 +7,12 @@ export const calendar = {
     generalOnly: 'Grèves générales seulement',
     checkTripOn: 'Vérifier un trajet le {{day}}',
     fromToday: 'Dès aujourd’hui',
-    notYours: 'Grève, hors de vos trajets',
     outOfRange: 'Ce n’est pas une date des {{days}} prochains jours.',
     empty: 'Aucune grève annoncée pour ces filtres pour l’instant.',
     emptyUnsure: 'Des grèves peuvent manquer dans cette liste.',
     noticeRule:
       'D’autres grèves peuvent être annoncées, le plus souvent moins de trois semaines à l’avance. Le préavis est normalement de 10 jours, mais certaines arrivent plus tard.',
+    hidden: 'Les filtres ci-dessus masquent une grève ce jour-là.',
   },
   grid: {
     previousMonth: 'Mois précédent',

@@ -61,6 +61,8 @@ export const common = {
     anyTime: 'à toute heure',
     partlyUnknown: '{{hours}} ; autres horaires inconnus',
     leftWholeHours: 'encore {{hours}} h',
+    at: 'à {{time}}',
+    butUsually: '{{hours}} ; d’ordinaire garanti {{windows}}',
   },
   error: {
     title: 'Un problème est survenu',

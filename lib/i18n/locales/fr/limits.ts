@@ -1,6 +1,5 @@
 export const limits = {
   limit: {
-    and: '{{most}} et {{last}}',
     metroLines: 'le métro {{names}}',
     airports: 'les vols de et vers {{names}}',
     depot_one: 'le dépôt {{names}}',

@@ -2,8 +2,7 @@ export const strike = {
   strike: {
     title: 'Grève',
     general: 'Grève générale',
-    sectorWide: 'Grève de tout le secteur',
-    scheduled: 'Prévue',
+    sectorWide: 'Grève de toutes les entreprises',
     revoked: 'Annulée',
     postponed: 'Reportée',
     ended: 'Terminée',
@@ -11,6 +10,8 @@ export const strike = {
     hoursDiffer: 'D’autres services ont d’autres horaires.',
     except: 'Sauf : {{what}}.',
     flightsAt: 'vols de et vers {{places}}',
+    announced: 'Annoncée',
+    underWay: 'En cours',
   },
   scope: {
     national: 'Nationale',

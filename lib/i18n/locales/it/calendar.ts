@@ -7,12 +7,12 @@ export const calendar = {
     generalOnly: 'Solo scioperi generali',
     checkTripOn: 'Controlla un viaggio per {{day}}',
     fromToday: 'Da oggi',
-    notYours: 'Sciopero, non sui tuoi spostamenti',
     outOfRange: 'Non è una data dei prossimi {{days}} giorni.',
     empty: 'Finora nessuno sciopero annunciato per questi filtri.',
     emptyUnsure: 'In questo elenco potrebbero mancare degli scioperi.',
     noticeRule:
       'Possono essere annunciati altri scioperi, per lo più con meno di tre settimane di anticipo. Di norma serve un preavviso di 10 giorni, ma alcuni arrivano più tardi.',
+    hidden: 'I filtri qui sopra nascondono uno sciopero di questo giorno.',
   },
   grid: {
     previousMonth: 'Mese precedente',

@@ -61,6 +61,8 @@ export const common = {
     anyTime: 'a qualsiasi ora',
     partlyUnknown: '{{hours}}; altri orari non noti',
     leftWholeHours: 'ancora {{hours}} h',
+    at: 'alle {{time}}',
+    butUsually: '{{hours}}; di solito garantito {{windows}}',
   },
   error: {
     title: 'Qualcosa è andato storto',

@@ -1,6 +1,7 @@
 import { it as dateLocale } from 'date-fns/locale/it'
 import type { Translation } from '../en'
 import { advice } from './advice'
+import { answers } from './answers'
 import { calendar } from './calendar'
 import { common } from './common'
 import { data } from './data'
@@ -16,6 +17,7 @@ import { trips } from './trips'
 
 const texts: Translation = {
   ...advice,
+  ...answers,
   ...calendar,
   ...common,
   ...data,

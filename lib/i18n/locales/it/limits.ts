@@ -1,6 +1,5 @@
 export const limits = {
   limit: {
-    and: '{{most}} e {{last}}',
     metroLines: 'la metro {{names}}',
     airports: 'i voli da e per {{names}}',
     depot_one: 'il deposito di {{names}}',

@@ -2,8 +2,7 @@ export const strike = {
   strike: {
     title: 'Sciopero',
     general: 'Sciopero generale',
-    sectorWide: 'Sciopero di settore',
-    scheduled: 'In programma',
+    sectorWide: 'Sciopero di tutte le aziende',
     revoked: 'Revocato',
     postponed: 'Differito',
     ended: 'Terminato',
@@ -11,6 +10,8 @@ export const strike = {
     hoursDiffer: 'Altri servizi hanno altri orari.',
     except: 'Esclusi: {{what}}.',
     flightsAt: 'voli da e per {{places}}',
+    announced: 'Proclamato',
+    underWay: 'In corso',
   },
   scope: {
     national: 'Nazionale',

@@ -61,6 +61,8 @@ export const common = {
     anyTime: 'будь-коли',
     partlyUnknown: '{{hours}}; інші години невідомі',
     leftWholeHours: 'ще {{hours}} год',
+    at: 'о {{time}}',
+    butUsually: '{{hours}}; зазвичай гарантовано {{windows}}',
   },
   error: {
     title: 'Щось пішло не так',

@@ -1,6 +1,5 @@
 export const limits = {
   limit: {
-    and: '{{most}} і {{last}}',
     metroLines: 'метро {{names}}',
     airports: 'рейси з/до {{names}}',
     depot_one: 'депо {{names}}',

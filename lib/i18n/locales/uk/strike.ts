@@ -2,8 +2,7 @@ export const strike = {
   strike: {
     title: 'Страйк',
     general: 'Загальний страйк',
-    sectorWide: 'Галузевий страйк',
-    scheduled: 'Заплановано',
+    sectorWide: 'Страйк усіх компаній',
     revoked: 'Скасовано',
     postponed: 'Перенесено',
     ended: 'Завершено',
@@ -11,6 +10,8 @@ export const strike = {
     hoursDiffer: 'Інші перевезення мають інші години.',
     except: 'Виняток: {{what}}.',
     flightsAt: 'рейси з аеропорту й до аеропорту {{places}}',
+    announced: 'Оголошено',
+    underWay: 'Триває',
   },
   scope: {
     national: 'Національний',

@@ -1,0 +1,32 @@
+import { Fold } from '@/components/ui/Fold'
+import type { StrikeCard } from '@/lib/answers/cards'
+import { useWording } from '@/lib/hooks/useWording'
+import { unique } from '@/lib/lists'
+import { strikerText } from '@/lib/wording/rideNames'
+import { capitalised, shortList } from '@/lib/wording/wording'
+import { StrikeRow } from './StrikeRow'
+
+/** The strikes that are neither the user's own nor nearby share one row, which names them and unfolds. */
+export function OtherStrikes({ cards }: { cards: StrikeCard[] }) {
+  const wording = useWording()
+  const { t } = wording
+  if (cards.length === 0) return null
+  const names = cards.map((card) => {
+    const who = strikerText(wording, card)
+    return card.status === 'scheduled'
+      ? who
+      : t('answer.labelled', { name: who, text: t(`strike.${card.status}`).toLowerCase() })
+  })
+  return (
+    <Fold
+      icon="info"
+      title={t('today.others')}
+      subtitle={capitalised(shortList(unique(names), 4))}
+      testID="other-strikes"
+    >
+      {cards.map((card) => (
+        <StrikeRow key={card.key} card={card} />
+      ))}
+    </Fold>
+  )
+}

@@ -1,0 +1,97 @@
+// What rides and their services are called in a sentence.
+import { linesWithIds } from '@/constants/metroLines'
+import type { StrikeCard } from '@/lib/answers/cards'
+import { common, groupBy, unique, without, type Group } from '@/lib/lists'
+import { companyKey, companyName, stopsOthers } from '@/lib/strikes/companyKeys'
+import type { Coverage } from '@/lib/strikes/lanes'
+import { MODES } from '@/lib/strikes/model'
+import type { Ride } from '@/lib/travel/rides'
+import type { Cause, ServiceStatus } from '@/lib/travel/status'
+import { distinctions, linesText, placeText, strikeGloss } from './titles'
+import { listText, shortList, type Wording } from './wording'
+
+export type Subject = { text: string; isPlural: boolean }
+
+/** "buses and trams" */
+function typeWords(wording: Wording, covers: Coverage[], isRegional = false): string {
+  const { t } = wording
+  const rest = covers.filter(({ network }) => network !== 'funicular')
+  const modes = common(
+    MODES,
+    rest.flatMap((one) => one.modes),
+  )
+  if (rest.length === 0) return t('modeWord.funicular')
+  return listText(
+    wording,
+    modes.map((mode) => t(mode === 'train' && isRegional ? 'modeWord.regionalTrain' : `modeWord.${mode}`)),
+  )
+}
+
+const MOST_TYPES_NAMED = 2
+
+/** One company's part, or the whole sector's: "ATVO buses", "ATAC", "trains". */
+function partName(wording: Wording, covers: Group<Coverage>, isRegional: boolean, ride?: Ride): Subject {
+  const [first] = covers
+  const carriers = first.companies.some(stopsOthers) ? [] : first.companies.map(companyName)
+  const company = ride?.operator?.name ?? shortList(carriers, 1)
+  const modes = unique(covers.flatMap((one) => one.modes))
+  if (covers.every(({ lineIds }) => lineIds.length > 0)) {
+    const lines = linesWithIds(covers.flatMap(({ lineIds }) => lineIds))
+    return { text: `${linesText(wording, lines)}${company && ` (${company})`}`, isPlural: lines.length > 1 }
+  }
+  const types = typeWords(wording, covers, isRegional)
+  const isWhole = ride?.operator
+    ? without(ride.operator.modes, modes).length === 0 &&
+      (!isRegional || ride.operator.regionCodes.length > 0)
+    : company !== '' && modes.length > MOST_TYPES_NAMED
+  const name = isWhole ? company : company ? wording.t('answer.companyTypes', { company, types }) : types
+  const marks = distinctions(wording, covers).filter((mark) => mark !== wording.t('network.urban'))
+  return {
+    text: marks.length > 0 ? `${name} (${marks.join(', ')})` : name,
+    isPlural: isWhole ? !ride?.operator && carriers.length > 1 : modes.join() !== 'metro',
+  }
+}
+
+/** Who is stopped: a line, a company's services, or whole types. Support firms are not named, since nobody rides them. */
+export function subjectOf(wording: Wording, cause: Cause | ServiceStatus, ride?: Ride): Subject {
+  const { notice } = cause
+  if (ride?.line) {
+    const lines = linesWithIds([ride.line.id, ...cause.covers.flatMap(({ lineIds }) => lineIds)])
+    return { text: linesText(wording, lines), isPlural: lines.length > 1 }
+  }
+  // A railway's windows are for regional trains only.
+  const isRegional = notice.mainline && 'outlook' in cause && cause.outlook.phase === 'usual'
+  const covers = cause.covers.map((one) => (notice.indirect ? { ...one, companies: [] } : one))
+  const everyones = covers.flatMap(({ companies, modes }) => (companies.length === 0 ? modes : []))
+  const parts = groupBy(
+    covers.filter(({ companies, modes }) => companies.length === 0 || without(modes, everyones).length > 0),
+    ({ companies }) => companies.map(companyKey).join(),
+  ).map((part) => partName(wording, part, isRegional && part[0].modes.join() === 'train', ride))
+  const texts = unique(parts.map(({ text }) => text))
+  return { text: shortList(texts, 2), isPlural: texts.length > 1 || parts[0]!.isPlural }
+}
+
+export const rideName = (wording: Wording, { line, operator, modes }: Ride): string =>
+  line
+    ? linesText(wording, [line])
+    : (operator?.name ?? modes.map((mode) => wording.t(`modeWord.${mode}`)).join(', '))
+
+/** Who strikes, to follow "Strike today": "ATAC", "Italo trains", "general strike". */
+export function strikerText(wording: Wording, { notice, level, miss, modes }: StrikeCard): string {
+  const { t } = wording
+  const company = shortList(notice.companies.map(companyName), 1)
+  const types = listText(
+    wording,
+    (notice.sectorWide ? notice.modes : modes).map((mode) => t(`modeWord.${mode}`)),
+  )
+  const isBackstage = notice.indirect || notice.companies.some(stopsOthers)
+  const named = () => {
+    if (notice.sectorWide || !company) return notice.indirect ? t('answer.supportStaff', { types }) : types
+    if (isBackstage) return `${company} (${strikeGloss(wording, notice) ?? types})`
+    const isWhole =
+      notice.modes.length > MOST_TYPES_NAMED && (level === 'yours' || modes.length > MOST_TYPES_NAMED)
+    return isWhole || !types ? company : t('answer.companyTypes', { company, types })
+  }
+  const who = notice.sector === 'general' ? t('answer.general') : named()
+  return miss === 'otherTown' || miss === 'otherRegion' ? `${who}, ${placeText(wording, notice, 1)}` : who
+}
