@@ -12,8 +12,10 @@ const eventOf = (start, end, rest = {}) => ({
   ...rest,
 })
 
-function parsed(event) {
-  const events = new ICAL.Component(ICAL.parse(calendarFile(event))).getAllSubcomponents('vevent')
+const NOW = Date.parse('2027-03-01T10:00Z')
+
+function parsed(event, writtenAt = NOW) {
+  const events = new ICAL.Component(ICAL.parse(calendarFile(event, writtenAt))).getAllSubcomponents('vevent')
   expect(events).toHaveLength(1)
   return new ICAL.Event(events[0])
 }
@@ -45,6 +47,12 @@ test('commas, line breaks and long Ukrainian text come back as they were, and ad
   const read = parsed(event)
   expect([read.summary, read.description]).toEqual([title, `${notes}\n\n${url}`])
   expect(read.component.getFirstPropertyValue('url')).toBe(url)
-  const lines = calendarFile(event).split('\r\n')
+  const lines = calendarFile(event, NOW).split('\r\n')
   expect(lines.filter((line) => Buffer.byteLength(line) > 75)).toEqual([])
+})
+
+test('an edited trip keeps its id and raises its SEQUENCE', () => {
+  const first = parsed(eventOf('2027-03-12T08:45+01:00', '2027-03-12T09:45+01:00'))
+  const edited = parsed(eventOf('2027-03-11T08:45+01:00', '2027-03-11T09:45+01:00'), NOW + 5000)
+  expect([edited.uid, edited.sequence]).toEqual([first.uid, first.sequence + 5])
 })
