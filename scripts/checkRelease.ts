@@ -24,6 +24,7 @@ function checkBundle(platform: string): void {
 /** A text that each part holds, and Today does not. */
 const FETCHED_LATER = {
   'the municipalities': 'Cocquio',
+  'the places that visitors name': 'Fondamente Nove',
   'the reader': 'autoferrotranvieri',
   German: 'Heute',
   'the map': 'FeatureCollection',

@@ -1,14 +1,22 @@
 // Prints how the app reads a feed: its strikes, what is stopped at given instants, or how one notice was read.
+// It also prints the place that a typed text is taken for.
 import { readFileSync } from 'node:fs'
 import { parseArgs } from 'node:util'
 import { readFeed } from '@/lib/notices'
 import { explainNotice } from '@/lib/notices/explain'
+import { placeNamed } from '@/lib/travel/placeNamed'
+import { provincesOf } from '@/lib/travel/places'
 import { runCommand, userPath } from './lib/command'
 import { stateAt } from './lib/moments'
 
-const USAGE = 'usage: npm run inspect -- FILE [--at ISO … [--user FILE] | --explain ID]'
+const USAGE = 'usage: npm run inspect -- FILE [--at ISO … [--user FILE] | --explain ID | --find TEXT …]'
 
 const contentOf = (path: string) => readFileSync(userPath(path), 'utf8')
+
+function printPlace(find: string) {
+  const place = placeNamed(find)
+  console.log(JSON.stringify({ find, provinceCodes: place ? provincesOf(place) : [] }))
+}
 
 runCommand(() => {
   const { values, positionals } = parseArgs({
@@ -16,10 +24,12 @@ runCommand(() => {
     options: {
       at: { type: 'string', multiple: true },
       user: { type: 'string' },
+      find: { type: 'string', multiple: true },
       explain: { type: 'string' },
     },
   })
   if (positionals.length !== 1) throw new Error(USAGE)
+  if (values.find) return values.find.forEach(printPlace)
   const file = contentOf(positionals[0]!)
   if (values.explain !== undefined) return console.log(explainNotice(file, values.explain))
   const user: unknown = values.user === undefined ? undefined : JSON.parse(contentOf(values.user))

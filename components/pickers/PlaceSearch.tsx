@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useEffectEvent, useState } from 'react'
+import { startTransition, useEffect, useEffectEvent, useImperativeHandle, useState, type Ref } from 'react'
 import { Keyboard, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
@@ -9,22 +9,29 @@ import { SearchField } from '@/components/ui/SearchField'
 import { usePlaceSearch } from '@/lib/hooks/usePlaceSearch'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Place } from '@/lib/travel/model'
-import type { AirportOrder } from '@/lib/travel/placeSearch'
+import type { AirportOrder } from '@/lib/travel/placeNamed'
 import { townName, whereaboutsText } from '@/lib/wording/placeText'
 
+export type PlaceSearchHandle = {
+  /** Picks the place that the typed text names. False if text is left, and the field then says why. */
+  takeTyped(): boolean
+}
+
 type Props = {
+  ref?: Ref<PlaceSearchHandle>
   label: string
   onPick(place: Place): void
   /** Text that has been typed and not picked, for a form that must not lose it. */
   onType?(typed: string): void
   airports?: AirportOrder
-  /** A town that was typed in full counts as picked when the field goes, as on tapping Next. */
+  /** A town that was typed in full counts as picked when the field goes. */
   picksOnLeaving?: boolean
   testID?: string
 }
 
 /** A field that finds a town or an airport, and empties when one is picked. Put it in a KeyboardScroll. */
 export function PlaceSearch({
+  ref,
   label,
   onPick,
   onType,
@@ -36,17 +43,19 @@ export function PlaceSearch({
   const { t } = wording
   const { search, hasFailed, retry } = usePlaceSearch()
   const [typed, setTyped] = useState('')
+  const [isRefused, setRefused] = useState(false)
   const query = typed.trim()
   const places = search?.searchPlaces(query, airports) ?? []
 
   const pickTyped = useEffectEvent(() => {
-    const town = picksOnLeaving && search?.onlyTownNamed(query)
+    const town = picksOnLeaving && search?.placeNamed(query, airports)
     if (town) onPick(town)
   })
   useEffect(() => () => pickTyped(), [])
 
   function type(text: string) {
     setTyped(text)
+    setRefused(false)
     // A form that listens is drawn again after the keystroke, not within it.
     startTransition(() => onType?.(text))
   }
@@ -57,6 +66,14 @@ export function PlaceSearch({
     onPick(place)
   }
 
+  function takeTyped(): boolean {
+    const place = search?.placeNamed(query, airports)
+    if (place) pick(place)
+    else setRefused(true)
+    return place !== undefined || query === ''
+  }
+  useImperativeHandle(ref, () => ({ takeTyped }))
+
   return (
     <View style={layout.stack}>
       <SearchField
@@ -64,17 +81,22 @@ export function PlaceSearch({
         placeholder={t(airports === 'first' ? 'search.airportExample' : 'search.townExample')}
         value={typed}
         onChange={type}
-        onSubmit={() => places[0] && pick(places[0])}
+        onSubmit={takeTyped}
         testID={testID}
       />
+      {isRefused && places.length > 0 && (
+        <View role="alert">
+          <Note text={t('search.pickOne', { query })} tone="amber" />
+        </View>
+      )}
       {places.length > 0 && (
         <Card>
-          {places.map((place, index) => (
+          {places.map(({ place, alias }, index) => (
             <Row
               key={index}
               icon={place.airportCode ? 'flight' : 'place'}
               title={townName(wording, place)}
-              subtitle={whereaboutsText(wording, place)}
+              subtitle={[alias, whereaboutsText(wording, place)].filter(Boolean).join(' · ')}
               onPress={() => pick(place)}
               action="add"
               testID={`${testID}-result-${index}`}

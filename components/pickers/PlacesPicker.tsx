@@ -1,3 +1,4 @@
+import type { Ref } from 'react'
 import { View } from 'react-native'
 import { SectionLabel } from '@/components/ui/Card'
 import { RemovableChip } from '@/components/ui/Chip'
@@ -7,18 +8,24 @@ import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { addTown, removeTown } from '@/lib/storage/preferences'
 import { distinctTownNames } from '@/lib/wording/placeText'
-import { PlaceSearch } from './PlaceSearch'
+import { PlaceSearch, type PlaceSearchHandle } from './PlaceSearch'
 import { RegionPicker } from './RegionPicker'
 
 /** The user's towns, above the regions that they tick. */
-export function PlacesPicker() {
+export function PlacesPicker({ searchRef }: { searchRef?: Ref<PlaceSearchHandle> }) {
   const wording = useWording()
   const { t } = wording
   const towns = usePreference('towns')
   const names = distinctTownNames(wording, towns)
   return (
     <>
-      <PlaceSearch label={t('filters.addTown')} onPick={addTown} picksOnLeaving testID="town-search" />
+      <PlaceSearch
+        ref={searchRef}
+        label={t('filters.addTown')}
+        onPick={addTown}
+        picksOnLeaving
+        testID="town-search"
+      />
       {towns.length > 0 && (
         <View style={layout.wrap}>
           {names.map((name, index) => (

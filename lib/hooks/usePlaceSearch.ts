@@ -11,8 +11,8 @@ export function usePlaceSearch(): Loading & { retry(): void } {
     import('@/lib/sync/onDemand').then(
       ({ placeSearch: search }) => {
         setLoading({ search })
-        // In a task of its own, apart from the one that opens the screen.
-        setTimeout(search.prepareSearch)
+        // In tasks of their own, apart from the one that opens the screen.
+        for (const prepare of search.PREPARATIONS) setTimeout(prepare)
       },
       () => setLoading({ hasFailed: true }),
     )

@@ -3,11 +3,15 @@ import { MODES, clockTimeSchema, modeSchema } from '@/lib/strikes/model'
 
 const texts = z.array(z.string()).default([])
 
-/** A municipality by its Italian name, or an airport. For local transport it stands for its province. */
+/** A town or an area by its Italian name, or an airport. For local transport it stands for its province. */
 const placeSchema = z.object({
   name: z.string(),
   provinceCode: z.string(),
   airportCode: z.string().optional(),
+  /** All the provinces of a region, or of a lake or a coast that has several. */
+  provinceCodes: z.array(z.string()).optional(),
+  /** Its name in other languages, where only the search's tables have it. */
+  names: z.record(z.string(), z.string().optional()).optional(),
 })
 export type Place = z.infer<typeof placeSchema>
 

@@ -1,9 +1,8 @@
 // A user's towns and regions, which change together.
-import { airportWithCode } from '@/constants/airports'
 import { PROVINCES } from '@/constants/regions'
-import { mainCityOf } from '@/constants/knownTowns'
 import { toggled, unique } from '@/lib/lists'
 import type { Place, Travel } from './model'
+import { cityOf, isRegion, partsOf } from './places'
 
 type Places = Pick<Travel, 'regionCodes' | 'towns'>
 
@@ -13,19 +12,18 @@ export const isSamePlace = (a: Place, b: Place): boolean =>
 export const townsIn = (towns: Place[], regionCode: string): Place[] =>
   towns.filter((town) => PROVINCES[town.provinceCode]?.region === regionCode)
 
-/** Malpensa lies in Varese's province, but whoever picks it means Milan's transport too. */
-function cityServedBy({ airportCode }: Place): Place[] {
-  const provinceCode = airportCode && airportWithCode(airportCode)?.cityProvinceCode
-  return provinceCode ? [{ name: mainCityOf(provinceCode)!.it, provinceCode }] : []
-}
-
-/** Picking a town ticks its region. */
+/** Picking a place ticks its regions. A region is no town, and an airport outside its city's province brings that too. */
 export function withTown({ regionCodes, towns }: Places, picked: Place): Places {
-  const added = [picked, ...cityServedBy(picked)].filter(
-    (town) => !towns.some((other) => isSamePlace(other, town)),
-  )
+  const city = cityOf(picked)
+  const parts = city.provinceCode === picked.provinceCode ? partsOf(picked) : [picked, city]
+  const added = isRegion(picked)
+    ? []
+    : parts.filter((town) => !towns.some((other) => isSamePlace(other, town)))
   return {
-    regionCodes: unique([...regionCodes, PROVINCES[picked.provinceCode]!.region]),
+    regionCodes: unique([
+      ...regionCodes,
+      ...parts.map(({ provinceCode }) => PROVINCES[provinceCode]!.region),
+    ]),
     towns: [...towns, ...added],
   }
 }

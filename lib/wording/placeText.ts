@@ -5,6 +5,7 @@ import { AIRPORT_WORDS, KNOWN_TOWNS, LANDMARKS, mainCityOf, type PlaceNames } fr
 import { lazily } from '@/lib/memo'
 import { placeKey } from '@/lib/notices/names'
 import type { Place } from '@/lib/travel/model'
+import { isRegion } from '@/lib/travel/places'
 import { capitalised, type Wording } from './wording'
 
 // English names are keys too, since the airports' table is in English.
@@ -32,7 +33,7 @@ export function airportName(wording: Wording, code: string): string {
 export const townName = (wording: Wording, place: Place): string =>
   place.airportCode
     ? airportName(wording, place.airportCode)
-    : (translated(wording, place.name) ?? place.name)
+    : (place.names?.[wording.language] ?? translated(wording, place.name) ?? place.name)
 
 /** A province goes by its main city. */
 export function provinceName({ language }: Wording, code: string): string {
@@ -59,8 +60,11 @@ export const mainCitiesText = ({ language }: Wording, regionCode: string): strin
     .join(', ')
 
 /** What tells a place from its namesakes: "Province of Lecce · Apulia", "Airport · FCO · Lazio". */
-export function whereaboutsText(wording: Wording, { name, provinceCode, airportCode }: Place): string {
+export function whereaboutsText(wording: Wording, place: Place): string {
   const { t } = wording
+  const { name, provinceCode, provinceCodes, airportCode } = place
+  if (isRegion(place)) return t('place.region')
+  if (provinceCodes) return provinceCodes.map((code) => provinceName(wording, code)).join(', ')
   const regionCode = PROVINCES[provinceCode]?.region ?? ''
   const isMainCity = mainCityOf(provinceCode)?.it === name
   return [

@@ -26,6 +26,7 @@ export const places = {
     unknown: 'Gebiet nicht angegeben',
     airport: 'Flughafen',
     province: 'Provinz {{city}}',
+    region: 'Die ganze Region',
   },
   search: {
     clear: 'Suche löschen',
@@ -35,5 +36,6 @@ export const places = {
     failed: 'Die Liste der Orte konnte nicht geladen werden. Prüfen Sie die Verbindung.',
     unknown:
       'Kein Ort in Italien passt zu „{{query}}“. Versuchen Sie den italienischen Namen oder die nächste Stadt.',
+    pickOne: 'Welcher Ort ist „{{query}}“? Wählen Sie einen aus oder löschen Sie die Suche.',
   },
 }

@@ -26,6 +26,7 @@ export const places = {
     unknown: 'area not given',
     airport: 'Airport',
     province: 'Province of {{city}}',
+    region: 'The whole region',
   },
   search: {
     clear: 'Clear the search',
@@ -34,5 +35,6 @@ export const places = {
     loading: 'Loading the list of towns…',
     failed: 'The list of towns could not be loaded. Check your connection.',
     unknown: 'No place in Italy matches “{{query}}”. Try its Italian name, or the nearest town.',
+    pickOne: 'Which place is “{{query}}”? Pick one, or clear the search.',
   },
 }

@@ -26,6 +26,7 @@ export const places = {
     unknown: 'zone non précisée',
     airport: 'Aéroport',
     province: 'Province : {{city}}',
+    region: 'Toute la région',
   },
   search: {
     clear: 'Effacer la recherche',
@@ -35,5 +36,6 @@ export const places = {
     failed: 'La liste des communes n’a pas pu être chargée. Vérifiez votre connexion.',
     unknown:
       'Aucun lieu en Italie ne correspond à « {{query}} ». Essayez son nom italien ou la ville la plus proche.',
+    pickOne: 'Quel lieu est « {{query}} » ? Choisissez-en un ou effacez la recherche.',
   },
 }

@@ -7,6 +7,7 @@ export const places = {
     unknown: 'area non indicata',
     airport: 'Aeroporto',
     province: 'Provincia di {{city}}',
+    region: 'Tutta la regione',
   },
   search: {
     clear: 'Cancella la ricerca',
@@ -15,5 +16,6 @@ export const places = {
     loading: 'Caricamento dei comuni…',
     failed: 'Impossibile caricare l’elenco dei comuni. Controlla la connessione.',
     unknown: 'Nessun luogo in Italia corrisponde a «{{query}}». Prova con il comune più vicino.',
+    pickOne: 'Quale luogo è «{{query}}»? Scegline uno o cancella la ricerca.',
   },
 }
