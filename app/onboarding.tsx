@@ -1,8 +1,9 @@
 import { router } from 'expo-router'
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { FollowPicker } from '@/components/pickers/FollowPicker'
+import { RidePicker } from '@/components/pickers/RidePicker'
+import type { PlaceSearchHandle } from '@/components/pickers/PlaceSearch'
 import { PlacesPicker } from '@/components/pickers/PlacesPicker'
 import { ReminderSettings } from '@/components/pickers/ReminderSettings'
 import { TransportPicker } from '@/components/pickers/TransportPicker'
@@ -22,7 +23,7 @@ import { beginFirstRun, preferencesStore, setPreferences } from '@/lib/storage/p
 const STEPS = [
   { name: 'regions', Picker: PlacesPicker },
   { name: 'transport', Picker: TransportPicker },
-  { name: 'lines', Picker: FollowPicker },
+  { name: 'lines', Picker: RidePicker },
   { name: 'reminders', Picker: ReminderSettings },
 ] as const
 
@@ -38,7 +39,13 @@ export default function OnboardingScreen() {
   const [step, setStep] = useState(0)
   const { name, Picker } = STEPS[step]!
   const isLast = step === STEPS.length - 1
-  const advance = (wasSkipped: boolean) => (isLast ? finish(wasSkipped) : setStep(step + 1))
+  const searchRef = useRef<PlaceSearchHandle>(null)
+
+  function advance(wasSkipped: boolean) {
+    if (!wasSkipped && searchRef.current?.takeTyped() === false) return
+    if (isLast) finish(wasSkipped)
+    else setStep(step + 1)
+  }
 
   useEffect(() => void beginFirstRun(), [])
   useBackButton(() => {
@@ -53,7 +60,7 @@ export default function OnboardingScreen() {
         <Title>{t(`onboarding.${name}Title`)}</Title>
         <Text muted>{t(`onboarding.${name}Hint`)}</Text>
         <StorageNote />
-        <Picker />
+        {name === 'regions' ? <PlacesPicker searchRef={searchRef} /> : <Picker />}
       </KeyboardScroll>
       <View style={[layout.divided, styles.bar, { paddingBottom: bottom + space.gap }]}>
         <View style={[layout.wrap, layout.column]}>

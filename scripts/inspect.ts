@@ -8,6 +8,7 @@ import { placeNamed } from '@/lib/travel/placeNamed'
 import { provincesOf } from '@/lib/travel/places'
 import { runCommand, userPath } from './lib/command'
 import { stateAt } from './lib/moments'
+import { preferencesOf } from './lib/user'
 
 const USAGE = 'usage: npm run inspect -- FILE [--at ISO … [--user FILE] | --explain ID | --find TEXT …]'
 
@@ -32,7 +33,7 @@ runCommand(() => {
   if (values.find) return values.find.forEach(printPlace)
   const file = contentOf(positionals[0]!)
   if (values.explain !== undefined) return console.log(explainNotice(file, values.explain))
-  const user: unknown = values.user === undefined ? undefined : JSON.parse(contentOf(values.user))
+  const user = values.user === undefined ? undefined : preferencesOf(JSON.parse(contentOf(values.user)))
   const { strikes, skipped } = readFeed(file, Date.now())
   const results = values.at?.map((at) => stateAt(strikes, at, user)) ?? strikes
   if (skipped > 0) console.error(`Rows that could not be read: ${skipped}`)

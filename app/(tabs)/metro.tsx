@@ -1,6 +1,5 @@
-import { FollowPicker } from '@/components/pickers/FollowPicker'
+import { RideSearch } from '@/components/pickers/RideSearch'
 import { onceShown } from '@/components/shell/onceShown'
-import { Deferred } from '@/components/ui/Deferred'
 import { TabScreen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import { DoubtNote, StorageNote } from '@/components/widgets/DataNotes'
@@ -13,9 +12,7 @@ function MetroScreen() {
       <Text muted>{t('picker.intro')}</Text>
       <DoubtNote />
       <StorageNote />
-      <Deferred>
-        <FollowPicker withStatus />
-      </Deferred>
+      <RideSearch />
     </TabScreen>
   )
 }

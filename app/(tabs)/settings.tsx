@@ -10,7 +10,8 @@ import { TabScreen } from '@/components/ui/Screen'
 import { StorageNote } from '@/components/widgets/DataNotes'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { placesSummary, transportSummary } from '@/lib/wording/settings'
+import { placesSummary, ridesSummary } from '@/lib/wording/settings'
+import { modesText } from '@/lib/wording/titles'
 
 function SettingsScreen() {
   const wording = useWording()
@@ -30,8 +31,14 @@ function SettingsScreen() {
         <Row
           icon="train"
           title={t('filters.transport')}
-          subtitle={transportSummary(wording, travel)}
+          subtitle={modesText(wording, travel.sectors) || t('filters.none')}
           onPress={() => router.push('/filters?only=transport')}
+        />
+        <Row
+          icon="follow"
+          title={t('filters.rides')}
+          subtitle={ridesSummary(wording, travel)}
+          onPress={() => router.push('/filters?only=rides')}
         />
       </Card>
       <MutedCompanies />

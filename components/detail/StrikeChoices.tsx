@@ -1,19 +1,21 @@
 // "Follow" and "Not my transport". Each turns into its own undo.
+import { TypesBackNote } from '@/components/pickers/WholeTypes'
 import { Button } from '@/components/ui/Button'
 import { Note } from '@/components/ui/Note'
 import { operatorsWithIds, type Operator } from '@/constants/operators'
 import type { StoppageAnswer } from '@/lib/answers/stoppage'
 import { usePreference, usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { intersects, unique } from '@/lib/lists'
-import { setPreferences, toggleFilter } from '@/lib/storage/preferences'
+import { intersects } from '@/lib/lists'
+import { setListed } from '@/lib/storage/preferences'
 import { nameKey } from '@/lib/strikes/companyKeys'
 import { isMuted } from '@/lib/travel/impact'
 
 function FollowChoice({ operator: { id, name } }: { operator: Operator }) {
   const { t } = useWording()
-  const toggle = () => toggleFilter('followedOperatorIds', id)
-  if (!usePreference('followedOperatorIds').includes(id)) {
+  const isFollowed = usePreference('followedOperatorIds').includes(id)
+  const toggle = () => setListed('followedOperatorIds', id, !isFollowed)
+  if (!isFollowed) {
     return (
       <Button
         label={t('line.follow', { line: name })}
@@ -39,9 +41,11 @@ export function StrikeChoices({
   const preferences = usePreferences()
   const { mutedCompanies, followedOperatorIds } = preferences
   const own = [...mutableNames, ...notice.companies.map(({ name }) => name)].map(nameKey)
-  const mute = () => setPreferences({ mutedCompanies: unique([...mutedCompanies, ...mutableNames]) })
+  const mute = () => mutableNames.forEach((name) => setListed('mutedCompanies', name, true))
   const unmute = () =>
-    setPreferences({ mutedCompanies: mutedCompanies.filter((name) => !own.includes(nameKey(name))) })
+    mutedCompanies
+      .filter((name) => own.includes(nameKey(name)))
+      .forEach((name) => setListed('mutedCompanies', name, false))
   // What the user follows is theirs whatever they mute.
   const canMute = mutableNames.length > 0 && !isFollowed && !intersects(followableIds, followedOperatorIds)
   if (canMute && isMuted(notice, mutedCompanies)) {
@@ -56,6 +60,7 @@ export function StrikeChoices({
       {operatorsWithIds(followableIds).map((operator) => (
         <FollowChoice key={operator.id} operator={operator} />
       ))}
+      <TypesBackNote />
       {canMute && <Button label={t('detail.mute')} icon="mute" onPress={mute} testID="mute" />}
     </>
   )

@@ -2,6 +2,7 @@ import { useCallback } from 'react'
 import { View } from 'react-native'
 import { NotFound } from '@/components/detail/NotFound'
 import { OperatorLink } from '@/components/detail/OperatorLink'
+import { TypesBackNote } from '@/components/pickers/WholeTypes'
 import { DayTimeline } from '@/components/timeline/DayTimeline'
 import { CommuteTimes } from '@/components/trips/CommuteTimes'
 import { Card, CardBody, SectionLabel } from '@/components/ui/Card'
@@ -19,7 +20,7 @@ import { comingStrikes, usualWindowsOf, type FollowCard } from '@/lib/answers/fo
 import { useAnswer, useFollowCard } from '@/lib/hooks/useAnswer'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { toggleFilter } from '@/lib/storage/preferences'
+import { setListed } from '@/lib/storage/preferences'
 import { followRide, type Follow } from '@/lib/travel/rides'
 import { dayName } from '@/lib/wording/dateText'
 import { operatorOf } from '@/lib/wording/followText'
@@ -105,13 +106,14 @@ export function FollowScreen(follow: Follow) {
             <Toggle
               label={t('line.follow', { line: line ? linesText(wording, [line]) : operator.name })}
               value={preferences[list].includes(follow.id)}
-              onChange={() => toggleFilter(list, follow.id)}
+              onChange={(isOn) => setListed(list, follow.id, isOn)}
               testID={`${follow.kind}-toggle-${follow.id}`}
             />
           }
         />
         <StatusNow card={card} />
       </Card>
+      <TypesBackNote />
       <CommuteTimes follow={follow} />
       <UsualWindows windows={usualWindowsOf(ride)} mainline={Boolean(operator.mainline)} />
       <SectionLabel>{t('line.strikes')}</SectionLabel>

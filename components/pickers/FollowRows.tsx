@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { FollowStatusTag } from '@/components/follows/FollowStatus'
+import { CommuteTimes } from '@/components/trips/CommuteTimes'
 import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
 import { IconTile } from '@/components/ui/Row'
@@ -9,14 +10,14 @@ import { Text } from '@/components/ui/Text'
 import { Toggle } from '@/components/ui/Toggle'
 import { Touchable } from '@/components/ui/Touchable'
 import { LineBadge } from '@/components/widgets/LineBadge'
-import { CITIES, type MetroLine } from '@/constants/metroLines'
+import type { MetroLine } from '@/constants/metroLines'
 import { operatorWithId, type Operator } from '@/constants/operators'
 import { space } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
 import { openLine, openOperator } from '@/lib/navigation'
-import { preferencesStore, toggleFilter } from '@/lib/storage/preferences'
+import { preferencesStore, setListed } from '@/lib/storage/preferences'
 import { operatorGloss } from '@/lib/wording/glosses'
-import { provinceName } from '@/lib/wording/placeText'
+import { cityOf, linesText } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
 
 const KINDS = {
@@ -41,33 +42,40 @@ function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus, inL
   const { t } = useWording()
   const { list, open } = KINDS[kind]
   const isFollowed = useStore(preferencesStore, ({ value }) => value[list].includes(id))
-  const toggle = () => toggleFilter(list, id)
+  const toggle = () => setListed(list, id, !isFollowed)
   return (
-    <View style={[layout.wideRow, styles.row]}>
-      <Touchable
-        onPress={withStatus ? () => open(id) : toggle}
-        style={[layout.wideRow, layout.fill, styles.summary]}
-        testID={`${kind}-${id}`}
-        {...(!withStatus && { role: 'checkbox', 'aria-checked': isFollowed })}
-      >
-        {badge}
-        <View style={[layout.fill, styles.texts]}>
-          <Text variant="row">{title}</Text>
-          <Footnote>{detail}</Footnote>
-          {withStatus && (isFollowed || !inLongList) && (
-            <View style={layout.wrap}>
-              <FollowStatusTag kind={kind} id={id} />
-            </View>
-          )}
+    <>
+      <View style={[layout.wideRow, styles.row]}>
+        <Touchable
+          onPress={withStatus ? () => open(id) : toggle}
+          style={[layout.wideRow, layout.fill, styles.summary]}
+          testID={`${kind}-${id}`}
+          {...(!withStatus && { role: 'checkbox', 'aria-checked': isFollowed })}
+        >
+          {badge}
+          <View style={[layout.fill, styles.texts]}>
+            <Text variant="row">{title}</Text>
+            <Footnote>{detail}</Footnote>
+            {withStatus && (isFollowed || !inLongList) && (
+              <View style={layout.wrap}>
+                <FollowStatusTag kind={kind} id={id} />
+              </View>
+            )}
+          </View>
+        </Touchable>
+        <Toggle
+          label={t('picker.follow', { name: spokenName })}
+          value={isFollowed}
+          onChange={toggle}
+          testID={`${kind}-toggle-${id}`}
+        />
+      </View>
+      {isFollowed && !withStatus && (
+        <View style={styles.commute}>
+          <CommuteTimes follow={{ kind, id }} />
         </View>
-      </Touchable>
-      <Toggle
-        label={t('picker.follow', { name: spokenName })}
-        value={isFollowed}
-        onChange={toggle}
-        testID={`${kind}-toggle-${id}`}
-      />
-    </View>
+      )}
+    </>
   )
 }
 
@@ -78,15 +86,15 @@ export const LineRow = memo(function LineRow({
   line: MetroLine
   withStatus?: boolean
 }) {
-  const city = provinceName(useWording(), CITIES[line.city].provinceCode)
+  const wording = useWording()
   return (
     <FollowRow
       kind="line"
       id={line.id}
       badge={<LineBadge line={line} />}
-      title={operatorWithId(line.operatorId)!.name}
-      detail={line.termini.join(' – ')}
-      spokenName={`${city} ${line.code}`}
+      title={linesText(wording, [line])}
+      detail={`${operatorWithId(line.operatorId)!.name} · ${line.termini.join(' – ')}`}
+      spokenName={`${cityOf(wording, line)} ${line.code}`}
       withStatus={withStatus}
     />
   )
@@ -111,5 +119,6 @@ export const OperatorRow = memo(function OperatorRow({ operator, ...options }: O
 const styles = StyleSheet.create({
   row: { paddingRight: space.gutter },
   summary: { paddingLeft: space.gutter, paddingVertical: space.gap },
+  commute: { paddingHorizontal: space.small, paddingBottom: space.small },
   texts: { gap: space.tight },
 })

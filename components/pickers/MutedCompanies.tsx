@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text'
 import { space } from '@/constants/theme'
 import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { toggleFilter } from '@/lib/storage/preferences'
+import { setListed } from '@/lib/storage/preferences'
 
 /** The companies marked "Not my transport" on a strike's screen, each with its undo. */
 export function MutedCompanies() {
@@ -26,7 +26,7 @@ export function MutedCompanies() {
             <Button
               label={t('settings.unmute')}
               spokenLabel={t('settings.unmuteCompany', { company })}
-              onPress={() => toggleFilter('mutedCompanies', company)}
+              onPress={() => setListed('mutedCompanies', company, false)}
             />
           </View>
         ))}

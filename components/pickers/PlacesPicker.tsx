@@ -10,6 +10,7 @@ import { addTown, removeTown } from '@/lib/storage/preferences'
 import { distinctTownNames } from '@/lib/wording/placeText'
 import { PlaceSearch, type PlaceSearchHandle } from './PlaceSearch'
 import { RegionPicker } from './RegionPicker'
+import { TypesBackNote } from './WholeTypes'
 
 /** The user's towns, above the regions that they tick. */
 export function PlacesPicker({ searchRef }: { searchRef?: Ref<PlaceSearchHandle> }) {
@@ -38,6 +39,7 @@ export function PlacesPicker({ searchRef }: { searchRef?: Ref<PlaceSearchHandle>
           ))}
         </View>
       )}
+      <TypesBackNote />
       <Footnote>{t('filters.townsHint')}</Footnote>
       <SectionLabel>{t('filters.regions')}</SectionLabel>
       <RegionPicker />

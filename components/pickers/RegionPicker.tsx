@@ -3,7 +3,7 @@ import { ChoiceRow } from '@/components/ui/Row'
 import { REGION_CODES } from '@/constants/regions'
 import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { toggleFilter } from '@/lib/storage/preferences'
+import { setListed } from '@/lib/storage/preferences'
 import { mainCitiesText } from '@/lib/wording/placeText'
 
 export function RegionPicker() {
@@ -20,7 +20,7 @@ export function RegionPicker() {
           label={name}
           detail={mainCitiesText(wording, code)}
           checked={chosen.includes(code)}
-          onPress={() => toggleFilter('regionCodes', code)}
+          onPress={() => setListed('regionCodes', code, !chosen.includes(code))}
         />
       ))}
     </Card>

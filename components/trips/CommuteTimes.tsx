@@ -7,6 +7,7 @@ import { layout } from '@/components/ui/layout'
 import { Note } from '@/components/ui/Note'
 import { Row } from '@/components/ui/Row'
 import { isSameFollow, returnsNextDay, type CommuteTimes as Times } from '@/lib/answers/tripList'
+import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { range, toggled } from '@/lib/lists'
 import { askPermission } from '@/lib/reminders/actions'
@@ -23,11 +24,13 @@ export function CommuteTimes({ follow }: { follow: Follow }) {
   const wording = useWording()
   const { t } = wording
   const commute = useTripList().commutes.find((one) => isSameFollow(one.follow, follow))
+  // First run asks for permission in its last step.
+  const isOnboarded = usePreference('onboarded')
   const [removed, setRemoved] = useState<Times>()
   const [wouldHaveNoDay, setWouldHaveNoDay] = useState(false)
 
   if (!commute) {
-    const add = () => saveCommute(follow, removed ?? OFFICE_HOURS).then(askPermission)
+    const add = () => saveCommute(follow, removed ?? OFFICE_HOURS).then(isOnboarded ? askPermission : null)
     return (
       <Card>
         <Row

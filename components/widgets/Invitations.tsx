@@ -6,7 +6,7 @@ import { layout } from '@/components/ui/layout'
 import { Row } from '@/components/ui/Row'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { toggleFilter } from '@/lib/storage/preferences'
+import { setListed } from '@/lib/storage/preferences'
 
 type Props = { name?: 'towns' | 'follow'; icon: IconName; title: string; hint: string; href: Href }
 
@@ -22,7 +22,7 @@ function Invitation({ name, icon, title, hint, href }: Props) {
         <IconButton
           icon="close"
           label={t('today.dismiss', { what: title })}
-          onPress={() => toggleFilter('dismissed', name)}
+          onPress={() => setListed('dismissed', name, true)}
         />
       )}
     </View>

@@ -7,6 +7,7 @@ import { shapeOf, type Segment } from '@/lib/strikes/timeline'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
 import type { Travel } from '@/lib/travel/model'
+import { isDownTheLine } from '@/lib/travel/reach'
 import type { Ride } from '@/lib/travel/rides'
 import { hasEnded, statusesAt, type Cause, type RideStatus, type ServiceStatus } from '@/lib/travel/status'
 import { mayNotRun, type TripStatus } from '@/lib/travel/trips'
@@ -94,6 +95,8 @@ function alertsAbout(status: RideStatus): Alert[] {
   // Departures speak for their ride, but safe ones must not hide that it is stopped now.
   const isWorthSaying = (service: ServiceStatus) =>
     departures.length === 0 ? !hasEnded(service) : isStopped(service.outlook) && !departures.some(mayNotRun)
+  const isFarOff = status.delays !== null && isDownTheLine(status.delays.notice, status.ride)
+  const cautions = { ...status, delays: isFarOff ? null : status.delays }
   const kind = isHit ? 'service' : companyOnly ? 'limited' : 'ended'
   return [
     ...departures.map((trip): Alert => ({ status, kind: 'departure', trip })),
@@ -103,8 +106,8 @@ function alertsAbout(status: RideStatus): Alert[] {
       cause,
     })),
     ...(['eve', 'delays', 'lastNight'] as const).flatMap((one) =>
-      status[one] && !departures.some(({ basis, verdict }) => basis === one || verdict === one)
-        ? { status, kind: one, cause: status[one] }
+      cautions[one] && !departures.some(({ basis, verdict }) => basis === one || verdict === one)
+        ? { status, kind: one, cause: cautions[one] }
         : [],
     ),
   ]

@@ -1,7 +1,8 @@
-import { toggled } from '@/lib/lists'
+import { unique, without } from '@/lib/lists'
+import type { Mode } from '@/lib/strikes/model'
 import type { Place } from '@/lib/travel/model'
-import { presetOccasional } from '@/lib/travel/presets'
-import { withRegionToggled, withTown, withoutTown } from '@/lib/travel/towns'
+import { withTown, withoutRegion, withoutTown } from '@/lib/travel/towns'
+import { withWholeTypes } from '@/lib/travel/wholeTypes'
 import { preferencesSchema, type Preferences } from './preferencesSchema'
 import { createUserStore } from './userStore'
 
@@ -9,18 +10,13 @@ export type { Preferences }
 
 export const preferencesStore = createUserStore('preferences', preferencesSchema)
 
-/** Every change goes through here, so that a preset follows the towns and types until the user sets it. */
+/** After a failed read, a change is made again on what was stored. So each says what the user wants, and none toggles. */
 const change = (changesTo: (preferences: Preferences) => Partial<Preferences>): Promise<void> =>
-  preferencesStore.update((preferences) => {
-    const changes = changesTo(preferences)
-    const next = { ...preferences, ...changes }
-    if (changes.occasionalSectors) return { ...next, occasionalSetBy: 'user' }
-    return next.occasionalSetBy === 'preset' ? { ...next, occasionalSectors: presetOccasional(next) } : next
-  })
+  preferencesStore.update((preferences) => withWholeTypes({ ...preferences, ...changesTo(preferences) }))
 
 export const setPreferences = (changes: Partial<Preferences>): Promise<void> => change(() => changes)
 
-/** Gives a new install its "only for trips". People who upgrade have had their first run, and get none. */
+/** From here on, a new install's whole types follow its towns and picks. People who upgrade keep theirs. */
 export const beginFirstRun = (): Promise<void> =>
   change(({ onboarded, occasionalSetBy }) =>
     onboarded || occasionalSetBy ? {} : { occasionalSetBy: 'preset' },
@@ -31,18 +27,25 @@ export const addTown = (town: Place): Promise<void> => change((preferences) => w
 export const removeTown = (town: Place): Promise<void> =>
   change((preferences) => withoutTown(preferences, town))
 
-type List =
-  | 'regionCodes'
-  | 'sectors'
-  | 'occasionalSectors'
-  | 'followedLineIds'
-  | 'followedOperatorIds'
-  | 'mutedCompanies'
-  | 'dismissed'
+const listed = <Item>(items: Item[], item: Item, isListed: boolean) =>
+  isListed ? unique([...items, item]) : without(items, [item])
 
-export const toggleFilter = <Key extends List>(key: Key, item: Preferences[Key][number]): Promise<void> =>
+type List =
+  'regionCodes' | 'sectors' | 'followedLineIds' | 'followedOperatorIds' | 'mutedCompanies' | 'dismissed'
+
+export const setListed = <Key extends List>(
+  key: Key,
+  item: Preferences[Key][number],
+  isListed: boolean,
+): Promise<void> =>
   change((preferences) =>
-    key === 'regionCodes'
-      ? withRegionToggled(preferences, item)
-      : { [key]: toggled<string>(preferences[key], item) },
+    key === 'regionCodes' && !isListed
+      ? withoutRegion(preferences, item)
+      : { [key]: listed<string>(preferences[key], item, isListed) },
   )
+
+export const setWholeType = (mode: Mode, isRide: boolean): Promise<void> =>
+  change(({ occasionalSectors, switchedSectors }) => ({
+    occasionalSectors: listed(occasionalSectors, mode, !isRide),
+    switchedSectors: listed(switchedSectors, mode, true),
+  }))

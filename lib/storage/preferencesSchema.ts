@@ -1,10 +1,8 @@
 import * as z from 'zod'
 import { clockTimeSchema } from '@/lib/strikes/model'
-import { travelSchema } from '@/lib/travel/model'
+import { habitsSchema } from '@/lib/travel/wholeTypes'
 
-export const preferencesSchema = travelSchema.extend({
-  /** Who set `occasionalSectors`. Nobody has, for people who upgraded. */
-  occasionalSetBy: z.enum(['preset', 'user']).optional(),
+export const preferencesSchema = habitsSchema.extend({
   eveningTime: clockTimeSchema.default('20:00'),
   morningTime: clockTimeSchema.default('07:00'),
   defaultRemindersOn: z.boolean().default(true),
@@ -13,6 +11,5 @@ export const preferencesSchema = travelSchema.extend({
   /** Invitations on Today that the user has closed. */
   dismissed: z.array(z.string()).default([]),
   language: z.string().default('system'),
-  onboarded: z.boolean().default(false),
 })
 export type Preferences = z.infer<typeof preferencesSchema>

@@ -220,15 +220,22 @@ test.each([
     'nearby',
   ],
   ['track staff in the region', track('BRESCIA'), TRENORD, 'yours'],
-  ['track staff at a line’s end', track('VERONA'), TRENORD, 'nearby'],
-  ['track staff in the next region', track('BOLOGNA'), TRENORD, 'nearby'],
+  ['track staff at a line’s end', track('VERONA'), TRENORD, undefined],
+  ['track staff in the next region', track('BOLOGNA'), TRENORD, undefined],
+  [
+    'the same on a commute',
+    track('BOLOGNA'),
+    { ...TRENORD, trips: [{ id: 't', mode: 'train', operatorId: 'trenord', weekdays: [5], time: '12:00' }] },
+    'nearby',
+  ],
+  ['airport staff, to a railway’s rider', { ...AIR, company: 'ESEMPIO HANDLING' }, TRENORD, 'elsewhere'],
   ['the same with no region chosen', track('VERONA'), { ...TRENORD, regionCodes: [], towns: [] }, 'yours'],
-  ['the next region’s general strike', { ...GENERAL, area: 'VENETO' }, TRENORD, 'nearby'],
+  ['the next region’s general strike', { ...GENERAL, area: 'VENETO' }, TRENORD, undefined],
   [
     'track staff far along a national railway',
     track('BARI'),
     { ...TRENORD, followedOperatorIds: ['trenitalia'] },
-    'nearby',
+    undefined,
   ],
   [
     'another firm, to a tram rider',
@@ -237,7 +244,7 @@ test.each([
     'nearby',
   ],
 ])('the level of %s', (_name, sample, travel, expected) => {
-  expect(concernsOn(strikesOf(sample), travelOf(travel), FRIDAY, at('10:00'))[0].level).toBe(expected)
+  expect(concernsOn(strikesOf(sample), travelOf(travel), FRIDAY, at('10:00'))[0]?.level).toBe(expected)
 })
 
 test('an exclusion that leaves the strike yours is named, unless another notice lacks it', () => {

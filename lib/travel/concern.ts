@@ -10,10 +10,11 @@ import type { Day, Instant } from '@/lib/time/days'
 import { exceptionsOf, impactOn, isMuted, lanesWith, type Impact } from './impact'
 import type { Travel } from './model'
 import { withRealModes } from './networks'
-import { isAtPortOf } from './reach'
-import { ridesBetween, ridesOf, type Ride } from './rides'
+import { isAtPortOf, isDownTheLine } from './reach'
+import { ridesBetween, ridesOf, tripRide, type Ride } from './rides'
 import { inLeadOrder } from './serviceOrder'
 import { isScheduled, stoppagesBetween, type Stoppage } from './stoppages'
+import { tripsBetween } from './tripDays'
 
 export const LEVELS = ['yours', 'nearby', 'elsewhere'] as const
 export type Level = (typeof LEVELS)[number]
@@ -85,7 +86,11 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Conce
   })
   const stopped = lanesOfRides('stops', rides)
   if (strike(stopped)) return concern('yours', null, stopped)
-  const delayed = lanesOfRides('delays', rides)
+  // A strike far down a followed railway shows on that railway's card alone, unless a trip is made on it.
+  const delayed = lanesOfRides('delays', [
+    ...tripsBetween(travel, day ?? firstDay, day ?? lastDay).map((trip) => tripRide(trip, travel)),
+    ...rides.filter((ride) => !isDownTheLine(notices[0], ride)),
+  ])
   if (strike(delayed)) return concern('nearby', 'delays', delayed)
   const whole = (level: Level, miss: Miss) => concern(level, miss, inLeadOrder(lanesIn(stoppage), travel))
   if (strike(lanesWith('companyOnly', own))) return whole('nearby', 'limited')

@@ -120,7 +120,8 @@ export function isMuted({ sectorWide, companies }: Strike, names: string[] = [])
 }
 
 function readImpact(strike: Strike, ride: Ride): Impact {
-  if (!strike.sectorWide && !ride.operator && !intersects(strike.modes, ride.modes)) return NO_IMPACT
+  if ((strike.indirect || (!strike.sectorWide && !ride.operator)) && !intersects(strike.modes, ride.modes))
+    return NO_IMPACT
   if (isMuted(strike, ride.muted)) return NO_IMPACT
   const reached =
     reachesCompany(strike, ride) && !isDownTheLine(strike, ride) ? hitsOn(strike, ride, reachesSpot) : []

@@ -39,7 +39,7 @@ export const travelSchema = z.object({
   regionCodes: texts,
   towns: z.array(placeSchema).default([]),
   sectors: z.array(modeSchema).default([...MODES]),
-  /** Ticked types that are "only for trips". */
+  /** The ticked types that are not rides as a whole. */
   occasionalSectors: z.array(modeSchema).default([]),
   followedLineIds: texts,
   followedOperatorIds: texts,

@@ -212,6 +212,12 @@ describe('an operator', () => {
     expect(card([sample], '12:00', { operator: 'trenord' }).split(' | ')[0]).toBe(status)
   })
 
+  test('a railway may be delayed by track staff outside the user’s regions', () => {
+    expect(card([{ ...RAIL, company: 'RFI', area: 'VERONA' }], '12:00', { operator: 'trenord' })).toBe(
+      'runs | Delays possible | The strike is further away: Verona.',
+    )
+  })
+
   test('a railway is not known to run on the eve of a general strike that gives trains no hours', () => {
     const eve = (time) => card([GENERAL], time, { operator: 'trenord', day: FRIDAY - 1 })
     expect(eve('20:00')).toMatch(/^runs .*trains often stop from 21:00/)

@@ -1,10 +1,11 @@
 // What to offer someone to follow: first what serves their towns, or their regions where they named no town.
+import { CITY_OPERATORS } from '@/constants/cityNetworks'
 import { CITIES, METRO_LINES, type MetroLine } from '@/constants/metroLines'
 import { OPERATORS, isFollowable, type Operator } from '@/constants/operators'
-import { groupBy, intersects, without, type Group } from '@/lib/lists'
+import { groupBy, intersects, sortedBy, without, type Group } from '@/lib/lists'
 import type { Travel } from './model'
-import { livesByFerry } from './presets'
 import { townsIn } from './towns'
+import { livesByFerry } from './wholeTypes'
 
 export const OPERATOR_KINDS = ['train', 'bus', 'ferry', 'flight'] as const
 export type OperatorKind = (typeof OPERATOR_KINDS)[number]
@@ -17,7 +18,7 @@ export type Suggestions = {
   otherOperators: Record<OperatorKind, Operator[]>
 }
 
-type Habits = Pick<Travel, 'regionCodes' | 'towns' | 'sectors' | 'occasionalSectors'>
+type Habits = Pick<Travel, 'regionCodes' | 'towns' | 'sectors'>
 type Served = { regionCodes: readonly string[]; provinceCodes?: readonly string[] }
 
 const isNear = ({ regionCodes, provinceCodes }: Served, habits: Habits) =>
@@ -41,16 +42,16 @@ export function suggestFollows(habits: Habits): Suggestions {
     const { regionCode, provinceCode } = CITIES[city]
     return isNear({ regionCodes: [regionCode], provinceCodes: [provinceCode] }, habits)
   })
-  const everyday = without(habits.sectors, habits.occasionalSectors)
   const followable = OPERATORS.filter(isFollowable)
-  const taken = followable.filter(({ modes }) => intersects(modes, everyday))
+  const taken = followable.filter(({ modes }) => intersects(modes, habits.sectors))
   // Ferry firms are known only by region, which is too wide to call them the user's own unless they live by boat.
   const local = taken.filter(
     (operator) =>
       isNear(operator, habits) && (kindOf(operator) !== 'ferry' || habits.towns.some(livesByFerry)),
   )
+  const cityOperatorIds = habits.towns.flatMap(({ provinceCode }) => CITY_OPERATORS[provinceCode] ?? [])
   const nearOperators = [
-    ...local.sort((a, b) => Number(a.mainline ?? false) - Number(b.mainline ?? false)),
+    ...sortedBy(local, ({ id, mainline }) => [cityOperatorIds.includes(id) ? 0 : mainline ? 1 : 2]),
     ...(habits.regionCodes.length > 0 ? taken.filter(isNationalRailway) : []),
   ]
   const others = without(followable, nearOperators).sort((a, b) =>

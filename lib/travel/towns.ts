@@ -1,6 +1,6 @@
 // A user's towns and regions, which change together.
 import { PROVINCES } from '@/constants/regions'
-import { toggled, unique } from '@/lib/lists'
+import { unique, without } from '@/lib/lists'
 import type { Place, Travel } from './model'
 import { cityOf, isRegion, partsOf } from './places'
 
@@ -28,17 +28,15 @@ export function withTown({ regionCodes, towns }: Places, picked: Place): Places 
   }
 }
 
-/** Its region stays ticked, and counts whole once it has no town. */
-export const withoutTown = ({ regionCodes, towns }: Places, town: Place): Places => ({
-  regionCodes,
-  towns: towns.filter((other) => !isSamePlace(other, town)),
+/** Unticking a region drops its towns. */
+export const withoutRegion = ({ regionCodes, towns }: Places, regionCode: string): Places => ({
+  regionCodes: without(regionCodes, [regionCode]),
+  towns: without(towns, townsIn(towns, regionCode)),
 })
 
-/** Unticking a region drops its towns. */
-export function withRegionToggled({ regionCodes, towns }: Places, regionCode: string): Places {
-  const dropped = regionCodes.includes(regionCode) ? townsIn(towns, regionCode) : []
-  return {
-    regionCodes: toggled(regionCodes, regionCode),
-    towns: towns.filter((town) => !dropped.includes(town)),
-  }
+/** Removing a region's last town unticks the region. */
+export function withoutTown({ regionCodes, towns }: Places, town: Place): Places {
+  const rest = { regionCodes, towns: towns.filter((other) => !isSamePlace(other, town)) }
+  const regionCode = PROVINCES[town.provinceCode]?.region ?? ''
+  return townsIn(rest.towns, regionCode).length > 0 ? rest : withoutRegion(rest, regionCode)
 }

@@ -25,6 +25,11 @@ export function limitHeadline(wording: Wording, notice: Strike, operator: string
   return wording.t(isOneLine ? 'answer.onlyLine' : 'answer.onlyPart', { part })
 }
 
+export const delaysReason = (wording: Wording, notice: Strike): string =>
+  notice.indirect
+    ? wording.t('answer.supportOnly')
+    : wording.t('answer.strikeIn', { place: placeText(wording, notice, 2) })
+
 export function alertText(wording: Wording, alert: Alert, now: Instant): Statement {
   const { t } = wording
   const { ride, day } = alert.status
@@ -57,12 +62,7 @@ export function alertText(wording: Wording, alert: Alert, now: Instant): Stateme
     case 'ended':
       return say(t('answer.ended', { name, time: endTime(roundedUp(alert.cause.outlook.until.at)) }))
     case 'delays':
-      return say(
-        t('answer.delays', { name }),
-        notice.indirect
-          ? t('answer.supportOnly')
-          : t('answer.strikeIn', { place: placeText(wording, notice, 2) }),
-      )
+      return say(t('answer.delays', { name }), delaysReason(wording, notice))
     case 'lastNight':
       return say(t('answer.lastNight', { name }))
     case 'eve': {

@@ -9,7 +9,7 @@ import type { Day } from '@/lib/time/days'
 import type { Follow } from '@/lib/travel/rides'
 import type { ServiceStatus } from '@/lib/travel/status'
 import type { TripStatus } from '@/lib/travel/trips'
-import { limitHeadline } from './alertText'
+import { delaysReason, limitHeadline } from './alertText'
 import { limitSentence } from './cardText'
 import { dayText } from './dateText'
 import { departureName, departureText } from './departures'
@@ -64,6 +64,7 @@ export function followNotes(wording: Wording, card: FollowCard): string[] {
   const notes = [
     ...(lead && card.isHit ? during(lead) : []),
     next?.day === day + 1 && nextStrikeText(wording, card),
+    card.delays && !lead && delaysReason(wording, card.delays.notice),
     card.eve && t('caution.trainsOnEve'),
   ]
   const said = phaseText(wording, card)

@@ -157,7 +157,7 @@ export const exceptText = (wording: Wording, exceptions: Target[]): string | nul
 
 /** The user's towns, and their regions that have none. */
 export const travelPlaces = (wording: Wording, { regionCodes, towns }: Travel): string[] => [
-  ...towns.map((town) => townName(wording, town)),
+  ...unique(towns.map((town) => townName(wording, town))),
   ...regionNames(
     wording,
     without(

@@ -1,6 +1,6 @@
 export const settings = {
   filters: {
-    title: 'Ihre Auswahl',
+    title: 'Ihre Wege',
     regions: 'Regionen',
     transport: 'Verkehrsmittel',
     none: 'Keine',
@@ -9,12 +9,7 @@ export const settings = {
     removeTown: '{{town}} entfernen',
     townsHint:
       'Ein Ort steht für seine Provinz. Bus- und Taxistreiks im Rest der Region bleiben sichtbar, ohne Erinnerung.',
-    onlyForTrips: 'Nur für Reisen',
-    onlyForTripsHint:
-      'Mit „Nur für Reisen“ bleiben Streiks sichtbar. Erinnert werden Sie nur, wenn sie eine eingetragene Reise treffen oder etwas, dem Sie folgen.',
-    everyday: 'Immer erinnern',
-    occasional: 'Nur bei Reisen erinnern',
-    unticked: 'Ausgeblendet',
+    rides: 'Ihre Linien und Verkehrsmittel',
   },
   picker: {
     intro:
@@ -31,6 +26,11 @@ export const settings = {
     flight: 'Fluglinien',
     following: 'Sie folgen {{names}}',
     noneFollowed: 'Nichts ausgewählt',
+    search: 'Linie oder Betreiber suchen',
+    searchExample: 'M2, Trenord, Florenz…',
+    notFound: 'Nichts passt zu „{{query}}“. Versuchen Sie es mit der Stadt.',
+    typesBack:
+      'Für einen Ihrer Orte ist keine Linie und kein Betreiber gewählt. Daher zählen wieder: {{types}}.',
   },
   onboarding: {
     step: 'Schritt {{step}} von {{steps}}',
@@ -38,9 +38,9 @@ export const settings = {
     regionsHint:
       'Wählen Sie Orte oder ganze Regionen. Sie sehen deren Streiks, dazu landesweite und Generalstreiks.',
     transportTitle: 'Womit reisen Sie?',
-    transportHint: 'Jedes gewählte Verkehrsmittel bringt Erinnerungen vor seinen Streiks.',
+    transportHint: 'Sie sehen die Streiks aller gewählten Verkehrsmittel.',
     linesTitle: 'Womit fahren Sie oft?',
-    linesHint: 'Linien und Betreiber, denen Sie folgen, zeigen ihren Status unter Heute.',
+    linesHint: 'Nur ein Streik auf dieser Auswahl färbt „Heute“ rot und löst Erinnerungen aus.',
     remindersTitle: 'Rechtzeitig erinnert werden',
     remindersHint: 'Sie brauchen kein Konto. Alles bleibt auf diesem Gerät.',
   },
@@ -63,5 +63,15 @@ export const settings = {
     creditPlaces: 'Ortsnamen',
     creditFont: 'Schrift',
     creditIcons: 'Symbole',
+  },
+  wholeType: {
+    train: 'Alle Züge',
+    metro: 'Alle U-Bahnen',
+    bus: 'Alle Busse',
+    tram: 'Alle Trams',
+    flight: 'Alle Flüge',
+    ferry: 'Alle Fähren',
+    taxi: 'Alle Taxis',
+    in: '{{all}} · {{places}}',
   },
 }

@@ -1,6 +1,6 @@
 export const settings = {
   filters: {
-    title: 'Places and transport',
+    title: 'Your travel',
     regions: 'Regions',
     transport: 'Transport types',
     none: 'None',
@@ -9,12 +9,7 @@ export const settings = {
     removeTown: 'Remove {{town}}',
     townsHint:
       'A town stands for its province. Bus and taxi strikes in the rest of its region still show, without reminders.',
-    onlyForTrips: 'Only for trips',
-    onlyForTripsHint:
-      'With “Only for trips” on, strikes still show, but remind you only if they touch a trip you add or something you follow.',
-    everyday: 'Reminders for strikes',
-    occasional: 'Reminders for trips only',
-    unticked: 'Not shown',
+    rides: 'Your rides',
   },
   picker: {
     intro: 'Follow a line or an operator to see it on Today, whatever your filters are.',
@@ -30,6 +25,11 @@ export const settings = {
     flight: 'Airlines',
     following: 'Following {{names}}',
     noneFollowed: 'None followed',
+    search: 'Find a line or operator',
+    searchExample: 'M2, Trenord, Florence…',
+    notFound: 'No line or operator matches “{{query}}”. Try its town.',
+    typesBack:
+      'One of your places has no line or operator picked, so these count as your rides again: {{types}}.',
   },
   onboarding: {
     step: 'Step {{step}} of {{steps}}',
@@ -37,9 +37,9 @@ export const settings = {
     regionsHint:
       'Add your towns, or tick whole regions. You see their strikes, and national and general ones.',
     transportTitle: 'How do you travel?',
-    transportHint: 'Each ticked type brings reminders before its strikes.',
+    transportHint: 'You see the strikes of each ticked type.',
     linesTitle: 'What do you take?',
-    linesHint: 'Lines and operators that you follow show their status on Today.',
+    linesHint: 'Only a strike on one of these rides turns Today red and reminds you.',
     remindersTitle: 'Get a reminder in time',
     remindersHint: 'No account is needed. Everything stays on this device.',
   },
@@ -62,5 +62,15 @@ export const settings = {
     creditPlaces: 'Place names',
     creditFont: 'Font',
     creditIcons: 'Icons',
+  },
+  wholeType: {
+    train: 'All trains',
+    metro: 'All metro lines',
+    bus: 'All buses',
+    tram: 'All trams',
+    flight: 'All flights',
+    ferry: 'All ferries',
+    taxi: 'All taxis',
+    in: '{{all}} in {{places}}',
   },
 }

@@ -1,6 +1,6 @@
 export const settings = {
   filters: {
-    title: 'Lieux et transports',
+    title: 'Vos déplacements',
     regions: 'Régions',
     transport: 'Types de transport',
     none: 'Aucun choix',
@@ -9,12 +9,7 @@ export const settings = {
     removeTown: 'Retirer {{town}}',
     townsHint:
       'Une ville vaut pour sa province. Les grèves de bus et de taxis du reste de la région restent visibles, sans rappel.',
-    onlyForTrips: 'Voyages seulement',
-    onlyForTripsHint:
-      'Avec « Voyages seulement », les grèves restent visibles, mais ne déclenchent un rappel que si elles touchent un voyage ajouté ou ce que vous suivez.',
-    everyday: 'Rappels à chaque grève',
-    occasional: 'Rappels pour vos voyages',
-    unticked: 'Non affiché',
+    rides: 'Vos transports',
   },
   picker: {
     intro: 'Suivez une ligne ou un opérateur pour les voir dans Aujourd’hui, quels que soient vos filtres.',
@@ -30,6 +25,11 @@ export const settings = {
     flight: 'Compagnies aériennes',
     following: 'Vous suivez {{names}}',
     noneFollowed: 'Aucun suivi',
+    search: 'Chercher une ligne ou un opérateur',
+    searchExample: 'M2, Trenord, Florence…',
+    notFound: 'Aucune ligne ni aucun opérateur pour « {{query}} ». Essayez sa ville.',
+    typesBack:
+      'Un de vos lieux n’a ni ligne ni opérateur choisi. Comptent donc de nouveau parmi vos transports : {{types}}.',
   },
   onboarding: {
     step: 'Étape {{step}} sur {{steps}}',
@@ -37,9 +37,9 @@ export const settings = {
     regionsHint:
       'Ajoutez vos villes ou cochez des régions. Vous verrez leurs grèves, et les grèves nationales et générales.',
     transportTitle: 'Comment voyagez-vous ?',
-    transportHint: 'Chaque type coché déclenche des rappels avant ses grèves.',
+    transportHint: 'Vous voyez les grèves de chaque type coché.',
     linesTitle: 'Que prenez-vous ?',
-    linesHint: 'Les lignes et opérateurs suivis affichent leur état dans Aujourd’hui.',
+    linesHint: 'Seule une grève sur ces transports met « Aujourd’hui » en rouge et vous alerte.',
     remindersTitle: 'Recevez un rappel à temps',
     remindersHint: 'Aucun compte n’est nécessaire. Tout reste sur cet appareil.',
   },
@@ -62,5 +62,15 @@ export const settings = {
     creditPlaces: 'Noms de lieux',
     creditFont: 'Police',
     creditIcons: 'Icônes',
+  },
+  wholeType: {
+    train: 'Tous les trains',
+    metro: 'Tout le métro',
+    bus: 'Tous les bus',
+    tram: 'Tous les trams',
+    flight: 'Tous les vols',
+    ferry: 'Tous les ferries',
+    taxi: 'Tous les taxis',
+    in: '{{all}} · {{places}}',
   },
 }

@@ -1,6 +1,6 @@
 export const settings = {
   filters: {
-    title: 'Luoghi e mezzi',
+    title: 'I tuoi spostamenti',
     regions: 'Regioni',
     transport: 'Mezzi di trasporto',
     none: 'Nessuna scelta',
@@ -9,12 +9,7 @@ export const settings = {
     removeTown: 'Rimuovi {{town}}',
     townsHint:
       'Una città vale per la sua provincia. Gli scioperi di bus e taxi nel resto della regione restano visibili, senza promemoria.',
-    onlyForTrips: 'Solo per i viaggi',
-    onlyForTripsHint:
-      'Con «Solo per i viaggi» gli scioperi restano visibili, ma ricevi un promemoria solo se toccano un viaggio che aggiungi o qualcosa che segui.',
-    everyday: 'Promemoria sempre',
-    occasional: 'Promemoria per i viaggi',
-    unticked: 'Non mostrati',
+    rides: 'I tuoi mezzi',
   },
   picker: {
     intro: 'Segui una linea o un operatore per vederli in Oggi, qualunque siano i tuoi filtri.',
@@ -30,6 +25,11 @@ export const settings = {
     flight: 'Compagnie aeree',
     following: 'Segui {{names}}',
     noneFollowed: 'Nessuno seguito',
+    search: 'Cerca una linea o un’azienda',
+    searchExample: 'M2, Trenord, Firenze…',
+    notFound: 'Nessuna linea o azienda corrisponde a «{{query}}». Prova con la sua città.',
+    typesBack:
+      'Per uno dei tuoi luoghi non hai scelto linee o aziende, quindi tornano tra i tuoi mezzi: {{types}}.',
   },
   onboarding: {
     step: 'Passo {{step}} di {{steps}}',
@@ -37,9 +37,9 @@ export const settings = {
     regionsHint:
       'Aggiungi le tue città o scegli intere regioni. Vedrai i loro scioperi, più quelli nazionali e generali.',
     transportTitle: 'Come viaggi?',
-    transportHint: 'Ogni mezzo selezionato porta promemoria prima dei suoi scioperi.',
+    transportHint: 'Vedi gli scioperi di ogni tipo selezionato.',
     linesTitle: 'Che cosa prendi?',
-    linesHint: 'Le linee e gli operatori che segui mostrano il loro stato in Oggi.',
+    linesHint: 'Solo uno sciopero su questi mezzi fa diventare rosso «Oggi» e ti avvisa.',
     remindersTitle: 'Ricevi un promemoria in tempo',
     remindersHint: 'Non serve un account. Tutto resta su questo dispositivo.',
   },
@@ -62,5 +62,15 @@ export const settings = {
     creditPlaces: 'Nomi dei luoghi',
     creditFont: 'Carattere',
     creditIcons: 'Icone',
+  },
+  wholeType: {
+    train: 'Tutti i treni',
+    metro: 'Tutta la metro',
+    bus: 'Tutti gli autobus',
+    tram: 'Tutti i tram',
+    flight: 'Tutti i voli',
+    ferry: 'Tutti i traghetti',
+    taxi: 'Tutti i taxi',
+    in: '{{all}} · {{places}}',
   },
 }

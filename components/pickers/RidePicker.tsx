@@ -1,33 +1,43 @@
 import { useMemo } from 'react'
 import { Card, SectionLabel } from '@/components/ui/Card'
 import { Fold } from '@/components/ui/Fold'
-import { CITIES, type MetroLine } from '@/constants/metroLines'
+import type { MetroLine } from '@/constants/metroLines'
+import { MODES } from '@/constants/modes'
 import type { Operator } from '@/constants/operators'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import type { Group } from '@/lib/lists'
+import { without, type Group } from '@/lib/lists'
 import { OPERATOR_KINDS, suggestFollows } from '@/lib/travel/suggestions'
-import { provinceName } from '@/lib/wording/placeText'
+import { everydayTypes } from '@/lib/travel/wholeTypes'
+import { cityOf } from '@/lib/wording/titles'
 import { shortList } from '@/lib/wording/wording'
 import { LineRow, OperatorRow } from './FollowRows'
+import { TypesBackNote, WholeTypes } from './WholeTypes'
 
-/** Lines and operators to follow, the user's own first. With `withStatus`, a row leads to its screen. */
-export function FollowPicker({ withStatus }: { withStatus?: boolean }) {
-  const wording = useWording()
-  const { t } = wording
-  const { regionCodes, towns, sectors, occasionalSectors, followedOperatorIds } = usePreferences()
-  const { nearCities, nearOperators, otherCities, otherOperators } = useMemo(
-    () => suggestFollows({ regionCodes, towns, sectors, occasionalSectors }),
-    [regionCodes, towns, sectors, occasionalSectors],
-  )
-
-  const cityCard = (lines: Group<MetroLine>) => (
-    <Card key={lines[0].city} title={provinceName(wording, CITIES[lines[0].city].provinceCode)} icon="metro">
+export function CityLines({ lines, withStatus }: { lines: Group<MetroLine>; withStatus?: boolean }) {
+  return (
+    <Card title={cityOf(useWording(), lines[0])} icon="metro">
       {lines.map((line) => (
         <LineRow key={line.id} line={line} withStatus={withStatus} />
       ))}
     </Card>
   )
+}
+
+/** The list of rides, the nearest first. With `withStatus` it has only lines and operators, which lead to their screens. */
+export function RidePicker({ withStatus }: { withStatus?: boolean }) {
+  const wording = useWording()
+  const { t } = wording
+  const { regionCodes, towns, sectors, followedOperatorIds } = usePreferences()
+  const { nearCities, nearOperators, otherCities, otherOperators } = useMemo(
+    () => suggestFollows({ regionCodes, towns, sectors }),
+    [regionCodes, towns, sectors],
+  )
+
+  const cityCard = (lines: Group<MetroLine>) => (
+    <CityLines key={lines[0].city} lines={lines} withStatus={withStatus} />
+  )
+  const everyday = everydayTypes({ towns })
   const operatorRow = (operator: Operator, inLongList: boolean) => (
     <OperatorRow key={operator.id} operator={operator} withStatus={withStatus} inLongList={inLongList} />
   )
@@ -38,12 +48,15 @@ export function FollowPicker({ withStatus }: { withStatus?: boolean }) {
 
   return (
     <>
+      <TypesBackNote />
+      {!withStatus && <WholeTypes modes={everyday} />}
       {nearCities.map(cityCard)}
       {nearOperators.length > 0 && (
         <Card title={t('picker.near')} icon="place">
           {nearOperators.map((operator) => operatorRow(operator, false))}
         </Card>
       )}
+      {!withStatus && <WholeTypes modes={without(MODES, everyday)} />}
       {otherCities.length > 0 && (
         <SectionLabel>{t(nearCities.length > 0 ? 'picker.otherMetros' : 'picker.metros')}</SectionLabel>
       )}
