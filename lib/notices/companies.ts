@@ -8,7 +8,7 @@ import type { SECTOR_TAGS } from './companyVocabulary'
 import { readCompanyWords, SECTOR_TRAITS, type CompanyWords, type Trait } from './companyWords'
 import { operatorsAmong } from './operatorNames'
 
-export type Tag = keyof typeof SECTOR_TAGS
+export type Tag = keyof typeof SECTOR_TAGS | 'unknown'
 export type Sector = (typeof SECTOR_TRAITS)[number]
 
 /** What the rest of the row says about its companies. */
@@ -38,6 +38,7 @@ const isOffLand = (tags: Tag[]) => sectorsAmong(tags).length > 0 && !intersects(
 
 /** A name counts only in its own sector: SEA is no bus company, and the railway group's ferries no railway. */
 function isInSector(operator: Operator, tags: Tag[]): boolean {
+  if (tags.includes('unknown') && sectorsAmong(tags).length === 0) return true
   if (AIR_OPERATORS.includes(operator)) return tags.includes('air')
   if (SEA_OPERATORS.includes(operator)) return tags.includes('sea')
   return !isOffLand(tags)

@@ -1,10 +1,10 @@
 // The Italian of a row's sector tags and company field. Words are written without accents, and match whole.
 
 export const SECTOR_TAGS = {
-  rail: /trasporto ferroviario/,
-  local: /trasporto pubblico locale|\btpl\b/,
-  air: /trasporto aereo/,
-  sea: /trasporto marittimo/,
+  rail: /ferroviario|ferrovie/,
+  local: /trasporto (?:pubblico )?locale|\btpl\b|autoferro/,
+  air: /\baere[oi]\b/,
+  sea: /marittim/,
   taxi: /\btaxi\b/,
   general: /\bgenerale\b/,
   multi: /plurisettoriale/,
@@ -12,6 +12,10 @@ export const SECTOR_TAGS = {
   contractors: /appalti ferroviari/,
   guards: /vigilanza|pulizie/,
 }
+
+/** The calendar's other sectors. A tag that is in neither list may be a new name for transport. */
+export const OTHER_SECTOR_TAGS =
+  /merci|elicotteri|stradale|elettric|energia|\bgas\b|\bacqua\b|carburanti|regioni|ministeri|enti pubblici|fiscali|fuoco|sanit|farmac|igiene|funerario|scuola|istruzione|universita|ricerca|avvocati|magistrati|poste|credito|telecomunicazioni|radio|metalmeccanici|bonifica|non partecipanti/
 
 /** What each word says about a company. `*` stands for any of the endings -o, -a, -i and -e. */
 export const TRAIT_WORDS = {
@@ -50,8 +54,10 @@ export const TRAIT_WORDS = {
     babcock, airest, lagardere, autogrill, chef express, dufry, dufrital, mychef, my chef`,
   otherTrade: `pubblico impiego, pubblica amministrazione, pubbliche amministrazioni, enti locali,
     funzioni locali, funzioni centrali, scuol*, istruzione, universita, ricerca, sanita, sanitari*,
-    industri*, industriali, terziario, commercio, turismo, credito, metalmeccanic*, igiene ambientale,
-    terzo settore`,
+    industri*, industrial*, terziario, commercio, turismo, credito, metalmeccanic*, igiene ambientale,
+    terzo settore, chimic*, tessil*, edil*, edilizia, agricol*, agricoltura, alimentar*, agroalimentar*,
+    manifatturier*, artigianato, bancari*, assicurativ*, elettrico, energia, telecomunicazioni, ministeri,
+    statali, scolastic*, vigili fuoco, sociali`,
 
   // Words that add to the name before them.
   division: `divisione, direzione, deposito, depositi, reparto, impianto, impianti, officina, officine,
@@ -67,6 +73,13 @@ export const TRAIT_WORDS = {
 /** From one of these words to the next joint, the field names those who do not strike. */
 export const EXCLUSION =
   /\b(?:(?:ad? |con |fatta )?(?:esclusione|eccezione)|esclus[oaie]|eccetto|tranne|non)\b.*?(?=[,;|+/()\n]|\s(?:[-–&]|ed?)\s|$)/gi
+
+/** Beside a firm, "aziende consorziate" are its own partners. */
+export const PARTNERS =
+  /consorzi|gruppo|associat|controllat|collegat|partecipat|affiliat|affidatari|appaltatric|subappalt|subconcess|partner/i
+
+/** "Aziende del gruppo Esempio" holds its firm too. */
+export const NAMED_GROUP = /\b(?:gruppo|consorzio)\s+\w/i
 
 /** What may stand between two companies. The first that fits is taken. */
 export const JOINTS = {

@@ -15,6 +15,14 @@ export function isOneEditAway(typed: string, meant: string): boolean {
   return typed.slice(at + 1) === meant.slice(at + 1) || isSwap(typed, meant)
 }
 
+const KEYBOARD = 'qwertyuiop asdfghjkl zxcvbnm'
+
+/** Whether the first wrong letter is beside the right one on a keyboard. */
+export function isNextKey(typed: string, meant: string): boolean {
+  const at = firstDifference(typed, meant)
+  return Math.abs(KEYBOARD.indexOf(typed.charAt(at)) - KEYBOARD.indexOf(meant.charAt(at))) === 1
+}
+
 function firstDifference(first: string, second: string): number {
   let at = 0
   while (at < first.length && first[at] === second[at]) at++

@@ -4,8 +4,18 @@ import { formatMinutes } from '@/lib/time/days'
 import { readingLines } from './readingLines'
 import { readRows } from './rows'
 import { readRow } from './strikes'
+import { parseText, type TextReading } from './text'
 import { quoteRuns } from './text/quoting'
-import { quote, type Meaning, type Moment, type Step, type WrittenDate } from './text/tokens'
+import {
+  has,
+  isHours,
+  quote,
+  saysWho,
+  type Meaning,
+  type Moment,
+  type Step,
+  type WrittenDate,
+} from './text/tokens'
 
 function dateText(date: WrittenDate): string {
   if ('daysAfter' in date) return `${date.daysAfter < 0 ? '' : '+'}${date.daysAfter} day`
@@ -49,6 +59,16 @@ export const stepText = ({ rule, tokens, made }: Step) => ({
   made: typeof made === 'string' ? made : meaningText(made),
 })
 
+/** Hours and names that were understood and then left aside, such as another trade's. */
+function unusedIn(text: string, { accountedFor }: TextReading): string {
+  const used = accountedFor.flat()
+  const unused = parseText(text)
+    .tokens.flatMap((token) => (token.meaning.kind === 'exclusion' ? token.meaning.list : token))
+    .filter((word) => saysWho(word) || isHours(word) || has([word], 'reason', 'joiner', 'remark'))
+    .filter((word) => !used.some(({ start, end }) => start <= word.start && word.end <= end))
+  return quoteRuns([unused])
+}
+
 export const rowWithId = (file: string, id: string) =>
   finish(readRows(file.replace(/^\uFEFF/, ''), (row) => row.id === id)).rows[0]
 
@@ -66,6 +86,7 @@ export function explainNotice(file: string, id: string): string {
     '',
     ...steps.map(({ rule, words, made }) => `${rule.padEnd(width)}  ${words} → ${made}`),
     '',
+    `Not used: ${unusedIn(noticeText, text) || 'nothing'}`,
     ...readingLines(text),
   ].join('\n')
 }

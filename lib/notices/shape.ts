@@ -1,6 +1,6 @@
 // A file can be valid row by row and still no longer mean what it did.
 import { FeedError } from './feedError'
-import { mayConcernPassengers } from './trade'
+import { hasTransportTag } from './trade'
 
 export type Fields = Record<string, unknown>
 
@@ -38,7 +38,7 @@ export function noteShape(shape: Shape, row: Fields): void {
   shape.rows++
   if (shape.blankFields.length > 0)
     shape.blankFields = shape.blankFields.filter((name) => !isFilled(row[name]))
-  shape.hasTransport ||= isFilled(row.settore) && mayConcernPassengers(row.settore)
+  shape.hasTransport ||= isFilled(row.settore) && hasTransportTag(row.settore)
 }
 
 /** Throws a FeedError for a file whose shape has changed. */

@@ -1,5 +1,5 @@
 // Who strikes, from a row's sector tags and company field.
-import { groupBy, intersects, unique } from '@/lib/lists'
+import { common, groupBy, intersects, unique } from '@/lib/lists'
 import { memoByKey } from '@/lib/memo'
 import { MODES, type Mode, type Strike } from '@/lib/strikes/model'
 import { companyKey } from '@/lib/strikes/operatorCalled'
@@ -16,7 +16,7 @@ import {
   type Tag,
 } from './companies'
 import { splitCompanies } from './companyField'
-import { SECTOR_TAGS } from './companyVocabulary'
+import { NAMED_GROUP, OTHER_SECTOR_TAGS, PARTNERS, SECTOR_TAGS } from './companyVocabulary'
 import { SECTOR_TRAITS, type Trait } from './companyWords'
 import { fold } from './names'
 
@@ -30,18 +30,26 @@ export type Trade = Pick<
   | 'sectorWide'
   | 'mainline'
   | 'indirect'
->
+> & {
+  /** Only railways strike, so "local transport" in the text is some of their trains. */
+  isRailway: boolean
+}
 
-const tagsOf = memoByKey((sectors: string): Tag[] => {
-  const text = fold(sectors).replace(/\s+/g, ' ')
-  return (Object.keys(SECTOR_TAGS) as Tag[]).filter((tag) => SECTOR_TAGS[tag].test(text))
+const tagsOfSector = memoByKey((sector: string): Tag[] => {
+  const text = fold(sector).replace(/\s+/g, ' ')
+  const tags = Object.entries(SECTOR_TAGS).flatMap(([tag, words]) => (words.test(text) ? (tag as Tag) : []))
+  return tags.length > 0 || OTHER_SECTOR_TAGS.test(text) ? tags : ['unknown']
 })
+
+const tagsOf = memoByKey((sectors: string): Tag[] => unique(sectors.split(',').flatMap(tagsOfSector)))
+
+export const hasTransportTag = (sectors: string): boolean =>
+  intersects(tagsOf(sectors), [...SECTOR_TRAITS, 'general', 'multi'])
 
 /** A quick test that spares the rows of other trades any further reading. */
-export const mayConcernPassengers = memoByKey((sectors: string): boolean => {
-  const tags = tagsOf(sectors)
-  return sectorsAmong(tags).length > 0 || intersects(tags, ['general', 'multi'])
-})
+export const mayConcernPassengers = memoByKey(
+  (sectors: string): boolean => hasTransportTag(sectors) || tagsOf(sectors).includes('unknown'),
+)
 
 const GENERAL: Trade = {
   sector: 'general',
@@ -52,6 +60,7 @@ const GENERAL: Trade = {
   sectorWide: true,
   mainline: true,
   indirect: false,
+  isRailway: false,
 }
 
 const OF_NO_TRADE: Trait[] = ['many', 'all', 'private', 'ownership', 'neutral', 'legalForm', 'place', 'name']
@@ -70,7 +79,7 @@ function isGeneral(companies: Company[], tags: Tag[]): boolean {
     company.isSectorWide && sectorsAmong(company.traits).length === 0 && is(company, 'transport')
   if (companies.some(isAllTransport)) return true
   const open = companies.filter(
-    (company) => company.operators.length === 0 && !is(company, 'rail', 'railway', 'otherTrade'),
+    (company) => company.operators.length === 0 && !is(company, 'rail', 'railway', 'otherTrade', 'support'),
   )
   if (tags.includes('general')) return open.length > 0
   return tags.includes('transport') && open.some((company) => company.isSectorWide)
@@ -98,13 +107,28 @@ function isMainline(striking: Company[], tags: Tag[]): boolean {
   )
 }
 
+/** "Aziende del settore", tagged both rail and local. */
+const mayRunBuses = (company: Company, tags: Tag[]) =>
+  tags.includes('local') && company.operators.length === 0 && !is(company, 'rail', 'railway')
+
+/** One firm and its partners are not the sector, unless a second word says so: "aziende associate Asstra". */
+function companiesIn(field: string, setting: Setting): Company[] {
+  const companies = splitCompanies(field).map((text) => readCompany(text, setting))
+  const partners = companies.every(({ isSectorWide }) => isSectorWide) ? NAMED_GROUP : PARTNERS
+  return companies.map((company) =>
+    company.isSectorWide &&
+    partners.test(company.name) &&
+    common(company.traits, ['many', ...SECTOR_TRAITS]).length < 2
+      ? { ...company, isSectorWide: false }
+      : company,
+  )
+}
+
 /** Null for a strike in which no company carries passengers or serves those who do. */
 export function readTrade(sectors: string, companyField: string, area: Setting['area']): Trade | null {
   const tags = tagsOf(sectors)
   const setting = { tags, area }
-  const named = splitCompanies(companyField)
-    .map((text) => readCompany(text, setting))
-    .filter((company) => concernsPassengers(company, tags))
+  const named = companiesIn(companyField, setting).filter((company) => concernsPassengers(company, tags))
   if (isGeneral(named, tags)) return GENERAL
 
   const companies = named.filter((company) => modesOf(company, tags).length > 0)
@@ -124,12 +148,13 @@ export function readTrade(sectors: string, companyField: string, area: Setting['
     sectorWide,
     mainline: isMainline(striking, tags),
     indirect: direct.length === 0,
+    isRailway: modes.join() === 'train' && !striking.some((company) => mayRunBuses(company, tags)),
   }
 }
 
 /** The companies in a field whose modes are given, so that none of them is judged. */
 export function readCompaniesOf(companyField: string, modes: Mode[], area: Setting['area']) {
   const tags = SECTOR_TRAITS.filter((sector) => intersects(SECTOR_MODES[sector], modes))
-  const companies = splitCompanies(companyField).map((text) => readCompany(text, { tags, area }))
+  const companies = companiesIn(companyField, { tags, area })
   return { companies: listed(companies), sectorWide: companies.some((company) => company.isSectorWide) }
 }

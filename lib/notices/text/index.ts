@@ -1,10 +1,11 @@
 // The reader of `modalita`, a notice's free text. A notice starts as wide as its row, and only what is
 // understood to its last word narrows it.
 import { MODES, type Mode } from '@/constants/modes'
-import { without } from '@/lib/lists'
-import type { Strike } from '@/lib/strikes/model'
+import { intersects, without } from '@/lib/lists'
+import type { Service, Strike } from '@/lib/strikes/model'
 import type { Day } from '@/lib/time/days'
 import { readClauses, type Clauses } from './clauses'
+import { tokensOf } from './clauses/timings'
 import { readExclusions, type Placed } from './exclusions'
 import { applyGrammar } from './grammar'
 import { limitOf } from './services/limits'
@@ -16,7 +17,7 @@ import { modesWithText, readServices } from './services'
 import { readStatements } from './subjects/statements'
 import { resolve } from './hours/stretches'
 import { EVERYONE, unreadIn, type Subject } from './subjects'
-import { has, isStop, lastIndexWhere, meaningsOf, type Step, type Token } from './tokens'
+import { has, isStop, lastIndexWhere, meaningsOf, splitAt, type Step, type Token } from './tokens'
 import { readWords } from './words'
 
 export const MAX_TEXT_LENGTH = 2000
@@ -30,6 +31,8 @@ export type TextReading = Pick<
   /** Pilots or cabin crew strike, whatever the company is called. */
   namesCrew: boolean
   steps: Step[]
+  /** The words that shaped the result, or are quoted as unread. */
+  accountedFor: Token[][]
 }
 
 /** The stages that depend on nothing but the text. */
@@ -82,10 +85,21 @@ const mayNameOthers = (words: Token[]) =>
   has(words, 'mode', 'lines', 'operator', 'place', 'include') ||
   (!isStop(words[0]) && has(words, 'unknown', 'misfit'))
 
+/** Sentences about a service that belong to no hours: "garantiti i voli da e per Olbia". Including one changes nothing. */
+const unappliedIn = (loose: Token[]): Token[][] =>
+  splitAt(loose, isStop).filter(
+    (words) => has(words, 'mode', 'lines', 'operator', 'place') && !has(words, 'include'),
+  )
+
+const droppedWindows = (services: Service[], { windows }: Notice): Token[][] =>
+  windows
+    .filter(({ spans }) => !services.some((service) => intersects(service.windows, spans)))
+    .map(({ words }) => words)
+
 /** What a parsed text means for one notice. */
-export function readText(parsed: ParsedText, row: Omit<Notice, 'steps' | 'unread'>): TextReading {
+export function readText(parsed: ParsedText, row: Omit<Notice, 'steps' | 'unread' | 'windows'>): TextReading {
   const { tokens, clauses } = parsed
-  const notice: Notice = { ...row, steps: [...parsed.steps], unread: [] }
+  const notice: Notice = { ...row, steps: [...parsed.steps], unread: [], windows: [] }
   const loose = parsed.loose.map((words) => withNames(words, notice))
   notice.unread.push(...loose.flatMap(unreadIn))
   const { statements, subjects } = readStatements(clauses, (token) => isJoiners(tokens, token), notice)
@@ -103,14 +117,21 @@ export function readText(parsed: ParsedText, row: Omit<Notice, 'steps' | 'unread
   }
   const plans = readPlans(statements, text, notice)
   const mentionsOthers = loose.some(mayNameOthers)
+  const services = readServices(plans, modes, mentionsOthers, notice)
+  const unread = [...notice.unread, ...droppedWindows(services, notice), ...loose.flatMap(unappliedIn)]
   return {
     modes,
-    services: readServices(plans, modes, mentionsOthers, notice),
+    services,
     ...limitOf(plans.speaksOfAll || mentionsOthers ? [] : plans.parts.map(({ subject }) => subject), notice),
     exclusions: excluded.targets,
-    exclusionText: excluded.text,
-    unreadText: quoteRuns(notice.unread) || null,
+    exclusionText: quoteRuns(excluded.words) || null,
+    unreadText: quoteRuns(unread) || null,
     namesCrew: statements.some(({ subject }) => has(subject.words, 'crew')),
     steps: notice.steps,
+    accountedFor: [
+      ...unread,
+      ...excluded.words,
+      ...statements.flatMap(({ subject, hours }) => [subject.words, tokensOf(hours)]),
+    ],
   }
 }

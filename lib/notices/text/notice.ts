@@ -1,4 +1,5 @@
 // What a text is read against, and what is noted while it is read.
+import type { Span } from '@/lib/strikes/model'
 import type { Day } from '@/lib/time/days'
 import type { Area } from '../places'
 import type { Trade } from '../trade'
@@ -14,6 +15,8 @@ export type Notice = {
   steps: Step[]
   /** The runs of words that were not understood, and so narrowed nothing. */
   unread: Token[][]
+  /** The windows that the text states, with their words. Other clauses may yet overrule them. */
+  windows: { words: Token[]; spans: Span[] }[]
 }
 
 export const isGeneral = ({ trade }: Notice): boolean => trade.sector === 'general'

@@ -95,6 +95,10 @@ export function quote(tokens: readonly Token[]): string {
   return withBracketClosed(first.source.slice(first.start, tokens.at(-1)!.end))
 }
 
+/** The word before a token, which may be a filler. */
+export const wordBefore = ({ source, start }: Token): string =>
+  /([a-z]*)[ '’]*$/.exec(source.slice(Math.max(start - 8, 0), start).toLowerCase())![1]!
+
 /** Classes of kinds, which patterns name in capitals. */
 export const CLASSES = {
   /** Adds nothing to who strikes or when. */

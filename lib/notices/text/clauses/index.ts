@@ -1,6 +1,6 @@
 // Stage 3: hours and the words around them become clauses.
 import { BOUNDARY_RULES, type Gap } from './boundaries'
-import { LEAD_SEAM_RULES, TAIL_SEAM_RULES, type Run } from './seams'
+import { LEAD_SEAM_RULES, runsNoService, TAIL_SEAM_RULES, type Run } from './seams'
 import { closingCueIn, cueIn, isDate, isRange, isTold, tokensOf, type Cue, type Timing } from './timings'
 import {
   has,
@@ -96,14 +96,40 @@ function onlyIncludes(words: Token[], { lead }: Run): boolean {
   return last >= 0 && isOneItem && isClosed && !lead.some(saysWho)
 }
 
+function isSetOff(words: Token[]): boolean {
+  const marked = words.filter(({ kind }) => kind !== 'and')
+  return (
+    has(marked.slice(0, 1), 'comma', 'dash', 'open') &&
+    has(marked.slice(-1), 'comma', 'dash', 'close') &&
+    !has(marked.slice(1, 2), 'for', 'staff', 'only') &&
+    !marked.some(isStop)
+  )
+}
+
+/**
+ * Words that are set off between two ranges of a strike take neither: "… e, biglietterie chiuse, dalle 18".
+ * They are a subject if they open as one, or if the second range has a bracket to match.
+ */
+function isRemarkBetween(words: Token[], { lead, hours }: Run, [range, next]: Token[]): boolean {
+  const previous = hours.at(-1)!
+  const isStrike = isRange(previous) && !isTold(previous) && !has(lead, 'guarantee') && !runsNoService(lead)
+  if (!isStrike || range!.kind !== 'range' || !isSetOff(words)) return false
+  if (words[0]!.kind === 'open' && next?.kind === 'open') return false
+  return has([words[0]!, words.at(-1)!], 'and')
+    ? has(words, 'unknown') || !has(words, 'mode', 'lines', 'name')
+    : has(words, 'unknown') && cueIn(words) === null
+}
+
 /** Hours with nobody named between them. `lead` is for now every word since the run before. */
-function intoRuns(tokens: Token[]): { runs: Run[]; rest: Token[] } {
+function intoRuns(tokens: Token[], loose: Token[][]): { runs: Run[]; rest: Token[] } {
   const runs: Run[] = []
   let words: Token[] = []
   tokens.forEach((token, at) => {
     if (!isHours(token) || isHeading(tokens, at) || (runs.length > 0 && isIdleFormula(token, words)))
       return words.push(token)
     const last = runs.at(-1)
+    if (last && words.some(namesSomeone) && isRemarkBetween(words, last, tokens.slice(at, at + 2)))
+      loose.push(words.splice(0))
     if (last && (!words.some(namesSomeone) || onlyIncludes(words, last)))
       last.hours.push(timingOf(token, words, last.hours.at(-1)))
     else runs.push({ lead: words, hours: [{ token, before: [], cue: null }], tail: [] })
@@ -233,8 +259,12 @@ function preambleOf(lead: Token[]): number {
 
 export function readClauses(tokens: Token[], steps: Step[]): Clauses {
   const exclusions: ExclusionClause[] = []
-  const { runs, rest } = intoRuns(has(tokens, 'exclusion') ? takeExclusions(tokens, exclusions) : tokens)
-  const loose: Token[][] = runs.length === 0 ? [rest] : []
+  const loose: Token[][] = []
+  const { runs, rest } = intoRuns(
+    has(tokens, 'exclusion') ? takeExclusions(tokens, exclusions) : tokens,
+    loose,
+  )
+  if (runs.length === 0) loose.push(rest)
   runs.forEach((run, at) => {
     const [previous, next] = [runs[at - 1], runs[at + 1]]
     const split = previous

@@ -23,7 +23,7 @@ function isUnlike(hours: Timing[], at: number): boolean {
 
 const namesService = (words: Token[]) => has(words, 'mode', 'lines', 'name', 'otherTrade', 'offices')
 
-const runsNoService = (words: Token[]) =>
+export const runsNoService = (words: Token[]) =>
   words.some(saysWho) &&
   words.filter(saysWho).every(({ kind }) => kind === 'offices' || kind === 'otherTrade')
 

@@ -7,7 +7,6 @@ import type { ExclusionClause } from '../clauses'
 import { readItems, type Item } from './items'
 import { withNames } from '../subjects/naming'
 import { isGeneral, type Notice } from '../notice'
-import { quoteRuns } from '../quoting'
 import { EVERYONE, isUnreadWord, readSubject, type Subject } from '../subjects'
 import { namesPlace, namesPlaceOrCompany, placesIn } from '../subjects/targets'
 import { has, meaningsOf, saysWho, type Token } from '../tokens'
@@ -69,7 +68,7 @@ function isNested({ token, before }: Placed, previous: Placed | undefined): bool
   return meaningsOf([token], 'exclusion')[0]!.takesBack || isAdjacent
 }
 
-export type Excluded = { modes: Mode[]; targets: Target[]; text: string | null }
+export type Excluded = { modes: Mode[]; targets: Target[]; words: Token[][] }
 
 /** An exclusion never takes a named company's last mode, nor the company itself. */
 function leavesNothing(item: Item, items: Item[], notice: Notice): boolean {
@@ -120,6 +119,6 @@ export function readExclusions(clauses: Placed[], struck: Mode[], notice: Notice
       const { modes, operatorIds, lineIds } = item
       return { modes, operatorIds, lineIds, ...placesIn(item) }
     }),
-    text: applied.length > 0 ? quoteRuns(applied.map(({ words }) => words)) : null,
+    words: applied.map(({ words }) => words),
   }
 }

@@ -15,6 +15,7 @@ import {
   meaningsOf,
   saysWho,
   splitAt,
+  wordBefore,
   type Kind,
   type Rule,
   type Token,
@@ -30,23 +31,23 @@ const firstWord = (words: Token[]) => words.find((word) => !isSeparator(word) &&
 const articles = setOf(ARTICLES)
 const inPlace = setOf(IN_PLACE)
 
-/** The word before an item's first, which may be a filler. */
-function wordBefore(words: Token[]): string {
-  const { source, start } = words.find((word) => !isSeparator(word))!
-  return /([a-z]*)[ '’]*$/.exec(source.slice(Math.max(start - 8, 0), start).toLowerCase())![1]!
-}
+const fillerBefore = (item: Token[]) => wordBefore(item.find((word) => !isSeparator(word))!)
 
 const NARROWING: Kind[] = ['only', 'condition', 'which', 'not']
 const NEW_ITEM: Kind[] = ['mode', 'otherTrade', 'unknown']
 
 /** "…, ma solo a Roma" and "… - regione Sardegna" carry on the item before them. */
-function carriesOn(rest: Token[]): boolean {
+function carriesOn(rest: Token[], previous: Token): boolean {
   const first = firstWord(rest)
   if (first && NARROWING.includes(first.kind)) return true
   const isFor = first?.kind === 'for' && rest[0]!.kind !== 'and'
   if (isFor && has(rest.slice(0, 4), 'firms')) return true
   const who = rest.find(saysWho)
-  return (isFor || rest[0]!.kind === 'dash') && who !== undefined && !NEW_ITEM.includes(who.kind)
+  // "Tpl - Atac" says which, where "Gtt Torino - Atac" is a list.
+  const isListed = who?.kind === 'operator' && has([previous], 'place', 'operator', 'unknown')
+  return (
+    (isFor || (rest[0]!.kind === 'dash' && !isListed)) && who !== undefined && !NEW_ITEM.includes(who.kind)
+  )
 }
 
 /** "il tpl, già interessato da…" gives a reason, but "le aziende già interessate da…" picks some of them. */
@@ -77,7 +78,7 @@ function itemsIn(list: Token[]): Token[][] {
   const opens = (word: Token, at: number) =>
     !isInBrackets(at) &&
     (isComma(word) || word.kind === 'semicolon') &&
-    !carriesOn(list.slice(at)) &&
+    !carriesOn(list.slice(at), list[at - 1]!) &&
     !isSeparator(list[at - 1])
   const items = splitAt(list, opens)
   const resumes = ([first, second]: Token[] = []) =>
@@ -213,7 +214,7 @@ function mayEndInPlace({ words }: Item): boolean {
 function withPlaceOf(next: Item, item: Item, notice: Notice): Item {
   if (namesPlace(item) || item.verdict !== 'frees' || has(next.words, 'otherTrade', 'semicolon')) return item
   const isLocal = operatorsWithIds(item.operatorIds).some(({ regionCodes }) => regionCodes.length > 0)
-  if (isLocal || isPlaceAlone(next) || next.operatorIds.length > 0 !== item.operatorIds.length > 0)
+  if (isLocal || firstWho(next) === 'place' || next.operatorIds.length > 0 !== item.operatorIds.length > 0)
     return item
   if (mayEndInPlace(next)) return { ...item, verdict: 'unread', words: [...item.words, ...next.words] }
   if (!namesPlace(next) || next.modes.length + next.operatorIds.length === 0) return item
@@ -246,7 +247,9 @@ function underHeadOf(previous: Item | undefined, item: Item, notice: Notice): It
     const words = firstWho(previous) === 'place' ? [...firstPlaces(previous), ...item.words] : item.words
     return { ...namedIn(words, notice), words, verdict: 'frees' }
   }
-  return articles.has(wordBefore(item.words)) || has(item.words, 'semicolon') ? item : sharing(item, previous)
+  return articles.has(fillerBefore(item.words)) || has(item.words, 'semicolon')
+    ? item
+    : sharing(item, previous)
 }
 
 /** Words after the last of some vehicles may hold for all: "bus e treni già in viaggio". */
@@ -259,8 +262,8 @@ function withEndOf(next: Item, item: Item): Item {
 /** A place between commas says where: "il tpl, in Sardegna", or "per la Sardegna, il tpl". */
 function saysWhere(first: Token[], second: Token[]): boolean {
   if (second[0]!.kind !== 'comma' || has(first, 'place') === has(second, 'place')) return false
-  if (namesOnlyPlaces(second)) return has(first, 'mode') && !articles.has(wordBefore(second))
-  return namesOnlyPlaces(first) && (has(first, 'for', 'only') || inPlace.has(wordBefore(first)))
+  if (namesOnlyPlaces(second)) return has(first, 'mode') && !articles.has(fillerBefore(second))
+  return namesOnlyPlaces(first) && (has(first, 'for', 'only') || inPlace.has(fillerBefore(first)))
 }
 
 function withPlacesJoined(items: Token[][]): Token[][] {

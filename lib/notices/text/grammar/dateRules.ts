@@ -1,5 +1,5 @@
 // Dates in figures or words, and the laws and orders that notices cite.
-import { meaningsOf, type Meaning, type Token, type WrittenDate } from '../tokens'
+import { meaningsOf, wordBefore, type Meaning, type Token, type WrittenDate } from '../tokens'
 import { as, type GrammarRule } from './rewrite'
 
 function dateOf(date: number, month: number | null): Meaning | null {
@@ -73,6 +73,13 @@ export const DATE_RULES: GrammarRule[] = [
     examples: { 'il 12 e 13 marzo': 'day 12', 'dalle 21 del 12 alle 21': 'day 12' },
   },
   {
+    name: 'a day after its article',
+    pattern:
+      'number (?=[colon comma]? ([from to wholeDay] | [FIGURE] [dash hour]) | and number | $ | [comma and STOP])',
+    read: (parts) => (/^i?l$/.test(wordBefore(parts[0]!)) ? dayAlone(parts) : null),
+    examples: { "il 10 dalle 9 alle 13, l'11 dalle 10 alle 14": 'day 11' },
+  },
+  {
     name: 'a weekday before its date',
     pattern: 'weekday comma? date',
     read: (parts) => parts.at(-1)!.meaning,
@@ -104,15 +111,21 @@ export const DATE_RULES: GrammarRule[] = [
   },
   {
     name: 'a period',
-    pattern: 'fromDay day? date to? toDay? day? date',
+    pattern: 'fromDay day? date to? toDay? day? date | between day? date and day? date',
     read: (parts) => ({ kind: 'period', first: writtenIn(parts)[0]!, last: writtenIn(parts)[1]! }),
     examples: { 'dal 12 al 14 marzo': 'day 12 to 14/3' },
   },
   {
     name: 'a citation',
-    pattern: `law [law chatter]* (date | number (slash number)? (?![hour minutes dash TO]))? ([ofThe day]* date | ofThe number)?`,
+    pattern: `law (ofThe? [law chatter])* (date | number (slash number)? (?![hour minutes dash TO]))? ([ofThe day]* date | ofThe number)?`,
     read: as('remark'),
     examples: { 'ordinanza n. 12 del 9/3': 'remark', 'delibera 11/22': 'remark' },
+  },
+  {
+    name: 'a paragraph of a law',
+    pattern: '(?<=remark comma?) letter stop? number',
+    read: as('remark'),
+    examples: { 'art. 2 c. 7': 'remark' },
   },
   {
     name: 'the number of a law',

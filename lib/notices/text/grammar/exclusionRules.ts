@@ -1,5 +1,17 @@
 // Where an exclusion starts and ends. What it frees is for `../exclusions`.
-import { lastIndexWhere, saysWho, type Kind, type Meaning, type Token } from '../tokens'
+import {
+  has,
+  isComma,
+  isIdle,
+  lastIndexWhere,
+  meaningsOf,
+  quote,
+  saysWho,
+  type Kind,
+  type Meaning,
+  type Token,
+} from '../tokens'
+import { CLAUSE_OPENING } from '../words/vocabulary'
 import { as, type GrammarRule } from './rewrite'
 
 const isCue = ({ kind }: Token) => kind === 'exclude' || kind === 'except'
@@ -25,6 +37,21 @@ const NEXT_SUBJECT = `comma ((?!${NEXT_CLAUSE}) [IDLE WHO COMMA])* [WHO] [IDLE]*
 const LIST = `(${WORD} | (?!${NEXT_CLAUSE} | ${NEXT_SUBJECT}) [COMMA])+`
 const LIST_END = `(?=$ | [STOP comma dash close] | [COMMA] joiner | and? include [IDLE]* [WHO] | and? [with open]? ${CUE} | and for)`
 
+const LAST_ITEM = `[mode name lines otherTrade unknown close] (?!close) (?<=[HOURS] .* ${CUE} [^HOURS STOP]+)`
+const ITS_HOURS = `[IDLE WHO and takesPart reduced]* (${CLOCK} | include)`
+
+/** The next words may instead pick some of the item: "i bus per le scuole", "il trasporto ferroviario merci". */
+function stopBeforeClause(parts: Token[]): Meaning | null {
+  const [last, ...rest] = parts
+  const opening = rest.slice(0, rest.findIndex((word) => !isIdle(word) && !isComma(word)) + 1)
+  const [item] = meaningsOf([last!], 'mode')
+  const [mode] = meaningsOf(opening, 'mode')
+  const isClause = mode
+    ? !mode.entry.vague && !item?.entry.vague && !has([last!], 'name', 'unknown')
+    : CLAUSE_OPENING.test(quote(opening))
+  return isClause && !item?.entry.countable ? { kind: 'stop' } : null
+}
+
 export const EXCLUSION_RULES: GrammarRule[] = [
   {
     name: 'an exception that may be from the windows',
@@ -47,6 +74,13 @@ export const EXCLUSION_RULES: GrammarRule[] = [
     pattern: `(?<=[range dayLength wholeDay] .*) ${CUE} (?=[IDLE WHO and]+ comma range (?![range and]* [IDLE]* [WHO]))`,
     read: as('misfit'),
     examples: { '24 ore, eccetto la metro, dalle 9 alle 13': 'misfit' },
+  },
+  {
+    name: 'a clause that follows an exclusion with no full stop',
+    pattern: `${LAST_ITEM} (((?<=and [IDLE WHO]+) comma)? [IDLE]* otherTrade ${ITS_HOURS} | for [IDLE]* mode ${ITS_HOURS} | for operating include | [neutral with]* [respect setLocally] [IDLE]* ($ | [STOP comma]))`,
+    read: stopBeforeClause,
+    inserts: true,
+    examples: { '24 ore escluso il tpl per le autostrade dalle 6 alle 22': 'stop' },
   },
   {
     name: 'an exclusion after its subject',

@@ -42,6 +42,21 @@ export const PHRASE_RULES: GrammarRule[] = [
     examples: { 'trasporto ferroviario e locale': 'mode' },
   },
   {
+    name: 'a mode with both its networks',
+    pattern: 'mode mode and mode (?![IDLE]* [name unknown])',
+    read: (parts) => {
+      const networks = meaningsOf(parts, 'mode').map(({ entry }) => entry.network)
+      return networks.join() === ',urban,interurban' ? parts[0]!.meaning : null
+    },
+    examples: { 'escluso il tpl urbano ed extraurbano': 'mode' },
+  },
+  {
+    name: 'those who run a mode',
+    pattern: '(?<=[firms staff]) (which neutral | from (?=firms)) (?=[IDLE which]* mode)',
+    read: as('neutral'),
+    examples: { 'escluse le imprese che gestiscono servizi marittimi': 'neutral' },
+  },
+  {
     name: 'staff of the lines',
     pattern: '[staff neutral] line (?![IDLE]* [name unknown])',
     read: as('operating'),
@@ -84,6 +99,20 @@ export const PHRASE_RULES: GrammarRule[] = [
     pattern: '[exclude except] (?=[band neutral chatter colon for arrangement open]* range)',
     read: as('guarantee'),
     examples: { '24 ore tranne dalle 6 alle 9': 'guarantee' },
+  },
+  {
+    name: 'excluded for striking on another day',
+    pattern:
+      '(?<=[exclude except] [^HOURS STOP]+) [which open] [strike neutral takesPart TO]* otherDay [for TO date otherDay]* close? (?=$ | [STOP COMMA])',
+    // "Dove già proclamato" picks some places.
+    read: (parts) => (parts[0]!.key === 'dove' ? null : { kind: 'affected' }),
+    examples: { 'escluso il tpl che sciopererà in altra data': 'affected' },
+  },
+  {
+    name: 'another day, of nobody who is excluded',
+    pattern: 'otherDay',
+    read: as('condition'),
+    examples: { 'esclusi i voli già previsti': 'condition' },
   },
   {
     name: 'a reason',

@@ -7,6 +7,8 @@ export type GrammarRule = Rule & {
   pattern: string
   /** What the matched tokens mean together. Null leaves them as they are. */
   read: (parts: Token[]) => Meaning | null
+  /** The tokens stay, and what was read goes after the first: it is a mark that the writer left out. */
+  inserts?: true
 }
 
 export const as = (kind: BareKind) => (): Meaning => ({ kind })
@@ -45,7 +47,12 @@ function applied(rule: GrammarRule, tokens: Token[], shape: string, steps: Step[
       continue
     }
     steps.push({ rule: rule.name, tokens: parts, made })
-    joined.push(...tokens.slice(done, match.index), tokenOf(parts, made))
+    const first = parts[0]!
+    const replacement = rule.inserts
+      ? [first, { ...tokenOf([first], made), start: first.end }]
+      : [tokenOf(parts, made)]
+    joined.push(...tokens.slice(done, match.index), ...replacement)
+    if (rule.inserts) pattern.lastIndex = match.index + 1
     done = pattern.lastIndex
   }
   return joined.concat(tokens.slice(done))

@@ -1,7 +1,7 @@
 // Lengths, times of day, and the ranges between them.
 import { MINUTES_PER_DAY } from '@/lib/time/days'
 import { minutesOf } from '../clauses/timings'
-import { meaningsOf, type Kind, type Meaning, type Moment, type Token } from '../tokens'
+import { meaningsOf, wordBefore, type Kind, type Meaning, type Moment, type Token } from '../tokens'
 import { as, type GrammarRule } from './rewrite'
 
 const NOON = 12 * 60
@@ -158,11 +158,29 @@ export const TIME_RULES: GrammarRule[] = [
     examples: { "per l'intera durata del turno": 'shift' },
   },
   {
+    name: "a day's shift or service",
+    pattern: '(?<=[shift turn EDGE] chatter?) daily',
+    read: as('neutral'),
+    examples: { 'intera prestazione giornaliera': 'neutral' },
+  },
+  {
+    name: 'staff on day work',
+    pattern: 'daily',
+    read: as('offices'),
+    examples: { 'personale giornaliero intero turno': 'offices' },
+  },
+  {
     name: 'minutes after "and"',
     pattern:
       '(?<=[FROM TO hour]) [number noon midnight] and (partOfHour | number (?![hour dash slash] [FIGURE]))',
     read: minutesAfterAnd,
     examples: { 'dalle 8 e 30 alle 12': '8.30', 'dalle 8 e un quarto alle 12': '8.15' },
+  },
+  {
+    name: 'a number in figures and in words',
+    pattern: 'number open number close (?=hour)',
+    read: (parts) => parts[0]!.meaning,
+    examples: { '4 (quattro) ore': 'number' },
   },
   {
     name: 'a length before it was reduced',
@@ -320,6 +338,15 @@ export const TIME_RULES: GrammarRule[] = [
     examples: { '3h30 dalle 9 alle 12.30': '09:00-12:30' },
   },
   {
+    name: 'a range under its part of the day',
+    pattern: '[morning afternoon evening] colon? range',
+    read: (parts) => {
+      const [range] = meaningsOf(parts, 'range')
+      return parts[0]!.kind === 'morning' || (range!.from?.minutes ?? 0) >= NOON ? range! : null
+    },
+    examples: { 'il pomeriggio dalle 15 alle 18': '15:00-18:00' },
+  },
+  {
     name: 'a slip for "and"',
     pattern: '(?<=range) [unknown letter] (?=range)',
     read: (parts) => (parts[0]!.key.length < 3 ? { kind: 'and' } : null),
@@ -341,6 +368,20 @@ export const TIME_RULES: GrammarRule[] = [
       'arrangement [arrangement chatter neutral at from every]{0,5} [local locally some] | at chatter [local locally] | some arrangement',
     read: as('setLocally'),
     examples: { 'con modalità decise a livello territoriale': 'setLocally' },
+  },
+  {
+    name: 'the number of a window',
+    pattern: 'number (?=[band guarantee])',
+    read: (parts) => (meaningsOf(parts, 'number')[0]!.whole <= 3 ? { kind: 'neutral' } : null),
+    examples: { '24 ore, 1^ fascia garantita 6-9': 'neutral' },
+  },
+  {
+    name: 'numbers that name something',
+    pattern:
+      '(?<=[neutral placeWord unit garage offices part] | (?<![number since until clock] unknown? | range [COMMA]) unknown) number ([comma and] number)* (?!unknown? [number clock until hour])',
+    // A time has an article: "entro le 18".
+    read: (parts) => (wordBefore(parts[0]!).endsWith('le') ? null : { kind: 'unknown' }),
+    examples: { 'dalle 9 alle 13 nelle zone 3 e 4': 'unknown' },
   },
   {
     name: 'a number that counts something',

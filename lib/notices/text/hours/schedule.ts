@@ -1,4 +1,5 @@
 // Stage 6: a statement's hours are placed on the calendar.
+import { without } from '@/lib/lists'
 import type { Span } from '@/lib/strikes/model'
 import { MINUTES_PER_DAY } from '@/lib/time/days'
 import type { Notice, RowDays } from '../notice'
@@ -35,9 +36,11 @@ export const asUnknown = (stretches: Stretch[], row: RowDays): Stretch[] => [
 
 /** Whether hours with no clock times cover some days whole. Windows alone mean that they do. */
 function coverWhole(hours: Timing[], { first, last }: RowDays, hasWindows: boolean): boolean {
-  const length = lengthOf(hours)
+  const [words, length] = [tokensOf(hours), lengthOf(hours)]
+  // "24 ore, 4 ore per turno" are only some hours of the day.
+  if (has(words, 'length') && has(words, 'dayLength', 'shift')) return false
   if (length !== null) return length === (last - first + 1) * MINUTES_PER_DAY
-  return has(tokensOf(hours), 'wholeDay') || (hasWindows && hours.length === 0)
+  return has(words, 'wholeDay') || (hasWindows && hours.length === 0)
 }
 
 function sectionPlan(section: Section, row: Setting, surroundings: Surroundings, notice: Notice): Plan {
@@ -57,12 +60,14 @@ function sectionPlan(section: Section, row: Setting, surroundings: Surroundings,
   )
   const isDoubtful = placed.some(({ known }) => !known)
   if (isDoubtful) notice.unread.push(tokensOf(halves))
+  const spans = readWindows(windows, row, named)
+  if (windows.length > 0) notice.windows.push({ words: tokensOf(without(section.hours, strike)), spans })
   return {
     stretches:
       ranges.length > 0
         ? placed
         : days.map((some) => wholeDays(some, coverWhole(strike, some, windows.length > 0))),
-    windows: readWindows(windows, row, named),
+    windows: spans,
     isDoubtful,
   }
 }

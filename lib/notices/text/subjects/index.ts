@@ -143,13 +143,24 @@ function opensWithRemark(words: Token[]): boolean {
 }
 
 /** Whether a list is of those who run no service, and which of its items count. */
-function sortedOut(items: Token[][], isOpen: boolean, notice: Notice) {
+function sortedOut(items: Token[][], isOpen: boolean, followsAnd: boolean, notice: Notice) {
   const words = items.flat()
   // In a company's strike, hours drop out only if all the words about another trade are understood.
-  if (!isGeneral(notice) && has(words, 'otherTrade') && words.some(isUnreadWord))
-    return { aside: null, counted: items }
+  // So do the offices' after an "and", which may go on with the hours before it.
+  const mayBeRemark = has(words, 'otherTrade') || (followsAnd && has(words, 'offices'))
+  if (!isGeneral(notice) && mayBeRemark && words.some(isUnreadWord)) return { aside: null, counted: items }
   const aside = isOpen ? null : asideOfAll(items, notice)
   return { aside, counted: aside ? items : items.filter((item) => !asideOf(item)) }
+}
+
+/** A part that is added to its whole is no limit: "trasporto marittimo e portuale". */
+function namesOnlyPart(items: Token[][], named: Named, notice: Notice): boolean {
+  const isPart = (words: Token[], some: Named) =>
+    has(words, 'part', 'unit', 'crew', 'otherCompany') || isPartOfMode(some)
+  if (!isPart(items.flat(), named)) return false
+  if (items[1]?.[0]!.kind !== 'and' || namesPlaceOrCompany(named)) return true
+  const first = namedIn(items[0]!, notice)
+  return isPart(items[0]!, first) || first.modes.length < Math.max(named.modes.length, 1)
 }
 
 export function readSubject(words: Token[], notice: Notice): Subject {
@@ -157,12 +168,11 @@ export function readSubject(words: Token[], notice: Notice): Subject {
     return EVERYONE
   const all = splitAt(words, isComma).filter((item) => item.some(saysWho))
   const isOpen = has(words, 'include', 'misfit') || opensWithRemark(words)
-  const { aside, counted } = sortedOut(all, isOpen, notice)
+  const { aside, counted } = sortedOut(all, isOpen, words[0]!.kind === 'and', notice)
   const named = modesOfItems(counted, namedIn(counted.flat(), notice))
   const target = isOpen ? { ...named, ...EVERYONE } : widened(named, counted)
   const isUnread = counted.flat().some(isUnreadWord) || words.some(namesSomeoneAside)
-  const isPart =
-    has(counted.flat(), 'part', 'unit', 'crew', 'otherCompany') || has(words, 'joiner') || isPartOfMode(named)
+  const isPart = has(words, 'joiner') || namesOnlyPart(counted, named, notice)
   return {
     ...placesIn(target),
     modes: isEveryNetwork(target) && !isGeneral(notice) ? [] : target.modes,

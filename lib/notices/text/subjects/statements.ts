@@ -161,13 +161,20 @@ function ownerOf(statement: Statement, earlier: Statement[], notice: Notice): St
   return belongs ? main : undefined
 }
 
-/** A group that is not known, beside the staff who run the services, works in an office if it strikes by shifts. */
-function worksAside(statement: Statement, all: Statement[]): boolean {
+/** "Personale di deposito", or "di terra" anywhere but at an airport. */
+function staysAtBase({ meaning }: Token, { trade }: Notice): boolean {
+  const limit = 'limit' in meaning ? meaning.limit : undefined
+  if (limit?.kind === 'depot') return limit.names.length === 0
+  return limit?.kind === 'staff' && limit.names.includes('ground') && !trade.modes.includes('flight')
+}
+
+/** Beside the staff who run the services, such a group or an unknown one runs none if it strikes by shifts. */
+function worksAside(statement: Statement, all: Statement[], notice: Notice): boolean {
   const { subject, hours } = statement
   const isByShift = !hasRange(statement) && !has(tokensOf(hours), 'stray')
   const isGroup =
     isWide(subject) &&
-    subject.isUnread &&
+    (subject.isUnread || subject.words.some((word) => staysAtBase(word, notice))) &&
     has(subject.words, 'staff', 'linked') &&
     !isOperating(subject) &&
     !has(subject.words, 'joiner')
@@ -233,7 +240,9 @@ export function readStatements(clauses: Clause[], isJoiners: (token: Token) => b
     return statement.subject
   })
   const passenger = all.filter(({ subject }) => subject.aside !== 'otherTrade')
-  const operating = passenger.filter((statement) => !statement.subject.aside && !worksAside(statement, all))
+  const operating = passenger.filter(
+    (statement) => !statement.subject.aside && !worksAside(statement, all, notice),
+  )
   // A company's strike with no other hours keeps those that it has, whoever they are for, but not their windows.
   const others = passenger.length > 0 ? passenger : all.filter(({ hours }) => !hours.some(isTold))
   const statements = operating.length > 0 || isGeneral(notice) ? operating : others

@@ -7,7 +7,7 @@ import type { Target } from '@/lib/strikes/model'
 import { province } from '../../places'
 import type { Notice } from '../notice'
 import { has, meaningsOf, type MeaningOf, type Token } from '../tokens'
-import { SURFACE_ROUTES, type ModeWords } from '../words/vocabulary'
+import { LOCAL_TRANSPORT, SURFACE_ROUTES, type ModeWords } from '../words/vocabulary'
 
 export type Places = Pick<Target, 'regionCodes' | 'provinceCodes' | 'airportCodes' | 'townNames'>
 
@@ -18,6 +18,7 @@ export type Named = Target & { modeWords: ModeWords[] }
 
 const METRO_LINE: ModeWords = { words: '', modes: ['metro'] }
 const UNKNOWN_METRO_LINE: ModeWords = { words: '', modes: ['metro'], partial: true }
+const LOCAL_TRAINS: ModeWords = { words: '', modes: ['train'], partial: true }
 
 export function modesMeant(entries: ModeWords[]): Mode[] {
   const narrow = entries.filter((entry) => entry.modes.length < MODES.length)
@@ -81,7 +82,9 @@ function linesOf({ codes, ofMetro }: MeaningOf<'lines'>, where: Codes) {
 }
 
 export function namedIn(words: Token[], { area, trade }: Notice): Named {
-  const entries = meaningsOf(words, 'mode').map(({ entry }) => entry)
+  const entries = meaningsOf(words, 'mode').map(({ entry }) =>
+    trade.isRailway && entry === LOCAL_TRANSPORT ? LOCAL_TRAINS : entry,
+  )
   const isByAir = (entries.length > 0 ? modesMeant(entries) : trade.modes).join() === 'flight'
   const places = placesOf(words, isByAir)
   const lines = meaningsOf(words, 'lines').map((one) => linesOf(one, has(words, 'place') ? places : area))

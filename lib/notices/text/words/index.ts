@@ -8,9 +8,10 @@ import type { Mark, Meaning, MeaningOf, Step, Token } from '../tokens'
 import { meantAt, missingSpaceIn } from './typos'
 import { ABBREVIATIONS } from './vocabulary'
 
-// A dotted date, a time with a slip in its separator, any other number, a line such as M1, initials, a word, or one mark.
+// A dotted date, a time with a slip in its separator or with seconds, an order's number (198T), any other number,
+// a line such as M1, initials, a word, or one mark.
 const PIECE =
-  /\d\d?\.\d\d?\.20\d\d|\d\d?(?:[.:] | [.:] ?|[.:,]{2})(?:00|15|30|45|59)(?![.:,/]?\d)|\d,5(?= ?[a-z])|\d+(?:[.:]\d+|[,;'h]\d\d(?![\d/]))?|[mb]\d\b|[a-z](?:\.[a-z]\b)+\.?|[a-zß-öø-ÿ\u0300-\u036f]+|\S/gi
+  /\d\d?\.(?:0?[1-9]|1[0-2])\.(?:20\d\d|[23]\d(?![.:,]?\d))|\d\d?(?:[.:] | [.:] ?|[.:,]{2})(?:00|15|30|45|59)(?![.:,/]?\d)|\d,5(?= ?[a-z])|\d\d?:\d\d:00|\d{3} ?t\b|\d+(?:[.:]\d+|[,;'h]\d\d(?![\d/]))?|[mb]\d\b|[a-z](?:\.[a-z]\b)+\.?|[a-zß-öø-ÿ\u0300-\u036f]+|\S/gi
 
 const MARKS: Record<string, Mark> = {
   ',': 'comma',
@@ -33,7 +34,8 @@ const abbreviations = setOf(ABBREVIATIONS)
 
 function figureMeaning(text: string): Meaning {
   const [whole = '', fraction, year] = text.split(/\D+/)
-  if (year) return { kind: 'date', date: { date: Number(whole), month: Number(fraction) } }
+  if (text.endsWith('t')) return { kind: 'law' }
+  if (Number(year) > 0) return { kind: 'date', date: { date: Number(whole), month: Number(fraction) } }
   if (!fraction) return { kind: 'number', whole: Number(whole), digits: whole.length }
   if (fraction.length > 2) return { kind: 'garbled' }
   return { kind: 'decimal', whole: Number(whole), fraction: Number(fraction), digits: fraction.length }

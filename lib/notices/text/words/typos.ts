@@ -1,7 +1,7 @@
 // A grammar word that is one edit away is read as that word. Names are never corrected.
 import { unique } from '@/lib/lists'
 import { lazily, memoByKey } from '@/lib/memo'
-import { isOneEditAway, isSwap } from '../../edits'
+import { isNextKey, isOneEditAway, isSwap } from '../../edits'
 import { provincesWithMunicipality } from '../../municipalities'
 import { fillers, grammarPhrases, grammarWords, isGrammar, isSpelt, kindOf, ofThe, stemOf } from './lexicon'
 import { CLASSES, type Kind } from '../tokens'
@@ -90,15 +90,11 @@ const TIME_KINDS: Kind[] = [
 /** "Marco" is no slip for "marzo", unless a number stands by. */
 const tellsTime = (word: string) => TIME_KINDS.includes(kindOf(word))
 
-/** A short word is too easily another: "care" is no slip for "mare", nor "Sarca" for "sarà". */
+/** A short word is too easily another: "care" is no slip for "mare", nor "Carlo" for "cargo". */
 function isPlainSlip(typed: string, meant: string): boolean {
   if (typed.length > 5 || isSwap(typed, meant)) return true
-  return (
-    typed.length > 3 &&
-    typed.length !== meant.length &&
-    kindOf(meant) !== 'neutral' &&
-    kindOf(meant) !== 'chatter'
-  )
+  if (typed.length < 4 || kindOf(meant) === 'neutral' || kindOf(meant) === 'chatter') return false
+  return typed.length !== meant.length || (typed.length > 4 && isNextKey(typed, meant))
 }
 
 /** Of several words that a typo is near, the one that makes a phrase with a neighbour, or else the first. */

@@ -14,7 +14,7 @@ export const IN_PLACE = 'in nel nell nella nello nei nelle negli'
 
 /** A full stop after one of these ends no sentence. */
 export const ABBREVIATIONS = `vv ff serv lav escl trasp ferr coop art artt min pers soc dip div prov az dir reg sett op
-  ex ca gg oo ss nr prot ord amm extraurb urb org sind lun mar mer gio ven sab dom f l n p s v`
+  ex ca co gg oo ss nr prot ord amm extraurb urb org sind lun mar mer gio ven sab dom f l n p s v`
 
 /** Words that differ from another only in their ending, and mean something else. */
 export const UNSTEMMED = 'sciopera sciopererà salve salvi prima dalle giorni mezzi'
@@ -104,10 +104,13 @@ export const TIME_WORDS = {
   shift: `intero turno, intera prestazione, mezzo turno, metà turno, mezza giornata, straordinario,
     turno mattutino, turno pomeridiano, turno notturno, turno mattina, giornata lavorativa, orario lavoro,
     intero orario`,
+  /** Of a shift or a service, or else of staff who work office hours. */
+  daily: 'giornaliero',
   /** Says something about time that the reader cannot put on a clock. */
   stray: `notturno, oltranza, tempo indeterminato, domani, settimana, weekend, festivi, feriali, proroga, prorogato,
     prorogabile, prolungamento, prolungato, protrarsi, anticipato, posticipato, ore punta`,
-  arrangement: 'modalità, articolazione, articolato, orario, orari',
+  arrangement: `modalità, articolazione, articolato, orario, orari, articolarsi, da articolarsi, da articolare, suddiviso,
+    ripartito`,
   /** After another mode, it is local transport. */
   locally: 'locale',
   local: `territoriale, territorialmente, localmente, aziendale, diverse, differenti, differenziate, variabili,
@@ -138,7 +141,7 @@ export const CUES = {
     servizi indispensabili, prestazioni indispensabili, prestazioni minime, minimi, essenziali, indispensabili`,
   band: 'fascia, fasce orarie, finestre',
   exclude: `escluso, escl, esclusione, esclude, escluderà, escludono, escludendo, escludere, esonerato, esonero, esentato, esente, esenzione,
-    a esclusione, ad esclusione, fatta esclusione, revocato per, revocato limitatamente, revoca per, sospeso per`,
+    stato escluso, stato revocato per, a esclusione, ad esclusione, fatta esclusione, revocato per, revocato limitatamente, revoca per, sospeso per`,
   /** Like `exclude`, but after another exclusion it takes some of that back. */
   except:
     'eccezione, ad eccezione, a eccezione, fatta eccezione, eccezion fatta, eccetto, eccetto che, eccettuato, tranne, tranne che, salvo, fuorché',
@@ -146,20 +149,25 @@ export const CUES = {
   takesPart: `sciopera, sciopererà, scioperano, sciopereranno, riguarda, riguarderà, riguardante, interessa, interesserà,
     coinvolge, coinvolgerà, coinvolto, partecipa, partecipano, parteciperà, si applica, esteso`,
   /** "Affected by", which opens a reason, or with "not" an exclusion. */
-  affected:
-    'interessato, colpito, oggetto, già interessato, già coinvolto, già oggetto, già sciopero, già colpito',
+  affected: `interessato, colpito, oggetto, già interessato, già coinvolto, già oggetto, già sciopero, già colpito,
+    per quale già, per cui già, per elezioni, per consultazioni, per ballottaggio, per referendum, per franchigia`,
+  /** Why some are excluded: they strike on another day. */
+  otherDay: 'differito, rinviato, altra data, già proclamato, già previsto, già effettuato',
   joins: 'aderisce, aderiscono, aderirà, adesione, aderente, aderito, associa, si unisce',
   union: `sindacato, sindacale, sigla, organizzazione, oo ss, os, ooss, confederazione`,
   because: `quanto, poiché, perché, a seguito, seguito, come, causa, a causa, concomitanza, concomitante, rarefazione,
     precettazione, precettato, motivi, motivazione, ottemperanza, contro, protesta, protestare, sostegno, solidarietà,
     rinnovo, vertenza, indetto, proclamato da, proclamato dal, proclamato dalla, proclamato dalle, richiesta, invito,
-    indicazione`,
-  law: `legge, art, artt, articolo, comma, n, nr, delibera, decreto, ordinanza, ord, nota, prot, protocollo, accordo,
-    regolamentazione, normativa, proclamato, proclamazione, comunicato, comunicazione, provvedimento`,
-  reduced: 'ridotto, riduzione, rimodulato',
+    indicazione, adeguamento, accoglimento, recepimento, considerazione, stante, rispetto regola, rispetto intervallo,
+    rispetto rarefazione, rispetto franchigia`,
+  law: `legge, art, artt, articolo, comma, co, n, nr, delibera, decreto, ordinanza, ord, nota, prot, protocollo, accordo,
+    regolamentazione, normativa, proclamato, proclamazione, comunicato, comunicazione, provvedimento,
+    a seguito ordinanza, seguito all ordinanza, come da ordinanza, ottemperanza all ordinanza, per effetto ordinanza,
+    differito dal, rinviato dal`,
+  reduced: 'ridotto, stato ridotto, riduzione, rimodulato',
   insteadOf: 'anziché, luogo, inizialmente, originariamente',
-  strike:
-    'sciopero, astensione, fermo, agitazione, azione, stop, astensione dal lavoro, sciopero regionale, sciopero provinciale',
+  strike: `sciopero, astensione, fermo, agitazione, azione, stop, astensione dal lavoro, sciopero regionale,
+    sciopero provinciale, avrà luogo, asterrà, asterranno, astiene, astengono, fermerà, fermeranno`,
 }
 
 export const UNION_NAMES = `cgil, cisl, uil, ugl, usb, cub, cobas, orsa, sgb, faisa, cisal, confsal, fast, filt, fit, uilt,
@@ -176,24 +184,26 @@ export const GROUPS = {
     petrolio, gas, acqua, carburanti, benzinai, telecomunicazioni, giustizia, commercio, turismo, industria,
     metalmeccanici, trasporto scolastico, scolastico, scuolabus, trasporto funebre, meteo, soccorso stradale, anas, sicurezza stradale,
     circolazione e sicurezza stradale`,
-  offices: `impianti fissi, impianti, normalista, call center, centralino, magazzini, infrastruttura, operai, giornaliero,
+  offices: `impianti fissi, impianti, normalista, call center, centralino, magazzini, infrastruttura, operai,
     indiretto, tecnico, staff, parcheggi, sosta, ausiliario, ausiliari traffico, verificatori, servizi interni, interno,
-    personale fisso, sedentario`,
+    personale fisso, sedentario, turni fissi, vendita, vendita e assistenza, assistenza clienti, assistenti alla clientela,
+    centri servizi al cliente`,
   operating: `viaggiante, turnista, turnificato, personale mobile, esercizio, movimento, guida,
     conducenti, autisti, macchinisti, circolazione, operatori esercizio, macchina, bordo,
-    capitreno, equipaggi, operativo, condotta`,
+    capitreno, equipaggi, operativo, condotta, turni rotativi, personale h 24, operativo h 24, turnista h 24`,
   /** Joins staff to the running of services, or with "not" parts them from it. */
-  linked: 'legato, collegato, connesso, addetto, adibito, strumentale, nesso, strumentalità, direttamente',
+  linked:
+    'legato, collegato, connesso, addetto, adibito, strumentale, nesso, strumentalità, direttamente, afferente',
   remainingStaff: `restante personale, rimanente personale, altro personale, resto personale, personale restante,
     restanti lavoratori, altri lavoratori, altri dipendenti, restanti dipendenti`,
   everyoneElse: `altri settori, restanti settori, rimanenti settori, altre categorie, restanti categorie, altri comparti,
     altri servizi, restanti servizi, rimanenti servizi, altre linee, restanti linee, resto rete, resto servizio,
     altri mezzi, altri, tutto resto, altrove, altre città, altre regioni, altri bacini, altre aziende`,
   /** Some of a mode's staff or services. */
-  part: `controllo, portuali, porti, regionale, lunga percorrenza, alta velocità, intercity, frecce, intercontinentali, internazionali,
+  part: `indotto, estero, controllo, portuali, porti, regionale, lunga percorrenza, alta velocità, intercity, frecce, intercontinentali, internazionali,
     charter, business, scarico, carico, dirigenti`,
   /** A unit of a company, whose name may follow. */
-  unit: 'appalto',
+  unit: 'appalto, lotto',
   line: 'linea',
   letter: 'b, c, b1',
   some: 'varie, alcune, talune, certe, numerose, molte, servizio ridotto, corse ridotte',
@@ -203,6 +213,10 @@ export const GROUPS = {
   placeWord: `regione, provincia, città, città metropolitana, area metropolitana, comune, bacino, territorio, isola, zona,
     reg, prov`,
 }
+
+/** How a clause of its own opens. After a mode, other words for a trade may say what it carries: "aereo sanitario". */
+export const CLAUSE_OPENING =
+  /vv|vigili|corpo|autostrade\b|sanit[aà](?!r)|ssn|igiene|turnist|rispett|garant|salv|modalit|articolaz|(?:personale|lavoratori|settore|comparto)(?!.*(?:merci|cargo))/i
 
 export type NamedLimit = Exclude<Limit, { kind: 'services' }>
 
@@ -241,16 +255,21 @@ export const IDLE_WORDS = {
     sono, sarà, saranno, verrà, verranno, viene, vengono, resta, restano, rimane, rimangono, intende, intendono, essere,
     presente, dall astensione, dalla protesta, dall agitazione, dalla mobilitazione,
     dalla proclamazione, ora locale, ora italiana, tutta italia, territorio nazionale, sedi territoriali, appartenente,
-    svolgono, competenza, tratti, entrambe giornate, entrambi giorni`,
-  national: 'nazionale, italia, livello nazionale',
+    svolgono, competenza, tratti, entrambe giornate, entrambi giorni, esercitano, esercenti, effettuano, gestiscono,
+    operano, applicano, cui applica ccnl, suo complesso, sua interezza, sua totalità, merci e passeggeri,
+    passeggeri e merci, merci e viaggiatori, viaggiatori e merci, filiera, capitale`,
+  national: 'nazionale, italia, italiano, livello nazionale',
   /** Harmless beside hours, but in an exclusion it may pick only some of a mode. */
   chatter: `livello, concordata, decise, definite, stabilite, previste, indicate, fatte, lavoro, lavorativa,
-    pubblico, privato, durata, generale, stesso, limitato, prima, prime, ultime, seconda, terza,
+    pubblico, pubbliche, privato, durata, generale, stesso, limitato, prima, prime, ultime, seconda, terza,
     regolamento, appartenenza, proprio, programmato, diurno, relativo, effettuato, effettuarsi, svolgerà, svolgersi,
     collettiva, complessive, consecutive, continuative, totali, pari, corse, partenza, arrivo, montante, smontante,
     vigenti, sensi, base alla, base al, base a, base, secondo, così, nuovo, nuovamente, ancora, ripresa, quindi, successivamente, prefetto, ministro,
     ministeriale, prefettizia, commissione, commissione garanzia, consuete, rispettive, durante, interruzioni,
-    predetta, ricadente, via, singolo, ambito provinciale, livello provinciale, ambito regionale, livello regionale`,
+    predetta, ricadente, via, singolo, ambito provinciale, livello provinciale, ambito regionale, livello regionale,
+    mit, ministro trasporti, ministero trasporti, ministro infrastrutture e trasporti,
+    ministero infrastrutture e trasporti, partenza capolinea, pendolari, avrà, durerà, decorrerà, effettuerà, attuato,
+    fissato, portate a termine, senza decurtazione, ex, smi`,
 }
 
 export type PlainKind =
@@ -293,8 +312,7 @@ export const MODE_WORDS: ModeWords[] = [
   {
     modes: ['train'],
     words: `ferroviario, ferrovie, trasporto ferroviario, circolazione ferroviaria, tpl ferroviario,
-      ferroviarie tpl, ferroviarie trasporto pubblico locale, ferroviario merci e viaggiatori, ferroviario merci e passeggeri,
-      trasporto ferroviario merci e viaggiatori, trasporto ferroviario merci e passeggeri, trasp ferroviario, ferrovieri`,
+      ferroviarie tpl, ferroviarie trasporto pubblico locale, trasp ferroviario, ferrovieri`,
   },
   { modes: ['train'], countable: true, words: 'treni, convogli' },
   railway('Circumvesuviana', 'linee vesuviane, circumvesuviana'),
@@ -310,7 +328,7 @@ export const MODE_WORDS: ModeWords[] = [
   { modes: ['tram'], countable: true, words: 'tram' },
   {
     modes: ['flight'],
-    words: 'aereo, aero, trasporto aereo, trasporto aero, trasp aereo, aviazione, cielo',
+    words: 'aereo, aero, trasporto aereo, trasporto aero, trasp aereo, aviazione, cielo, per aria',
   },
   { modes: ['flight'], vague: true, countable: true, words: 'voli, volo' },
   { modes: ['flight'], vague: true, partial: true, words: 'aeroporto, aeroportuale, scalo' },
@@ -319,12 +337,22 @@ export const MODE_WORDS: ModeWords[] = [
     words: 'marittimo, trasporto marittimo, trasp marittimo, navigazione, navale, mare, via mare',
   },
   { modes: ['ferry'], countable: true, words: 'traghetto, vaporetti, navi, aliscafi, battelli' },
+  { modes: ['ferry'], vague: true, partial: true, words: 'isole minori, isole maggiori' },
+  { modes: ['flight', 'ferry'], vague: true, words: 'aria e mare, mare e aria' },
   { modes: ['taxi'], words: 'taxi, tassisti, trasporto pubblico non linea' },
   LOCAL_TRANSPORT,
   { modes: ['bus', 'tram'], vague: true, words: 'superficie' },
   { modes: ['metro', 'train'], vague: true, partial: true, words: 'ferro, ferr, rotaia' },
-  { modes: ['train', ...LOCAL_MODES, 'taxi'], vague: true, words: 'terrestre, via terra, trasporti terra' },
-  { modes: [...MODES], vague: true, words: 'trasporti, trasp, trasporti pubblici e privati, mobilità' },
+  {
+    modes: ['train', ...LOCAL_MODES, 'taxi'],
+    vague: true,
+    words: 'terrestre, via terra, per terra, trasporti terra',
+  },
+  {
+    modes: [...MODES],
+    vague: true,
+    words: 'trasporti, trasp, trasporti pubblici e privati, trasporto merci e passeggeri, mobilità',
+  },
   { modes: LOCAL_MODES, vague: true, network: 'urban', words: 'urbano, urb, suburbano, cittadino' },
   {
     modes: ['bus'],
