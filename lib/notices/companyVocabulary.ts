@@ -76,10 +76,10 @@ export const EXCLUSION =
 
 /** Beside a firm, "aziende consorziate" are its own partners. */
 export const PARTNERS =
-  /consorzi|gruppo|associat|controllat|collegat|partecipat|affiliat|affidatari|appaltatric|subappalt|subconcess|partner/i
+  /consorzi|gruppo|associat|controllat|collegat|partecipat|affiliat|affida|socie\b|appaltatric|subappalt|subconcess|partner/i
 
 /** "Aziende del gruppo Esempio" holds its firm too. */
-export const NAMED_GROUP = /\b(?:gruppo|consorzio)\s+\w/i
+export const NAMED_GROUP = /\bgruppo\s+\w|consorzi(?:o|at)/i
 
 /** What may stand between two companies. The first that fits is taken. */
 export const JOINTS = {

@@ -71,6 +71,14 @@ function isEveryone(company: Company): boolean {
   return is(company, 'name') ? is(company, 'all') && is(company, 'private') : is(company, 'all', 'private')
 }
 
+function isOneTrade(company: Company): boolean {
+  if (company.operators.length > 0 || is(company, 'rail', 'railway')) return true
+  // "Tutte le categorie private e le cooperative sociali" names one of many.
+  return is(company, 'private')
+    ? is(company, 'otherTrade') && !is(company, 'all')
+    : is(company, 'otherTrade') || (is(company, 'support') && !is(company, 'all'))
+}
+
 function isGeneral(companies: Company[], tags: Tag[]): boolean {
   if (!intersects(tags, ['general', 'multi'])) return false
   if (companies.some(isEveryone)) return true
@@ -78,9 +86,7 @@ function isGeneral(companies: Company[], tags: Tag[]): boolean {
   const isAllTransport = (company: Company) =>
     company.isSectorWide && sectorsAmong(company.traits).length === 0 && is(company, 'transport')
   if (companies.some(isAllTransport)) return true
-  const open = companies.filter(
-    (company) => company.operators.length === 0 && !is(company, 'rail', 'railway', 'otherTrade', 'support'),
-  )
+  const open = companies.filter((company) => !isOneTrade(company))
   if (tags.includes('general')) return open.length > 0
   return tags.includes('transport') && open.some((company) => company.isSectorWide)
 }
@@ -111,14 +117,16 @@ function isMainline(striking: Company[], tags: Tag[]): boolean {
 const mayRunBuses = (company: Company, tags: Tag[]) =>
   tags.includes('local') && company.operators.length === 0 && !is(company, 'rail', 'railway')
 
-/** One firm and its partners are not the sector, unless a second word says so: "aziende associate Asstra". */
+/** "Aziende associate Asstra", "tutte le aziende affidatarie del tpl". */
+const namesSectorToo = (company: Company) =>
+  common(company.traits, ['many']).length > 1 || (is(company, 'all') && is(company, ...SECTOR_TRAITS))
+
+/** One firm and its partners are not the sector. */
 function companiesIn(field: string, setting: Setting): Company[] {
   const companies = splitCompanies(field).map((text) => readCompany(text, setting))
   const partners = companies.every(({ isSectorWide }) => isSectorWide) ? NAMED_GROUP : PARTNERS
   return companies.map((company) =>
-    company.isSectorWide &&
-    partners.test(company.name) &&
-    common(company.traits, ['many', ...SECTOR_TRAITS]).length < 2
+    company.isSectorWide && partners.test(company.name) && !namesSectorToo(company) && !isEveryone(company)
       ? { ...company, isSectorWide: false }
       : company,
   )

@@ -106,6 +106,12 @@ function isSetOff(words: Token[]): boolean {
   )
 }
 
+function mayBeSubject(words: Token[]): boolean {
+  const continuesList = has([words[0]!, words.at(-1)!], 'and')
+  if (has(words, 'unknown')) return !continuesList && cueIn(words) !== null
+  return has(words, 'mode', 'lines', 'name') || !(continuesList || (runsNoService(words) && has(words, 'guarantee', 'include')))
+}
+
 /**
  * Words that are set off between two ranges of a strike take neither: "… e, biglietterie chiuse, dalle 18".
  * They are a subject if they open as one, or if the second range has a bracket to match.
@@ -115,9 +121,7 @@ function isRemarkBetween(words: Token[], { lead, hours }: Run, [range, next]: To
   const isStrike = isRange(previous) && !isTold(previous) && !has(lead, 'guarantee') && !runsNoService(lead)
   if (!isStrike || range!.kind !== 'range' || !isSetOff(words)) return false
   if (words[0]!.kind === 'open' && next?.kind === 'open') return false
-  return has([words[0]!, words.at(-1)!], 'and')
-    ? has(words, 'unknown') || !has(words, 'mode', 'lines', 'name')
-    : has(words, 'unknown') && cueIn(words) === null
+  return !mayBeSubject(words)
 }
 
 /** Hours with nobody named between them. `lead` is for now every word since the run before. */

@@ -36,17 +36,21 @@ const fillerBefore = (item: Token[]) => wordBefore(item.find((word) => !isSepara
 const NARROWING: Kind[] = ['only', 'condition', 'which', 'not']
 const NEW_ITEM: Kind[] = ['mode', 'otherTrade', 'unknown']
 
+/** "Tpl - Atac" and "Gtt - Torino" say which, where "Gtt Torino - Atac" and "Roma - regione Molise" are lists. */
+const isDashedList = (previous: Token[], rest: Token[]) =>
+  rest.find(saysWho)?.kind === 'operator'
+    ? has(previous, 'place', 'operator', 'unknown')
+    : firstWord(rest)?.kind === 'placeWord' && has(previous, 'place')
+
 /** "…, ma solo a Roma" and "… - regione Sardegna" carry on the item before them. */
-function carriesOn(rest: Token[], previous: Token): boolean {
+function carriesOn(rest: Token[], previous: Token[]): boolean {
   const first = firstWord(rest)
   if (first && NARROWING.includes(first.kind)) return true
   const isFor = first?.kind === 'for' && rest[0]!.kind !== 'and'
   if (isFor && has(rest.slice(0, 4), 'firms')) return true
   const who = rest.find(saysWho)
-  // "Tpl - Atac" says which, where "Gtt Torino - Atac" is a list.
-  const isListed = who?.kind === 'operator' && has([previous], 'place', 'operator', 'unknown')
   return (
-    (isFor || (rest[0]!.kind === 'dash' && !isListed)) && who !== undefined && !NEW_ITEM.includes(who.kind)
+    (isFor || (rest[0]!.kind === 'dash' && !isDashedList(previous, rest))) && who !== undefined && !NEW_ITEM.includes(who.kind)
   )
 }
 
@@ -78,7 +82,7 @@ function itemsIn(list: Token[]): Token[][] {
   const opens = (word: Token, at: number) =>
     !isInBrackets(at) &&
     (isComma(word) || word.kind === 'semicolon') &&
-    !carriesOn(list.slice(at), list[at - 1]!) &&
+    !carriesOn(list.slice(at), splitAt(list.slice(0, at), isSeparator).at(-1)!) &&
     !isSeparator(list[at - 1])
   const items = splitAt(list, opens)
   const resumes = ([first, second]: Token[] = []) =>
@@ -169,11 +173,7 @@ export const ITEM_RULES: ItemRule[] = [
 ]
 
 function readItem(words: Token[], notice: Notice): Item {
-  const read = namedIn(words, notice)
-  // After "all transport", a bracket or a colon only gives examples.
-  const isAll =
-    has(words, 'every') && has(words, 'open', 'colon') && read.modeWords[0]?.modes.length === MODES.length
-  const named = isAll ? { ...read, modes: [...MODES], modeWords: [] } : read
+  const named = namedIn(words, notice)
   const rule = ITEM_RULES.find(({ applies }) => applies(words, named))
   notice.steps.push({ rule: rule?.name ?? 'an excluded item', tokens: words, made: rule?.verdict ?? 'frees' })
   return { ...named, words, verdict: rule?.verdict ?? 'frees' }

@@ -1,17 +1,6 @@
 // Where an exclusion starts and ends. What it frees is for `../exclusions`.
-import {
-  has,
-  isComma,
-  isIdle,
-  lastIndexWhere,
-  meaningsOf,
-  quote,
-  saysWho,
-  type Kind,
-  type Meaning,
-  type Token,
-} from '../tokens'
-import { CLAUSE_OPENING } from '../words/vocabulary'
+import { lastIndexWhere, saysWho, type Kind, type Meaning, type Token } from '../tokens'
+import { CLOCK, CUE } from './listRules'
 import { as, type GrammarRule } from './rewrite'
 
 const isCue = ({ kind }: Token) => kind === 'exclude' || kind === 'except'
@@ -26,8 +15,6 @@ function exclusionOf(parts: Token[]): Meaning | null {
   return { kind: 'exclusion', list, takesBack: parts[0]!.kind === 'except' }
 }
 
-const CUE = '[exclude except]'
-const CLOCK = '[range length dayLength wholeDay shift setLocally]'
 /** What one item is made of. A bracket inside it closes inside it. */
 const WORD = `(open [^close HOURS STOP]{1,20} close | (?![open close]) [IDLE WHO only condition which not reason affected] | which takesPart | date (?![IDLE WHO]* ${CLOCK}) | (?<=${CUE} [IDLE WHO condition which]*) [stray shift])`
 /** A comma and "for" open the next clause, unless a place follows. */
@@ -36,21 +23,6 @@ const NEXT_CLAUSE = '[comma dash] and? for (?!only? [placeWord name firms])'
 const NEXT_SUBJECT = `comma ((?!${NEXT_CLAUSE}) [IDLE WHO COMMA])* [WHO] [IDLE]* ${CLOCK}`
 const LIST = `(${WORD} | (?!${NEXT_CLAUSE} | ${NEXT_SUBJECT}) [COMMA])+`
 const LIST_END = `(?=$ | [STOP comma dash close] | [COMMA] joiner | and? include [IDLE]* [WHO] | and? [with open]? ${CUE} | and for)`
-
-const LAST_ITEM = `[mode name lines otherTrade unknown close] (?!close) (?<=[HOURS] .* ${CUE} [^HOURS STOP]+)`
-const ITS_HOURS = `[IDLE WHO and takesPart reduced]* (${CLOCK} | include)`
-
-/** The next words may instead pick some of the item: "i bus per le scuole", "il trasporto ferroviario merci". */
-function stopBeforeClause(parts: Token[]): Meaning | null {
-  const [last, ...rest] = parts
-  const opening = rest.slice(0, rest.findIndex((word) => !isIdle(word) && !isComma(word)) + 1)
-  const [item] = meaningsOf([last!], 'mode')
-  const [mode] = meaningsOf(opening, 'mode')
-  const isClause = mode
-    ? !mode.entry.vague && !item?.entry.vague && !has([last!], 'name', 'unknown')
-    : CLAUSE_OPENING.test(quote(opening))
-  return isClause && !item?.entry.countable ? { kind: 'stop' } : null
-}
 
 export const EXCLUSION_RULES: GrammarRule[] = [
   {
@@ -74,13 +46,6 @@ export const EXCLUSION_RULES: GrammarRule[] = [
     pattern: `(?<=[range dayLength wholeDay] .*) ${CUE} (?=[IDLE WHO and]+ comma range (?![range and]* [IDLE]* [WHO]))`,
     read: as('misfit'),
     examples: { '24 ore, eccetto la metro, dalle 9 alle 13': 'misfit' },
-  },
-  {
-    name: 'a clause that follows an exclusion with no full stop',
-    pattern: `${LAST_ITEM} (((?<=and [IDLE WHO]+) comma)? [IDLE]* otherTrade ${ITS_HOURS} | for [IDLE]* mode ${ITS_HOURS} | for operating include | [neutral with]* [respect setLocally] [IDLE]* ($ | [STOP comma]))`,
-    read: stopBeforeClause,
-    inserts: true,
-    examples: { '24 ore escluso il tpl per le autostrade dalle 6 alle 22': 'stop' },
   },
   {
     name: 'an exclusion after its subject',

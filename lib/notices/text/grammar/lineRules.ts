@@ -29,6 +29,16 @@ export const LINE_RULES: GrammarRule[] = [
     },
   },
   {
+    name: 'zones or groups that are numbered in a row',
+    pattern:
+      '(?<=[neutral placeWord unit garage offices part operating unknown]) law? number ([COMMA] number){2,} (?![COMMA]? [FIGURE month hour TO])',
+    read: (parts) => {
+      const numbers = meaningsOf(parts, 'number').map(({ whole }) => whole)
+      return numbers.every((whole, at) => whole === numbers[0]! + at) ? { kind: 'unknown' } : null
+    },
+    examples: { 'dalle 9 alle 13 nelle zone 1-2-3': 'unknown' },
+  },
+  {
     name: 'a line by its sign',
     pattern: 'metroLine',
     read: (parts) => ({ kind: 'lines', codes: [parts[0]!.key], ofMetro: true }),

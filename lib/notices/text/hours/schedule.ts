@@ -15,7 +15,7 @@ import {
   type Setting,
   type Stretch,
 } from './stretches'
-import { lengthOf, rangesOf, tokensOf, type Timing } from '../clauses/timings'
+import { lengthOf, minutesOf, rangesOf, tokensOf, type Timing } from '../clauses/timings'
 import { has } from '../tokens'
 import { readWindows } from './statedWindows'
 
@@ -36,12 +36,16 @@ export const asUnknown = (stretches: Stretch[], row: RowDays): Stretch[] => [
 
 /** Whether hours with no clock times cover some days whole. Windows alone mean that they do. */
 function coverWhole(hours: Timing[], { first, last }: RowDays, hasWindows: boolean): boolean {
-  const [words, length] = [tokensOf(hours), lengthOf(hours)]
-  // "24 ore, 4 ore per turno" are only some hours of the day.
-  if (has(words, 'length') && has(words, 'dayLength', 'shift')) return false
+  const length = lengthOf(hours)
   if (length !== null) return length === (last - first + 1) * MINUTES_PER_DAY
-  return has(words, 'wholeDay') || (hasWindows && hours.length === 0)
+  return has(tokensOf(hours), 'wholeDay') || (hasWindows && hours.length === 0)
 }
+
+/** "24 ore, 4 ore per turno": the day is only the frame of hours that go by shifts. */
+const isPartOfShifts = (hours: Timing[]) =>
+  has(tokensOf(hours), 'length') &&
+  has(tokensOf(hours), 'dayLength', 'shift') &&
+  rangesOf(hours).every((range) => minutesOf(range) >= MINUTES_PER_DAY - 2)
 
 function sectionPlan(section: Section, row: Setting, surroundings: Surroundings, notice: Notice): Plan {
   const { strike, windows } = readRoles(section.hours, surroundings, notice.steps)
@@ -62,11 +66,9 @@ function sectionPlan(section: Section, row: Setting, surroundings: Surroundings,
   if (isDoubtful) notice.unread.push(tokensOf(halves))
   const spans = readWindows(windows, row, named)
   if (windows.length > 0) notice.windows.push({ words: tokensOf(without(section.hours, strike)), spans })
+  const stretches = ranges.length > 0 ? placed : days.map((some) => wholeDays(some, coverWhole(strike, some, windows.length > 0)))
   return {
-    stretches:
-      ranges.length > 0
-        ? placed
-        : days.map((some) => wholeDays(some, coverWhole(strike, some, windows.length > 0))),
+    stretches: isPartOfShifts(strike) ? stretches.map((one) => ({ ...one, known: false })) : stretches,
     windows: spans,
     isDoubtful,
   }

@@ -14,7 +14,7 @@ export const IN_PLACE = 'in nel nell nella nello nei nelle negli'
 
 /** A full stop after one of these ends no sentence. */
 export const ABBREVIATIONS = `vv ff serv lav escl trasp ferr coop art artt min pers soc dip div prov az dir reg sett op
-  ex ca co gg oo ss nr prot ord amm extraurb urb org sind lun mar mer gio ven sab dom f l n p s v`
+  ex ecc etc ca co gg oo ss nr prot ord amm extraurb urb org sind lun mar mer gio ven sab dom f l n p s v`
 
 /** Words that differ from another only in their ending, and mean something else. */
 export const UNSTEMMED = 'sciopera sciopererà salve salvi prima dalle giorni mezzi'
@@ -110,7 +110,7 @@ export const TIME_WORDS = {
   stray: `notturno, oltranza, tempo indeterminato, domani, settimana, weekend, festivi, feriali, proroga, prorogato,
     prorogabile, prolungamento, prolungato, protrarsi, anticipato, posticipato, ore punta`,
   arrangement: `modalità, articolazione, articolato, orario, orari, articolarsi, da articolarsi, da articolare, suddiviso,
-    ripartito`,
+    ripartito, da intendersi, da intendersi come`,
   /** After another mode, it is local transport. */
   locally: 'locale',
   local: `territoriale, territorialmente, localmente, aziendale, diverse, differenti, differenziate, variabili,
@@ -214,9 +214,18 @@ export const GROUPS = {
     reg, prov`,
 }
 
-/** How a clause of its own opens. After a mode, other words for a trade may say what it carries: "aereo sanitario". */
-export const CLAUSE_OPENING =
-  /vv|vigili|corpo|autostrade\b|sanit[aà](?!r)|ssn|igiene|turnist|rispett|garant|salv|modalit|articolaz|(?:personale|lavoratori|settore|comparto)(?!.*(?:merci|cargo))/i
+/** The trades that a general strike gives hours of their own. */
+export const TRADES_WITH_OWN_HOURS = /\b(?:vv|vigili|corpo|autostrade\b|sanit[aà](?!r)|ssn|igiene)/i
+
+/** Any other trade opens a clause with one of these. Right after a mode, it may be its load: "aereo sanitario". */
+export const TRADE_HEADING = /(?:personale|lavoratori|settore|comparto)(?!.*(?:merci|cargo))/i
+
+/** Words that stand for modes only in a list of them: "trasporti di terra, aria e mare". */
+export const ELEMENTS = new Map<string, Mode[]>([
+  ['terra', ['train', ...LOCAL_MODES, 'taxi']],
+  ['aria', ['flight']],
+  ['acqua', ['ferry']],
+])
 
 export type NamedLimit = Exclude<Limit, { kind: 'services' }>
 
@@ -257,7 +266,7 @@ export const IDLE_WORDS = {
     dalla proclamazione, ora locale, ora italiana, tutta italia, territorio nazionale, sedi territoriali, appartenente,
     svolgono, competenza, tratti, entrambe giornate, entrambi giorni, esercitano, esercenti, effettuano, gestiscono,
     operano, applicano, cui applica ccnl, suo complesso, sua interezza, sua totalità, merci e passeggeri,
-    passeggeri e merci, merci e viaggiatori, viaggiatori e merci, filiera, capitale`,
+    passeggeri e merci, merci e viaggiatori, viaggiatori e merci, filiera, capitale, sua, ecc, etc, svolge, espletano`,
   national: 'nazionale, italia, italiano, livello nazionale',
   /** Harmless beside hours, but in an exclusion it may pick only some of a mode. */
   chatter: `livello, concordata, decise, definite, stabilite, previste, indicate, fatte, lavoro, lavorativa,
@@ -328,7 +337,7 @@ export const MODE_WORDS: ModeWords[] = [
   { modes: ['tram'], countable: true, words: 'tram' },
   {
     modes: ['flight'],
-    words: 'aereo, aero, trasporto aereo, trasporto aero, trasp aereo, aviazione, cielo, per aria',
+    words: 'aereo, aero, trasporto aereo, trasporto aero, trasp aereo, aviazione, cielo',
   },
   { modes: ['flight'], vague: true, countable: true, words: 'voli, volo' },
   { modes: ['flight'], vague: true, partial: true, words: 'aeroporto, aeroportuale, scalo' },
@@ -338,7 +347,6 @@ export const MODE_WORDS: ModeWords[] = [
   },
   { modes: ['ferry'], countable: true, words: 'traghetto, vaporetti, navi, aliscafi, battelli' },
   { modes: ['ferry'], vague: true, partial: true, words: 'isole minori, isole maggiori' },
-  { modes: ['flight', 'ferry'], vague: true, words: 'aria e mare, mare e aria' },
   { modes: ['taxi'], words: 'taxi, tassisti, trasporto pubblico non linea' },
   LOCAL_TRANSPORT,
   { modes: ['bus', 'tram'], vague: true, words: 'superficie' },
@@ -346,7 +354,7 @@ export const MODE_WORDS: ModeWords[] = [
   {
     modes: ['train', ...LOCAL_MODES, 'taxi'],
     vague: true,
-    words: 'terrestre, via terra, per terra, trasporti terra',
+    words: 'terrestre, via terra, trasporti terra',
   },
   {
     modes: [...MODES],

@@ -1,0 +1,84 @@
+// Readies a list of exclusions: puts in the full stop that it lacks, and joins a sector to its members.
+import { MODES, type Mode } from '@/constants/modes'
+import { unique, without } from '@/lib/lists'
+import { has, meaningsOf, quote, saysWho, type Meaning, type Token } from '../tokens'
+import { ELEMENTS, TRADE_HEADING, TRADES_WITH_OWN_HOURS } from '../words/vocabulary'
+import type { GrammarRule } from './rewrite'
+
+export const CUE = '[exclude except]'
+export const CLOCK = '[range length dayLength wholeDay shift setLocally]'
+
+const IN_LIST = `(?<=${CUE} [^HOURS STOP]*)`
+/** After a comma, a mode may already be the next clause's subject. */
+const BEFORE_ANY_COMMA = `(?<=${CUE} [^HOURS STOP comma dash]*)`
+const ITS_HOURS = `[IDLE WHO and takesPart reduced]* ${CLOCK}`
+const MEMBER = '[neutral chatter for ofThe]* [mode otherTrade part unknown] neutral*'
+
+const FULL_STOP: Meaning = { kind: 'stop' }
+
+/** The next words may pick only some of them: "i bus per i lavoratori della scuola", "i treni garantiti". */
+const areVehicles = (item: Token) => meaningsOf([item], 'mode').some(({ entry }) => entry.countable)
+
+function stopBeforeTrade([item, ...rest]: Token[]): Meaning | null {
+  const opening = quote(rest.slice(0, rest.findIndex(saysWho) + 1))
+  const isClause = TRADES_WITH_OWN_HOURS.test(opening) || (TRADE_HEADING.test(opening) && !areVehicles(item!))
+  return isClause ? FULL_STOP : null
+}
+
+/** A formula of one word describes the item: "i collegamenti marittimi essenziali". */
+function stopBeforeFormula(parts: Token[]): Meaning | null {
+  const isAdjective = parts.some((part) => part.kind === 'respect' && !quote([part]).includes(' '))
+  return isAdjective || areVehicles(parts[0]!) ? null : FULL_STOP
+}
+
+const MAIN_MODES: Mode[] = ['train', 'bus', 'flight', 'ferry']
+
+/** After "all", or when no main mode is missing, the members are only examples. */
+function transportByMembers(parts: Token[]): Meaning | null {
+  const [sector, ...members] = meaningsOf(parts, 'mode')
+  if (sector!.entry.modes.length < MODES.length) return null
+  const elements = parts.flatMap(({ key }) => ELEMENTS.get(key) ?? [])
+  if (without(MAIN_MODES, [...elements, ...members.flatMap(({ entry }) => entry.modes)]).length === 0) return sector!
+  const modes = unique(members.flatMap(({ entry }) => (entry.partial || entry.network ? [] : entry.modes)))
+  if (modes.length === 0) return null
+  if (has(parts, 'every') && has(parts, 'open', 'colon')) return sector!
+  return has(parts, 'open') ? { kind: 'mode', entry: { words: '', modes } } : null
+}
+
+export const LIST_RULES: GrammarRule[] = [
+  {
+    name: 'an exclusion that runs into "for" another trade',
+    pattern: `[WHO close exclude] ${IN_LIST} neutral* for [IDLE]* otherTrade [IDLE WHO FROM TO and only takesPart reduced]* comma? (${CLOCK} | turn)`,
+    read: stopBeforeTrade,
+    inserts: true,
+    examples: { '24 ore escluso il tpl per le autostrade dalle 6 alle 22': 'stop' },
+  },
+  {
+    name: "an exclusion that runs into another trade's hours",
+    pattern: `[WHO close] (?<=[HOURS] .* ${CUE} [^HOURS STOP]+) ((?<=and [IDLE WHO]+) comma | (?!close)) [IDLE]* otherTrade ${ITS_HOURS}`,
+    read: stopBeforeTrade,
+    inserts: true,
+    examples: { '24 ore esclusi tpl, taxi e ferrovie, vvf dalle 9 alle 13': 'stop' },
+  },
+  {
+    name: "an exclusion that runs into another mode's hours",
+    pattern: `[mode otherTrade] ${BEFORE_ANY_COMMA} for [IDLE]* mode ${ITS_HOURS}`,
+    read: (parts) =>
+      areVehicles(parts[0]!) || meaningsOf(parts, 'mode').some(({ entry }) => entry.vague) ? null : FULL_STOP,
+    inserts: true,
+    examples: { '24 ore escluso il tpl per le ferrovie dalle 9 alle 17': 'stop' },
+  },
+  {
+    name: 'an exclusion that runs into a formula',
+    pattern: `[mode name otherTrade] ${BEFORE_ANY_COMMA} (for operating include | [neutral with]* [respect setLocally] [IDLE]* ($ | [STOP comma]))`,
+    read: stopBeforeFormula,
+    inserts: true,
+    examples: { '24 ore escluso il tpl nel rispetto delle fasce di garanzia': 'stop' },
+  },
+  {
+    name: 'transport with a list of its members',
+    pattern: `(every [neutral ofThe]*)? mode ${IN_LIST} [neutral every arrangement]* (open ${MEMBER} ([COMMA]+ (${MEMBER} | neutral))+ close | ([colon comma] | (?![otherTrade unknown])) ${MEMBER} ([COMMA]+ ${MEMBER})+)`,
+    read: transportByMembers,
+    examples: { 'esclusi i trasporti di terra, aria e mare': 'mode', 'esclusi i trasporti (aereo e merci)': 'mode' },
+  },
+]
