@@ -1,7 +1,9 @@
 // Each wording is [who strikes, the notice's text, labels], and its row starts on Friday 12 March.
 // A label is "+mode time" for stopped, "-mode time" for running, "line time status", "hours known" or
 // "hours unknown". "1/" before a time is a day later.
+import { AS_UNIONS_WRITE } from './asUnionsWrite'
 import { BY_KIND } from './byKind'
 import { BY_STRIKER } from './byStriker'
+import { TRAPS } from './traps'
 
-export const WORDINGS = [BY_KIND, BY_STRIKER].flatMap(Object.entries)
+export const WORDINGS = [BY_KIND, BY_STRIKER, AS_UNIONS_WRITE, TRAPS].flatMap(Object.entries)

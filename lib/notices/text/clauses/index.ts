@@ -109,7 +109,10 @@ function isSetOff(words: Token[]): boolean {
 function mayBeSubject(words: Token[]): boolean {
   const continuesList = has([words[0]!, words.at(-1)!], 'and')
   if (has(words, 'unknown')) return !continuesList && cueIn(words) !== null
-  return has(words, 'mode', 'lines', 'name') || !(continuesList || (runsNoService(words) && has(words, 'guarantee', 'include')))
+  return (
+    has(words, 'mode', 'lines', 'name') ||
+    !(continuesList || (runsNoService(words) && has(words, 'guarantee', 'include')))
+  )
 }
 
 /**

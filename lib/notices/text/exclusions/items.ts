@@ -50,7 +50,9 @@ function carriesOn(rest: Token[], previous: Token[]): boolean {
   if (isFor && has(rest.slice(0, 4), 'firms')) return true
   const who = rest.find(saysWho)
   return (
-    (isFor || (rest[0]!.kind === 'dash' && !isDashedList(previous, rest))) && who !== undefined && !NEW_ITEM.includes(who.kind)
+    (isFor || (rest[0]!.kind === 'dash' && !isDashedList(previous, rest))) &&
+    who !== undefined &&
+    !NEW_ITEM.includes(who.kind)
   )
 }
 

@@ -7,6 +7,13 @@ import { PHRASE_RULES } from './phraseRules'
 import { rewriter } from './rewrite'
 import { TIME_RULES } from './timeRules'
 
-export const GRAMMAR = [...LINE_RULES, ...DATE_RULES, ...TIME_RULES, ...PHRASE_RULES, ...LIST_RULES, ...EXCLUSION_RULES]
+export const GRAMMAR = [
+  ...LINE_RULES,
+  ...DATE_RULES,
+  ...TIME_RULES,
+  ...PHRASE_RULES,
+  ...LIST_RULES,
+  ...EXCLUSION_RULES,
+]
 
 export const applyGrammar = rewriter(GRAMMAR)

@@ -1,8 +1,14 @@
 // Readies a list of exclusions: puts in the full stop that it lacks, and joins a sector to its members.
-import { MODES, type Mode } from '@/constants/modes'
+import type { Mode } from '@/constants/modes'
 import { unique, without } from '@/lib/lists'
 import { has, meaningsOf, quote, saysWho, type Meaning, type Token } from '../tokens'
-import { ELEMENTS, TRADE_HEADING, TRADES_WITH_OWN_HOURS } from '../words/vocabulary'
+import {
+  ALL_TRANSPORT,
+  ELEMENTS,
+  LAND_TRANSPORT,
+  TRADE_HEADING,
+  TRADES_WITH_OWN_HOURS,
+} from '../words/vocabulary'
 import type { GrammarRule } from './rewrite'
 
 export const CUE = '[exclude except]'
@@ -35,13 +41,17 @@ const MAIN_MODES: Mode[] = ['train', 'bus', 'flight', 'ferry']
 
 /** After "all", or when no main mode is missing, the members are only examples. */
 function transportByMembers(parts: Token[]): Meaning | null {
-  const [sector, ...members] = meaningsOf(parts, 'mode')
-  if (sector!.entry.modes.length < MODES.length) return null
-  const elements = parts.flatMap(({ key }) => ELEMENTS.get(key) ?? [])
-  if (without(MAIN_MODES, [...elements, ...members.flatMap(({ entry }) => entry.modes)]).length === 0) return sector!
-  const modes = unique(members.flatMap(({ entry }) => (entry.partial || entry.network ? [] : entry.modes)))
+  const [sector, ...members] = meaningsOf(parts, 'mode').map(({ entry }) => entry)
+  const isByLand = sector === LAND_TRANSPORT
+  if (sector !== ALL_TRANSPORT && !isByLand) return null
+  const named = [
+    ...(isByLand ? [sector, ...members] : members).flatMap(({ modes }) => modes),
+    ...parts.flatMap(({ key }) => ELEMENTS.get(key) ?? []),
+  ]
+  if (without(MAIN_MODES, named).length === 0) return { kind: 'mode', entry: ALL_TRANSPORT }
+  const modes = unique(members.flatMap((entry) => (entry.partial || entry.network ? [] : entry.modes)))
   if (modes.length === 0) return null
-  if (has(parts, 'every') && has(parts, 'open', 'colon')) return sector!
+  if (has(parts, 'every') && has(parts, 'open', 'colon')) return { kind: 'mode', entry: sector }
   return has(parts, 'open') ? { kind: 'mode', entry: { words: '', modes } } : null
 }
 
@@ -79,6 +89,9 @@ export const LIST_RULES: GrammarRule[] = [
     name: 'transport with a list of its members',
     pattern: `(every [neutral ofThe]*)? mode ${IN_LIST} [neutral every arrangement]* (open ${MEMBER} ([COMMA]+ (${MEMBER} | neutral))+ close | ([colon comma] | (?![otherTrade unknown])) ${MEMBER} ([COMMA]+ ${MEMBER})+)`,
     read: transportByMembers,
-    examples: { 'esclusi i trasporti di terra, aria e mare': 'mode', 'esclusi i trasporti (aereo e merci)': 'mode' },
+    examples: {
+      'esclusi i trasporti di terra, aria e mare': 'mode',
+      'esclusi i trasporti (aereo e merci)': 'mode',
+    },
   },
 ]

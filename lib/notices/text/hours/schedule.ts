@@ -66,7 +66,10 @@ function sectionPlan(section: Section, row: Setting, surroundings: Surroundings,
   if (isDoubtful) notice.unread.push(tokensOf(halves))
   const spans = readWindows(windows, row, named)
   if (windows.length > 0) notice.windows.push({ words: tokensOf(without(section.hours, strike)), spans })
-  const stretches = ranges.length > 0 ? placed : days.map((some) => wholeDays(some, coverWhole(strike, some, windows.length > 0)))
+  const stretches =
+    ranges.length > 0
+      ? placed
+      : days.map((some) => wholeDays(some, coverWhole(strike, some, windows.length > 0)))
   return {
     stretches: isPartOfShifts(strike) ? stretches.map((one) => ({ ...one, known: false })) : stretches,
     windows: spans,

@@ -317,6 +317,18 @@ export const LOCAL_TRANSPORT: ModeWords = {
     autoferrotranvieri, autoferrotranviario, mezzi pubblici`,
 }
 
+export const LAND_TRANSPORT: ModeWords = {
+  modes: ['train', ...LOCAL_MODES, 'taxi'],
+  vague: true,
+  words: 'terrestre, via terra, trasporti terra',
+}
+
+export const ALL_TRANSPORT: ModeWords = {
+  modes: [...MODES],
+  vague: true,
+  words: 'trasporti, trasp, trasporti pubblici e privati, trasporto merci e passeggeri, mobilità',
+}
+
 export const MODE_WORDS: ModeWords[] = [
   {
     modes: ['train'],
@@ -351,16 +363,8 @@ export const MODE_WORDS: ModeWords[] = [
   LOCAL_TRANSPORT,
   { modes: ['bus', 'tram'], vague: true, words: 'superficie' },
   { modes: ['metro', 'train'], vague: true, partial: true, words: 'ferro, ferr, rotaia' },
-  {
-    modes: ['train', ...LOCAL_MODES, 'taxi'],
-    vague: true,
-    words: 'terrestre, via terra, trasporti terra',
-  },
-  {
-    modes: [...MODES],
-    vague: true,
-    words: 'trasporti, trasp, trasporti pubblici e privati, trasporto merci e passeggeri, mobilità',
-  },
+  LAND_TRANSPORT,
+  ALL_TRANSPORT,
   { modes: LOCAL_MODES, vague: true, network: 'urban', words: 'urbano, urb, suburbano, cittadino' },
   {
     modes: ['bus'],

@@ -1,0 +1,1132 @@
+// Invented wordings in the style of real notices, model-labelled before the reader was run on them.
+import { AIR, ALL_LOCAL, ATAC, BUSES, GENERAL, RAIL } from '@/tests/support/notices'
+import { ANM, ATM, FERRY, GTT, over } from '@/tests/support/wordings'
+
+export const AS_UNIONS_WRITE = {
+  'a general strike with exclusions': [
+    [
+      GENERAL,
+      'intera giornata escluso il trasporto aereo per i vigili del fuoco dalle ore 8.00 alle ore 14.00',
+      '-flight 12:00, +train 15:00, +bus 15:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione dei settori scuola, trasporto pubblico locale e marittimo vvf dalle 9 alle 13',
+      '-bus 12:00, -ferry 12:00, +train 15:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il tpl per il trasporto ferroviario dalle ore 9.00 alle ore 17.00',
+      '-bus 12:00, +train 12:00, -train 22:00, +flight 22:00',
+    ],
+    [
+      GENERAL,
+      "intera giornata esclusi trasporto aereo, tpl e taxi il personale delle autostrade dalle 22.00 dell'11/3 alle 22.00 del 12/3",
+      '-flight 12:00, -bus 12:00, -taxi 12:00, +train 12:00',
+    ],
+    [
+      GENERAL,
+      "intera giornata con esclusione dell'intero comparto del trasporto aereo, aeroportuale e dell'indotto",
+      '-flight 12:00, +train 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata. escluso il settore del trasporto passeggeri (aereo, ferroviario, marittimo e trasporto pubblico locale)',
+      '-flight 12:00, -train 12:00, -bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata ad esclusione del personale dipendente dalle imprese che svolgono attività di trasporto ferroviario',
+      '-train 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, esclusi i lavoratori cui si applica il ccnl autoferrotranvieri',
+      '-bus 12:00, +flight 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, escluse le aziende esercenti il trasporto pubblico locale',
+      '-bus 12:00, +train 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del personale addetto al trasporto aereo',
+      '-flight 12:00, +train 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata. con nota del 3 marzo è stato escluso il settore del trasporto aereo',
+      '-flight 12:00, +train 12:00',
+    ],
+    [
+      GENERAL,
+      "intera giornata. a seguito dell'intervento della commissione è escluso il trasporto ferroviario",
+      '-train 12:00, +flight 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata (esclusi i settori: trasporto aereo, igiene ambientale, sanità)',
+      '-flight 12:00, +train 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso trasporto aereo e ferroviario passeggeri e merci',
+      '-flight 12:00, -train 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del trasporto ferroviario (merci e passeggeri) e degli appalti ferroviari',
+      '-train 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      "intera giornata con l'esclusione delle zone colpite dal sisma e del settore del trasporto aereo",
+      '-flight 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, escluse le regioni liguria e lazio interessate dalle elezioni',
+      'rome-a 12:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione della regione lazio per le consultazioni elettorali',
+      'rome-a 12:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      GENERAL,
+      "intera giornata escluso il trasporto pubblico locale di roma e provincia e l'azienda gtt di torino",
+      'rome-a 12:00 runs, turin-1 10:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      GENERAL,
+      'intera giornata, escluso il settore dei trasporti terrestri, marittimi ed aerei',
+      '-train 12:00, -ferry 12:00, -flight 12:00, -bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del settore trasporti nel suo complesso',
+      '-train 12:00, -bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del trasporto aereo compreso enav',
+      '-flight 12:00, +train 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata; revocato per il settore del trasporto pubblico locale; confermato per tutti gli altri settori',
+      '-bus 12:00, +train 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del trasporto pubblico locale su gomma e su ferro',
+      '-bus 12:00, -metro 12:00, +flight 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, escluso il trasporto pubblico urbano ed extraurbano',
+      '-bus 12:00, -metro 12:00, +flight 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del trasporto aereo per il quale è già proclamato altro sciopero',
+      '-flight 12:00, +train 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusone del trasporto aereo e del tlp',
+      '-flight 12:00, -bus 12:00, +train 12:00',
+    ],
+    [GENERAL, 'intera giornata escluso il settore aerea', '-flight 12:00, +train 12:00'],
+    [
+      GENERAL,
+      'intera giornata escluso il settore ferroviario saranno garantiti i servizi minimi essenziali',
+      '-train 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il trasporto marittimo nel rispetto delle fasce di garanzia',
+      '-ferry 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il trasporto aereo per i turnisti compreso il primo turno montante',
+      '-flight 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, esclusi i settori soggetti alla legge 146/90 che hanno già scioperato',
+      '+flight 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata sono esclusi dallo sciopero il settore del trasporto aereo e il personale della società trenord per i vigili del fuoco lo sciopero è di 4 ore dalle 9.00 alle 13.00',
+      '-flight 12:00, +train 15:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata - esclusioni: trasporto aereo; trasporto pubblico locale regione lazio',
+      '-flight 12:00, rome-a 12:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      GENERAL,
+      'intera giornata, dallo sciopero è esonerato tutto il personale del comparto ferroviario, ivi compresi gli appalti',
+      '-train 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso settore trasporto aereo e attività connesse',
+      '-flight 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione dei settori del trasporto aereo, del trasporto ferroviario, del trasporto pubblico locale, del trasporto marittimo, dei porti e delle autostrade',
+      '-flight 12:00, -train 12:00, -bus 12:00, -ferry 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del trasporto merci su rotaia e del trasporto ferroviario',
+      '-train 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      '8 ore per ogni turno esclusi sanità, scuola, poste, igiene ambientale e trasporti',
+      '-bus 12:00, -train 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il trasporto aereo (sciopero già proclamato per il 20 marzo)',
+      '-flight 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, escluso il trasporto ferroviario che sciopererà in altra data',
+      '-train 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, escluso il trasporto pubblico locale in adeguamento alle indicazioni della commissione',
+      '-bus 12:00, +train 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del trasporto aereo per rispetto della regola della rarefazione oggettiva',
+      '-flight 12:00, +train 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione, a livello nazionale, del trasporto aereo e, nella regione lazio, del tpl',
+      '-flight 12:00, rome-a 12:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      GENERAL,
+      'intera giornata. restano esclusi i comparti afferenti al trasporto aereo e marittimo',
+      '-flight 12:00, -ferry 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      "intera giornata con esclusione dell'intera filiera dei trasporti e della logistica",
+      '-flight 12:00, -bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione di tutte le modalità di trasporto',
+      '-flight 12:00, -bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, escluso il settore dei trasporti pubblico e privato',
+      '-flight 12:00, -bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il personale del gruppo fs italiane, italo ntv e trenord',
+      'naples-2 12:00 runs, +bus 12:00',
+    ],
+    [GENERAL, 'intera giornata esclusi taxi e ncc', '-taxi 12:00, +bus 12:00'],
+    [
+      GENERAL,
+      'intera giornata con esclusione della regione emilia romagna e delle province di roma e viterbo',
+      'rome-a 12:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del territorio di roma capitale',
+      'rome-a 12:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il trasporto aereo, per i vvf personale turnista dalle 9.00 alle 13.00, per le ferrovie dalle 9.00 alle 17.00',
+      '-flight 12:00, +train 12:00, -train 22:00, +bus 22:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata esclusi i settori trasporto aereo, ferroviario, marittimo i vigili del fuoco sciopereranno dalle 8 alle 14',
+      '-flight 12:00, -train 12:00, -ferry 12:00, +bus 22:00',
+    ],
+    [
+      GENERAL,
+      'con esclusione del trasporto aereo, intera giornata, per le autostrade dalle 22.00 del giorno prima',
+      '-flight 12:00, +bus 22:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il personale di volo e di terra del trasporto aereo',
+      '-flight 12:00, +bus 22:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione dei lavoratori del settore trasporti e delle lavoratrici e dei lavoratori della regione molise',
+      '-flight 12:00, -bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del settore trasporto aereo, ferroviario e tpl per i vv.f. lo sciopero sarà articolato dalle ore 9.00 alle ore 13.00',
+      '-flight 12:00, -train 12:00, -bus 12:00, +taxi 15:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il settore trasporti per il corpo nazionale dei vigili del fuoco, dalle ore 8.00 alle ore 14.00',
+      '-flight 12:00, -bus 15:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il settore trasporti per i vigili del fuoco lo sciopero è limitato al solo turno del mattino',
+      '-flight 12:00, -bus 15:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il settore trasporti per il comparto sanità dal turno montante della notte al turno smontante',
+      '-flight 12:00, -bus 15:00',
+    ],
+    [
+      GENERAL,
+      "intera giornata esclusi treni e aerei per le autostrade dalle 22.00 dell'11/3 alle 22.00 del 12/3",
+      '-flight 12:00, -train 12:00, +bus 15:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata esclusi aerei e treni per i vigili del fuoco dalle 9 alle 13',
+      '-flight 12:00, -train 12:00, +bus 15:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del trasporto aereo e del personale enav per i vvf dalle 9 alle 13 per la sanità intero turno',
+      '-flight 12:00, +bus 15:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del trasporto aereo e ferroviario passeggeri per i vvf dalle 9 alle 13',
+      '-flight 12:00, -train 12:00, +bus 15:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del trasporto marittimo e portuale per i vvf dalle 9 alle 13',
+      '-ferry 12:00, +bus 15:00',
+    ],
+    [GENERAL, 'escluso il trasporto aereo per i vvf dalle 9 alle 13', '-flight 12:00, +bus 15:00'],
+    [
+      GENERAL,
+      'intera giornata con esclusione del trasporto aereo (per i vvf dalle 9 alle 13)',
+      '-flight 12:00, +bus 15:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, il trasporto aereo è escluso per i vvf dalle 9 alle 13',
+      '-flight 12:00, +bus 15:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del trasporto aereo e per i vvf dalle 9 alle 13',
+      '-flight 12:00, +bus 15:00',
+    ],
+    [
+      GENERAL,
+      "intera giornata escluso l'intero settore dei trasporti (aereo, ferroviario, marittimo, trasporto pubblico locale, trasporto merci, autostrade)",
+      '-flight 12:00, -train 12:00, -bus 12:00, -taxi 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il comparto trasporti (tpl, ferrovie, aereo, marittimo, merci e logistica, taxi, ncc)',
+      '-flight 12:00, -train 12:00, -bus 12:00, -taxi 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il comparto dei trasporti: aereo, ferroviario, marittimo, tpl e autostradale',
+      '-flight 12:00, -train 12:00, -bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso tutto il comparto trasporti (aereo, ferroviario, tpl, ecc.)',
+      '-flight 12:00, -ferry 12:00',
+    ],
+    [
+      GENERAL,
+      "intera giornata escluso il comparto trasporti (ferroviario, aereo, marittimo e tpl) per il ssn da inizio del primo turno del 12/3 a fine dell'ultimo turno dello stesso giorno",
+      '-flight 12:00, -taxi 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il comparto trasporti (aereo e marittimo)',
+      '-flight 12:00, +train 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il comparto trasporti (merci e logistica)',
+      '+flight 12:00, +train 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il comparto aereo (vettori, handling, gestori aeroportuali, enav)',
+      '+train 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione di ogni tipo di trasporto via terra, mare e aria',
+      '-flight 12:00, -train 12:00, -ferry 12:00, -bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione dei trasporti di terra, di mare e di cielo',
+      '-flight 12:00, -train 12:00, -ferry 12:00, -bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione di tutti i trasporti (terra, aria, mare)',
+      '-flight 12:00, -train 12:00, -ferry 12:00, -bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione di qualsiasi forma di trasporto su gomma, rotaia, acqua e aria',
+      '-flight 12:00, -train 12:00, -ferry 12:00, -bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione del settore dei trasporti in tutte le sue articolazioni, terrestre, aereo e marittimo',
+      '-flight 12:00, -train 12:00, -ferry 12:00, -bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata con esclusione di tutte le tipologie di trasporto di persone e merci, sia pubblico che privato',
+      '-flight 12:00, -train 12:00, -bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata escluso il trasporto in ogni sua forma: cielo, terra e mare',
+      '-flight 12:00, -train 12:00, -ferry 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, escluse le aziende che svolgono attività ferroviaria e di trasporto merci su rotaia',
+      '-train 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, escluso il personale di tutte le società che espletano servizi ferroviari',
+      '-train 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, escluse le imprese operanti nel settore delle attività ferroviarie',
+      '-train 12:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, escluso il personale che svolge attività ferroviaria',
+      '-train 12:00, +bus 12:00',
+    ],
+  ],
+  'a general strike with hours by trade': [
+    [
+      GENERAL,
+      "intera giornata (vvf dalle 8.00 alle 14.00; trasporto ferroviario dalle 21.00 dell'11/3 alle 21.00 del 12/3; autostrade dalle 22.00 dell'11/3)",
+      '+train -1/22:00, -train 22:00, +bus 22:00, -bus -1/23:00',
+    ],
+    [
+      GENERAL,
+      "aereo: dalle 00.01 alle 24.00; ferroviario: dalle 21.00 dell'11/3 alle 21.00 del 12/3; tpl: 24 ore con varie modalità; marittimo: isole maggiori da un'ora prima delle partenze, isole minori dalle 00.01 alle 24.00",
+      '+flight 12:00, +train -1/22:00, -train 22:00, +bus 12:00, +ferry 12:00',
+    ],
+    [
+      GENERAL,
+      '8 ore o intero turno; trasporto ferroviario dalle 9.01 alle 17.00; trasporto aereo dalle 10.00 alle 18.00; tpl 8 ore secondo modalità territoriali',
+      '+train 12:00, -train 22:00, +flight 12:00, -flight 22:00, +bus 12:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata. a seguito di ordinanza del mit lo sciopero nei settori del trasporto pubblico locale, marittimo e ferroviario è ridotto a 4 ore dalle 9.00 alle 13.00',
+      '+bus 10:00, -bus 14:00, -train 14:00, -ferry 14:00, +flight 14:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, trasporto aereo ridotto con ordinanza n. 198t a 4 ore dalle 10.00 alle 14.00',
+      '+flight 12:00, -flight 16:00, +bus 16:00',
+    ],
+    [
+      GENERAL,
+      "intera giornata. personale del gruppo fs, trenord e italo dalle 21.00 dell'11/3 alle 21.00 del 12/3",
+      '+train -1/22:00, +bus 22:00, -bus -1/22:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata; vigili del fuoco: personale turnista dalle 9.00 alle 13.00, personale giornaliero e amministrativo intera giornata',
+      '+bus 15:00, +train 15:00, hours known',
+    ],
+    [
+      GENERAL,
+      'intera giornata; ferrovie: personale addetto alla circolazione dalle 9.00 alle 17.00, impianti fissi intera prestazione',
+      '+train 12:00, -train 22:00, +bus 22:00',
+    ],
+    [
+      GENERAL,
+      '4 ore a fine turno; per il trasporto pubblico locale dalle 18.00 alle 22.00; per le ferrovie dalle 9.01 alle 13.00',
+      '+bus 19:00, -bus 12:00, +train 12:00, -train 15:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata per tutti i settori, ad eccezione del trasporto ferroviario per il quale lo sciopero si svolgerà dalle 9.00 alle 17.00',
+      '+train 12:00, -train 22:00, +bus 22:00',
+    ],
+    [
+      GENERAL,
+      "da inizio del primo turno alla fine dell'ultimo turno del 12 marzo, settore ferroviario dalle 00.00 alle 21.00",
+      '+bus 22:00, +train 12:00, -train 22:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, per il comparto trasporti 4 ore dalle 9.00 alle 13.00 escluso il trasporto aereo',
+      '+train 10:00, -train 15:00, -bus 15:00, -flight 11:00',
+    ],
+    [
+      GENERAL,
+      "intera giornata. trasporto ferroviario: dalle ore 21.00 dell'11 alle ore 21.00 del 12. autostrade: dalle ore 22.00 dell'11 alle ore 22.00 del 12. sanità: da inizio primo turno",
+      '+train -1/22:00, -train 22:00, +bus 22:00, -bus -1/23:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata; per il comparto soccorso pubblico vigili del fuoco 4 ore (senza decurtazione) dalle 9.00 alle 13.00',
+      '+bus 15:00, hours known',
+    ],
+    [
+      GENERAL,
+      'intera giornata per i lavoratori turnisti lo sciopero comprende il turno montante della notte precedente; attività ferroviarie dalle 9.01 alle 16.59',
+      '+bus 15:00, +train 12:00, -train 22:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata; il personale delle imprese ferroviarie si asterrà dal lavoro dalle ore 9.00 alle ore 17.00',
+      '+train 12:00, -train 22:00, +bus 22:00',
+    ],
+    [
+      GENERAL,
+      "intera giornata; per il trasporto ferroviario l'astensione avrà luogo dalle ore 9.00 alle ore 17.00",
+      '+train 12:00, -train 22:00, +bus 22:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata; nel settore ferroviario lo sciopero avrà una durata di 8 ore, dalle 9.00 alle 17.00',
+      '+train 12:00, -train 22:00, +bus 22:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata; trasporto ferroviario, appalti ferroviari e trasporto merci su rotaia dalle 9.01 alle 17.00',
+      '+train 12:00, -train 22:00, +bus 22:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata; trasporto aereo e indotto dalle 10.00 alle 14.00',
+      '+flight 12:00, -flight 16:00, +bus 22:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata; comparto aereo e aeroportuale dalle 10.00 alle 14.00',
+      '+flight 12:00, -flight 16:00, +bus 22:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata; per il trasporto ferroviario passeggeri, come da regolamentazione di settore, dalle 9.00 alle 17.00',
+      '+train 12:00, -train 22:00, +bus 22:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, per il settore ferroviario dalle 00.01 alle 21.00 nel rispetto delle fasce pendolari',
+      '+train 12:00, -train 22:00, +bus 22:00',
+    ],
+    [
+      GENERAL,
+      'intera giornata, tpl e trasporto marittimo 4 ore dalle 9.00 alle 13.00 (ordinanza di precettazione del 10/3)',
+      '+bus 10:00, -bus 15:00, -ferry 15:00, +train 15:00',
+    ],
+  ],
+  'a railway': [
+    [
+      over(2, RAIL),
+      'personale addetto alla circolazione dei treni dalle ore 21.00 del 12/3 alle ore 21.00 del 13/3; personale degli uffici e impianti fissi intera prestazione lavorativa del 12/3',
+      '-train 12:00, +train 22:00, +train 1/12:00, -train 1/22:00',
+    ],
+    [
+      RAIL,
+      'dalle ore 9.01 alle ore 17.00 personale di macchina e di bordo della divisione passeggeri regionale e long haul',
+      '+train 12:00, -train 22:00',
+    ],
+    [
+      RAIL,
+      "8 ore dalle 9.00 alle 17.00 personale dell'imc 2 e della sala operativa",
+      '+train 12:00, -train 22:00',
+    ],
+    [RAIL, 'dalle ore 9.00 alle ore 17.00 (2^ azione di sciopero)', '+train 12:00, -train 22:00'],
+    [
+      RAIL,
+      'dalle ore 9.00 alle ore 17.00 del personale delle unità manutentive 1, 2 e 3',
+      '+train 12:00, -train 22:00',
+    ],
+    [
+      RAIL,
+      'dalle ore 9.00 alle ore 17.00 per il personale del tpl',
+      '+train 12:00, -bus 12:00, -metro 12:00',
+    ],
+    [
+      { ...RAIL, company: 'AZIENDE CHE SVOLGONO ATTIVITA FERROVIARIA' },
+      'trasporto ferroviario e tpl dalle 9.00 alle 17.00, merci intera giornata',
+      '+train 12:00, -train 22:00, -bus 12:00, milan-m1 12:00 runs',
+    ],
+    [
+      { ...RAIL, company: 'AZIENDE DEL SETTORE' },
+      'dalle 9.00 alle 17.00; per le aziende del trasporto pubblico locale dalle 10.00 alle 14.00',
+      '+train 16:00, -bus 12:00, rome-a 12:00 runs',
+    ],
+    [
+      over(2, RAIL),
+      'dalle ore 3.00 del 12/3 alle ore 2.00 del 13/3, ridotto con ordinanza ministeriale dalle ore 3.00 alle ore 15.00 del 12/3',
+      '+train 12:00, -train 16:00',
+    ],
+    [
+      RAIL,
+      'turni rotativi dalle 9.01 alle 17.00, turni fissi intera prestazione',
+      '+train 12:00, -train 22:00',
+    ],
+    [
+      RAIL,
+      'dalle 9.01 alle 17.00 per gli equipaggi; per il restante personale intera prestazione lavorativa',
+      '+train 12:00, -train 22:00',
+    ],
+    [
+      over(2, RAIL),
+      'il 12 dalle 9 alle 13, il 13 dalle 14 alle 17',
+      '+train 10:00, -train 15:00, -train 1/10:00, +train 1/15:00',
+    ],
+    [
+      over(2, RAIL),
+      '23 ore dalle ore 3.00 di venerdì 12 alle ore 2.00 di sabato 13 marzo p.v.',
+      '+train 12:00, -train 1/12:00',
+    ],
+    [
+      over(2, RAIL),
+      'dalle ore 21.00 del 12 c.m. alle ore 21.00 del 13 c.m.',
+      '-train 12:00, +train 22:00, -train 1/22:00',
+    ],
+    [
+      over(2, RAIL),
+      'dalle ore 21.00 del 12.3.27 alle ore 21.00 del 13.3.27',
+      '-train 12:00, +train 22:00, -train 1/22:00',
+    ],
+    [RAIL, 'dalle ore 9.01 alle ore 16.59 personale dpr lombardia', '+train 12:00, -train 22:00'],
+    [
+      RAIL,
+      'dalle 9.00 alle 17.00 personale mobile; terza prestazione per il personale in turni',
+      '+train 12:00',
+    ],
+    [
+      over(2, RAIL),
+      "dalle 21.00 del 12/03 alle 21.00 del 13/03, per gli addetti agli impianti fissi l'intera giornata del 12/03",
+      '-train 12:00, +train 22:00, -train 1/22:00',
+    ],
+    [
+      over(2, RAIL),
+      'dalle ore 3.00 del giorno 12 alle ore 2.00 del giorno 13 marzo 2027 (23 ore)',
+      '+train 12:00, -train 1/12:00',
+    ],
+    [
+      RAIL,
+      'dalle 9.00 alle 17.00, personale di vendita e assistenza intero turno',
+      '+train 12:00, -train 22:00',
+    ],
+    [
+      RAIL,
+      "dalle 9.00 alle 17.00 a seguito dell'aggressione al capotreno del 9 marzo",
+      '+train 12:00, -train 22:00',
+    ],
+    [
+      RAIL,
+      "dalle 9.00 alle 17.00 ai sensi dell'art. 2, comma 7, della legge n. 146 del 1990 e s.m.i.",
+      '+train 12:00, -train 22:00',
+    ],
+    [RAIL, 'dalle 9.00 alle 17.00 ex art. 2 co. 7 l. 146/1990', '+train 12:00, -train 22:00'],
+    [RAIL, 'dalle ore 9.00 alle ore 17.00 per complessive otto ore', '+train 12:00, -train 22:00'],
+  ],
+  'local transport': [
+    [
+      BUSES,
+      'dalle 8.30 alle 12.30 e, biglietterie chiuse, dalle 15.30 a fine servizio',
+      '+bus 10:00, -bus 14:00, +bus 17:00',
+    ],
+    [
+      BUSES,
+      'dalle 8.30 alle 12.30 (officine comprese) e dalle 15.30 alle 19.30',
+      '+bus 10:00, -bus 14:00, +bus 17:00',
+    ],
+    [
+      BUSES,
+      'dalle 8.30 alle 12.30 e - con presidio davanti agli uffici - dalle 15.30 alle 19.30',
+      '+bus 10:00, +bus 17:00, -bus 21:00',
+    ],
+    [
+      BUSES,
+      'dalle 8.30 alle 12.30, scuole chiuse, e dalle 15.30 alle 19.30',
+      '+bus 10:00, +bus 17:00, -bus 21:00',
+    ],
+    [
+      ATM,
+      'dalle 8.45 alle 15 e (metro chiusa) dalle 18 a fine servizio',
+      '+bus 10:00, +bus 19:00, +metro 19:00',
+    ],
+    [
+      over(2, BUSES),
+      'il 12 dalle 9.00 alle 13.00 e il 13 dalle 16.00 alle 20.00',
+      '+bus 10:00, -bus 17:00, -bus 1/10:00, +bus 1/17:00',
+    ],
+    [
+      BUSES,
+      'intero turno di lavoro nel rispetto delle fasce di garanzia (6.00-9.00 e 12.00-15.00)',
+      '+bus 10:00, -bus 07:00, -bus 13:00',
+    ],
+    [
+      BUSES,
+      'intera prestazione lavorativa, fasce garantite dalle 5.30 alle 8.30 e dalle 12.30 alle 15.30',
+      '+bus 10:00, -bus 07:00, -bus 13:00',
+    ],
+    [
+      BUSES,
+      '24 ore, saranno garantite le corse in partenza dai capolinea dalle 6.00 alle 9.00 e dalle 13.00 alle 16.00',
+      '+bus 10:00, -bus 07:00, -bus 14:00',
+    ],
+    [
+      BUSES,
+      '24 ore con garanzia dei servizi per i pendolari nelle fasce 6.00-9.00 e 13.00-16.00',
+      '+bus 10:00, -bus 07:00, -bus 14:00',
+    ],
+    [
+      BUSES,
+      'personale viaggiante dalle 17.30 alle 21.30; restante personale ultime 4 ore del turno',
+      '+bus 18:00, -bus 12:00',
+    ],
+    [
+      BUSES,
+      'personale di guida dalle 8.30 alle 12.30, personale di terra ultime 4 ore del turno',
+      '+bus 10:00, -bus 15:00',
+    ],
+    [
+      BUSES,
+      'personale viaggiante e di biglietteria dalle 9.00 alle 13.00, personale di deposito e officina intero turno',
+      '+bus 10:00, -bus 15:00',
+    ],
+    [
+      BUSES,
+      'dalle 9.00 alle 13.00 per il personale viaggiante e ultime 4 ore per impiegati ed operai',
+      '+bus 10:00, -bus 15:00',
+    ],
+    [BUSES, 'dalle ore 9.00 alle ore 13.00 lotto 2', '+bus 10:00, -bus 15:00'],
+    [BUSES, 'dalle ore 9.00 alle ore 13.00 (sciopero differito dal 26 febbraio)', '+bus 10:00, -bus 15:00'],
+    [BUSES, 'dalle ore 9.00 alle ore 13.00, inizialmente proclamato per 24 ore', '+bus 10:00, -bus 15:00'],
+    [BUSES, '4 (quattro) ore dalle ore 9.00 alle ore 13.00', '+bus 10:00, -bus 15:00'],
+    [BUSES, 'n. 4 ore dalle 9.00 alle 13.00 con rientro dei mezzi in deposito', '+bus 10:00, -bus 15:00'],
+    [BUSES, 'dalle 9.00 alle 13.00 con presidio sotto la prefettura dalle ore 10.00', '+bus 10:00'],
+    [BUSES, '24 ore, 4 ore per ogni turno di lavoro', 'hours unknown, +bus 12:00'],
+    [BUSES, 'intera giornata, ultime due ore di ciascun turno', 'hours unknown, +bus 12:00'],
+    [
+      BUSES,
+      '24 ore: personale viaggiante dalle 8.30 alle 17.00 e dalle 20.00 a fine servizio, impianti fissi intero turno',
+      '+bus 10:00, -bus 18:00, -bus 07:00',
+    ],
+    [
+      BUSES,
+      '24 ore: servizio urbano dalle 8.30 alle 12.00 e dalle 15.00 a fine servizio; servizio extraurbano dalle 8.30 alle 12.30 e dalle 16.00 a fine servizio',
+      '+bus 10:00, -bus 14:00',
+    ],
+    [
+      ATAC,
+      'dalle 8.30 alle 17.00 e dalle 20.00 a fine servizio diurno',
+      '+bus 10:00, -bus 18:00, +bus 21:00',
+    ],
+    [ATAC, 'dalle 8.30 alle 12.30 per gli operatori delle zone 3 e 4', '+bus 10:00, -bus 15:00'],
+    [ATAC, 'dalle 8.30 alle 12.30 personale delle linee 058, 557 e 20 express', '+bus 10:00, -bus 15:00'],
+    [ATAC, 'dalle 20.00 a fime servizio', '+bus 21:00, -bus 12:00, hours known'],
+    [ATAC, 'dale ore 8.30 ale ore 12.30', '+bus 10:00, -bus 15:00'],
+    [ATAC, 'dalle ore 8.30 all ore 12.30 sollo metro', '+metro 10:00, -bus 10:00'],
+    [ATAC, '24 ore esclusa la metto', '+bus 10:00, -metro 10:00'],
+    [
+      ALL_LOCAL,
+      '4 ore con modalità territoriali, escluse: atac roma; anm napoli; esempio trasporti lodi',
+      'rome-a 12:00 runs, naples-1 12:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      ALL_LOCAL,
+      '24 ore escluse le aziende rossi viaggi - atm milano - amt genova e la regione campania',
+      'milan-m1 12:00 runs, naples-1 12:00 runs, rome-a 12:00 strike',
+    ],
+    [
+      ALL_LOCAL,
+      '24 ore con esclusione di gtt (torino), atac (roma) e cotral',
+      'turin-1 10:00 runs, rome-a 12:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      ALL_LOCAL,
+      '24 ore escluse atac roma anm napoli gtt torino',
+      'turin-1 10:00 runs, rome-a 12:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      ALL_LOCAL,
+      '24 ore ridotto a 4 ore con ordinanza del ministro delle infrastrutture e dei trasporti, dalle 9.00 alle 13.00',
+      '+bus 10:00, -bus 15:00',
+    ],
+    [
+      ALL_LOCAL,
+      '4 ore esclusa la regione lazio con modalità stabilite a livello locale',
+      'rome-a 12:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      BUSES,
+      "dall'inizio del servizio alle 5.59, dalle 9.01 alle 12.59 e dalle 16.01 sino al termine del servizio giornaliero",
+      '+bus 10:00, -bus 14:00, +bus 20:00',
+    ],
+    [
+      BUSES,
+      '24 ore nel rispetto delle fasce di garanzia previste per legge (5.30/8.30 - 17.00/20.00)',
+      '+bus 10:00, -bus 07:00, -bus 18:00',
+    ],
+    [
+      BUSES,
+      '24 ore con salvaguardia delle fasce protette: mattino 6.00-9.00, pomeriggio 13.00-16.00',
+      '+bus 10:00, -bus 07:00, -bus 14:00',
+    ],
+    [
+      BUSES,
+      '24 ore, 1^ fascia garantita 6.00-9.00, 2^ fascia garantita 13.00-16.00',
+      '+bus 10:00, -bus 07:00, -bus 14:00',
+    ],
+    [
+      BUSES,
+      '24 ore, il servizio sarà garantito esclusivamente nelle fasce orarie comprese tra le 6.00 e le 9.00 e tra le 13.00 e le 16.00',
+      '+bus 10:00, -bus 07:00, -bus 14:00',
+    ],
+    [
+      BUSES,
+      'la mattina dalle 9.00 alle 12.00 e il pomeriggio dalle 15.00 alle 18.00',
+      '+bus 10:00, +bus 16:00, -bus 20:00',
+    ],
+    [BUSES, 'movimento dalle 8.30 alle 12.30, impiegati ultime 4 ore', '+bus 10:00, -bus 15:00'],
+    [
+      BUSES,
+      "personale viaggiante dalle 8.30 alle 12.30, tutto il restante personale per l'intero turno",
+      '+bus 10:00, -bus 15:00',
+    ],
+    [
+      BUSES,
+      'personale viaggiante dalle 8.30 alle 12.30; personale non soggetto a turni intera giornata',
+      '+bus 10:00, -bus 15:00',
+    ],
+    [
+      BUSES,
+      'personale viaggiante e graduato dalle 11.45 alle 15.45, restante personale seconda metà del turno',
+      '+bus 12:00, -bus 18:00',
+    ],
+    [
+      BUSES,
+      'personale viaggiante dalle 11.45 alle 15.45, personale esentato dal rispetto delle fasce intero turno',
+      '+bus 12:00, -bus 18:00',
+    ],
+    [
+      BUSES,
+      'dalle 8.30 alle 12.30 le corse iniziate prima dello sciopero saranno portate a termine',
+      '+bus 10:00, -bus 15:00',
+    ],
+    [BUSES, 'dalle 8.30 alle 12.30 - ii azione', '+bus 10:00, -bus 15:00'],
+    [BUSES, 'dalle ore 8.30 alle ore 12.30 per un totale di ore 4', '+bus 10:00, -bus 15:00'],
+    [BUSES, 'dalle ore 08:30:00 alle ore 12:30:00', '+bus 10:00, -bus 15:00'],
+    [BUSES, 'dalle ore 16.30 alle ore 20.30 con astensione dalle prestazioni straordinarie', '+bus 17:00'],
+    [
+      BUSES,
+      'bacino di lecce dalle 9 alle 13, bacino di gallipoli dalle 15 alle 19',
+      '+bus 10:00, +bus 16:00, -bus 21:00',
+    ],
+    [
+      GTT,
+      'servizio urbano, suburbano e metropolitana dalle 18.00 alle 22.00; servizio extraurbano dalle 10.30 alle 14.30; centri di servizi al cliente ultime 4 ore',
+      'turin-1 19:00 strike, -metro 11:00, +bus 11:00, -bus 16:00',
+    ],
+    [
+      GTT,
+      'urbano e suburbano, metropolitana, assistenti alla clientela dalle 18.00 alle 22.00, autolinee extraurbane dalle 18.00 alle 22.00',
+      '+metro 19:00, -metro 11:00, -bus 11:00',
+    ],
+    [
+      ATM,
+      'linee di superficie dalle 8.45 alle 15.00 e dalle 18.00 al termine del servizio, linee metropolitane dalle 18.00 al termine del servizio',
+      '+bus 10:00, -metro 10:00, +metro 19:00',
+    ],
+    [
+      ATAC,
+      'dalle 8.30 alle 17.00 e dalle 20.00 a fine servizio, addetti ai servizi notturni intero turno',
+      '+bus 10:00, +bus 22:00',
+    ],
+    [
+      ATAC,
+      "dalle 8.30 alle 12.30 sull'intera rete (bus, filobus, tram, metropolitane)",
+      '+bus 10:00, +metro 10:00, -bus 15:00',
+    ],
+    [ANM, 'gomma dalle 9.00 alle 13.00, ferro dalle 9.30 alle 13.30', '+bus 10:00, +metro 13:15, -bus 15:00'],
+    [
+      ALL_LOCAL,
+      "24 ore con esclusione del personale della soc. atac s.p.a. di roma e dell'azienda a.n.m. di napoli",
+      'rome-a 12:00 runs, naples-1 12:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      ALL_LOCAL,
+      '24 ore (milano dalle 8.45 alle 15.00; roma dalle 8.30 alle 17.00 e dalle 20.00 a fine servizio)',
+      'milan-m1 19:00 runs, rome-a 21:00 strike, naples-1 12:00 strike',
+    ],
+    [
+      ALL_LOCAL,
+      '4 ore con esclusione delle seguenti aziende: - esempio spa di lodi - gtt spa di torino - atac spa - anm',
+      'rome-a 12:00 runs, turin-1 10:00 runs, naples-1 12:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      ALL_LOCAL,
+      '4 ore, escluse esempio srl - gtt - autolinee rossi - atac',
+      'rome-a 12:00 runs, turin-1 10:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      ALL_LOCAL,
+      '4 ore, escluse esempio trasporti – gtt torino – regione lazio',
+      'rome-a 12:00 runs, turin-1 10:00 runs, milan-m1 12:00 strike',
+    ],
+    [
+      ALL_LOCAL,
+      '4 ore, escluse atac roma - regione campania - provincia di torino',
+      'rome-a 12:00 runs, turin-1 10:00 runs, naples-1 12:00 runs, milan-m1 12:00 strike',
+    ],
+    [ALL_LOCAL, '4 ore, escluse esempio - milano, gtt - torino', 'turin-1 10:00 runs, milan-m1 12:00 strike'],
+    [
+      BUSES,
+      'intera prestazione lavorativa giornaliera nel rispetto delle fasce di garanzia: 6.00/9.00 - 13.00/16.00',
+      '+bus 10:00, -bus 07:00, -bus 14:00',
+    ],
+    [
+      BUSES,
+      'intera giornata di servizio con il rispetto delle fasce di garanzia dalle 6.00 alle 9.00 e dalle 13.00 alle 16.00',
+      '+bus 10:00, -bus 07:00, -bus 14:00',
+    ],
+    [
+      BUSES,
+      'intera giornata solare, fasce garantite 6.00-9.00 e 13.00-16.00',
+      '+bus 10:00, -bus 07:00, -bus 14:00',
+    ],
+    [
+      BUSES,
+      "per l'intera durata del servizio, con rispetto delle fasce di garanzia 6.00-9.00 e 13.00-16.00",
+      '+bus 10:00, -bus 07:00, -bus 14:00',
+    ],
+    [
+      BUSES,
+      'tutti i turni di lavoro della giornata, escluse le fasce 6.00-9.00 e 13.00-16.00',
+      '+bus 10:00, -bus 07:00, -bus 14:00',
+    ],
+    [ATAC, 'dalle ore 19.00 alle ore 23.00 personale delle aree 1-2-3-4', '+bus 21:00, -bus 11:00'],
+    [ATAC, 'dalle ore 19.00 alle ore 23.00 per i lotti 1 e 2', '+bus 21:00, -bus 11:00'],
+    [ATAC, 'personale dei gruppi 1, 2, 3 e 4 dalle ore 19.00 alle ore 23.00', '+bus 21:00, -bus 11:00'],
+    [
+      ATAC,
+      'dalle ore 19.00 alle ore 23.00 per il personale dei settori n. 1,2,3,4',
+      '+bus 21:00, -bus 11:00',
+    ],
+    [
+      ATAC,
+      'dalle ore 19.00 alle ore 23.00 per il personale viaggiante dei distretti 1/2/3',
+      '+bus 21:00, -bus 11:00',
+    ],
+    [ATAC, 'dalle ore 19.00 alle ore 23.00 per le aree operative 1,2,3', '+bus 21:00, -bus 11:00'],
+  ],
+  'air and sea': [
+    [
+      AIR,
+      '24 ore (ridotto a 4 ore dalle 13.00 alle 17.00 con ordinanza mit n. 185 t)',
+      '+flight 14:00, -flight 11:00',
+    ],
+    [
+      AIR,
+      'dalle ore 13.00 alle ore 17.00 (orario locale) di tutti i voli in partenza dal territorio nazionale',
+      '+flight 14:00, -flight 11:00',
+    ],
+    [
+      AIR,
+      'dalle 12.00 alle 16.00 personale navigante di cabina basato al terminal 2',
+      '+flight 14:00, -flight 11:00',
+    ],
+    [
+      AIR,
+      'personale turnista dalle 10.00 alle 14.00, personale non turnista ultime 4 ore',
+      '+flight 12:00, -flight 16:00',
+    ],
+    [AIR, 'personale operativo h24 dalle 13.00 alle 17.00', '+flight 14:00, -flight 11:00'],
+    [
+      over(2, FERRY),
+      '24 ore dalle ore 8.00 del 12/3, personale amministrativo intero turno',
+      '+ferry 12:00, -ferry 06:00, -ferry 1/12:00',
+    ],
+    [FERRY, 'ritardo di 4 ore alla partenza di ogni nave', 'hours unknown, +ferry 12:00'],
+    [
+      FERRY,
+      'personale navigante dalle 9.00 alle 17.00, personale di terra intero turno',
+      '+ferry 12:00, -ferry 20:00',
+    ],
+    [AIR, 'dalle 13.00 alle 17.00 l.t.', '+flight 14:00, -flight 11:00'],
+    [
+      AIR,
+      '4 ore, dalle 13.00 alle 17.00, piloti e assistenti di volo di tutte le basi italiane',
+      '+flight 14:00, -flight 11:00',
+    ],
+    [
+      AIR,
+      'dalle 00.01 alle 24.00 ridotto dalle 13.00 alle 17.00 a seguito di ordinanza',
+      '+flight 14:00, -flight 11:00',
+    ],
+    [AIR, 'dalle 13.00 alle 17.00 (originariamente dalle 10.00 alle 18.00)', '+flight 14:00, -flight 11:00'],
+    [
+      AIR,
+      'dalle 10.00 alle 14.00 per i turnisti e le ultime 4 ore per i normalisti',
+      '+flight 12:00, -flight 16:00',
+    ],
+    [
+      over(3, FERRY),
+      '48 ore dalle 12.00 del 12/3 alle 12.00 del 14/3, garantite le linee essenziali',
+      '-ferry 10:00, +ferry 1/12:00, -ferry 2/15:00',
+    ],
+    [
+      FERRY,
+      'dalle 9.00 alle 17.00 per tutte le unità navali in servizio nello stretto',
+      '+ferry 12:00, -ferry 20:00',
+    ],
+    [
+      { sector: 'Taxi', company: 'SERVIZIO TAXI', area: 'ROMA' },
+      'dalle 8.00 alle 22.00 garantito il servizio sociale per anziani, portatori di handicap e malati',
+      '+taxi 12:00, -taxi 23:00',
+    ],
+  ],
+  'who strikes': [
+    [
+      { company: 'ESEMPIO TPL E IMPRESE SUBAFFIDATARIE', area: 'ROMA' },
+      'dalle 9 alle 13',
+      '+bus 10:00, rome-a 10:00 runs',
+    ],
+    [
+      { company: 'CONSORZIO ESEMPIO, AZIENDE ASSOCIATE', area: 'ROMA' },
+      'dalle 9 alle 12',
+      '+bus 10:00, rome-a 10:00 runs',
+    ],
+    [
+      { company: 'COTRAL E TUTTE LE AZIENDE DEL SETTORE', area: 'ROMA' },
+      'dalle 9 alle 14',
+      'rome-a 10:00 strike',
+    ],
+    [
+      { company: 'AZIENDE DEL GRUPPO ESEMPIO', area: 'MILANO' },
+      'dalle 9 alle 11',
+      '+bus 10:00, milan-m1 10:00 runs',
+    ],
+    [{ company: 'AZIENDE PRIVATE DEL TPL ADERENTI AD ANAV', area: 'LAZIO' }, 'dalle 9 alle 15', '+bus 10:00'],
+    [{ ...GENERAL, company: 'SETTORE CHIMICO E TESSILE' }, '8 ore', 'milan-m1 10:00 runs'],
+    [{ ...GENERAL, company: 'TUTTO IL PUBBLICO IMPIEGO' }, '24 ore', 'milan-m1 10:00 runs'],
+    [{ sector: 'Autoferrotranvieri' }, 'dalle 10 alle 13', 'milan-m1 11:00 strike'],
+    [{ sector: 'Mobilità urbana' }, 'dalle 10 alle 14', 'milan-m1 11:00 strike'],
+    [
+      { company: 'ROMA TPL SCARL E AZIENDE CONSORZIATE', area: 'ROMA' },
+      'dalle 9 alle 13',
+      '+bus 10:00, rome-a 10:00 runs',
+    ],
+    [
+      { company: "ROMA TPL E SOCIETA' CONSORZIATE", area: 'ROMA' },
+      'dalle 9 alle 13',
+      '+bus 10:00, rome-a 10:00 runs',
+    ],
+    [
+      { company: 'AZIENDE CONSORZIATE ROMA TPL', area: 'ROMA' },
+      'dalle 9 alle 13',
+      '+bus 10:00, rome-a 10:00 runs',
+    ],
+    [
+      { company: 'ESEMPIO TPL, AZIENDE CONSORZIATE ESEMPIO TPL', area: 'ROMA' },
+      'dalle 9 alle 13',
+      '+bus 10:00, rome-a 10:00 runs',
+    ],
+    [
+      { company: 'ESEMPIO E TUTTE LE AZIENDE AD ESSA COLLEGATE', area: 'ROMA' },
+      'dalle 9 alle 13',
+      '+bus 10:00, rome-a 10:00 runs',
+    ],
+    [
+      { company: 'ESEMPIO SCARL E IMPRESE SOCIE', area: 'ROMA' },
+      'dalle 9 alle 13',
+      '+bus 10:00, rome-a 10:00 runs',
+    ],
+    [
+      { company: 'ESEMPIO BUS E AZIENDE IN SUB AFFIDAMENTO', area: 'ROMA' },
+      'dalle 9 alle 13',
+      '+bus 10:00, rome-a 10:00 runs',
+    ],
+    [
+      { company: 'AZIENDE FACENTI PARTE DEL CONSORZIO ESEMPIO TPL', area: 'ROMA' },
+      'dalle 9 alle 13',
+      '+bus 10:00, rome-a 10:00 runs',
+    ],
+    [
+      { company: "SOCIETA' DEL GRUPPO, ESEMPIO BUS", area: 'ROMA' },
+      'dalle 9 alle 13',
+      '+bus 10:00, rome-a 10:00 runs',
+    ],
+    [{ company: 'ATAC E AZIENDE CONTROLLATE', area: 'LAZIO' }, 'dalle 9 alle 13', 'rome-a 10:00 strike'],
+    [{ ...GENERAL, company: "TUTTE LE CATEGORIE DELL'INDUSTRIA" }, '8 ore', 'milan-m1 10:00 runs'],
+    [{ ...GENERAL, company: 'SETTORI INDUSTRIALI E INDOTTO' }, '8 ore', 'milan-m1 10:00 runs'],
+    [
+      { ...GENERAL, company: "AZIENDE DELL'AREA INDUSTRIALE E DEGLI APPALTI" },
+      '8 ore',
+      'milan-m1 10:00 runs',
+    ],
+    [{ ...GENERAL, company: 'INDUSTRIA, COMMERCIO E TRASPORTI' }, '8 ore', 'milan-m1 10:00 strike'],
+    [
+      { ...GENERAL, company: 'TUTTI I SETTORI PUBBLICI E PRIVATI COMPRESA LA SCUOLA' },
+      '8 ore',
+      'milan-m1 10:00 strike',
+    ],
+    [
+      { ...GENERAL, company: 'TUTTE LE CATEGORIE PUBBLICHE, PRIVATE E COOPERATIVE SOCIALI' },
+      '8 ore',
+      'milan-m1 10:00 strike',
+    ],
+    [
+      { ...GENERAL, company: 'TUTTI I LAVORATORI PUBBLICI E PRIVATI DIRETTI O IN APPALTO' },
+      '8 ore',
+      'milan-m1 10:00 strike',
+    ],
+  ],
+  'hours tied to shifts': [
+    [GENERAL, '24 ore articolate in 4 ore per ogni turno di lavoro', 'hours unknown, +bus 12:00'],
+    [GENERAL, 'intera giornata, con articolazione di 4 ore a fine turno', 'hours unknown, +bus 12:00'],
+    [GENERAL, 'intera giornata con astensione di 4 ore per turno', 'hours unknown, +bus 12:00'],
+    [GENERAL, '24 ore da effettuarsi nelle ultime 4 ore del turno', 'hours unknown, +bus 12:00'],
+    [GENERAL, 'dalle 00.00 alle 23.59, 4 ore per ciascun turno', 'hours unknown, +bus 12:00'],
+    [GENERAL, '24 ore, da intendersi come 4 ore per ciascun turno', 'hours unknown, +bus 12:00'],
+    [GENERAL, 'intera giornata, 8 ore o intero turno', '+bus 12:00'],
+  ],
+}
