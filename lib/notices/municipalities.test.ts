@@ -1,3 +1,4 @@
+import { KNOWN_TOWNS } from '@/constants/knownTowns'
 import { listMunicipalities, provincesWithMunicipality } from './municipalities'
 import { placeKey } from './names'
 
@@ -9,6 +10,11 @@ test('every name in the table is found under its own province', () => {
   )
   expect(lines.length).toBeGreaterThan(7900)
   expect(missed).toEqual([])
+})
+
+test('every well-known town is a municipality of its province', () => {
+  const isThere = ({ it, provinceCode }) => provincesWithMunicipality(placeKey(it)).includes(provinceCode)
+  expect(KNOWN_TOWNS.filter((town) => !isThere(town))).toEqual([])
 })
 
 test.each([
