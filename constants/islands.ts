@@ -23,3 +23,6 @@ export const ISLANDS: { name: string; provinceCodes: string[]; portProvinceCodes
   { name: 'La Maddalena', provinceCodes: ['090'], portProvinceCodes: ['090'] },
   { name: 'San Pietro (Carloforte)', provinceCodes: ['111'], portProvinceCodes: ['111'] },
 ]
+
+/** Sicily and Sardinia. */
+export const ISLAND_REGIONS = ['19', '20']

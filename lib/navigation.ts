@@ -12,6 +12,10 @@ export const openTrip = (id: string): void => router.push({ pathname: '/trip/[id
 export const openTripCheck = (date?: Day): void =>
   router.push({ pathname: '/trip/new', params: date === undefined ? {} : { date: isoDate(date) } })
 
+/** In place of the saved trip, so that a holiday does not pile up screens to close. */
+export const openNextLeg = (after: string): void =>
+  router.replace({ pathname: '/trip/new', params: { after } })
+
 export const openTrips = (): void => router.push('/trips')
 
 /** A screen opened by its address has nothing behind it. */

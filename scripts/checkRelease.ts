@@ -25,6 +25,7 @@ function checkBundle(platform: string): void {
 const FETCHED_LATER = {
   'the municipalities': 'Cocquio',
   'the places that visitors name': 'Fondamente Nove',
+  'the names of services': 'Trinacria Express',
   'the reader': 'autoferrotranvieri',
   German: 'Heute',
   'the map': 'FeatureCollection',

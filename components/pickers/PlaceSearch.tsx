@@ -11,6 +11,7 @@ import { useWording } from '@/lib/hooks/useWording'
 import type { Place } from '@/lib/travel/model'
 import type { AirportOrder } from '@/lib/travel/placeNamed'
 import { townName, whereaboutsText } from '@/lib/wording/placeText'
+import { capitalised } from '@/lib/wording/wording'
 
 export type PlaceSearchHandle = {
   /** Picks the place that the typed text names. False if text is left, and the field then says why. */
@@ -23,6 +24,8 @@ type Props = {
   onPick(place: Place): void
   /** Text that has been typed and not picked, for a form that must not lose it. */
   onType?(typed: string): void
+  /** Offers the typed text as a place outside Italy. */
+  onAbroad?(name: string): void
   airports?: AirportOrder
   /** A town that was typed in full counts as picked when the field goes. */
   picksOnLeaving?: boolean
@@ -35,6 +38,7 @@ export function PlaceSearch({
   label,
   onPick,
   onType,
+  onAbroad,
   airports = 'last',
   picksOnLeaving,
   testID = 'place-search',
@@ -46,6 +50,7 @@ export function PlaceSearch({
   const [isRefused, setRefused] = useState(false)
   const query = typed.trim()
   const places = search?.searchPlaces(query, airports) ?? []
+  const hasRows = places.length > 0 || Boolean(onAbroad && search && query)
 
   const pickTyped = useEffectEvent(() => {
     const town = picksOnLeaving && search?.placeNamed(query, airports)
@@ -84,12 +89,12 @@ export function PlaceSearch({
         onSubmit={takeTyped}
         testID={testID}
       />
-      {isRefused && places.length > 0 && (
+      {isRefused && hasRows && (
         <View role="alert">
           <Note text={t('search.pickOne', { query })} tone="amber" />
         </View>
       )}
-      {places.length > 0 && (
+      {hasRows && (
         <Card>
           {places.map(({ place, alias }, index) => (
             <Row
@@ -102,6 +107,16 @@ export function PlaceSearch({
               testID={`${testID}-result-${index}`}
             />
           ))}
+          {onAbroad && (
+            <Row
+              icon="trip"
+              title={capitalised(query)}
+              subtitle={t('place.abroad')}
+              onPress={() => onAbroad(capitalised(query))}
+              action="add"
+              testID={`${testID}-abroad`}
+            />
+          )}
         </Card>
       )}
       {hasFailed ? (

@@ -1,27 +1,29 @@
 import { Keyboard, View } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { layout } from '@/components/ui/layout'
-import { Note } from '@/components/ui/Note'
+import { Footnote } from '@/components/ui/Note'
 import { Row } from '@/components/ui/Row'
 import { SearchField } from '@/components/ui/SearchField'
-import { carrierCalled, placesOf, type TripDraft } from '@/lib/answers/tripDraft'
+import type { TripDraft } from '@/lib/answers/tripDraft'
 import { useWording } from '@/lib/hooks/useWording'
-import { searchCarriers } from '@/lib/travel/carrierSearch'
+import { searchCarriers, type CarrierOffer } from '@/lib/travel/carrierSearch'
+import type { Trip } from '@/lib/travel/model'
 import { operatorGloss } from '@/lib/wording/glosses'
+import { companyNote } from '@/lib/wording/tripText'
 import { capitalised } from '@/lib/wording/wording'
 
-/** Any name can be typed. The table's operators of the trip's type are offered until it is one of them. */
-export function CompanyField({ draft, onChange }: { draft: TripDraft; onChange(company: string): void }) {
+type Props = { typed: string; trip: Trip; onChange(changes: Partial<TripDraft>): void }
+
+/** Any text can be typed, and the field says which company it was taken for. */
+export function CompanyField({ typed, trip, onChange }: Props) {
   const wording = useWording()
   const { t } = wording
-  const { company, mode } = draft
-  const name = company.trim()
-  const isUnknown = name !== '' && !carrierCalled(name, mode)
-  const offered = isUnknown ? searchCarriers(name, mode, placesOf(draft)) : []
+  const offers = searchCarriers(typed, trip.mode, trip.places)
+  const note = companyNote(wording, trip)
 
-  function pick(picked: string) {
+  function pick({ name, mode }: CarrierOffer) {
     Keyboard.dismiss()
-    onChange(picked)
+    onChange({ company: name, mode })
   }
 
   return (
@@ -29,26 +31,30 @@ export function CompanyField({ draft, onChange }: { draft: TripDraft; onChange(c
       <SearchField
         label={t('tripField.company')}
         placeholder={t('tripField.anyCompany')}
-        value={company}
-        onChange={onChange}
+        value={typed}
+        onChange={(company) => onChange({ company })}
         testID="trip-company"
       />
-      {offered.length > 0 && (
+      {offers.length > 0 && (
         <Card>
-          {offered.map((operator) => (
+          {offers.map((offer, index) => (
             <Row
-              key={operator.id}
-              icon={mode}
-              title={operator.name}
-              subtitle={capitalised(operatorGloss(wording, operator))}
+              key={offer.name}
+              icon={offer.mode}
+              title={offer.name}
+              subtitle={
+                offer.name === offer.operator.name
+                  ? capitalised(operatorGloss(wording, offer.operator))
+                  : offer.operator.name
+              }
               action="add"
-              onPress={() => pick(operator.name)}
-              testID={`trip-company-${operator.id}`}
+              onPress={() => pick(offer)}
+              testID={`trip-company-result-${index}`}
             />
           ))}
         </Card>
       )}
-      {isUnknown && <Note text={t('tripField.unknownCompany', { name })} tone="grey" />}
+      {note && <Footnote>{note}</Footnote>}
     </View>
   )
 }

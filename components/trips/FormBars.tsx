@@ -33,7 +33,7 @@ function ShortVerdict({ trip }: { trip: Trip }) {
   return (
     <>
       <View style={layout.wrap}>
-        <VerdictTag state={answer.state} testID="trip-bar-verdict" />
+        <VerdictTag answer={answer} testID="trip-bar-verdict" />
       </View>
       {fontScale <= LARGEST_SCALE_WITH_REASON && <Text variant="caption">{reason}</Text>}
     </>

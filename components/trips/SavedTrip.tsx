@@ -2,7 +2,7 @@ import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { Card } from '@/components/ui/Card'
 import { layout } from '@/components/ui/layout'
-import { Footnote, Note } from '@/components/ui/Note'
+import { Footnote } from '@/components/ui/Note'
 import { IconTile, Row } from '@/components/ui/Row'
 import { ModalScreen } from '@/components/ui/Screen'
 import { Tag } from '@/components/ui/Tag'
@@ -11,10 +11,15 @@ import { LastUpdated, StorageNote } from '@/components/widgets/DataNotes'
 import { RingingNote } from '@/components/widgets/RingingNote'
 import { colours } from '@/constants/theme'
 import { useToday } from '@/lib/hooks/useLive'
+import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
+import { openNextLeg } from '@/lib/navigation'
 import { preferencesStore } from '@/lib/storage/preferences'
 import type { Trip } from '@/lib/travel/model'
-import { tripFacts, tripName } from '@/lib/wording/tripText'
+import { endsOf } from '@/lib/travel/places'
+import { stayAfter } from '@/lib/travel/stays'
+import { companyNote, tripFacts, tripName } from '@/lib/wording/tripText'
+import { StayCard } from './StayCard'
 import { TripAdvice } from './TripAdvice'
 import { TripVerdict } from './TripVerdict'
 import { useTripAnswer } from './useTrips'
@@ -25,6 +30,9 @@ export function SavedTrip({ trip, isJustSaved, onEdit, onDelete }: Props) {
   const wording = useWording()
   const { t } = wording
   const answer = useTripAnswer(trip)
+  const today = useToday()
+  const stay = stayAfter(trip, usePreferences())
+  const note = companyNote(wording, trip)
   const isStored = useStore(preferencesStore, ({ problem }) => problem === null)
   return (
     <ModalScreen>
@@ -34,7 +42,7 @@ export function SavedTrip({ trip, isJustSaved, onEdit, onDelete }: Props) {
           <Text variant="title" heading={2}>
             {tripName(wording, trip)}
           </Text>
-          <Text colour={colours.accent}>{tripFacts(wording, answer, useToday())}</Text>
+          <Text colour={colours.accent}>{tripFacts(wording, answer, today)}</Text>
         </View>
       </View>
       {isJustSaved && isStored && (
@@ -44,10 +52,20 @@ export function SavedTrip({ trip, isJustSaved, onEdit, onDelete }: Props) {
       )}
       <StorageNote />
       <TripVerdict answer={answer} />
-      {trip.company && <Note text={t('tripField.unknownCompany', { name: trip.company })} tone="grey" />}
+      {note && <Footnote>{note}</Footnote>}
+      {stay && today <= stay.last && <StayCard stay={stay} />}
       {answer.state !== 'past' && <Footnote>{t('trip.watched')}</Footnote>}
       <RingingNote />
       <Card>
+        {endsOf(trip).to && !stay && (
+          <Row
+            title={t('trip.nextLeg')}
+            subtitle={t('trip.nextLegHint')}
+            action="add"
+            onPress={() => openNextLeg(trip.id)}
+            testID="trip-next-leg"
+          />
+        )}
         <Row title={t('trip.edit')} action="edit" onPress={onEdit} testID="trip-edit" />
         <Row title={t('trip.delete')} action="remove" onPress={onDelete} testID="trip-delete" />
       </Card>

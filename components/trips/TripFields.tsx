@@ -1,40 +1,42 @@
 import { View } from 'react-native'
-import { PlaceSearch } from '@/components/pickers/PlaceSearch'
 import { DateField, TimeField } from '@/components/pickers/WallFields'
 import { IconButton } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
-import { Chip, RemovableChip } from '@/components/ui/Chip'
+import { Chip } from '@/components/ui/Chip'
 import { layout } from '@/components/ui/layout'
 import { Footnote, Note } from '@/components/ui/Note'
 import { Row } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
-import { linesFor, placesOf, type TripDraft } from '@/lib/answers/tripDraft'
+import { linesFor, type TripDraft } from '@/lib/answers/tripDraft'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Mode } from '@/lib/strikes/model'
-import { isLongDistance } from '@/lib/travel/rides'
 import type { Trip } from '@/lib/travel/model'
-import { distinctTownNames } from '@/lib/wording/placeText'
+import { isTimedByArrival } from '@/lib/travel/places'
+import { isLongDistance } from '@/lib/travel/railways'
 import { linesText } from '@/lib/wording/titles'
 import { CompanyField } from './CompanyField'
+import { EndField } from './EndField'
 import { FieldRow } from './FieldRow'
 
 type Props = { draft: TripDraft; onChange(changes: Partial<TripDraft>): void }
 
 /** Those that people plan ahead come first. */
 const MODES: Mode[] = ['train', 'flight', 'ferry', 'bus', 'metro', 'tram', 'taxi']
+const ENDS = ['from', 'to'] as const
 const NOON = 12 * 60
 
-function When({ draft: { day, minutes }, onChange }: Props) {
+function When({ draft: { day, minutes }, isArrival, onChange }: Props & { isArrival: boolean }) {
   const { t } = useWording()
-  const time = t('tripField.time')
+  const date = t(isArrival ? 'tripField.arrivalDate' : 'tripField.date')
+  const time = t(isArrival ? 'tripField.arrival' : 'tripField.time')
   return (
     <Card>
-      <FieldRow label={t('tripField.date')}>
-        <DateField label={t('tripField.date')} value={day} onChange={(day) => onChange({ day })} />
+      <FieldRow label={date}>
+        <DateField label={date} value={day} onChange={(day) => onChange({ day })} />
       </FieldRow>
       {minutes === null ? (
         <Row
-          title={t('tripField.addTime')}
+          title={t(isArrival ? 'tripField.addArrival' : 'tripField.addTime')}
           subtitle={t('tripField.anyTime')}
           action="add"
           onPress={() => onChange({ minutes: NOON })}
@@ -51,37 +53,6 @@ function When({ draft: { day, minutes }, onChange }: Props) {
         </FieldRow>
       )}
     </Card>
-  )
-}
-
-function EndField({ end, draft, onChange }: Props & { end: 'from' | 'to' }) {
-  const wording = useWording()
-  const { t } = wording
-  const place = draft[end]
-  const label = t(`tripField.${end}`)
-  if (typeof place === 'string') {
-    return (
-      <PlaceSearch
-        label={label}
-        airports={draft.mode === 'flight' ? 'first' : 'last'}
-        onType={(typed) => onChange({ [end]: typed })}
-        onPick={(picked) => onChange({ [end]: picked })}
-        testID={`trip-${end}`}
-      />
-    )
-  }
-  const name = distinctTownNames(wording, [place])[0]!
-  return (
-    <View style={layout.stack}>
-      <Text variant="row">{label}</Text>
-      <View style={layout.wrap}>
-        <RemovableChip
-          label={name}
-          spokenLabel={t('tripField.remove', { what: name })}
-          onRemove={() => onChange({ [end]: '' })}
-        />
-      </View>
-    </View>
   )
 }
 
@@ -122,17 +93,26 @@ export function TripFields({
             key={mode}
             icon={mode}
             label={t(`tripMode.${mode}`)}
-            selected={mode === draft.mode}
+            selected={mode === trip.mode}
             onPress={() => onChange({ mode })}
           />
         ))}
       </View>
-      <When {...props} />
+      {ENDS.map((end) => (
+        <EndField
+          key={end}
+          end={end}
+          value={draft[end]}
+          isFlight={trip.mode === 'flight'}
+          onChange={(value) => onChange({ [end]: value })}
+        />
+      ))}
+      {ENDS.some((end) => draft[end] === '') && <Footnote>{t('tripField.onePlace')}</Footnote>}
+      <When {...props} isArrival={isTimedByArrival(trip)} />
       {dateProblem && <Note text={dateProblem} tone="red" />}
-      <EndField end="from" {...props} />
-      <EndField end="to" {...props} />
-      {placesOf(draft).length < 2 && <Footnote>{t('tripField.onePlace')}</Footnote>}
-      {draft.mode === 'train' && (
+      <LineChoice {...props} />
+      {trip.lineId === null && <CompanyField typed={draft.company} trip={trip} onChange={onChange} />}
+      {trip.mode === 'train' && (
         <View style={layout.wrap}>
           {[false, true].map((longDistance) => (
             <Chip
@@ -144,8 +124,6 @@ export function TripFields({
           ))}
         </View>
       )}
-      <LineChoice {...props} />
-      {trip.lineId === null && <CompanyField draft={draft} onChange={(company) => onChange({ company })} />}
     </>
   )
 }

@@ -9,6 +9,7 @@ import { Footnote } from '@/components/ui/Note'
 import { ModalScreen } from '@/components/ui/Screen'
 import {
   MAX_YEARS_AHEAD,
+  changedDraft,
   dateProblemOf,
   problemOf,
   tripOf,
@@ -65,7 +66,7 @@ export function TripForm({ initial, onLeave, onSaved }: Props) {
   function change(changes: Partial<TripDraft>) {
     setRefusal(null)
     setLeaving(null)
-    setDraft((before) => ({ ...before, ...changes }))
+    setDraft((before) => changedDraft(before, changes))
   }
 
   function save() {

@@ -31,7 +31,7 @@ export const TripRow = memo(function TripRow({ trip }: { trip: Trip }) {
         <Text variant="row">{tripName(wording, trip)}</Text>
         <Footnote>{tripFacts(wording, answer, useToday())}</Footnote>
         <View style={layout.wrap}>
-          <VerdictTag state={answer.state} />
+          <VerdictTag answer={answer} />
         </View>
       </View>
       <Icon name="forward" colour={colours.muted} />

@@ -36,7 +36,7 @@ export function TripScreen({ id, unsaved }: { id: string; unsaved: ReactNode }) 
   const today = useToday()
   const [isEditing, setEditing] = useState(false)
   const [deleted, setDeleted] = useState<Trip>()
-  const trip = travel.trips.find((one) => one.id === id && isKept(one, today))
+  const trip = travel.trips.find((one) => one.id === id && isKept(one, travel, today))
   const [opened] = useState(trip)
   if (!trip) return deleted ? <Deleted trip={deleted} /> : unsaved
 

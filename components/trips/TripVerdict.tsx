@@ -38,7 +38,7 @@ function StrikeBehind({ notice, mode }: { notice: Strike; mode: Mode }) {
 export function TripVerdict({ answer }: { answer: TripAnswer }) {
   const wording = useWording()
   const { t } = wording
-  const { trip, state, day, departure, segments, delays, safe, notices, doubt } = answer
+  const { trip, day, departure, segments, delays, safe, notices, doubt } = answer
   const remarks = useLive(useCallback((now) => tripRemarks(wording, answer, now), [wording, answer]))
   const marks = departure === null ? [] : [departure]
   const showsDelays = delays.length > 0 && (segments.length === 0 || answer.verdict === 'delays')
@@ -46,7 +46,7 @@ export function TripVerdict({ answer }: { answer: TripAnswer }) {
     <Card>
       <CardBody>
         <View style={layout.wrap}>
-          <VerdictTag state={state} solid testID="trip-verdict" />
+          <VerdictTag answer={answer} solid testID="trip-verdict" />
         </View>
         <Text variant="answer" testID="trip-reason">
           {useTripReason(answer)}

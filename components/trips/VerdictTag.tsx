@@ -2,9 +2,9 @@ import type { IconName } from '@/components/ui/icons'
 import { Tag } from '@/components/ui/Tag'
 import { DAY_LOOKS } from '@/components/widgets/dayLooks'
 import type { Tone } from '@/constants/theme'
-import type { TripState } from '@/lib/answers/trip'
+import type { TripAnswer, TripState } from '@/lib/answers/trip'
 import { useWording } from '@/lib/hooks/useWording'
-import { verdictText } from '@/lib/wording/tripText'
+import { verdictLabel } from '@/lib/wording/tripText'
 
 const LOOKS: Record<TripState, { tone: Tone; icon: IconName }> = {
   ...DAY_LOOKS,
@@ -13,9 +13,11 @@ const LOOKS: Record<TripState, { tone: Tone; icon: IconName }> = {
   usual: { tone: 'amber', icon: 'guaranteed' },
   delays: { tone: 'amber', icon: 'info' },
   mayStop: { tone: 'amber', icon: 'warning' },
+  lastNight: { tone: 'amber', icon: 'warning' },
+  clearIf: { tone: 'amber', icon: 'warning' },
   past: { tone: 'grey', icon: 'finish' },
 }
 
-export function VerdictTag({ state, ...props }: { state: TripState; solid?: boolean; testID?: string }) {
-  return <Tag label={verdictText(useWording(), state)} {...LOOKS[state]} {...props} />
+export function VerdictTag({ answer, ...props }: { answer: TripAnswer; solid?: boolean; testID?: string }) {
+  return <Tag label={verdictLabel(useWording(), answer)} {...LOOKS[answer.state]} {...props} />
 }

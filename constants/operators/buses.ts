@@ -48,6 +48,7 @@ export const BUS_FIRMS: Operator[] = [
     RAILWAY,
   ),
   firm('ferrovie-del-gargano', 'Ferrovie del Gargano', '071', ['FERROVIE DEL GARGANO'], RAILWAY),
+  firm('rhaetian-railway', 'Ferrovia Retica', '014', ['FERROVIA RETICA'], { modes: ['train'] }),
 
   firm(
     'sita-sud',
@@ -86,6 +87,8 @@ export const BUS_FIRMS: Operator[] = [
   coach('shuttle', 'terravision', 'Terravision', ['TERRAVISION']),
   coach('shuttle', 'sit-bus-shuttle', 'SIT Bus Shuttle', ['SIT BUS SHUTTLE']),
   coach('shuttle', 'autostradale', 'Autostradale', ['AUTOSTRADALE SRL', 'AUTOSTRADALE VIAGGI']),
+  coach('shuttle', 'air-pullman', 'Air Pullman', ['AIR PULLMAN']),
+  coach('shuttle', 'orio-shuttle', 'Orio Shuttle', ['ORIO SHUTTLE']),
   coach('shuttle', 'curreri', 'Curreri', ['CURRERI']),
   coach('shuttle', 'prestia-comande', 'Prestia e Comandè', ['PRESTIA E COMANDÈ']),
 ]

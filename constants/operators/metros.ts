@@ -82,7 +82,6 @@ export const METRO_OPERATORS: Operator[] = [
     regionCodes: ['15'],
     provinceCodes: ['061', '062', '063', '064', '065'],
     matchNames: ['EAV', 'ENTE AUTONOMO VOLTURNO'],
-    brands: ['Circumvesuviana', 'Cumana'],
     website: 'https://www.eavsrl.it/avvisi-di-sciopero/',
     usualWindows: [
       {

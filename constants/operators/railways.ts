@@ -10,7 +10,6 @@ export const RAILWAYS: Operator[] = [
     regionCodes: [],
     byDistrict: true,
     matchNames: ['TRENITALIA', 'FSI', 'FERROVIE DELLO STATO', 'GRUPPO FS', 'FS ITALIANE'],
-    brands: ['Frecciarossa', 'Frecciargento', 'Frecciabianca', 'Frecce', 'Intercity', 'Leonardo Express'],
     website: 'https://www.trenitalia.com/it/informazioni/treni-garantiti-incasodisciopero.html',
     usualWindows: [
       {
@@ -71,7 +70,6 @@ export const RAILWAYS: Operator[] = [
       '103',
     ],
     matchNames: ['TRENORD'],
-    brands: ['Malpensa Express'],
     website: 'https://www.trenord.it/assistenza/informazioni-utili/in-caso-di-sciopero/',
     usualWindows: [
       {
@@ -118,3 +116,6 @@ export const RAILWAYS: Operator[] = [
     ],
   },
 ]
+
+/** Where most long-distance trains pass: Milan, Verona, Bologna, Florence, Rome and Naples. */
+export const RAIL_HUB_PROVINCES = ['015', '023', '037', '048', '058', '063']

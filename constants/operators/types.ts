@@ -44,8 +44,6 @@ export type Operator = {
   /** Where its boats sail, the main waters first. */
   waters?: Waters[]
   matchNames: string[]
-  /** The names under which it sells its services, which people type and notices do not use. */
-  brands?: string[]
   /** Names that other companies have too, which match only around `homeProvinceCodes`. */
   sharedNames?: string[]
   homeProvinceCodes?: string[]

@@ -6,6 +6,7 @@ import { concernsOn, type Level } from '@/lib/travel/concern'
 import type { Travel } from '@/lib/travel/model'
 import { rideDay } from '@/lib/travel/rideDay'
 import { ridesBetween } from '@/lib/travel/rides'
+import { staysBetween } from '@/lib/travel/stays'
 import { isScheduled } from '@/lib/travel/stoppages'
 import { quietOn, type Quiet, type Trust } from './doubt'
 
@@ -14,7 +15,8 @@ export type Unwatched = 'noRegion' | 'noType' | 'noRide'
 
 export function unwatchedIn(travel: Travel, day: Day): Unwatched[] {
   const lacks = travel.sectors.length === 0 ? 'noType' : ridesBetween(travel, day).length === 0 && 'noRide'
-  return ([travel.regionCodes.length === 0 && 'noRegion', lacks] as const).flatMap((one) => one || [])
+  const hasPlace = travel.regionCodes.length > 0 || staysBetween(travel, day).length > 0
+  return ([!hasPlace && 'noRegion', lacks] as const).flatMap((one) => one || [])
 }
 
 export type DayMark = {

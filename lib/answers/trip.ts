@@ -1,15 +1,20 @@
 // What the app says about one trip: the rule's verdict, weighed against how far ahead the calendar is known.
+import { groupBy, range } from '@/lib/lists'
+import { lanesOn } from '@/lib/strikes/laneDays'
 import type { Strike } from '@/lib/strikes/model'
 import { safeAround, type SafeEdge } from '@/lib/strikes/safeHours'
-import type { Instant } from '@/lib/time/days'
+import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import type { Travel, Trip } from '@/lib/travel/model'
+import type { Stay, Travel, Trip } from '@/lib/travel/model'
+import { rideDay } from '@/lib/travel/rideDay'
+import { stayRides } from '@/lib/travel/rides'
+import { stoppageKey } from '@/lib/travel/stoppages'
 import { tripStatus, type TripStatus, type Verdict } from '@/lib/travel/trips'
 import { doubtOn, quietOn, type Doubt, type Quiet, type Trust } from './doubt'
 import { nextDayOfTrip } from './tripList'
 
-/** `usual` is guaranteed only by an operator's usual windows. */
-export type TripState = Verdict | Quiet | 'usual' | 'past'
+/** `usual` is guaranteed only by an operator's usual windows, and `clearIf` only if it arrives in time. */
+export type TripState = Verdict | Quiet | 'usual' | 'lastNight' | 'clearIf' | 'past'
 
 export type TripAnswer = TripStatus & {
   state: TripState
@@ -20,9 +25,9 @@ export type TripAnswer = TripStatus & {
   safe: { before: SafeEdge | null; after: SafeEdge | null } | null
 }
 
-function stateOf({ verdict, basis }: TripStatus, quiet: Quiet | null): TripState {
-  if (verdict === 'clear') return quiet ?? 'unsure'
-  return basis === 'usual' ? basis : verdict
+function stateOf({ verdict, basis, arriveBy }: TripStatus, quiet: Quiet | null): TripState {
+  if (verdict === 'clear') return arriveBy === null ? (quiet ?? 'unsure') : 'clearIf'
+  return basis === 'usual' || basis === 'lastNight' ? basis : verdict
 }
 
 function safeHoursOf({ verdict, departure, segments }: TripStatus, now: Instant) {
@@ -50,4 +55,19 @@ export function answerTrip(
     doubt: trust && day >= today ? doubtOn(trust, day) : null,
     safe: day < today ? null : safeHoursOf(status, now),
   }
+}
+
+/** A notice of each stoppage in what is left of a stay, with its first day there. */
+export function strikesDuring(
+  stay: Stay,
+  strikes: readonly Strike[],
+  travel: Travel,
+  now: Instant,
+): { notice: Strike; day: Day }[] {
+  const found = range(Math.max(stay.first, romeDay(now)), stay.last).flatMap((day) =>
+    stayRides(stay, travel)
+      .flatMap((ride) => lanesOn(rideDay(strikes, ride, day).stops, day))
+      .map(({ strike }) => ({ notice: strike, day })),
+  )
+  return groupBy(found, ({ notice }) => stoppageKey(notice)).map(([first]) => first)
 }

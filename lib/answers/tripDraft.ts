@@ -1,14 +1,15 @@
 // A trip as its form holds it, and what keeps that from being a trip.
 import { CITIES, METRO_LINES, type MetroLine } from '@/constants/metroLines'
-import { isFollowable, operatorWithId, type Operator } from '@/constants/operators'
-import type { Mode } from '@/lib/strikes/model'
-import { operatorCalled } from '@/lib/strikes/operatorCalled'
+import { operatorWithId } from '@/constants/operators'
+import { companyKey } from '@/lib/strikes/operatorCalled'
 import { formatMinutes, isoDate, parseMinutes, type Day } from '@/lib/time/days'
 import type { Place, Trip } from '@/lib/travel/model'
+import { cityOf, endsOf, isTimedByArrival } from '@/lib/travel/places'
+import { readCarrier } from '@/lib/travel/readCarrier'
 import { nextDayOfTrip } from './tripList'
 
-/** A picked place, or the text that has yet to become one. */
-export type End = Place | string
+/** A picked place, one abroad, or the text that has yet to become either. */
+export type End = Place | { abroad: string } | string
 
 export type TripDraft = Pick<Trip, 'id' | 'mode' | 'lineId' | 'longDistance'> & {
   day: Day
@@ -31,22 +32,33 @@ export const blankDraft = (id: string, day: Day): TripDraft => ({
 })
 
 export function draftOf(trip: Trip, today: Day): TripDraft {
-  const { id, mode, time, places, operatorId, company, lineId, longDistance } = trip
+  const { id, mode, time, operatorId, company, lineId, longDistance, abroad } = trip
+  const otherEnd = abroad === undefined ? '' : { abroad }
+  const { from = otherEnd, to = otherEnd } = endsOf(trip)
   return {
     id,
     mode,
     day: nextDayOfTrip(trip, today),
     minutes: time === null ? null : parseMinutes(time),
-    from: places[0] ?? '',
-    to: places[1] ?? '',
-    company: operatorWithId(operatorId ?? '')?.name ?? company ?? '',
+    from,
+    to,
+    company: company ?? operatorWithId(operatorId ?? '')?.name ?? '',
     lineId,
     longDistance,
   }
 }
 
-export const placesOf = ({ from, to }: TripDraft): Place[] =>
-  [from, to].filter((end) => typeof end !== 'string')
+/** The leg after a trip starts from its end, on its day. */
+export function draftAfter(trip: Trip, id: string, today: Day): TripDraft {
+  const { to } = endsOf(trip)
+  return { ...blankDraft(id, Math.max(today, nextDayOfTrip(trip, today))), from: to ? cityOf(to) : '' }
+}
+
+const placesOf = ({ from, to }: TripDraft): Place[] =>
+  [from, to].filter((end) => typeof end !== 'string' && 'provinceCode' in end)
+
+const abroadOf = ({ from, to }: TripDraft) =>
+  [from, to].find((end) => typeof end !== 'string' && 'abroad' in end)
 
 /** The metro lines of its places. */
 export const linesFor = (draft: TripDraft): MetroLine[] =>
@@ -56,32 +68,38 @@ export const linesFor = (draft: TripDraft): MetroLine[] =>
       )
     : []
 
-/** Nobody travels with air traffic control or the track's owner. */
-export function carrierCalled(name: string, mode: Mode): Operator | undefined {
-  const operator = operatorCalled(name, mode)
-  return operator && isFollowable(operator) ? operator : undefined
-}
-
-/** Trains that are long-distance wherever they go, and that regional windows must not make look guaranteed. */
-const LONG_DISTANCE_NAME = /^(?:frecc|intercity|eurocity|italo)/i
-
 /** Choices that belong to another type stay in the draft, and are left out here. */
 export function tripOf(draft: TripDraft): Trip {
-  const { id, mode, day, minutes, longDistance } = draft
+  const { id, day, minutes } = draft
+  const places = placesOf(draft)
   const line = linesFor(draft).find((one) => one.id === draft.lineId)
-  const name = line ? '' : draft.company.trim()
-  const operator = carrierCalled(name, mode)
+  const typed = line ? '' : draft.company.trim()
+  const { operator, mode, longDistance } = readCarrier(typed, draft.mode, places)
   return {
     id,
     mode,
     date: isoDate(day),
     weekdays: [],
     time: minutes === null ? null : formatMinutes(minutes),
-    places: placesOf(draft),
+    places,
     lineId: line?.id ?? null,
     operatorId: operator?.id ?? null,
-    company: operator ? null : name || null,
-    longDistance: mode === 'train' ? (longDistance ?? (LONG_DISTANCE_NAME.test(name) || null)) : null,
+    company: companyKey(typed) === companyKey(operator?.name ?? '') ? null : typed,
+    longDistance: mode === 'train' ? (draft.longDistance ?? longDistance) : null,
+    ...(places.length === 1 && places[0] === draft.to && { isInbound: true }),
+    ...abroadOf(draft),
+  }
+}
+
+/** A change also takes back the earlier answers that it gives another meaning. */
+export function changedDraft(draft: TripDraft, changes: Partial<TripDraft>): TripDraft {
+  const next = { ...draft, ...changes }
+  const [before, after] = [draft, next].map((one) => tripOf({ ...one, longDistance: null })) as [Trip, Trip]
+  if (changes.mode && after.mode !== changes.mode) return changedDraft(draft, { ...changes, company: '' })
+  return {
+    ...next,
+    longDistance: after.longDistance === before.longDistance ? next.longDistance : null,
+    minutes: isTimedByArrival(after) === isTimedByArrival(before) ? next.minutes : null,
   }
 }
 

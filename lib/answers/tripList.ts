@@ -3,14 +3,18 @@ import { groupBy } from '@/lib/lists'
 import { parseDay, parseMinutes, type Day } from '@/lib/time/days'
 import { followRide, followsOf, type Follow } from '@/lib/travel/rides'
 import type { Travel, Trip } from '@/lib/travel/model'
+import { stayAfter } from '@/lib/travel/stays'
 import { weekdayOf } from '@/lib/travel/tripDays'
 
 /** Commutes are few, being one for each line or operator, and are never refused. */
 export const MAX_TRIPS = 500
 const DAYS_KEPT = 7
 
-export const isKept = ({ date }: Trip, today: Day): boolean =>
-  date === null || today <= parseDay(date) + DAYS_KEPT
+/** A dated trip goes a week after its day, or after the stay that it begins. */
+export const isKept = (trip: Trip, travel: Travel, today: Day): boolean =>
+  trip.date === null ||
+  today <= parseDay(trip.date) + DAYS_KEPT ||
+  today <= (stayAfter(trip, travel)?.last ?? -Infinity) + DAYS_KEPT
 
 /** Its date, or the next of its weekdays. */
 export const nextDayOfTrip = ({ date, weekdays }: Trip, today: Day): Day =>
@@ -60,7 +64,7 @@ export type TripList = {
 
 export function tripListOf(travel: Travel, today: Day): TripList {
   const ordered = travel.trips
-    .filter((trip) => isKept(trip, today) && !followOfLeg(trip, travel))
+    .filter((trip) => isKept(trip, travel, today) && !followOfLeg(trip, travel))
     .map((trip) => ({ trip, day: nextDayOfTrip(trip, today), minutes: parseMinutes(trip.time ?? '00:00') }))
     .sort((a, b) => a.day - b.day || a.minutes - b.minutes)
   return {

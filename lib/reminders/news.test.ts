@@ -224,7 +224,7 @@ describe('a saved trip', () => {
     const news = await user.sync([NOON])
     expect(news).toMatchObject([{ tripId: 't', title: 'A strike affects your trip' }])
     expect(news[0].body).toMatch(
-      /^Fri 12 Mar · Flight Rome Fiumicino: 14:00 is at risk\. The strike starts at 12:00\./,
+      /^Fri 12 Mar · Flight Rome Fiumicino: 14:00 is at risk if it is with ESEMPIO AIRWAYS\. The strike starts at 12:00\./,
     )
     expect(await user.sync([NOON, { ...NOON, company: 'CAMPIONE AIRLINES' }])).toEqual([])
     expect(

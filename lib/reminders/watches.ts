@@ -13,6 +13,7 @@ import { romeInstant, romeMinutes } from '@/lib/time/rome'
 import type { DeviceZone } from '@/lib/time/zone'
 import { concernOf, isYours, type Concern } from '@/lib/travel/concern'
 import type { Travel, Trip } from '@/lib/travel/model'
+import { staysOf } from '@/lib/travel/stays'
 import { isScheduled, type Stoppage } from '@/lib/travel/stoppages'
 import { tripStatus, type TripStatus } from '@/lib/travel/trips'
 import type { SavedReminders, Setting } from './model'
@@ -31,7 +32,7 @@ const DAYS_PLANNED = 31
 /** Dated trips have their own reminders, by their verdict, so they make no strike "yours" here. */
 export const everydayTravel = memoByObject((travel: Travel): Travel => {
   const trips = travel.trips.filter(({ date }) => date === null)
-  return trips.length === travel.trips.length ? travel : { ...travel, trips }
+  return trips.length === travel.trips.length ? travel : { ...travel, trips, stays: staysOf(travel) }
 })
 
 /** The user's part in a stoppage on one day. It is all of it for one that their filters hide. */

@@ -18,8 +18,8 @@ import { preferencesStore } from './preferences'
 export const newTripId = (): string => `${now().toString(36)}-${Math.random().toString(36).slice(2, 8)}`
 
 /** Old trips are only hidden until the user next saves one, so that a wrong clock alone deletes nothing. */
-const keptBut = ({ trips }: Travel, id: string) =>
-  trips.filter((trip) => trip.id !== id && isKept(trip, romeDay(now())))
+const keptBut = (travel: Travel, id: string) =>
+  travel.trips.filter((trip) => trip.id !== id && isKept(trip, travel, romeDay(now())))
 
 /** Whether a trip can be saved, as a new one or in place of itself. */
 export const hasRoomFor = (id: string): boolean =>

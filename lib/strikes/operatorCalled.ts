@@ -17,15 +17,15 @@ export const companyKey = (name: string): string =>
 const operatorsByKey = memoByKey((mode: Mode) => {
   const byKey = new Map<string, Operator[]>()
   for (const operator of OPERATORS.filter(({ modes }) => modes.includes(mode))) {
-    const { name, matchNames, sharedNames = [], brands = [] } = operator
-    for (const key of unique([name, ...matchNames, ...sharedNames, ...brands].map(companyKey))) {
+    const { name, matchNames, sharedNames = [] } = operator
+    for (const key of unique([name, ...matchNames, ...sharedNames].map(companyKey))) {
       byKey.set(key, [...(byKey.get(key) ?? []), operator])
     }
   }
   return byKey
 })
 
-/** The operator that a person means by a name. None if it is unknown, or if several of that mode share it. */
+/** The operator that a whole name stands for. None if it is unknown, or if several of that mode share it. */
 export function operatorCalled(name: string, mode: Mode): Operator | undefined {
   const meant = operatorsByKey(mode).get(companyKey(name)) ?? []
   return meant.length === 1 ? meant[0] : undefined

@@ -14,6 +14,7 @@ import {
   isDownTheLine,
   isIntercityBusIn,
   mayDelayAllFlights,
+  mayDelayTrain,
   namesCompany,
   reachesCompany,
   reachesSpot,
@@ -103,7 +104,8 @@ function companyImpact(strike: Strike, ride: Ride, exceptions: Target[]): Impact
 
 /** What may delay a ride without stopping it: track staff or a control centre far away, ground staff, intercity buses. */
 function sideHits(strike: Strike, ride: Ride): Hit[] {
-  if (isDownTheLine(strike, ride)) return hitsOn(strike, { ...ride, spots: [] }, () => true)
+  if (isDownTheLine(strike, ride) || mayDelayTrain(strike, ride))
+    return hitsOn(strike, { ...ride, spots: [] }, () => true)
   if (isIntercityBusIn(strike, ride))
     return hitsOn(strike, { ...ride, spots: [] }, (...[, , mode]) => mode === 'bus')
   if (ride.kind !== 'trip' || ride.modes[0] !== 'flight') return []
@@ -132,7 +134,15 @@ function readImpact(strike: Strike, ride: Ride): Impact {
   return { effect: strike.indirect || reached.length === 0 ? 'delays' : 'stops', lanes, exceptions }
 }
 
-const impacts = memoByObject((ride: Ride) => memoByObject((strike: Strike) => readImpact(strike, ride)))
+function worstImpact(strike: Strike, ride: Ride): Impact {
+  const own = readImpact(strike, ride)
+  if (!ride.alternatives?.length) return own
+  const all = [own, ...ride.alternatives.map((other) => impactOn(strike, other))]
+  const worst = all.find(({ effect }) => effect === 'stops') ?? all.find(({ effect }) => effect === 'delays')
+  return worst ? { ...worst, lanes: lanesWith(worst.effect, all) } : own
+}
+
+const impacts = memoByObject((ride: Ride) => memoByObject((strike: Strike) => worstImpact(strike, ride)))
 
 export const impactOn = (strike: Strike, ride: Ride): Impact => impacts(ride)(strike)
 

@@ -1,5 +1,6 @@
 import * as z from 'zod'
 import { MODES, clockTimeSchema, modeSchema } from '@/lib/strikes/model'
+import type { Day } from '@/lib/time/days'
 
 const texts = z.array(z.string()).default([])
 
@@ -22,15 +23,20 @@ const tripSchema = z.object({
   date: z.iso.date().nullable().default(null),
   /** Monday is 1 and Sunday is 7. */
   weekdays: z.array(z.int().min(1).max(7)).default([]),
-  /** The departure, in Italian time. */
+  /** In Italian time: the departure, unless `isTimedByArrival`. */
   time: clockTimeSchema.nullable().default(null),
+  /** Its ends in Italy, the start first. */
   places: z.array(placeSchema).default([]),
   lineId: z.string().nullable().default(null),
   operatorId: z.string().nullable().default(null),
-  /** A company that the operator table lacks, as typed. */
+  /** The company field as typed, unless that is just the operator's name. It frees the trip of no strike. */
   company: z.string().nullable().default(null),
-  /** Null leaves it to the places: a train between regions is long-distance. */
+  /** Null leaves it to `isLongDistance`. */
   longDistance: z.boolean().nullable().default(null),
+  /** Its only place is its end. */
+  isInbound: z.boolean().optional(),
+  /** Its other end, as typed, where that is outside Italy. */
+  abroad: z.string().optional(),
 })
 export type Trip = z.infer<typeof tripSchema>
 
@@ -47,4 +53,10 @@ export const travelSchema = z.object({
   mutedCompanies: texts,
   trips: z.array(tripSchema).default([]),
 })
-export type Travel = z.infer<typeof travelSchema>
+export type Travel = z.infer<typeof travelSchema> & {
+  /** Never saved. They follow from the dated trips, and are given only where those are left out. */
+  stays?: Stay[]
+}
+
+/** Some days in a town that is not the user's own, from the trip that leads there. */
+export type Stay = { tripId: string; town: Place; first: Day; last: Day }

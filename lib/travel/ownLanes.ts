@@ -2,24 +2,31 @@
 import { operatorsWithIds, type Operator } from '@/constants/operators'
 import { FUNICULAR_ONLY } from '@/constants/cityNetworks'
 import { mainCityOf } from '@/constants/knownTowns'
-import { common, intersects, unique } from '@/lib/lists'
+import { common, intersects, toggled, unique } from '@/lib/lists'
 import { holdsProvince } from '@/lib/strikes/area'
 import { lanesOf, narrowed, operatorLanes, type Lane } from '@/lib/strikes/lanes'
 import { LOCAL_MODES, type Mode, type Service, type Strike } from '@/lib/strikes/model'
 import { holdsServices, narrowness } from '@/lib/strikes/services'
+import { hasLocalBoats, hasSeaBoats, runsLocalBoats } from './boats'
 import { holdsSpot, localOperatorsIn } from './freed'
 import { servedProvinces, type Ride, type Spot } from './rides'
 import { existsIn, withRealModes } from './networks'
 import { namesCompany } from './reach'
 
+/** Boats on lakes and the lagoon strike with local transport, and not with the ships. */
+const stopsLocalBoats = ({ sector }: Strike, { modes, network }: Service) =>
+  (modes.includes('bus') && network !== 'funicular') ||
+  (modes.includes('ferry') && sector !== 'ferry' && sector !== 'general')
+
 /** A local operator's railway or boats belong to local transport, and so strike with the buses. */
 function modesStruck(strike: Strike, service: Service, operator: Operator, wanted: Mode[]): Mode[] {
   const isLocal = !operator.mainline && intersects(operator.modes, LOCAL_MODES)
   const joinsBuses = strike.sectorWide && isLocal && service.modes.includes('bus') && service.network === null
-  return wanted.filter(
-    (mode) =>
-      service.modes.includes(mode) ||
-      (joinsBuses && !LOCAL_MODES.includes(mode) && !strike.modes.includes(mode)),
+  return wanted.filter((mode) =>
+    mode === 'ferry' && strike.sectorWide && runsLocalBoats(operator)
+      ? stopsLocalBoats(strike, service)
+      : service.modes.includes(mode) ||
+        (joinsBuses && !LOCAL_MODES.includes(mode) && !strike.modes.includes(mode)),
   )
 }
 
@@ -44,14 +51,24 @@ function townLanes(strike: Strike, { kind, homes, modes, longDistance }: Ride): 
   })
 }
 
+/** A notice's own lanes. A sector's stop the boats of some waters only. */
+function noticeLanes(strike: Strike, { sailing }: Ride): Lane[] {
+  const lanes = strike.namesOtherCompany ? withRealModes(lanesOf(strike)) : lanesOf(strike)
+  if (!sailing || !strike.sectorWide) return lanes
+  return lanes.map((lane) => {
+    const { modes } = lane.covers
+    const stopsBoats =
+      (hasSeaBoats(sailing) && modes.includes('ferry')) ||
+      (hasLocalBoats(sailing) && intersects(modes, ['bus', 'ferry']) && stopsLocalBoats(strike, lane.service))
+    return stopsBoats === modes.includes('ferry') ? lane : narrowed(lane, { modes: toggled(modes, 'ferry') })
+  })
+}
+
 /** The lanes of a notice that a ride can be on, under its own operator's windows. */
 export function lanesFor(strike: Strike, ride: Ride): Lane[] {
   const { kind, operator, line, modes, longDistance } = ride
   if (!operator || strike.indirect) {
-    const lanes = [
-      ...townLanes(strike, ride),
-      ...(strike.namesOtherCompany ? withRealModes(lanesOf(strike)) : lanesOf(strike)),
-    ]
+    const lanes = [...townLanes(strike, ride), ...noticeLanes(strike, ride)]
     return longDistance ? lanes.map(withoutWindows) : lanes
   }
   // Its own notice can give an operator a mode that the table lacks.

@@ -5,7 +5,7 @@ import { intersects } from '@/lib/lists'
 import { lazily } from '@/lib/memo'
 import type { Place } from './model'
 import { municipalityIndex, unlinked, wellKnownIndex, wordsOf } from './placeIndex'
-import { cityOf, provincesOf } from './places'
+import { surroundingsOf } from './places'
 
 export type AirportOrder = 'first' | 'last'
 
@@ -58,8 +58,7 @@ function readNames(typed: string, airportOrder: AirportOrder): { names: Name[]; 
 
 const allOf = ({ wellKnown, obscure }: Name) => [...wellKnown, ...obscure]
 
-const surroundings = (place: Place) => [...provincesOf(place), cityOf(place).provinceCode]
-const areTogether = (a: Place, b: Place) => intersects(surroundings(a), surroundings(b))
+const areTogether = (a: Place, b: Place) => intersects(surroundingsOf(a), surroundingsOf(b))
 
 /** An airport or a district is narrower than its city, and a city than its region. */
 function breadth({ name, provinceCode, provinceCodes, airportCode }: Place): number {

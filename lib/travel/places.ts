@@ -3,7 +3,7 @@ import { airportWithCode } from '@/constants/airports'
 import { mainCityOf } from '@/constants/knownTowns'
 import { REGION_NAMES, type RegionCode } from '@/constants/regions'
 import { regionOf } from '@/lib/strikes/area'
-import type { Place } from './model'
+import type { Place, Trip } from './model'
 
 export const provincesOf = ({ provinceCode, provinceCodes }: Place): string[] =>
   provinceCodes ?? [provinceCode]
@@ -21,3 +21,13 @@ export function cityOf(place: Place): Place {
   const provinceCode = airportWithCode(place.airportCode)?.cityProvinceCode ?? place.provinceCode
   return { name: mainCityOf(provinceCode)?.it ?? place.name, provinceCode }
 }
+
+/** Its provinces, with that of the city that an airport serves. */
+export const surroundingsOf = (place: Place): string[] => [...provincesOf(place), cityOf(place).provinceCode]
+
+export const endsOf = ({ places: [first, second], isInbound }: Trip): { from?: Place; to?: Place } =>
+  isInbound ? { to: first } : { from: first, to: second }
+
+/** Italian strikes meet a flight or a ship from abroad when it arrives. A flight with no start may be one. */
+export const isTimedByArrival = ({ mode, isInbound = false, abroad }: Trip): boolean =>
+  isInbound && (mode === 'flight' || (mode === 'ferry' && abroad !== undefined))

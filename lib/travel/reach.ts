@@ -1,13 +1,14 @@
 // How far a strike reaches: to which companies, and to which places.
-import { distance } from 'fastest-levenshtein'
 import { AIRPORTS, CONTROL_CENTRE_PROVINCES, type Airport } from '@/constants/airports'
-import { ISLANDS } from '@/constants/islands'
+import { ISLANDS, ISLAND_REGIONS } from '@/constants/islands'
 import { operatorsWithIds, type Operator } from '@/constants/operators'
+import { RAIL_HUB_PROVINCES } from '@/constants/operators/railways'
 import { intersects } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { holdsProvince, namesRegion, regionOf } from '@/lib/strikes/area'
-import { companyKey, nameKey } from '@/lib/strikes/companyKeys'
+import { nameKey } from '@/lib/strikes/companyKeys'
 import type { Mode, Strike } from '@/lib/strikes/model'
+import { hasSeaBoats, localWatersOf, namesLocalWater, strikesOn, type Sailing } from './boats'
 import { servedProvinces, type Ride, type Spot } from './rides'
 
 const namedOperators = memoByObject((strike: Strike): Operator[] =>
@@ -21,32 +22,36 @@ const namedOperators = memoByObject((strike: Strike): Operator[] =>
 const hasRole = (strike: Strike, role: Operator['role']) =>
   namedOperators(strike).some((one) => one.role === role)
 
-const LETTERS_PER_SLIP = 3
+/** A firm that the table lacks, or knows no area of, may run far from where its notice is filed. */
+function namesAsTyped(strike: Strike, typed: string): boolean {
+  const key = nameKey(typed)
+  const isCalledSo = (name: string) =>
+    name.split(' ').some((_, at, words) => nameKey(words.slice(0, at + 1).join(' ')) === key)
+  return strike.companies.some(({ operatorId, name }) => operatorId === null && isCalledSo(name))
+}
 
 export function namesCompany(strike: Strike, { operator, company }: Ride): boolean {
-  if (strike.indirect) return false
-  if (operator) return namedOperators(strike).includes(operator) && !strike.sectorWide
-  if (!company) return false
-  const typed = nameKey(company)
-  const keys = strike.companies.flatMap((one) => [companyKey(one), nameKey(one.name)])
-  // A slip of the thumb must not turn a strike into an all clear.
-  const slips = Math.floor(typed.length / LETTERS_PER_SLIP)
-  return keys.some((key) => key.includes(typed) || typed.includes(key) || distance(key, typed) <= slips)
+  if (strike.indirect || strike.sectorWide) return false
+  if (operator && namedOperators(strike).includes(operator)) return true
+  const typed = operator ? operator.coaches && (company ?? operator.name) : company
+  return typed !== undefined && namesAsTyped(strike, typed)
 }
+
+const stopsTrackOf = (strike: Strike, railway: Operator) =>
+  namedOperators(strike).some(
+    ({ role, trackOf }) => role === 'track' && (trackOf?.includes(railway.id) ?? railway.mainline),
+  )
 
 /** Whether a strike is about the company of a ride. With none given, every company's strike counts. */
 export function reachesCompany(strike: Strike, ride: Ride): boolean {
-  const { kind, operator, company, longDistance } = ride
+  const { kind, operator, longDistance } = ride
   if (longDistance && !strike.mainline) return false
-  if (!operator && !company) return true
-  const isMainline = operator ? Boolean(operator.mainline) : ride.modes.includes('train')
+  if (!operator) return true
   // Support firms work for whoever uses their airport, port or station.
   if (strike.indirect)
-    return kind !== 'line' && (isMainline || ride.modes[0] === 'flight' || ride.modes[0] === 'ferry')
+    return kind !== 'line' && (operator.mainline || ride.modes[0] === 'flight' || ride.modes[0] === 'ferry')
   if (strike.sectorWide) return !operator?.mainline || strike.mainline
-  return (
-    namesCompany(strike, ride) || hasRole(strike, 'airControl') || (isMainline && hasRole(strike, 'track'))
-  )
+  return namesCompany(strike, ride) || hasRole(strike, 'airControl') || stopsTrackOf(strike, operator)
 }
 
 const isNationwide = (strike: Strike) => strike.scope === 'national' || strike.unplaced
@@ -107,11 +112,34 @@ function reachesProvince(strike: Strike, mode: Mode, provinceCode: string): bool
   return mode === 'ferry' && !namesOnlyKnown(strike) && isAtPortOf(strike, provinceCode)
 }
 
+/** A boat company counts where it sails. Undefined where only the notice's area can tell. */
+function reachesWaters(strike: Strike, { kind, operator }: Ride, sailing: Sailing): boolean | undefined {
+  const firms = strike.indirect ? [] : namedOperators(strike).filter((one) => one === (operator ?? one))
+  // A whole type's seagoing ships go by region, as the filters do.
+  const own = kind === 'type' ? { ...sailing, seaRegionCodes: [] } : sailing
+  if (firms.some((firm) => strikesOn(strike, firm, own))) return true
+  if (firms.some((firm) => strikesOn(strike, firm, sailing))) return undefined
+  if (namesOnlyKnown(strike) && firms.length > 0 && firms.every(({ waters }) => waters)) return false
+  const crossesLake = !isNationwide(strike) && !strike.indirect && !(strike.sectorWide && kind === 'type')
+  if (crossesLake && intersects(localWatersOf(strike), sailing.crossings)) return true
+  const isAtSea = strike.sector === 'ferry' && (strike.indirect || !namesLocalWater(strike))
+  return isAtSea && strike.scope === 'national' && !hasSeaBoats(sailing) ? false : undefined
+}
+
+/** An intercity firm's notice is filed under one province, and its buses leave that. */
+const reachesBetweenTowns = (strike: Strike, { kind, operator, homes }: Ride, provinceCode: string) =>
+  kind === 'trip' &&
+  (operator !== undefined || homes.length > 1) &&
+  namesRegion(strike, regionOf(provinceCode)) &&
+  namedOperators(strike).some((one) => one.intercity && servedProvinces(one).includes(provinceCode))
+
 /** Whether a strike is called at one of a ride's places. */
 export function reachesSpot(strike: Strike, ride: Ride, mode: Mode, spot: Spot | null): boolean {
   const isNamed = namesCompany(strike, ride)
   if (!spot) return isNamed || strike.scope === 'national'
   const { provinceCode, airportCode } = spot
+  const onWaters = mode === 'ferry' && ride.sailing ? reachesWaters(strike, ride, ride.sailing) : undefined
+  if (onWaters !== undefined) return onWaters
   if (ride.kind === 'type') {
     // Only local transport is limited to the user's towns, and only once they have said which these are.
     const goesByRegion = ride.homes.length === 0 || mode === 'flight' || mode === 'ferry'
@@ -123,12 +151,19 @@ export function reachesSpot(strike: Strike, ride: Ride, mode: Mode, spot: Spot |
   if (ride.line) return namesRegion(strike, regionOf(provinceCode))
   if (isNamed && !ride.operator?.byDistrict) return true
   if (mode === 'flight' && airportCode) return airportsOf(strike).some(({ code }) => code === airportCode)
-  return reachesProvince(strike, mode, provinceCode)
+  return reachesProvince(strike, mode, provinceCode) || reachesBetweenTowns(strike, ride, provinceCode)
 }
 
 /** ENAV in some cities may be an area control centre, which flights elsewhere pass through. */
 export const mayDelayAllFlights = (strike: Strike): boolean =>
   hasRole(strike, 'airControl') && CONTROL_CENTRE_PROVINCES.some((code) => holdsProvince(strike, code))
+
+/** Long-distance trains on the mainland pass through RFI's hubs. */
+export const mayDelayTrain = (strike: Strike, { longDistance, spots }: Ride): boolean =>
+  Boolean(longDistance) &&
+  strike.operatorIds.includes('rfi') &&
+  RAIL_HUB_PROVINCES.some((code) => holdsProvince(strike, code)) &&
+  spots.some(({ provinceCode }) => !ISLAND_REGIONS.includes(regionOf(provinceCode)))
 
 export const hasGroundStaff = (strike: Strike): boolean => hasRole(strike, 'ground')
 

@@ -1,15 +1,19 @@
 // Whatever the user travels on, in the one form that the impact rule takes: a type in a place, a line, an operator or a trip.
 import { AIRPORTS, type Airport } from '@/constants/airports'
-import { CITIES, linesWithIds, type MetroLine } from '@/constants/metroLines'
+import { CITIES, METRO_LINES, linesWithIds, type MetroLine } from '@/constants/metroLines'
 import { isFollowable, operatorWithId, type Operator } from '@/constants/operators'
 import { REGION_CODES } from '@/constants/regions'
 import { common, groupBy, unique, without } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { provincesOfRegion, regionOf } from '@/lib/strikes/area'
-import { MODES, type Mode } from '@/lib/strikes/model'
+import { LOCAL_MODES, MODES, type Mode } from '@/lib/strikes/model'
 import type { Day } from '@/lib/time/days'
-import type { Place, Travel, Trip } from './model'
+import { getsAboutByBoat, sailingAround, sailingBetween, sailingIn, type Sailing } from './boats'
+import type { Place, Stay, Travel, Trip } from './model'
 import { existsIn } from './networks'
+import { partsOf } from './places'
+import { isLongDistance, regionalRailwaysOf } from './railways'
+import { staysBetween } from './stays'
 import { townsIn } from './towns'
 import { tripsBetween } from './tripDays'
 
@@ -31,11 +35,16 @@ export type Ride = {
   regionCodes?: string[]
   operator?: Operator
   line?: MetroLine
-  /** A company that the table lacks. */
+  /** A trip's company as typed, which a notice may name though the table does not. */
   company?: string
   longDistance?: boolean
   /** The airports that each end of a flight may mean. */
   ends?: Spot[][]
+  sailing?: Sailing
+  /** What else a trip may be on. A strike of any of them counts. */
+  alternatives?: Ride[]
+  /** The towns of a stay. */
+  towns?: Place[]
 }
 
 const inProvince = (provinceCode: string): Spot => ({ provinceCode })
@@ -76,6 +85,9 @@ export const existsFor = (mode: Mode, { regionCodes, towns }: Travel): boolean =
     regionCodes.flatMap((code) => spotsIn(code, townsIn(towns, code), false)),
   )
 
+const sailingOf = (regionCode: string, towns: Place[]) =>
+  towns.length > 0 ? sailingAround(towns) : sailingIn(provincesOfRegion(regionCode))
+
 /** Some transport types, in the user's towns, or in the whole of each region that has none. */
 function typeRides(travel: Travel, modes: Mode[]): Ride[] {
   const ridesIn = (regionCode: string | null) =>
@@ -91,6 +103,7 @@ function typeRides(travel: Travel, modes: Mode[]): Ride[] {
               spots,
               homes: homesOf(towns),
               muted: travel.mutedCompanies,
+              sailing: own.includes('ferry') && regionCode ? sailingOf(regionCode, towns) : undefined,
             },
           ]
         : []
@@ -152,9 +165,17 @@ const operatorRides = memoByObject((travel: Travel) =>
 
 export const operatorRide = (operator: Operator, travel: Travel): Ride => operatorRides(travel)(operator)
 
-/** Unless the user says, a train between regions is long-distance. */
-export const isLongDistance = ({ mode, longDistance, places }: Trip): boolean =>
-  mode === 'train' && (longDistance ?? unique(homesOf(places).map(regionOf)).length > 1)
+function alternativesTo(trip: Trip, travel: Travel): Ride[] {
+  const { mode, operatorId, company, longDistance, places } = trip
+  const railways = regionalRailwaysOf(trip).map(({ id }) => tripRideOf({ ...trip, operatorId: id }, travel))
+  if (operatorId) return railways
+  // Half of "Frecciarossa" makes a train long-distance, which must not free it of a local railway's strike.
+  if (company && longDistance) return [tripRideOf({ ...trip, longDistance: null }, travel)]
+  const railwayLines = METRO_LINES.filter(
+    ({ railway, city }) => railway && homesOf(places).includes(CITIES[city].provinceCode),
+  )
+  return mode === 'metro' ? railwayLines.map(lineRide) : railways
+}
 
 function tripRideOf(trip: Trip, travel: Travel): Ride {
   const [line] = linesWithIds([trip.lineId ?? ''])
@@ -163,22 +184,26 @@ function tripRideOf(trip: Trip, travel: Travel): Ride {
   // A commute names no place, and is the operator as the user follows it.
   if (operator && trip.places.length === 0 && trip.date === null) return operatorRide(operator, travel)
   const everywhere = { ...travel, towns: [], regionCodes: REGION_CODES }
-  const ends = trip.mode === 'flight' ? trip.places.map(airportsFor) : undefined
-  const spots = ends?.flat() ?? trip.places
+  const ends =
+    trip.mode === 'flight' ? trip.places.map((end) => partsOf(end).flatMap(airportsFor)) : undefined
+  const places = trip.places.flatMap(partsOf)
+  const spots = ends?.flat() ?? places
   const unplaced = () =>
     operator
       ? operatorSpots(operator, everywhere)
       : typeRides(everywhere, [trip.mode]).flatMap((one) => one.spots)
   return {
-    key: JSON.stringify([trip.mode, trip.places, trip.operatorId, trip.company, trip.longDistance]),
+    key: JSON.stringify([trip.mode, trip.places, trip.operatorId, trip.company, isLongDistance(trip)]),
     kind: 'trip',
     modes: [trip.mode],
     spots: spots.length > 0 ? spots : unplaced(),
-    homes: homesOf(trip.places),
+    homes: homesOf(places),
     operator,
-    company: operator ? undefined : (trip.company ?? undefined),
+    company: trip.company ?? undefined,
     longDistance: isLongDistance(trip),
     ends,
+    sailing: trip.mode === 'ferry' && places.length > 0 ? sailingBetween(trip.places) : undefined,
+    alternatives: alternativesTo(trip, travel),
   }
 }
 
@@ -193,11 +218,27 @@ export const ridesOf = memoByObject((travel: Travel) => ({
   around: typeRides(travel, [...MODES]),
 }))
 
-/** The user's rides on some days: trips, lines, operators, then whole types. */
+const ridesOfStays = memoByObject((travel: Travel) =>
+  memoByObject(({ town }: Stay): Ride[] => {
+    const towns = partsOf(town)
+    const there = { ...travel, towns, regionCodes: unique(homesOf(towns).map(regionOf)) }
+    return typeRides(there, getsAboutByBoat(town) ? [...LOCAL_MODES, 'ferry'] : LOCAL_MODES).map((ride) => ({
+      ...ride,
+      key: `stay/${ride.homes}`,
+      towns,
+    }))
+  }),
+)
+
+/** The local transport of a stay's town, whatever the filters. */
+export const stayRides = (stay: Stay, travel: Travel): Ride[] => ridesOfStays(travel)(stay)
+
+/** The user's rides on some days: trips, lines, operators, stays, then whole types. */
 export function ridesBetween(travel: Travel, first: Day, last = first): Ride[] {
   const { followed, wholeTypes } = ridesOf(travel)
   const trips = tripsBetween(travel, first, last).map((trip) => tripRide(trip, travel))
-  return groupBy([...trips, ...followed, ...wholeTypes], ({ key }) => key).map(([ride]) => ride)
+  const stays = staysBetween(travel, first, last).flatMap((stay) => stayRides(stay, travel))
+  return groupBy([...trips, ...followed, ...stays, ...wholeTypes], ({ key }) => key).map(([ride]) => ride)
 }
 
 /** A line or an operator, as an address or a saved list names it. */

@@ -18,7 +18,8 @@ function operatorIdsOf({ name, provinceCode }: Place): string[] {
 }
 
 /** Whether a service is a town's own network, and not another firm's, another municipality's or a sideline. */
-export function isMainService({ covers, strike, service }: Lane, { towns }: Travel, ride?: Ride): boolean {
+export function isMainService({ covers, strike, service }: Lane, travel: Travel, ride?: Ride): boolean {
+  const towns = ride?.towns ?? travel.towns
   const isNational = covers.modes.every((mode) => mode === 'flight' || (mode === 'train' && strike.mainline))
   if (ride?.kind === 'line' || ride?.kind === 'trip' || isNational) return true
   const isSingledOut =

@@ -1,12 +1,14 @@
 // The verdict on one leg of a journey.
+import { operatorsWithIds, operatorWithId } from '@/constants/operators'
 import { groupBy } from '@/lib/lists'
+import { asCompany, companyKey, stopsOthers, type Company } from '@/lib/strikes/companyKeys'
 import { lanesOn } from '@/lib/strikes/laneDays'
 import type { Lane } from '@/lib/strikes/lanes'
 import type { Strike, Target } from '@/lib/strikes/model'
 import { dayInterval, type Interval } from '@/lib/strikes/spans'
-import { isWindow, segmentsIn, segmentsOn, type Segment } from '@/lib/strikes/timeline'
+import { isWindow, roundedDown, segmentsIn, segmentsOn, type Segment } from '@/lib/strikes/timeline'
 import { HOUR, MINUTE, parseMinutes, type Day, type Instant } from '@/lib/time/days'
-import { romeInstant } from '@/lib/time/rome'
+import { romeDay, romeInstant } from '@/lib/time/rome'
 import type { Travel, Trip } from './model'
 import { eveStart, nightEnd, rideDay } from './rideDay'
 import { tripRide, type Ride } from './rides'
@@ -24,6 +26,8 @@ export type TripStatus = {
   basis: 'usual' | 'unknown' | 'eve' | 'lastNight' | null
   /** A train's verdict holds only if it arrives by then. */
   arriveBy: Instant | null
+  /** It is at risk only if it is with one of these. None where it is whoever runs it. */
+  onlyWith: Company[]
   /** The hours of the direct strikes that reach it. Any of them may stop it, so the worst shows. */
   segments: Segment[]
   /** The hours of the indirect ones. */
@@ -50,11 +54,40 @@ const riskIn = (lanes: Lane[], within: Interval) => segmentsIn(lanes, within).fi
 
 const LONGEST_RUN = { regional: 2 * HOUR, longDistance: 12 * HOUR }
 
-/** The stretch in which a strike would stop a train short. Only Trenord's windows are for arrivals. */
-function runOf({ modes, operator, longDistance }: Ride, verdict: Verdict, start: Instant): Interval | null {
-  const isOpen = verdict === 'guaranteed' ? operator?.id === 'trenord' : verdict === 'clear'
-  const length = LONGEST_RUN[longDistance || verdict === 'guaranteed' ? 'longDistance' : 'regional']
-  return modes[0] === 'train' && isOpen ? { start, end: start + length + MINUTE } : null
+const isOf =
+  (operatorIds: string[]) =>
+  ({ operatorId }: Company) =>
+    operatorIds.includes(operatorId ?? '')
+
+/** Trenitalia lets a train finish its run within an hour of the start. */
+const graceOf = ({ covers: { companies } }: Lane) =>
+  companies.length > 0 && companies.every(isOf(['trenitalia', 'trenitalia-tper'])) ? HOUR : 0
+
+/** Each lane that would stop a train short, and by when it must arrive. Only Trenord's windows are for arrivals. */
+function limitsOnTheWay(ride: Ride, verdict: Verdict, start: Instant, stops: Lane[], eve: Lane[]) {
+  if (ride.modes[0] !== 'train' || (verdict !== 'clear' && verdict !== 'guaranteed')) return []
+  const end =
+    start + LONGEST_RUN[ride.longDistance || verdict === 'guaranteed' ? 'longDistance' : 'regional'] + MINUTE
+  const ahead =
+    verdict === 'clear' ? stops : stops.filter(({ covers }) => covers.companies.some(isOf(['trenord'])))
+  return [
+    ...ahead.map((lane) => ({ lane, at: riskIn([lane], { start, end })?.start ?? Infinity })),
+    ...eve.map((lane) => ({ lane, at: eveStart(romeDay(start)) })),
+  ].flatMap(({ lane, at }) => (at < end ? { lane, arriveBy: roundedDown(at) + graceOf(lane) } : []))
+}
+
+/** The carriers that some lanes stop, unless they stop every one or the ride's own. */
+function carriersBehind(lanes: Lane[], { operator }: Ride): Company[] {
+  const carriers = lanes
+    .flatMap(({ covers }) => covers.companies)
+    .flatMap((company) => {
+      const { trackOf, role } = operatorWithId(company.operatorId ?? '') ?? {}
+      return trackOf ? operatorsWithIds(trackOf).map(asCompany) : role === 'ground' ? [] : company
+    })
+  const stopsAnyway =
+    lanes.some(({ strike, covers }) => strike.sectorWide || covers.companies.length === 0) ||
+    carriers.some((company) => stopsOthers(company) || company.operatorId === operator?.id)
+  return stopsAnyway ? [] : groupBy(carriers, companyKey).map(([company]) => company)
 }
 
 /** `travel` places a commute, which names only its line or operator. */
@@ -76,23 +109,16 @@ export function tripStatus(strikes: readonly Strike[], trip: Trip, day: Day, tra
   ]
   const [verdict, basis, behind] = findings.find(([, , found]) => found.length > 0) ?? ['clear', null, []]
 
-  const run = departure === null ? null : runOf(ride, verdict, departure)
-  const eveOnTheWay = run && eveStart(day) < run.end ? eve : []
-  const stopsAt = Math.min(
-    (run && riskIn(stops, run)?.start) ?? Infinity,
-    eveOnTheWay.length > 0 ? eveStart(day) : Infinity,
-  )
-  // Trenitalia lets a train finish its run within an hour of the start.
-  const grace = ride.operator?.id === 'trenitalia' ? HOUR : 0
-  const onTheWay = run ? [...risking(stops, run), ...eveOnTheWay] : []
-  const reaching = [...onTheWay, ...behind, ...lanesOn([...stops, ...delays], day)]
+  const limits = departure === null ? [] : limitsOnTheWay(ride, verdict, departure, stops, eve)
+  const reaching = [...limits.map(({ lane }) => lane), ...behind, ...lanesOn([...stops, ...delays], day)]
   return {
     trip,
     day,
     departure,
     verdict,
     basis,
-    arriveBy: stopsAt < Infinity ? stopsAt + grace : null,
+    arriveBy: limits.length > 0 ? Math.min(...limits.map(({ arriveBy }) => arriveBy)) : null,
+    onlyWith: verdict === 'atRisk' ? carriersBehind(behind, ride) : [],
     segments: segmentsOn(stops, day),
     delays: segmentsOn(delays, day),
     notices: groupBy(reaching, ({ strike }) => stoppageKey(strike)).map(([{ strike }]) => strike),

@@ -1,13 +1,15 @@
 // "Your 18:10 on M2 is at risk", "Service is guaranteed until 18:00".
+import { companyName } from '@/lib/strikes/companyKeys'
 import { safeAround, type SafeEdge } from '@/lib/strikes/safeHours'
 import { roundedDown, roundedUp } from '@/lib/strikes/timeline'
 import { HOUR, type Day, type Instant } from '@/lib/time/days'
 import { romeTime } from '@/lib/time/rome'
+import { isTimedByArrival } from '@/lib/travel/places'
 import type { Ride } from '@/lib/travel/rides'
 import type { TripStatus } from '@/lib/travel/trips'
 import { endTime } from './hours'
 import { rideName } from './rideNames'
-import { capitalised, type Wording } from './wording'
+import { capitalised, listText, type Wording } from './wording'
 
 /** "service is guaranteed until 18:00", "the strike ends at 15:00". */
 export const safeEdgeText = ({ t }: Wording, { at, kind }: SafeEdge, side: 'before' | 'after'): string =>
@@ -18,20 +20,27 @@ export function departureName(wording: Wording, { trip, day }: TripStatus, today
   const { t } = wording
   if (trip.time === null) return t('departure.untimed')
   const time = day > today ? t('departure.tonight', { time: trip.time }) : trip.time
-  if (trip.places.length > 0) return t('departure.trip', { time })
+  if (trip.places.length > 0)
+    return t(isTimedByArrival(trip) ? 'departure.arrival' : 'departure.trip', { time })
   return ride
     ? t('departure.onRide', { time, ride: rideName(wording, ride) })
     : t('departure.plain', { time })
 }
 
-export function departureText(
-  { t }: Wording,
-  { verdict, basis, arriveBy }: TripStatus,
-  name: string,
-): string {
+const MOST_COMPANIES_NAMED = 3
+
+/** A verdict is never said without what it depends on. */
+export function withCondition(wording: Wording, text: string, { arriveBy, onlyWith }: TripStatus): string {
+  const { t } = wording
+  if (arriveBy !== null) return t('departure.ifArrives', { text, time: endTime(arriveBy) })
+  if (onlyWith.length === 0 || onlyWith.length > MOST_COMPANIES_NAMED) return text
+  return t('departure.ifWith', { text, companies: listText(wording, onlyWith.map(companyName), 'or') })
+}
+
+export function departureText(wording: Wording, status: TripStatus, name: string): string {
+  const { verdict, basis } = status
   const kind = basis === 'usual' ? basis : basis === 'lastNight' ? 'atRisk' : verdict
-  const text = capitalised(t(`departure.${kind}`, { name }))
-  return arriveBy === null ? text : t('departure.ifArrives', { text, time: endTime(roundedDown(arriveBy)) })
+  return withCondition(wording, capitalised(wording.t(`departure.${kind}`, { name })), status)
 }
 
 const WORTH_WAITING = 4 * HOUR

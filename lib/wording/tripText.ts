@@ -6,31 +6,45 @@ import type { Commute } from '@/lib/answers/tripList'
 import { unique } from '@/lib/lists'
 import { dayFrom, formatMinutes, partsOf, type Day, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import { isLongDistance } from '@/lib/travel/rides'
 import type { Trip } from '@/lib/travel/model'
+import { isTimedByArrival } from '@/lib/travel/places'
+import { isLongDistance, regionalRailwaysOf } from '@/lib/travel/railways'
 import { dayName, dayText } from './dateText'
-import { departureName, departureReason, departureText, safeEdgeText } from './departures'
+import { departureName, departureReason, departureText, safeEdgeText, withCondition } from './departures'
 import { hoursText } from './hours'
 import { townName } from './placeText'
 import { exceptText, linesText, placeText, strikeName } from './titles'
-import { capitalised, type Wording } from './wording'
+import { capitalised, listText, type Wording } from './wording'
 
 type Carried = Pick<Trip, 'lineId' | 'operatorId' | 'company'>
 
 const carrierOf = (wording: Wording, { lineId, operatorId, company }: Carried): string =>
   linesText(wording, linesWithIds([lineId ?? ''])) ||
-  (operatorWithId(operatorId ?? '')?.name ?? company ?? '')
+  (company ?? operatorWithId(operatorId ?? '')?.name ?? '')
 
 /** "Flight Rome Fiumicino – Naples". A commute names no place, and goes by its line or operator. */
 export function tripName(wording: Wording, trip: Trip): string {
   const type = wording.t(`tripMode.${trip.mode}`)
-  const places = unique(trip.places.map((place) => townName(wording, place))).join(' – ')
+  const inItaly = unique(trip.places.map((place) => townName(wording, place)))
+  const places = (trip.isInbound ? [trip.abroad, ...inItaly] : [...inItaly, trip.abroad])
+    .filter(Boolean)
+    .join(' – ')
   return places ? `${type} ${places}` : carrierOf(wording, trip) || type
 }
 
+/** Whose strikes count, where the company field does not say just that. */
+export function companyNote(wording: Wording, trip: Trip): string | null {
+  const operator = operatorWithId(trip.operatorId ?? '')
+  if (!operator) return trip.company && wording.t('tripField.unknownCompany', { name: trip.company })
+  const names = [operator, ...regionalRailwaysOf(trip)].map(({ name }) => name)
+  if (trip.company === null && names.length === 1) return null
+  return wording.t('tripField.runBy', { companies: listText(wording, names, 'or') })
+}
+
 function factsAfter(wording: Wording, date: string, trip: Trip): string {
+  const when = trip.time ? `${date}, ${trip.time}` : date
   return [
-    trip.time ? `${date}, ${trip.time}` : date,
+    isTimedByArrival(trip) ? `${when} · ${wording.t('tripField.arrival')}` : when,
     trip.places.length > 0 && carrierOf(wording, trip),
     trip.mode === 'train' &&
       wording.t(isLongDistance(trip) ? 'tripField.longDistance' : 'tripField.regional'),
@@ -45,7 +59,14 @@ export function tripFacts(wording: Wording, { trip, day }: TripAnswer, today: Da
   return factsAfter(wording, dayName(wording, day, today, isOtherYear ? 'full' : 'short'), trip)
 }
 
-export const verdictText = ({ t }: Wording, state: TripState): string => t(`verdict.${state}`)
+export const verdictText = ({ t }: Wording, state: TripState): string =>
+  t(`verdict.${state === 'clearIf' ? 'clear' : state}`)
+
+/** "Clear if it arrives by 22:00" */
+export function verdictLabel(wording: Wording, answer: TripAnswer): string {
+  const text = verdictText(wording, answer.state)
+  return answer.state === 'past' ? text : withCondition(wording, text, answer)
+}
 
 /** Why it has its verdict, in one sentence. */
 export function tripReason(wording: Wording, answer: TripAnswer, now: Instant): string {
@@ -95,11 +116,11 @@ export function safeHoursText(
 /** A verdict for someone else, who may read it on another day and in another country. */
 export function tripShareText(wording: Wording, answer: TripAnswer, now: Instant): string {
   const { t } = wording
-  const { trip, day, state, notices, doubt } = answer
+  const { trip, day, notices, doubt } = answer
   return [
     tripName(wording, trip),
     factsAfter(wording, dayText(wording, day, 'full'), trip),
-    verdictText(wording, state),
+    verdictLabel(wording, answer),
     tripReason(wording, answer, now),
     ...tripRemarks(wording, answer, now),
     ...(doubt ? [t(`doubt.${doubt}`)] : []),

@@ -4,22 +4,24 @@ import { airportWithCode } from '@/constants/airports'
 import { mainCityOf } from '@/constants/knownTowns'
 import { linesWithIds } from '@/constants/metroLines'
 import { operatorWithId } from '@/constants/operators'
+import { tripOf } from '@/lib/answers/tripDraft'
 import { unique, without } from '@/lib/lists'
 import { preferencesSchema, type Preferences } from '@/lib/storage/preferencesSchema'
 import { regionOf } from '@/lib/strikes/area'
 import { modeSchema } from '@/lib/strikes/model'
-import { operatorCalled } from '@/lib/strikes/operatorCalled'
-import { isoDate } from '@/lib/time/days'
-import { romeDay, romeTime } from '@/lib/time/rome'
+import { romeDay, romeMinutes } from '@/lib/time/rome'
 import type { Place } from '@/lib/travel/model'
 import { withWholeTypes } from '@/lib/travel/wholeTypes'
 import { parseInstant } from './command'
 
-const userTripSchema = z.looseObject({
+const userTripSchema = z.object({
+  id: z.string(),
   mode: modeSchema,
   at: z.string(),
-  places: z.array(z.string()).default([]),
+  places: z.array(z.string()).max(2).default([]),
   company: z.string().nullish(),
+  lineId: z.string().nullable().default(null),
+  longDistance: z.boolean().nullable().default(null),
 })
 const userSchema = z.looseObject({
   regionCodes: z.array(z.string()).default([]),
@@ -37,16 +39,17 @@ function placeWithCode(code: string): Place {
   return { name: mainCityOf(provinceCode)?.it ?? provinceCode, provinceCode }
 }
 
-function tripOf({ at, places, company, ...trip }: z.infer<typeof userTripSchema>) {
+const endWithCode = (code: string) =>
+  code.toLowerCase() === 'abroad' ? { abroad: code } : placeWithCode(code)
+
+/** Through the form's own code. A line needs no place. */
+function savedTrip({ at, places, company, ...trip }: z.infer<typeof userTripSchema>) {
   const instant = parseInstant(at)
-  const operator = company ? operatorCalled(company, trip.mode) : undefined
+  const [from = '', to = ''] = places.map(endWithCode)
+  const minutes = /^[\d-]+$/.test(at) ? null : romeMinutes(instant)
   return {
-    ...trip,
-    date: isoDate(romeDay(instant)),
-    time: /^[\d-]+$/.test(at) ? null : romeTime(instant),
-    places: places.map(placeWithCode),
-    operatorId: operator?.id ?? null,
-    company: operator ? null : (company ?? null),
+    ...tripOf({ ...trip, day: romeDay(instant), minutes, from, to, company: company ?? '' }),
+    lineId: trip.lineId,
   }
 }
 
@@ -59,7 +62,7 @@ export function preferencesOf(file: unknown): Preferences {
     occasionalSetBy: 'occasionalSectors' in rest ? 'user' : 'preset',
     ...rest,
     regionCodes: unique([...regionCodes, ...towns.map(({ provinceCode }) => regionOf(provinceCode))]),
-    trips: trips.map(tripOf),
+    trips: trips.map(savedTrip),
   })
   const followedLineIds = linesWithIds(picked).map(({ id }) => id)
   const followedOperatorIds = without(picked, followedLineIds)

@@ -16,17 +16,23 @@ async function expectAccessible(page) {
   expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`)).toEqual([])
 }
 
-async function fillTrip(page, { type, date, time, company, ...places }) {
-  await page.getByTestId('trip-check').click()
-  await page.getByRole('button', { name: new RegExp(`^${type}(, selected)?$`) }).click()
-  await page.getByLabel('Date', { exact: true }).fill(date)
-  await page.getByTestId('trip-add-time').click()
-  await page.getByLabel('Departure', { exact: true }).fill(time)
+const ABROAD = ['London']
+
+async function fillForm(page, { type, date, time, company, ...places }) {
+  if (type) await page.getByRole('button', { name: new RegExp(`^${type}(, selected)?$`) }).click()
   for (const [end, place] of Object.entries(places)) {
     await page.getByTestId(`trip-${end}`).fill(place)
-    await page.getByTestId(`trip-${end}-result-0`).click()
+    await page.getByTestId(`trip-${end}-${ABROAD.includes(place) ? 'abroad' : 'result-0'}`).click()
   }
+  await page.getByLabel(/^(Date|Arrival date)$/).fill(date)
+  await page.getByTestId('trip-add-time').click()
+  await page.getByLabel(/^(Departure|Arrival)$/).fill(time)
   if (company) await page.getByTestId('trip-company').fill(company)
+}
+
+async function fillTrip(page, trip) {
+  await page.getByTestId('trip-check').click()
+  await fillForm(page, trip)
 }
 
 async function saveTrip(page, trip) {
@@ -57,15 +63,70 @@ test('a flight is checked on a small phone, saved, and follows its strike', asyn
   calendar.text = freshFeedOf(strike)
   await open('/', { now: at('10:00', FRIDAY + 1) })
   await tripRow(page, /^Flight Rome Fiumicino – Naples.*At risk$/).click()
-  await expect(page.getByTestId('trip-reason')).toHaveText('16:30 is at risk; the strike ends at 17:00.')
+  await expect(page.getByTestId('trip-reason')).toHaveText(
+    'Your 16:30 trip is at risk. The strike ends at 17:00.',
+  )
   await expect(page.getByTestId('departure-mark')).toBeVisible()
   await expectAccessible(page)
   await page.getByTestId('trip-strike-1').click()
   await expect(page).toHaveURL(/\/strike\/1$/)
 
   calendar.text = freshFeedOf({ ...strike, revoked: true })
-  await open('/', { now: at('10:00', day - 5) })
+  await open('/', { now: at('10:00', day - 1) })
   await expect(tripRow(page, /^Flight Rome Fiumicino – Naples.*Clear$/)).toBeVisible()
+})
+
+test('a flight from London is judged by its landing', async ({ page, open, calendar }) => {
+  const day = FRIDAY + 1
+  calendar.text = freshFeedOf({ ...AIR, company: 'ENAV', first: day, text: 'dalle 13.00 alle 17.00' })
+  await open('/', { preferences: VISITOR })
+  await fillTrip(page, { type: 'Flight', date: isoDate(day), time: '11:30' })
+  // The time that was given as the departure goes, and the form asks for the arrival.
+  await fillForm(page, { from: 'London', to: 'Rome', date: isoDate(day), time: '15:05', company: 'BA 548' })
+  await expect(page.getByLabel('Arrival', { exact: true })).toHaveValue('15:05')
+  await expect(page.getByText('Run by British Airways')).toBeVisible()
+  await expectAccessible(page)
+  await page.getByTestId('trip-save').click()
+  await expect(page.getByRole('heading', { name: 'Flight London – Rome Fiumicino' })).toBeVisible()
+  await expect(page.getByTestId('trip-reason')).toContainText('Your 15:05 arrival is at risk.')
+})
+
+test('a holiday of five towns takes at most 50 taps, and its stays are watched until it ends', async ({
+  page,
+  open,
+  calendar,
+}) => {
+  const trams = { company: 'GEST', area: 'FIRENZE' }
+  calendar.text = freshFeedOf({ ...trams, first: FRIDAY + 9 }, { ...trams, first: FRIDAY + 15 })
+  await open('/', { preferences: { onboarded: true } })
+  // A field takes a tap to open, and any other control a tap to press.
+  await page.evaluate(() => {
+    window.taps = 0
+    addEventListener('click', () => window.taps++, true)
+    addEventListener('focusin', ({ target }) => (window.taps += target.tagName === 'INPUT'), true)
+  })
+  const legs = [
+    { type: 'Flight', from: 'London', to: 'Malpensa' },
+    ...['Venice', 'Florence', 'Rome', 'Naples'].map((to) => ({ to })),
+    { type: 'Flight', to: 'London' },
+  ]
+  for (const [index, leg] of legs.entries()) {
+    await page.getByTestId(index === 0 ? 'trip-check' : 'trip-next-leg').click()
+    await fillForm(page, { ...leg, date: isoDate(FRIDAY + 4 + 2 * index), time: '10:00' })
+    await page.getByTestId('trip-save').click()
+  }
+  await expect(page.getByRole('heading', { name: 'Flight Naples – London' })).toBeVisible()
+  await button(page, 'Close').click()
+  await expect(page.getByTestId('trips-all')).toHaveText('All trips (6)')
+  expect(await page.evaluate(() => window.taps)).toBeLessThanOrEqual(50)
+
+  await tripRow(page, /^Train Venice – Florence/).click()
+  await expect(page.getByTestId('trip-stay')).toContainText('Your stay: Florence')
+  await expect(page.getByTestId(/^stay-strike-/)).toHaveText([/Sun 21 Mar.*GEST/])
+  await open('/', { now: at('06:00', FRIDAY + 9) })
+  await expect(page.getByTestId('today-banner')).toContainText(/Strike today.*GEST/)
+  await open('/', { now: at('06:00', FRIDAY + 15) })
+  await expect(page.getByTestId('today-banner')).not.toContainText('GEST')
 })
 
 test("a visitor's three trips change as the real calendar did", async ({ page, open, calendar }) => {
@@ -92,7 +153,7 @@ test("a visitor's three trips change as the real calendar did", async ({ page, o
   ]) {
     await openOn(date)
     await expect(tripRow(page, /^(Flight Rome Fiumicino|Train Rome – Venice|Ferry Venice)/), date).toHaveText(
-      verdicts.map((verdict) => new RegExp(`${verdict}$`)),
+      verdicts.map((verdict) => new RegExp(`${verdict}( if it is with .+)?$`)),
     )
   }
   await tripRow(page, /^Train Rome – Venice/).click()

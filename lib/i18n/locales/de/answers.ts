@@ -50,6 +50,8 @@ export const answers = {
     delays: '{{name}} kann sich verspäten',
     clear: '{{name}} ist nicht betroffen',
     ifArrives: '{{text}}, bei Ankunft bis {{time}}',
+    arrival: 'Ihre Ankunft um {{time}}',
+    ifWith: '{{text}}, falls Sie mit {{companies}} reisen',
   },
   modeWord: {
     train: 'Züge',

@@ -64,6 +64,7 @@ export const operators = {
     segesta: 'Busse zwischen Palermo und Trapani',
     sais: 'Überlandbusse auf Sizilien',
     ast: 'Überlandbusse auf Sizilien',
+    'rhaetian-railway': 'Berninabahn ab Tirano',
   },
   glossOfKind: {
     track: 'Personal für Gleise und Signale',

@@ -27,6 +27,7 @@ export const places = {
     airport: 'Flughafen',
     province: 'Provinz {{city}}',
     region: 'Die ganze Region',
+    abroad: 'Ausland',
   },
   search: {
     clear: 'Suche löschen',

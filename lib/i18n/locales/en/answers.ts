@@ -50,6 +50,8 @@ export const answers = {
     delays: '{{name}} may be delayed',
     clear: '{{name}} is outside the strike',
     ifArrives: '{{text}} if it arrives by {{time}}',
+    arrival: 'your {{time}} arrival',
+    ifWith: '{{text}} if it is with {{companies}}',
   },
   modeWord: {
     train: 'trains',

@@ -64,6 +64,7 @@ export const operators = {
     segesta: 'buses between Palermo and Trapani',
     sais: 'buses between Sicily’s towns',
     ast: 'buses between Sicily’s towns',
+    'rhaetian-railway': 'the Bernina trains from Tirano',
   },
   glossOfKind: {
     track: 'railway track and signalling staff',

@@ -27,6 +27,7 @@ export const places = {
     airport: 'Airport',
     province: 'Province of {{city}}',
     region: 'The whole region',
+    abroad: 'Abroad',
   },
   search: {
     clear: 'Clear the search',

@@ -50,6 +50,8 @@ export const answers = {
     delays: '{{name}} peut être retardé',
     clear: '{{name}} échappe à la grève',
     ifArrives: '{{text}} si l’arrivée a lieu avant {{time}}',
+    arrival: 'votre trajet arrivant à {{time}}',
+    ifWith: '{{text}} si vous voyagez avec {{companies}}',
   },
   modeWord: {
     train: 'trains',

@@ -64,6 +64,7 @@ export const operators = {
     segesta: 'cars entre Palerme et Trapani',
     sais: 'cars interurbains de Sicile',
     ast: 'cars interurbains de Sicile',
+    'rhaetian-railway': 'trains de la Bernina depuis Tirano',
   },
   glossOfKind: {
     track: 'personnel des voies et de la signalisation',

@@ -27,6 +27,7 @@ export const places = {
     airport: 'Aéroport',
     province: 'Province : {{city}}',
     region: 'Toute la région',
+    abroad: 'Étranger',
   },
   search: {
     clear: 'Effacer la recherche',

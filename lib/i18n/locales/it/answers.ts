@@ -50,6 +50,8 @@ export const answers = {
     delays: '{{name}} può subire ritardi',
     clear: '{{name}} è fuori dallo sciopero',
     ifArrives: '{{text}} se arriva entro le {{time}}',
+    arrival: 'il tuo arrivo delle {{time}}',
+    ifWith: '{{text}} se è con {{companies}}',
   },
   modeWord: {
     train: 'treni',

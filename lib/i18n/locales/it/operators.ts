@@ -64,6 +64,7 @@ export const operators = {
     segesta: 'bus tra Palermo e Trapani',
     sais: 'bus extraurbani in Sicilia',
     ast: 'bus extraurbani in Sicilia',
+    'rhaetian-railway': 'treni del Bernina da Tirano',
   },
   glossOfKind: {
     track: 'personale della rete ferroviaria',

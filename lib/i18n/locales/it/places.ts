@@ -8,6 +8,7 @@ export const places = {
     airport: 'Aeroporto',
     province: 'Provincia di {{city}}',
     region: 'Tutta la regione',
+    abroad: 'Estero',
   },
   search: {
     clear: 'Cancella la ricerca',

@@ -50,6 +50,8 @@ export const answers = {
     delays: '{{name}} може затриматися',
     clear: '{{name}} не потрапляє під страйк',
     ifArrives: '{{text}}, якщо прибуття до {{time}}',
+    arrival: 'ваша поїздка з прибуттям о {{time}}',
+    ifWith: '{{text}}, якщо перевізник — {{companies}}',
   },
   modeWord: {
     train: 'потяги',

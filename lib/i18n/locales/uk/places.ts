@@ -27,6 +27,7 @@ export const places = {
     airport: 'Аеропорт',
     province: 'Провінція {{city}}',
     region: 'Увесь регіон',
+    abroad: 'За кордоном',
   },
   search: {
     clear: 'Очистити пошук',

@@ -1,0 +1,243 @@
+// Trips as travellers type them, from the form's draft to the verdict's words.
+import * as fc from 'fast-check'
+import { OPERATORS, isFollowable } from '@/constants/operators'
+import { wordingFor } from '@/lib/i18n/translator'
+import { isoDate, parseMinutes } from '@/lib/time/days'
+import { carrierNames, carrierWords } from '@/lib/travel/carrierNames'
+import { concernsOn } from '@/lib/travel/concern'
+import { placeNamed } from '@/lib/travel/placeNamed'
+import { withTown } from '@/lib/travel/towns'
+import { verdictLabel } from '@/lib/wording/tripText'
+import {
+  AIR,
+  ALL_LOCAL,
+  FRESH,
+  FRIDAY,
+  GENERAL,
+  RAIL,
+  at,
+  strikesOf,
+  travelOf,
+} from '@/tests/support/notices'
+import { answerTrip } from './trip'
+import { blankDraft, changedDraft, draftOf, tripOf } from './tripDraft'
+
+const SEA = { sector: 'Trasporto marittimo', area: 'NAZIONALE' }
+const DAYTIME = 'dalle 9.00 alle 17.00'
+
+const NOTICES = {
+  easyJet: { ...AIR, company: 'EASYJET' },
+  Trenitalia: RAIL,
+  'Trenitalia by day': { ...RAIL, text: DAYTIME },
+  'Trenitalia in Liguria': { ...RAIL, area: 'LIGURIA' },
+  'all railways by day': { ...RAIL, company: 'AZIENDE DEL SETTORE', text: DAYTIME },
+  'all railways but Trenord': { ...RAIL, company: 'AZIENDE DEL SETTORE', text: '24 ore, esclusa Trenord' },
+  Trenord: { ...RAIL, company: 'TRENORD', area: 'LOMBARDIA' },
+  Tper: { ...RAIL, company: 'TRENITALIA TPER', area: 'EMILIA ROMAGNA' },
+  Italo: { ...RAIL, company: 'ITALO NTV' },
+  Ferrovienord: { company: 'FERROVIENORD SPA', area: 'MILANO' },
+  'RFI in Florence': { ...RAIL, company: 'RFI', area: 'FIRENZE' },
+  'RFI in Ancona': { ...RAIL, company: 'RFI', area: 'ANCONA' },
+  EAV: { company: 'EAV', area: 'NAPOLI' },
+  FAL: { company: 'FERROVIE APPULO LUCANE', area: 'BARI' },
+  ATAC: { company: 'ATAC', area: 'ROMA' },
+  ACTV: { company: 'ACTV', area: 'VENEZIA' },
+  ATVO: { company: 'ATVO', area: 'VENEZIA' },
+  Interbus: { company: 'INTERBUS', area: 'ENNA' },
+  'an unknown coach firm': { company: 'ESEMPIO TOUR SRL', area: 'FROSINONE' },
+  GNV: { ...SEA, company: 'GNV' },
+  Moby: { ...SEA, company: 'MOBY' },
+  Caremar: { ...SEA, company: 'CAREMAR', area: 'NAPOLI' },
+  Siremar: { ...SEA, company: 'SIREMAR', area: 'SICILIA' },
+  'Blu Jet': { ...SEA, company: 'BLUJET', area: 'MESSINA' },
+  'Garda’s boats': { company: 'NAVIGAZIONE LAGO DI GARDA', area: 'LOMBARDIA' },
+  'the lakes’ head office': { company: 'NAVIGAZIONE LAGHI', area: 'MILANO' },
+  'all ships': { ...SEA, company: 'AZIENDE DEL SETTORE MARITTIMO' },
+  'all ports': { ...SEA, company: 'AZIENDE PORTUALI' },
+  'all local transport': ALL_LOCAL,
+  'all but local transport': { ...GENERAL, text: 'intera giornata, escluso il trasporto pubblico locale' },
+  'Veneto’s local transport': { ...ALL_LOCAL, area: 'VENETO' },
+  everyone: GENERAL,
+}
+const STRIKES = Object.fromEntries(Object.entries(NOTICES).map(([name, notice]) => [name, strikesOf(notice)]))
+
+/** "train 07:30 Milan > Lecco: Regionale" */
+function draftFrom(text) {
+  const [, mode, time, from, to, company = ''] = /^(\w+) (\S+) (.+?)(?: > (.+?))?(?:: (.+))?$/.exec(text)
+  const end = (name) =>
+    name ? (placeNamed(name, mode === 'flight' ? 'first' : 'last') ?? { abroad: name }) : ''
+  return {
+    ...blankDraft('trip', FRIDAY),
+    mode,
+    minutes: parseMinutes(time),
+    from: end(from),
+    to: end(to),
+    company,
+  }
+}
+
+const answerOf = (strike, trip) => answerTrip(trip, STRIKES[strike], travelOf(), FRESH, at('00:00'))
+
+test.each([
+  ['easyJet', 'flight 12:00 London > Rome: U2 8321', 'At risk'],
+  ['easyJet', 'flight 12:00 London > Rome: eas', 'At risk if it is with easyJet'],
+  ['easyJet', 'flight 12:00 Sicily > Berlin: FR 180', 'Clear'],
+  ['Trenitalia', 'train 07:30 Naples > Salerno: Frecciaro', 'At risk if it is with Trenitalia'],
+  ['Trenitalia', 'train 07:30 Naples > Salerno: Trenitalia 9503', 'At risk'],
+  ['Trenitalia', 'train 07:30 Rome > Florence: RV 4096', 'Usually guaranteed'],
+  ['Trenitalia', 'train 07:30 Milan > Zurich', 'At risk if it is with Trenitalia'],
+  ['Trenitalia', 'train 12:00 Milan > Varese: S5', 'Clear'],
+  ['Trenitalia', 'metro 12:00 Naples', 'At risk if it is with Trenitalia'],
+  ['Trenitalia in Liguria', 'train 12:00 Palermo > Cefalù: Trenit', 'Clear'],
+  ['Trenitalia by day', 'train 08:00 Rome > Tivoli: Regionale', 'Clear if it arrives by 10:00'],
+  ['all railways by day', 'train 08:00 Milan > Lecco: Trenitalia', 'Clear if it arrives by 09:00'],
+  ['all railways by day', 'train 05:00 Milan > Rome: Italo', 'Clear if it arrives by 09:00'],
+  ['all railways but Trenord', 'train 12:00 Milan > Malpensa: Malpensa Express', 'Clear'],
+  ['Trenord', 'train 12:00 Milan > Lake Como: Trenitalia', 'At risk if it is with Trenord'],
+  ['Trenord', 'train 08:00 Milan > Varenna', 'Usually guaranteed if it arrives by 09:00'],
+  ['Trenord', 'train 12:00 Milan > Brescia: Frecciarossa', 'Clear'],
+  ['Tper', 'train 12:00 Bologna > Venice: RV', 'At risk if it is with Trenitalia Tper'],
+  ['Italo', 'train 07:30 Naples > Salerno: Italo', 'At risk'],
+  ['Ferrovienord', 'train 12:00 Milan > Malpensa: Malpensa Express', 'At risk'],
+  ['Ferrovienord', 'train 12:00 Milan > Como', 'At risk if it is with Trenord'],
+  ['Ferrovienord', 'train 12:00 Milan > Rome: Trenitalia', 'Clear'],
+  ['RFI in Florence', 'train 07:30 Venice > Naples: Italo', 'Delays possible'],
+  ['RFI in Florence', 'train 12:00 Palermo > Messina: Intercity', 'Clear'],
+  ['RFI in Ancona', 'train 12:00 Milan > Rome', 'Clear'],
+  ['EAV', 'metro 12:00 Naples > Pompeii: Circumvesuviana', 'At risk'],
+  ['FAL', 'train 12:00 Bari > Matera', 'At risk if it is with Ferrovie Appulo Lucane'],
+  ['ATAC', 'bus 12:00 Termini > Ciampino: Terravision', 'Clear'],
+  ['ATVO', 'bus 12:00 Venice > Jesolo: ATV', 'At risk if it is with ATVO'],
+  ['Interbus', 'bus 12:00 Catania > Taormina: Interbus', 'At risk'],
+  ['Interbus', 'bus 12:00 Catania > Taormina', 'At risk if it is with Interbus'],
+  ['Interbus', 'bus 12:00 Palermo', 'Clear'],
+  ['an unknown coach firm', 'bus 12:00 Rome: Esempio', 'At risk if it is with ESEMPIO TOUR SRL'],
+  ['ACTV', 'ferry 12:00 Venice > Burano', 'At risk if it is with ACTV'],
+  ['ACTV', 'ferry 12:00 Marco Polo > Venice: Alilaguna', 'Clear'],
+  ['GNV', 'ferry 12:00 Venice', 'Clear'],
+  ['GNV', 'ferry 12:00 Sorrento > Positano', 'Clear'],
+  ['GNV', 'ferry 12:00 Barcelona > Genoa', 'At risk if it is with GNV'],
+  ['Moby', 'ferry 12:00 Piombino > Elba', 'At risk if it is with Moby'],
+  ['Caremar', 'ferry 12:00 Rome > Capri', 'At risk if it is with Caremar'],
+  ['Caremar', 'ferry 12:00 Naples > Palermo', 'Clear'],
+  ['Siremar', 'ferry 12:00 Milazzo > Lipari: Caronte & Tourist', 'At risk if it is with Siremar'],
+  ['Siremar', 'ferry 12:00 Naples > Stromboli', 'At risk if it is with Siremar'],
+  ['Siremar', 'ferry 12:00 Messina > Villa San Giovanni', 'Clear'],
+  ['Garda’s boats', 'ferry 12:00 Malcesine > Riva del Garda', 'At risk if it is with Navigazione Laghi'],
+  ['Garda’s boats', 'ferry 12:00 Como > Bellagio: Navigazione Laghi', 'Clear'],
+  ['the lakes’ head office', 'ferry 12:00 Stresa: Navigazione Laghi', 'At risk'],
+  ['all ships', 'ferry 12:00 Naples > Ischia', 'At risk'],
+  ['all ships', 'ferry 12:00 Lake Garda', 'Clear'],
+  ['all ports', 'ferry 12:00 Lake Garda', 'Clear'],
+  ['all local transport', 'ferry 12:00 Varenna > Bellagio: Navigazione Laghi', 'At risk'],
+  ['all local transport', 'ferry 12:00 Naples > Capri', 'Clear'],
+  ['all but local transport', 'ferry 12:00 Venice: Vaporetto', 'Clear'],
+  ['everyone', 'ferry 12:00 Lake Maggiore', 'At risk'],
+])('when %s strikes, a %s is “%s”', (strike, text, verdict) => {
+  expect(verdictLabel(wordingFor('en'), answerOf(strike, tripOf(draftFrom(text))))).toBe(verdict)
+})
+
+test.each([
+  ['GNV', 'Venice', false],
+  ['GNV', 'Capri', false],
+  ['GNV', 'Genoa', true],
+  ['all ships', 'Venice', false],
+  ['Caremar', 'Capri', true],
+  ['Blu Jet', 'Reggio Calabria', true],
+  ['all local transport', 'Bellagio', true],
+  ['Veneto’s local transport', 'Lombardy', false],
+])('a strike of %s is that of a ferry rider in %s: %s', (strike, name, isTheirs) => {
+  const travel = travelOf({
+    ...withTown(travelOf({ regionCodes: [] }), placeNamed(name)),
+    sectors: ['ferry'],
+  })
+  expect(concernsOn(STRIKES[strike], travel, FRIDAY, at('00:00'))[0]?.level === 'yours').toBe(isTheirs)
+})
+
+test('a trip at risk with no company stays so, whatever is typed, unless that holds a known name', () => {
+  const cases = [
+    ['easyJet', 'flight 12:00 Milan > Naples'],
+    ['Trenitalia', 'train 07:30 Milan > Rome'],
+    ['Trenord', 'train 12:00 Milan > Como'],
+    ['Italo', 'train 12:00 Rome > Naples'],
+    ['EAV', 'train 12:00 Naples > Sorrento'],
+    ['ATAC', 'metro 12:00 Rome'],
+    ['ATVO', 'bus 12:00 Venice'],
+    ['Caremar', 'ferry 12:00 Naples > Ischia'],
+  ].map(([strike, text]) => [strike, draftFrom(text)])
+  const name = fc.constantFrom(...carrierNames().map((one) => one.name))
+  const cut = fc
+    .tuple(name, fc.nat(20), fc.nat(20))
+    .map(([text, from, length]) => text.slice(0, from) + text.slice(from + length))
+  const piece = fc.oneof(cut, fc.string(), fc.string({ unit: 'grapheme' }), fc.nat(99999).map(String))
+  const typed = fc.array(piece, { maxLength: 3 }).map((pieces) => pieces.join(' '))
+  fc.assert(
+    fc.property(typed, (company) => {
+      const words = carrierWords(company)
+      const spans = words.flatMap((_, start) =>
+        words.slice(start).map((_, more) => words.slice(start, start + more + 1).join('')),
+      )
+      const isNamed = ({ key }) =>
+        spans.some((span) => span.startsWith(key) && /^(\d+[a-z]?)?$/.test(span.slice(key.length)))
+      for (const [strike, draft] of cases) {
+        const trip = tripOf({ ...draft, company })
+        const isKnown = carrierNames().some((one) => one.operator?.id === trip.operatorId && isNamed(one))
+        if (!isKnown) expect(answerOf(strike, trip).verdict).toBe('atRisk')
+      }
+    }),
+    { seed: 19, numRuns: 400 },
+  )
+})
+
+test('no beginning of a striking company’s name clears its trip', () => {
+  const cleared = OPERATORS.filter(isFollowable).flatMap(({ name, modes: [mode], provinceCodes }) => {
+    const provinceCode = provinceCodes?.[0] ?? '058'
+    if (mode === 'ferry') return []
+    const strikes = strikesOf({ ...(mode === 'flight' && AIR), company: name, area: 'NAZIONALE' })
+    const draft = { ...blankDraft('trip', FRIDAY), mode, from: { name: '', provinceCode } }
+    return [...name]
+      .map((_, last) => name.slice(0, last + 1))
+      .filter(
+        (company) =>
+          answerTrip(tripOf({ ...draft, company }), strikes, travelOf(), FRESH, at('00:00')).verdict !==
+          'atRisk',
+      )
+  })
+  expect(cleared).toEqual([])
+})
+
+test('a company that an earlier release saved as typed counts as none, and is understood once edited', () => {
+  const saved = {
+    id: 'old',
+    mode: 'flight',
+    date: isoDate(FRIDAY),
+    places: [placeNamed('MXP')],
+    company: 'U2 8321',
+  }
+  const [trip] = travelOf({ trips: [saved] }).trips
+  expect(answerOf('easyJet', trip).verdict).toBe('atRisk')
+  expect(tripOf(draftOf(trip, FRIDAY))).toEqual({ ...trip, operatorId: 'easyjet' })
+})
+
+describe('a change in the form', () => {
+  test('asks for the time again once that is the arrival’s', () => {
+    const draft = draftFrom('flight 11:30 Milan > Rome')
+    expect(changedDraft(draft, { to: { abroad: 'London' } }).minutes).toBe(draft.minutes)
+    expect(changedDraft(draft, { from: { abroad: 'London' } }).minutes).toBeNull()
+  })
+
+  test('lets the later of a name and a chip decide', () => {
+    const regional = { ...draftFrom('train 07:30 Naples > Salerno'), longDistance: false }
+    const named = changedDraft(regional, { company: 'Frecciarossa' })
+    expect(tripOf(named).longDistance).toBe(true)
+    expect(tripOf(changedDraft(named, { longDistance: false })).longDistance).toBe(false)
+    expect(tripOf(changedDraft(named, { mode: 'bus' }))).toMatchObject({ mode: 'bus', company: null })
+  })
+
+  test.each(['flight 15:00 London > Rome', 'flight 15:00 Rome > London'])(
+    'keeps the direction of a %s',
+    (text) => {
+      expect(draftOf(tripOf(draftFrom(text)), FRIDAY)).toEqual(draftFrom(text))
+    },
+  )
+})

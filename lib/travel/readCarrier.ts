@@ -1,0 +1,93 @@
+// What the text in a trip's company field says. It names a company only when every word is understood.
+import type { Operator } from '@/constants/operators'
+import { LONG_DISTANCE_NUMBER, PLAIN_WORDS } from '@/constants/services'
+import { unique } from '@/lib/lists'
+import { lazily } from '@/lib/memo'
+import type { Mode } from '@/lib/strikes/model'
+import { carrierNames, carriersWithKey, carrierWords, runsAt, type CarrierName } from './carrierNames'
+import type { Place } from './model'
+
+export type Carrier = {
+  /** With none, every company's strike counts. */
+  operator?: Operator
+  mode: Mode
+  /** Null where the text does not say. */
+  longDistance: boolean | null
+}
+
+/** In words. */
+const LONGEST_NAME = 6
+/** Enough of "Frecciarossa" to tell it, however it goes on. */
+const TELLING_LETTERS = 4
+const NUMBER = /^\d+[a-z]?$/
+
+const plainWords = lazily(() => carrierWords(PLAIN_WORDS))
+
+function meaningsOf(key: string, mode: Mode, places: Place[]): CarrierName[] {
+  const here = carriersWithKey(key).filter((name) => runsAt(name, places))
+  const ofMode = here.filter(({ modes }) => modes.includes(mode))
+  // A city's railways pass for its metro.
+  const corrects = ({ kind, modes }: CarrierName) =>
+    kind === 'service' || (kind === 'company' && mode === 'metro' && modes.includes('train'))
+  return ofMode.length > 0 ? ofMode : here.filter(corrects)
+}
+
+/** The ways to read a word as a name with a number joined on: "fr1234", "u23851". */
+const withoutNumber = (word: string): string[] =>
+  [/^([a-z]+)\d+[a-z]?$/, /^(\w\w)\d+[a-z]?$/].flatMap((form) => form.exec(word)?.[1] ?? [])
+
+/** Each name among some words, as all that it may mean, and whether any other word is left. */
+function namesAmong(words: string[], meanings: (key: string) => CarrierName[]) {
+  const names: CarrierName[][] = []
+  let hasUnknown = false
+  for (let start = 0, end; start < words.length; start = end) {
+    const keyTo = (last: number) => words.slice(start, last).join('')
+    const isKnown = (key: string) => meanings(key).length > 0 || plainWords().includes(key)
+    end = Math.min(words.length, start + LONGEST_NAME)
+    while (end > start + 1 && !isKnown(keyTo(end))) end--
+    const key = keyTo(end)
+    // "No" is Neos' code only where it comes first.
+    if (NUMBER.test(key) || (start > 0 && plainWords().includes(key))) continue
+    const found = [key, ...withoutNumber(key)].map(meanings).find(({ length }) => length > 0)
+    if (found) names.push(found)
+    else hasUnknown ||= !plainWords().includes(key)
+  }
+  return { names, hasUnknown }
+}
+
+/** "DE" is Condor's code, and how "Delta" begins. */
+function isHalfTyped(key: string, meant: CarrierName[], mode: Mode): boolean {
+  const goesOn = (other: CarrierName) => other.modes.includes(mode) && other.key.startsWith(key)
+  return meant.every(
+    ({ kind, operator }) =>
+      kind === 'code' && carrierNames().some((other) => other.operator !== operator && goesOn(other)),
+  )
+}
+
+/** Even half a name counts here, since regional windows must not make such a train look guaranteed. */
+const soundsLongDistance = (word: string): boolean =>
+  LONG_DISTANCE_NUMBER.test(word) ||
+  carrierNames().some(
+    ({ key, kind, longDistance }) =>
+      longDistance && kind === 'service' && word.startsWith(key.slice(0, TELLING_LETTERS)),
+  )
+
+export function readCarrier(typed: string, mode: Mode, places: Place[]): Carrier {
+  const words = carrierWords(typed)
+  const { names, hasUnknown } = namesAmong(words, (key) => meaningsOf(key, mode, places))
+  const all = names.flat()
+  const specific = all.filter(({ isCategory }) => !isCategory)
+  const meant = specific.length > 0 ? specific : all
+  const [operator, ...rivals] = unique(meant.map((name) => name.operator))
+  const says = (longDistance: boolean) => all.some((name) => name.longDistance === longDistance)
+  if (!operator || rivals.length > 0 || hasUnknown || isHalfTyped(words.join(''), meant, mode))
+    return { mode, longDistance: says(true) || words.some(soundsLongDistance) || null }
+
+  const { modes } = meant.find(({ kind }) => kind === 'service') ?? meant[0]!
+  const isNumberedSo = operator.regionCodes.length === 0 && words.some(soundsLongDistance)
+  return {
+    operator,
+    mode: [mode, 'train' as const].find((one) => modes.includes(one)) ?? modes[0]!,
+    longDistance: says(true) || (says(false) ? false : isNumberedSo || null),
+  }
+}
