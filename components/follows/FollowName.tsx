@@ -7,14 +7,14 @@ import { space } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Follow } from '@/lib/travel/rides'
 import { operatorOf } from '@/lib/wording/followText'
-import { linesText } from '@/lib/wording/titles'
+import { lineTitle } from '@/lib/wording/titles'
 
 /** A line's badge and name, or an operator's icon and name. */
 export function FollowName({ follow, large }: { follow: Follow; large?: boolean }) {
   const wording = useWording()
   const [line] = follow.kind === 'line' ? linesWithIds([follow.id]) : []
   const operator = operatorOf(follow)
-  const names = line ? [linesText(wording, [line]), ...(large ? [operator.name] : [])] : [operator.name]
+  const names = line ? [lineTitle(wording, line), ...(large ? [operator.name] : [])] : [operator.name]
   return (
     <View style={styles.name}>
       {line ? <LineBadge line={line} /> : <IconTile name={operator.modes[0]!} />}

@@ -17,7 +17,7 @@ import { useWording } from '@/lib/hooks/useWording'
 import { openLine, openOperator } from '@/lib/navigation'
 import { preferencesStore, setListed } from '@/lib/storage/preferences'
 import { operatorGloss } from '@/lib/wording/glosses'
-import { cityOf, linesText } from '@/lib/wording/titles'
+import { cityOf, lineTitle } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
 
 const KINDS = {
@@ -92,7 +92,7 @@ export const LineRow = memo(function LineRow({
       kind="line"
       id={line.id}
       badge={<LineBadge line={line} />}
-      title={linesText(wording, [line])}
+      title={lineTitle(wording, line)}
       detail={`${operatorWithId(line.operatorId)!.name} · ${line.termini.join(' – ')}`}
       spokenName={`${cityOf(wording, line)} ${line.code}`}
       withStatus={withStatus}

@@ -7,7 +7,7 @@ import type { IconName } from '@/components/ui/icons'
 import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
-import { colours, radius, space, tones } from '@/constants/theme'
+import { colours, radius, scenery, space, tones } from '@/constants/theme'
 import { noticeBehind, type Alert } from '@/lib/answers/alerts'
 import type { TodayAnswer } from '@/lib/answers/today'
 import { useLive } from '@/lib/hooks/useLive'
@@ -99,7 +99,7 @@ export function Banner({ answer }: { answer: TodayAnswer }) {
         {tomorrow.length > 0 && <Ribbon alerts={tomorrow} />}
         {noticeId ? <Touchable onPress={() => openStrike(noticeId)}>{words}</Touchable> : words}
       </LinearGradient>
-      <View style={styles.ground}>
+      <View style={[styles.ground, { backgroundColor: scenery[tone].trees }]}>
         <Deferred>
           <Landscape tone={tone} />
         </Deferred>
@@ -124,6 +124,6 @@ const styles = StyleSheet.create({
     minHeight: LANDSCAPE_HEIGHT,
     justifyContent: 'flex-end',
     paddingTop: 78,
-    paddingBottom: space.small,
+    paddingBottom: space.gap,
   },
 })

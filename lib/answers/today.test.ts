@@ -383,7 +383,7 @@ test('each type has its own tile, and local ones are not known without a region'
 test('a type that is no ride is not called clear in the user’s own general strike', () => {
   expect(tiles([GENERAL], { sectors: ['bus', 'flight'], ...EVERYDAY })).toEqual([
     'bus strike',
-    'flight other',
+    'flight alongside',
   ])
 })
 

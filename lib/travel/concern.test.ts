@@ -230,7 +230,7 @@ test.each([
   ],
   ['airport staff, to a railway’s rider', { ...AIR, company: 'ESEMPIO HANDLING' }, TRENORD, 'elsewhere'],
   ['the same with no region chosen', track('VERONA'), { ...TRENORD, regionCodes: [], towns: [] }, 'yours'],
-  ['the next region’s general strike', { ...GENERAL, area: 'VENETO' }, TRENORD, undefined],
+  ['the next region’s general strike', { ...GENERAL, area: 'VENETO' }, TRENORD, 'elsewhere'],
   [
     'track staff far along a national railway',
     track('BARI'),

@@ -91,6 +91,10 @@ export function linesText(wording: Wording, lines: MetroLine[]): string {
     .join(', ')
 }
 
+/** A line's name beside its badge, which already shows "M2". */
+export const lineTitle = (wording: Wording, line: MetroLine): string =>
+  /^M\d/.test(line.code) ? wording.t('line.named', { codes: line.code }) : linesText(wording, [line])
+
 /** What sets some services apart besides their type: their network and their places, where they all have one. */
 export function distinctions(wording: Wording, covers: readonly Coverage[]): string[] {
   const [network, ...otherNetworks] = unique(covers.map((one) => one.network))

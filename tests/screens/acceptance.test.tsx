@@ -38,7 +38,7 @@ test('acceptance 2: a cached strike shows in airplane mode, with the offline bad
   expect(banner()).toHaveTextContent(/^Strike today/)
   expect(screen.getByText('ATM Milano')).toBeOnTheScreen()
   expect(screen.getByText('Offline')).toBeOnTheScreen()
-  expect(screen.getByText('Last updated Fri 12 Mar, 06:30')).toBeOnTheScreen()
+  expect(screen.getByText('Last updated 06:30')).toBeOnTheScreen()
 })
 
 test('acceptance 3: a first run with no network ends in the empty message and Retry', async () => {

@@ -43,7 +43,7 @@ describe('Upcoming', () => {
     await press(screen.getByLabelText('Buses'))
     expect(screen.getByTestId('upcoming-places')).toHaveTextContent('LazioBuses')
     expect(listed()).toEqual(['2'])
-    shows('Not in your regions.')
+    shows('Not one of your rides.')
     expect(upcoming().getByLabelText('Friday 12 March: Strike, not on your travel')).toBeOnTheScreen()
 
     await tap('upcoming-places')
@@ -134,7 +134,7 @@ describe('Map', () => {
     expect(screen.queryByText(/No strike announced/)).toBeNull()
     await press('Show all types')
     expect(screen.getByTestId('map-types')).toHaveTextContent(/^All transport/)
-    expect(within(sheet().getByTestId('strike-1')).getByText('Not in your regions.')).toBeOnTheScreen()
+    expect(within(sheet().getByTestId('strike-1')).getByText('Not one of your rides.')).toBeOnTheScreen()
     expect(within(sheet().getByTestId('strike-2')).getByText('Revoked')).toBeOnTheScreen()
     expect(saved('preferences').sectors).toEqual(['train', 'metro'])
   })

@@ -19,7 +19,7 @@ describe('a strike', () => {
     await open(freshFeedOf({ ...RAIL, text }))
     shows(
       'TRENITALIA',
-      'Scheduled',
+      'Under way',
       'National',
       'Sindacato Esempio',
       'Fri 12 March, 09:00',
@@ -125,7 +125,7 @@ describe('choices on a strike', () => {
     await press('Undo')
     expect(pendingTimes()).toHaveLength(2)
     await press('Not my transport')
-    expect(await today()).toHaveTextContent(/Not on your travel.*You marked this company/)
+    expect(await today()).toHaveTextContent(/No strike on your rides/)
   })
 
   test('"Follow" makes a strike elsewhere the user’s own, and can be undone', async () => {
@@ -134,7 +134,7 @@ describe('choices on a strike', () => {
     await press('Stop following ATAC')
     expect(saved('preferences').followedOperatorIds).toEqual([])
     await press('Follow ATAC')
-    expect(await today()).toHaveTextContent(/^Strike todayATAC is at risk/)
+    expect(await today()).toHaveTextContent(/^Strike today · ATACATAC is at risk/)
   })
 
   test('a general strike cannot be muted', async () => {

@@ -11,7 +11,7 @@ async function open(path, preferences) {
   await launch(undefined, path)
 }
 
-test('the summary names towns, whole regions, and the types that are only for trips', async () => {
+test('the summary names towns, whole regions, and the rides', async () => {
   await open('/settings', {
     regionCodes: ['12', '09'],
     towns: [ROME],
@@ -19,15 +19,31 @@ test('the summary names towns, whole regions, and the types that are only for tr
     occasionalSectors: ['flight', 'taxi'],
   })
   expect(screen.getByRole('button', { name: /Towns and regions/ })).toHaveTextContent(/Rome, Tuscany$/)
-  expect(screen.getByText('Buses\nOnly for trips: Flights')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: /Your rides/ })).toHaveTextContent(/ridesBuses$/)
 })
 
 test('a change in the filters shows in the summary on the way back', async () => {
   await open('/settings', { sectors: ['train', 'bus'] })
-  await press('Transport types')
-  await flip(screen.getByLabelText('Trains: Only for trips'))
+  await press('Your rides')
+  await flip(screen.getByLabelText('All trains in Lombardy'))
+  await press('Metro M2')
   await press('Done')
-  expect(screen.getByText('Buses\nOnly for trips: Trains')).toBeOnTheScreen()
+  expect(screen.getByText('M2, Buses')).toBeOnTheScreen()
+})
+
+test('a new place brings back the types that picks had replaced, and says so', async () => {
+  const replaced = ['train', 'metro', 'bus', 'tram']
+  await open('/filters', {
+    regionCodes: ['12'],
+    towns: [ROME],
+    followedLineIds: ['rome-b'],
+    occasionalSetBy: 'preset',
+    occasionalSectors: replaced,
+    replacedSectors: replaced,
+  })
+  expect(screen.queryByText(/your rides again/)).toBeNull()
+  await press('Tuscany')
+  expect(screen.getByText(/your rides again: Trains, Metro, Buses, Trams/)).toBeOnTheScreen()
 })
 
 test('two towns of one name can be told apart and removed separately', async () => {

@@ -6,7 +6,7 @@ import { deliveryStore } from '@/lib/reminders/reconcile'
 import { scheduler } from '@/lib/reminders/scheduler'
 import { remindersStore } from '@/lib/reminders/store'
 import { stoppagesOf } from '@/lib/travel/stoppages'
-import { preferencesStore, setPreferences, toggleFilter } from '@/lib/storage/preferences'
+import { preferencesStore, setListed, setPreferences } from '@/lib/storage/preferences'
 import { backgroundSync } from '@/lib/refresh/backgroundSync'
 import { trustOf } from '@/lib/answers/doubt'
 import { currentFeed, feedCacheStore } from '@/lib/sync/feedCache'
@@ -72,7 +72,7 @@ describe('damaged data', () => {
     expect(saved('faults')).toMatchObject([
       { during: 'read preferences', cause: expect.stringContaining('JSON') },
     ])
-    await toggleFilter('regionCodes', '12')
+    await setListed('regionCodes', '12', true)
     expect(saved('preferences').regionCodes).toEqual(['12'])
   })
 })
@@ -109,7 +109,8 @@ test('after a failed read nothing is written or cancelled, and changes made mean
   const before = new Map(phone.disk)
   Object.assign(phone, { canRead: false, isOnline: false })
   await restart()
-  await toggleFilter('regionCodes', '12')
+  for (const code of ['03', '12']) await setListed('regionCodes', code, true)
+  await setListed('followedLineIds', 'milan-m1', true)
   await refresh()
   expect(phone.disk).toEqual(before)
   expect(scheduler.pending()).toHaveLength(3)
