@@ -2,14 +2,45 @@ import type { ExpoConfig } from 'expo/config'
 import { withAppDelegate, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins'
 import { version } from './package.json'
 
+const NAME = 'Italy Strike Calendar'
 const APP_ID = 'app.italystrikecalendar'
 const BACKGROUND = '#120905'
 const CALENDAR_PURPOSE =
   'Used only to add a strike that you choose to your calendar. The app reads none of your events or reminders.'
 const mapKey = process.env.GOOGLE_MAPS_ANDROID_KEY
+/** Adds what a free Apple ID cannot sign, or not simply. */
+const hasPaidAccount = process.env.APPLE_PAID_ACCOUNT === '1'
+
+const WIDGET_NAME = 'StrikeToday'
+const IOS_WIDGET = {
+  bundleIdentifier: `${APP_ID}.widget`,
+  groupIdentifier: `group.${APP_ID}`,
+  widgets: [
+    {
+      name: WIDGET_NAME,
+      displayName: NAME,
+      description: 'Sciopero oggi? Strike today?',
+      ios: {
+        supportedFamilies: ['systemSmall', 'systemMedium', 'accessoryRectangular'],
+        contentMarginsDisabled: true,
+      },
+    },
+  ],
+}
+const ANDROID_WIDGET = {
+  name: WIDGET_NAME,
+  label: NAME,
+  minWidth: '130dp',
+  minHeight: '110dp',
+  targetCellWidth: 4,
+  targetCellHeight: 2,
+  resizeMode: 'horizontal|vertical',
+  // The shortest that Android allows.
+  updatePeriodMillis: 30 * 60_000,
+}
 
 const config: ExpoConfig = {
-  name: 'Italy Strike Calendar',
+  name: NAME,
   slug: 'italy-strike-calendar',
   scheme: 'italystrikes',
   version,
@@ -17,7 +48,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    entitlements: hasPaidAccount ? { 'com.apple.developer.usernotifications.time-sensitive': true } : {},
+  },
   android: {
     package: APP_ID,
     // A backup would copy the user's places and trips to their cloud account. On iOS, AsyncStorage opts out itself.
@@ -46,12 +81,15 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification.png', color: '#e69c3a' }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BACKGROUND }],
     ['react-native-maps', { androidGoogleMapsApiKey: mapKey }],
+    ['react-native-android-widget', { widgets: [ANDROID_WIDGET] }],
   ],
   experiments: { typedRoutes: true },
   extra: { hasMapKey: Boolean(mapKey) },
 }
 
-// Reminders are local, but expo-notifications adds the push entitlement. The first mod added runs last.
+if (hasPaidAccount) config.plugins?.push(['expo-widgets', IOS_WIDGET])
+
+// Nothing is pushed, but two plugins add the entitlement. The first mod added runs last.
 const withoutPush: ConfigPlugin = (base) =>
   withEntitlementsPlist(base, (mod) => {
     delete mod.modResults['aps-environment']

@@ -34,6 +34,10 @@ const LAYERS = [
     ],
   },
   { paths: ['lib/reminders'], packages: [...STORE, '@emotion/hash', '@tanstack', 'expo-notifications'] },
+  {
+    paths: ['lib/widget'],
+    packages: ['@expo/ui', 'expo', 'expo-widgets', 'react-native', 'react-native-android-widget'],
+  },
   { paths: ['lib/refresh'], packages: [...STORE, '@tanstack', 'expo-background-task', 'expo-task-manager'] },
 ]
 

@@ -1,10 +1,11 @@
 // Checks what would ship: the bundles in dist/, and the native projects that `expo prebuild` writes.
 import assert from 'node:assert/strict'
-import { cpSync, readFileSync, rmSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
+import { WIDGET_NAME } from '@/lib/widget/face'
 import { runCommand } from './lib/command'
-import { bundleFiles, expo } from './lib/expo'
+import { bundleFiles } from './lib/expo'
+import { checkNativeProjects } from './lib/nativeProjects'
 
-const SCRATCH = 'dist/prebuild'
 const NOT_FOR_RELEASE = ['ESEMPIO', 'Sample notices', '/feed.jsonl', '127.0.0.1', 'example.org/calendario']
 
 const codeOf = (platform: string) =>
@@ -18,6 +19,7 @@ function checkBundle(platform: string): void {
     code.includes('ondata/liberiamoli-tutti/main/scioperi'),
     `the ${platform} bundle lacks the calendar's address`,
   )
+  assert.equal(code.includes(WIDGET_NAME), platform !== 'web', `the widget's code in the ${platform} bundle`)
   for (const text of NOT_FOR_RELEASE) assert(!code.includes(text), `the ${platform} bundle holds "${text}"`)
 }
 
@@ -42,43 +44,6 @@ function checkFirstLoad(): void {
     assert(all.includes(text), `"${text}" no longer marks ${part}`)
     assert(!first.includes(text), `Today's first load holds ${part}`)
   }
-}
-
-async function checkNativeProjects(): Promise<void> {
-  // Prebuild edits package.json, so it runs on a copy.
-  rmSync(SCRATCH, { recursive: true, force: true })
-  for (const name of ['app.config.ts', 'package.json', 'assets'])
-    cpSync(name, `${SCRATCH}/${name}`, { recursive: true })
-  await expo(['prebuild', '--no-install'], { EXPO_NO_GIT_STATUS: '1' }, SCRATCH)
-  const read = (path: string) => readFileSync(`${SCRATCH}/${path}`, 'utf8')
-
-  const permissions = [
-    ...read('android/app/src/main/AndroidManifest.xml').matchAll(
-      /<uses-permission [^>]*?permission\.(\w+)[^>]*>/g,
-    ),
-  ]
-    .filter(([tag]) => !tag.includes('tools:node="remove"'))
-    .map(([, name]) => name)
-  // Neither platform may ask for the user's calendar.
-  assert.deepEqual(permissions.sort(), ['INTERNET', 'SCHEDULE_EXACT_ALARM', 'VIBRATE'])
-  assert.doesNotMatch(read('ios/ItalyStrikeCalendar/ItalyStrikeCalendar.entitlements'), /aps-environment/)
-  const info = read('ios/ItalyStrikeCalendar/Info.plist')
-  assert.doesNotMatch(info, /remote-notification/)
-  assert.deepEqual(info.match(/(?<=NS)\w+(?=UsageDescription)/g)?.sort(), [
-    'Calendars',
-    'CalendarsFullAccess',
-    'Reminders',
-    'RemindersFullAccess',
-  ])
-  assert.match(info, /BGTaskSchedulerPermittedIdentifiers/)
-  assert.match(info, /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/)
-  // The scene shows the screens, and the launch itself starts JavaScript for background tasks.
-  const delegate = read('ios/ItalyStrikeCalendar/AppDelegate.swift')
-  assert.match(delegate, /ExpoReactNativeFactoryProvider[^]*initializeReactHost/)
-  assert.doesNotMatch(delegate, /startReactNative/)
-  assert.match(delegate, /devMenuConfiguration: .*\?\? RCTDevMenuConfiguration\(\)\)/)
-  assert.doesNotMatch(delegate, /RCTDevMenuConfiguration\.default/, 'a Release build would stop at launch')
-  rmSync(SCRATCH, { recursive: true })
 }
 
 runCommand(async () => {

@@ -99,6 +99,16 @@ export function trustOf(feed: FeedFacts | undefined, travel: Travel, now: Instan
   }
 }
 
+/** When the passing of time next changes the trust, midnights aside. */
+export function trustChangesAt({ snapshot, sync }: FeedFacts, now: Instant): Instant {
+  const ages = [OLD_AFTER, DAYS_PUBLISHED_AHEAD * DAY].map(
+    (age) => Date.parse(sync.lastSuccessAt ?? '') + age + 1,
+  )
+  return Math.min(
+    ...[...ages, ...(snapshot?.missing ?? []).map(({ until }) => until)].filter((at) => at > now),
+  )
+}
+
 /** Why a day cannot be called clear, if anything. */
 export const doubtOn = ({ doubt, unreadDays }: Trust, day: Day): Doubt | null =>
   doubt ?? (unreadDays?.some(({ first, last }) => first <= day && day <= last) ? 'unreadNotice' : null)

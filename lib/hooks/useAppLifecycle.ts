@@ -8,7 +8,7 @@ import { remindersStore } from '@/lib/reminders/store'
 import { preferencesStore } from '@/lib/storage/preferences'
 import { backgroundSync } from '@/lib/refresh/backgroundSync'
 import { reportFocusAndNetwork } from '@/lib/sync/connection'
-import { keepRefreshed, loadForScreens } from '@/lib/refresh/refresh'
+import { keepRefreshed, loadForScreens, updateRemindersAndWidget } from '@/lib/refresh/refresh'
 
 function onReturn() {
   tick()
@@ -32,7 +32,7 @@ function keepCurrent(): () => void {
     keepRefreshed(),
     preferencesStore.subscribe((state, before) => {
       if (state.value === before.value) return
-      void applyLanguage().then(reconcileReminders)
+      void applyLanguage().then(updateRemindersAndWidget)
     }),
   ]
   // Expo Go and restricted devices have no background tasks. The app still syncs when it is opened.

@@ -10,6 +10,7 @@ import { preferencesStore } from '@/lib/storage/preferences'
 import { heedOutdatedMarks, loadFeed } from '@/lib/sync/feedCache'
 import type { SavedFeed, SyncFault } from '@/lib/sync/feedFormat'
 import { isFeedStale, syncFeed, watchFeed } from '@/lib/sync/syncFeed'
+import { updateWidget } from '@/lib/widget/host'
 
 /** The failed refresh that the toast has yet to show. */
 export const refreshFailureStore = createStore<SyncFault | null>(() => null)
@@ -29,13 +30,16 @@ export async function loadForScreens(): Promise<void> {
   await Promise.all([preferencesStore.load().then(applyLanguage), loadCheckedFeed()])
 }
 
-/** Reminders are reconciled whether or not the download worked. */
+/** Updates what the user sees without opening the app. */
+export const updateRemindersAndWidget = (): Promise<void> => reconcileReminders().then(updateWidget)
+
+/** Runs whether or not the download worked. */
 async function afterSync({ snapshot, sync }: SavedFeed): Promise<void> {
   tick()
   refreshFailureStore.setState(snapshot ? sync.lastError : null, true)
   // A sync that fails at once can end before they have been read.
   await loadSavedState()
-  await reconcileReminders()
+  await updateRemindersAndWidget()
 }
 
 /** Always asks the server. Resolves to whether the download worked. */
@@ -49,7 +53,7 @@ export async function refresh(): Promise<boolean> {
 /** A stale feed is about to sync, and its reminders wait for that: one may be for a strike just revoked. */
 function onOpened(): void {
   const willSync = isFeedStale()
-  void loadSavedState().then(() => (willSync ? undefined : reconcileReminders()))
+  void loadSavedState().then(() => (willSync ? undefined : updateRemindersAndWidget()))
 }
 
 /** Keeps strikes and reminders current while the app is open. Returns its stop. */

@@ -46,7 +46,7 @@ export const data = {
   },
   privacy: {
     title: 'Datenschutz',
-    kept: 'Kein Konto, keine Werbung, keine Analyse. Ihre Orte, Verkehrsmittel, Fahrten und Erinnerungen bleiben auf diesem Gerät und werden nicht in der Cloud gesichert.',
+    kept: 'Kein Konto, keine Werbung, keine Analyse. Ihre Orte, Verkehrsmittel, Reisen und Erinnerungen bleiben auf diesem Gerät und werden nicht in der Cloud gesichert.',
     contacted:
       'Die App lädt den öffentlichen Kalender von GitHub und Karten von Apple oder Google. Diese sehen wie die Websites, deren Links Sie öffnen, Ihre IP-Adresse, aber keine Ihrer Einstellungen.',
   },

@@ -13,6 +13,7 @@ import { settings } from './settings'
 import { strike } from './strike'
 import { today } from './today'
 import { trips } from './trips'
+import { widget } from './widget'
 
 const texts = {
   ...advice,
@@ -29,6 +30,7 @@ const texts = {
   ...strike,
   ...today,
   ...trips,
+  ...widget,
 }
 
 export const en = { language: 'en', texts, dateLocale } as const

@@ -14,6 +14,7 @@ import { settings } from './settings'
 import { strike } from './strike'
 import { today } from './today'
 import { trips } from './trips'
+import { widget } from './widget'
 
 const texts: Translation = {
   ...advice,
@@ -30,6 +31,7 @@ const texts: Translation = {
   ...strike,
   ...today,
   ...trips,
+  ...widget,
 }
 
 export const fr = { language: 'fr', texts, dateLocale } as const

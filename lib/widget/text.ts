@@ -1,0 +1,65 @@
+// Which of Today's words may stand where others can see them.
+import { barOf, type Alert } from '@/lib/answers/alerts'
+import type { BannerAnswer } from '@/lib/answers/banner'
+import type { Day, Instant } from '@/lib/time/days'
+import { mayNotRun } from '@/lib/travel/trips'
+import { alsoAffectedText, wholeDayText } from '@/lib/wording/alertText'
+import { bannerText } from '@/lib/wording/banner'
+import { dayText } from '@/lib/wording/dateText'
+import { capitalised, type Wording } from '@/lib/wording/wording'
+import { faceOf, type WidgetFace } from './face'
+
+type Moment = {
+  at: Instant
+  own: BannerAnswer
+  /** The answer for the same user with no trips. Its words cannot give a trip away. */
+  tripless: BannerAnswer
+  nextStrike: Day | undefined
+  isWholeDay: boolean
+}
+
+/** It has no date, since it may stay for good. */
+export const openAppFace = ({ t }: Wording): WidgetFace =>
+  faceOf('grey', { date: '', status: t('app.name'), answer: t('widget.openApp'), detail: '', next: '' })
+
+function isOnlyAboutTrip(lead: Alert, { alerts }: BannerAnswer): boolean {
+  if (lead.kind === 'departure' && (mayNotRun(lead.trip) || !lead.status.isHit)) return true
+  return !alerts.some(({ status }) => status.ride.key === lead.status.ride.key)
+}
+
+/** The answer first. */
+function sentencesOf(wording: Wording, { at, own, tripless, isWholeDay }: Moment): (string | null)[] {
+  const { t } = wording
+  const [lead] = own.alerts
+  if (!lead) return own.doubt ? [] : [bannerText(wording, own, at).headline]
+
+  const [first, ...rest] = tripless.alerts
+  const { headline, detail } = bannerText(wording, tripless, at)
+  const said = !first
+    ? []
+    : isWholeDay && first.kind === 'service'
+      ? [wholeDayText(wording, first)]
+      : [headline, detail]
+  if (!isOnlyAboutTrip(lead, tripless)) return [...said, alsoAffectedText(wording, rest)]
+  const trip = lead.kind === 'ended' ? 'tripEnded' : own.tone === 'red' ? 'trip' : 'tripMaybe'
+  return [t(`widget.${trip}`), ...said.slice(0, 1)]
+}
+
+export function answerFace(wording: Wording, moment: Moment): WidgetFace {
+  const { t } = wording
+  const { at, own, tripless, nextStrike } = moment
+  const [answer, ...details] = [...sentencesOf(wording, moment), own.doubt && t('widget.openApp')]
+  // Who strikes could tell where a trip goes.
+  const isSameStriker =
+    own.cards[0]?.key === tripless.cards[0]?.key &&
+    !(own.alerts[0] && isOnlyAboutTrip(own.alerts[0], tripless))
+  const overline = bannerText(wording, own, at).overline ?? ''
+  const text = {
+    date: capitalised(dayText(wording, own.day, 'short')),
+    status: !isSameStriker && overline.startsWith(t('banner.strike')) ? t('banner.strike') : overline,
+    answer: answer!,
+    detail: details.flatMap((detail) => detail?.replace(/\.$/, '') ?? []).join('. '),
+    next: nextStrike ? t('today.next', { day: dayText(wording, nextStrike, 'short') }) : '',
+  }
+  return faceOf(own.tone, text, tripless.alerts[0] && barOf(tripless.alerts[0])?.segments)
+}
