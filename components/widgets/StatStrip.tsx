@@ -4,28 +4,19 @@ import { Strip } from '@/components/ui/Strip'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
-import { colours, radius, space, tones, type Tone } from '@/constants/theme'
+import { colours, radius, space, tones } from '@/constants/theme'
 import type { Tile } from '@/lib/answers/tiles'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
 
-const TONES: Record<Tile['state'], Tone> = {
-  strike: 'red',
-  other: 'amber',
-  delays: 'amber',
-  ended: 'grey',
-  unsure: 'grey',
-  clear: 'green',
-}
-
-function StatTile({ mode, state, noticeId }: Tile) {
+function StatTile({ mode, state, tone, noticeId }: Tile) {
   const { t } = useWording()
-  const { solid } = tones[TONES[state]]
+  const { solid } = tones[tone]
   const frame = { style: [styles.tile, { borderTopColor: solid }], testID: `stat-${mode}` }
   const content = (
     <>
       <Icon name={mode} colour={solid} />
-      <Text variant="cardTitle">{t(`modeState.${state}`)}</Text>
+      <Text variant="cardTitle">{t(`modeState.${state === 'alongside' ? 'strike' : state}`)}</Text>
       <Text variant="overline" muted>
         {t(`mode.${mode}`)}
       </Text>
