@@ -15,7 +15,7 @@ export const SECTOR_TAGS = {
 
 /** The calendar's other sectors. A tag that is in neither list may be a new name for transport. */
 export const OTHER_SECTOR_TAGS =
-  /merci|elicotteri|stradale|elettric|energia|\bgas\b|\bacqua\b|carburanti|regioni|ministeri|enti pubblici|fiscali|fuoco|sanit|farmac|igiene|funerario|scuola|istruzione|universita|ricerca|avvocati|magistrati|poste|credito|telecomunicazioni|radio|metalmeccanici|bonifica|non partecipanti/
+  /merci(?! e (?:persone|passegger|viaggiator))|elicotteri|(?:sicurezza|soccorso) stradale|elettric|energia|\bgas\b|\bacqua\b|carburanti|regioni|ministeri|enti pubblici|fiscali|fuoco|sanit|farmac|igiene|funerario|scuola|istruzione|universita|ricerca|avvocati|magistrati|poste|credito|telecomunicazioni|radio|metalmeccanici|bonifica|non partecipanti/
 
 /** What each word says about a company. `*` stands for any of the endings -o, -a, -i and -e. */
 export const TRAIT_WORDS = {
@@ -24,7 +24,7 @@ export const TRAIT_WORDS = {
     categori*, vari*, intero, intera, ditte, asstra, anav, agens, assaereo, confitarma, assarmatori`,
   all: 'tutt*, ogni',
   private: 'privat*',
-  ownership: 'pubblic*, pubbliche, cooperativ*',
+  ownership: 'pubblic*, cooperativ*',
 
   // Whole sectors.
   rail: 'ferroviari*, trasport* ferroviari*, ferrovieri',
@@ -50,14 +50,14 @@ export const TRAIT_WORDS = {
     autotrasporto, elicotteri, helicopters, elisoccorso, autostrade, retail, duty free, scuolabus`,
   freightFirm: `mercitalia, mercitalia shunting terminal, fs logistix, terminali italia, db cargo,
     sbb cargo, rail cargo, rail traction, captrain, medway, gts rail, ermes rail, evm rail, logyca,
-    dinazzano, fedex, federal express, dhl, ups, tnt, poste, amazon, alha, bcube, mle bcube, avincis,
+    serfer, inrail, hupac, tx logistik, dinazzano, fedex, federal express, dhl, ups, tnt, poste, amazon, alha, bcube, mle bcube, avincis,
     babcock, airest, lagardere, autogrill, chef express, dufry, dufrital, mychef, my chef`,
   otherTrade: `pubblico impiego, pubblica amministrazione, pubbliche amministrazioni, enti locali,
     funzioni locali, funzioni centrali, scuol*, istruzione, universita, ricerca, sanita, sanitari*,
     industri*, industrial*, terziario, commercio, turismo, credito, metalmeccanic*, igiene ambientale,
     terzo settore, chimic*, tessil*, edil*, edilizia, agricol*, agricoltura, alimentar*, agroalimentar*,
     manifatturier*, artigianato, bancari*, assicurativ*, elettrico, energia, telecomunicazioni, ministeri,
-    statali, scolastic*, vigili fuoco, sociali`,
+    statali, scolastic*, vigili fuoco, sociali, petrolchimic*, farmaceutic*, siderurgic*, gomma plastica, afam`,
 
   // Words that add to the name before them.
   division: `divisione, direzione, deposito, depositi, reparto, impianto, impianti, officina, officine,
@@ -66,7 +66,7 @@ export const TRAIT_WORDS = {
     che, o, azienda, impresa, compagnia, istituto, gestore, operatore, esercente, vettore, societa, gruppo,
     personale, lavoratori, lavoratrici, dipendenti, addetti, lavoro, aree, produttiv*, livello, nazional*,
     regional*, provincial*, local*, territorio, regione, provincia, italia, operanti, svolgono, attivita,
-    associate, indirizzo, scalo, servizi*, automobilistici, urban*, extraurban*, figli, c, co`,
+    associate, indirizzo, scalo, servizi*, automobilistici, urban*, extraurban*, figli, c, co, affini`,
   legalForm: 'spa, srl, scarl, scpa, snc, ltd, limited, dac',
 }
 
@@ -76,10 +76,13 @@ export const EXCLUSION =
 
 /** Beside a firm, "aziende consorziate" are its own partners. */
 export const PARTNERS =
-  /consorzi|gruppo|associat|controllat|collegat|partecipat|affiliat|affida|socie\b|appaltatric|subappalt|subconcess|partner/i
+  /consor|consoci|gruppo|\b[ar]ti\b|facenti capo|satellit|associat|controllat|collegat|partecipat|affiliat|affida|socie\b|appaltatric|subappalt|subconcess|partner/i
 
 /** "Aziende del gruppo Esempio" holds its firm too. */
 export const NAMED_GROUP = /\bgruppo\s+\w|consorzi(?:o|at)/i
+
+/** "Compagnia Trasporti Pubblici" is a firm, though it has no word of its own. */
+export const ONE_FIRM = /^\s*(?:azienda|compagnia|societ\S+) (?:\w+ale )?trasporti\b/i
 
 /** What may stand between two companies. The first that fits is taken. */
 export const JOINTS = {

@@ -3,7 +3,7 @@ import { AIRPORTS } from '@/constants/airports'
 import { PROVINCES, REGION_NAMES } from '@/constants/regions'
 import { intersects, unique } from '@/lib/lists'
 import { lazily, memoByKey } from '@/lib/memo'
-import { FREIGHT_ENDING, TRAIT_WORDS } from './companyVocabulary'
+import { FREIGHT_ENDING, ONE_FIRM, TRAIT_WORDS } from './companyVocabulary'
 import { isOneEditAway } from './edits'
 import { nameWords } from './names'
 import { namesIn, type FoundName } from './operatorNames'
@@ -16,7 +16,8 @@ export const SECTOR_TRAITS = ['rail', 'local', 'air', 'sea', 'taxi'] satisfies T
 
 function inflected(phrase: string): string[] {
   if (!phrase.includes('*')) return [phrase]
-  return [...'oaie'].flatMap((ending) => inflected(phrase.replace('*', ending).replace('ii', 'i')))
+  const endings = phrase[phrase.indexOf('*') - 1] === 'c' ? ['o', 'a', 'i', 'he'] : ['o', 'a', 'i', 'e']
+  return endings.flatMap((ending) => inflected(phrase.replace('*', ending).replace('ii', 'i')))
 }
 
 const formsOf = memoByKey((list: string) => list.split(',').flatMap(inflected).map(nameWords))
@@ -79,5 +80,5 @@ export type CompanyWords = {
 export const readCompanyWords = memoByKey((text: string): CompanyWords => {
   const words = nameWords(text.replace(/\b([a-z])\.(?=[a-z]\b)/gi, '$1'))
   const traits = traitsOf(words.map(mended))
-  return { words, traits, names: namesIn(words), isPhrase: standsForMany(traits) }
+  return { words, traits, names: namesIn(words), isPhrase: standsForMany(traits) && !ONE_FIRM.test(text) }
 })

@@ -12,9 +12,11 @@ import { MAX_TEXT_LENGTH, parseText, readText } from './text'
 import { toSpan, wholeDays } from './text/hours/stretches'
 import { readTrade } from './trade'
 
+const withPlainSpaces = (text: string) => text.trim().replace(/[^\S\n]+/g, ' ')
+
 /** One oversized field must not fill the phone's storage. The official notice has the whole of it. */
 const bounded = (text: string) =>
-  text.length > MAX_TEXT_LENGTH ? `${text.slice(0, MAX_TEXT_LENGTH)}…` : text.trim()
+  text.length > MAX_TEXT_LENGTH ? `${text.slice(0, MAX_TEXT_LENGTH)}…` : withPlainSpaces(text)
 
 /** A mistyped year must still give dates that can be written and saved. */
 const onCalendar = (day: Day) => Math.min(Math.max(day, 0), LAST_DAY)

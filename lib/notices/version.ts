@@ -1,2 +1,5 @@
-/** Raise this whenever the same file would give other strikes, so that saved ones are read again. */
-export const READER_VERSION = 6
+/**
+ * Saved strikes are read again when this differs from theirs. It is a fingerprint of the reader, so that it
+ * cannot be forgotten: `version.test.ts` prints the new one.
+ */
+export const READER_VERSION = 1164446344

@@ -2,8 +2,9 @@
 // A label is "+mode time" for stopped, "-mode time" for running, "line time status", "hours known" or
 // "hours unknown". "1/" before a time is a day later.
 import { AS_UNIONS_WRITE } from './asUnionsWrite'
+import { BY_CLAUSE } from './byClause'
 import { BY_KIND } from './byKind'
 import { BY_STRIKER } from './byStriker'
 import { TRAPS } from './traps'
 
-export const WORDINGS = [BY_KIND, BY_STRIKER, AS_UNIONS_WRITE, TRAPS].flatMap(Object.entries)
+export const WORDINGS = [BY_KIND, BY_CLAUSE, BY_STRIKER, AS_UNIONS_WRITE, TRAPS].flatMap(Object.entries)

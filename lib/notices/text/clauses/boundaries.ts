@@ -18,6 +18,10 @@ type BoundaryRule = Rule & { split: (gap: Gap) => number | null }
 const opensWithComma = ({ words, firstWho }: Gap) => words.slice(0, firstWho).some(isComma)
 const afterSubject = ({ words, lastWho }: Gap) => words.slice(lastWho + 1)
 
+/** Whether all who are named stand in a bracket that is still open. */
+export const opensBracket = (words: Token[]): boolean =>
+  has(words.slice(0, words.findIndex(saysWho)), 'open') && !has(words, 'close')
+
 function lastInside({ words, firstWho, lastWho }: Gap, test: (word: Token, at: number) => boolean) {
   const found = lastIndexWhere(words, (word, at) => at > firstWho && at < lastWho && test(word, at))
   return found < 0 ? null : found
@@ -28,6 +32,11 @@ export const BOUNDARY_RULES: BoundaryRule[] = [
     name: 'a new sentence',
     split: ({ words }) => (words.some(isStop) ? lastIndexWhere(words, isStop) : null),
     examples: { 'dalle 9 alle 13 (metro); bus dalle 14 alle 18': '"(metro)" | "; bus"' },
+  },
+  {
+    name: 'a subject in one bracket with its hours',
+    split: ({ words }) => (opensBracket(words) ? 0 : null),
+    examples: { 'dalle 9 alle 13 (uffici 8-10) e dalle 18 alle 22 per la metro': '"" | "(uffici)"' },
   },
   {
     name: 'a remark closed by a comma',

@@ -1,7 +1,17 @@
 // Stage 3: hours and the words around them become clauses.
-import { BOUNDARY_RULES, type Gap } from './boundaries'
+import { BOUNDARY_RULES, opensBracket, type Gap } from './boundaries'
 import { LEAD_SEAM_RULES, runsNoService, TAIL_SEAM_RULES, type Run } from './seams'
-import { closingCueIn, cueIn, isDate, isRange, isTold, tokensOf, type Cue, type Timing } from './timings'
+import {
+  closingCueIn,
+  cueIn,
+  isDate,
+  isRange,
+  isTold,
+  rangesOf,
+  tokensOf,
+  type Cue,
+  type Timing,
+} from './timings'
 import {
   has,
   isHours,
@@ -145,6 +155,28 @@ function intoRuns(tokens: Token[], loose: Token[][]): { runs: Run[]; rest: Token
   return { runs, rest: words }
 }
 
+const endsService = (timing: Timing) => rangesOf([timing]).some(({ to }) => to?.inWords && !to.ofShift)
+
+/** A clause that is set inside a list of ranges does not end it: "dalle 9 alle 15 (uffici 4 ore) e dalle 18…". */
+function resumeList({ hours }: Run, aside: Run): void {
+  const followsAnd = aside.lead[0]?.kind === 'and' && isPause(aside.lead[1])
+  const resumes = (timing: Timing, at: number) => {
+    const { before } = timing
+    if (opensBracket(aside.lead)) return leavesBracket(before)
+    const isSetApart = before.some(isPause) && (followsAnd || has(before, 'and'))
+    return (
+      at > 0 && runsNoService(aside.lead) && (isSetApart || (endsService(timing) && !hours.some(endsService)))
+    )
+  }
+  const at = aside.hours.findIndex(resumes)
+  const first = aside.hours[at]
+  if (!first || !isRange(first) || !(isRange(hours.at(-1)!) || isTold(first))) return
+  const before = first.before.filter(({ kind }) => kind !== 'close')
+  hours.push({ ...first, before }, ...aside.hours.slice(at + 1))
+  // The later ranges may be a service's own too, so it keeps them.
+  if (runsNoService(aside.lead)) aside.hours.splice(at)
+}
+
 /** The words that follow some hours with no mark between. */
 const attached = (words: Token[]) =>
   words.slice(0, words.some(isSeparator) ? words.findIndex(isSeparator) : undefined)
@@ -272,6 +304,7 @@ export function readClauses(tokens: Token[], steps: Step[]): Clauses {
     loose,
   )
   if (runs.length === 0) loose.push(rest)
+  for (let at = runs.length - 1; at > 0; at--) resumeList(runs[at - 1]!, runs[at]!)
   runs.forEach((run, at) => {
     const [previous, next] = [runs[at - 1], runs[at + 1]]
     const split = previous

@@ -38,7 +38,7 @@ const NEW_ITEM: Kind[] = ['mode', 'otherTrade', 'unknown']
 
 /** "Tpl - Atac" and "Gtt - Torino" say which, where "Gtt Torino - Atac" and "Roma - regione Molise" are lists. */
 const isDashedList = (previous: Token[], rest: Token[]) =>
-  rest.find(saysWho)?.kind === 'operator'
+  has(splitAt(rest, isSeparator)[0]!, 'operator', 'otherCompany')
     ? has(previous, 'place', 'operator', 'unknown')
     : firstWord(rest)?.kind === 'placeWord' && has(previous, 'place')
 
@@ -121,6 +121,12 @@ const QUALIFIERS: Kind[] = [
   'day',
 ]
 
+/** "La ferrovia Roma-Viterbo" is not every train of those provinces. */
+const isOneRailway = (words: Token[], named: Named) =>
+  namesPlace(named) &&
+  named.modes.join() === 'train' &&
+  words.some(({ key }) => key === 'ferrovia' || key === 'linea')
+
 type ItemRule = Rule & { verdict: Verdict; applies: (words: Token[], named: Named) => boolean }
 
 /** The first that applies decides. An item that none applies to frees what it names. */
@@ -169,7 +175,8 @@ export const ITEM_RULES: ItemRule[] = [
     applies: (words, named) =>
       isPartOfMode(named) ||
       named.modeWords.some((entry) => entry.network) ||
-      (has(words, 'line') && named.modeWords.every((entry) => entry.vague)),
+      (has(words, 'line') && named.modeWords.every((entry) => entry.vague)) ||
+      isOneRailway(words, named),
     examples: { '24 ore esclusa la linea 14': 'nothing', '24 ore esclusi i bus extraurbani': 'nothing' },
   },
 ]
@@ -228,7 +235,8 @@ function withPlaceOf(next: Item, item: Item, notice: Notice): Item {
 const isSpeltOut = (item: Item, next: Item | undefined) =>
   item.modes.length === MODES.length &&
   !has(item.words, 'every') &&
-  next?.words[0]!.kind === 'comma' &&
+  next !== undefined &&
+  (next.words[0]!.kind !== 'and' || next.words[0]!.key === 'ovvero') &&
   next.modes.length > 0
 
 const isCountable = ({ modeWords }: Item) => modeWords.some((entry) => entry.countable)

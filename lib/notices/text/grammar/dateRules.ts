@@ -117,7 +117,7 @@ export const DATE_RULES: GrammarRule[] = [
   },
   {
     name: 'a citation',
-    pattern: `law (ofThe? [law chatter])* (date | number (slash number)? (?![hour minutes dash TO]))? ([ofThe day]* date | ofThe number)?`,
+    pattern: `with? law (ofThe? [law chatter])* (date | number (slash number)? (?![hour minutes dash TO]))? ([ofThe day]* date | ofThe number)?`,
     read: as('remark'),
     examples: { 'ordinanza n. 12 del 9/3': 'remark', 'delibera 11/22': 'remark' },
   },

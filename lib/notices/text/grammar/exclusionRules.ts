@@ -16,12 +16,14 @@ function exclusionOf(parts: Token[]): Meaning | null {
 }
 
 /** What one item is made of. A bracket inside it closes inside it. */
-const WORD = `(open [^close HOURS STOP]{1,20} close | (?![open close]) [IDLE WHO only condition which not reason affected] | which takesPart | date (?![IDLE WHO]* ${CLOCK}) | (?<=${CUE} [IDLE WHO condition which]*) [stray shift])`
+const WORD = `(open [^close HOURS STOP]{0,20} close | (?![open close]) [IDLE WHO only condition which not reason affected] | which takesPart | date (?![IDLE WHO]* ${CLOCK}) | (?<=${CUE} [IDLE WHO condition which]*) [stray shift])`
 /** A comma and "for" open the next clause, unless a place follows. */
 const NEXT_CLAUSE = '[comma dash] and? for (?!only? [placeWord name firms])'
 /** So may any comma of a list that runs into hours, and the first is the safest. */
 const NEXT_SUBJECT = `comma ((?!${NEXT_CLAUSE}) [IDLE WHO COMMA])* [WHO] [IDLE]* ${CLOCK}`
-const LIST = `(${WORD} | (?!${NEXT_CLAUSE} | ${NEXT_SUBJECT}) [COMMA])+`
+/** Bare names after a semicolon can be no sentence of their own. */
+const MORE_NAMES = '(?<=name neutral?) semicolon (?=[name neutral firms ofThe semicolon]+ ($ | stop))'
+const LIST = `(${WORD} | (?!${NEXT_CLAUSE} | ${NEXT_SUBJECT}) [COMMA] | ${MORE_NAMES})+`
 const LIST_END = `(?=$ | [STOP comma dash close] | [COMMA] joiner | and? include [IDLE]* [WHO] | and? [with open]? ${CUE} | and for)`
 
 export const EXCLUSION_RULES: GrammarRule[] = [

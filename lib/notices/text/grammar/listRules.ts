@@ -1,11 +1,13 @@
 // Readies a list of exclusions: puts in the full stop that it lacks, and joins a sector to its members.
 import type { Mode } from '@/constants/modes'
-import { unique, without } from '@/lib/lists'
+import { intersects, unique, without } from '@/lib/lists'
 import { has, meaningsOf, quote, saysWho, type Meaning, type Token } from '../tokens'
 import {
   ALL_TRANSPORT,
   ELEMENTS,
+  FIREFIGHTERS,
   LAND_TRANSPORT,
+  LOCAL_TRANSPORT,
   TRADE_HEADING,
   TRADES_WITH_OWN_HOURS,
 } from '../words/vocabulary'
@@ -15,6 +17,7 @@ export const CUE = '[exclude except]'
 export const CLOCK = '[range length dayLength wholeDay shift setLocally]'
 
 const IN_LIST = `(?<=${CUE} [^HOURS STOP]*)`
+const AFTER_HOURS = `(?<=[HOURS] .* ${CUE} [^HOURS STOP]+)`
 /** After a comma, a mode may already be the next clause's subject. */
 const BEFORE_ANY_COMMA = `(?<=${CUE} [^HOURS STOP comma dash]*)`
 const ITS_HOURS = `[IDLE WHO and takesPart reduced]* ${CLOCK}`
@@ -31,6 +34,20 @@ function stopBeforeTrade([item, ...rest]: Token[]): Meaning | null {
   return isClause ? FULL_STOP : null
 }
 
+/** After another trade, "for" can only open a clause. */
+const stopBeforeFor = (parts: Token[]) =>
+  parts[0]!.kind === 'otherTrade' || has(parts, 'everyoneElse') ? FULL_STOP : stopBeforeTrade(parts)
+
+/** The second mode must open as a subject does, and not describe the first: "tpl del settore metro". */
+function stopBeforeMode(parts: Token[]): Meaning | null {
+  const [item, ...rest] = parts as [Token, ...Token[]]
+  const opens = /^\W*(?:per|relativamente|il|settore|comparto|trasporto)\b/i.test(item.source.slice(item.end))
+  const own = meaningsOf([item], 'mode').flatMap(({ entry }) => entry.modes)
+  const isPart = meaningsOf(rest, 'mode').some(({ entry }) => intersects(entry.modes, own))
+  const isVague = meaningsOf(parts, 'mode').some(({ entry }) => entry.vague)
+  return opens && !isPart && !isVague && !areVehicles(item) ? FULL_STOP : null
+}
+
 /** A formula of one word describes the item: "i collegamenti marittimi essenziali". */
 function stopBeforeFormula(parts: Token[]): Meaning | null {
   const isAdjective = parts.some((part) => part.kind === 'respect' && !quote([part]).includes(' '))
@@ -43,7 +60,8 @@ const MAIN_MODES: Mode[] = ['train', 'bus', 'flight', 'ferry']
 function transportByMembers(parts: Token[]): Meaning | null {
   const [sector, ...members] = meaningsOf(parts, 'mode').map(({ entry }) => entry)
   const isByLand = sector === LAND_TRANSPORT
-  if (sector !== ALL_TRANSPORT && !isByLand) return null
+  const isLocal = sector === LOCAL_TRANSPORT && has(parts, 'open') && !members.some(({ partial }) => partial)
+  if (sector !== ALL_TRANSPORT && !isByLand && !isLocal) return null
   const named = [
     ...(isByLand ? [sector, ...members] : members).flatMap(({ modes }) => modes),
     ...parts.flatMap(({ key }) => ELEMENTS.get(key) ?? []),
@@ -58,23 +76,39 @@ function transportByMembers(parts: Token[]): Meaning | null {
 export const LIST_RULES: GrammarRule[] = [
   {
     name: 'an exclusion that runs into "for" another trade',
-    pattern: `[WHO close exclude] ${IN_LIST} neutral* for [IDLE]* otherTrade [IDLE WHO FROM TO and only takesPart reduced]* comma? (${CLOCK} | turn)`,
-    read: stopBeforeTrade,
+    pattern: `[WHO close exclude] ${IN_LIST} neutral* for [IDLE]* [otherTrade everyoneElse] [IDLE WHO and only takesPart reduced]* comma? (${CLOCK} | [turn stray])`,
+    read: stopBeforeFor,
     inserts: true,
     examples: { '24 ore escluso il tpl per le autostrade dalle 6 alle 22': 'stop' },
   },
   {
     name: "an exclusion that runs into another trade's hours",
-    pattern: `[WHO close] (?<=[HOURS] .* ${CUE} [^HOURS STOP]+) ((?<=and [IDLE WHO]+) comma | (?!close)) [IDLE]* otherTrade ${ITS_HOURS}`,
+    pattern: `[WHO close] ${AFTER_HOURS} ((?<=and [IDLE WHO]+) comma | (?!close)) [IDLE]* otherTrade ${ITS_HOURS}`,
     read: stopBeforeTrade,
     inserts: true,
     examples: { '24 ore esclusi tpl, taxi e ferrovie, vvf dalle 9 alle 13': 'stop' },
   },
   {
+    name: "an exclusion that runs into the firefighters' hours",
+    pattern: `[WHO close] ${AFTER_HOURS} (comma [IDLE]* otherTrade (?=[IDLE otherTrade takesPart]* ${CLOCK}) | and? ${CLOCK}+ for [IDLE]* otherTrade (?=$ | [STOP comma]))`,
+    read: (parts) => (FIREFIGHTERS.test(parts.at(-1)!.key) ? FULL_STOP : null),
+    inserts: true,
+    examples: {
+      '24 ore esclusi tpl, ferrovie, vvf dalle 9 alle 13': 'stop',
+      '24 ore escluso il tpl dalle 9 alle 13 per i vvf': 'stop',
+    },
+  },
+  {
+    name: 'an exclusion that runs into the hours of shift workers',
+    pattern: `[WHO close] ${AFTER_HOURS} for staff? operating (?=[IDLE]* shift | [IDLE]* turn)`,
+    read: (parts) => (parts.at(-1)!.key.startsWith('turnist') ? FULL_STOP : null),
+    inserts: true,
+    examples: { '24 ore escluso il tpl per i turnisti da inizio a fine turno': 'stop' },
+  },
+  {
     name: "an exclusion that runs into another mode's hours",
-    pattern: `[mode otherTrade] ${BEFORE_ANY_COMMA} for [IDLE]* mode ${ITS_HOURS}`,
-    read: (parts) =>
-      areVehicles(parts[0]!) || meaningsOf(parts, 'mode').some(({ entry }) => entry.vague) ? null : FULL_STOP,
+    pattern: `[mode otherTrade] (${BEFORE_ANY_COMMA} | (?<=${CUE} [^HOURS STOP for]* and [^HOURS STOP for COMMA]*)) [IDLE]* mode ${ITS_HOURS}`,
+    read: stopBeforeMode,
     inserts: true,
     examples: { '24 ore escluso il tpl per le ferrovie dalle 9 alle 17': 'stop' },
   },
@@ -86,8 +120,14 @@ export const LIST_RULES: GrammarRule[] = [
     examples: { '24 ore escluso il tpl nel rispetto delle fasce di garanzia': 'stop' },
   },
   {
+    name: 'a railway and the other railways',
+    pattern: `everyoneElse (?<=${CUE} [^HOURS STOP]* name neutral* [COMMA] [ofThe every]* everyoneElse) [neutral which]* mode`,
+    read: (parts) => meaningsOf(parts, 'mode').find(({ entry }) => entry.modes.join() === 'train') ?? null,
+    examples: { 'escluse trenitalia e le altre aziende ferroviarie': 'mode' },
+  },
+  {
     name: 'transport with a list of its members',
-    pattern: `(every [neutral ofThe]*)? mode ${IN_LIST} [neutral every arrangement]* (open ${MEMBER} ([COMMA]+ (${MEMBER} | neutral))+ close | ([colon comma] | (?![otherTrade unknown])) ${MEMBER} ([COMMA]+ ${MEMBER})+)`,
+    pattern: `(every [neutral ofThe]*)? mode ${IN_LIST} [neutral every arrangement]* (open ${MEMBER} ([COMMA semicolon]+ (${MEMBER} | neutral))+ (close | (?=$ | stop)) | ([colon comma] | (?![otherTrade unknown])) ${MEMBER} ([COMMA]+ ${MEMBER})+)`,
     read: transportByMembers,
     examples: {
       'esclusi i trasporti di terra, aria e mare': 'mode',

@@ -1,7 +1,8 @@
 // Negation, guarantees, and the asides that say nothing about who strikes.
+import { intersects } from '@/lib/lists'
 import { inTitleCase } from '../../names'
-import { meaningsOf, quote, saysWho, type Token } from '../tokens'
-import { LOCAL_TRANSPORT, SURFACE_ROUTES, type NamedLimit } from '../words/vocabulary'
+import { meaningsOf, quote, saysWho, type Meaning, type Token } from '../tokens'
+import { FIRMS_NAMED_AS_SECTORS, LOCAL_TRANSPORT, SURFACE_ROUTES, type NamedLimit } from '../words/vocabulary'
 import { as, type GrammarRule } from './rewrite'
 
 const FEW = '[IDLE]{0,5}'
@@ -12,6 +13,17 @@ function namedUnit(parts: Token[]): NamedLimit | undefined {
   const { limit } = meaningsOf(parts, 'unit', 'garage')[0]!
   const name = inTitleCase(quote(parts.slice(1).filter(({ kind }) => kind !== 'ofThe')))
   return limit && limit.kind !== 'staff' && name ? { kind: limit.kind, names: [name] } : limit
+}
+
+/** "Tpl su gomma" is buses alone, "trasporto pubblico marittimo" every ferry, and "tpl marittimo" some ferries. */
+function kindOfLocalTransport(parts: Token[]): Meaning | null {
+  const [sector, kind] = meaningsOf(parts, 'mode').map(({ entry }) => entry)
+  if (sector !== LOCAL_TRANSPORT || kind!.vague) return null
+  if (intersects(kind!.modes, sector.modes) || /pubblic. (?:ferroviar|aere|marittim)/i.test(quote(parts)))
+    return parts[1]!.meaning
+  return /(?:tpl|local.) marittim/i.test(quote(parts))
+    ? { kind: 'mode', entry: { ...kind!, partial: true } }
+    : null
 }
 
 export const PHRASE_RULES: GrammarRule[] = [
@@ -42,6 +54,18 @@ export const PHRASE_RULES: GrammarRule[] = [
     examples: { 'trasporto ferroviario e locale': 'mode' },
   },
   {
+    name: "a firm whose name would read as a place's whole transport",
+    pattern: '(?<![at for placeWord]) name mode | mode name',
+    read: (parts) => (FIRMS_NAMED_AS_SECTORS.test(quote(parts)) ? { kind: 'otherCompany' } : null),
+    examples: { 'esclusa Roma Tpl': 'otherCompany' },
+  },
+  {
+    name: 'local transport of one kind',
+    pattern: '(?<!mode) mode mode',
+    read: kindOfLocalTransport,
+    examples: { 'escluso il tpl su gomma': 'mode', 'escluso il trasporto pubblico aereo': 'mode' },
+  },
+  {
     name: 'a mode with both its networks',
     pattern: 'mode mode and mode (?![IDLE]* [name unknown])',
     read: (parts) => {
@@ -70,6 +94,12 @@ export const PHRASE_RULES: GrammarRule[] = [
       'personale non viaggiante': 'offices',
       'addetti non legati alla circolazione dei treni': 'offices',
     },
+  },
+  {
+    name: 'clerks, where "impiegati" is not "employed"',
+    pattern: '(?<=^ | [STOP COMMA HOURS for]) neutral (?=[HOURS chatter colon] | $)',
+    read: (parts) => (parts[0]!.key === 'impiegati' ? { kind: 'offices' } : null),
+    examples: { 'autisti dalle 9 alle 13, impiegati intera giornata': 'offices' },
   },
   {
     name: 'not taking part',
@@ -103,7 +133,7 @@ export const PHRASE_RULES: GrammarRule[] = [
   {
     name: 'excluded for striking on another day',
     pattern:
-      '(?<=[exclude except] [^HOURS STOP]+) [which open] [strike neutral takesPart TO]* otherDay [for TO date otherDay]* close? (?=$ | [STOP COMMA])',
+      '(?<=[exclude except] ([^HOURS STOP] | date)+) ([which open] [strike neutral takesPart TO]* otherDay [for TO date otherDay]* close? | open strike [IDLE]{0,4} date close) (?=$ | [STOP COMMA])',
     // "Dove già proclamato" picks some places.
     read: (parts) => (parts[0]!.key === 'dove' ? null : { kind: 'affected' }),
     examples: { 'escluso il tpl che sciopererà in altra data': 'affected' },

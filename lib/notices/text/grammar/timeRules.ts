@@ -370,10 +370,10 @@ export const TIME_RULES: GrammarRule[] = [
     examples: { 'con modalità decise a livello territoriale': 'setLocally' },
   },
   {
-    name: 'the number of a window',
+    name: 'the number of windows',
     pattern: 'number (?=[band guarantee])',
     read: (parts) => (meaningsOf(parts, 'number')[0]!.whole <= 3 ? { kind: 'neutral' } : null),
-    examples: { '24 ore, 1^ fascia garantita 6-9': 'neutral' },
+    examples: { '24 ore con 2 fasce garantite: 6-9 e 12-15': 'neutral' },
   },
   {
     name: 'numbers that name something',
@@ -388,7 +388,7 @@ export const TIME_RULES: GrammarRule[] = [
     pattern:
       'number (?=[unknown strike staff firms neutral chatter shift turn mode line]) | [minutes partOfHour]',
     read: as('unknown'),
-    examples: { '2° sciopero': 'unknown' },
+    examples: { '12 dipendenti': 'unknown' },
   },
   {
     name: 'a time that is part of nothing',

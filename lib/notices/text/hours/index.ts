@@ -14,7 +14,7 @@ import {
   type Statement,
 } from '../subjects/statements'
 import { dayOf, lastEndOf, wholeDays, type Stretch } from './stretches'
-import { isWide, type Subject } from '../subjects'
+import { EVERYONE, isWide, type Subject } from '../subjects'
 import { isDate, isRange, isTold, rangesOf, tokensOf, type Timing } from '../clauses/timings'
 import { has, isIdle, isSeparator, tokenOf } from '../tokens'
 
@@ -148,7 +148,13 @@ function emptyDays(plans: Plan[], { namedDays }: Text, { days, unread }: Notice)
 const isRemainder = (statement: Statement, all: Statement[]) =>
   has(statement.subject.words, 'remainingStaff') &&
   isWide(statement.subject) &&
-  all.some((other) => has(other.subject.words, 'operating'))
+  all.some(
+    (other) =>
+      has(other.subject.words, 'operating') ||
+      (other.subject === EVERYONE &&
+        hasRange(other) &&
+        tokensOf(statement.hours).every(({ kind }) => kind === 'shift')),
+  )
 
 function mainOf(statements: Statement[], notice: Notice): Statement[] {
   const defaults = statements.filter((one) => isDefault(one) && !isRemainder(one, statements))

@@ -7,7 +7,7 @@ import { operatorsAmong } from '../../operatorNames'
 import { province, type Place } from '../../places'
 import { setOf } from '../words/lexicon'
 import type { Notice } from '../notice'
-import { has, isSeparator, quote, tokenOf, type Meaning, type MeaningOf, type Token } from '../tokens'
+import { has, isIdle, isSeparator, quote, tokenOf, type Meaning, type MeaningOf, type Token } from '../tokens'
 import { COMMON_NAMES, TOWN_ALIASES } from '../words/vocabulary'
 
 const commonNames = setOf(COMMON_NAMES)
@@ -95,15 +95,24 @@ function isExpected(words: Token[], at: number, notice: Context): boolean {
   return notice.area.scope !== 'national' || has(before, 'placeWord', 'firms', 'route') || notice.isItem
 }
 
+/** A name that several companies share is told by the place after it: "AMT (Genova)". */
+function withPlaceAfter(words: Token[], at: number, notice: Context): Context {
+  const next = words.slice(at + 1).find((word) => !isIdle(word) && word.kind !== 'dash')
+  const place = next?.meaning.kind === 'name' && next.meaning.place
+  if (!place || !place.provinceCode || !isInArea(place, notice)) return notice
+  return {
+    ...notice,
+    area: { ...notice.area, regionCodes: [place.regionCode], provinceCodes: [place.provinceCode] },
+  }
+}
+
 function confirmed(words: Token[], at: number, notice: Context): Token {
   const token = words[at]!
   const { meaning } = token
   if (meaning.kind === 'name') {
     const isDoubtful = commonNames.has(quote([token]).toLowerCase()) && !isExpected(words, at, notice)
-    return tokenOf(
-      [token],
-      (!isDoubtful && (operatorOf(meaning, notice) ?? placeOf(token, meaning, notice))) || UNKNOWN,
-    )
+    const operator = operatorOf(meaning, notice) ?? operatorOf(meaning, withPlaceAfter(words, at, notice))
+    return tokenOf([token], (!isDoubtful && (operator ?? placeOf(token, meaning, notice))) || UNKNOWN)
   }
   const { companies } = notice.trade
   const isCompany =
@@ -113,9 +122,9 @@ function confirmed(words: Token[], at: number, notice: Context): Token {
 
 /** "Trezzo (MI)". */
 const isProvinceTag = (words: Token[], at: number, previous?: Token) =>
-  previous?.kind === 'place' &&
+  (previous?.kind === 'place' || previous?.kind === 'operator') &&
   words[at]!.kind === 'open' &&
-  words[at + 1]?.key.length === 2 &&
+  /^[a-z]{2}$/.test(words[at + 1]?.key ?? '') &&
   words[at + 2]?.kind === 'close'
 
 export function withNames(words: Token[], notice: Notice, isItem = false): Token[] {

@@ -8,10 +8,16 @@ import type { Mark, Meaning, MeaningOf, Step, Token } from '../tokens'
 import { meantAt, missingSpaceIn } from './typos'
 import { ABBREVIATIONS } from './vocabulary'
 
+// Figures that are no time: a list (10,11,12), an ordinal that is not the first of a month, or an aircraft.
+const LABEL =
+  /\d\d?,\d[1-46-9](?:,\d+)+|\d[°º^ª](?! ?(?:\/|gen|feb|mar|apr|mag|giu|lug|ago|settem|ott|nov|dic))|\b(?:a3|b7)\d\d\b/i
+
 // A dotted date, a time with a slip in its separator or with seconds, an order's number (198T), any other number,
 // a line such as M1, initials, a word, or one mark.
-const PIECE =
-  /\d\d?\.(?:0?[1-9]|1[0-2])\.(?:20\d\d|[23]\d(?![.:,]?\d))|\d\d?(?:[.:] | [.:] ?|[.:,]{2})(?:00|15|30|45|59)(?![.:,/]?\d)|\d,5(?= ?[a-z])|\d\d?:\d\d:00|\d{3} ?t\b|\d+(?:[.:]\d+|[,;'h]\d\d(?![\d/]))?|[mb]\d\b|[a-z](?:\.[a-z]\b)+\.?|[a-zß-öø-ÿ\u0300-\u036f]+|\S/gi
+const OTHER_PIECE =
+  /\d\d?\.(?:0?[1-9]|1[0-2])\.(?:20\d\d|[23]\d(?![.:,]?\d))|\d\d?(?:[.:] | [.:] ?|[.:,]{2})(?:00|15|30|45|59)(?![.:,/]?\d)|\d,5(?= ?[a-z])|\d\d?:\d\d:00|\d{3} ?t\b|\d+(?:[.:]\d+|[,;'h]\d\d(?![\d/]))?|[mb]\d\b|[a-z](?:\.[a-z]\b)+\.?|[a-zß-öø-ÿ\u0300-\u036f]+|\S/
+
+const PIECE = new RegExp(`${LABEL.source}|${OTHER_PIECE.source}`, 'gi')
 
 const MARKS: Record<string, Mark> = {
   ',': 'comma',
@@ -27,6 +33,8 @@ const MARKS: Record<string, Mark> = {
   '/': 'slash',
   '(': 'open',
   ')': 'close',
+  '[': 'open',
+  ']': 'close',
 }
 
 const UNKNOWN: Meaning = { kind: 'unknown' }
@@ -46,6 +54,7 @@ type Piece = { key: string; stem: string; meaning: Meaning; isKnown: boolean }
 
 const readPiece = memoByKey((text: string): Piece => {
   const folded = fold(text)
+  if (LABEL.test(text)) return { key: folded, stem: folded, meaning: { kind: 'chatter' }, isKnown: true }
   if (/^\d/.test(folded)) return { key: folded, stem: folded, meaning: figureMeaning(folded), isKnown: true }
   if (/^m\d$/.test(folded))
     return { key: folded, stem: folded, meaning: { kind: 'metroLine', code: folded }, isKnown: true }

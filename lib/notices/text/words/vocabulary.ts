@@ -6,7 +6,7 @@ import { LOCAL_MODES, type Limit } from '@/lib/strikes/model'
 /** Articles and prepositions that carry no meaning of their own. */
 export const FILLERS = `il lo la l i gli le un una uno di d in nel nell nella nello nei nelle negli su sul sull sulla
   sui sulle ai agli allo della dello delle degli dai dagli dallo presso quello quella quelli quelle circa inoltre
-  altresì comunque pertanto si è e' ° º ^ & * • [ ] " ' ’ ‘ “ ” « » \``
+  altresì comunque pertanto si è e' ° º ^ & * • " ' ’ ‘ “ ” « » \``
 
 /** Fillers that open an item of its own in a list, and those that say where. */
 export const ARTICLES = 'il lo la l i gli le'
@@ -14,7 +14,7 @@ export const IN_PLACE = 'in nel nell nella nello nei nelle negli'
 
 /** A full stop after one of these ends no sentence. */
 export const ABBREVIATIONS = `vv ff serv lav escl trasp ferr coop art artt min pers soc dip div prov az dir reg sett op
-  ex ecc etc ca co gg oo ss nr prot ord amm extraurb urb org sind lun mar mer gio ven sab dom f l n p s v`
+  ex ecc etc ca co gg oo ss nr prot ord amm extraurb urb org sind lun mar mer gio ven sab dom f g l m n p r s t v`
 
 /** Words that differ from another only in their ending, and mean something else. */
 export const UNSTEMMED = 'sciopera sciopererà salve salvi prima dalle giorni mezzi'
@@ -100,7 +100,7 @@ export const TIME_WORDS = {
   wholeDay: `intera giornata, giornata intera, tutta giornata, intero giorno, tutto giorno, giornata completa,
     intera durata giornata, intero arco giornata, intero servizio giornaliero`,
   /** Says when only with other words, as in `shift`. */
-  turn: 'turno, prestazione',
+  turn: 'turno, prestazione, nastro',
   shift: `intero turno, intera prestazione, mezzo turno, metà turno, mezza giornata, straordinario,
     turno mattutino, turno pomeridiano, turno notturno, turno mattina, giornata lavorativa, orario lavoro,
     intero orario`,
@@ -123,6 +123,7 @@ export const CUES = {
   for: `per, relativamente a, relativamente al, relativamente alle, per quanto riguarda, per quanto concerne,
     per quanto attiene`,
   with: 'con',
+  colon: 'ossia, cioè, ovverosia, vale a dire, precisamente, e precisamente',
   whereas: 'mentre, invece',
   which: 'che, cui, quale, dove',
   /** Picks some of what was just named. */
@@ -141,10 +142,11 @@ export const CUES = {
     servizi indispensabili, prestazioni indispensabili, prestazioni minime, minimi, essenziali, indispensabili`,
   band: 'fascia, fasce orarie, finestre',
   exclude: `escluso, escl, esclusione, esclude, escluderà, escludono, escludendo, escludere, esonerato, esonero, esentato, esente, esenzione,
-    stato escluso, stato revocato per, a esclusione, ad esclusione, fatta esclusione, revocato per, revocato limitatamente, revoca per, sospeso per`,
+    stato escluso, stato revocato per, a esclusione, ad esclusione, fatta esclusione, sola esclusione, unica esclusione, esclusione totale,
+    totale esclusione, revocato per, revocato limitatamente, revoca per, sospeso per`,
   /** Like `exclude`, but after another exclusion it takes some of that back. */
-  except:
-    'eccezione, ad eccezione, a eccezione, fatta eccezione, eccezion fatta, eccetto, eccetto che, eccettuato, tranne, tranne che, salvo, fuorché',
+  except: `eccezione, ad eccezione, a eccezione, fatta eccezione, eccezion fatta, sola eccezione, unica eccezione, eccetto,
+    eccetto che, eccettuato, tranne, tranne che, salvo, fuorché`,
   include: 'compreso, ivi compreso, incluso, inclusione, anche',
   takesPart: `sciopera, sciopererà, scioperano, sciopereranno, riguarda, riguarderà, riguardante, interessa, interesserà,
     coinvolge, coinvolgerà, coinvolto, partecipa, partecipano, parteciperà, si applica, esteso`,
@@ -152,7 +154,8 @@ export const CUES = {
   affected: `interessato, colpito, oggetto, già interessato, già coinvolto, già oggetto, già sciopero, già colpito,
     per quale già, per cui già, per elezioni, per consultazioni, per ballottaggio, per referendum, per franchigia`,
   /** Why some are excluded: they strike on another day. */
-  otherDay: 'differito, rinviato, altra data, già proclamato, già previsto, già effettuato',
+  otherDay: `differito, stato differito, rinviato, stato rinviato, altra data, già proclamato, già stato proclamato,
+    già previsto, già effettuato`,
   joins: 'aderisce, aderiscono, aderirà, adesione, aderente, aderito, associa, si unisce',
   union: `sindacato, sindacale, sigla, organizzazione, oo ss, os, ooss, confederazione`,
   because: `quanto, poiché, perché, a seguito, seguito, come, causa, a causa, concomitanza, concomitante, rarefazione,
@@ -184,7 +187,7 @@ export const GROUPS = {
     petrolio, gas, acqua, carburanti, benzinai, telecomunicazioni, giustizia, commercio, turismo, industria,
     metalmeccanici, trasporto scolastico, scolastico, scuolabus, trasporto funebre, meteo, soccorso stradale, anas, sicurezza stradale,
     circolazione e sicurezza stradale`,
-  offices: `impianti fissi, impianti, normalista, call center, centralino, magazzini, infrastruttura, operai,
+  offices: `impianti fissi, impianti, normalista, call center, centralino, magazzini, infrastruttura, operai, meccanici, lavaggisti,
     indiretto, tecnico, staff, parcheggi, sosta, ausiliario, ausiliari traffico, verificatori, servizi interni, interno,
     personale fisso, sedentario, turni fissi, vendita, vendita e assistenza, assistenza clienti, assistenti alla clientela,
     centri servizi al cliente`,
@@ -210,12 +213,15 @@ export const GROUPS = {
   staff:
     'personale, maestranze, pers, lavoratori, lavoratrici, lav ri, lav, dipendenti, agenti, operatori, dip',
   firms: 'aziende, società, imprese, compagnie, vettori, gestori, soc, az, ditta',
-  placeWord: `regione, provincia, città, città metropolitana, area metropolitana, comune, bacino, territorio, isola, zona,
+  placeWord: `regione, provincia, città, città metropolitana, area metropolitana, comune, bacino, territorio, isola, zona, zone,
     reg, prov`,
 }
 
-/** The trades that a general strike gives hours of their own. */
+/** Those to whom a general strike gives hours of their own. */
 export const TRADES_WITH_OWN_HOURS = /\b(?:vv|vigili|corpo|autostrade\b|sanit[aà](?!r)|ssn|igiene)/i
+
+/** They never share their hours with a mode. */
+export const FIREFIGHTERS = /^(?:vv|vigili|corpo)/
 
 /** Any other trade opens a clause with one of these. Right after a mode, it may be its load: "aereo sanitario". */
 export const TRADE_HEADING = /(?:personale|lavoratori|settore|comparto)(?!.*(?:merci|cargo))/i
@@ -266,7 +272,10 @@ export const IDLE_WORDS = {
     dalla proclamazione, ora locale, ora italiana, tutta italia, territorio nazionale, sedi territoriali, appartenente,
     svolgono, competenza, tratti, entrambe giornate, entrambi giorni, esercitano, esercenti, effettuano, gestiscono,
     operano, applicano, cui applica ccnl, suo complesso, sua interezza, sua totalità, merci e passeggeri,
-    passeggeri e merci, merci e viaggiatori, viaggiatori e merci, filiera, capitale, sua, ecc, etc, svolge, espletano`,
+    passeggeri e merci, merci e viaggiatori, viaggiatori e merci, filiera, capitale, sua, ecc, etc, svolge, espletano,
+    svolgenti, erogano, eroganti, occupano, rientrante, chi opera, sua globalità, espressamente, interamente, totalmente,
+    area contrattuale, relativi al, relativi alle, sia persone che merci, sia merci che persone,
+    sia passeggeri che merci, sia merci che passeggeri`,
   national: 'nazionale, italia, italiano, livello nazionale',
   /** Harmless beside hours, but in an exclusion it may pick only some of a mode. */
   chatter: `livello, concordata, decise, definite, stabilite, previste, indicate, fatte, lavoro, lavorativa,
@@ -278,7 +287,8 @@ export const IDLE_WORDS = {
     predetta, ricadente, via, singolo, ambito provinciale, livello provinciale, ambito regionale, livello regionale,
     mit, ministro trasporti, ministero trasporti, ministro infrastrutture e trasporti,
     ministero infrastrutture e trasporti, partenza capolinea, pendolari, avrà, durerà, decorrerà, effettuerà, attuato,
-    fissato, portate a termine, senza decurtazione, ex, smi`,
+    fissato, portate a termine, senza decurtazione, ex, smi, pieno, rigoroso, completo, integrale, solare, individuate, vanno,
+    maggiore utenza, massima utenza`,
 }
 
 export type PlainKind =
@@ -314,19 +324,21 @@ export const SURFACE_ROUTES: ModeWords = { words: '', modes: ['bus', 'tram'], va
 export const LOCAL_TRANSPORT: ModeWords = {
   modes: LOCAL_MODES,
   words: `tpl, trasporto pubblico locale, trasporto locale, trasporto pubblico, pubblico locale, trasp pubblico locale,
-    autoferrotranvieri, autoferrotranviario, mezzi pubblici`,
+    autoferrotranvieri, autoferrotranviario, autoferrotranvieri e internavigatori, autoferrotranvieri internavigatori,
+    mezzi pubblici`,
 }
 
 export const LAND_TRANSPORT: ModeWords = {
   modes: ['train', ...LOCAL_MODES, 'taxi'],
   vague: true,
-  words: 'terrestre, via terra, trasporti terra',
+  words: 'terrestre, via terra, trasporti terra, trasporto pubblico terrestre',
 }
 
 export const ALL_TRANSPORT: ModeWords = {
   modes: [...MODES],
   vague: true,
-  words: 'trasporti, trasp, trasporti pubblici e privati, trasporto merci e passeggeri, mobilità',
+  words:
+    'trasporti, trasp, trasporti in generale, trasporti pubblici e privati, trasporto merci e passeggeri, mobilità',
 }
 
 export const MODE_WORDS: ModeWords[] = [
@@ -363,6 +375,7 @@ export const MODE_WORDS: ModeWords[] = [
   LOCAL_TRANSPORT,
   { modes: ['bus', 'tram'], vague: true, words: 'superficie' },
   { modes: ['metro', 'train'], vague: true, partial: true, words: 'ferro, ferr, rotaia' },
+  { modes: ['train', ...LOCAL_MODES], vague: true, words: 'gomma e ferro, ferro e gomma' },
   LAND_TRANSPORT,
   ALL_TRANSPORT,
   { modes: LOCAL_MODES, vague: true, network: 'urban', words: 'urbano, urb, suburbano, cittadino' },
@@ -382,6 +395,10 @@ export const ROUTE_WORDS = `da e per, da e verso, da o per, da o verso, da/per, 
 /** Names that are everyday words too. They count only in their own notice, or after a word such as "province". */
 export const COMMON_NAMES = `fermo massa lodi prato cuneo potenza marche latina lecco trapani asti como tessera ronchi
   caselle palese dolomiti miramare tua net seta sea save cin consulta dat buzz`
+
+/** Firms outside the operator table whose names would read as all of a place's transport. */
+export const FIRMS_NAMED_AS_SECTORS =
+  /^(?:roma tpl|\S+ (?:trasporti|mobilit[aà])|ferrovie (?:della calabria|emilia.romagna))$/i
 
 /** Other names of regions, by ISTAT code. */
 export const REGION_ALIASES: Record<string, string> = {

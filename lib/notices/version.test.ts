@@ -1,0 +1,20 @@
+import hash from '@emotion/hash'
+import { OPERATORS } from '@/constants/operators'
+import { strikesOf } from '@/tests/support/notices'
+import { WORDINGS } from '@/tests/wordings'
+import * as companyVocabulary from './companyVocabulary'
+import { GRAMMAR } from './text/grammar'
+import * as vocabulary from './text/words/vocabulary'
+import { READER_VERSION } from './version'
+
+test('READER_VERSION is the fingerprint of the readings and of the tables behind them', () => {
+  const readings = WORDINGS.flatMap(([, wordings]) =>
+    wordings.map(([who, text]) => strikesOf({ ...who, text })),
+  )
+  // Usual windows are looked up when a strike is shown, and are never saved with it.
+  const operators = OPERATORS.map((operator) => ({ ...operator, usualWindows: null, website: null }))
+  const reader = JSON.stringify([readings, operators, vocabulary, companyVocabulary, GRAMMAR], (_, value) =>
+    value instanceof RegExp ? value.source : value,
+  )
+  expect(READER_VERSION).toBe(parseInt(hash(reader), 36))
+})
