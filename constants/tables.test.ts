@@ -6,14 +6,14 @@ import { linesWithIds, METRO_LINES } from './metroLines'
 import { OPERATORS, operatorWithId } from './operators'
 import { isRegionCode, PROVINCES } from './regions'
 
+const codeOf = (value) => ({ field: value.length === 2 ? 'regionCode' : 'provinceCode', value })
+
 /** Each value with its field's name. An item of a list, or of a table by code, takes the name of the whole. */
 function valuesIn(value, field) {
   if (typeof value === 'string' || typeof value === 'number') return [{ field, value }]
   return Object.entries(value ?? {}).flatMap(([key, item]) => {
     if (Array.isArray(value)) return valuesIn(item, field)
-    return /^\d/.test(key)
-      ? [{ field: key.length === 2 ? 'regionCode' : 'provinceCode', value: key }, ...valuesIn(item, field)]
-      : valuesIn(item, key)
+    return /^\d/.test(key) ? [...key.split(' ').map(codeOf), ...valuesIn(item, field)] : valuesIn(item, key)
   })
 }
 

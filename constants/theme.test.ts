@@ -30,3 +30,8 @@ test.each([
 ])('text in %s on %s meets AA contrast', (ink, ground) =>
   expect(contrast(ink, ground)).toBeGreaterThanOrEqual(4.5),
 )
+
+test.each([colours.running, tones.green.solid, tones.red.solid])(
+  'hours drawn in %s stand out from the card',
+  (fill) => expect(contrast(fill, colours.card)).toBeGreaterThanOrEqual(3),
+)

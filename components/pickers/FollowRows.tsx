@@ -42,12 +42,11 @@ function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus, inL
   const { t } = useWording()
   const { list, open } = KINDS[kind]
   const isFollowed = useStore(preferencesStore, ({ value }) => value[list].includes(id))
-  const toggle = () => setListed(list, id, !isFollowed)
   return (
     <>
       <View style={[layout.wideRow, styles.row]}>
         <Touchable
-          onPress={withStatus ? () => open(id) : toggle}
+          onPress={() => (withStatus ? open(id) : setListed(list, id, !isFollowed))}
           style={[layout.wideRow, layout.fill, styles.summary]}
           testID={`${kind}-${id}`}
           {...(!withStatus && { role: 'checkbox', 'aria-checked': isFollowed })}
@@ -66,7 +65,7 @@ function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus, inL
         <Toggle
           label={t('picker.follow', { name: spokenName })}
           value={isFollowed}
-          onChange={toggle}
+          onChange={(isOn) => setListed(list, id, isOn)}
           testID={`${kind}-toggle-${id}`}
         />
       </View>

@@ -19,8 +19,8 @@ test('a town gets its own metro and operators, and a region without towns all of
     'brescia',
     'metro-brescia',
     'brescia-trasporti',
-    'arriva',
     'trenord',
+    'arriva',
     'trenitalia',
     'italo',
   ])
@@ -28,11 +28,8 @@ test('a town gets its own metro and operators, and a region without towns all of
   expect(near({})).toEqual([])
 })
 
-test('only the types taken every day are put first', () => {
-  expect(near({ ...inTown('Bologna', '037'), occasionalSectors: ['train'] })).toEqual([
-    'tper',
-    'autoguidovie',
-  ])
+test('only the ticked types are put first', () => {
+  expect(near({ ...inTown('Bologna', '037'), sectors: ['bus'] })).toEqual(['tper', 'autoguidovie'])
 })
 
 test('ferries are put first on an island, and not on the mainland', () => {

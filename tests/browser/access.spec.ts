@@ -68,6 +68,21 @@ function cutOffText() {
     .map((element) => element.textContent)
 }
 
+/** Words that lie on two lines. */
+function brokenWords() {
+  const broken = []
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT)
+  for (let node; (node = walker.nextNode());) {
+    for (const { 0: word, index } of node.data.matchAll(/\p{L}+/gu)) {
+      const range = new Range()
+      range.setStart(node, index)
+      range.setEnd(node, index + word.length)
+      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) broken.push(word)
+    }
+  }
+  return broken
+}
+
 /** As the system's largest text size does. The navigator's bars and the bar's labels size themselves on a phone. */
 function doubleText() {
   const texts = [...document.querySelectorAll('[dir=auto]:not([data-doubled])')].filter(
@@ -84,10 +99,11 @@ test.describe('at 320 points', () => {
   test.use({ viewport: { width: 320, height: 640 } })
 
   for (const language of ['de', 'uk', 'fr', 'it']) {
-    test(`in ${language}, targets are 44 points and no text is cut off`, async ({ page, open }) => {
+    test(`in ${language}, targets are 44 points and no text is cut off or broken`, async ({ page, open }) => {
       await everyScreen(page, open, { ...MILAN_COMMUTER, language }, async (screen) => {
         expect.soft(await page.evaluate(smallTargets), screen).toEqual([])
         expect.soft(await page.evaluate(cutOffText), screen).toEqual([])
+        expect.soft(await page.evaluate(brokenWords), screen).toEqual([])
       })
     })
   }

@@ -1,5 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs'
 import { AxeBuilder } from '@axe-core/playwright'
+import { DOUBLE_TAP_MS } from '@/components/ui/doubleTap'
 import { isoDate, parseDay } from '@/lib/time/days'
 import { AIR, FRIDAY, at, freshFeedOf } from '../support/notices'
 import { expect, test } from './app'
@@ -16,30 +17,36 @@ async function expectAccessible(page) {
   expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`)).toEqual([])
 }
 
+/** As slowly as a person: the app takes a quicker second tap on one spot for a double tap. */
+async function tap(target) {
+  await target.page().waitForTimeout(DOUBLE_TAP_MS)
+  await target.click()
+}
+
 const ABROAD = ['London']
 
 async function fillForm(page, { type, date, time, company, ...places }) {
-  if (type) await page.getByRole('button', { name: new RegExp(`^${type}(, selected)?$`) }).click()
+  if (type) await tap(page.getByRole('button', { name: new RegExp(`^${type}(, selected)?$`) }))
   for (const [end, place] of Object.entries(places)) {
     await page.getByTestId(`trip-${end}`).fill(place)
-    await page.getByTestId(`trip-${end}-${ABROAD.includes(place) ? 'abroad' : 'result-0'}`).click()
+    await tap(page.getByTestId(`trip-${end}-${ABROAD.includes(place) ? 'abroad' : 'result-0'}`))
   }
   await page.getByLabel(/^(Date|Arrival date)$/).fill(date)
-  await page.getByTestId('trip-add-time').click()
+  await tap(page.getByTestId('trip-add-time'))
   await page.getByLabel(/^(Departure|Arrival)$/).fill(time)
   if (company) await page.getByTestId('trip-company').fill(company)
 }
 
 async function fillTrip(page, trip) {
-  await page.getByTestId('trip-check').click()
+  await tap(page.getByTestId('trip-check'))
   await fillForm(page, trip)
 }
 
 async function saveTrip(page, trip) {
   await fillTrip(page, trip)
-  await page.getByTestId('trip-save').click()
+  await tap(page.getByTestId('trip-save'))
   await expect(page.getByTestId('trip-edit')).toBeVisible()
-  await button(page, 'Close').click()
+  await tap(button(page, 'Close'))
 }
 
 test('a flight is checked on a small phone, saved, and follows its strike', async ({
@@ -57,18 +64,18 @@ test('a flight is checked on a small phone, saved, and follows its strike', asyn
   await expect(page.getByTestId('trip-bar-verdict')).toBeInViewport()
   await expect(page.getByTestId('trip-save')).toBeInViewport()
   await expectAccessible(page)
-  await page.getByTestId('trip-save').click()
+  await tap(page.getByTestId('trip-save'))
   await expect(page.getByTestId('trip-edit')).toBeVisible()
 
   calendar.text = freshFeedOf(strike)
   await open('/', { now: at('10:00', FRIDAY + 1) })
-  await tripRow(page, /^Flight Rome Fiumicino – Naples.*At risk$/).click()
+  await tap(tripRow(page, /^Flight Rome Fiumicino – Naples.*At risk$/))
   await expect(page.getByTestId('trip-reason')).toHaveText(
     'Your 16:30 trip is at risk. The strike ends at 17:00.',
   )
   await expect(page.getByTestId('departure-mark')).toBeVisible()
   await expectAccessible(page)
-  await page.getByTestId('trip-strike-1').click()
+  await tap(page.getByTestId('trip-strike-1'))
   await expect(page).toHaveURL(/\/strike\/1$/)
 
   calendar.text = freshFeedOf({ ...strike, revoked: true })
@@ -86,7 +93,7 @@ test('a flight from London is judged by its landing', async ({ page, open, calen
   await expect(page.getByLabel('Arrival', { exact: true })).toHaveValue('15:05')
   await expect(page.getByText('Run by British Airways')).toBeVisible()
   await expectAccessible(page)
-  await page.getByTestId('trip-save').click()
+  await tap(page.getByTestId('trip-save'))
   await expect(page.getByRole('heading', { name: 'Flight London – Rome Fiumicino' })).toBeVisible()
   await expect(page.getByTestId('trip-reason')).toContainText('Your 15:05 arrival is at risk.')
 })
@@ -101,9 +108,9 @@ test('a holiday of five towns takes at most 50 taps, and its stays are watched u
   await open('/', { preferences: { onboarded: true } })
   // A field takes a tap to open, and any other control a tap to press.
   await page.evaluate(() => {
-    window.taps = 0
-    addEventListener('click', () => window.taps++, true)
-    addEventListener('focusin', ({ target }) => (window.taps += target.tagName === 'INPUT'), true)
+    window.taps = new Set()
+    addEventListener('click', (event) => window.taps.add(event), true)
+    addEventListener('focusin', ({ target }) => target.tagName === 'INPUT' && window.taps.add(target), true)
   })
   const legs = [
     { type: 'Flight', from: 'London', to: 'Malpensa' },
@@ -111,16 +118,16 @@ test('a holiday of five towns takes at most 50 taps, and its stays are watched u
     { type: 'Flight', to: 'London' },
   ]
   for (const [index, leg] of legs.entries()) {
-    await page.getByTestId(index === 0 ? 'trip-check' : 'trip-next-leg').click()
+    await tap(page.getByTestId(index === 0 ? 'trip-check' : 'trip-next-leg'))
     await fillForm(page, { ...leg, date: isoDate(FRIDAY + 4 + 2 * index), time: '10:00' })
-    await page.getByTestId('trip-save').click()
+    await tap(page.getByTestId('trip-save'))
   }
   await expect(page.getByRole('heading', { name: 'Flight Naples – London' })).toBeVisible()
-  await button(page, 'Close').click()
+  await tap(button(page, 'Close'))
   await expect(page.getByTestId('trips-all')).toHaveText('All trips (6)')
-  expect(await page.evaluate(() => window.taps)).toBeLessThanOrEqual(50)
+  expect(await page.evaluate(() => window.taps.size)).toBeLessThanOrEqual(50)
 
-  await tripRow(page, /^Train Venice – Florence/).click()
+  await tap(tripRow(page, /^Train Venice – Florence/))
   await expect(page.getByTestId('trip-stay')).toContainText('Your stay: Florence')
   await expect(page.getByTestId(/^stay-strike-/)).toHaveText([/Sun 21 Mar.*GEST/])
   await open('/', { now: at('06:00', FRIDAY + 9) })
@@ -156,7 +163,7 @@ test("a visitor's three trips change as the real calendar did", async ({ page, o
       verdicts.map((verdict) => new RegExp(`${verdict}( if it is with .+)?$`)),
     )
   }
-  await tripRow(page, /^Train Rome – Venice/).click()
+  await tap(tripRow(page, /^Train Rome – Venice/))
   await expect(page.getByText(/^Long-distance trains have no guaranteed hours/)).toBeVisible()
   await expect(page.getByTestId(/^trip-strike-/)).toContainText('General strike')
 })

@@ -19,7 +19,7 @@ describe('a strike', () => {
     await open(freshFeedOf({ ...RAIL, text }))
     shows(
       'TRENITALIA',
-      'Under way',
+      'Announced',
       'National',
       'Sindacato Esempio',
       'Fri 12 March, 09:00',

@@ -114,7 +114,7 @@ test('a past date and an unknown place are refused in words, and the form keeps 
 test('a trip survives a restart offline, a damaged feed and a change of zone', async () => {
   savePreferences({ trips: [TRAIN] })
   calendar.answer = freshFeedOf(RAIL_ON_MONDAY)
-  const row = /^Train Rome – FlorenceMon 15 Mar, 10:30 · Long-distanceAt risk$/
+  const row = /^Train Rome – FlorenceMon 15 Mar, 10:30 · Long-distanceAt risk if it is with Trenitalia$/
   await launch()
   expect(byId('trip-a')).toHaveTextContent(row)
 
@@ -192,7 +192,7 @@ test('a verdict is shared as text', async () => {
   await launch(at('10:00'), '/trip/a')
   await press(byId('share-text'))
   expect(share.mock.calls[0][0].message).toMatch(
-    /^Zug Rom – Florenz\n15\. März 2027, 10:30 · Fernverkehr\nKann ausfallen\n/,
+    /^Zug Rom – Florenz\n15\. März 2027, 10:30 · Fernverkehr\nKann ausfallen, falls Sie mit Trenitalia reisen\n/,
   )
 })
 

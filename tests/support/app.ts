@@ -31,7 +31,7 @@ export async function press(element) {
 }
 
 export async function flip(toggle) {
-  fireEvent(toggle, 'valueChange', !toggle.props.value)
+  fireEvent(toggle, 'valueChange', !(toggle.props.value ?? toggle.props.on))
   await settle()
 }
 
