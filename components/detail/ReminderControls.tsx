@@ -15,7 +15,7 @@ import { useStrikes } from '@/lib/hooks/useFeed'
 import { useLive } from '@/lib/hooks/useLive'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { setOnStoppage } from '@/lib/reminders/actions'
+import { switchDefaults } from '@/lib/reminders/actions'
 import { controlsOf } from '@/lib/reminders/controls'
 import { deliveryStore } from '@/lib/reminders/reconcile'
 import { scheduler } from '@/lib/reminders/scheduler'
@@ -48,15 +48,11 @@ export function ReminderControls({ stoppage }: { stoppage: Stoppage }) {
           <SwitchRow
             name="defaults"
             value={defaults === 'on'}
-            onChange={(on) => setOnStoppage(stoppage, { kind: 'defaults', on })}
+            onChange={(on) => switchDefaults(stoppage, on, controls.crosses)}
           />
         )}
         {listed.map((reminder) => (
-          <ReminderRow
-            key={`${reminder.kind}${reminder.fireAt}${reminder.setting?.kind}`}
-            stoppage={stoppage}
-            reminder={reminder}
-          />
+          <ReminderRow key={JSON.stringify(reminder)} stoppage={stoppage} reminder={reminder} />
         ))}
         {noMorningOn !== null && (
           <CardBody>

@@ -11,14 +11,14 @@ import type { StoppageAnswer } from '@/lib/answers/stoppage'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
 import { openNotice } from '@/lib/platform/links'
-import { limitSentence, missText } from '@/lib/wording/cardText'
+import { limitSentence, missText, newDateText } from '@/lib/wording/cardText'
 import { modesText, placeText, strikeGloss, strikeName } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
 
 export function StrikeHeading({ answer }: { answer: StoppageAnswer }) {
   const wording = useWording()
   const { t } = wording
-  const { notice, status, level, hasBegun, modes, limited, keptOnBy, unread } = answer
+  const { notice, status, level, hasBegun, modes, limited, keptOnBy, newDate, unread } = answer
   const isOff = status === 'revoked' || status === 'postponed'
   const gloss = notice.companyIsPhrase ? notice.companyName : strikeGloss(wording, notice)
   const reason = isOff ? null : missText(wording, answer)
@@ -50,7 +50,11 @@ export function StrikeHeading({ answer }: { answer: StoppageAnswer }) {
       {noticeUrl && (
         <Button label={t('detail.openNotice')} icon="notice" onPress={() => openNotice({ id, noticeUrl })} />
       )}
-      {status === 'revoked' && <Note text={t('detail.revokedNote')} tone="grey" />}
+      {status === 'revoked' && (
+        <Note text={newDateText(wording, answer) ?? t('detail.revokedNote')} tone="grey">
+          {newDate && <Button label={t('detail.showOther')} onPress={() => openStrike(newDate.noticeId)} />}
+        </Note>
+      )}
       {keptOnBy && (
         <Note text={t('detail.stillOn')}>
           <Button label={t('detail.showOther')} onPress={() => openStrike(keptOnBy)} />

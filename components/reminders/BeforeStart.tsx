@@ -16,9 +16,10 @@ export function BeforeStart({ stoppage, controls }: { stoppage: Stoppage; contro
   const { t } = wording
   const { start, offsets, listed } = controls
   if (start === null) {
+    const isKept = listed.some(({ kind }) => kind === 'beforeStart')
     return (
       <CardBody>
-        <Footnote>{t('reminders.noStart')}</Footnote>
+        <Footnote>{t(isKept ? 'reminders.startLost' : 'reminders.noStart')}</Footnote>
       </CardBody>
     )
   }

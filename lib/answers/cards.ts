@@ -4,7 +4,7 @@ import type { Mode, Strike, Target } from '@/lib/strikes/model'
 import type { Edge } from '@/lib/strikes/outlook'
 import type { Day, Instant } from '@/lib/time/days'
 import type { Concern, Level, Miss } from '@/lib/travel/concern'
-import { limitedNotice } from '@/lib/travel/stoppages'
+import { limitedNotice, type Stoppage } from '@/lib/travel/stoppages'
 import { hasEnded, serviceStatuses, type ServiceStatus } from '@/lib/travel/status'
 
 export type StrikeCard = {
@@ -22,6 +22,7 @@ export type StrikeCard = {
   runsOnUntil: Edge | null
   exceptions: Target[]
   limited: Strike | null
+  newDate: Stoppage['newDate']
 }
 
 export function cardOf(
@@ -44,5 +45,6 @@ export function cardOf(
     runsOnUntil: lead?.segments.at(-1)?.runsOn ? lead.outlook.end : null,
     exceptions,
     limited: limitedNotice(stoppage),
+    newDate: stoppage.newDate,
   }
 }

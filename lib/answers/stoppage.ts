@@ -50,6 +50,7 @@ export type StoppageAnswer = {
   unread: string[]
   /** A notice of another strike that stops the same service, when this one is called off. */
   keptOnBy: string | null
+  newDate: Stoppage['newDate']
   /** What to ask for advice on: the user's own types, while the strike is still to come or under way. */
   advice: AdviceQuestion | null
   followableIds: string[]
@@ -166,6 +167,7 @@ export function answerStoppage(
     excluded: excludedBy(stoppage),
     unread: unique(notices.flatMap(({ unreadText }) => unreadText ?? [])),
     keptOnBy: isScheduled(stoppage) ? null : (keptOnBy(stoppage, strikes, travel)[0]?.notices[0].id ?? null),
+    newDate: stoppage.newDate,
     advice: isScheduled(stoppage) && !hasEnded ? adviceQuestion(own, notice, travel) : null,
     followableIds: operatorsWithIds(unique(notices.flatMap(({ operatorIds }) => operatorIds)))
       .filter(isFollowable)

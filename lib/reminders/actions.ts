@@ -1,8 +1,10 @@
 // What the reminder controls do.
+import type { Strike } from '@/lib/strikes/model'
 import { currentFeed } from '@/lib/sync/feedCache'
 import type { Stoppage } from '@/lib/travel/stoppages'
-import { withSetting, withoutSetting, type Edit } from './choices'
-import type { Setting } from './model'
+import { silences } from './carrying'
+import { withSetting, withSwitch, withoutSetting } from './choices'
+import type { Choice, Setting } from './model'
 import { deliveryStore, reconcileReminders } from './reconcile'
 import { scheduler } from './scheduler'
 import { remindersStore } from './store'
@@ -14,22 +16,23 @@ export async function askPermission(): Promise<void> {
   await reconcileReminders()
 }
 
-function save(edit: Edit, stoppage: Stoppage, setting: Setting): Promise<void> {
+function save(edit: (choices: Choice[], strikes: Strike[]) => Choice[]): Promise<void> {
   const strikes = currentFeed()?.snapshot?.strikes ?? []
-  return remindersStore.update((saved) => ({
-    ...saved,
-    choices: edit(saved.choices, setting, stoppage, strikes),
-  }))
+  return remindersStore.update((saved) => ({ ...saved, choices: edit(saved.choices, strikes) }))
 }
 
 /** Asks for permission when the setting is one that should ring. */
 export async function setOnStoppage(stoppage: Stoppage, setting: Setting): Promise<void> {
-  await save(withSetting, stoppage, setting)
-  const silences = setting.kind === 'removed' || (setting.kind === 'defaults' && !setting.on)
-  await (silences ? reconcileReminders() : askPermission())
+  await save((choices, strikes) => withSetting(choices, setting, stoppage, strikes))
+  await (silences(setting) ? reconcileReminders() : askPermission())
 }
 
 export async function clearFromStoppage(stoppage: Stoppage, setting: Setting): Promise<void> {
-  await save(withoutSetting, stoppage, setting)
+  await save((choices, strikes) => withoutSetting(choices, setting, stoppage, strikes))
   await reconcileReminders()
+}
+
+export async function switchDefaults(stoppage: Stoppage, on: boolean, crosses: Setting[]): Promise<void> {
+  await save((choices, strikes) => withSwitch(choices, on, crosses, stoppage, strikes))
+  await (on ? askPermission() : reconcileReminders())
 }

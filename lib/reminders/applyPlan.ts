@@ -1,3 +1,4 @@
+import { groupBy } from '@/lib/lists'
 import { DAY, MINUTE, type Instant } from '@/lib/time/days'
 import type { DeliveryLog, LogEntry } from './deliveryLog'
 import type { Notification, NotificationScheduler } from './localScheduler'
@@ -79,10 +80,10 @@ export async function matchPending(
   for (const id of pending) {
     if (!coming.some((one) => one.id === id)) await scheduler.cancel(id)
   }
-  for (const one of missed) {
-    // Only the log stops a lost one from being shown at every run.
-    if (isLogged || pending.has(one.id)) await showNow(scheduler, one)
-  }
+  // Only the log stops a lost one from being shown at every run.
+  const late = missed.filter(({ id }) => isLogged || pending.has(id))
+  // They all speak of now, so two can say the same.
+  for (const [one] of groupBy(late, ({ title, body }) => title + body)) await showNow(scheduler, one)
   for (const one of coming) {
     // Android lists alarms that a forced stop has cleared, and keeps inexact ones after exact ones are allowed.
     const needsSetting = !pending.has(one.id) || (uptime !== null && !isGoingOff(one))

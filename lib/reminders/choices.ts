@@ -4,20 +4,14 @@ import type { Stoppage } from '@/lib/travel/stoppages'
 import { anchorOf, stoppageAt } from './anchors'
 import type { Choice, Setting } from './model'
 
-/** The switch is one setting, and undoes the crosses on single default reminders. */
 function replaces(setting: Setting, old: Setting): boolean {
-  if (setting.kind === 'defaults') return old.kind === 'defaults' || old.kind === 'removed'
+  if (setting.kind === 'defaults') return old.kind === 'defaults'
   if (setting.kind === 'custom') return old.kind === 'custom' && old.fireAt === setting.fireAt
   if (setting.kind === 'beforeStart') return old.kind === 'beforeStart' && old.minutes === setting.minutes
   return old.kind === 'removed' && old.slot === setting.slot && old.day === setting.day
 }
 
-export type Edit = (
-  choices: Choice[],
-  setting: Setting,
-  stoppage: Stoppage,
-  strikes: readonly Strike[],
-) => Choice[]
+type Edit = (choices: Choice[], setting: Setting, stoppage: Stoppage, strikes: readonly Strike[]) => Choice[]
 
 export const withoutSetting: Edit = (choices, setting, { key }, strikes) =>
   choices.filter((choice) => stoppageAt(choice, strikes)?.key !== key || !replaces(setting, choice.setting))
@@ -26,3 +20,15 @@ export const withSetting: Edit = (choices, setting, stoppage, strikes) => [
   ...withoutSetting(choices, setting, stoppage, strikes),
   { ...anchorOf(stoppage), setting },
 ]
+
+/** Sets the switch of the default reminders. `crosses` are those that would leave it with nothing to ring. */
+export function withSwitch(
+  choices: Choice[],
+  on: boolean,
+  crosses: Setting[],
+  stoppage: Stoppage,
+  strikes: readonly Strike[],
+): Choice[] {
+  const lifted = crosses.reduce((rest, cross) => withoutSetting(rest, cross, stoppage, strikes), choices)
+  return withSetting(lifted, { kind: 'defaults', on }, stoppage, strikes)
+}

@@ -1,11 +1,11 @@
 // What a stoppage's screen shows of its reminders. It asks the planner's own rules, so it lists only what rings.
 import { HOUR, MINUTE, type Day, type Instant } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
-import { allNotices, isScheduled, type Stoppage } from '@/lib/travel/stoppages'
+import { allNotices, isScheduled, mainDay, type Stoppage } from '@/lib/travel/stoppages'
 import { stoppageAt } from './anchors'
+import { currentChoices } from './carrying'
 import { MINUTES_BEFORE_START, type Setting } from './model'
-import { currentChoices } from './plan'
-import { canRing, isRemoved, mainDay, ownEnd, slotsOf, stoppageDues, tripDues, type Due } from './times'
+import { canRing, isRemoved, ownEnd, slotsOf, stoppageDues, tripDues, type Due } from './times'
 import { datedTrips, ownStart, tripWatch, watchOf, type Situation } from './watches'
 
 export type Listed = {
@@ -17,6 +17,8 @@ export type Listed = {
 
 export type Controls = {
   defaults: 'on' | 'off' | 'passed'
+  /** The crosses that switching on lifts: none, unless they leave nothing to ring. */
+  crosses: Setting[]
   listed: Listed[]
   /** The first day whose morning reminder would come after the strike. */
   noMorningOn: Day | null
@@ -48,7 +50,7 @@ export function controlsOf(stoppage: Stoppage, situation: Situation): Controls |
   const slots = slotsOf(watch, situation).filter(isComing)
   const dues = stoppageDues(watch, situation).filter(isComing)
   const defaults = dues.filter(({ setting }) => !setting)
-  const ofTrips = datedTrips(preferences, stoppage.firstDay, stoppage.lastDay + 1)
+  const ofTrips = datedTrips(preferences, stoppage.firstDay - 1, stoppage.lastDay + 1)
     .map((trip) => tripWatch(trip, situation))
     .filter(({ status }) => allNotices(stoppage).some((notice) => status.notices.includes(notice)))
     .flatMap((trip) => tripDues(trip, situation))
@@ -58,6 +60,9 @@ export function controlsOf(stoppage: Stoppage, situation: Situation): Controls |
   const start = ownStart(stoppage, preferences)
   return {
     defaults: defaults.length > 0 ? 'on' : slots.some(canRing) ? 'off' : 'passed',
+    crosses: slots.some((due) => canRing(due) && !isRemoved(watch, due))
+      ? []
+      : settings.filter(({ kind }) => kind === 'removed'),
     listed: [...defaults.slice(0, DEFAULTS_LISTED), ...dues.filter(({ setting }) => setting), ...ofTrips]
       .map(listedAs)
       .sort((a, b) => a.fireAt - b.fireAt),

@@ -1,131 +1,114 @@
-// Puts the reminders and news of one minute into one notification.
-import { groupBy, unique } from '@/lib/lists'
-import { isWindow } from '@/lib/strikes/timeline'
+// Puts the reminders and news of one minute into one notification. Its title is the answer.
+import { range, unique, without } from '@/lib/lists'
 import type { Instant } from '@/lib/time/days'
-import { romeDay, romeMinutes } from '@/lib/time/rome'
-import { concernOf, isYours } from '@/lib/travel/concern'
-import { keptOnBy } from '@/lib/travel/overlaps'
-import { statusesAt } from '@/lib/travel/status'
-import { dayText } from '@/lib/wording/dateText'
-import {
-  changedBlocks,
-  dated,
-  dayBlocks,
-  stillOnBlocks,
-  nameBlock,
-  nextDayBlocks,
-  tripBlock,
-  type Block,
-  type Context,
-} from './blocks'
+import { romeMinutes } from '@/lib/time/rome'
+import { capitalised, type Wording } from '@/lib/wording/wording'
+import { fittedBody, fittedTitle } from './fitting'
 import type { Message } from './model'
 import type { News } from './news'
 import type { Due } from './times'
-import { daysOf, type StrikeDay } from './watches'
+import { isAtRisk, isEveOf, noticesBehind, topicsOf, type Topic } from './topics'
+import { strikesText, topicText, type Telling, type TopicText } from './topicText'
+import type { Situation } from './watches'
 
-type Section = { title: string; blocks: Block[] }
+/** More than these never fit. */
+const MOST_LINES = 4
+const MOST_NAMES = 16
 
-const MAX_BLOCKS = 4
-/** The first kind among a sync's news gives the title, so that good news never hides bad. */
-const KINDS = [
-  'tripWorse',
-  'announced',
-  'affects',
-  'changed',
-  'stillOn',
-  'tripBetter',
-  'spared',
-  'calledOff',
-] as const
+const countdown = (from: number) => range(0, from).reverse()
 
-const stopsBeforeMidnight = ({ services }: StrikeDay, at: Instant) =>
-  services.some(({ segments }) => segments.some((segment) => segment.end > at && !isWindow(segment)))
+const moreText = ({ t }: Wording, more: number) => (more > 0 ? [t('notification.more', { more })] : [])
 
-/** At 20:00, "tomorrow until 21:00" alone would make tonight's trains look safe. */
-function daysSpokenOf({ watch, day, setting }: Due, at: Instant, { preferences }: Context): StrikeDay[] {
-  if (!watch) return []
-  const today = romeDay(at)
-  return daysOf(watch.stoppage, setting ? preferences : watch.travel, Math.min(today, day)).filter(
-    (one) => one.day === day || (one.day === today && stopsBeforeMidnight(one, at)),
-  )
-}
-
-function reminderSection(dues: Due[], at: Instant, context: Context): Section {
-  const { strikes, preferences, wording, zone } = context
-  const trips = unique(dues.flatMap(({ trip }) => trip ?? []))
-  const spoken = dues.flatMap((due) => daysSpokenOf(due, at, context))
-  const days = groupBy(spoken, ({ day, concern }) => `${day}${concern.stoppage.key}`).map(([one]) => one)
-  const dates = unique([...trips.map(({ status }) => status), ...days].map(({ day }) => day)).sort(
-    (a, b) => a - b,
-  )
-  const blocks = dates.flatMap((date, index) => {
-    const own = days.filter(({ day }) => day === date)
-    const all = [
-      ...trips.filter(({ status }) => status.day === date).map((trip) => tripBlock(trip, at, context)),
-      ...(own.length > 0 ? dayBlocks(own, at, context) : []),
-    ]
-    if (date === romeDay(at) + 1 && statusesAt(strikes, preferences, at).some(({ eve }) => eve))
-      all[0]!.lines.push(wording.t('caution.trainsOnEve'))
-    return index === 0 ? all : all.map((block) => dated(wording, date, block))
-  })
-  const ahead = dates[0]! - zone.dayAt(at)
-  const when = ahead <= 0 ? 'today' : ahead === 1 ? 'tomorrow' : 'later'
-  return { title: wording.t(`notification.${when}`, { day: dayText(wording, dates[0]!) }), blocks }
-}
-
-type Told = { kind: (typeof KINDS)[number]; blocks: Block[] }
-
-function toldOf(news: News, at: Instant, context: Context): Told[] {
-  const { strikes, preferences, wording } = context
-  if (news.trip) {
-    return [
-      { kind: news.kind, blocks: [dated(wording, news.trip.status.day, tripBlock(news.trip, at, context))] },
-    ]
+/** Ever shorter wordings of some topics: a line for each, then their names after a label, then "+2 more". */
+function listForms(
+  wording: Wording,
+  texts: TopicText[],
+  titled: string,
+  label: (names: string) => string,
+): string[] {
+  const namesOf = (some: TopicText[]) => without(unique(some.map(({ name }) => name)), [titled])
+  const named = (names: string[], count = names.length) => {
+    const more = moreText(wording, names.length - count)
+    return count > 0 ? [label([...names.slice(0, count), ...more].join(', '))] : more
   }
-  const { kind, knew, watch } = news
-  const { stoppage } = watch
-  if (kind === 'changed') return [{ kind, blocks: changedBlocks(stoppage, knew!, at, context) }]
-  if (kind !== 'calledOff' && kind !== 'spared')
-    return [{ kind, blocks: nextDayBlocks(stoppage, at, context) }]
-  const stillOn = keptOnBy(stoppage, strikes, preferences)
-    .filter((other) => knew?.level !== 'yours' || isYours(concernOf(other, preferences)))
-    .flatMap((other) => stillOnBlocks(stoppage, other, at, context))
+  const lines = unique(texts.flatMap(({ line }) => line ?? []))
+  const names = namesOf(texts)
   return [
-    { kind, blocks: [nameBlock(wording, stoppage)] },
-    { kind: 'stillOn', blocks: stillOn },
-  ]
+    ...countdown(Math.min(lines.length, MOST_LINES)).map((count) => {
+      const said = lines.slice(0, count)
+      return [...said, ...named(namesOf(texts.filter(({ line }) => !said.includes(line ?? ''))))]
+    }),
+    ...countdown(Math.min(names.length, MOST_NAMES)).map((count) => named(names, count)),
+  ].map((form) => form.join('\n'))
 }
 
-function newsSections(news: News[], at: Instant, context: Context): Section[] {
-  const told = news.flatMap((one) => toldOf(one, at, context))
-  return KINDS.map((kind) => ({
-    title: context.wording.t(`notification.${kind}`),
-    blocks: told.flatMap((one) => (one.kind === kind ? one.blocks : [])),
-  }))
-}
+/** Strikes that are off. The first is always said. */
+const offForms = (wording: Wording, texts: TopicText[]) =>
+  range(1, Math.min(texts.length, MOST_LINES))
+    .reverse()
+    .flatMap((count) =>
+      (['line', 'name'] as const).map((form) =>
+        [...texts.slice(0, count).map((text) => text[form]), ...moreText(wording, texts.length - count)].join(
+          '\n',
+        ),
+      ),
+    )
 
-/** One notification for some reminders and news, to be read at `at`. Later sections keep their titles as lines. */
-export function compose(dues: Due[], news: News[], at: Instant, context: Context): Omit<Message, 'id'> {
-  const { wording, zone } = context
-  const sections = [
-    ...(dues.length > 0 ? [reminderSection(dues, at, context)] : []),
-    ...newsSections(news, at, context),
-  ].filter(({ blocks }) => blocks.length > 0)
-  const lines = sections.flatMap(({ title, blocks }, index) => {
-    const texts = unique(blocks.map((block) => block.lines.join('\n')))
-    const more = texts.length - MAX_BLOCKS
-    return [
-      ...(index > 0 ? [wording.t('notification.heading', { title })] : []),
-      ...texts.slice(0, MAX_BLOCKS),
-      ...(more > 0 ? [wording.t('notification.more', { more })] : []),
-    ]
+/** Why it rings now: "Just announced". The strike is named unless the title is about it. */
+function newsLines(news: News[], { wording, topics }: Telling): string[][] {
+  return (['announced', 'affects', 'changed'] as const).flatMap((kind) => {
+    const stoppages = news.flatMap((one) => (one.kind === kind ? one.stoppage : []))
+    if (stoppages.length === 0) return []
+    const name = wording.t(`notification.${kind}`)
+    if (stoppages.every(({ key }) => topics[0]!.keys.includes(key))) return [[name]]
+    const text = strikesText(
+      wording,
+      stoppages.map(({ notices }) => notices[0]),
+    )
+    return [[wording.t('answer.labelled', { name, text }), '']]
   })
-  const isAbroad = zone.minutesAt(at) !== romeMinutes(at)
-  const { title, blocks } = sections[0]!
+}
+
+/** One notification for some reminders and news, to be read at `at`. */
+export function compose(
+  dues: Due[],
+  news: News[],
+  at: Instant,
+  situation: Situation & { wording: Wording },
+): Omit<Message, 'id'> {
+  const { wording, zone, strikes } = situation
+  const { t } = wording
+  const topics = topicsOf(dues, news, at, situation)
+  const telling = { ...situation, at, topics }
+  const lead = topics[0]!
+  const { titles, details, remarks, name } = topicText(lead, telling)
+  const others = (fits: (topic: Topic) => boolean) =>
+    topics.slice(1).flatMap((topic) => (fits(topic) ? topicText(topic, telling) : []))
+  const isOff = (topic: Topic) => 'stoppage' in topic
+  const listOf = (texts: TopicText[], label: 'notification.alsoAtRisk' | 'answer.also') =>
+    listForms(wording, texts, name, (names) =>
+      t(isOff(lead) ? 'notification.stillAffected' : label, { names }),
+    )
+
+  const title = fittedTitle(wording, titles)
+  const atRisk = listOf(others(isAtRisk), 'notification.alsoAtRisk')
+  const off = offForms(wording, others(isOff))
+  const lines = [
+    ...newsLines(news, telling),
+    // A new date must follow its own strike.
+    ...(isOff(lead) ? [...details(title), off, atRisk] : [off, atRisk, ...details(title)]),
+    isEveOf(topics, at, situation) ? [t('notification.eve')] : [],
+    listOf(
+      others((topic) => !isAtRisk(topic) && !isOff(topic)),
+      'answer.also',
+    ),
+    ...remarks.map((remark) => [remark ?? '', '']),
+    zone.minutesAt(at) === romeMinutes(at) ? [] : [t('notification.italianTime')],
+  ]
   return {
-    title,
-    body: [...lines, ...(isAbroad ? [wording.t('date.italianTime')] : [])].join('\n'),
-    strikeId: blocks[0]!.strikeId,
-    tripId: blocks[0]!.tripId,
+    title: capitalised(title),
+    body: fittedBody(wording, lines, atRisk),
+    strikeId: noticesBehind(lead, strikes)[0]?.id,
+    tripId: lead.kind === 'departure' && lead.trip.trip.date ? lead.trip.trip.id : undefined,
   }
 }

@@ -13,8 +13,10 @@ const anchorSchema = z.object({ key: z.string(), noticeIds: z.array(z.string()) 
 export type Anchor = z.infer<typeof anchorSchema>
 
 const settingSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('defaults'), on: z.boolean() }),
-  z.object({ kind: z.literal('removed'), slot: z.enum(SLOTS), day: z.int() }),
+  /** Muting a company overrules an "on", unless that came after. */
+  z.object({ kind: z.literal('defaults'), on: z.boolean(), afterMute: z.boolean().optional() }),
+  /** `strikeDay` is the strike's when it was last planned, so that the cross can move with it. */
+  z.object({ kind: z.literal('removed'), slot: z.enum(SLOTS), day: z.int(), strikeDay: z.int().optional() }),
   z.object({ kind: z.literal('beforeStart'), minutes: z.int() }),
   /** `day` and `start` are the strike's when it was last planned, so that it can move by as much as they do. */
   z.object({ kind: z.literal('custom'), fireAt: z.number(), day: z.int(), start: z.number().nullable() }),
@@ -54,24 +56,26 @@ const standingSchema = z.object({
 })
 export type Standing = z.infer<typeof standingSchema>
 
-const verdictSchema = z.enum(['atRisk', 'mayStop', 'guaranteed', 'delays', 'clear'])
-
-/** News that waits for the morning, with what the user knew before it. */
-const heldSchema = <Knew>(knew: z.ZodType<Knew>) => z.object({ fireAt: z.number(), knew }).nullable()
-export type Held<Knew> = { fireAt: number; knew: Knew } | null
+/** News that waits for the morning. Its other fields say what the user knew before it. */
+const heldSchema = z.object({ fireAt: z.number() })
 
 const knownStoppageSchema = anchorSchema.extend({
   standing: standingSchema,
-  held: heldSchema(standingSchema.nullable()),
+  held: heldSchema.extend({ knew: standingSchema.nullable() }).nullable(),
 })
 export type KnownStoppage = z.infer<typeof knownStoppageSchema>
+
+/** Release 1.1 resets a record with any other verdict, so "may stop" and an arrival's deadline are saved as a caveat. */
+const verdictSchema = z.enum(['atRisk', 'guaranteed', 'delays', 'clear'])
+const caveatSchema = z.string().default('')
 
 const knownTripSchema = z.object({
   /** A hash of the whole trip, so that an edited one is a new one. */
   trip: z.string(),
   verdict: verdictSchema,
+  caveat: caveatSchema,
   noticeIds: z.array(z.string()),
-  held: heldSchema(verdictSchema),
+  held: heldSchema.extend({ knew: verdictSchema, caveat: caveatSchema }).nullable(),
 })
 export type KnownTrip = z.infer<typeof knownTripSchema>
 
@@ -93,6 +97,8 @@ export const savedRemindersSchema = z.object({
   trips: z.array(knownTripSchema).default([]),
   /** A hash of the settings behind `stoppages`, since the user's own changes are no news. */
   basis: z.string().nullable().default(null),
+  /** The reader behind `stoppages` and `trips`, since what a new release reads differently is no news either. */
+  readerVersion: z.number().optional(),
   /** Counts news, so that the same change coming twice has two ids. */
   newsSent: z.int().default(0),
   /** News that is saved before it is shown, so that a kill in between cannot lose it. */

@@ -1,7 +1,7 @@
 import { isoDate } from '@/lib/time/days'
 import { zoneNamed } from '@/lib/time/zone'
-import { AIR, ATAC, FRIDAY, GENERAL, RAIL, WITH_WINDOW, at } from '@/tests/support/notices'
-import { M1, textOf, userWith } from '@/tests/support/reminders'
+import { AIR, ATAC, FRIDAY, GENERAL, RAIL, TOWNS, WITH_WINDOW, at } from '@/tests/support/notices'
+import { ONLY_M1, textOf, userWith } from '@/tests/support/reminders'
 
 const NINE = { text: 'dalle 9 alle 13' }
 const REVOKED = { revoked: true }
@@ -18,7 +18,7 @@ async function newsOf(before, after, preferences = {}, now = undefined) {
 describe('a stoppage that is called off', () => {
   test('shares one message with the others of its sync', async () => {
     expect((await newsOf([{}, AIR], [REVOKED, { ...AIR, ...REVOKED }])).map(textOf)).toEqual([
-      'Strike revoked\nFri 12 Mar · ATM MILANO (Milan)\nFri 12 Mar · ESEMPIO AIRWAYS (all Italy)',
+      'ATM Milano strike on Fri 12 Mar revoked\nRevoked: ATM Milano strike (Milan).\nESEMPIO AIRWAYS strike on Fri 12 Mar revoked.',
     ])
   })
 
@@ -34,7 +34,7 @@ describe('a stoppage that is called off', () => {
     expect(await newsOf([ATAC], [{ ...ATAC, ...REVOKED }])).toEqual([])
     const user = await userWith([ATAC])
     await user.setCustom(at('06:00'))
-    expect(titles(await user.sync([{ ...ATAC, ...REVOKED }]))).toEqual(['Strike revoked'])
+    expect(titles(await user.sync([{ ...ATAC, ...REVOKED }]))).toEqual(['ATAC strike on Fri 12 Mar revoked'])
   })
 
   test('is no news to someone who switched it off', async () => {
@@ -44,54 +44,56 @@ describe('a stoppage that is called off', () => {
   })
 
   test('never reads as all clear while another strike stops the same service', async () => {
-    const [message] = await newsOf([NINE, GENERAL], [{ ...NINE, ...REVOKED }, GENERAL], M1)
+    const [message] = await newsOf([NINE, GENERAL], [{ ...NINE, ...REVOKED }, GENERAL], ONLY_M1)
     expect(textOf(message)).toMatch(
-      /^Another strike is still on\nFri 12 Mar · Metro · General strike · .*\nStrike revoked:\n.*ATM MILANO/,
+      /^M1 may stop at 08:45 on Fri 12 Mar\nATM Milano strike on Fri 12 Mar revoked\.\nGeneral strike: all day/,
     )
     expect(message.strikeId).toBe('2')
   })
 
-  test('names the other strike for its own day and transport', async () => {
+  test('names the other strike for its own day, and not for its trains’ eve', async () => {
     const eve = { ...GENERAL, text: "24 ore, ferrovie dalle 21 dell'11/3 alle 21 del 12/3" }
-    const [{ body }] = await newsOf([AIR, eve], [{ ...AIR, ...REVOKED }, eve], {
-      followedLineIds: ['milan-m1'],
+    const [message] = await newsOf([AIR, eve], [{ ...AIR, ...REVOKED }, eve], {
+      sectors: ['train', 'flight'],
     })
-    expect(body).toMatch(/^Fri 12 Mar · Flights · General strike/)
+    expect(textOf(message)).toMatch(/^.* may stop at .* on Fri 12 Mar\n[^]*flights/i)
   })
 
   test('is told once, when the last of its unions withdraws', async () => {
     const user = await userWith([{}, {}, {}])
     expect(await user.sync([REVOKED, {}, {}])).toEqual([])
     expect(await user.sync([REVOKED, REVOKED, {}])).toEqual([])
-    expect(titles(await user.sync([REVOKED, REVOKED, REVOKED]))).toEqual(['Strike revoked'])
+    expect(titles(await user.sync([REVOKED, REVOKED, REVOKED]))).toEqual([
+      'ATM Milano strike on Fri 12 Mar revoked',
+    ])
   })
 })
 
 describe('an edit', () => {
   test('that takes a window from a line names its new hours', async () => {
     const lost = { text: 'metropolitana dalle 8.45 a fine servizio' }
-    expect((await newsOf([WITH_WINDOW], [lost], M1)).map(textOf)).toEqual([
-      'Strike hours changed\nFri 12 Mar · ATM MILANO (Milan)\nMetro: 08:45–end of service.',
+    expect((await newsOf([WITH_WINDOW], [lost], ONLY_M1)).map(textOf)).toEqual([
+      'M1 stops at 08:45 on Fri 12 Mar\nHours changed.\nATM Milano strike: 08:45–end of service.',
     ])
   })
 
   test.each([
-    ['moves the hours', [NINE], [{ text: 'dalle 18 alle 22' }], 'Strike hours changed'],
-    ['moves the day', [NINE], [{ ...NINE, first: FRIDAY + 7 }], 'Strike hours changed'],
+    ['moves the hours', [NINE], [{ text: 'dalle 18 alle 22' }], 'M1 stops at 18:00 on Fri 12 Mar'],
+    ['moves the day', [NINE], [{ ...NINE, first: FRIDAY + 7 }], 'M1 stops at 09:00 on Fri 19 Mar'],
     [
       "adds another union's later hours",
       [NINE],
       [NINE, { text: 'dalle 18 alle 22' }],
-      'Strike hours changed',
+      'M1 stops at 09:00 on Fri 12 Mar',
     ],
     [
       'excludes the user',
       [GENERAL],
       [{ ...GENERAL, text: '24 ore, esclusi i trasporti' }],
-      'Strike no longer affects your travel',
+      'General strike on Fri 12 Mar no longer affects you',
     ],
   ])('that %s is news', async (_name, before, after, title) =>
-    expect(titles(await newsOf(before, after, M1))).toEqual([title]),
+    expect(titles(await newsOf(before, after, ONLY_M1))).toEqual([title]),
   )
 
   test.each([
@@ -102,14 +104,14 @@ describe('an edit', () => {
     ],
     ['only rewords the hours', 'dalle 9 alle 13', '4 ore: dalle ore 09.00 alle ore 13.00'],
   ])('that %s is none', async (_name, before, after) =>
-    expect(await newsOf([{ text: before }], [{ text: after }], M1)).toEqual([]),
+    expect(await newsOf([{ text: before }], [{ text: after }], ONLY_M1)).toEqual([]),
   )
 
   test('to hours that have passed is none', async () =>
-    expect(await newsOf([NINE], [{ text: 'dalle 8 alle 13' }], M1, at('10:00'))).toEqual([]))
+    expect(await newsOf([NINE], [{ text: 'dalle 8 alle 13' }], ONLY_M1, at('10:00'))).toEqual([]))
 
   test("that the user makes to their own travel is none, and nor is a long strike's next day", async () => {
-    const user = await userWith([{ ...NINE, last: FRIDAY + 20 }, ATAC], M1, { now: at('10:00') })
+    const user = await userWith([{ ...NINE, last: FRIDAY + 20 }, ATAC], ONLY_M1, { now: at('10:00') })
     expect(await user.prefer({ regionCodes: ['03', '12'], sectors: ['metro', 'bus'] })).toEqual([])
     expect(await user.prefer({ regionCodes: ['03'] })).toEqual([])
     for (const days of [1, 2, 12, 19]) expect(await user.run({ now: at('10:00', FRIDAY + days) })).toEqual([])
@@ -126,7 +128,9 @@ describe('a strike that becomes theirs', () => {
     ['before its next reminder', [ATAC], [ATAC, { last: FRIDAY + 1, text: 'dalle 14 alle 14' }], at('13:00')],
     ['in the night, and begins before the morning', [ATAC], [ATAC, { text: 'dalle 5 alle 9' }], at('02:00')],
   ])('%s is announced at once', async (_name, before, after, now) =>
-    expect(titles(await newsOf(before, after, {}, now))).toEqual(['Strike just announced']),
+    expect((await newsOf(before, after, {}, now)).map(textOf)).toEqual([
+      expect.stringMatching(/^.* \d\d:00 today\nJust announced\.\n/),
+    ]),
   )
 
   test.each([
@@ -150,16 +154,16 @@ describe('a strike that becomes theirs', () => {
 })
 
 describe('the early notice', () => {
-  const EARLY = { ...M1, earlyNoticeOn: true, defaultRemindersOn: false }
+  const EARLY = { ...ONLY_M1, earlyNoticeOn: true, defaultRemindersOn: false }
 
   test('is one message for a stoppage of theirs, however many unions join, and its end is told too', async () => {
     const user = await userWith([ATAC], EARLY)
     expect((await user.sync([ATAC, NINE, AIR])).map(textOf)).toEqual([
-      'Strike just announced\nFri 12 Mar · M1 runs until 09:00. Then from 13:00\nATM MILANO · Milan · 09:00–13:00',
+      'M1 stops at 09:00 on Fri 12 Mar\nJust announced.\nATM Milano strike: 09:00–13:00.',
     ])
     expect(await user.sync([ATAC, NINE, AIR, NINE])).toEqual([])
     const off = { ...NINE, ...REVOKED }
-    expect(titles(await user.sync([ATAC, off, AIR, off]))).toEqual(['Strike revoked'])
+    expect(titles(await user.sync([ATAC, off, AIR, off]))).toEqual(['M1 strike on Fri 12 Mar revoked'])
   })
 
   test('says nothing of the strikes that were known when it was switched on', async () =>
@@ -171,38 +175,55 @@ describe('news found at night', () => {
   const NIGHT = at('02:00', FRIDAY - 2)
 
   test('waits for the morning time, and rings once', async () => {
-    const user = await userWith([NINE], M1)
+    const user = await userWith([NINE], ONLY_M1)
     expect(await user.sync([LATER], NIGHT)).toEqual([])
     await user.run({ now: at('05:00', FRIDAY - 2) })
-    expect(user.texts()[0]).toMatch(/^Strike hours changed\n[^]*18:00–22:00/)
+    expect(user.texts()[0]).toMatch(/^M1 stops at 18:00 on Fri 12 Mar\nHours changed/)
     expect(await user.run({ now: at('08:00', FRIDAY - 2) })).toEqual([])
     expect(user.rung()).toEqual(['-2 07:00'])
   })
 
   test('is dropped if the change is undone before then', async () => {
-    const user = await userWith([NINE], M1)
+    const user = await userWith([NINE], ONLY_M1)
     await user.sync([LATER], NIGHT)
     await user.sync([NINE], at('05:00', FRIDAY - 2))
     expect(user.times()).toEqual(['-1 20:00', '0 07:00'])
   })
 
   test("joins that morning's reminder", async () => {
-    const user = await userWith([NINE], M1)
+    const user = await userWith([NINE], ONLY_M1)
     await user.sync([LATER], at('02:00'))
-    expect(user.texts()).toEqual([
-      expect.stringMatching(/^Strike today\nM1 runs until 18:00[^]*Strike hours changed:/),
-    ])
+    expect(user.texts()).toEqual([expect.stringMatching(/^M1 stops at 18:00 today\nHours changed/)])
   })
 
   test('is shown when a phone that was off comes on', async () => {
-    const user = await userWith([NINE], M1)
+    const user = await userWith([NINE], ONLY_M1)
     await user.sync([LATER], NIGHT)
     user.scheduler.switchOff()
     user.state.now = at('09:00', FRIDAY - 2)
     user.scheduler.switchOn()
     await user.run()
     await user.run({ now: at('10:00', FRIDAY - 2) })
-    expect(titles(user.scheduler.fired())).toEqual(['Strike hours changed'])
+    expect(titles(user.scheduler.fired())).toEqual(['M1 stops at 18:00 on Fri 12 Mar'])
+  })
+})
+
+describe('a new release', () => {
+  const TRAIN = { id: 't', mode: 'train', date: isoDate(FRIDAY - 1), time: '21:30', places: [TOWNS.rome] }
+
+  test('that reads a notice differently brings no news, though the calendar’s next edit does', async () => {
+    const user = await userWith([NINE], { ...ONLY_M1, trips: [TRAIN] })
+    user.state.readerVersion = 7
+    expect(await user.sync([{ text: 'dalle 18 alle 22' }, { ...RAIL, first: FRIDAY - 1 }])).toEqual([])
+    expect(titles(await user.sync([NINE, { ...RAIL, first: FRIDAY - 1 }]))).toEqual([
+      'M1 stops at 09:00 on Fri 12 Mar',
+    ])
+  })
+
+  test('saves only verdicts that the one before can read', async () => {
+    const user = await userWith([ATAC], { sectors: [], trips: [TRAIN] })
+    expect(titles(await user.sync([GENERAL]))).toEqual(['Your 21:30 trip may not run on Thu 11 Mar'])
+    expect(user.state.saved.trips).toMatchObject([{ verdict: 'clear', caveat: 'mayStop' }])
   })
 })
 
@@ -222,9 +243,9 @@ describe('a saved trip', () => {
   test('is told once as its verdict gets worse, and once as it gets better', async () => {
     const user = await traveller([ATAC], flight('14:00'))
     const news = await user.sync([NOON])
-    expect(news).toMatchObject([{ tripId: 't', title: 'A strike affects your trip' }])
+    expect(news).toMatchObject([{ tripId: 't', title: 'Your 14:00 trip may not run on Fri 12 Mar' }])
     expect(news[0].body).toMatch(
-      /^Fri 12 Mar · Flight Rome Fiumicino: 14:00 is at risk if it is with ESEMPIO AIRWAYS\. The strike starts at 12:00\./,
+      /^Flight Rome Fiumicino\.\nYour 14:00 trip is at risk if it is with ESEMPIO AIRWAYS\.\n.*12:00–16:00/,
     )
     expect(await user.sync([NOON, { ...NOON, company: 'CAMPIONE AIRLINES' }])).toEqual([])
     expect(
@@ -234,14 +255,17 @@ describe('a saved trip', () => {
       ]),
     ).toEqual([])
     expect((await user.sync([{ ...NOON, ...REVOKED }])).map(textOf)).toEqual([
-      'Your trip looks better\nFri 12 Mar · Flight Rome Fiumicino: No strike is announced for it now.',
+      'No strike listed for your 14:00 trip on Fri 12 Mar\nFlight Rome Fiumicino.',
     ])
   })
 
   test('is watched however far ahead', async () => {
     const user = await traveller([ATAC], flight(null, FRIDAY + 300))
     const news = await user.sync([{ ...NOON, first: FRIDAY + 300 }], at('10:00', FRIDAY + 275))
-    expect([titles(news), user.times()]).toEqual([['A strike affects your trip'], ['299 20:00', '300 07:00']])
+    expect([titles(news), user.times()]).toEqual([
+      ['Your trip may not run on Thu 6 Jan'],
+      ['299 20:00', '300 07:00'],
+    ])
   })
 
   test('is no news when it is saved or edited', async () => {
@@ -263,7 +287,7 @@ describe('a saved trip', () => {
     const user = await traveller([NOON], flight('14:00'), { sectors: ['flight'], defaultRemindersOn: true })
     expect(user.scheduler.pending()).toMatchObject([{ tripId: 't' }, { tripId: 't' }])
     expect(await user.sync([{ ...NOON, ...REVOKED }], at('02:00', FRIDAY - 2))).toMatchObject([
-      { tripId: 't' },
+      { tripId: 't', body: expect.stringContaining('ESEMPIO AIRWAYS strike on Fri 12 Mar revoked') },
     ])
     expect(user.times()).toEqual([])
   })

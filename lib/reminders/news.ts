@@ -2,26 +2,24 @@
 import hash from '@emotion/hash'
 import { memoByObject } from '@/lib/memo'
 import type { Preferences } from '@/lib/storage/preferencesSchema'
-import { DAY, type Instant } from '@/lib/time/days'
+import type { Strike } from '@/lib/strikes/model'
+import { DAY, MINUTE, type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import { travelSchema, type Travel, type Trip } from '@/lib/travel/model'
-import { isScheduled } from '@/lib/travel/stoppages'
-import type { Verdict } from '@/lib/travel/trips'
+import { allNotices, isScheduled, type Stoppage } from '@/lib/travel/stoppages'
+import type { TripStatus } from '@/lib/travel/trips'
 import { anchorOf, stoppageAt } from './anchors'
-import type { Held, KnownStoppage, KnownTrip, Standing } from './model'
+import type { KnownStoppage, KnownTrip, Standing } from './model'
 import { addsTo, nextRisk, risksOf } from './risks'
 import { morningAfter, setsOff, type Due } from './times'
 import { daysOf, everydayTravel, type Situation, type TripWatch, type Watch } from './watches'
 
-export type StoppageChange = 'announced' | 'affects' | 'changed' | 'spared' | 'calledOff'
+type StoppageChange = 'announced' | 'affects' | 'changed' | 'spared' | 'calledOff'
 
 export type News = {
   /** Null for news that goes out at once. */
   fireAt: Instant | null
-} & (
-  | { kind: StoppageChange; watch: Watch; knew: Standing | null; trip?: undefined }
-  | { kind: 'tripWorse' | 'tripBetter'; trip: TripWatch; watch?: undefined }
-)
+} & ({ kind: StoppageChange; stoppage: Stoppage; knew: Standing | null } | { kind: 'trip'; trip: TripWatch })
 
 export type Review<Known> = { known: Known[]; news: News[] }
 
@@ -31,6 +29,8 @@ export const NEWS_KEEPS = DAY
 /** A strike's later days are compared only as they come within this many. */
 const DAYS_COMPARED = 7
 
+const ONE_SYNC = 10 * MINUTE
+
 export const basisOf = memoByObject((preferences: Preferences): string => {
   const travel = everydayTravel(preferences)
   const fields = Object.keys(travelSchema.shape).map((field) => travel[field as keyof Travel])
@@ -38,10 +38,15 @@ export const basisOf = memoByObject((preferences: Preferences): string => {
   return hash(JSON.stringify([fields, defaultRemindersOn, earlyNoticeOn, onboarded]))
 })
 
-const isWaiting = <Knew>(held: Held<Knew> | undefined, now: Instant): held is NonNullable<Held<Knew>> =>
-  (held?.fireAt ?? 0) > now
+/** Whether a difference is only a new release's reading of notices that the calendar has not just changed. */
+const isRereading = (notices: Strike[], { saved, readerVersion, now }: Situation) =>
+  saved.readerVersion !== readerVersion &&
+  notices.every(({ sourceUpdatedAt }) => Math.abs(now - Date.parse(sourceUpdatedAt)) > ONE_SYNC)
 
-const stillKept = <Knew>(held: Held<Knew> | undefined, now: Instant) =>
+const stillWaiting = <Held extends { fireAt: Instant }>(held: Held | null | undefined, now: Instant) =>
+  held && held.fireAt > now ? held : null
+
+const stillKept = <Held extends { fireAt: Instant }>(held: Held | null | undefined, now: Instant) =>
   held && held.fireAt <= now && now < held.fireAt + NEWS_KEEPS ? held : null
 
 const isLive = (standing: Standing | null): standing is Standing & { level: 'yours' | 'picked' } =>
@@ -92,8 +97,14 @@ function changeOf(knew: Standing | null, standing: Standing, now: Instant): Stop
 }
 
 /** A new strike needs no message of its own while its evening reminder is to come, or a morning one in time. */
-function isWorthAnnouncing(watch: Watch, dues: Due[], begins: Instant, { preferences, now }: Situation) {
-  if (watch.settings.length > 0) return false
+function isWorthAnnouncing(
+  { key }: Stoppage,
+  dues: Due[],
+  begins: Instant,
+  { preferences, saved, now }: Situation,
+) {
+  const isSeen = saved.choices.some((choice) => choice.key === key)
+  if (isSeen) return false
   const isComing = ({ kind, day, fireAt }: Due) =>
     day === romeDay(begins) && fireAt > now && (kind === 'evening' || fireAt <= begins)
   return preferences.earlyNoticeOn || !dues.some(isComing)
@@ -106,29 +117,34 @@ export function reviewStoppage(
   situation: Situation,
 ): Review<KnownStoppage> {
   const { preferences, saved, now } = situation
-  const waiting = isWaiting(before?.held, now) ? before.held : null
+  const waiting = stillWaiting(before?.held, now)
   const knew = waiting ? waiting.knew : (before?.standing ?? null)
   const standing = standingOf(watch, dues, knew, situation)
-  const isUsersDoing = saved.basis !== basisOf(preferences) && !waiting
-  if (!standing || (isUsersDoing && standing.level === 'spared' && isLive(knew)))
-    return { known: [], news: [] }
-  const known = (held: KnownStoppage['held']) => [{ ...anchorOf(watch.stoppage), standing, held }]
+  const { stoppage } = watch
+  const isOwnDoing =
+    !waiting && (saved.basis !== basisOf(preferences) || isRereading(allNotices(stoppage), situation))
+  if (!standing || (isOwnDoing && standing.level === 'spared' && isLive(knew))) return { known: [], news: [] }
+  const known = (held: KnownStoppage['held']) => [{ ...anchorOf(stoppage), standing, held }]
 
   const kind = changeOf(knew, standing, now)
   const begins = nextRisk([...standing.risks, ...(knew?.risks ?? [])], now)
   const isNews =
     kind === 'calledOff' ||
-    (kind && !isUsersDoing && (kind !== 'announced' || isWorthAnnouncing(watch, dues, begins, situation)))
+    (kind && !isOwnDoing && (kind !== 'announced' || isWorthAnnouncing(stoppage, dues, begins, situation)))
   if (kind && isNews) {
     const fireAt = kind === 'calledOff' ? null : morningAfter(situation, begins)
-    return { known: known(fireAt === null ? null : { fireAt, knew }), news: [{ kind, watch, knew, fireAt }] }
+    return {
+      known: known(fireAt === null ? null : { fireAt, knew }),
+      news: [{ kind, stoppage, knew, fireAt }],
+    }
   }
   const held = stillKept(before?.held, now)
   const heldKind = held && changeOf(held.knew, standing, now)
-  return { known: known(held), news: heldKind ? [{ ...held, kind: heldKind, watch }] : [] }
+  return { known: known(held), news: heldKind ? [{ ...held, kind: heldKind, stoppage }] : [] }
 }
 
-const RISK: Record<Verdict, number> = { clear: 0, guaranteed: 1, delays: 2, mayStop: 3, atRisk: 4 }
+const savedVerdict = ({ verdict, arriveBy }: TripStatus): Pick<KnownTrip, 'verdict' | 'caveat'> =>
+  verdict === 'mayStop' ? { verdict: 'clear', caveat: verdict } : { verdict, caveat: String(arriveBy ?? '') }
 
 export const tripKey = memoByObject((trip: Trip): string => hash(JSON.stringify(trip)))
 
@@ -139,20 +155,34 @@ export function reviewTrip(
   situation: Situation,
 ): Review<KnownTrip> {
   const { strikes, now } = situation
-  const { verdict, notices, day } = trip.status
+  const { notices, day } = trip.status
+  const current = savedVerdict(trip.status)
   const noticeIds = notices.map(({ id }) => id)
-  const known = (held: KnownTrip['held']) => [{ trip: tripKey(trip.trip), verdict, noticeIds, held }]
-  const newsSince = (knew: Verdict, fireAt: Instant | null): News[] =>
-    knew === verdict ? [] : [{ kind: RISK[verdict] > RISK[knew] ? 'tripWorse' : 'tripBetter', trip, fireAt }]
+  const known = (held: KnownTrip['held']) => [{ trip: tripKey(trip.trip), ...current, noticeIds, held }]
+  if (!before) return { known: known(null), news: [] }
 
-  const knew = isWaiting(before?.held, now) ? before.held.knew : (before?.verdict ?? verdict)
-  if (knew === verdict) {
-    const held = stillKept(before?.held, now)
-    return { known: known(held), news: held ? newsSince(held.knew, held.fireAt) : [] }
+  const told = stillWaiting(before.held, now) ?? { knew: before.verdict, caveat: before.caveat }
+  const differs = ({ knew, caveat }: typeof told) => knew !== current.verdict || caveat !== current.caveat
+  const stoppage = stoppageAt({ key: '', noticeIds: before.noticeIds.slice(0, 1) }, strikes)
+  if (
+    !differs(told) ||
+    (!before.held && isRereading([...notices, ...(stoppage?.notices ?? [])], situation))
+  ) {
+    const held = stillKept(before.held, now)
+    return {
+      known: known(held),
+      news: held && differs(held) ? [{ kind: 'trip', trip, fireAt: held.fireAt }] : [],
+    }
   }
-  const isCalledOff =
-    knew === 'atRisk' &&
-    stoppageAt({ key: '', noticeIds: before!.noticeIds.slice(0, 1) }, strikes)?.status === 'revoked'
-  const fireAt = isCalledOff ? null : morningAfter(situation, setsOff(trip) ?? romeInstant(day))
-  return { known: known(fireAt === null ? null : { fireAt, knew }), news: newsSince(knew, fireAt) }
+  const hadReminders = told.knew === 'atRisk' || told.caveat !== ''
+  const calledOff: News[] =
+    hadReminders && stoppage?.status === 'revoked'
+      ? [{ kind: 'calledOff', stoppage, knew: null, fireAt: null }]
+      : []
+  const fireAt =
+    calledOff.length > 0 ? null : morningAfter(situation, setsOff(trip.status) ?? romeInstant(day))
+  return {
+    known: known(fireAt === null ? null : { ...told, fireAt }),
+    news: [{ kind: 'trip', trip, fireAt }, ...calledOff],
+  }
 }

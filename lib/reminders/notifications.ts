@@ -6,13 +6,15 @@ import { mapInSteps, type Steps } from '@/lib/steps'
 import type { Preferences } from '@/lib/storage/preferencesSchema'
 import type { Strike } from '@/lib/strikes/model'
 import { MINUTE, type Instant } from '@/lib/time/days'
+import type { Wording } from '@/lib/wording/wording'
 import type { PlannedNotification } from './applyPlan'
-import type { Context } from './blocks'
 import { compose } from './messages'
 import type { Message } from './model'
 import { NEWS_KEEPS, type News } from './news'
 import type { Bell, Due } from './times'
+import type { Situation } from './watches'
 
+type Context = Situation & { wording: Wording }
 type Ring = Bell & { due?: Due; news?: News }
 
 const texts = memoByObject((_strikes: readonly Strike[]) =>
@@ -71,7 +73,7 @@ export function* notificationsOf(
 
 /** All that one sync brings is one message. Its id says what it is about, whenever and however it is worded. */
 export function newsMessage(news: News[], context: Context): Message {
-  const subjects = news.map(({ kind, watch, trip }) => `${kind}${watch?.stoppage.key ?? trip?.trip.id}`)
+  const subjects = news.map((one) => one.kind + (one.kind === 'trip' ? one.trip.trip.id : one.stoppage.key))
   const id = `news:${context.saved.newsSent}:${hash(subjects.join())}`
   return { ...compose([], news, context.now, context), id }
 }

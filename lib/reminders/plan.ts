@@ -4,8 +4,9 @@ import { MINUTE, parseDay } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { isScheduled, stoppagesOf } from '@/lib/travel/stoppages'
 import type { Wording } from '@/lib/wording/wording'
-import { anchorOf, byStoppage, stoppageAt } from './anchors'
+import { byStoppage } from './anchors'
 import type { PlannedNotification } from './applyPlan'
+import { currentChoices } from './carrying'
 import {
   MAX_PENDING,
   type Choice,
@@ -16,32 +17,15 @@ import {
 } from './model'
 import { basisOf, reviewStoppage, reviewTrip, tripKey, type Review } from './news'
 import { newsMessage, notificationsOf } from './notifications'
-import { moved, stoppageDues, tripDues, type Due } from './times'
+import { stoppageDues, tripDues, type Due } from './times'
 import { datedTrips, tripWatch, watchOf, type Situation } from './watches'
 
-/** What the user set for strikes that have left the feed is kept, since a wrong clock can hide them for a while. */
-const MAX_ORPHANS = 100
+type PlanInput = Situation & { permitted: boolean; wording: Wording }
 
-export type PlanInput = Situation & { permitted: boolean; wording: Wording }
-
-export type Plan = {
+type Plan = {
   saved: SavedReminders
   /** Nearest first, from those that are due and still of use. */
   notifications: PlannedNotification[]
-}
-
-/** The user's choices, anchored to their stoppages as these now are. */
-export function currentChoices(situation: Situation): Choice[] {
-  const { strikes, saved } = situation
-  const orphans = saved.choices.filter((choice) => !stoppageAt(choice, strikes))
-  const dropped = orphans.slice(0, -MAX_ORPHANS)
-  return saved.choices.flatMap((choice) => {
-    const stoppage = stoppageAt(choice, strikes)
-    if (!stoppage) return dropped.includes(choice) ? [] : choice
-    const { setting } = choice
-    const moves = setting.kind === 'custom' && isScheduled(stoppage)
-    return { ...anchorOf(stoppage), setting: moves ? moved(setting, stoppage, situation) : setting }
-  })
 }
 
 function reminderOf(due: Due, notifications: PlannedNotification[], enabled: boolean): Reminder {
@@ -87,9 +71,13 @@ function planTrips(situation: Situation): Steps<Part<KnownTrip>[][]> {
   return mapInSteps(datedTrips(preferences, romeDay(now)), (trip): Part<KnownTrip>[] => {
     const before = known.get(tripKey(trip))
     // Beyond the last strike there is nothing to judge, so far-off trips cost next to nothing.
-    if (parseDay(trip.date!) > lastNight && (!before || (before.verdict === 'clear' && !before.held)))
+    if (parseDay(trip.date!) > lastNight && !before?.noticeIds.length && !before?.held)
       return [
-        { dues: [], news: [], known: [{ trip: tripKey(trip), verdict: 'clear', noticeIds: [], held: null }] },
+        {
+          dues: [],
+          news: [],
+          known: [{ trip: tripKey(trip), verdict: 'clear', caveat: '', noticeIds: [], held: null }],
+        },
       ]
     const watch = tripWatch(trip, situation)
     return watch.end > now
@@ -116,6 +104,7 @@ export function* planInSteps(input: PlanInput): Steps<Plan> {
       stoppages: stoppages.flatMap((one) => one.known),
       trips: trips.flatMap((one) => one.known),
       basis: basisOf(preferences),
+      readerVersion: input.readerVersion,
       newsSent: saved.newsSent + messages.length,
       outbox: permitted ? [...saved.outbox, ...messages] : [],
     },

@@ -59,6 +59,7 @@ async function reconcile(): Promise<void> {
       saved: reminders.value,
       permitted: permission === 'granted',
       now: now(),
+      readerVersion: currentFeed()?.snapshot?.readerVersion,
       zone: currentZone(),
       wording: currentWording(),
     }),

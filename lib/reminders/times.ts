@@ -4,13 +4,14 @@ import type { Mode } from '@/lib/strikes/model'
 import { HOUR, MINUTE, parseMinutes, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeMinutes } from '@/lib/time/rome'
 import type { Travel } from '@/lib/travel/model'
-import type { Stoppage } from '@/lib/travel/stoppages'
+import { mainDay, type Stoppage } from '@/lib/travel/stoppages'
 import { tripsBetween } from '@/lib/travel/tripDays'
-import { mayNotRun, tripStatus } from '@/lib/travel/trips'
+import { tripStatus, type TripStatus } from '@/lib/travel/trips'
 import { SLOTS, type Setting, type Slot } from './model'
 import {
   daysOf,
   everydayTravel,
+  needsReminding,
   ownStart,
   type Situation,
   type StrikeDay,
@@ -37,10 +38,10 @@ export type Due = Bell & {
   setting?: Setting
 } & ({ watch: Watch; trip?: undefined } | { trip: TripWatch; watch?: undefined })
 
-/** An evening time before this is in the night that follows the evening. */
-const EVENING_ENDS = 5 * 60
+/** A time before this is still the night that follows an evening. */
+export const DAY_BEGINS = 5 * 60
 
-export const isAfterMidnight = (eveningTime: string): boolean => parseMinutes(eveningTime) < EVENING_ENDS
+export const isAfterMidnight = (eveningTime: string): boolean => parseMinutes(eveningTime) < DAY_BEGINS
 
 /** A slot follows the phone's clock until it has rung. After that, no change of zone moves it. */
 function slotBell(slot: Slot, day: Day, { preferences, saved, zone, now }: Situation): Bell {
@@ -66,8 +67,8 @@ const fixedBell = (fireAt: Instant, usefulUntil: Instant): Bell => ({
 const CHECK_IN_MODES: Mode[] = ['flight', 'ferry']
 
 /** About when the user leaves home for a trip, if it has a time. */
-export const setsOff = ({ trip, status }: Pick<TripWatch, 'trip' | 'status'>): Instant | null =>
-  status.departure && status.departure - (CHECK_IN_MODES.includes(trip.mode) ? 3 : 1) * HOUR
+export const setsOff = ({ trip, departure }: TripStatus): Instant | null =>
+  departure && departure - (CHECK_IN_MODES.includes(trip.mode) ? 3 : 1) * HOUR
 
 /** The morning reminder must not come after a commute at risk has left. Someone abroad is not making it. */
 function beforeCommute(bell: Bell, day: Day, { strikes, preferences, zone }: Situation): Bell {
@@ -76,28 +77,26 @@ function beforeCommute(bell: Bell, day: Day, { strikes, preferences, zone }: Sit
     const leavesFirst = trip.time !== null && trip.time <= preferences.morningTime
     if (!leavesFirst || zone.minutesAt(bell.fireAt) !== romeMinutes(bell.fireAt)) return []
     const status = tripStatus(strikes, trip, day, travel)
-    return status.verdict === 'atRisk' ? setsOff({ trip, status })! : []
+    return status.verdict === 'atRisk' ? setsOff(status)! : []
   })
   return { ...bell, fireAt: Math.min(bell.fireAt, ...times) }
 }
 
+function defaultBell(slot: Slot, { day, end }: StrikeDay, situation: Situation): Bell {
+  const bell = until(slotBell(slot, day, situation), end)
+  return slot === 'morning' ? beforeCommute(bell, day, situation) : bell
+}
+
 /** The evening and morning of each day that a stoppage disrupts, be they on or off, and even after its end. */
 export const slotsOf = (watch: Watch, situation: Situation): Due[] =>
-  daysOf(watch.stoppage, watch.travel, romeDay(situation.now)).flatMap(({ day, end }) =>
-    SLOTS.map((kind) => {
-      const bell = until(slotBell(kind, day, situation), end)
-      return { ...(kind === 'morning' ? beforeCommute(bell, day, situation) : bell), kind, day, watch }
-    }),
+  daysOf(watch.stoppage, watch.travel, romeDay(situation.now)).flatMap((one) =>
+    SLOTS.map((kind) => ({ ...defaultBell(kind, one, situation), kind, day: one.day, watch })),
   )
 
 export const canRing = ({ fireAt, usefulUntil }: Bell): boolean => fireAt < usefulUntil
 
 export const isRemoved = ({ settings }: Watch, { kind, day }: Due): boolean =>
   settings.some((setting) => setting.kind === 'removed' && setting.slot === kind && setting.day === day)
-
-/** The date that a stoppage goes by. A general strike's first day may be only its trains' eve. */
-export const mainDay = ({ notices, firstDay, lastDay }: Stoppage) =>
-  notices[0].sector === 'general' ? lastDay : firstDay
 
 export const customAt = (fireAt: Instant, stoppage: Stoppage, travel: Travel): Custom => ({
   kind: 'custom',
@@ -113,37 +112,31 @@ const ownDays = (stoppage: Stoppage, { preferences, now }: Situation): StrikeDay
 export const ownEnd = (stoppage: Stoppage, situation: Situation): Instant =>
   ownDays(stoppage, situation).at(-1)?.end ?? -Infinity
 
-/** Keeps its time of day when the strike changes day, and its distance from a start that has overtaken it. */
-export function moved(custom: Custom, stoppage: Stoppage, situation: Situation): Custom {
-  const { preferences, zone, now } = situation
-  const { day, start } = customAt(custom.fireAt, stoppage, preferences)
-  const end = ownEnd(stoppage, situation)
-  // A strike that only gains or loses its eve has not changed day.
-  const days = stoppage.firstDay <= custom.day && custom.day <= stoppage.lastDay ? 0 : day - custom.day
-  const onDay =
-    days === 0
-      ? custom.fireAt
-      : zone.instantAt(zone.dayAt(custom.fireAt) + days, zone.minutesAt(custom.fireAt))
-  const ahead = (custom.start ?? -Infinity) - custom.fireAt
-  const isOvertaken = start !== null && onDay >= (ahead > 0 ? start : end)
-  const wanted = isOvertaken ? start - (ahead > 0 ? ahead : HOUR) : onDay
-  // Moving it into the past would silence it.
-  const fireAt = [wanted, custom.fireAt].find((time) => time > now && time < end) ?? custom.fireAt
-  return { kind: 'custom', fireAt, day, start: start ?? (days === 0 ? custom.start : null) }
+/** One whose start is no longer known rings at the morning time. */
+function beforeStartBell(minutes: number, stoppage: Stoppage, situation: Situation): (Bell & { day: Day })[] {
+  const start = ownStart(stoppage, situation.preferences)
+  if (start !== null) return ownBell(start - minutes * MINUTE, start, stoppage, situation)
+  const [first] = daysOf(stoppage, situation.preferences, stoppage.firstDay)
+  return first ? [{ ...defaultBell('morning', first, situation), day: first.day }].filter(canRing) : []
+}
+
+/** It speaks of the strike's first day that is not over at `about`. */
+function ownBell(fireAt: Instant, about: Instant, stoppage: Stoppage, situation: Situation) {
+  const next = ownDays(stoppage, situation).find(({ end }) => end > about)
+  return next ? [{ ...fixedBell(fireAt, next.end), day: next.day }] : []
 }
 
 function ownDues(watch: Watch, situation: Situation): Due[] {
   const { stoppage, settings } = watch
-  const dues = settings.flatMap((setting): Due[] => {
+  // Two stoppages that have become one can each bring the same reminder.
+  return groupBy(settings, (setting) => JSON.stringify(setting)).flatMap(([setting]): Due[] => {
     if (setting.kind !== 'custom' && setting.kind !== 'beforeStart') return []
-    const start = ownStart(stoppage, situation.preferences) ?? Infinity
-    const fireAt = setting.kind === 'custom' ? setting.fireAt : start - setting.minutes * MINUTE
-    const from = setting.kind === 'custom' ? fireAt : start
-    const next = ownDays(stoppage, situation).find(({ end }) => end > from)
-    return next ? [{ ...fixedBell(fireAt, next.end), kind: setting.kind, day: next.day, setting, watch }] : []
+    const bells =
+      setting.kind === 'custom'
+        ? ownBell(setting.fireAt, setting.fireAt, stoppage, situation)
+        : beforeStartBell(setting.minutes, stoppage, situation)
+    return bells.map((bell) => ({ ...bell, kind: setting.kind, setting, watch }))
   })
-  // Two stoppages that an edit has made one can each bring the same reminder.
-  return groupBy(dues, ({ kind, fireAt }) => `${kind}${fireAt}`).map(([due]) => due)
 }
 
 /** Every reminder of a scheduled stoppage that has rung today or can still ring. */
@@ -154,12 +147,12 @@ export const stoppageDues = (watch: Watch, situation: Situation): Due[] => [
   ...ownDues(watch, situation),
 ]
 
-/** A trip at risk has its evening and morning reminders, brought forward where it leaves before them. */
+/** A trip that a strike may stop has its evening and morning reminders, brought forward where it leaves before them. */
 export function tripDues(trip: TripWatch, situation: Situation): Due[] {
   const { day, departure, segments } = trip.status
-  if (!mayNotRun(trip.status)) return []
+  if (!needsReminding(trip.status)) return []
   const end = departure ?? segments.at(-1)?.end ?? trip.end
-  const latest = setsOff(trip)
+  const latest = setsOff(trip.status)
   return SLOTS.map((kind): Due => {
     const bell = until(slotBell(kind, day, situation), end)
     return { ...(latest && bell.fireAt > latest ? fixedBell(latest, end) : bell), kind, day, trip }

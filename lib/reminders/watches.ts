@@ -12,10 +12,11 @@ import { parseDay, type Day, type Instant } from '@/lib/time/days'
 import { romeInstant, romeMinutes } from '@/lib/time/rome'
 import type { DeviceZone } from '@/lib/time/zone'
 import { concernOf, isYours, type Concern } from '@/lib/travel/concern'
+import { isMuted } from '@/lib/travel/impact'
 import type { Travel, Trip } from '@/lib/travel/model'
 import { staysOf } from '@/lib/travel/stays'
 import { isScheduled, type Stoppage } from '@/lib/travel/stoppages'
-import { tripStatus, type TripStatus } from '@/lib/travel/trips'
+import { mayNotRun, tripStatus, type TripStatus } from '@/lib/travel/trips'
 import type { SavedReminders, Setting } from './model'
 
 export type Situation = {
@@ -24,6 +25,8 @@ export type Situation = {
   saved: SavedReminders
   now: Instant
   zone: DeviceZone
+  /** The version of the reader that gave these strikes. */
+  readerVersion?: number
 }
 
 /** A long strike is planned this many days at a time, which fills the limit on pending notifications. */
@@ -101,10 +104,15 @@ export type Watch = {
   travel: Travel
 }
 
+export const isMutedFor = (stoppage: Stoppage, travel: Travel): boolean =>
+  stoppage.notices.every((notice) => isMuted(notice, travel.mutedCompanies)) &&
+  !isYours(concernOf(stoppage, travel))
+
 export function watchOf(stoppage: Stoppage, settings: Setting[], preferences: Preferences): Watch {
   const everyday = everydayTravel(preferences)
   const yours = preferences.onboarded && isScheduled(stoppage) && isYours(concernOf(stoppage, everyday))
-  const switched = settings.flatMap((setting) => (setting.kind === 'defaults' ? setting.on : [])).at(-1)
+  const set = settings.flatMap((setting) => (setting.kind === 'defaults' ? setting : [])).at(-1)
+  const switched = set && set.on && !(set.afterMute === false && isMutedFor(stoppage, preferences))
   return {
     stoppage,
     settings,
@@ -114,6 +122,9 @@ export function watchOf(stoppage: Stoppage, settings: Setting[], preferences: Pr
     travel: yours ? everyday : preferences,
   }
 }
+
+/** A strike may stop it, before it leaves or on its way. */
+export const needsReminding = (status: TripStatus): boolean => mayNotRun(status) || status.arriveBy !== null
 
 export type TripWatch = { trip: Trip; status: TripStatus; end: Instant }
 

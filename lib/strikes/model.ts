@@ -103,6 +103,8 @@ export const strikeSchema = recordSchema.extend({
   firstDay: z.number(),
   lastDay: z.number(),
   noticeText: z.string(),
+  /** When this device saw it join the calendar. Those in its first file have none. */
+  addedAt: dateTime.optional(),
   /** Provinces and municipalities as published. */
   placeNames: texts,
   /** Some of its area was not recognised, so it is shown in every region. */

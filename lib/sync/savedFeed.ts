@@ -16,16 +16,19 @@ const MAX_SAVED_CHARACTERS = 900_000
 const NOTICE_DAYS_KEPT = 20
 const MISSING_KEPT_FOR = 30 * DAY
 
-/** The calendar dates neither revocations nor edits, so the device notes when it first sees them. */
+/** What a new release reads as the last did, so that a difference is the calendar's. */
+const PUBLISHED = ['status', 'firstDay', 'lastDay', 'noticeText'] as const
+
+/** The calendar dates no notice, revocation or edit, so the device notes when it first sees them. */
 function noteHistory(strikes: Strike[], earlier: Strike[]): void {
   const before = new Map(earlier.map((strike) => [strike.id, strike]))
   for (const strike of strikes) {
     const old = before.get(strike.id)
+    strike.addedAt = old ? old.addedAt : strike.sourceUpdatedAt
     if (!old) continue
     if (strike.status === 'revoked')
       strike.revokedAt = old.status === 'revoked' ? old.revokedAt : strike.sourceUpdatedAt
-    const isSame =
-      old.status === strike.status && old.startAt === strike.startAt && old.noticeText === strike.noticeText
+    const isSame = PUBLISHED.every((field) => old[field] === strike[field])
     if (isSame) strike.sourceUpdatedAt = old.sourceUpdatedAt
   }
 }

@@ -2,9 +2,12 @@
 import { groupBy, unique, type Group } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { companyKey } from '@/lib/strikes/companyKeys'
+import { nextDayOf } from '@/lib/strikes/laneDays'
+import { lanesOf } from '@/lib/strikes/lanes'
 import type { Strike } from '@/lib/strikes/model'
 import { isStillListed } from '@/lib/strikes/notices'
 import type { Day, Instant } from '@/lib/time/days'
+import { cameWithRevocation } from './postponement'
 
 export type Stoppage = {
   /** Who, where and on which days. It outlasts a notice being revoked or reissued. */
@@ -17,19 +20,24 @@ export type Stoppage = {
   withdrawn: Strike[]
   firstDay: Day
   lastDay: Day
+  /** Where a revoked one was postponed to. */
+  newDate: { noticeId: string; day: Day } | null
 }
 
 const sorted = (items: string[]) => unique(items).sort().join()
 
+function whoStrikes({ sector, sectorWide, indirect, companies }: Strike): string {
+  if (sector === 'general') return sector
+  return sectorWide ? `${sector}${indirect ? '-support' : ''}` : sorted(companies.map(companyKey))
+}
+
+const whereItIs = ({ unplaced, placeNames, regionCodes, provinceCodes }: Strike) =>
+  sorted(unplaced ? placeNames : [...regionCodes, ...provinceCodes])
+
 export const stoppageKey = memoByObject((strike: Strike): string => {
-  const { sector, sectorWide, indirect, firstDay, lastDay, regionCodes, provinceCodes } = strike
-  const companies = sectorWide
-    ? `${sector}${indirect ? '-support' : ''}`
-    : sorted(strike.companies.map(companyKey))
   // Only some of a general strike's notices stop trains on the eve.
-  const who = sector === 'general' ? 'general|' : `${companies}|${firstDay}`
-  const where = strike.unplaced ? strike.placeNames : [...regionCodes, ...provinceCodes]
-  return `${who}|${lastDay}|${sorted(where)}`
+  const firstDay = strike.sector === 'general' ? '' : strike.firstDay
+  return [whoStrikes(strike), firstDay, strike.lastDay, whereItIs(strike)].join('|')
 })
 
 const STATUSES = ['scheduled', 'postponed', 'revoked'] as const
@@ -48,12 +56,34 @@ function stoppageOf(all: Group<Strike>): Stoppage {
     withdrawn: all.filter((strike) => strike.status !== status),
     firstDay: Math.min(...notices.map(({ firstDay }) => firstDay)),
     lastDay: Math.max(...notices.map(({ lastDay }) => lastDay)),
+    newDate: null,
   }
 }
 
-export const stoppagesOf = memoByObject((strikes: readonly Strike[]): Stoppage[] =>
-  groupBy(strikes, stoppageKey).map(stoppageOf),
-)
+/** The date that a stoppage goes by. A general strike's first day may be only its trains' eve. */
+export function mainDay({ notices, firstDay, lastDay }: Stoppage): Day {
+  if (notices[0].sector !== 'general' || firstDay === lastDay) return firstDay
+  const others = notices.flatMap(lanesOf).filter(({ covers }) => covers.modes.join() !== 'train')
+  return Math.min(nextDayOf(others, firstDay), lastDay)
+}
+
+function newDateOf(revoked: Stoppage, all: Stoppage[]): Stoppage['newDate'] {
+  const [next, ...rivals] = all.filter(
+    (other) =>
+      isScheduled(other) &&
+      cameWithRevocation(other.notices, revoked.notices) &&
+      mainDay(other) !== mainDay(revoked) &&
+      [whoStrikes, whereItIs].every((read) => read(other.notices[0]) === read(revoked.notices[0])),
+  )
+  return next && rivals.length === 0 ? { noticeId: next.notices[0].id, day: mainDay(next) } : null
+}
+
+export const stoppagesOf = memoByObject((strikes: readonly Strike[]): Stoppage[] => {
+  const all = groupBy(strikes, stoppageKey).map(stoppageOf)
+  return all.map((one) =>
+    one.notices.some(({ revokedAt }) => revokedAt) ? { ...one, newDate: newDateOf(one, all) } : one,
+  )
+})
 
 export const allNotices = ({ notices, withdrawn }: Stoppage): Strike[] => [...notices, ...withdrawn]
 

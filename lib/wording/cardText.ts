@@ -1,6 +1,7 @@
 // A stoppage's card in words.
 import type { StrikeCard } from '@/lib/answers/cards'
 import type { Strike } from '@/lib/strikes/model'
+import { dayText } from './dateText'
 import { hoursText } from './hours'
 import { limitText } from './limitText'
 import { companiesNamed, coverageTitle, coveredModesText, exceptText, placeText } from './titles'
@@ -53,10 +54,13 @@ export function missText(
   return miss && wording.t(`miss.${miss === 'limited' ? 'notARide' : miss}`)
 }
 
+export const newDateText = (wording: Wording, { newDate }: Pick<StrikeCard, 'newDate'>): string | null =>
+  newDate && wording.t('strike.newDate', { date: dayText(wording, newDate.day, 'short') })
+
 /** The small print of a card. */
 export function cardRemarks(wording: Wording, card: StrikeCard): string[] {
   const { status, miss, limited, exceptions } = card
-  if (status === 'revoked' || status === 'postponed') return []
+  if (status === 'revoked' || status === 'postponed') return card.newDate ? [newDateText(wording, card)!] : []
   const except = exceptText(wording, exceptions)
   return [
     cardHours(wording, card)?.differ && wording.t('strike.hoursDiffer'),

@@ -76,8 +76,8 @@ export function hoursText(wording: Wording, segments: Segment[], runsOnUntil: Ed
 }
 
 /** A day's strike hours, with the usual windows that they leave out. */
-export function dayHoursText(wording: Wording, segments: Segment[]): string {
-  const hours = hoursText(wording, segments)
+export function dayHoursText(wording: Wording, segments: Segment[], runsOnUntil: Edge | null = null): string {
+  const hours = hoursText(wording, segments, runsOnUntil)
   const windows = segments
     .filter(({ kind }) => kind === 'usual')
     .map(widened)

@@ -4,12 +4,14 @@ import { range } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { strikesOnDay } from '@/lib/strikes/laneDays'
 import { isWindow, type Segment } from '@/lib/strikes/timeline'
-import { MINUTE, parseDay, parseMinutes, type Day, type Instant } from '@/lib/time/days'
+import { HOUR, MINUTE, parseDay, parseMinutes, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant, romeMinutes } from '@/lib/time/rome'
 import { concernOf, isYours } from '@/lib/travel/concern'
 import type { Travel } from '@/lib/travel/model'
-import { allNotices, stoppagesOf, type Stoppage } from '@/lib/travel/stoppages'
-import { tripStatus } from '@/lib/travel/trips'
+import { staysOf } from '@/lib/travel/stays'
+import { allNotices, mainDay, stoppagesOf, stoppageWithNotice, type Stoppage } from '@/lib/travel/stoppages'
+import { tripsBetween } from '@/lib/travel/tripDays'
+import { mayNotRun, tripStatus, type TripStatus } from '@/lib/travel/trips'
 import { MINUTES_BEFORE, type Step } from './phone'
 import type { User } from './users'
 
@@ -68,38 +70,87 @@ export type Reminder = {
   fireAt: Instant
   /** After this it is no longer worth showing. */
   stale: Instant
+  /** The day whose departures at risk it must name. */
+  day?: Day
   stoppage?: Stoppage
   tripId?: string
 }
 
-export const verdictsAt = ({ strikes, now }: Step, travel: Travel) =>
+export const verdictsAt = ({ strikes, now }: Step, travel: Travel): TripStatus[] =>
   travel.trips
-    .map((trip) => ({ trip, status: tripStatus(strikes, trip, parseDay(trip.date!), travel) }))
-    .filter(({ status }) => status.day >= romeDay(now))
+    .filter(({ date }) => date !== null && parseDay(date) >= romeDay(now))
+    .map((trip) => tripStatus(strikes, trip, parseDay(trip.date!), travel))
+    .filter(({ departure }) => departure === null || departure > now)
+
+/** The trips and commutes of a day that a strike may stop. */
+export const departuresAtRisk = ({ strikes }: Step, travel: Travel, day: Day): TripStatus[] =>
+  tripsBetween(travel, day)
+    .map((trip) => tripStatus(strikes, trip, day, travel))
+    .filter(mayNotRun)
+
+export const leavesHome = ({ trip, departure }: TripStatus): Instant | null =>
+  departure && departure - (trip.mode === 'flight' || trip.mode === 'ferry' ? 3 : 1) * HOUR
+
+/** A dated trip rings by its verdict, and not because its day is red. The stays between them count. */
+export const withoutDatedTrips = (travel: Travel): Travel => ({
+  ...travel,
+  trips: travel.trips.filter(({ date }) => date === null),
+  stays: staysOf(travel),
+})
+
+/** What the user set, once its stoppage has been edited or postponed. */
+export function carried(set: Step['set'][number], step: Step, travel: Travel): Step['set'] {
+  const same = successorOf(set.stoppage, step)
+  const stoppage = same?.newDate ? stoppageWithNotice(step.strikes, same.newDate.noticeId) : same
+  if (!stoppage) return []
+  const [was, is] = same?.newDate ? [set.stoppage, stoppage].map(starts(travel)) : []
+  if (was && is) return [{ stoppage, customAt: set.customAt + is - was }]
+  const isMoved = stoppage.firstDay > set.stoppage.lastDay || stoppage.lastDay < set.stoppage.firstDay
+  const day = step.zone.dayAt(set.customAt) + (isMoved ? mainDay(stoppage) - mainDay(set.stoppage) : 0)
+  return [
+    {
+      stoppage,
+      customAt: isMoved ? step.zone.instantAt(day, step.zone.minutesAt(set.customAt)) : set.customAt,
+    },
+  ]
+}
 
 /** The reminders that hold after a sync, past ones included. `own` is all that the user has set so far. */
 export function remindersAt(step: Step, { preferences }: User, red: RedDay[], own: Step['set']): Reminder[] {
   const { zone } = step
-  const slots = (day: Day, end: Instant) => [
-    {
-      name: `evening before ${day}`,
-      fireAt: zone.instantAt(day - 1, parseMinutes(preferences.eveningTime)),
-      stale: Math.min(end, zone.instantAt(day, 0)),
-    },
-    {
+  const evening = (day: Day, end: Instant) => ({
+    name: `evening before ${day}`,
+    day,
+    fireAt: zone.instantAt(day - 1, parseMinutes(preferences.eveningTime)),
+    stale: Math.min(end, zone.instantAt(day, 0)),
+  })
+  const morning = (day: Day, end: Instant) => {
+    const early = departuresAtRisk(step, preferences, day).filter(
+      ({ trip, verdict }) =>
+        verdict === 'atRisk' && !trip.date && trip.time && trip.time <= preferences.morningTime,
+    )
+    const usual = zone.instantAt(day, parseMinutes(preferences.morningTime))
+    return {
       name: `morning of ${day}`,
-      fireAt: zone.instantAt(day, parseMinutes(preferences.morningTime)),
+      day,
+      fireAt: Math.min(usual, ...early.map((one) => leavesHome(one)!)),
       stale: end,
-    },
-  ]
+    }
+  }
   const defaults = (preferences.defaultRemindersOn ? red : []).flatMap(({ stoppage, day, end }) =>
-    slots(day, end).map((slot) => ({ ...slot, stoppage })),
+    [evening, morning].map((slot) => ({ ...slot(day, end), stoppage })),
   )
-  const ofTrips = verdictsAt(step, preferences).flatMap(({ trip, status }) =>
-    status.verdict === 'atRisk'
-      ? slots(status.day, status.segments.at(-1)!.end).map((slot) => ({ ...slot, tripId: trip.id }))
-      : [],
-  )
+  const ofTrips = verdictsAt(step, preferences)
+    .filter((status) => mayNotRun(status) || status.arriveBy)
+    .flatMap((status) => {
+      const { trip, day, departure, segments } = status
+      const end = departure ?? segments.at(-1)?.end ?? romeInstant(day + 1)
+      const latest = leavesHome(status) ?? Infinity
+      return [evening(day, end), morning(day, end)].map((slot) => ({
+        ...(slot.fireAt > latest ? { name: `own at ${latest}`, day, fireAt: latest, stale: end } : slot),
+        tripId: trip.id,
+      }))
+    })
   const chosen = own.flatMap((set) => {
     const { stoppage } = set
     if (stoppage.status !== 'scheduled') return []
@@ -111,10 +162,11 @@ export function remindersAt(step: Step, { preferences }: User, red: RedDay[], ow
       stale: days.find(({ end }) => end > about)?.end ?? romeInstant(stoppage.lastDay + 1),
       stoppage,
     })
-    return [
-      at(set.customAt, set.customAt),
-      ...(start === null ? [] : [at(start - MINUTES_BEFORE * MINUTE, start)]),
-    ]
+    const beforeStart =
+      start === null
+        ? days.slice(0, 1).map(({ day, end }) => ({ ...morning(day, end), stoppage }))
+        : [at(start - MINUTES_BEFORE * MINUTE, start)]
+    return [at(set.customAt, set.customAt), ...beforeStart]
   })
   return [...defaults, ...ofTrips, ...chosen].filter(({ fireAt, stale }) => fireAt < stale)
 }

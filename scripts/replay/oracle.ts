@@ -1,28 +1,28 @@
 // Holds what rang against what was expected: nothing lost, doubled or stale, and nothing about others' strikes.
-import { wordingFor } from '@/lib/i18n/translator'
 import { memoByObject } from '@/lib/memo'
 import type { LocalNotification } from '@/lib/reminders/localScheduler'
 import type { Strike } from '@/lib/strikes/model'
 import { DAY, parseMinutes, type Instant } from '@/lib/time/days'
-import { addRomeDays, romeDay, romeInstant, romeIso } from '@/lib/time/rome'
+import { romeDay, romeInstant, romeIso } from '@/lib/time/rome'
 import { allNotices, stoppagesOf, type Stoppage } from '@/lib/travel/stoppages'
-import { strikeName } from '@/lib/wording/titles'
-import { tripName } from '@/lib/wording/tripText'
 import {
+  carried,
   hoursAhead,
   isSame,
+  leavesHome,
   redDays,
   remindersAt,
   successorOf,
   verdictsAt,
+  withoutDatedTrips,
   type RedDay,
   type Reminder,
 } from './expected'
 import type { Step } from './phone'
+import { departuresLeftOut, isTooLong, mentions } from './reading'
 import type { User } from './users'
 
 const MAX_PENDING = 60
-const wording = wordingFor('en')
 
 export const isNews = ({ id }: LocalNotification): boolean => id.startsWith('news:')
 
@@ -32,17 +32,6 @@ type Subject = Pick<Reminder, 'stoppage' | 'tripId'>
 type Change = Subject & { what: string; begins: Instant }
 
 const label = ({ stoppage, tripId }: Subject) => tripId ?? stoppage!.notices[0].id
-
-function mentions(
-  { body }: LocalNotification,
-  { stoppage, tripId }: Subject,
-  { preferences }: User,
-): boolean {
-  const names = stoppage
-    ? allNotices(stoppage).map((notice) => strikeName(wording, notice))
-    : preferences.trips.filter(({ id }) => id === tripId).map((trip) => tripName(wording, trip))
-  return /\+\d+ more/.test(body) || names.some((name) => body.includes(name))
-}
 
 type View = { step: Step; red: RedDay[]; own: Step['set']; reminders: Reminder[] }
 
@@ -81,13 +70,13 @@ function changesBetween(before: View, after: View, { preferences }: User): Chang
   })
   const verdicts = verdictsAt(before.step, preferences)
   const trips = verdictsAt(after.step, preferences)
-    .filter(({ trip, status }) =>
-      verdicts.some((old) => old.trip === trip && old.status.verdict !== status.verdict),
+    .filter(({ trip, verdict, arriveBy }) =>
+      verdicts.some((old) => old.trip === trip && (old.verdict !== verdict || old.arriveBy !== arriveBy)),
     )
-    .map(({ trip, status }) => ({
+    .map((status) => ({
       what: `verdict ${status.verdict}`,
-      tripId: trip.id,
-      begins: romeInstant(status.day),
+      tripId: status.trip.id,
+      begins: leavesHome(status) ?? romeInstant(status.day),
     }))
   return [...edits, ...arrivals, ...trips]
 }
@@ -101,8 +90,9 @@ function timeToTell({ begins }: Change, { zone, now }: Step, { preferences }: Us
 
 export function faultsIn(steps: Step[], user: User): string[] {
   const faults: string[] = []
+  const everyday = withoutDatedTrips(user.preferences)
   const redIn = memoByObject((strikes: Strike[]) =>
-    stoppagesOf(strikes).flatMap((stoppage) => redDays(stoppage, user.preferences)),
+    stoppagesOf(strikes).flatMap((stoppage) => redDays(stoppage, everyday)),
   )
   /** A reissue of one of these takes back a revocation that the user was told of. */
   const toldOff: Stoppage[] = []
@@ -112,14 +102,8 @@ export function faultsIn(steps: Step[], user: User): string[] {
 
   for (const step of steps) {
     const { now, until, strikes } = step
-    const carried = (before?.own ?? []).flatMap((set) => {
-      const stoppage = successorOf(set.stoppage, step)
-      if (!stoppage) return []
-      const isMoved = stoppage.firstDay > set.stoppage.lastDay || stoppage.lastDay < set.stoppage.firstDay
-      const days = isMoved ? stoppage.lastDay - set.stoppage.lastDay : 0
-      return { stoppage, customAt: addRomeDays(set.customAt, days) }
-    })
-    const [red, own] = [redIn(strikes), [...carried, ...step.set]]
+    const kept = (before?.own ?? []).flatMap((set) => carried(set, step, user.preferences))
+    const [red, own] = [redIn(strikes), [...kept, ...step.set]]
     // A time that has come in one zone does not come again in the next.
     const reminders = remindersAt(step, user, red, own).map((one): Reminder => {
       const past = before?.reminders.find(({ name, fireAt }) => name === one.name && fireAt <= now)
@@ -156,11 +140,14 @@ export function faultsIn(steps: Step[], user: User): string[] {
     const theirs = [...red, ...(before?.red ?? []), ...own].flatMap(({ stoppage }) => allNotices(stoppage))
     const check = (expected: Reminder[], rung: LocalNotification[], ringsAt: (one: Reminder) => Instant) => {
       for (const one of expected) {
-        const found = rung.some((other) => other.fireAt === ringsAt(one) && mentions(other, one, user))
+        const found = rung.find((other) => other.fireAt === ringsAt(one) && mentions(other, one, user))
         if (!found) faults.push(`${romeIso(ringsAt(one))} lost: ${one.name}, about ${label(one)}`)
+        for (const time of found ? departuresLeftOut(found, one, step, user) : [])
+          faults.push(`${romeIso(ringsAt(one))} leaves out the ${time}`)
         rungNames.add(one.name)
       }
-      for (const { fireAt, id, title, strikeId, tripId } of rung) {
+      for (const { fireAt, id, title, body, strikeId, tripId } of rung) {
+        if (isTooLong({ title, body }, user)) faults.push(`${romeIso(fireAt)} too long: ${title}`)
         const times = new Set(expected.filter((one) => ringsAt(one) === fireAt).map((one) => one.fireAt))
         const alike = rung.filter((other) => other.fireAt === fireAt)
         if (alike.length > times.size)

@@ -1,5 +1,4 @@
 // One user's phone, from sync to sync: the planner, the local scheduler, and what the user taps.
-import { wordingFor } from '@/lib/i18n/translator'
 import { matchPending, showNow } from '@/lib/reminders/applyPlan'
 import { withSetting } from '@/lib/reminders/choices'
 import { createLocalScheduler, type LocalNotification } from '@/lib/reminders/localScheduler'
@@ -12,7 +11,7 @@ import { zoneNamed, type DeviceZone } from '@/lib/time/zone'
 import { concernOf, isYours } from '@/lib/travel/concern'
 import { stoppagesOf, type Stoppage } from '@/lib/travel/stoppages'
 import type { Sync } from './history'
-import type { User } from './users'
+import { wordingOf, type User } from './users'
 
 export const MINUTES_BEFORE = 30
 
@@ -69,7 +68,7 @@ export async function play(all: Sync[], { preferences, from = 0, setsOwn, roams 
         permitted: true,
         now,
         zone,
-        wording: wordingFor('en'),
+        wording: wordingOf(preferences),
       })
       for (const message of plan.saved.outbox) await showNow(scheduler, message)
       saved = { ...plan.saved, outbox: [] }

@@ -1,7 +1,11 @@
 import { METRO_LINES } from '@/constants/metroLines'
 import { REGION_CODES } from '@/constants/regions'
-import { preferencesSchema, type Preferences } from '@/lib/storage/preferencesSchema'
+import { wordingFor } from '@/lib/i18n/translator'
+import type { Preferences } from '@/lib/storage/preferencesSchema'
 import { parseDay, type Day } from '@/lib/time/days'
+import { travelSchema } from '@/lib/travel/model'
+import { isLanguage, type Wording } from '@/lib/wording/wording'
+import { preferencesOf } from '../lib/user'
 
 export type User = {
   name: string
@@ -16,62 +20,47 @@ export type User = {
   most?: number
 }
 
-const preferencesOf = (preferences: object) => preferencesSchema.parse({ onboarded: true, ...preferences })
+export const wordingOf = ({ language }: Preferences): Wording =>
+  wordingFor(isLanguage(language) ? language : 'en')
 
-const ROME = { name: 'Roma', provinceCode: '058' }
-const MILAN = { name: 'Milano', provinceCode: '015' }
-const NAPLES = { name: 'Napoli', provinceCode: '063' }
-const VENICE = { name: 'Venezia', provinceCode: '027' }
-const FIUMICINO = { name: 'Roma Fiumicino', provinceCode: '058', airportCode: 'FCO' }
-const ONLY_FOR_TRIPS = ['flight', 'ferry', 'taxi']
+const ROME = { provinceCodes: ['058'], picked: ['rome-b'] }
+const MILAN = { provinceCodes: ['015'], picked: ['milan-m2', 'trenord'] }
 
-const ROME_RIDER = {
-  regionCodes: ['12'],
-  towns: [ROME],
-  occasionalSectors: [...ONLY_FOR_TRIPS, 'train'],
-  followedLineIds: ['rome-b'],
-  followedOperatorIds: ['atac'],
-}
+const commute = (ride: object, times: string[]) =>
+  times.map((time) => ({ ...ride, id: time, time, weekdays: [1, 2, 3, 4, 5] }))
 
+const { trips: MILAN_COMMUTE } = travelSchema.parse({
+  trips: [
+    ...commute({ mode: 'train', operatorId: 'trenord' }, ['08:10', '18:50']),
+    ...commute({ mode: 'metro', lineId: 'milan-m2' }, ['08:55', '18:20']),
+  ],
+})
+
+/** Each starts from first run, and the first three do nothing more. */
 export const USERS: User[] = [
-  { name: 'Rome, metro B and ATAC buses', preferences: preferencesOf(ROME_RIDER), most: 50 },
+  { name: 'Rome, metro B', preferences: preferencesOf(ROME), most: 38 },
   {
-    name: 'The same with the early notice',
-    preferences: preferencesOf({ ...ROME_RIDER, earlyNoticeOn: true }),
+    name: 'Turin, its metro',
+    preferences: preferencesOf({ provinceCodes: ['001'], picked: ['turin-1'] }),
+    most: 25,
   },
-  {
-    name: 'Milan, M1, M2 and Trenord, own reminders, roaming',
-    setsOwn: true,
-    roams: true,
-    preferences: preferencesOf({
-      regionCodes: ['03'],
-      towns: [MILAN],
-      occasionalSectors: ONLY_FOR_TRIPS,
-      followedLineIds: ['milan-m1', 'milan-m2'],
-      followedOperatorIds: ['trenord'],
-    }),
-  },
+  { name: 'Milan, M2 and Trenord', preferences: preferencesOf(MILAN), most: 85 },
+  { name: 'Milan, with commute times', preferences: { ...preferencesOf(MILAN), trips: MILAN_COMMUTE } },
+  { name: 'Rome, with the early notice', preferences: preferencesOf({ ...ROME, earlyNoticeOn: true }) },
   {
     name: 'Naples and EAV, own reminders only',
     setsOwn: true,
-    preferences: preferencesOf({
-      regionCodes: ['15'],
-      towns: [NAPLES],
-      occasionalSectors: ['flight', 'taxi'],
-      followedOperatorIds: ['eav'],
-      defaultRemindersOn: false,
-    }),
+    preferences: preferencesOf({ provinceCodes: ['063'], picked: ['eav'], defaultRemindersOn: false }),
   },
   {
     name: 'A visitor with three trips',
     from: parseDay('2026-04-01'),
     preferences: preferencesOf({
       sectors: [],
-      defaultRemindersOn: false,
       trips: [
-        { id: 'flight', mode: 'flight', date: '2026-05-11', places: [FIUMICINO] },
-        { id: 'train', mode: 'train', date: '2026-05-18', places: [ROME, VENICE] },
-        { id: 'vaporetto', mode: 'ferry', date: '2026-05-29', places: [VENICE] },
+        { id: 'flight', mode: 'flight', at: '2026-05-11', places: ['FCO'] },
+        { id: 'train', mode: 'train', at: '2026-05-18', places: ['058', '027'] },
+        { id: 'vaporetto', mode: 'ferry', at: '2026-05-29', places: ['027'] },
       ],
     }),
   },
@@ -81,7 +70,8 @@ export const USERS: User[] = [
     roams: true,
     preferences: preferencesOf({
       regionCodes: REGION_CODES,
-      followedLineIds: METRO_LINES.map(({ id }) => id),
+      picked: METRO_LINES.map(({ id }) => id),
+      occasionalSectors: [],
     }),
   },
 ]

@@ -111,7 +111,7 @@ test('acceptance 7: a revocation cancels reminders, is announced once, and leave
   await pullToRefresh()
   await relaunch(at('11:00'), '/upcoming')
   expect(pendingTimes()).toEqual([])
-  expect(scheduler.fired().map(({ title }) => title)).toEqual(['Strike revoked'])
+  expect(scheduler.fired().map(({ title }) => title)).toEqual(['ATM Milano strike on Fri 19 Mar revoked'])
   expect(within(screen.getByTestId('strike-s-1')).getByText('Revoked')).toBeOnTheScreen()
   expect(screen.getByText('ATM Milano')).toHaveStyle({ textDecorationLine: 'line-through' })
 

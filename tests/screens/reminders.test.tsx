@@ -117,7 +117,10 @@ describe('in Settings', () => {
     await pick('Evening before', at('18:45'))
     await press('Deutsch')
     expect(saved('preferences')).toMatchObject({ eveningTime: '18:45', language: 'de' })
-    expect([pendingTimes()[0], scheduler.pending()[0].title]).toEqual(['2027-03-11T18:45', 'Morgen Streik'])
+    expect([pendingTimes()[0], scheduler.pending()[0].title]).toEqual([
+      '2027-03-11T18:45',
+      'ATM Milano kann morgen ab 08:45 ausfallen',
+    ])
   })
 
   test('the early notice is off until it is switched on', async () => {
@@ -128,7 +131,7 @@ describe('in Settings', () => {
     expect(firedTitles()).toEqual([])
     calendar.answer = freshFeedOf(ATAC, NINE, { ...RAIL, first: FRIDAY + 20 })
     await returnToApp(at('12:00', FRIDAY - 4))
-    expect(firedTitles()).toEqual(['Strike just announced'])
+    expect(firedTitles()).toEqual(['Trenitalia may stop at 09:00 on Thu 1 Apr'])
   })
 })
 
@@ -149,7 +152,20 @@ test.each([
   phone.writesLeft = 0
   calendar.answer = freshFeedOf({ ...NINE, revoked: true })
   for (const time of ['11:00', '12:00', '13:00']) await relaunch(at(time, FRIDAY - 4), '/')
-  expect([firedTitles(), pendingTimes()]).toEqual([['Strike revoked'], []])
+  expect(firedTitles()).toEqual(['ATM Milano strike on Fri 12 Mar revoked'])
+  // No reminder is left, only the mark that tells the next start not to trust the saved strikes.
+  expect(scheduler.pending().map(({ id }) => id)).toEqual([expect.stringMatching(/^outdated:/)])
+})
+
+test('a postponed strike leads to its new date, where the user’s reminder now is', async () => {
+  await open(freshFeedOf(NINE), '/strike/1')
+  await press('30 min')
+  calendar.answer = freshFeedOf({ ...NINE, revoked: true }, { ...NINE, first: FRIDAY + 7 })
+  await relaunch(at('11:00', FRIDAY - 4), '/strike/1')
+  shows('New date: Fri 19 Mar')
+  await press('Show that strike')
+  shows('30 min before start')
+  expect(pendingTimes()).toEqual(['2027-03-18T20:00', '2027-03-19T07:00', '2027-03-19T08:30'])
 })
 
 describe('after an upgrade from release 1.0', () => {
@@ -183,6 +199,6 @@ describe('after an upgrade from release 1.0', () => {
   test('a revocation in its very first sync is told', async () => {
     calendar.answer = freshFeedOf({ ...WITH_WINDOW, revoked: true }, EVE)
     await launch(at('15:00', FRIDAY - 4))
-    expect([pendingTimes(), firedTitles()]).toEqual([[], ['Streik abgesagt']])
+    expect([pendingTimes(), firedTitles()]).toEqual([[], ['Streik bei M1 am Fr. 12. März abgesagt']])
   })
 })

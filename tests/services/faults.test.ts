@@ -152,7 +152,7 @@ test.each([0, 1, 2, 3, 4, 5])(
     // The system shows notifications with the same id as one.
     expect(new Set(scheduler.fired().map(({ id }) => id)).size).toBe(1)
     expect([firedTitles()[0], scheduler.pending(), saved('reminders').outbox]).toEqual([
-      'Strike revoked',
+      'M1 strike on Fri 12 Mar revoked',
       [],
       [],
     ])
@@ -166,7 +166,10 @@ test('a failure to schedule is reported, and mended by the next run', async () =
   await refresh()
   expect([deliveryStore.getState().failed, firedTitles()]).toEqual([true, []])
   await refresh()
-  expect([deliveryStore.getState().failed, firedTitles()]).toEqual([false, ['Strike revoked']])
+  expect([deliveryStore.getState().failed, firedTitles()]).toEqual([
+    false,
+    ['M1 strike on Fri 12 Mar revoked'],
+  ])
 })
 
 test('a clock that was a year ahead, and is set back, costs nothing', async () => {
@@ -217,7 +220,7 @@ describe('in the background', () => {
     restartApp()
     calendar.answer = freshFeedOf({ ...STRIKE, revoked: true })
     expect(await runTask()).toBe(1)
-    expect([firedTitles(), scheduler.pending()]).toEqual([['Sciopero revocato'], []])
+    expect([firedTitles(), scheduler.pending()]).toEqual([['Sciopero M1 di ven 12 mar revocato'], []])
   })
 
   test('it reconciles even when the download fails', async () => {
@@ -233,7 +236,7 @@ describe('in the background', () => {
     await local.register()
     Object.assign(calendar, { answer: freshFeedOf({ ...STRIKE, revoked: true }), requests: 0 })
     await Promise.all([refresh(), runTask(), local.trigger()])
-    expect([calendar.requests, firedTitles()]).toEqual([1, ['Strike revoked']])
+    expect([calendar.requests, firedTitles()]).toEqual([1, ['M1 strike on Fri 12 Mar revoked']])
   })
 })
 
@@ -279,4 +282,9 @@ test('format 2 of the feed and the reminders opens whole', async () => {
   const sample = await openOffline('saved-format-2')
   expect(currentFeed()).toMatchObject(sample.feed.data)
   expect(remindersStore.getState().value).toMatchObject(sample.reminders.data)
+  await refresh()
+  expect([firedTitles(), scheduler.pending().map(({ fireAt }) => new Date(fireAt).toISOString())]).toEqual([
+    [],
+    sample.reminders.data.reminders.map(({ fireAt }) => fireAt).sort(),
+  ])
 })

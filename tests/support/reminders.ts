@@ -1,7 +1,7 @@
 // A user, a phone and a changing feed, with the planner between them and no storage or screens.
 import { wordingFor } from '@/lib/i18n/translator'
 import { matchPending } from '@/lib/reminders/applyPlan'
-import { withSetting } from '@/lib/reminders/choices'
+import { withSetting, withSwitch } from '@/lib/reminders/choices'
 import { controlsOf } from '@/lib/reminders/controls'
 import { createLocalScheduler } from '@/lib/reminders/localScheduler'
 import { savedRemindersSchema } from '@/lib/reminders/model'
@@ -15,6 +15,7 @@ import { FRIDAY, at, strikesOf } from './notices'
 
 export const MONDAY = at('10:00', FRIDAY - 4)
 export const M1 = { followedLineIds: ['milan-m1'], sectors: ['metro'] }
+export const ONLY_M1 = { ...M1, occasionalSectors: ['metro'] }
 
 /** Days from Friday, and the Italian time. */
 export const timeOf = ({ fireAt }) => `${romeDay(fireAt) - FRIDAY} ${romeTime(fireAt)}`
@@ -54,6 +55,15 @@ export async function userWith(samples, preferences = {}, start = {}) {
     scheduler,
     run,
     set,
+    switchDefaults(on) {
+      const { crosses } = controlsOf(stoppage(), state)
+      return run({
+        saved: {
+          ...state.saved,
+          choices: withSwitch(state.saved.choices, on, crosses, stoppage(), state.strikes),
+        },
+      })
+    },
     setCustom: (fireAt, id = 1) => set(customAt(fireAt, stoppage(id), state.preferences), id),
     sync: (next, now = state.now) => run({ strikes: strikesOf(...next), now }),
     prefer: (changes) => run({ preferences: preferencesSchema.parse({ ...state.preferences, ...changes }) }),

@@ -1,5 +1,6 @@
 export const answers = {
   single: {
+    stops: '{{name}} fällt {{when}} aus',
     runs: '{{name}} verkehrt {{when}}',
     usuallyRuns: '{{name}} verkehrt meist {{when}}',
     mayStop: '{{name}} kann {{when}} ausfallen',
@@ -7,6 +8,7 @@ export const answers = {
     mayBeStopped: '{{name}} kann {{when}} ausfallen',
   },
   several: {
+    stops: '{{name}} fallen {{when}} aus',
     runs: '{{name}} verkehren {{when}}',
     usuallyRuns: '{{name}} verkehren meist {{when}}',
     mayStop: '{{name}} können {{when}} ausfallen',

@@ -5,6 +5,7 @@ export const strike = {
     sectorWide: 'Streik bei allen Unternehmen',
     revoked: 'Abgesagt',
     postponed: 'Verschoben',
+    newDate: 'Neuer Termin: {{date}}',
     ended: 'Beendet',
     shortNotice: 'Kurzfristig',
     hoursDiffer: 'Andere Dienste haben andere Zeiten.',

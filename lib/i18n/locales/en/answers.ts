@@ -1,5 +1,6 @@
 export const answers = {
   single: {
+    stops: '{{name}} stops {{when}}',
     runs: '{{name}} runs {{when}}',
     usuallyRuns: '{{name}} usually runs {{when}}',
     mayStop: '{{name}} may stop {{when}}',
@@ -7,6 +8,7 @@ export const answers = {
     mayBeStopped: '{{name}} may be stopped {{when}}',
   },
   several: {
+    stops: '{{name}} stop {{when}}',
     runs: '{{name}} run {{when}}',
     usuallyRuns: '{{name}} usually run {{when}}',
     mayStop: '{{name}} may stop {{when}}',

@@ -5,6 +5,7 @@ export const strike = {
     sectorWide: 'Strike at all companies',
     revoked: 'Revoked',
     postponed: 'Postponed',
+    newDate: 'New date: {{date}}',
     ended: 'Ended',
     shortNotice: 'Short notice',
     hoursDiffer: 'Other services have other hours.',

@@ -1,5 +1,6 @@
 export const answers = {
   single: {
+    stops: '{{name}} : arrêt {{when}}',
     runs: '{{name}} : en service {{when}}',
     usuallyRuns: '{{name}} : d’ordinaire en service {{when}}',
     mayStop: '{{name}} : arrêt possible {{when}}',
@@ -7,6 +8,7 @@ export const answers = {
     mayBeStopped: '{{name}} : arrêt possible {{when}}',
   },
   several: {
+    stops: '{{name}} : arrêt {{when}}',
     runs: '{{name}} : en service {{when}}',
     usuallyRuns: '{{name}} : d’ordinaire en service {{when}}',
     mayStop: '{{name}} : arrêt possible {{when}}',

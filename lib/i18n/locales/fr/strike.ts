@@ -5,6 +5,7 @@ export const strike = {
     sectorWide: 'Grève de toutes les entreprises',
     revoked: 'Annulée',
     postponed: 'Reportée',
+    newDate: 'Nouvelle date : {{date}}',
     ended: 'Terminée',
     shortNotice: 'Préavis court',
     hoursDiffer: 'D’autres services ont d’autres horaires.',

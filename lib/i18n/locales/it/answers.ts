@@ -1,5 +1,6 @@
 export const answers = {
   single: {
+    stops: '{{name}}: stop {{when}}',
     runs: '{{name}} in servizio {{when}}',
     usuallyRuns: '{{name}} di solito in servizio {{when}}',
     mayStop: '{{name}}: possibile stop {{when}}',
@@ -7,6 +8,7 @@ export const answers = {
     mayBeStopped: '{{name}}: possibile stop {{when}}',
   },
   several: {
+    stops: '{{name}}: stop {{when}}',
     runs: '{{name}} in servizio {{when}}',
     usuallyRuns: '{{name}} di solito in servizio {{when}}',
     mayStop: '{{name}}: possibile stop {{when}}',

@@ -5,6 +5,7 @@ export const strike = {
     sectorWide: 'Sciopero di tutte le aziende',
     revoked: 'Revocato',
     postponed: 'Differito',
+    newDate: 'Nuova data: {{date}}',
     ended: 'Terminato',
     shortNotice: 'Preavviso breve',
     hoursDiffer: 'Altri servizi hanno altri orari.',

@@ -1,5 +1,6 @@
 export const answers = {
   single: {
+    stops: '{{name}} зупиняється {{when}}',
     runs: '{{name}} працює {{when}}',
     usuallyRuns: '{{name}} зазвичай працює {{when}}',
     mayStop: '{{name}} може зупинитися {{when}}',
@@ -7,6 +8,7 @@ export const answers = {
     mayBeStopped: '{{name}} може не працювати {{when}}',
   },
   several: {
+    stops: '{{name}} зупиняються {{when}}',
     runs: '{{name}} працюють {{when}}',
     usuallyRuns: '{{name}} зазвичай працюють {{when}}',
     mayStop: '{{name}} можуть зупинитися {{when}}',

@@ -5,6 +5,7 @@ export const strike = {
     sectorWide: 'Страйк усіх компаній',
     revoked: 'Скасовано',
     postponed: 'Перенесено',
+    newDate: 'Нова дата: {{date}}',
     ended: 'Завершено',
     shortNotice: 'Оголошено пізно',
     hoursDiffer: 'Інші перевезення мають інші години.',

@@ -1,0 +1,219 @@
+// One topic in words. Each list of wordings has the fullest first.
+import { unique, without } from '@/lib/lists'
+import { companyName } from '@/lib/strikes/companyKeys'
+import type { Strike } from '@/lib/strikes/model'
+import { isStopped } from '@/lib/strikes/outlook'
+import { closesDay } from '@/lib/strikes/safeHours'
+import { isWindow, roundedDown, roundedUp } from '@/lib/strikes/timeline'
+import type { Day, Instant } from '@/lib/time/days'
+import { romeDay, romeMinutes, romeTime } from '@/lib/time/rome'
+import type { ServiceStatus } from '@/lib/travel/status'
+import { mayNotRun } from '@/lib/travel/trips'
+import { limitSentence, newDateText } from '@/lib/wording/cardText'
+import { dayText } from '@/lib/wording/dateText'
+import { departureName, departureReason, departureText } from '@/lib/wording/departures'
+import { dayHoursText, endTime, hoursText, untilText } from '@/lib/wording/hours'
+import { rideName, subjectOf } from '@/lib/wording/rideNames'
+import { exceptText, placeText } from '@/lib/wording/titles'
+import { tripName } from '@/lib/wording/tripText'
+import { capitalised, listText, shortList, type Wording } from '@/lib/wording/wording'
+import { isCoveredBy, noticesBehind, type Topic } from './topics'
+import { needsReminding, type Situation } from './watches'
+
+/** `at` is when the notification will be read. */
+export type Telling = Situation & { wording: Wording; at: Instant; topics: Topic[] }
+
+export type TopicText = {
+  titles: string[]
+  /** The lines that go under one of its titles. */
+  details(title: string): string[][]
+  /** What is worth adding if there is room. */
+  remarks: (string | null)[]
+  /** A line of its own under another topic's title, if it deserves one. */
+  line: string | null
+  /** What a list calls it. */
+  name: string
+}
+
+/** "today", "tomorrow" or "on Fri 12 Mar", by the phone's own date. */
+function dayWords(day: Day, { wording, zone, at }: Telling): string {
+  const when = (['today', 'tomorrow'] as const)[day - zone.dayAt(at)] ?? 'onDate'
+  return wording.t(`notification.${when}`, { date: dayText(wording, day, 'short') })
+}
+
+const withDay = (text: string, { day }: Topic, telling: Telling) =>
+  telling.wording.t('notification.withDay', { text, day: dayWords(day, telling) })
+
+const isOnTitlesDay = ({ day }: Topic, { topics }: Telling) => day === topics[0]!.day
+
+const datedName = (name: string, topic: Topic, telling: Telling) =>
+  isOnTitlesDay(topic, telling) ? name : `${name} ${dayWords(topic.day, telling)}`
+
+const MOST_COMPANIES_NAMED = 3
+
+/** "ATAC and Cotral strike, general strike". Two general strikes are one. */
+export function strikesText(wording: Wording, notices: Strike[]): string {
+  const { t } = wording
+  const named = notices.filter(
+    ({ sector, sectorWide, companies }) => sector !== 'general' && !sectorWide && companies.length > 0,
+  )
+  const firms = unique(named.flatMap(({ companies }) => companies.map(companyName)))
+  const name = firms.length > MOST_COMPANIES_NAMED ? shortList(firms, 2) : listText(wording, firms)
+  const sectors = without(notices, named).map(({ sector }) =>
+    sector === 'general'
+      ? t('answer.general')
+      : t(`strikeOf.${sector === 'metro' || sector === 'tram' ? 'bus' : sector}`),
+  )
+  return unique([...(name ? [t('strikeOf.company', { name })] : []), ...sectors]).join(', ')
+}
+
+/** "ATAC strike: 08:30–17:00, 20:00–end of service" */
+function whoAndWhen(topic: Topic, hours: string[], { wording, strikes }: Telling): string[] {
+  const who = strikesText(wording, noticesBehind(topic, strikes))
+  const labelled = hours.flatMap((text) =>
+    [who, wording.t('strikeOf.other')].map((name) => wording.t('answer.labelled', { name, text })),
+  )
+  return [...labelled, who, '']
+}
+
+/** A service's next stop, or the end of the one under way. "Stops" is only for an hour that a notice gives it. */
+function turnOf({ outlook, segments, notNamed, isLimited }: ServiceStatus, day: Day, wording: Wording) {
+  const { t } = wording
+  const { phase, until, ahead } = outlook
+  if (phase === 'hoursUnknown') return { verb: 'mayStop', time: t('hours.anyTime') } as const
+  if (isStopped(outlook)) {
+    const last = segments.at(-1)!
+    const start = roundedDown(last.start)
+    const since = romeMinutes(start) === 0 ? t('hours.allDay') : t('hours.from', { time: romeTime(start) })
+    const resumes = until.at < last.end || !closesDay(last)
+    const time = resumes ? untilText(wording, { ...until, at: roundedUp(until.at) }, day) : since
+    return { verb: notNamed ? 'mayBeStopped' : 'atRisk', time } as const
+  }
+  const risk = ahead.find((segment) => !isWindow(segment))
+  if (!risk || romeDay(risk.start) > day)
+    return { verb: phase === 'usual' ? 'usuallyRuns' : 'runs', time: untilText(wording, until, day) } as const
+  const followsUsual = segments.some(({ kind, end }) => kind === 'usual' && end === risk.start)
+  return {
+    verb: notNamed || isLimited || followsUsual || risk.kind === 'unknown' ? 'mayStop' : 'stops',
+    time: t(risk.kind === 'unknown' ? 'hours.from' : 'hours.at', { time: romeTime(roundedDown(risk.start)) }),
+  } as const
+}
+
+function serviceWords(topic: Extract<Topic, { service: unknown }>, telling: Telling): TopicText {
+  const { wording, topics } = telling
+  const { t } = wording
+  const { kind, service, ride, day, exceptions } = topic
+  const { notice, covers, segments, outlook } = service
+  const subject = subjectOf(wording, service, ride)
+  const whole = subjectOf(wording, { notice, covers }, ride).text
+  const firms = unique(covers.flatMap(({ companies }) => companies.map(companyName)))
+  const brief = ride?.operator ? [ride.operator.name] : notice.indirect ? [] : firms
+  const subjects = [subject, { text: shortList(brief, 1), isPlural: brief.length > 1 }].filter(
+    ({ text }) => text,
+  )
+
+  const { verb, time } = turnOf(service, day, wording)
+  const when = t('notification.timeAndDay', { time, day: dayWords(day, telling) })
+  const delays = (name: string) => withDay(t('answer.delays', { name }), topic, telling)
+  const titles = [...subjects, { text: t('notification.someServices'), isPlural: true }].map(
+    ({ text: name, isPlural }) =>
+      kind === 'delays' ? delays(name) : t(`${isPlural ? 'several' : 'single'}.${verb}`, { name, when }),
+  )
+  const isContinued = topics.some((other) => other.day === day + 1 && other.kind === 'service')
+  const end = segments.at(-1)!.runsOn && !isContinued ? outlook.end : null
+  const hours = dayHoursText(wording, segments, end)
+  const line = isOnTitlesDay(topic, telling)
+    ? t('notification.hours', { name: whole, hours })
+    : t('notification.hoursOnDay', { name: whole, hours, day: dayWords(day, telling) })
+  return {
+    titles: [...titles, withDay(t('strikeOf.other'), topic, telling)],
+    details: (title) => [
+      title === titles[0]
+        ? []
+        : [...subjects.map(({ text }) => text).filter((text) => !title.includes(text)), ''],
+      whoAndWhen(topic, [hours, hoursText(wording, segments, end)], telling),
+    ],
+    remarks: [service.isLimited ? limitSentence(wording, notice) : null, exceptText(wording, exceptions)],
+    line: kind === 'delays' ? delays(whole) : service.isMain && !isCoveredBy(topics[0]!, topic) ? line : null,
+    name: datedName(whole, topic, telling),
+  }
+}
+
+function departureWords(topic: Extract<Topic, { kind: 'departure' }>, telling: Telling): TopicText {
+  const { wording, at } = telling
+  const { t } = wording
+  const { trip: status, ride, day } = topic
+  const { trip, arriveBy, notices, exceptions } = status
+  const name = departureName(wording, status, day, ride)
+  const carrier = tripName(wording, trip)
+  const isPlaced = trip.places.length > 0
+  const brief =
+    trip.time && !isPlaced ? t('notification.departure', { ride: carrier, time: trip.time }) : name
+  const names = [name, brief, departureName(wording, status, day)]
+
+  // The day may come first, so the name keeps its small letter.
+  const verdict = (name: string) =>
+    notices.length > 0
+      ? departureText(wording, status, name).replace(capitalised(name), () => name)
+      : t('notification.noStrike', { name })
+  // A verdict with a condition seldom fits, and must not be said without it.
+  const gist = (name: string) =>
+    arriveBy === null
+      ? t('departure.mayStop', { name })
+      : t('notification.arriveBy', { name, time: endTime(arriveBy) })
+  const dated = (text: string) => withDay(text, topic, telling)
+  const verdicts = names.map(verdict).map(dated)
+  const said = isOnTitlesDay(topic, telling) ? verdict(name) : verdicts[0]!
+  const segments = status.segments.length > 0 ? status.segments : status.delays
+  const hours = segments.length > 0 ? [dayHoursText(wording, segments), hoursText(wording, segments)] : []
+  return {
+    titles: [
+      ...verdicts,
+      ...(needsReminding(status) ? names.map(gist) : [verdict(t('departure.untimed'))]).map(dated),
+    ],
+    details: (title) => [
+      title.includes(carrier) ? [] : [carrier, ''],
+      verdicts.includes(title) ? [] : [verdict(names[2]!), ''],
+      whoAndWhen(topic, hours, telling),
+    ],
+    remarks: [
+      status.verdict === 'mayStop' ? departureReason(wording, status, at) : null,
+      exceptText(wording, exceptions),
+    ],
+    line: isPlaced ? `${said} (${carrier})` : said,
+    name: datedName(mayNotRun(status) && trip.time ? brief : carrier, topic, telling),
+  }
+}
+
+function offWords(topic: Extract<Topic, { stoppage: unknown }>, { wording }: Telling): TopicText {
+  const { t } = wording
+  const { kind, stoppage, rides, day } = topic
+  const [notice] = stoppage.notices
+  const who = strikesText(wording, [notice])
+  const followed = unique(rides.flatMap((ride) => (ride.operator ? rideName(wording, ride) : [])))
+  const ofRides = followed.length > 0 ? [listText(wording, followed), shortList(followed, 1)] : []
+  const said = (strike: string) => t(`notification.${kind}`, { strike, date: dayText(wording, day, 'short') })
+  const newDate = newDateText(wording, stoppage)
+  const withNewDate = (strike: string) => [said(strike), newDate].filter(Boolean).join('. ')
+  // Without its label, it would read as a strike that is on.
+  const which = (text: string) =>
+    kind === 'calledOff' ? t('answer.labelled', { name: t('strike.revoked'), text }) : text
+  return {
+    titles: [...ofRides.map((name) => t('strikeOf.company', { name })), who, t('strikeOf.other')].map(said),
+    details: () => [[newDate ?? ''], [which(`${who} (${placeText(wording, notice, 2)})`), which(who), '']],
+    remarks: [],
+    // By who strikes, since another strike may still stop the ride.
+    line: withNewDate(who),
+    name: withNewDate(t('strikeOf.other')),
+  }
+}
+
+export function topicText(topic: Topic, telling: Telling): TopicText {
+  if ('service' in topic) return serviceWords(topic, telling)
+  if ('stoppage' in topic) return offWords(topic, telling)
+  if (topic.kind === 'departure') return departureWords(topic, telling)
+  const { t } = telling.wording
+  const name = withDay(t('answer.general'), topic, telling)
+  const why = t('miss.noTransport')
+  return { titles: [name], details: () => [[why]], remarks: [], line: `${name}. ${why}`, name }
+}
