@@ -53,8 +53,8 @@ export const SERVICES: NamedService[] = [
   {
     ...regional(
       'trenitalia',
-      'Regionale / Regionali / Regionalzug / Regionalbahn / Regional Express, Regionale Veloce',
-      'Regional, Regio, Регіональний, R, RE, REG, RV, RGV, Suburbano, Metropolitano, MET, Passante',
+      'Regionale / Regionali / Regionalzug / Regionalbahn / Regional Express / Passante, Regionale Veloce',
+      'Regional, Regio, Регіональний, R, RE, REG, RV, RGV, Suburbano, Metropolitano, MET',
     ),
     isCategory: true,
   },
@@ -76,6 +76,14 @@ export const SERVICES: NamedService[] = [
   regional('amt-genova', 'Ferrovia Genova-Casella / Genova-Casella / Trenino di Casella'),
   regional('trentino-trasporti', 'Trento-Malè'),
   regional('rhaetian-railway', 'Bernina Express / Trenino Rosso', 'RhB, Rhätische Bahn, Bernina'),
+  { operatorId: 'atm-milano', mode: 'metro', names: numbered('M', 5) },
+  {
+    operatorId: 'atac',
+    mode: 'metro',
+    names: 'Metro A, Metro B, Metro C',
+    codes: 'Linea A, Linea B, Linea C',
+  },
+  { operatorId: 'anm', mode: 'metro', names: 'Metro 1, Metro 6', codes: 'Linea 1, Linea 6' },
   {
     operatorId: 'actv',
     mode: 'ferry',

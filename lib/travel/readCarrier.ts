@@ -27,8 +27,9 @@ function meaningsOf(key: string, mode: Mode, places: Place[]): CarrierName[] {
   const here = carriersWithKey(key).filter((name) => runsAt(name, places))
   const ofMode = here.filter(({ modes }) => modes.includes(mode))
   // A city's railways pass for its metro.
-  const corrects = ({ kind, modes }: CarrierName) =>
-    kind === 'service' || (kind === 'company' && mode === 'metro' && modes.includes('train'))
+  const isRailway = ({ kind, modes, longDistance, isCategory }: CarrierName) =>
+    kind === 'company' ? modes.includes('train') : longDistance === false && !isCategory
+  const corrects = (name: CarrierName) => name.kind === 'service' || (mode === 'metro' && isRailway(name))
   return ofMode.length > 0 ? ofMode : here.filter(corrects)
 }
 
