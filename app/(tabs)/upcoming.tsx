@@ -14,7 +14,7 @@ import { useJump } from '@/components/upcoming/useJump'
 import { useLinkedDay } from '@/components/upcoming/useLinkedDay'
 import { DoubtNote, ItalianTimeNote, OfflineBadge } from '@/components/widgets/DataNotes'
 import { unwatchedIn } from '@/lib/answers/dayMarks'
-import { OWN_TRAVEL, UPCOMING_DAYS, isUpcoming, scopeOf, type Choice } from '@/lib/answers/upcoming'
+import { OWN_TRAVEL, UPCOMING_DAYS, isUpcoming, scopeOf, type Showing } from '@/lib/answers/upcoming'
 import { useTrust } from '@/lib/hooks/useFeed'
 import { useToday } from '@/lib/hooks/useLive'
 import { usePreferences } from '@/lib/hooks/usePreferences'
@@ -44,7 +44,7 @@ function UpcomingScreen() {
   )
   // The list of regions is longer than the screen, and folds away under the thumb.
   const show = useCallback(
-    (next: Choice) => {
+    (next: Showing) => {
       setChoice(next)
       if (next.area !== scope.area) list.current?.scrollToOffset({ offset: 0, animated: false })
     },

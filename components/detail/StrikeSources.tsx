@@ -10,10 +10,12 @@ import { useWording } from '@/lib/hooks/useWording'
 import { openNotice } from '@/lib/platform/links'
 import type { Strike } from '@/lib/strikes/model'
 import { allNotices, type Stoppage } from '@/lib/travel/stoppages'
+import { labelled } from '@/lib/wording/wording'
 import { OperatorLink } from './OperatorLink'
 
 function Notice({ notice, isOneOfMany }: { notice: Strike; isOneOfMany: boolean }) {
-  const { t } = useWording()
+  const wording = useWording()
+  const { t } = wording
   const { id, unions, companyName, status, noticeText, noticeUrl } = notice
   const name = unions || companyName
   return (
@@ -30,7 +32,7 @@ function Notice({ notice, isOneOfMany }: { notice: Strike; isOneOfMany: boolean 
       {isOneOfMany && noticeUrl && (
         <Button
           label={t('detail.openNotice')}
-          spokenLabel={`${t('detail.openNotice')}: ${name}`}
+          spokenLabel={labelled(wording, t('detail.openNotice'), name)}
           icon="notice"
           onPress={() => openNotice({ id, noticeUrl })}
         />

@@ -4,7 +4,7 @@ import { NotFound } from '@/components/detail/NotFound'
 import { OperatorLink } from '@/components/detail/OperatorLink'
 import { TypesBackNote } from '@/components/pickers/WholeTypes'
 import { DayTimeline } from '@/components/timeline/DayTimeline'
-import { CommuteTimes } from '@/components/trips/CommuteTimes'
+import { CommuteCard } from '@/components/trips/CommuteCard'
 import { Card, CardBody, SectionLabel } from '@/components/ui/Card'
 import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
@@ -29,7 +29,7 @@ import { coverageTitle, linesText } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
 import { FollowName } from './FollowName'
 import { StatusReason, StatusTag } from './FollowStatus'
-import { UsualWindows } from './UsualWindows'
+import { UsualWindowsCard } from './UsualWindowsCard'
 
 function ComingStrikes({ card: { follow, day } }: { card: FollowCard }) {
   const wording = useWording()
@@ -53,7 +53,7 @@ function ComingStrikes({ card: { follow, day } }: { card: FollowCard }) {
         />
       ))}
       <Footnote>
-        {[coming.length === 0 && t('line.noStrikes'), t('line.moreMayCome')].filter(Boolean).join(' ')}
+        {[coming.length === 0 && t('line.noStrikes'), t('tripReason.clearSoFar')].filter(Boolean).join(' ')}
       </Footnote>
     </>
   )
@@ -114,8 +114,8 @@ export function FollowScreen(follow: Follow) {
         <StatusNow card={card} />
       </Card>
       <TypesBackNote />
-      <CommuteTimes follow={follow} />
-      <UsualWindows windows={usualWindowsOf(ride)} mainline={Boolean(operator.mainline)} />
+      <CommuteCard follow={follow} />
+      <UsualWindowsCard windows={usualWindowsOf(ride)} mainline={Boolean(operator.mainline)} />
       <SectionLabel>{t('line.strikes')}</SectionLabel>
       <ComingStrikes card={card} />
       <OperatorLink operator={operator} />

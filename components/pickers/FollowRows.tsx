@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { FollowStatusTag } from '@/components/follows/FollowStatus'
-import { CommuteTimes } from '@/components/trips/CommuteTimes'
+import { CommuteCard } from '@/components/trips/CommuteCard'
 import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
 import { IconTile } from '@/components/ui/Row'
@@ -17,7 +17,7 @@ import { useWording } from '@/lib/hooks/useWording'
 import { openLine, openOperator } from '@/lib/navigation'
 import { preferencesStore, setListed } from '@/lib/storage/preferences'
 import { operatorGloss } from '@/lib/wording/glosses'
-import { cityOf, lineTitle } from '@/lib/wording/titles'
+import { lineCity, lineTitle } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
 
 const KINDS = {
@@ -71,7 +71,7 @@ function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus, inL
       </View>
       {isFollowed && !withStatus && (
         <View style={styles.commute}>
-          <CommuteTimes follow={{ kind, id }} />
+          <CommuteCard follow={{ kind, id }} />
         </View>
       )}
     </>
@@ -93,7 +93,7 @@ export const LineRow = memo(function LineRow({
       badge={<LineBadge line={line} />}
       title={lineTitle(wording, line)}
       detail={`${operatorWithId(line.operatorId)!.name} · ${line.termini.join(' – ')}`}
-      spokenName={`${cityOf(wording, line)} ${line.code}`}
+      spokenName={`${lineCity(wording, line)} ${line.code}`}
       withStatus={withStatus}
     />
   )

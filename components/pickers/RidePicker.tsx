@@ -9,14 +9,14 @@ import { useWording } from '@/lib/hooks/useWording'
 import { without, type Group } from '@/lib/lists'
 import { OPERATOR_KINDS, suggestFollows } from '@/lib/travel/suggestions'
 import { everydayTypes } from '@/lib/travel/wholeTypes'
-import { cityOf } from '@/lib/wording/titles'
+import { lineCity } from '@/lib/wording/titles'
 import { shortList } from '@/lib/wording/wording'
 import { LineRow, OperatorRow } from './FollowRows'
 import { TypesBackNote, WholeTypes } from './WholeTypes'
 
 export function CityLines({ lines, withStatus }: { lines: Group<MetroLine>; withStatus?: boolean }) {
   return (
-    <Card title={cityOf(useWording(), lines[0])} icon="metro">
+    <Card title={lineCity(useWording(), lines[0])} icon="metro">
       {lines.map((line) => (
         <LineRow key={line.id} line={line} withStatus={withStatus} />
       ))}

@@ -5,7 +5,7 @@ import { MAX_WIDTH, colours, space, type } from '@/constants/theme'
 import { Text } from '@/components/ui/Text'
 import { useLive } from '@/lib/hooks/useLive'
 import { unique } from '@/lib/lists'
-import { fractionOf, hourTicks, timeLabels, type Mark } from '@/lib/strikes/barMarks'
+import { fractionOf, hourTicks, timeLabels, type BarMark } from '@/lib/strikes/barMarks'
 import { widened, type Segment } from '@/lib/strikes/timeline'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeTime } from '@/lib/time/rome'
@@ -29,7 +29,7 @@ function Labels({
   barWidth,
   colour,
 }: {
-  marks: Mark[]
+  marks: BarMark[]
   width: number
   barWidth: number
   colour?: string

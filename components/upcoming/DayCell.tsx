@@ -13,6 +13,7 @@ import { common } from '@/lib/lists'
 import { isoDate, partsOf, type Day } from '@/lib/time/days'
 import { dayStateText } from '@/lib/wording/calendar'
 import { dayText } from '@/lib/wording/dateText'
+import { labelled } from '@/lib/wording/wording'
 
 function Mark({ state }: { state: DayState }) {
   const { icon, tone } = DAY_LOOKS[state]
@@ -56,7 +57,7 @@ export const DayCell = memo(function DayCell({ day, stateOf, scope, isToday, isC
   const hasStrike = state === 'yours' || state === 'nearby' || state === 'eve'
   const label = [
     isToday && wording.t('date.today'),
-    `${dayText(wording, day, 'long')}: ${dayStateText(wording, state, scope)}`,
+    labelled(wording, dayText(wording, day, 'long'), dayStateText(wording, state, scope)),
     isChosen && wording.t('action.selected'),
   ]
   return (

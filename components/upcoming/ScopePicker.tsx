@@ -6,14 +6,14 @@ import { Strip } from '@/components/ui/Strip'
 import { layout } from '@/components/ui/layout'
 import { ChoiceRow, Row } from '@/components/ui/Row'
 import { REGION_CODES } from '@/constants/regions'
-import type { Area, Choice, Scope } from '@/lib/answers/upcoming'
+import type { ShownArea, Showing, Scope } from '@/lib/answers/upcoming'
 import { useWording } from '@/lib/hooks/useWording'
 import { toggled } from '@/lib/lists'
 import { MODES } from '@/lib/strikes/model'
 import { areaText, typesText } from '@/lib/wording/calendar'
 import type { Wording } from '@/lib/wording/wording'
 
-const areaOptions = ({ t, language }: Wording): { area: Area; label: string }[] => [
+const areaOptions = ({ t, language }: Wording): { area: ShownArea; label: string }[] => [
   { area: 'mine', label: t('upcoming.myPlaces') },
   { area: 'all', label: t('upcoming.allRegions') },
   ...REGION_CODES.map((area) => ({ area, label: t(`region.${area}`) })).sort((a, b) =>
@@ -21,7 +21,7 @@ const areaOptions = ({ t, language }: Wording): { area: Area; label: string }[] 
   ),
 ]
 
-type Props = { scope: Scope; onChange(choice: Choice): void }
+type Props = { scope: Scope; onChange(choice: Showing): void }
 
 /** Says which places and types are shown, and changes them without touching the saved filters. */
 export const ScopePicker = memo(function ScopePicker({ scope, onChange }: Props) {

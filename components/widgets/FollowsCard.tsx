@@ -15,6 +15,7 @@ import { openLine, openOperator } from '@/lib/navigation'
 import { operatorOf } from '@/lib/wording/followText'
 import { hoursText } from '@/lib/wording/hours'
 import { coverageTitle } from '@/lib/wording/titles'
+import { labelled } from '@/lib/wording/wording'
 
 /** An operator's further services are on its own screen. */
 const MAX_BARS = 3
@@ -46,7 +47,7 @@ const FollowRow = memo(function FollowRow({ card }: { card: FollowCard }) {
       {others.map((service, index) => (
         <Fragment key={index}>
           <Text variant="caption" colour={colours.accent}>
-            {`${titleOf(service)}: ${hoursText(wording, service.segments)}`}
+            {labelled(wording, titleOf(service), hoursText(wording, service.segments))}
           </Text>
           <DayBar day={day} segments={service.segments} />
         </Fragment>

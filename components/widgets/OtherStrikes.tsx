@@ -3,7 +3,7 @@ import type { StrikeCard } from '@/lib/answers/cards'
 import { useWording } from '@/lib/hooks/useWording'
 import { unique } from '@/lib/lists'
 import { strikerText } from '@/lib/wording/rideNames'
-import { capitalised, shortList } from '@/lib/wording/wording'
+import { capitalised, labelled, shortList } from '@/lib/wording/wording'
 import { StrikeRow } from './StrikeRow'
 
 /** The strikes that are neither the user's own nor nearby share one row, which names them and unfolds. */
@@ -15,7 +15,7 @@ export function OtherStrikes({ cards }: { cards: StrikeCard[] }) {
     const who = strikerText(wording, card)
     return card.status === 'scheduled'
       ? who
-      : t('answer.labelled', { name: who, text: t(`strike.${card.status}`).toLowerCase() })
+      : labelled(wording, who, t(`strike.${card.status}`).toLowerCase())
   })
   return (
     <Fold

@@ -16,7 +16,7 @@ import { openStrike } from '@/lib/navigation'
 import type { Mode, Strike } from '@/lib/strikes/model'
 import { cardHours, cardRemarks, cardScope } from '@/lib/wording/cardText'
 import { strikeGloss, strikeName } from '@/lib/wording/titles'
-import { capitalised } from '@/lib/wording/wording'
+import { capitalised, labelled } from '@/lib/wording/wording'
 
 /** The icon of what is stopped, which for one part of a company is not always its sector's. */
 export function strikeIcon({ sector }: Strike, modes: Mode[]): IconName {
@@ -60,7 +60,7 @@ export const StrikeRow = memo(function StrikeRow({ card, date, withTimeline, onO
           {hours && (
             <Text struck={isOff} muted={!isOn}>
               {hours.title && (hours.differ || hasBar)
-                ? `${hours.title}: ${hours.hours}`
+                ? labelled(wording, hours.title, hours.hours)
                 : capitalised(hours.hours)}
             </Text>
           )}

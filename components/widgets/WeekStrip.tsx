@@ -12,6 +12,7 @@ import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
 import { isoDate, partsOf } from '@/lib/time/days'
 import { dayText } from '@/lib/wording/dateText'
+import { labelled } from '@/lib/wording/wording'
 import { DAY_LOOKS } from './dayLooks'
 
 function openDay({ day, noticeIds: [only, ...more] }: DayMark) {
@@ -37,7 +38,7 @@ export const WeekStrip = memo(function WeekStrip({ week }: { week: DayMark[] }) 
             <Touchable
               key={mark.day}
               onPress={() => openDay(mark)}
-              aria-label={`${dayText(wording, mark.day, 'long')}: ${t(`dayState.${mark.state}`)}`}
+              aria-label={labelled(wording, dayText(wording, mark.day, 'long'), t(`dayState.${mark.state}`))}
               style={[
                 styles.day,
                 (tone === 'red' || tone === 'amber') && { backgroundColor: tones[tone].tint },

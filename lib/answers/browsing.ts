@@ -10,7 +10,7 @@ import type { Quiet } from './doubt'
 export const saysNoStrike = (quiet: Quiet): boolean => quiet === 'clear' || quiet === 'clearSoFar'
 
 /** General strikes pass every filter by type. */
-export const isGeneral = ({ stoppage }: Concern): boolean => stoppage.notices[0].sector === 'general'
+export const passesAnyType = ({ stoppage }: Concern): boolean => stoppage.notices[0].sector === 'general'
 
 /** Only the services of some types. Null when it has none. */
 export function ofTypes(concern: Concern, modes: readonly Mode[]): Concern | null {

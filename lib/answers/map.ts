@@ -8,7 +8,7 @@ import { romeDay } from '@/lib/time/rome'
 import { concernOf, type Concern } from '@/lib/travel/concern'
 import { travelSchema, type Travel } from '@/lib/travel/model'
 import { isScheduled, stoppagesBetween, type Stoppage } from '@/lib/travel/stoppages'
-import { browsedCard, byStanding, isGeneral, ofTypes, saysNoStrike } from './browsing'
+import { browsedCard, byStanding, passesAnyType, ofTypes, saysNoStrike } from './browsing'
 import type { StrikeCard } from './cards'
 import { doubtOn, quietOn, type Doubt, type Quiet, type Trust } from './doubt'
 
@@ -41,7 +41,7 @@ const concernsIn = (code: RegionCode, stoppages: Stoppage[], day: Day): Concern[
     .filter(({ miss }) => miss === null || miss === 'delays')
 
 const shownAs = (concern: Concern, modes: readonly Mode[]) =>
-  ofTypes(concern, modes) ?? (isGeneral(concern) ? concern : null)
+  ofTypes(concern, modes) ?? (passesAnyType(concern) ? concern : null)
 
 export function answerMap(
   strikes: readonly Strike[],

@@ -1,7 +1,7 @@
 // A trip as its form holds it, and what keeps that from being a trip.
 import { CITIES, METRO_LINES, type MetroLine } from '@/constants/metroLines'
 import { operatorWithId } from '@/constants/operators'
-import { companyKey } from '@/lib/strikes/operatorCalled'
+import { spellingKey } from '@/lib/strikes/operatorCalled'
 import { formatMinutes, isoDate, parseMinutes, type Day } from '@/lib/time/days'
 import type { Place, Trip } from '@/lib/travel/model'
 import { cityOf, endsOf, isTimedByArrival } from '@/lib/travel/places'
@@ -84,7 +84,7 @@ export function tripOf(draft: TripDraft): Trip {
     places,
     lineId: line?.id ?? null,
     operatorId: operator?.id ?? null,
-    company: companyKey(typed) === companyKey(operator?.name ?? '') ? null : typed,
+    company: spellingKey(typed) === spellingKey(operator?.name ?? '') ? null : typed,
     longDistance: mode === 'train' ? (draft.longDistance ?? longDistance) : null,
     ...(places.length === 1 && places[0] === draft.to && { isInbound: true }),
     ...abroadOf(draft),

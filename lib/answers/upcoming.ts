@@ -7,7 +7,7 @@ import { romeDay } from '@/lib/time/rome'
 import { concernOf, concernsOn, isYours, type Concern } from '@/lib/travel/concern'
 import { travelSchema, type Travel } from '@/lib/travel/model'
 import { isScheduled } from '@/lib/travel/stoppages'
-import { browsedCard, byStanding, isGeneral, ofTypes } from './browsing'
+import { browsedCard, byStanding, passesAnyType, ofTypes } from './browsing'
 import type { StrikeCard } from './cards'
 import { isQuiet, markOf, type DayMark } from './dayMarks'
 import { doubtOn, type Trust } from './doubt'
@@ -20,14 +20,14 @@ export const isUpcoming = (day: Day, today: Day): boolean => today <= day && day
 export const mayLackStrikes = (trust: Trust, today: Day): boolean =>
   range(today, today + UPCOMING_DAYS).some((day) => doubtOn(trust, day))
 
-export type Area = 'mine' | 'all' | RegionCode
+export type ShownArea = 'mine' | 'all' | RegionCode
 
 /** What Upcoming shows. With no type chosen, the user's own types hold. */
-export type Choice = { area: Area; modes: Mode[] }
+export type Showing = { area: ShownArea; modes: Mode[] }
 
-export const OWN_TRAVEL: Choice = { area: 'mine', modes: [] }
+export const OWN_TRAVEL: Showing = { area: 'mine', modes: [] }
 
-export type Scope = Choice & {
+export type Scope = Showing & {
   /** The user's real travel, which alone says what is theirs. */
   travel: Travel
   /** The places and types that are shown. */
@@ -37,7 +37,7 @@ export type Scope = Choice & {
 }
 
 /** The rule remembers its results by travel, so a scope is worth keeping. */
-export function scopeOf(travel: Travel, { area, modes }: Choice): Scope {
+export function scopeOf(travel: Travel, { area, modes }: Showing): Scope {
   if (area === 'mine' && modes.length === 0) return { area, modes, travel, shown: travel, unfiltered: travel }
   const shown = travelSchema.parse({
     regionCodes: area === 'mine' ? travel.regionCodes : area === 'all' ? REGION_CODES : [area],
@@ -54,7 +54,7 @@ export function shownOn(strikes: readonly Strike[], scope: Scope, day: Day, now:
   const concerns = travels.flatMap((one) => concernsOn(strikes, one, day, now))
   return groupBy(concerns, ({ stoppage }) => stoppage.key).flatMap((views) => {
     if (modes.length === 0) return views[0]
-    return views.flatMap((view) => ofTypes(view, modes) ?? [])[0] ?? views.find(isGeneral) ?? []
+    return views.flatMap((view) => ofTypes(view, modes) ?? [])[0] ?? views.find(passesAnyType) ?? []
   })
 }
 

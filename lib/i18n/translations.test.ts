@@ -57,3 +57,14 @@ test('feed text inside a sentence stays text', () => {
   const part = '<b>{{hours}} $t(app.name) $& </b>'
   expect(wordingFor('en').t('miss.limited', { part })).toBe(`Limited to “${part}”.`)
 })
+
+test('French writes "1er", and keeps its punctuation on the line', () => {
+  expect(dayText(wordingFor('fr'), parseDay('2027-07-01'), 'long')).toBe('jeudi 1er juillet')
+  expect(
+    entries(packFor('fr').texts).filter(([, text]) => /[^\u00a0][:;?!»](?!\d)|«[^\u00a0]/.test(text)),
+  ).toEqual([])
+})
+
+test('no language has one word for "and" and "or"', () => {
+  expect(LANGUAGES.filter((one) => packFor(one).texts.list.and === packFor(one).texts.list.or)).toEqual([])
+})

@@ -2,7 +2,7 @@
 import { common, groupBy, intersects, unique } from '@/lib/lists'
 import { memoByKey } from '@/lib/memo'
 import { MODES, type Mode, type Strike } from '@/lib/strikes/model'
-import { companyKey } from '@/lib/strikes/operatorCalled'
+import { spellingKey } from '@/lib/strikes/operatorCalled'
 import {
   concernsPassengers,
   is,
@@ -101,7 +101,7 @@ function listed(companies: Company[]): Strike['companies'] {
     if (operators.length === 0) return isNameless ? [] : [{ name, operatorId: null }]
     return operators.map((one) => ({ name: operators.length > 1 ? one.name : name, operatorId: one.id }))
   })
-  return groupBy(entries, ({ name, operatorId }) => operatorId ?? companyKey(name)).map(([first]) => first)
+  return groupBy(entries, ({ name, operatorId }) => operatorId ?? spellingKey(name)).map(([first]) => first)
 }
 
 /** An unknown company with the rail tag is taken for part of the national railway. */

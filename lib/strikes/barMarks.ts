@@ -4,7 +4,7 @@ import type { Day, Instant } from '@/lib/time/days'
 import { romeInstant, romeTime } from '@/lib/time/rome'
 import { dayInterval } from './spans'
 
-export type Mark = { at: number; text: string }
+export type BarMark = { at: number; text: string }
 
 /** By elapsed time, so that a day of 23 or 25 hours fills the bar too. */
 export function fractionOf(instant: Instant, day: Day): number {
@@ -12,7 +12,7 @@ export function fractionOf(instant: Instant, day: Day): number {
   return (instant - start) / (end - start)
 }
 
-export const hourTicks = memoByKey((day: Day): Mark[] =>
+export const hourTicks = memoByKey((day: Day): BarMark[] =>
   [0, 6, 12, 18, 24].map((hour) => ({
     at: fractionOf(romeInstant(day, hour * 60), day),
     text: String(hour),
@@ -23,8 +23,8 @@ export const hourTicks = memoByKey((day: Day): Mark[] =>
 const MAX_NUDGE = 0.3
 
 /** Some times of a day, in order. One that would run into the one before moves a little, or is left out. */
-export function timeLabels(times: Instant[], day: Day, labelWidth: number): Mark[] {
-  const marks: Mark[] = []
+export function timeLabels(times: Instant[], day: Day, labelWidth: number): BarMark[] {
+  const marks: BarMark[] = []
   let free = 0
   for (const edge of times) {
     const at = fractionOf(edge, day)

@@ -1,7 +1,7 @@
 import { operatorWithId, type Operator } from '@/constants/operators'
 import { memoByKey, memoByObject } from '@/lib/memo'
 import type { Strike } from './model'
-import { companyKey as spellingKey } from './operatorCalled'
+import { spellingKey } from './operatorCalled'
 
 export type Company = Strike['companies'][number]
 

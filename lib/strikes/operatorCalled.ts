@@ -6,7 +6,7 @@ import { memoByKey } from '@/lib/memo'
 const LEGAL_FORM = /[\s,]+(?:s\.?p\.?a|s\.?r\.?l|s\.?c\.?a\.?r\.?l|ltd|limited)\.?\s*$/
 
 /** A name with no case, accents, spacing or legal form: "Easy Jet" is "easyJet Ltd". */
-export const companyKey = (name: string): string =>
+export const spellingKey = (name: string): string =>
   name
     .toLowerCase()
     .replace(LEGAL_FORM, '')
@@ -18,7 +18,7 @@ const operatorsByKey = memoByKey((mode: Mode) => {
   const byKey = new Map<string, Operator[]>()
   for (const operator of OPERATORS.filter(({ modes }) => modes.includes(mode))) {
     const { name, matchNames, sharedNames = [] } = operator
-    for (const key of unique([name, ...matchNames, ...sharedNames].map(companyKey))) {
+    for (const key of unique([name, ...matchNames, ...sharedNames].map(spellingKey))) {
       byKey.set(key, [...(byKey.get(key) ?? []), operator])
     }
   }
@@ -27,6 +27,6 @@ const operatorsByKey = memoByKey((mode: Mode) => {
 
 /** The operator that a whole name stands for. None if it is unknown, or if several of that mode share it. */
 export function operatorCalled(name: string, mode: Mode): Operator | undefined {
-  const meant = operatorsByKey(mode).get(companyKey(name)) ?? []
+  const meant = operatorsByKey(mode).get(spellingKey(name)) ?? []
   return meant.length === 1 ? meant[0] : undefined
 }

@@ -9,7 +9,7 @@ export const provincesOf = ({ provinceCode, provinceCodes }: Place): string[] =>
   provinceCodes ?? [provinceCode]
 
 /** A lake or a region as one place in each of its provinces. */
-export const partsOf = ({ provinceCodes, ...place }: Place): Place[] =>
+export const provinceParts = ({ provinceCodes, ...place }: Place): Place[] =>
   provinceCodes?.map((provinceCode) => ({ ...place, provinceCode })) ?? [place]
 
 export const isRegion = ({ name, provinceCode, provinceCodes }: Place): boolean =>

@@ -11,7 +11,7 @@ import type { Day } from '@/lib/time/days'
 import { getsAboutByBoat, sailingAround, sailingBetween, sailingIn, type Sailing } from './boats'
 import type { Place, Stay, Travel, Trip } from './model'
 import { existsIn } from './networks'
-import { partsOf } from './places'
+import { provinceParts } from './places'
 import { isLongDistance, regionalRailwaysOf } from './railways'
 import { staysBetween } from './stays'
 import { townsIn } from './towns'
@@ -185,8 +185,8 @@ function tripRideOf(trip: Trip, travel: Travel): Ride {
   if (operator && trip.places.length === 0 && trip.date === null) return operatorRide(operator, travel)
   const everywhere = { ...travel, towns: [], regionCodes: REGION_CODES }
   const ends =
-    trip.mode === 'flight' ? trip.places.map((end) => partsOf(end).flatMap(airportsFor)) : undefined
-  const places = trip.places.flatMap(partsOf)
+    trip.mode === 'flight' ? trip.places.map((end) => provinceParts(end).flatMap(airportsFor)) : undefined
+  const places = trip.places.flatMap(provinceParts)
   const spots = ends?.flat() ?? places
   const unplaced = () =>
     operator
@@ -220,7 +220,7 @@ export const ridesOf = memoByObject((travel: Travel) => ({
 
 const ridesOfStays = memoByObject((travel: Travel) =>
   memoByObject(({ town }: Stay): Ride[] => {
-    const towns = partsOf(town)
+    const towns = provinceParts(town)
     const there = { ...travel, towns, regionCodes: unique(homesOf(towns).map(regionOf)) }
     return typeRides(there, getsAboutByBoat(town) ? [...LOCAL_MODES, 'ferry'] : LOCAL_MODES).map((ride) => ({
       ...ride,

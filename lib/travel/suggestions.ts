@@ -30,7 +30,7 @@ const isNear = ({ regionCodes, provinceCodes }: Served, habits: Habits) =>
   })
 
 /** An operator's first type is its main one. Metros and trams go with buses, as local transport. */
-export const kindOf = ({ modes }: Operator): OperatorKind =>
+export const operatorKind = ({ modes }: Operator): OperatorKind =>
   OPERATOR_KINDS.find((kind) => kind === modes[0]) ?? 'bus'
 
 const isNationalRailway = ({ mainline, regionCodes }: Operator) =>
@@ -47,7 +47,7 @@ export function suggestFollows(habits: Habits): Suggestions {
   // Ferry firms are known only by region, which is too wide to call them the user's own unless they live by boat.
   const local = taken.filter(
     (operator) =>
-      isNear(operator, habits) && (kindOf(operator) !== 'ferry' || habits.towns.some(livesByFerry)),
+      isNear(operator, habits) && (operatorKind(operator) !== 'ferry' || habits.towns.some(livesByFerry)),
   )
   const cityOperatorIds = habits.towns.flatMap(({ provinceCode }) => CITY_OPERATORS[provinceCode] ?? [])
   const nearOperators = [
@@ -57,7 +57,7 @@ export function suggestFollows(habits: Habits): Suggestions {
   const others = without(followable, nearOperators).sort((a, b) =>
     a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1,
   )
-  const ofKind = (kind: OperatorKind) => others.filter((operator) => kindOf(operator) === kind)
+  const ofKind = (kind: OperatorKind) => others.filter((operator) => operatorKind(operator) === kind)
   return {
     nearCities,
     nearOperators,

@@ -2,7 +2,7 @@
 import { PROVINCES } from '@/constants/regions'
 import { unique, without } from '@/lib/lists'
 import type { Place, Travel } from './model'
-import { cityOf, isRegion, partsOf } from './places'
+import { cityOf, isRegion, provinceParts } from './places'
 
 type Places = Pick<Travel, 'regionCodes' | 'towns'>
 
@@ -15,7 +15,7 @@ export const townsIn = (towns: Place[], regionCode: string): Place[] =>
 /** Picking a place ticks its regions. A region is no town, and an airport outside its city's province brings that too. */
 export function withTown({ regionCodes, towns }: Places, picked: Place): Places {
   const city = cityOf(picked)
-  const parts = city.provinceCode === picked.provinceCode ? partsOf(picked) : [picked, city]
+  const parts = city.provinceCode === picked.provinceCode ? provinceParts(picked) : [picked, city]
   const added = isRegion(picked)
     ? []
     : parts.filter((town) => !towns.some((other) => isSamePlace(other, town)))

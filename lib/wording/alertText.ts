@@ -12,10 +12,10 @@ import { departureName, departureReason, departureText } from './departures'
 import { dayHoursText, endTime, hoursText } from './hours'
 import { limitText } from './limitText'
 import { subjectOf } from './rideNames'
-import { serviceStatement, type Statement } from './serviceText'
+import { serviceStatement, type ServiceSentence } from './serviceText'
 import { placeText } from './titles'
 import { tripName } from './tripText'
-import { capitalised, shortList, type Wording } from './wording'
+import { capitalised, labelled, shortList, type Wording } from './wording'
 
 /** "Only metro C is on strike" */
 export function limitHeadline(wording: Wording, notice: Strike, operator: string): string {
@@ -30,7 +30,7 @@ export const delaysReason = (wording: Wording, notice: Strike): string =>
     ? wording.t('answer.supportOnly')
     : wording.t('answer.strikeIn', { place: placeText(wording, notice, 2) })
 
-export function alertText(wording: Wording, alert: Alert, now: Instant): Statement {
+export function alertText(wording: Wording, alert: Alert, now: Instant): ServiceSentence {
   const { t } = wording
   const { ride, day } = alert.status
   if (alert.kind === 'departure') {
@@ -96,5 +96,5 @@ export function wholeDayText(wording: Wording, alert: Alert): string {
   if (alert.kind !== 'service') return alertText(wording, alert, 0).headline
   const { notice, covers, segments } = alert.cause
   const name = subjectOf(wording, { notice, covers }, alert.status.ride).text
-  return capitalised(wording.t('answer.labelled', { name, text: dayHoursText(wording, segments) }))
+  return capitalised(labelled(wording, name, dayHoursText(wording, segments)))
 }

@@ -9,11 +9,11 @@ import { alertText, alsoAffectedText, wholeDayText } from './alertText'
 import { limitSentence } from './cardText'
 import { endTime } from './hours'
 import { rideName, strikerText } from './rideNames'
-import type { Statement } from './serviceText'
+import type { ServiceSentence } from './serviceText'
 import { exceptText } from './titles'
 import { capitalised, listText, type Wording } from './wording'
 
-export type BannerText = Statement & {
+export type BannerText = ServiceSentence & {
   /** "Strike today · ATAC", where the large text says something else. */
   overline: string | null
   /** What qualifies the answer. */
@@ -25,7 +25,7 @@ export type BannerText = Statement & {
 
 const MOST_RIDES_NAMED = 2
 
-function reassurance(wording: Wording, { statuses }: BannerAnswer): Statement {
+function reassurance(wording: Wording, { statuses }: BannerAnswer): ServiceSentence {
   const rides = statuses.map(({ ride }) => ride)
   const names = unique(
     rides.flatMap((ride) =>
@@ -39,7 +39,12 @@ function reassurance(wording: Wording, { statuses }: BannerAnswer): Statement {
     : { headline: wording.t('banner.sparedAll'), detail: capitalised(listText(wording, names)) }
 }
 
-function statementOf(wording: Wording, answer: BannerAnswer, isStrikeDay: boolean, now: Instant): Statement {
+function statementOf(
+  wording: Wording,
+  answer: BannerAnswer,
+  isStrikeDay: boolean,
+  now: Instant,
+): ServiceSentence {
   const { t } = wording
   const { tone, alerts, doubt, unwatched } = answer
   const [lead] = alerts

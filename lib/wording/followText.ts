@@ -17,7 +17,7 @@ import { dayHoursText, endTime, undrawnText, untilText } from './hours'
 import { subjectOf } from './rideNames'
 import { serviceStatement } from './serviceText'
 import { exceptText } from './titles'
-import type { Wording } from './wording'
+import { labelled, type Wording } from './wording'
 
 export const operatorOf = ({ kind, id }: Follow): Operator =>
   operatorWithId(kind === 'line' ? linesWithIds([id])[0]!.operatorId : id)!
@@ -83,7 +83,7 @@ export function departureLines(wording: Wording, card: FollowCard): { text: stri
     ...today.map((trip) => ({ trip, text: line(trip, day) })),
     ...tomorrow.map((trip) => ({
       trip,
-      text: wording.t('answer.labelled', { name: wording.t('date.tomorrow'), text: line(trip, day + 1) }),
+      text: labelled(wording, wording.t('date.tomorrow'), line(trip, day + 1)),
     })),
   ]
 }

@@ -1,7 +1,7 @@
 import { AIRPORTS } from '@/constants/airports'
 import { PROVINCES } from '@/constants/regions'
 import { wordingFor } from '@/lib/i18n/translator'
-import { airportName, provinceName, publishedPlaceName, townName } from './placeText'
+import { airportsFiledAs, airportName, provinceName, publishedPlaceName, townName } from './placeText'
 import { LANGUAGES } from './wording'
 
 const inEach = (name) => LANGUAGES.map((language) => name(wordingFor(language)))
@@ -58,3 +58,16 @@ test.each([
 ])('the calendar’s %s in %s is %s', (published, language, name) => {
   expect(publishedPlaceName(wordingFor(language), published)).toBe(name)
 })
+
+test.each([
+  ['VARESE', ['Malpensa']],
+  ['SASSARI', ['Olbia', 'Alghero']],
+  ['GORIZIA', ['Trieste']],
+  ['MILANO', ['Milan']],
+  ['ROMA', ['Rome']],
+  ['REGGIO DI CALABRIA', ['Reggio Calabria']],
+  ['PADOVA', ['Padua']],
+  ['FIUMICINO', ['Fiumicino']],
+])('an air strike filed under %s is at %s', (published, names) =>
+  expect(airportsFiledAs(wordingFor('en'), published)).toEqual(names),
+)

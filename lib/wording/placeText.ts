@@ -1,5 +1,5 @@
 // Names of towns, provinces and airports. Today uses these, so they must not load the municipalities.
-import { airportWithCode } from '@/constants/airports'
+import { AIRPORTS, airportWithCode } from '@/constants/airports'
 import { PROVINCES, isRegionCode } from '@/constants/regions'
 import { AIRPORT_WORDS, KNOWN_TOWNS, LANDMARKS, mainCityOf, type PlaceNames } from '@/constants/knownTowns'
 import { lazily } from '@/lib/memo'
@@ -85,3 +85,15 @@ export const publishedPlaceName = (wording: Wording, published: string): string 
   published
     .toLowerCase()
     .replace(/[^ '’-]+/g, (word, at) => (at > 0 && LINKING_WORD.test(word) ? word : capitalised(word)))
+
+/** The calendar files an airport under its province, which few travellers know: Malpensa is in Varese's. */
+export function airportsFiledAs(wording: Wording, published: string): string[] {
+  const isPublished = (name = '') => placeKey(name) === placeKey(published)
+  const airports = AIRPORTS.filter(({ provinceCode }) => isPublished(mainCityOf(provinceCode)?.it))
+  const goesByCity =
+    airports.length === 0 ||
+    airports.some(({ names }) => placeKey(names.join()).includes(placeKey(published)))
+  return (goesByCity ? [published] : airports.map(({ names }) => names[0]!)).map((name) =>
+    publishedPlaceName(wording, name),
+  )
+}

@@ -10,7 +10,7 @@ import type { Cause, ServiceStatus } from '@/lib/travel/status'
 import { distinctions, linesText, placeText, strikeGloss } from './titles'
 import { listText, shortList, type Wording } from './wording'
 
-export type Subject = { text: string; isPlural: boolean }
+export type SentenceSubject = { text: string; isPlural: boolean }
 
 /** "buses and trams" */
 function typeWords(wording: Wording, covers: Coverage[], isRegional = false): string {
@@ -30,7 +30,12 @@ function typeWords(wording: Wording, covers: Coverage[], isRegional = false): st
 const MOST_TYPES_NAMED = 2
 
 /** One company's part, or the whole sector's: "ATVO buses", "ATAC", "trains". */
-function partName(wording: Wording, covers: Group<Coverage>, isRegional: boolean, ride?: Ride): Subject {
+function partName(
+  wording: Wording,
+  covers: Group<Coverage>,
+  isRegional: boolean,
+  ride?: Ride,
+): SentenceSubject {
   const [first] = covers
   const carriers = first.companies.some(stopsOthers) ? [] : first.companies.map(companyName)
   const company = ride?.operator?.name ?? shortList(carriers, 1)
@@ -53,7 +58,7 @@ function partName(wording: Wording, covers: Group<Coverage>, isRegional: boolean
 }
 
 /** Who is stopped: a line, a company's services, or whole types. Support firms are not named, since nobody rides them. */
-export function subjectOf(wording: Wording, cause: Cause | ServiceStatus, ride?: Ride): Subject {
+export function subjectOf(wording: Wording, cause: Cause | ServiceStatus, ride?: Ride): SentenceSubject {
   const { notice } = cause
   if (ride?.line) {
     const lines = linesWithIds([ride.line.id, ...cause.covers.flatMap(({ lineIds }) => lineIds)])

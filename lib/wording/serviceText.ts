@@ -6,10 +6,10 @@ import type { Day } from '@/lib/time/days'
 import { romeDay, romeTime } from '@/lib/time/rome'
 import type { ServiceStatus } from '@/lib/travel/status'
 import { rangeText, untilText } from './hours'
-import type { Subject } from './rideNames'
+import type { SentenceSubject } from './rideNames'
 import { capitalised, type Wording } from './wording'
 
-export type Statement = { headline: string; detail: string | null }
+export type ServiceSentence = { headline: string; detail: string | null }
 
 type State = {
   verb: 'runs' | 'usuallyRuns' | 'mayStop' | 'atRisk' | 'mayBeStopped'
@@ -87,10 +87,10 @@ function stoppedState(
 
 export function serviceStatement(
   wording: Wording,
-  subject: Subject,
+  subject: SentenceSubject,
   service: ServiceStatus,
   day: Day,
-): Statement {
+): ServiceSentence {
   const { verb, when, detail } = (isStopped(service.outlook) ? stoppedState : runningState)(
     wording,
     service,

@@ -5,7 +5,7 @@ import { limitSentence } from './cardText'
 import { dayText } from './dateText'
 import { segmentSentence } from './hours'
 import { companiesNamed, coverageTitle, exceptText, modesText, placeText, strikeName } from './titles'
-import { capitalised, type Wording } from './wording'
+import { capitalised, labelled, type Wording } from './wording'
 
 export function runTitle(wording: Wording, { first, last }: DayRun): string {
   if (first === last) return capitalised(dayText(wording, first, 'long'))
@@ -46,7 +46,7 @@ export function sharedStrike(wording: Wording, answer: StoppageAnswer): { title:
     notice.indirect && t('miss.indirect'),
     limitSentence(wording, limited),
     exceptText(wording, excluded.targets),
-    others && `${t('detail.otherServices')}: ${modesText(wording, others.modes)}.`,
+    others && labelled(wording, t('detail.otherServices'), `${modesText(wording, others.modes)}.`),
     t('date.italianTime'),
   ]
   const parts = [title, ...hours, !isOff && remarks.filter(Boolean).join(' '), notice.noticeUrl]

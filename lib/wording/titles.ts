@@ -11,7 +11,7 @@ import { holdsServices } from '@/lib/strikes/services'
 import { freesWholeCompany } from '@/lib/travel/freed'
 import type { Travel } from '@/lib/travel/model'
 import { operatorGloss } from './glosses'
-import { airportName, provinceName, publishedPlaceName, townName } from './placeText'
+import { airportName, airportsFiledAs, provinceName, publishedPlaceName, townName } from './placeText'
 import { listText, shortList, type Wording } from './wording'
 
 /** The company as published. A phrase for a whole sector is no name, and is translated. */
@@ -67,12 +67,14 @@ export function placeText(wording: Wording, strike: Strike, most = 3): string {
   if (strike.scope === 'national') return wording.t('place.national')
   const names = [
     ...regionNames(wording, wholeRegions(strike)),
-    ...strike.placeNames.map((name) => publishedPlaceName(wording, name)),
+    ...strike.placeNames.flatMap((name) =>
+      strike.sector === 'flight' ? airportsFiledAs(wording, name) : publishedPlaceName(wording, name),
+    ),
   ]
   return shortList(unique(names), most) || wording.t('place.unknown')
 }
 
-export const cityOf = (wording: Wording, line: MetroLine): string =>
+export const lineCity = (wording: Wording, line: MetroLine): string =>
   provinceName(wording, CITIES[line.city].provinceCode)
 
 /** "M2", "Metro B", or "Turin metro" for a city's only line. */
@@ -85,7 +87,7 @@ export function linesText(wording: Wording, lines: MetroLine[]): string {
         group.map((line) => line.code),
       )
       if (METRO_LINES.every((line) => line === first || line.city !== first.city))
-        return wording.t('line.metro', { city: cityOf(wording, first) })
+        return wording.t('line.metro', { city: lineCity(wording, first) })
       return /^M\d/.test(codes) ? codes : wording.t('line.named', { codes })
     })
     .join(', ')

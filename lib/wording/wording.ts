@@ -32,3 +32,7 @@ export const listText = ({ t }: Wording, items: string[], word: 'and' | 'or' = '
 /** The first few items, and how many are left out. */
 export const shortList = (items: string[], most: number): string =>
   items.length > most + 1 ? `${items.slice(0, most).join(', ')} +${items.length - most}` : items.join(', ')
+
+/** "Metro: 08:45–15:00", with the language's own spacing. */
+export const labelled = ({ t }: Wording, name: string, text: string): string =>
+  t('answer.labelled', { name, text })

@@ -68,6 +68,6 @@ export const answers = {
   },
   list: {
     and: '{{most}} und {{last}}',
-    or: '{{most}} und {{last}}',
+    or: '{{most}} oder {{last}}',
   },
 }

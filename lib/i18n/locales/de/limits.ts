@@ -1,6 +1,6 @@
 export const limits = {
   limit: {
-    metroLines: 'die U-Bahn {{names}}',
+    metroLines: 'die Metro {{names}}',
     airports: 'Flüge von und nach {{names}}',
     depot_one: 'der Betriebshof {{names}}',
     depot_other: 'die Betriebshöfe {{names}}',

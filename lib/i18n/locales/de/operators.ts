@@ -11,7 +11,7 @@ export const operators = {
     trenitalia: 'Frecce, Intercity und Regionalzüge',
     trenord: 'Regionalzüge der Lombardei und Malpensa Express',
     'trenitalia-tper': 'Regionalzüge der Emilia-Romagna',
-    italo: 'private Hochgeschwindigkeitszüge',
+    italo: 'private Schnellzüge',
     'brescia-trasporti': 'Stadtbusse in Brescia',
     'amts-catania': 'Busse und Flughafenshuttle in Catania',
     cotral: 'Busse in Latium, Züge von Rom nach Ostia und Viterbo',

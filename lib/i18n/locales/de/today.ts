@@ -79,7 +79,6 @@ export const today = {
     guaranteed: 'Garantiert {{until}}',
     operator: 'Betrieb',
     noHours: 'Genaue Zeiten unbekannt: Ausfälle möglich',
-    moreMayCome: 'Streiks in mehr als 10 Tagen können noch angekündigt werden.',
     named: 'Metro {{codes}}',
     eve: 'Züge können schon ausfallen',
   },
@@ -103,8 +102,8 @@ export const today = {
   dayState: {
     yours: 'Streik auf Ihren Wegen',
     nearby: 'Streik in der Nähe',
-    clear: 'Frei, außer bei kurzfristigen Streiks',
-    clearSoFar: 'Bisher frei',
+    clear: 'Streikfrei, wenn kurzfristig nichts dazukommt',
+    clearSoFar: 'Bisher streikfrei',
     unpublished: 'Noch nicht veröffentlicht',
     unsure: 'Unklar',
     elsewhere: 'Streik, nicht auf Ihren Wegen',

@@ -79,7 +79,6 @@ export const today = {
     guaranteed: 'Guaranteed {{until}}',
     operator: 'Operator',
     noHours: 'Exact hours unknown: may be at risk',
-    moreMayCome: 'Strikes more than 10 days away may still be announced.',
     named: 'Metro {{codes}}',
     eve: 'Trains may already have stopped',
   },

@@ -68,6 +68,6 @@ export const answers = {
   },
   list: {
     and: '{{most}} et {{last}}',
-    or: '{{most}} et {{last}}',
+    or: '{{most}} ou {{last}}',
   },
 }

@@ -2,7 +2,7 @@ export const calendar = {
   upcoming: {
     myPlaces: 'Mes lieux',
     allRegions: 'Toutes les régions',
-    showing: 'Affichage : {{what}}',
+    showing: 'Affichage : {{what}}',
     nationalOnly: 'Grèves nationales seulement',
     generalOnly: 'Grèves générales seulement',
     checkTripOn: 'Vérifier un trajet le {{day}}',
@@ -26,7 +26,7 @@ export const calendar = {
     clear: 'Aucune grève annoncée pour ce jour.',
     clearSoFar: 'Aucune grève annoncée pour ce jour pour l’instant. Il peut encore y en avoir.',
     unpublished: 'Ce jour n’est pas encore publié et peut compter des grèves.',
-    unsure: 'Ce jour est incertain : des grèves peuvent manquer.',
+    unsure: 'Ce jour est incertain : des grèves peuvent manquer.',
   },
   map: {
     legend: 'Grèves',

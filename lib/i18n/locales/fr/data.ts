@@ -21,7 +21,7 @@ export const data = {
     noticesMissing:
       'Des grèves annoncées ont disparu de la source. Elles restent affichées, mais d’autres peuvent manquer.',
     unreadNotice:
-      'Un préavis pour ce jour est illisible. Il peut s’agir d’une grève : vérifiez auprès de l’opérateur.',
+      'Un préavis pour ce jour est illisible. Il peut s’agir d’une grève : vérifiez auprès de l’opérateur.',
     sourceStalled: 'La source n’est peut-être pas à jour. De nouvelles grèves peuvent manquer.',
   },
   fault: {

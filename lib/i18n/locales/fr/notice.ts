@@ -10,7 +10,7 @@ export const notice = {
     allow: 'Autoriser les notifications',
     openSettings: 'Ouvrir les réglages système',
     failed: 'Certains rappels n’ont pas pu être programmés.',
-    late: 'Les rappels peuvent avoir jusqu’à une heure de retard si « Alarmes et rappels » n’est pas autorisé.',
+    late: 'Les rappels peuvent avoir jusqu’à une heure de retard si « Alarmes et rappels » n’est pas autorisé.',
     allowAlarms: 'Autoriser les alarmes',
   },
 }

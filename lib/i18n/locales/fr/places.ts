@@ -25,7 +25,7 @@ export const places = {
     national: 'toute l’Italie',
     unknown: 'zone non précisée',
     airport: 'Aéroport',
-    province: 'Province : {{city}}',
+    province: 'Province : {{city}}',
     region: 'Toute la région',
     abroad: 'Étranger',
   },
@@ -36,7 +36,7 @@ export const places = {
     loading: 'Chargement des communes…',
     failed: 'La liste des communes n’a pas pu être chargée. Vérifiez votre connexion.',
     unknown:
-      'Aucun lieu en Italie ne correspond à « {{query}} ». Essayez son nom italien ou la ville la plus proche.',
+      'Aucun lieu en Italie ne correspond à « {{query}} ». Essayez son nom italien ou la ville la plus proche.',
     pickOne: 'Quel lieu est « {{query}} » ? Choisissez-en un ou effacez la recherche.',
   },
 }

@@ -44,8 +44,8 @@ export const settings = {
     remindersHint: 'Aucun compte n’est nécessaire. Tout reste sur cet appareil.',
   },
   settings: {
-    travel: 'Vos trajets',
-    muted: 'Pas mon transport',
+    travel: 'Vos déplacements',
+    muted: 'Je ne les utilise pas',
     mutedHint: 'Leurs grèves restent visibles, sans rappel. Les grèves générales comptent toujours.',
     unmute: 'Rétablir',
     unmuteCompany: 'Rétablir {{company}}',

@@ -68,6 +68,6 @@ export const answers = {
   },
   list: {
     and: '{{most}} e {{last}}',
-    or: '{{most}} e {{last}}',
+    or: '{{most}} o {{last}}',
   },
 }

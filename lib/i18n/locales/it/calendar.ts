@@ -24,7 +24,7 @@ export const calendar = {
   },
   quietDay: {
     clear: 'Nessuno sciopero annunciato per questo giorno.',
-    clearSoFar: 'Finora nessuno sciopero annunciato per questo giorno. Potrebbero esserne annunciati.',
+    clearSoFar: 'Finora nessuno sciopero annunciato per questo giorno. Possono ancora arrivarne.',
     unpublished: 'Questo giorno non è ancora pubblicato e potrebbe avere scioperi.',
     unsure: 'Su questo giorno non c’è certezza: potrebbero mancare degli scioperi.',
   },

@@ -44,7 +44,7 @@ export const settings = {
     remindersHint: 'Non serve un account. Tutto resta su questo dispositivo.',
   },
   settings: {
-    travel: 'I tuoi viaggi',
+    travel: 'I tuoi spostamenti',
     muted: 'Non è il mio mezzo',
     mutedHint: 'I loro scioperi restano visibili, senza promemoria. Gli scioperi generali contano sempre.',
     unmute: 'Ripristina',

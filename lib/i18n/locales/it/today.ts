@@ -79,7 +79,6 @@ export const today = {
     guaranteed: 'Garantito {{until}}',
     operator: 'Azienda',
     noHours: 'Orari esatti non noti: possibili disagi',
-    moreMayCome: 'Gli scioperi a più di 10 giorni possono essere ancora annunciati.',
     named: 'Metro {{codes}}',
     eve: 'I treni potrebbero essere già fermi',
   },
@@ -95,7 +94,7 @@ export const today = {
   },
   caution: {
     noRegion: 'Nessuna regione scelta: gli scioperi locali non sono controllati.',
-    noType: 'Nessun mezzo scelto: quasi tutti gli scioperi non sono controllati.',
+    noType: 'Nessun mezzo scelto: gran parte degli scioperi non viene controllata.',
     lastNight: 'Lo sciopero di ieri sera può avere ancora effetti.',
     trainsOnEve: 'Prima di uno sciopero generale i treni si fermano spesso dalle 21:00 della vigilia.',
     noRide: 'Non hai scelto alcuna linea, azienda o tipo di mezzo.',
@@ -103,8 +102,8 @@ export const today = {
   dayState: {
     yours: 'Sciopero sui tuoi mezzi',
     nearby: 'Sciopero nei dintorni',
-    clear: 'Libero, salvo preavvisi brevi',
-    clearSoFar: 'Libero per ora',
+    clear: 'Regolare, salvo preavvisi brevi',
+    clearSoFar: 'Regolare per ora',
     unpublished: 'Non ancora pubblicato',
     unsure: 'Non noto',
     elsewhere: 'Sciopero, non sui tuoi mezzi',

@@ -68,6 +68,6 @@ export const answers = {
   },
   list: {
     and: '{{most}} і {{last}}',
-    or: '{{most}} і {{last}}',
+    or: '{{most}} або {{last}}',
   },
 }

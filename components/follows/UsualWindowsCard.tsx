@@ -9,7 +9,7 @@ import { parseDay } from '@/lib/time/days'
 import { dayText } from '@/lib/wording/dateText'
 import { tableHoursText, undrawnText } from '@/lib/wording/hours'
 import { coverageTitle } from '@/lib/wording/titles'
-import { capitalised, type Wording } from '@/lib/wording/wording'
+import { capitalised, labelled, type Wording } from '@/lib/wording/wording'
 import { regionOf } from '@/lib/strikes/area'
 
 function titleOf(wording: Wording, { modes, network, lineIds = [], provinceCodes = [] }: Windows): string {
@@ -25,12 +25,12 @@ function hoursLines(wording: Wording, usual: Windows): string[] {
   const undrawn = undrawnText(wording, usual)
   if (undrawn || !usual.holidayHours) return [undrawn ?? capitalised(hours(usual.hours))]
   return [
-    `${t('line.workdays')}: ${hours(usual.hours)}`,
-    `${t('line.holidays')}: ${hours(usual.holidayHours)}`,
+    labelled(wording, t('line.workdays'), hours(usual.hours)),
+    labelled(wording, t('line.holidays'), hours(usual.holidayHours)),
   ]
 }
 
-export function UsualWindows({ windows, mainline }: { windows: Windows[]; mainline: boolean }) {
+export function UsualWindowsCard({ windows, mainline }: { windows: Windows[]; mainline: boolean }) {
   const wording = useWording()
   const { t } = wording
   if (windows.length === 0) return null

@@ -6,7 +6,7 @@ import { Chip } from '@/components/ui/Chip'
 import { layout } from '@/components/ui/layout'
 import { Note } from '@/components/ui/Note'
 import { Row } from '@/components/ui/Row'
-import { isSameFollow, returnsNextDay, type CommuteTimes as Times } from '@/lib/answers/tripList'
+import { isSameFollow, returnsNextDay, type CommuteTimes } from '@/lib/answers/tripList'
 import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { range, toggled } from '@/lib/lists'
@@ -17,16 +17,16 @@ import { weekdayText } from '@/lib/wording/tripText'
 import { FieldRow } from './FieldRow'
 import { useTripList } from './useTrips'
 
-const OFFICE_HOURS: Times = { weekdays: range(1, 5), out: 8 * 60, back: 18 * 60 }
+const OFFICE_HOURS: CommuteTimes = { weekdays: range(1, 5), out: 8 * 60, back: 18 * 60 }
 
 /** Weekdays and the times out and back, on a line's or an operator's screen. Each change is saved at once. */
-export function CommuteTimes({ follow }: { follow: Follow }) {
+export function CommuteCard({ follow }: { follow: Follow }) {
   const wording = useWording()
   const { t } = wording
   const commute = useTripList().commutes.find((one) => isSameFollow(one.follow, follow))
   // First run asks for permission in its last step.
   const isOnboarded = usePreference('onboarded')
-  const [removed, setRemoved] = useState<Times>()
+  const [removed, setRemoved] = useState<CommuteTimes>()
   const [wouldHaveNoDay, setWouldHaveNoDay] = useState(false)
 
   if (!commute) {
@@ -45,7 +45,7 @@ export function CommuteTimes({ follow }: { follow: Follow }) {
     )
   }
 
-  function change(changes: Partial<Times>) {
+  function change(changes: Partial<CommuteTimes>) {
     const times = { ...commute!, ...changes }
     setWouldHaveNoDay(times.weekdays.length === 0)
     if (times.weekdays.length > 0) void saveCommute(follow, times)
