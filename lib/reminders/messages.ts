@@ -81,7 +81,8 @@ export function compose(
   const topics = topicsOf(dues, news, at, situation)
   const telling = { ...situation, at, topics }
   const lead = topics[0]!
-  const { titles, details, remarks, name } = topicText(lead, telling)
+  const { heading, name } = topicText(lead, telling)
+  const { titles, details, remarks } = heading()
   const others = (fits: (topic: Topic) => boolean) =>
     topics.slice(1).flatMap((topic) => (fits(topic) ? topicText(topic, telling) : []))
   const isOff = (topic: Topic) => 'stoppage' in topic

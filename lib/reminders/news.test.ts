@@ -37,6 +37,13 @@ describe('a stoppage that is called off', () => {
     expect(titles(await user.sync([{ ...ATAC, ...REVOKED }]))).toEqual(['ATAC strike on Fri 12 Mar revoked'])
   })
 
+  test('gives both its days', async () => {
+    const long = { ...GENERAL, last: FRIDAY + 1, text: 'intere giornate' }
+    expect(titles(await newsOf([long], [{ ...long, ...REVOKED }], ONLY_M1))).toEqual([
+      'M1 strike on Fri 12 Mar–Sat 13 Mar revoked',
+    ])
+  })
+
   test('is no news to someone who switched it off', async () => {
     const user = await userWith([{}])
     await user.set({ kind: 'defaults', on: false })

@@ -50,9 +50,10 @@ const feeds = fc.array(
         '24 ore, esclusa Trenord',
       ),
       first: fc.constantFrom(FRIDAY, FRIDAY, FRIDAY - 1, FRIDAY + 1),
+      days: fc.constantFrom(0, 0, 0, 1),
       revoked: fc.constantFrom(false, false, false, true),
     })
-    .map(({ who, ...rest }) => ({ ...who, ...rest })),
+    .map(({ who, days, ...rest }) => ({ ...who, ...rest, last: rest.first + days })),
   { minLength: 1, maxLength: 4 },
 )
 /** Half of them fall around 21:00, midnight and 03:00, where a day's rules change. */
@@ -141,9 +142,12 @@ test('good news about a day never stands without what is still at risk on it', (
   fc.assert(
     fc.asyncProperty(feeds, travellers, times, async (samples, travel, time) => {
       const [first, ...rest] = samples
-      const user = await userWith([{ ...first, first: FRIDAY, revoked: false }, ...rest], travel)
+      const user = await userWith(
+        [{ ...first, first: FRIDAY, last: FRIDAY, revoked: false }, ...rest],
+        travel,
+      )
       const now = at(time)
-      const [news] = await user.sync([{ ...first, first: FRIDAY, revoked: true }, ...rest], now)
+      const [news] = await user.sync([{ ...first, first: FRIDAY, last: FRIDAY, revoked: true }, ...rest], now)
       if (!news) return
       const { state } = user
       const text = textOf(news)

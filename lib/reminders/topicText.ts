@@ -23,12 +23,17 @@ import { needsReminding, type Situation } from './watches'
 /** `at` is when the notification will be read. */
 export type Telling = Situation & { wording: Wording; at: Instant; topics: Topic[] }
 
-export type TopicText = {
+type Heading = {
   titles: string[]
   /** The lines that go under one of its titles. */
   details(title: string): string[][]
   /** What is worth adding if there is room. */
   remarks: (string | null)[]
+}
+
+export type TopicText = {
+  /** Only a notification's first topic needs it. */
+  heading(): Heading
   /** A line of its own under another topic's title, if it deserves one. */
   line: string | null
   /** What a list calls it. */
@@ -68,8 +73,12 @@ export function strikesText(wording: Wording, notices: Strike[]): string {
 }
 
 /** "ATAC strike: 08:30–17:00, 20:00–end of service" */
-function whoAndWhen(topic: Topic, hours: string[], { wording, strikes }: Telling): string[] {
-  const who = strikesText(wording, noticesBehind(topic, strikes))
+function whoAndWhen(topic: Topic, hours: string[], telling: Telling): string[] {
+  const { wording, strikes } = telling
+  const notices = noticesBehind(topic, strikes)
+  const who = strikesText(wording, notices)
+  if (notices.length > 0 && notices.every(({ firstDay }) => firstDay > topic.day))
+    return [`${who} ${dayWords(topic.day + 1, telling)}`, '']
   const labelled = hours.flatMap((text) =>
     [who, wording.t('strikeOf.other')].map((name) => wording.t('answer.labelled', { name, text })),
   )
@@ -91,7 +100,10 @@ function turnOf({ outlook, segments, notNamed, isLimited }: ServiceStatus, day: 
   }
   const risk = ahead.find((segment) => !isWindow(segment))
   if (!risk || romeDay(risk.start) > day)
-    return { verb: phase === 'usual' ? 'usuallyRuns' : 'runs', time: untilText(wording, until, day) } as const
+    return {
+      verb: phase === 'usual' ? 'usuallyRuns' : 'runs',
+      time: risk ? untilText(wording, until, day) : t('answer.throughout'),
+    } as const
   const followsUsual = segments.some(({ kind, end }) => kind === 'usual' && end === risk.start)
   return {
     verb: notNamed || isLimited || followsUsual || risk.kind === 'unknown' ? 'mayStop' : 'stops',
@@ -99,43 +111,64 @@ function turnOf({ outlook, segments, notNamed, isLimited }: ServiceStatus, day: 
   } as const
 }
 
-function serviceWords(topic: Extract<Topic, { service: unknown }>, telling: Telling): TopicText {
-  const { wording, topics } = telling
+type ServiceTopic = Extract<Topic, { service: unknown }>
+
+const delaysText = (name: string, topic: Topic, telling: Telling) =>
+  withDay(telling.wording.t('answer.delays', { name }), topic, telling)
+
+/** When hours that run past midnight end, unless the next day has a line of its own. */
+function laterEnd({ service: { segments, outlook }, day }: ServiceTopic, { topics }: Telling) {
+  const isContinued = topics.some((other) => other.day === day + 1 && other.kind === 'service')
+  return segments.at(-1)!.runsOn && !isContinued ? outlook.end : null
+}
+
+function serviceHeading(topic: ServiceTopic, telling: Telling): Heading {
+  const { wording } = telling
   const { t } = wording
   const { kind, service, ride, day, exceptions } = topic
-  const { notice, covers, segments, outlook } = service
-  const subject = subjectOf(wording, service, ride)
-  const whole = subjectOf(wording, { notice, covers }, ride).text
+  const { notice, covers, segments } = service
   const firms = unique(covers.flatMap(({ companies }) => companies.map(companyName)))
   const brief = ride?.operator ? [ride.operator.name] : notice.indirect ? [] : firms
-  const subjects = [subject, { text: shortList(brief, 1), isPlural: brief.length > 1 }].filter(
-    ({ text }) => text,
-  )
-
+  const subjects = [
+    subjectOf(wording, service, ride),
+    { text: shortList(brief, 1), isPlural: brief.length > 1 },
+  ].filter(({ text }) => text)
   const { verb, time } = turnOf(service, day, wording)
   const when = t('notification.timeAndDay', { time, day: dayWords(day, telling) })
-  const delays = (name: string) => withDay(t('answer.delays', { name }), topic, telling)
   const titles = [...subjects, { text: t('notification.someServices'), isPlural: true }].map(
     ({ text: name, isPlural }) =>
-      kind === 'delays' ? delays(name) : t(`${isPlural ? 'several' : 'single'}.${verb}`, { name, when }),
+      kind === 'delays'
+        ? delaysText(name, topic, telling)
+        : t(`${isPlural ? 'several' : 'single'}.${verb}`, { name, when }),
   )
-  const isContinued = topics.some((other) => other.day === day + 1 && other.kind === 'service')
-  const end = segments.at(-1)!.runsOn && !isContinued ? outlook.end : null
-  const hours = dayHoursText(wording, segments, end)
-  const line = isOnTitlesDay(topic, telling)
-    ? t('notification.hours', { name: whole, hours })
-    : t('notification.hoursOnDay', { name: whole, hours, day: dayWords(day, telling) })
+  const end = laterEnd(topic, telling)
   return {
     titles: [...titles, withDay(t('strikeOf.other'), topic, telling)],
     details: (title) => [
       title === titles[0]
         ? []
         : [...subjects.map(({ text }) => text).filter((text) => !title.includes(text)), ''],
-      whoAndWhen(topic, [hours, hoursText(wording, segments, end)], telling),
+      whoAndWhen(topic, [dayHoursText(wording, segments, end), hoursText(wording, segments, end)], telling),
     ],
     remarks: [service.isLimited ? limitSentence(wording, notice) : null, exceptText(wording, exceptions)],
-    line: kind === 'delays' ? delays(whole) : service.isMain && !isCoveredBy(topics[0]!, topic) ? line : null,
-    name: datedName(whole, topic, telling),
+  }
+}
+
+function serviceWords(topic: ServiceTopic, telling: Telling): TopicText {
+  const { wording, topics } = telling
+  const { notice, covers, segments, isMain } = topic.service
+  const name = subjectOf(wording, { notice, covers }, topic.ride).text
+  const hoursLine = () =>
+    wording.t(isOnTitlesDay(topic, telling) ? 'notification.hours' : 'notification.hoursOnDay', {
+      name,
+      hours: dayHoursText(wording, segments, laterEnd(topic, telling)),
+      day: dayWords(topic.day, telling),
+    })
+  const hasOwnHours = isMain && !isCoveredBy(topics[0]!, topic)
+  return {
+    heading: () => serviceHeading(topic, telling),
+    line: topic.kind === 'delays' ? delaysText(name, topic, telling) : hasOwnHours ? hoursLine() : null,
+    name: datedName(name, topic, telling),
   }
 }
 
@@ -166,7 +199,7 @@ function departureWords(topic: Extract<Topic, { kind: 'departure' }>, telling: T
   const said = isOnTitlesDay(topic, telling) ? verdict(name) : verdicts[0]!
   const segments = status.segments.length > 0 ? status.segments : status.delays
   const hours = segments.length > 0 ? [dayHoursText(wording, segments), hoursText(wording, segments)] : []
-  return {
+  const heading = (): Heading => ({
     titles: [
       ...verdicts,
       ...(needsReminding(status) ? names.map(gist) : [verdict(t('departure.untimed'))]).map(dated),
@@ -180,6 +213,9 @@ function departureWords(topic: Extract<Topic, { kind: 'departure' }>, telling: T
       status.verdict === 'mayStop' ? departureReason(wording, status, at) : null,
       exceptText(wording, exceptions),
     ],
+  })
+  return {
+    heading,
     line: isPlaced ? `${said} (${carrier})` : said,
     name: datedName(mayNotRun(status) && trip.time ? brief : carrier, topic, telling),
   }
@@ -192,16 +228,21 @@ function offWords(topic: Extract<Topic, { stoppage: unknown }>, { wording }: Tel
   const who = strikesText(wording, [notice])
   const followed = unique(rides.flatMap((ride) => (ride.operator ? rideName(wording, ride) : [])))
   const ofRides = followed.length > 0 ? [listText(wording, followed), shortList(followed, 1)] : []
-  const said = (strike: string) => t(`notification.${kind}`, { strike, date: dayText(wording, day, 'short') })
+  const dates = unique([day, stoppage.lastDay]).map((one) => dayText(wording, one, 'short'))
+  const said = (strike: string) => t(`notification.${kind}`, { strike, date: dates.join('–') })
   const newDate = newDateText(wording, stoppage)
   const withNewDate = (strike: string) => [said(strike), newDate].filter(Boolean).join('. ')
   // Without its label, it would read as a strike that is on.
   const which = (text: string) =>
     kind === 'calledOff' ? t('answer.labelled', { name: t('strike.revoked'), text }) : text
   return {
-    titles: [...ofRides.map((name) => t('strikeOf.company', { name })), who, t('strikeOf.other')].map(said),
-    details: () => [[newDate ?? ''], [which(`${who} (${placeText(wording, notice, 2)})`), which(who), '']],
-    remarks: [],
+    heading: () => ({
+      titles: [...ofRides.map((name) => t('strikeOf.company', { name })), who, t('strikeOf.other')]
+        .map(said)
+        .concat(t(`notification.${kind}`, { strike: t('strikeOf.other'), date: dates[0] })),
+      details: () => [[newDate ?? ''], [which(`${who} (${placeText(wording, notice, 2)})`), which(who), '']],
+      remarks: [],
+    }),
     // By who strikes, since another strike may still stop the ride.
     line: withNewDate(who),
     name: withNewDate(t('strikeOf.other')),
@@ -215,5 +256,9 @@ export function topicText(topic: Topic, telling: Telling): TopicText {
   const { t } = telling.wording
   const name = withDay(t('answer.general'), topic, telling)
   const why = t('miss.noTransport')
-  return { titles: [name], details: () => [[why]], remarks: [], line: `${name}. ${why}`, name }
+  return {
+    heading: () => ({ titles: [name], details: () => [[why]], remarks: [] }),
+    line: `${name}. ${why}`,
+    name,
+  }
 }

@@ -38,7 +38,7 @@ export const reminders = {
   notification: {
     today: 'сьогодні',
     tomorrow: 'завтра',
-    onDate: '{{date}}',
+    onDate: 'у {{date}}',
     timeAndDay: '{{day}} {{time}}',
     withDay: '{{day}} {{text}}',
     departure: 'поїздка {{ride}} о {{time}}',
