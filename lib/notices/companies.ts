@@ -8,13 +8,13 @@ import type { SECTOR_TAGS } from './companyVocabulary'
 import { readCompanyWords, SECTOR_TRAITS, type CompanyWords, type Trait } from './companyWords'
 import { operatorsAmong } from './operatorNames'
 
-export type Tag = keyof typeof SECTOR_TAGS | 'unknown'
-export type Sector = (typeof SECTOR_TRAITS)[number]
+export type SectorTag = keyof typeof SECTOR_TAGS | 'unknown'
+type Sector = (typeof SECTOR_TRAITS)[number]
 
 /** What the rest of the row says about its companies. */
-export type Setting = { tags: Tag[]; area: Codes & Pick<Strike, 'scope'> }
+export type RowContext = { tags: SectorTag[]; area: Codes & Pick<Strike, 'scope'> }
 
-export type Company = Pick<CompanyWords, 'traits'> & {
+export type Striker = Pick<CompanyWords, 'traits'> & {
   name: string
   operators: Operator[]
   /** A phrase for many companies, with no operator in it. */
@@ -29,15 +29,15 @@ export const SECTOR_MODES: Record<Sector, Mode[]> = {
   taxi: ['taxi'],
 }
 
-export const is = (company: Company, ...traits: Trait[]): boolean => intersects(company.traits, traits)
+export const is = (company: Striker, ...traits: Trait[]): boolean => intersects(company.traits, traits)
 
-export const sectorsAmong = (items: (Tag | Trait)[]): Sector[] =>
+export const sectorsAmong = (items: (SectorTag | Trait)[]): Sector[] =>
   SECTOR_TRAITS.filter((sector) => items.includes(sector))
 
-const isOffLand = (tags: Tag[]) => sectorsAmong(tags).length > 0 && !intersects(tags, ['rail', 'local'])
+const isOffLand = (tags: SectorTag[]) => sectorsAmong(tags).length > 0 && !intersects(tags, ['rail', 'local'])
 
 /** A name counts only in its own sector: SEA is no bus company, and the railway group's ferries no railway. */
-function isInSector(operator: Operator, tags: Tag[]): boolean {
+function isInSector(operator: Operator, tags: SectorTag[]): boolean {
   if (tags.includes('unknown') && sectorsAmong(tags).length === 0) return true
   if (AIR_OPERATORS.includes(operator)) return tags.includes('air')
   if (SEA_OPERATORS.includes(operator)) return tags.includes('sea')
@@ -45,7 +45,7 @@ function isInSector(operator: Operator, tags: Tag[]): boolean {
 }
 
 /** A name that is all there is says more than one among other words: SAS, or Caremar as local transport. */
-function operatorsCalled(name: string, tags: Tag[]): Operator[] {
+function operatorsCalled(name: string, tags: SectorTag[]): Operator[] {
   const hasNoSector = sectorsAmong(tags).length === 0
   const flies = hasNoSector || tags.includes('air') ? operatorCalled(name, 'flight') : undefined
   const sails = hasNoSector || intersects(tags, ['sea', 'local']) ? operatorCalled(name, 'ferry') : undefined
@@ -53,7 +53,7 @@ function operatorsCalled(name: string, tags: Tag[]): Operator[] {
   return operator && !(hasNoSector && operator.role === 'ground') ? [operator] : []
 }
 
-export function readCompany(text: string, { tags, area }: Setting): Company {
+export function readCompany(text: string, { tags, area }: RowContext): Striker {
   const { traits, names, isPhrase } = readCompanyWords(text)
   const candidates = names.flatMap((name) => name.candidates)
   const named = operatorsAmong(candidates, area).filter((operator) => isInSector(operator, tags))
@@ -67,9 +67,9 @@ export function readCompany(text: string, { tags, area }: Setting): Company {
 }
 
 /** "Comparto aereo aeroportuale e indotto" is more than the sum of its words. */
-const isWholeAirOrSea = (company: Company) => company.isSectorWide && is(company, 'air', 'sea')
+const isWholeAirOrSea = (company: Striker) => company.isSectorWide && is(company, 'air', 'sea')
 
-function isFreight(company: Company, tags: Tag[]): boolean {
+function isFreight(company: Striker, tags: SectorTag[]): boolean {
   if (is(company, 'passengers')) return false
   // Beside a freight firm an operator is a second company. Beside "cargo" it is its own freight arm.
   if (is(company, 'freightFirm')) return company.operators.length === 0
@@ -78,20 +78,20 @@ function isFreight(company: Company, tags: Tag[]): boolean {
   return is(company, 'freight') && !(isWholeAirOrSea(company) && is(company, 'support', 'port'))
 }
 
-const isRailContractor = (company: Company, tags: Tag[]) =>
+const isRailContractor = (company: Striker, tags: SectorTag[]) =>
   tags.includes('contractors') &&
   (is(company, 'support') ||
     !(company.isSectorWide || is(company, 'railway') || company.operators.length > 0))
 
-export const concernsPassengers = (company: Company, tags: Tag[]): boolean =>
+export const concernsPassengers = (company: Striker, tags: SectorTag[]): boolean =>
   !isFreight(company, tags) && !isRailContractor(company, tags)
 
 /** A coach or a ferry may be named after the airport or the port that it serves. */
-const worksAtPort = (company: Company, tags: Tag[]) =>
+const worksAtPort = (company: Striker, tags: SectorTag[]) =>
   is(company, 'port') && isOffLand(tags) && !is(company, 'boats')
 
 /** Whether it only supports those who carry passengers. */
-export function isSupport(company: Company, { tags, area }: Setting): boolean {
+export function isSupport(company: Striker, { tags, area }: RowContext): boolean {
   if (isWholeAirOrSea(company)) return false
   const { operators } = company
   if (operators.length > 0 && operators.every(({ role }) => role === 'ground')) return true
@@ -104,7 +104,7 @@ export function isSupport(company: Company, { tags, area }: Setting): boolean {
   return isLocalAirFirm && !company.isSectorWide && !is(company, 'airline')
 }
 
-function operatorModes({ operators }: Company, tags: Tag[]): Mode[] {
+function operatorModes({ operators }: Striker, tags: SectorTag[]): Mode[] {
   const own = operators.flatMap((operator) => operator.modes)
   if (isOffLand(tags)) return common(own, ['flight', 'ferry'])
   // A local operator that is tagged as a railway alone strikes on its rails.
@@ -113,19 +113,19 @@ function operatorModes({ operators }: Company, tags: Tag[]): Mode[] {
 }
 
 /** Rail strikes carry the local tag too. Only beside air or sea does it mean buses. */
-function taggedSectors(tags: Tag[]): Sector[] {
+function taggedSectors(tags: SectorTag[]): Sector[] {
   const sectors = sectorsAmong(tags)
   const isRailAlone = tags.includes('rail') && !intersects(tags, ['air', 'sea'])
   return isRailAlone ? sectors.filter((sector) => sector !== 'local') : sectors
 }
 
-function localFirmModes(company: Company): Mode[] {
+function localFirmModes(company: Striker): Mode[] {
   const trains: Mode[] = is(company, 'railway', 'rail') ? ['train'] : []
   const boats: Mode[] = is(company, 'boats') ? ['ferry'] : []
   return [...trains, ...boats, 'bus', 'tram']
 }
 
-export function modesOf(company: Company, tags: Tag[]): Mode[] {
+export function modesStruck(company: Striker, tags: SectorTag[]): Mode[] {
   if (company.operators.length > 0) return operatorModes(company, tags)
   if (!company.isSectorWide) {
     return taggedSectors(tags).flatMap((sector) =>

@@ -13,7 +13,7 @@ import {
   saysWho,
   type Meaning,
   type Moment,
-  type Step,
+  type RuleStep,
   type WrittenDate,
 } from './text/tokens'
 
@@ -53,7 +53,7 @@ function meaningText(meaning: Meaning): string {
 }
 
 /** What one rule made of some words. */
-export const stepText = ({ rule, tokens, made }: Step) => ({
+export const stepText = ({ rule, tokens, made }: RuleStep) => ({
   rule,
   words: quote(tokens),
   made: typeof made === 'string' ? made : meaningText(made),

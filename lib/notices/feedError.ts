@@ -6,7 +6,7 @@ const FEED_FAULTS = {
   invalidRows: 'more than 5% of the rows are invalid',
   invalidRecords: 'a record is not a valid strike',
 }
-export type FeedFault = keyof typeof FEED_FAULTS
+type FeedFault = keyof typeof FEED_FAULTS
 
 export const MAX_FEED_BYTES = 32 * 1024 * 1024
 

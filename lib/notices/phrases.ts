@@ -1,5 +1,5 @@
 /** A trie of word sequences, for matching names and phrases as whole words. */
-export type Phrases<Value> = { value?: Value; next?: Map<string, Phrases<Value>> }
+type Phrases<Value> = { value?: Value; next?: Map<string, Phrases<Value>> }
 
 /** Most nodes are leaves, which go without a map. */
 export const noPhrases = <Value>(): Phrases<Value> => ({ value: undefined, next: undefined })

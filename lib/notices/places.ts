@@ -10,31 +10,34 @@ import {
   NATIONWIDE,
   PROVINCE_ALIASES,
   REGION_ALIASES,
-} from './text/words/vocabulary'
+} from './placeVocabulary'
 
-export type Place = { regionCode: string; provinceCode: string | null }
-export type Area = Pick<Strike, 'scope' | 'regionCodes' | 'provinceCodes' | 'placeNames' | 'unplaced'>
+export type RegionOrProvince = { regionCode: string; provinceCode: string | null }
+export type NoticeArea = Pick<Strike, 'scope' | 'regionCodes' | 'provinceCodes' | 'placeNames' | 'unplaced'>
 
-const region = (regionCode: string): Place => ({ regionCode, provinceCode: null })
-export const province = (provinceCode: string): Place => ({
+const region = (regionCode: string): RegionOrProvince => ({ regionCode, provinceCode: null })
+export const province = (provinceCode: string): RegionOrProvince => ({
   regionCode: PROVINCES[provinceCode]!.region,
   provinceCode,
 })
 
 /** Every name of a region or a province, with abolished provinces and well-known places that are no municipality. */
-export const namedPlaces = lazily((): [string, Place][] => [
-  ...REGION_CODES.map((code): [string, Place] => [REGION_NAMES[code], region(code)]),
-  ...Object.entries(PROVINCES).map(([code, { name }]): [string, Place] => [name, province(code)]),
-  ...Object.entries(REGION_ALIASES).map(([name, code]): [string, Place] => [name, region(code)]),
-  ...Object.entries(PROVINCE_ALIASES).map(([name, code]): [string, Place] => [name, province(code)]),
+export const namedPlaces = lazily((): [string, RegionOrProvince][] => [
+  ...REGION_CODES.map((code): [string, RegionOrProvince] => [REGION_NAMES[code], region(code)]),
+  ...Object.entries(PROVINCES).map(([code, { name }]): [string, RegionOrProvince] => [name, province(code)]),
+  ...Object.entries(REGION_ALIASES).map(([name, code]): [string, RegionOrProvince] => [name, region(code)]),
+  ...Object.entries(PROVINCE_ALIASES).map(([name, code]): [string, RegionOrProvince] => [
+    name,
+    province(code),
+  ]),
 ])
 
 const placesByKey = lazily(() => {
-  const airports = FILED_AIRPORTS.map(([name, code]): [string, Place] => [name, province(code)])
+  const airports = FILED_AIRPORTS.map(([name, code]): [string, RegionOrProvince] => [name, province(code)])
   return new Map([...namedPlaces(), ...airports].map(([name, place]) => [placeKey(name), place]))
 })
 
-type Reading = { name: string; scope: Strike['scope']; places: Place[] }
+type Reading = { name: string; scope: Strike['scope']; places: RegionOrProvince[] }
 
 function readKey(key: string): Omit<Reading, 'name'> | undefined {
   // A name with no Latin letters has the same empty key as Dello, whose name is a linking word.
@@ -55,7 +58,7 @@ function readName(name: string): Reading {
 
 const WIDEST_FIRST = ['national', 'regional', 'provincial'] as const
 
-export const readArea = memoByKey((published: string): Area => {
+export const readArea = memoByKey((published: string): NoticeArea => {
   const names = unique(published.split(/[,;|\n]/).map((name) => name.trim())).filter(Boolean)
   const readings = names.map(readName)
   const scope = WIDEST_FIRST.find((wide) => readings.some((reading) => reading.scope === wide)) ?? 'local'

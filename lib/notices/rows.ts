@@ -11,7 +11,7 @@ const MAX_INVALID_SHARE = 0.05
 const MAX_LINES = 500_000
 const LINES_IN_STEP = 500
 
-export type Row = {
+export type CalendarRow = {
   id: string
   first: Day
   last: Day
@@ -26,7 +26,7 @@ export type Row = {
 
 export type Rows = {
   /** The last valid row of each notice, if it is wanted. */
-  rows: Row[]
+  rows: CalendarRow[]
   /** By the number of every notice, of every trade. */
   firstDays: Map<string, Day>
   unread: UnreadRow[]
@@ -46,7 +46,7 @@ function parseLine(line: string): Fields | null {
 const isOptionalText = (field: unknown) => typeof field === 'string' || field === null || field === undefined
 
 /** The row, or the name of the field that spoils it. A schema would cost several times the parse. */
-function toRow(fields: Fields): Row | string {
+function toRow(fields: Fields): CalendarRow | string {
   const id = idIn(fields)
   const first = dayIn(fields.data_dal_iso)
   const last = fields.data_al_iso === fields.data_dal_iso ? first : dayIn(fields.data_al_iso)
@@ -59,7 +59,7 @@ function toRow(fields: Fields): Row | string {
   if (typeof fields.ambito_geografico !== 'string') return 'ambito_geografico'
   if (!isOptionalText(fields.modalita)) return 'modalita'
   if (!isOptionalText(fields.sindacato)) return 'sindacato'
-  const row = fields as Row
+  const row = fields as CalendarRow
   row.id = id
   row.first = first
   row.last = last
@@ -77,10 +77,10 @@ function lineEndsOf(text: string): number[] {
 }
 
 /** Throws a FeedError for a file that is refused whole, which does not depend on `isWanted`. */
-export function* readRows(text: string, isWanted: (row: Row) => boolean): Steps<Rows> {
+export function* readRows(text: string, isWanted: (row: CalendarRow) => boolean): Steps<Rows> {
   const ends = lineEndsOf(text)
   const shape = unseenShape()
-  const rows = new Map<string, Row>()
+  const rows = new Map<string, CalendarRow>()
   const firstDays = new Map<string, Day>()
   const unread = new Map<string | UnreadRow, UnreadRow>()
   const faults: string[] = []

@@ -7,7 +7,7 @@ import { dayFrom, type Day } from '@/lib/time/days'
 import { romeDay, romeIso, romeTime } from '@/lib/time/rome'
 import { safeLink } from './noticeLinks'
 import { readArea } from './places'
-import type { Row } from './rows'
+import type { CalendarRow } from './rows'
 import { MAX_TEXT_LENGTH, parseText, readText } from './text'
 import { toSpan, wholeDays } from './text/hours/stretches'
 import { readTrade } from './trade'
@@ -34,7 +34,7 @@ const asClockTimes = (window: Span) => ({ start: romeTime(window.start), end: ro
 const withoutStrayBracket = (text: string) => (text.includes('[') ? text : text.replace(/\]/g, ''))
 
 /** Null for a row of another trade. */
-export function readRow(row: Row, parse = parseText) {
+export function readRow(row: CalendarRow, parse = parseText) {
   const companyName = bounded(row.azienda)
   const area = readArea(bounded(row.ambito_geografico))
   const trade = readTrade(row.settore, companyName, area)
@@ -51,7 +51,7 @@ export function readRow(row: Row, parse = parseText) {
   }
 }
 
-function rowToStrike(row: Row, readAt: string, parse: typeof parseText): Strike | null {
+function rowToStrike(row: CalendarRow, readAt: string, parse: typeof parseText): Strike | null {
   const reading = readRow(row, parse)
   if (!reading) return null
   const { companyName, area, trade, days, noticeText, text } = reading
@@ -101,7 +101,7 @@ function rowToStrike(row: Row, readAt: string, parse: typeof parseText): Strike 
 }
 
 /** Notices that stop no passenger service are left out. */
-export function* rowsToStrikes(rows: Row[], readAt: string): Steps<Strike[]> {
+export function* rowsToStrikes(rows: CalendarRow[], readAt: string): Steps<Strike[]> {
   // Half the notices of a file repeat another's wording.
   const parse = memoByKey(parseText)
   const strikes = yield* mapInSteps(rows, (row) => rowToStrike(row, readAt, parse))

@@ -7,13 +7,13 @@ import {
   concernsPassengers,
   is,
   isSupport,
-  modesOf,
+  modesStruck,
   readCompany,
   SECTOR_MODES,
   sectorsAmong,
-  type Company,
-  type Setting,
-  type Tag,
+  type Striker,
+  type RowContext,
+  type SectorTag,
 } from './companies'
 import { splitCompanies } from './companyField'
 import { NAMED_GROUP, OTHER_SECTOR_TAGS, PARTNERS, SECTOR_TAGS } from './companyVocabulary'
@@ -35,13 +35,15 @@ export type Trade = Pick<
   isRailway: boolean
 }
 
-const tagsOfSector = memoByKey((sector: string): Tag[] => {
+const tagsOfSector = memoByKey((sector: string): SectorTag[] => {
   const text = fold(sector).replace(/\s+/g, ' ')
-  const tags = Object.entries(SECTOR_TAGS).flatMap(([tag, words]) => (words.test(text) ? (tag as Tag) : []))
+  const tags = Object.entries(SECTOR_TAGS).flatMap(([tag, words]) =>
+    words.test(text) ? (tag as SectorTag) : [],
+  )
   return tags.length > 0 || OTHER_SECTOR_TAGS.test(text) ? tags : ['unknown']
 })
 
-const tagsOf = memoByKey((sectors: string): Tag[] => unique(sectors.split(',').flatMap(tagsOfSector)))
+const tagsOf = memoByKey((sectors: string): SectorTag[] => unique(sectors.split(',').flatMap(tagsOfSector)))
 
 export const hasTransportTag = (sectors: string): boolean =>
   intersects(tagsOf(sectors), [...SECTOR_TRAITS, 'general', 'multi'])
@@ -66,12 +68,12 @@ const GENERAL: Trade = {
 const OF_NO_TRADE: Trait[] = ['many', 'all', 'private', 'ownership', 'neutral', 'legalForm', 'place', 'name']
 
 /** "Tutte le categorie", "settore privato". With a word that is not known, it takes both to be sure. */
-function isEveryone(company: Company): boolean {
+function isEveryone(company: Striker): boolean {
   if (!company.isSectorWide || !company.traits.every((trait) => OF_NO_TRADE.includes(trait))) return false
   return is(company, 'name') ? is(company, 'all') && is(company, 'private') : is(company, 'all', 'private')
 }
 
-function isOneTrade(company: Company): boolean {
+function isOneTrade(company: Striker): boolean {
   if (company.operators.length > 0 || is(company, 'rail', 'railway')) return true
   // "Tutte le categorie private e le cooperative sociali" names one of many.
   return is(company, 'private')
@@ -79,11 +81,11 @@ function isOneTrade(company: Company): boolean {
     : is(company, 'otherTrade') || (is(company, 'support') && !is(company, 'all'))
 }
 
-function isGeneral(companies: Company[], tags: Tag[]): boolean {
+function isGeneral(companies: Striker[], tags: SectorTag[]): boolean {
   if (!intersects(tags, ['general', 'multi'])) return false
   if (companies.some(isEveryone)) return true
   if (sectorsAmong(tags).length > 0) return false
-  const isAllTransport = (company: Company) =>
+  const isAllTransport = (company: Striker) =>
     company.isSectorWide && sectorsAmong(company.traits).length === 0 && is(company, 'transport')
   if (companies.some(isAllTransport)) return true
   const open = companies.filter((company) => !isOneTrade(company))
@@ -92,7 +94,7 @@ function isGeneral(companies: Company[], tags: Tag[]): boolean {
 }
 
 /** One entry for each company that has a name of its own. */
-function listed(companies: Company[]): Strike['companies'] {
+function listed(companies: Striker[]): Strike['companies'] {
   const hasPhrase = companies.some((company) => company.isSectorWide)
   const entries = companies.flatMap((company): Strike['companies'] => {
     const { name, operators, isSectorWide } = company
@@ -105,7 +107,7 @@ function listed(companies: Company[]): Strike['companies'] {
 }
 
 /** An unknown company with the rail tag is taken for part of the national railway. */
-function isMainline(striking: Company[], tags: Tag[]): boolean {
+function isMainline(striking: Striker[], tags: SectorTag[]): boolean {
   return striking.some(({ operators, isSectorWide, traits }) =>
     operators.length > 0
       ? operators.some((operator) => operator.mainline)
@@ -114,15 +116,15 @@ function isMainline(striking: Company[], tags: Tag[]): boolean {
 }
 
 /** "Aziende del settore", tagged both rail and local. */
-const mayRunBuses = (company: Company, tags: Tag[]) =>
+const mayRunBuses = (company: Striker, tags: SectorTag[]) =>
   tags.includes('local') && company.operators.length === 0 && !is(company, 'rail', 'railway')
 
 /** "Aziende associate Asstra", "tutte le aziende affidatarie del tpl". */
-const namesSectorToo = (company: Company) =>
+const namesSectorToo = (company: Striker) =>
   common(company.traits, ['many']).length > 1 || (is(company, 'all') && is(company, ...SECTOR_TRAITS))
 
 /** One firm and its partners are not the sector. */
-function companiesIn(field: string, setting: Setting): Company[] {
+function companiesIn(field: string, setting: RowContext): Striker[] {
   const companies = splitCompanies(field).map((text) => readCompany(text, setting))
   const partners = companies.every(({ isSectorWide }) => isSectorWide) ? NAMED_GROUP : PARTNERS
   return companies.map((company) =>
@@ -133,16 +135,16 @@ function companiesIn(field: string, setting: Setting): Company[] {
 }
 
 /** Null for a strike in which no company carries passengers or serves those who do. */
-export function readTrade(sectors: string, companyField: string, area: Setting['area']): Trade | null {
+export function readTrade(sectors: string, companyField: string, area: RowContext['area']): Trade | null {
   const tags = tagsOf(sectors)
   const setting = { tags, area }
   const named = companiesIn(companyField, setting).filter((company) => concernsPassengers(company, tags))
   if (isGeneral(named, tags)) return GENERAL
 
-  const companies = named.filter((company) => modesOf(company, tags).length > 0)
+  const companies = named.filter((company) => modesStruck(company, tags).length > 0)
   const direct = companies.filter((company) => !isSupport(company, setting))
   const striking = direct.length > 0 ? direct : companies
-  const modes = unique(striking.flatMap((company) => modesOf(company, tags)))
+  const modes = unique(striking.flatMap((company) => modesStruck(company, tags)))
   if (modes.length === 0) return null
 
   const operators = direct.flatMap((company) => company.operators).filter(({ role }) => role !== 'ground')
@@ -161,7 +163,7 @@ export function readTrade(sectors: string, companyField: string, area: Setting['
 }
 
 /** The companies in a field whose modes are given, so that none of them is judged. */
-export function readCompaniesOf(companyField: string, modes: Mode[], area: Setting['area']) {
+export function readCompaniesOf(companyField: string, modes: Mode[], area: RowContext['area']) {
   const tags = SECTOR_TRAITS.filter((sector) => intersects(SECTOR_MODES[sector], modes))
   const companies = companiesIn(companyField, { tags, area })
   return { companies: listed(companies), sectorWide: companies.some((company) => company.isSectorWide) }

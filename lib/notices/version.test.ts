@@ -3,6 +3,7 @@ import { OPERATORS } from '@/constants/operators'
 import { strikesOf } from '@/tests/support/notices'
 import { WORDINGS } from '@/tests/wordings'
 import * as companyVocabulary from './companyVocabulary'
+import * as placeVocabulary from './placeVocabulary'
 import { GRAMMAR } from './text/grammar'
 import * as vocabulary from './text/words/vocabulary'
 import { READER_VERSION } from './version'
@@ -13,8 +14,9 @@ test('READER_VERSION is the fingerprint of the readings and of the tables behind
   )
   // Usual windows are looked up when a strike is shown, and are never saved with it.
   const operators = OPERATORS.map((operator) => ({ ...operator, usualWindows: null, website: null }))
-  const reader = JSON.stringify([readings, operators, vocabulary, companyVocabulary, GRAMMAR], (_, value) =>
-    value instanceof RegExp ? value.source : value,
+  const reader = JSON.stringify(
+    [readings, operators, vocabulary, companyVocabulary, placeVocabulary, GRAMMAR],
+    (_, value) => (value instanceof RegExp ? value.source : value),
   )
   expect(READER_VERSION).toBe(parseInt(hash(reader), 36))
 })

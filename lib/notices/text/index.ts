@@ -10,19 +10,19 @@ import { readExclusions, type Placed } from './exclusions'
 import { applyGrammar } from './grammar'
 import { limitOf } from './services/limits'
 import { withNames } from './subjects/naming'
-import { isGeneral, type Notice, type RowDays } from './notice'
+import { isGeneralNotice, type Notice, type RowDays } from './notice'
 import { readPlans } from './hours'
 import { quoteRuns } from './quoting'
 import { modesWithText, readServices } from './services'
 import { readStatements } from './subjects/statements'
 import { resolve } from './hours/stretches'
-import { EVERYONE, unreadIn, type Subject } from './subjects'
-import { has, isStop, lastIndexWhere, meaningsOf, splitAt, type Step, type Token } from './tokens'
+import { EVERYONE, unreadIn, type ClauseSubject } from './subjects'
+import { has, isStop, lastIndexWhere, meaningsOf, splitAt, type RuleStep, type Token } from './tokens'
 import { readWords } from './words'
 
 export const MAX_TEXT_LENGTH = 2000
 
-export type ParsedText = Clauses & { tokens: Token[]; steps: Step[] }
+type ParsedText = Clauses & { tokens: Token[]; steps: RuleStep[] }
 
 export type TextReading = Pick<
   Strike,
@@ -30,14 +30,14 @@ export type TextReading = Pick<
 > & {
   /** Pilots or cabin crew strike, whatever the company is called. */
   namesCrew: boolean
-  steps: Step[]
+  steps: RuleStep[]
   /** The words that shaped the result, or are quoted as unread. */
   accountedFor: Token[][]
 }
 
 /** The stages that depend on nothing but the text. */
 export function parseText(text: string): ParsedText {
-  const steps: Step[] = []
+  const steps: RuleStep[] = []
   const tokens = text.length > MAX_TEXT_LENGTH ? [] : applyGrammar(readWords(text, steps), steps)
   return { ...readClauses(tokens, steps), tokens, steps }
 }
@@ -54,7 +54,7 @@ function isJoiners(tokens: Token[], { start }: Token): boolean {
   )
 }
 
-function placedExclusions({ exclusions, clauses, tokens }: ParsedText, subjects: Subject[]): Placed[] {
+function placedExclusions({ exclusions, clauses, tokens }: ParsedText, subjects: ClauseSubject[]): Placed[] {
   return exclusions.map((exclusion) => {
     const { start } = exclusion.token
     const at = lastIndexWhere(clauses, ({ hours }) => hours[0]!.token.start < start)
@@ -108,7 +108,7 @@ export function readText(parsed: ParsedText, row: Omit<Notice, 'steps' | 'unread
   const excluded = readExclusions(placedExclusions(parsed, subjects), struck, notice)
   const modes = without(modesWithText(notice, statements), excluded.modes)
 
-  const hasExceptions = parsed.exclusions.length > 0 || (isGeneral(notice) && clauses.length > 0)
+  const hasExceptions = parsed.exclusions.length > 0 || (isGeneralNotice(notice) && clauses.length > 0)
   const text = {
     deniesWindows: has(tokens, 'denied'),
     isOneClause: clauses.length === 1,

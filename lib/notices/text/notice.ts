@@ -1,22 +1,22 @@
 // What a text is read against, and what is noted while it is read.
 import type { Span } from '@/lib/strikes/model'
 import type { Day } from '@/lib/time/days'
-import type { Area } from '../places'
+import type { NoticeArea } from '../places'
 import type { Trade } from '../trade'
-import type { Step, Token } from './tokens'
+import type { RuleStep, Token } from './tokens'
 
 export type RowDays = { first: Day; last: Day }
 
 export type Notice = {
   trade: Trade
-  area: Area
+  area: NoticeArea
   days: RowDays
   /** What each rule made of the text. */
-  steps: Step[]
+  steps: RuleStep[]
   /** The runs of words that were not understood, and so narrowed nothing. */
   unread: Token[][]
   /** The windows that the text states, with their words. Other clauses may yet overrule them. */
   windows: { words: Token[]; spans: Span[] }[]
 }
 
-export const isGeneral = ({ trade }: Notice): boolean => trade.sector === 'general'
+export const isGeneralNotice = ({ trade }: Notice): boolean => trade.sector === 'general'

@@ -2,7 +2,7 @@
 import type { Airport } from '@/constants/airports'
 import { withBracketClosed } from '../names'
 import type { Candidate } from '../operatorNames'
-import type { Place } from '../places'
+import type { RegionOrProvince } from '../places'
 import type { ModeWords, NamedLimit, PlainKind } from './words/vocabulary'
 
 /** A date as written. Its year, and maybe its month, come from the row. */
@@ -11,13 +11,13 @@ export type WrittenDate = { date: number; month: number | null } | { daysAfter: 
 /** `inWords` is the start or end of service, and `ofShift` that of a shift. */
 export type Moment = { minutes: number; inWords: boolean; ofShift: boolean; date: WrittenDate | null }
 
-export type Mark = 'comma' | 'stop' | 'semicolon' | 'colon' | 'dash' | 'slash' | 'open' | 'close'
+export type Punctuation = 'comma' | 'stop' | 'semicolon' | 'colon' | 'dash' | 'slash' | 'open' | 'close'
 
 /** Kinds that only rules make, or that no list of words holds. */
 type MadeKind =
   'unknown' | 'misfit' | 'garbled' | 'route' | 'remark' | 'joiner' | 'denied' | 'setLocally' | 'otherCompany'
 
-export type BareKind = PlainKind | Mark | MadeKind
+export type BareKind = PlainKind | Punctuation | MadeKind
 
 export type Meaning =
   | { kind: BareKind; limit?: NamedLimit }
@@ -40,8 +40,8 @@ export type Meaning =
   | { kind: 'reason'; namesSomeone: boolean }
   | { kind: 'exclusion'; list: Token[]; takesBack: boolean }
   /** A name in the tables, which the notice around it has yet to confirm. */
-  | { kind: 'name'; place?: Place; airports?: Airport[]; candidates?: Candidate[] }
-  | { kind: 'place'; place: Place; town?: string; airports: Airport[]; isAirport: boolean }
+  | { kind: 'name'; place?: RegionOrProvince; airports?: Airport[]; candidates?: Candidate[] }
+  | { kind: 'place'; place: RegionOrProvince; town?: string; airports: Airport[]; isAirport: boolean }
   | { kind: 'operator'; operatorIds: string[] }
 
 export type Kind = Meaning['kind']
@@ -52,7 +52,7 @@ export type Token = { meaning: Meaning; kind: Kind; key: string; source: string;
 export type MeaningOf<K extends Kind> = Meaning & { kind: K }
 
 /** What a rule made of some tokens, for `inspect --explain`. */
-export type Step = { rule: string; tokens: readonly Token[]; made: Meaning | string }
+export type RuleStep = { rule: string; tokens: readonly Token[]; made: Meaning | string }
 
 /** A named piece of the reader. Each example maps a notice's text to what the rule makes of it, and is a test. */
 export type Rule = { name: string; examples: Record<string, string> }

@@ -6,13 +6,13 @@ import type { Target } from '@/lib/strikes/model'
 import type { ExclusionClause } from '../clauses'
 import { readItems, type Item } from './items'
 import { withNames } from '../subjects/naming'
-import { isGeneral, type Notice } from '../notice'
-import { EVERYONE, isUnreadWord, readSubject, type Subject } from '../subjects'
+import { isGeneralNotice, type Notice } from '../notice'
+import { EVERYONE, isUnreadWord, readSubject, type ClauseSubject } from '../subjects'
 import { namesPlace, namesPlaceOrCompany, placesIn } from '../subjects/targets'
 import { has, meaningsOf, saysWho, type Token } from '../tokens'
 
 /** An item inside a clause about something else is about that too: "ferrovie dalle 9 alle 17, esclusa la Sardegna". */
-function within(scope: Subject, item: Item): Item {
+function within(scope: ClauseSubject, item: Item): Item {
   if (item.verdict !== 'frees') return item
   if (item.modes.length + item.operatorIds.length === 0 && (scope.aside === 'otherTrade' || scope.isUnread))
     return { ...item, verdict: 'nothing' }
@@ -43,7 +43,7 @@ function takenBack(items: Item[], others: Item[], clause: Token): Item[] {
 }
 
 /** `scope` is the subject of the clause that an exclusion stands in. A joining union's exclusion is only its own. */
-export type Placed = ExclusionClause & { scope: Subject; isJoiners: boolean }
+export type Placed = ExclusionClause & { scope: ClauseSubject; isJoiners: boolean }
 
 function itemsOf({ token, before, scope, isJoiners }: Placed, notice: Notice): Item[] {
   if (isJoiners) return []
@@ -73,7 +73,7 @@ export type Excluded = { modes: Mode[]; targets: Target[]; words: Token[][] }
 /** An exclusion never takes a named company's last mode, nor the company itself. */
 function leavesNothing(item: Item, items: Item[], notice: Notice): boolean {
   const { trade } = notice
-  if (isGeneral(notice) || namesPlace(item) || item.lineIds.length > 0) return false
+  if (isGeneralNotice(notice) || namesPlace(item) || item.lineIds.length > 0) return false
   if (item.operatorIds.length > 0)
     return (
       !trade.namesOtherCompany &&

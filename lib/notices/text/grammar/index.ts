@@ -1,4 +1,4 @@
-// Stage 2: runs of words become hours, formulas and exclusions. A new construction is a new rule.
+// Runs of words become hours, formulas and exclusions. A new construction is a new rule.
 import { DATE_RULES } from './dateRules'
 import { EXCLUSION_RULES } from './exclusionRules'
 import { LINE_RULES } from './lineRules'

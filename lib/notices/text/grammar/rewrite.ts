@@ -1,6 +1,14 @@
 // Rules that join tokens. Each is a regular expression whose letters are kinds of token.
 import { memoByKey, memoByObject } from '@/lib/memo'
-import { CLASSES, tokenOf, type BareKind, type Meaning, type Rule, type Step, type Token } from '../tokens'
+import {
+  CLASSES,
+  tokenOf,
+  type BareKind,
+  type Meaning,
+  type Rule,
+  type RuleStep,
+  type Token,
+} from '../tokens'
 
 export type GrammarRule = Rule & {
   /** Kinds, and inside brackets the CLASSES too, with the operators of a regular expression. */
@@ -34,7 +42,7 @@ const compiled = memoByObject(
 const shapeOf = (tokens: Token[]) =>
   tokens.map((token) => letters.get(token.kind) ?? letterOf(token.kind)).join('')
 
-function applied(rule: GrammarRule, tokens: Token[], shape: string, steps: Step[]): Token[] {
+function applied(rule: GrammarRule, tokens: Token[], shape: string, steps: RuleStep[]): Token[] {
   const pattern = compiled(rule)
   const joined: Token[] = []
   let done = 0
@@ -59,7 +67,7 @@ function applied(rule: GrammarRule, tokens: Token[], shape: string, steps: Step[
 }
 
 /** Makes a function that applies each rule once, in order, wherever it matches. */
-export function rewriter(rules: GrammarRule[]): (words: Token[], steps: Step[]) => Token[] {
+export function rewriter(rules: GrammarRule[]): (words: Token[], steps: RuleStep[]) => Token[] {
   // Most notices differ only in their figures, so the search for a shape's next rule is remembered.
   const nextRules = rules.map((_, first) =>
     memoByKey((shape: string) => {

@@ -1,9 +1,9 @@
 // Each statement's hours, and those of whatever no statement singles out. Nothing narrows unless it is understood.
 import { without } from '@/lib/lists'
 import type { Day } from '@/lib/time/days'
-import { isGeneral, type Notice } from '../notice'
+import { isGeneralNotice, type Notice } from '../notice'
 import { areTwoShort, startsEarly } from './roles'
-import { asUnknown, covers, daysPlan, readPlan, together, type Plan } from './schedule'
+import { asUnknown, covers, daysPlan, readPlan, together, type HoursPlan } from './schedule'
 import {
   givesOnlyWindows,
   hasRange,
@@ -11,26 +11,26 @@ import {
   isDefault,
   mayBeOtherTrade,
   spellsOut,
-  type Statement,
+  type HoursStatement,
 } from '../subjects/statements'
 import { dayOf, lastEndOf, wholeDays, type Stretch } from './stretches'
-import { EVERYONE, isWide, type Subject } from '../subjects'
+import { EVERYONE, isWide, type ClauseSubject } from '../subjects'
 import { isDate, isRange, isTold, rangesOf, tokensOf, type Timing } from '../clauses/timings'
 import { has, isIdle, isSeparator, tokenOf } from '../tokens'
 
-export type Planned = { subject: Subject; leads: boolean; plan: Plan }
+export type Planned = { subject: ClauseSubject; leads: boolean; plan: HoursPlan }
 
 export type Plans = {
   parts: Planned[]
   /** The hours of everything that the parts leave uncovered. */
-  rest: Plan
+  rest: HoursPlan
   /** Some of the text's hours are for everyone, or may be. */
   speaksOfAll: boolean
   /** `rest` holds the text's general hours, or a general strike's whole day. */
   hasMain: boolean
 }
 
-export type Text = {
+type TextFacts = {
   deniesWindows: boolean
   isOneClause: boolean
   /** The text has exclusions or other trades' hours, which presuppose a whole day for the rest. */
@@ -48,12 +48,13 @@ function closedBy(main: Timing[], hours: Timing[]): Timing[] {
 }
 
 /** A part's hours, with what it takes from the general ones. */
-function hoursOf(statement: Statement, main: Statement | undefined, notice: Notice): Timing[] {
+function hoursOf(statement: HoursStatement, main: HoursStatement | undefined, notice: Notice): Timing[] {
   const { hours } = statement
   if (!main) return hours
   const own = main.hours.filter((timing) => !isTold(timing))
   const ranges = hours.filter(isRange)
-  const areItsWindows = !isGeneral(notice) && isDayLong(main) && areTwoShort(ranges) && startsEarly(ranges)
+  const areItsWindows =
+    !isGeneralNotice(notice) && isDayLong(main) && areTwoShort(ranges) && startsEarly(ranges)
   if (givesOnlyWindows(statement) || areItsWindows) return [...own, ...hours]
   if (hours.every(isDate)) return [...hours, ...main.hours.filter((timing) => !isDate(timing))]
   return ranges.length > 0
@@ -66,14 +67,19 @@ function hoursOf(statement: Statement, main: Statement | undefined, notice: Noti
       ]
 }
 
-function planOf(statement: Statement, main: Statement | undefined, text: Text, notice: Notice): Plan {
+function planOf(
+  statement: HoursStatement,
+  main: HoursStatement | undefined,
+  text: TextFacts,
+  notice: Notice,
+): HoursPlan {
   const isMain = isDefault(statement)
   const hours = isMain ? statement.hours : hoursOf(statement, main, notice)
-  const row = { ...notice.days, mayStartOnEve: !isMain && (isGeneral(notice) || main !== undefined) }
+  const row = { ...notice.days, mayStartOnEve: !isMain && (isGeneralNotice(notice) || main !== undefined) }
   const mayBeWindows =
     (statement.hasRemark && statement.leads) ||
     (notice.unread.length > 0 && startsEarly(hours)) ||
-    (!isMain && !isGeneral(notice) && main !== undefined && isDayLong(main))
+    (!isMain && !isGeneralNotice(notice) && main !== undefined && isDayLong(main))
   const plan = readPlan(
     hours,
     row,
@@ -96,7 +102,7 @@ function planOf(statement: Statement, main: Statement | undefined, text: Text, n
   }
 }
 
-const looksLikeGroup = ({ words }: Subject) =>
+const looksLikeGroup = ({ words }: ClauseSubject) =>
   has(
     words.slice(
       0,
@@ -109,14 +115,14 @@ const looksLikeGroup = ({ words }: Subject) =>
   )
 
 /** Unread words with hours are a remark on the whole strike, unless they look like one more of its groups. */
-function isUnreadRemark(statement: Statement, hasMain: boolean, notice: Notice): boolean {
+function isUnreadRemark(statement: HoursStatement, hasMain: boolean, notice: Notice): boolean {
   const { subject, hours } = statement
   if (!subject.isUnread || !isWide(subject) || mayBeOtherTrade(statement, notice)) return false
   return has(subject.words, 'misfit') || !hours.some(isRange) || (hasMain && !looksLikeGroup(subject))
 }
 
 /** Another trade's night shift is no reason for an alarm on the eve. */
-function onRowDays(plan: Plan, { days }: Notice): Plan {
+function onRowDays(plan: HoursPlan, { days }: Notice): HoursPlan {
   const row = wholeDays(days, false)
   const stretches = plan.stretches.map((one) => ({
     ...one,
@@ -131,7 +137,7 @@ function onRowDays(plan: Plan, { days }: Notice): Plan {
  * A day at either end of the row that no hours touch and no date names has unknown hours. If some words were
  * not understood, so has the night that leads to it.
  */
-function emptyDays(plans: Plan[], { namedDays }: Text, { days, unread }: Notice): Stretch[] {
+function emptyDays(plans: HoursPlan[], { namedDays }: TextFacts, { days, unread }: Notice): Stretch[] {
   const stretches = plans.flatMap((plan) => plan.stretches)
   const start = Math.min(...stretches.map((stretch) => stretch.start))
   const end = Math.max(...stretches.map(lastEndOf))
@@ -145,7 +151,7 @@ function emptyDays(plans: Plan[], { namedDays }: Text, { days, unread }: Notice)
 }
 
 /** "Restante personale" after those who run the services covers only what they leave. */
-const isRemainder = (statement: Statement, all: Statement[]) =>
+const isRemainder = (statement: HoursStatement, all: HoursStatement[]) =>
   has(statement.subject.words, 'remainingStaff') &&
   isWide(statement.subject) &&
   all.some(
@@ -156,34 +162,34 @@ const isRemainder = (statement: Statement, all: Statement[]) =>
         tokensOf(statement.hours).every(({ kind }) => kind === 'shift')),
   )
 
-function mainOf(statements: Statement[], notice: Notice): Statement[] {
+function mainOf(statements: HoursStatement[], notice: Notice): HoursStatement[] {
   const defaults = statements.filter((one) => isDefault(one) && !isRemainder(one, statements))
   // "4 ore: servizio urbano dalle 9 alle 13" announces the hours that follow, and gives none of its own.
-  const isSpeltOut = (main: Statement) =>
-    !isGeneral(notice) && !isDayLong(main) && statements.some((one) => spellsOut(one, main))
+  const isSpeltOut = (main: HoursStatement) =>
+    !isGeneralNotice(notice) && !isDayLong(main) && statements.some((one) => spellsOut(one, main))
   return defaults.filter((main) => !isSpeltOut(main))
 }
 
-const merged = (plans: Plan[]) =>
+const merged = (plans: HoursPlan[]) =>
   plans.reduce((sum, plan) =>
     covers(sum, plan) ? { ...sum, isDoubtful: sum.isDoubtful || plan.isDoubtful } : together([sum, plan]),
   )
 
 /** A text that gives only exceptions or windows means the whole day for the rest. */
-function unstatedRest(statements: Statement[], text: Text, notice: Notice): Plan {
+function unstatedRest(statements: HoursStatement[], text: TextFacts, notice: Notice): HoursPlan {
   const isUnsure = statements.some(({ subject }) => subject.isUnread && isWide(subject))
-  const isWholeDay = isGeneral(notice)
+  const isWholeDay = isGeneralNotice(notice)
     ? text.hasExceptions && !isUnsure
     : statements.every(givesOnlyWindows) && (statements.length > 0 || text.hasExceptions)
   return daysPlan(
     notice.days,
     isWholeDay,
-    !isGeneral(notice) && statements.length > 0 && notice.unread.length > 0,
+    !isGeneralNotice(notice) && statements.length > 0 && notice.unread.length > 0,
   )
 }
 
 /** Hours for some of a service, or for who knows what, add to the general ones and never replace them. */
-function addedTo(general: Plan, part: Planned, { trade }: Notice): Planned[] {
+function addedTo(general: HoursPlan, part: Planned, { trade }: Notice): Planned[] {
   if (part.subject.isExact) return [part]
   if (covers(general, part.plan) && !part.plan.isDoubtful) return []
   const plan = together([general, part.plan])
@@ -205,11 +211,11 @@ function withUnread(parts: Planned[]): Planned[] {
   }))
 }
 
-export function readPlans(statements: Statement[], text: Text, notice: Notice): Plans {
+export function readPlans(statements: HoursStatement[], text: TextFacts, notice: Notice): Plans {
   const mains = mainOf(statements, notice)
   const others = statements.filter((one) => !isDefault(one))
-  const hasMain = mains.length > 0 || isGeneral(notice)
-  const plan = (statement: Statement) => planOf(statement, mains[0], text, notice)
+  const hasMain = mains.length > 0 || isGeneralNotice(notice)
+  const plan = (statement: HoursStatement) => planOf(statement, mains[0], text, notice)
   const remarks = others.filter((one) => isUnreadRemark(one, hasMain, notice))
   const trades = others.filter((one) => mayBeOtherTrade(one, notice))
   for (const { hours } of remarks) notice.unread.push(tokensOf(hours))
@@ -229,14 +235,14 @@ export function readPlans(statements: Statement[], text: Text, notice: Notice): 
     ...emptyDays(all, text, notice),
     ...remarks.flatMap((one) => asUnknown(plan(one).stretches, notice.days)),
   ]
-  const finished = (some: Plan, isCrossed: boolean): Plan => ({
+  const finished = (some: HoursPlan, isCrossed: boolean): HoursPlan => ({
     stretches: [...some.stretches, ...unknown],
     windows: remarks.length > 0 ? [] : some.windows,
     isDoubtful: some.isDoubtful || remarks.length > 0 || text.deniesWindows || isCrossed,
   })
   return {
     parts: parts.map((part) => ({ ...part, plan: finished(part.plan, false) })),
-    rest: finished(general, !isGeneral(notice) && own.some(({ subject }) => subject.isUnread)),
+    rest: finished(general, !isGeneralNotice(notice) && own.some(({ subject }) => subject.isUnread)),
     speaksOfAll: fallbacks.length > 0 || remarks.length > 0,
     hasMain,
   }

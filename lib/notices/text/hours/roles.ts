@@ -13,7 +13,7 @@ import {
   type Range,
   type Timing,
 } from '../clauses/timings'
-import { has, type Rule, type Step } from '../tokens'
+import { has, type Rule, type RuleStep } from '../tokens'
 
 /** What the rest of the text says about a clause. */
 export type Surroundings = {
@@ -85,9 +85,11 @@ const isCalledGuaranteed = ({ told }: Facts) => told.some(({ cue }) => cue === '
 const isOnlyStart = (ranges: Timing[]) =>
   ranges.length === 1 && rangesOf(ranges).every(({ from, to }) => from && !to)
 
-/** Of `ranges` or of `told`: which are windows. */
-type Verdict = 'strike' | 'unknown' | 'windows' | 'windows, as introduced'
-type RoleRule = Rule & { verdict: Verdict; applies: (facts: Facts) => boolean }
+type RoleRule = Rule & {
+  /** "Windows" are all of `ranges`, and "as introduced" only those of `told`. */
+  verdict: 'strike' | 'unknown' | 'windows' | 'windows, as introduced'
+  applies: (facts: Facts) => boolean
+}
 
 /** The first that applies decides. Ranges that none applies to are the strike. */
 export const ROLE_RULES: RoleRule[] = [
@@ -221,9 +223,11 @@ function factsOf(hours: Timing[], surroundings: Surroundings): Facts {
 }
 
 /** `strike` is null where the text says when, but not in a way that can be told. */
-export type Roles = { strike: Timing[] | null; windows: Range[] }
-
-export function readRoles(hours: Timing[], surroundings: Surroundings, steps: Step[]): Roles {
+export function readRoles(
+  hours: Timing[],
+  surroundings: Surroundings,
+  steps: RuleStep[],
+): { strike: Timing[] | null; windows: Range[] } {
   const facts = factsOf(hours, surroundings)
   const rule = ROLE_RULES.find(({ applies }) => applies(facts))
   if (!rule) return { strike: hours, windows: [] }

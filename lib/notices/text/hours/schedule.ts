@@ -1,4 +1,4 @@
-// Stage 6: a statement's hours are placed on the calendar.
+// A statement's hours are placed on the calendar.
 import { without } from '@/lib/lists'
 import type { Span } from '@/lib/strikes/model'
 import { MINUTES_PER_DAY } from '@/lib/time/days'
@@ -12,7 +12,7 @@ import {
   plain,
   toSpan,
   wholeDays,
-  type Setting,
+  type Dating,
   type Stretch,
 } from './stretches'
 import { lengthOf, minutesOf, rangesOf, tokensOf, type Timing } from '../clauses/timings'
@@ -20,9 +20,9 @@ import { has } from '../tokens'
 import { readWindows } from './statedWindows'
 
 /** `isDoubtful` says that some of the hours were not understood, and so may cross the usual windows. */
-export type Plan = { stretches: Stretch[]; windows: Span[]; isDoubtful: boolean }
+export type HoursPlan = { stretches: Stretch[]; windows: Span[]; isDoubtful: boolean }
 
-export const daysPlan = (days: RowDays, known: boolean, isDoubtful = false): Plan => ({
+export const daysPlan = (days: RowDays, known: boolean, isDoubtful = false): HoursPlan => ({
   stretches: [wholeDays(days, known)],
   windows: [],
   isDoubtful,
@@ -47,7 +47,7 @@ const isPartOfShifts = (hours: Timing[]) =>
   has(tokensOf(hours), 'dayLength', 'shift') &&
   rangesOf(hours).every((range) => minutesOf(range) >= MINUTES_PER_DAY - 2)
 
-function sectionPlan(section: Section, row: Setting, surroundings: Surroundings, notice: Notice): Plan {
+function sectionPlan(section: Section, row: Dating, surroundings: Surroundings, notice: Notice): HoursPlan {
   const { strike, windows } = readRoles(section.hours, surroundings, notice.steps)
   const named = daysIn(section, row)
   const days = named ?? [row]
@@ -77,7 +77,12 @@ function sectionPlan(section: Section, row: Setting, surroundings: Surroundings,
   }
 }
 
-export function readPlan(hours: Timing[], row: Setting, surroundings: Surroundings, notice: Notice): Plan {
+export function readPlan(
+  hours: Timing[],
+  row: Dating,
+  surroundings: Surroundings,
+  notice: Notice,
+): HoursPlan {
   const plans = sectionsOf(hours).map((section) => sectionPlan(section, row, surroundings, notice))
   const plan =
     plans.length === 1 ? plans[0]! : { ...together(plans), windows: plans.flatMap(({ windows }) => windows) }
@@ -87,14 +92,14 @@ export function readPlan(hours: Timing[], row: Setting, surroundings: Surroundin
 }
 
 /** Every hour of each plan. One's windows do not hold against another's strike. */
-export const together = (plans: Plan[]): Plan => ({
+export const together = (plans: HoursPlan[]): HoursPlan => ({
   stretches: plans.flatMap(({ stretches }) => stretches),
   windows: [],
   isDoubtful: plans.some(({ isDoubtful, windows }) => isDoubtful || windows.length > 0),
 })
 
 /** Whether one plan strikes at every moment at which another does. */
-export const covers = (outer: Plan, inner: Plan): boolean =>
+export const covers = (outer: HoursPlan, inner: HoursPlan): boolean =>
   outer.windows.length === 0 &&
   inner.stretches.every((one) =>
     outer.stretches
@@ -147,9 +152,7 @@ function joined(stretches: Stretch[]): { spans: Stretch[]; gaps: Stretch[] } {
   return { spans, gaps }
 }
 
-export type Schedule = { spans: Span[]; windows: Span[]; isDoubtful: boolean }
-
-export function scheduleOf({ stretches, windows, isDoubtful }: Plan, row: RowDays): Schedule {
+export function scheduleOf({ stretches, windows, isDoubtful }: HoursPlan, row: RowDays) {
   const { spans, gaps } = joined(stretches)
   const placed = spans.map(toSpan).filter(hasLength)
   // Hours that recur, and together last more than a day, would overlap themselves: the text cannot mean that.

@@ -1,6 +1,6 @@
 // A clause may give different days different hours.
 import type { RowDays } from '../notice'
-import { resolve, type Setting } from './stretches'
+import { resolve, type Dating } from './stretches'
 import { isDate, isRange, type Range, type Timing } from '../clauses/timings'
 
 /** Hours, and the dates that they are for. */
@@ -36,7 +36,7 @@ const runsOvernight = ({ token }: Timing) => {
 }
 
 /** The days of a section, or null if it names none, or some that contradict the row's. */
-export function daysIn({ dates, hours, datesClose }: Section, row: Setting): Setting[] | null {
+export function daysIn({ dates, hours, datesClose }: Section, row: Dating): Dating[] | null {
   const earliest = row.mayStartOnEve ? row.first - 1 : row.first
   const named = dates.map((date) => daysOf(date, row))
   const isWeekly =

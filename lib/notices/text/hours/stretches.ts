@@ -7,7 +7,7 @@ import type { RowDays } from '../notice'
 import type { Range } from '../clauses/timings'
 import type { Moment, WrittenDate } from '../tokens'
 
-export type Setting = RowDays & {
+export type Dating = RowDays & {
   /** One mode of a general strike, which may start on the eve of the row's first day. */
   mayStartOnEve: boolean
 }
@@ -73,7 +73,7 @@ function stretchOf({ from, to, known }: Whole, startDay: Day, endDay: Day, days 
 const isOvernight = ({ from, to }: Whole) => to.minutes <= from.minutes
 const isRelative = (date: WrittenDate | null) => date !== null && 'daysAfter' in date
 
-function placeUndated(range: Whole, setting: Setting): Stretch {
+function placeUndated(range: Whole, setting: Dating): Stretch {
   const { first, last } = setting
   if (!isOvernight(range)) return stretchOf(range, first, first, last - first + 1)
   const isEveToEvening = range.from.minutes >= 20 * 60 && range.to.minutes >= 12 * 60
@@ -94,7 +94,7 @@ function writtenDays(range: Whole, row: RowDays): [start: Day, end: Day] {
   return [start ?? end - night, end]
 }
 
-export function placeDated(range: Whole, setting: Setting): Stretch {
+export function placeDated(range: Whole, setting: Dating): Stretch {
   const { first, last } = setting
   const [startDay, endDay] = writtenDays(range, setting)
   const stretch = stretchOf(range, startDay, endDay)
@@ -157,12 +157,7 @@ const passesMidnight = (previous: Whole, range: Whole) =>
   range.to.minutes <= previous.from.minutes
 
 /** Undated ranges fall on `days`, which the text may have narrowed from the row's. */
-export function placeRanges(
-  ranges: Range[],
-  length: number | null,
-  row: Setting,
-  days: Setting[],
-): Stretch[] {
+export function placeRanges(ranges: Range[], length: number | null, row: Dating, days: Dating[]): Stretch[] {
   const wholes: Whole[] = []
   ranges.forEach((_, at) => {
     const [previous, range] = [wholes.at(-1), completed(ranges, at, length, row)]

@@ -1,4 +1,4 @@
-// The last stage: statements become the services of a strike, each with its modes and its schedule.
+// Statements become the services of a strike, each with its modes and its schedule.
 import type { Mode } from '@/constants/modes'
 import { operatorsWithIds } from '@/constants/operators'
 import { common, intersects, unique, without } from '@/lib/lists'
@@ -9,13 +9,13 @@ import { METRO_PROVINCES, uncovered } from './coverage'
 import { isPlainlyLimited } from './limits'
 import type { Notice } from '../notice'
 import type { Plans, Planned } from '../hours'
-import { scheduleOf, type Plan } from '../hours/schedule'
-import type { Statement } from '../subjects/statements'
-import { EVERYONE, type Subject } from '../subjects'
+import { scheduleOf, type HoursPlan } from '../hours/schedule'
+import type { HoursStatement } from '../subjects/statements'
+import { EVERYONE, type ClauseSubject } from '../subjects'
 import { namesPlaceOrCompany, placesIn } from '../subjects/targets'
 
 /** The company's modes, and those that its text gives hours of their own. */
-export function modesWithText({ trade }: Notice, statements: Statement[]): Mode[] {
+export function modesWithText({ trade }: Notice, statements: HoursStatement[]): Mode[] {
   const added = statements
     .flatMap(({ subject }) => subject.modeWords)
     .filter((entry) => !entry.vague && !intersects(entry.modes, trade.modes))
@@ -28,7 +28,7 @@ function narrowed(modes: Mode[], clue: Mode[]): Mode[] {
   return kept.length > 0 ? kept : modes
 }
 
-function modesOf(subject: Subject, modes: Mode[], { trade }: Notice, tramIsNamed: boolean): Mode[] {
+function modesOf(subject: ClauseSubject, modes: Mode[], { trade }: Notice, tramIsNamed: boolean): Mode[] {
   // An unknown operator's trams are a guess, which goes with its buses.
   const guessesTram =
     trade.operatorIds.length === 0 && !trade.sectorWide && !tramIsNamed && subject.modes.includes('bus')
@@ -39,7 +39,7 @@ function modesOf(subject: Subject, modes: Mode[], { trade }: Notice, tramIsNamed
   return hasMetro ? named : narrowed(named, without(named, ['metro']))
 }
 
-const singlesOutModes = (subject: Subject) =>
+const singlesOutModes = (subject: ClauseSubject) =>
   subject.isExact && subject.modes.length > 0 && !namesPlaceOrCompany(subject) && !subject.network
 
 type Draft = Planned & { modes: Mode[] }
@@ -70,7 +70,7 @@ function draftsOf(parts: Planned[], modes: Mode[], notice: Notice): Draft[] {
   })
 }
 
-function serviceOf(subject: Subject, modes: Mode[], plan: Plan, notice: Notice): Service {
+function serviceOf(subject: ClauseSubject, modes: Mode[], plan: HoursPlan, notice: Notice): Service {
   const { label, network, operatorIds, lineIds } = subject
   const { spans, windows, isDoubtful } = scheduleOf(plan, notice.days)
   const takesUsualWindows = windows.length === 0 && !isDoubtful
@@ -93,7 +93,7 @@ function restOf(
   modes: Mode[],
   { hasMain }: Plans,
   notice: Notice,
-): { subject: Subject; modes: Mode[] } {
+): { subject: ClauseSubject; modes: Mode[] } {
   const parts = drafts
     .filter(({ subject }) => subject.isExact || !hasMain)
     .map((draft) => ({ ...draft.subject, modes: draft.modes }))

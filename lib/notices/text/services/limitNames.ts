@@ -1,6 +1,6 @@
 // What to call the depot, routes or staff that a strike is limited to.
 import { unique } from '@/lib/lists'
-import type { Subject } from '../subjects'
+import type { ClauseSubject } from '../subjects'
 import { quote, saysWho, splitAt, type Token } from '../tokens'
 import type { NamedLimit } from '../words/vocabulary'
 
@@ -16,7 +16,7 @@ function limitIn(word: Token): NamedLimit | undefined {
 }
 
 /** Null unless each item of a list has a name of one kind, since "only" must leave nothing out. */
-export function namedLimit({ words, lineIds }: Subject): NamedLimit | null {
+export function namedLimit({ words, lineIds }: ClauseSubject): NamedLimit | null {
   if (lineIds.length > 0) return null
   // Without an "and", commas narrow one item down: "personale viaggiante, linee vesuviane".
   const isList = words.some(({ kind }, at) => kind === 'and' && words.slice(at).some(saysWho))

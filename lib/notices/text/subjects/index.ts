@@ -1,7 +1,7 @@
 // Whom a clause's hours are for.
 import type { Network } from '@/constants/modes'
 import { unique } from '@/lib/lists'
-import { isGeneral, type Notice } from '../notice'
+import { isGeneralNotice, type Notice } from '../notice'
 import { quoteRuns } from '../quoting'
 import {
   EVERYWHERE,
@@ -24,7 +24,7 @@ import {
   type Token,
 } from '../tokens'
 
-export type Subject = Named & {
+export type ClauseSubject = Named & {
   words: Token[]
   label: string | null
   network: Network | null
@@ -36,7 +36,7 @@ export type Subject = Named & {
   isExact: boolean
 }
 
-export const EVERYONE: Subject = {
+export const EVERYONE: ClauseSubject = {
   ...EVERYWHERE,
   modes: [],
   operatorIds: [],
@@ -69,7 +69,7 @@ function labelOf(words: Token[]): string | null {
   return quoteRuns([words.slice(start, end + 1)], ' ')
 }
 
-function asideOf(item: Token[]): Subject['aside'] {
+function asideOf(item: Token[]): ClauseSubject['aside'] {
   if (has(item, 'otherTrade')) return 'otherTrade'
   return has(item, 'offices') && !has(item, 'operating') ? 'offices' : null
 }
@@ -128,9 +128,9 @@ const isEveryNetwork = ({ modeWords }: Named) =>
   modeWords.some((entry) => entry.network === 'interurban')
 
 /** Whether all of a list's items run no passenger service. A general strike's unknown ones are other trades too. */
-function asideOfAll(items: Token[][], notice: Notice): Subject['aside'] {
+function asideOfAll(items: Token[][], notice: Notice): ClauseSubject['aside'] {
   const runsService = (word: Token) =>
-    saysWho(word) && word.kind !== 'place' && !(word.kind === 'unknown' && isGeneral(notice))
+    saysWho(word) && word.kind !== 'place' && !(word.kind === 'unknown' && isGeneralNotice(notice))
   return items.some((item) => !asideOf(item) && item.some(runsService))
     ? null
     : (items.map(asideOf).find(Boolean) ?? null)
@@ -148,7 +148,8 @@ function sortedOut(items: Token[][], isOpen: boolean, followsAnd: boolean, notic
   // In a company's strike, hours drop out only if all the words about another trade are understood.
   // So do the offices' after an "and", which may go on with the hours before it.
   const mayBeRemark = has(words, 'otherTrade') || (followsAnd && has(words, 'offices'))
-  if (!isGeneral(notice) && mayBeRemark && words.some(isUnreadWord)) return { aside: null, counted: items }
+  if (!isGeneralNotice(notice) && mayBeRemark && words.some(isUnreadWord))
+    return { aside: null, counted: items }
   const aside = isOpen ? null : asideOfAll(items, notice)
   return { aside, counted: aside ? items : items.filter((item) => !asideOf(item)) }
 }
@@ -163,7 +164,7 @@ function namesOnlyPart(items: Token[][], named: Named, notice: Notice): boolean 
   return isPart(items[0]!, first) || first.modes.length < Math.max(named.modes.length, 1)
 }
 
-export function readSubject(words: Token[], notice: Notice): Subject {
+export function readSubject(words: Token[], notice: Notice): ClauseSubject {
   if (!words.some((word) => saysWho(word) || word.kind === 'joiner' || namesSomeoneAside(word)))
     return EVERYONE
   const all = splitAt(words, isComma).filter((item) => item.some(saysWho))
@@ -175,7 +176,7 @@ export function readSubject(words: Token[], notice: Notice): Subject {
   const isPart = has(words, 'joiner') || namesOnlyPart(counted, named, notice)
   return {
     ...placesIn(target),
-    modes: isEveryNetwork(target) && !isGeneral(notice) ? [] : target.modes,
+    modes: isEveryNetwork(target) && !isGeneralNotice(notice) ? [] : target.modes,
     operatorIds: target.operatorIds,
     lineIds: target.lineIds,
     modeWords: target.modeWords,
@@ -189,7 +190,7 @@ export function readSubject(words: Token[], notice: Notice): Subject {
 }
 
 /** It singles out no mode, line, company or place. */
-export const isWide = (subject: Subject): boolean =>
+export const isWide = (subject: ClauseSubject): boolean =>
   subject.modes.length === 0 && !namesPlaceOrCompany(subject)
 
 /** The runs of words, between marks, that hold one which was not understood. */

@@ -1,22 +1,23 @@
-// Stage 4: the notice around a text says which of its words are places and companies.
+// The notice around a text says which of its words are places and companies.
 import { AIRPORTS, type Airport } from '@/constants/airports'
 import { intersects } from '@/lib/lists'
 import { provincesWithMunicipality } from '../../municipalities'
 import { inTitleCase, nameWords, placeKey } from '../../names'
 import { operatorsAmong } from '../../operatorNames'
-import { province, type Place } from '../../places'
+import { province, type RegionOrProvince } from '../../places'
+import { TOWN_ALIASES } from '../../placeVocabulary'
 import { setOf } from '../words/lexicon'
 import type { Notice } from '../notice'
 import { has, isIdle, isSeparator, quote, tokenOf, type Meaning, type MeaningOf, type Token } from '../tokens'
-import { COMMON_NAMES, TOWN_ALIASES } from '../words/vocabulary'
+import { EVERYDAY_NAMES } from '../words/vocabulary'
 
-const commonNames = setOf(COMMON_NAMES)
+const commonNames = setOf(EVERYDAY_NAMES)
 const UNKNOWN: Meaning = { kind: 'unknown' }
 
 /** `isItem` is true in a list of exclusions, where a name is expected and may lie outside the notice's area. */
 type Context = Notice & { isItem: boolean }
 
-const isInArea = ({ regionCode }: Place, { area }: Notice) =>
+const isInArea = ({ regionCode }: RegionOrProvince, { area }: Notice) =>
   area.regionCodes.length === 0 || area.unplaced || area.regionCodes.includes(regionCode)
 
 function operatorOf(
@@ -35,7 +36,7 @@ function operatorOf(
 }
 
 /** A city's airports: the one that bears its name, or else those that its strikes are filed under. */
-function airportsOf(place: Place | undefined, named: Airport[] | undefined): Airport[] {
+function airportsOf(place: RegionOrProvince | undefined, named: Airport[] | undefined): Airport[] {
   if (!place) return named ?? []
   const code = place.provinceCode
   if (code === null) return []

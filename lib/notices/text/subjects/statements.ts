@@ -1,11 +1,11 @@
-// Stage 5: clauses become statements about passenger services. Other trades' and offices' hours drop out,
+// Clauses become statements about passenger services. Other trades' and offices' hours drop out,
 // and a clause that only adds to another, as windows do, joins it.
 import { MODES } from '@/constants/modes'
 import type { Clause } from '../clauses'
 import { withNames } from './naming'
-import { isGeneral, type Notice } from '../notice'
+import { isGeneralNotice, type Notice } from '../notice'
 import { areTwoShort, couldBeWindows, fillsTheDay } from '../hours/roles'
-import { EVERYONE, isUnreadWord, isWide, readSubject, unreadIn, type Subject } from '.'
+import { EVERYONE, isUnreadWord, isWide, readSubject, unreadIn, type ClauseSubject } from '.'
 import { namesPlaceOrCompany } from './targets'
 import {
   addsUp,
@@ -20,8 +20,8 @@ import {
 } from '../clauses/timings'
 import { has, isIdle, isSeparator, saysWho, tokenOf, type Rule, type Token } from '../tokens'
 
-export type Statement = {
-  subject: Subject
+export type HoursStatement = {
+  subject: ClauseSubject
   leads: boolean
   hours: Timing[]
   closing: Cue
@@ -29,21 +29,21 @@ export type Statement = {
   hasRemark: boolean
 }
 
-export const hasRange = ({ hours }: Statement): boolean => hours.some(isRange)
-export const givesOnlyWindows = ({ hours }: Statement): boolean =>
+export const hasRange = ({ hours }: HoursStatement): boolean => hours.some(isRange)
+export const givesOnlyWindows = ({ hours }: HoursStatement): boolean =>
   hours.some(isTold) &&
   hours.every((timing) => isTold(timing) || isDate(timing)) &&
   couldBeWindows(hours.filter(isRange))
-export const isDayLong = ({ hours }: Statement): boolean => has(tokensOf(hours), 'wholeDay', 'dayLength')
+export const isDayLong = ({ hours }: HoursStatement): boolean => has(tokensOf(hours), 'wholeDay', 'dayLength')
 
 /** Staff words alone ("personale viaggiante") single out no service. */
-export const isDefault = ({ subject }: Statement): boolean =>
+export const isDefault = ({ subject }: HoursStatement): boolean =>
   isWide(subject) && subject.isExact && subject.aside === null && subject.modeWords.length === 0
 
-const isOperating = ({ words }: Subject) => has(words, 'operating', 'crew')
+const isOperating = ({ words }: ClauseSubject) => has(words, 'operating', 'crew')
 
 /** "ferrovie: impianti fissi …, restante personale …": a group of staff shares the heading of the one before it. */
-function underHeading(subject: Subject, previous: Subject | undefined): Subject {
+function underHeading(subject: ClauseSubject, previous: ClauseSubject | undefined): ClauseSubject {
   const isStaff = isWide(subject) && has(subject.words, 'operating', 'remainingStaff')
   if (previous?.aside !== 'offices' || !isStaff) return subject
   return { ...subject, modes: previous.modes, modeWords: previous.modeWords }
@@ -52,7 +52,7 @@ function underHeading(subject: Subject, previous: Subject | undefined): Subject 
 const firstTelling = (words: Token[]) =>
   words.find((word) => !isIdle(word) && !isSeparator(word) && word.kind !== 'respect' && word.kind !== 'only')
 
-type Opening = { subject: Subject; leads: boolean; isAlone: boolean; notice: Notice }
+type Opening = { subject: ClauseSubject; leads: boolean; isAlone: boolean; notice: Notice }
 type RemarkRule = Rule & { isRemark: boolean; applies: (opening: Opening) => boolean }
 
 /** Whether the words around a text's first hours only comment on them. The first rule that applies decides. */
@@ -61,7 +61,7 @@ export const REMARK_RULES: RemarkRule[] = [
     name: "a general strike's first hours, for some trade",
     isRemark: false,
     applies: ({ subject: { aside, isUnread, words }, leads, isAlone, notice }) =>
-      isGeneral(notice) &&
+      isGeneralNotice(notice) &&
       (aside !== null ||
         (leads && has(words, 'otherTrade')) ||
         (leads && isUnread && (!isAlone || has(words, 'for', 'staff')))),
@@ -107,7 +107,7 @@ function isRemark(opening: Opening): boolean {
 }
 
 /** "Fasce garantite: Perugia 6-9, Terni 6.30-9.30": the heading holds for every place after it. */
-function inListOfWindows(statement: Statement, previous: Statement | undefined): Statement {
+function inListOfWindows(statement: HoursStatement, previous: HoursStatement | undefined): HoursStatement {
   const { hours, subject } = statement
   const isUncued = hours.every((timing) => isRange(timing) && timing.cue === null)
   if (!previous?.hours.some(isTold) || !isUncued || subject.aside === 'otherTrade' || subject === EVERYONE)
@@ -122,14 +122,18 @@ function inListOfWindows(statement: Statement, previous: Statement | undefined):
 }
 
 /** Whether some ranges only spell out a length that was announced without any: "4 ore, per ordinanza: dalle 9…". */
-export function spellsOut(statement: Statement, announced: Statement): boolean {
+export function spellsOut(statement: HoursStatement, announced: HoursStatement): boolean {
   const ranges = statement.hours.filter(isRange)
   if (hasRange(announced) || ranges.length === 0) return false
   return isDayLong(announced) ? fillsTheDay(ranges) : addsUp(rangesOf(ranges), lengthOf(announced.hours))
 }
 
 /** Windows with no subject belong to the clause before them, unless that has clock times or runs no service. */
-function ownerOfWindows(statement: Statement, earlier: Statement[], notice: Notice): Statement | undefined {
+function ownerOfWindows(
+  statement: HoursStatement,
+  earlier: HoursStatement[],
+  notice: Notice,
+): HoursStatement | undefined {
   const { subject } = statement
   if (!isDefault(statement))
     return subject.isExact ? earlier.find((other) => other.subject.label === subject.label) : undefined
@@ -138,19 +142,23 @@ function ownerOfWindows(statement: Statement, earlier: Statement[], notice: Noti
     !previous ||
     subject !== EVERYONE ||
     previous.subject.aside === 'offices' ||
-    (main && !isGeneral(notice) && hasRange(previous))
+    (main && !isGeneralNotice(notice) && hasRange(previous))
   return skipsPrevious ? (main ?? earlier.find((other) => !other.subject.aside)) : previous
 }
 
-const isAnnouncement = (one: Statement) =>
+const isAnnouncement = (one: HoursStatement) =>
   one.subject === EVERYONE && (!hasRange(one) || givesOnlyWindows(one))
 
 /** The earlier statement that a clause only adds to, if there is one. */
-function ownerOf(statement: Statement, earlier: Statement[], notice: Notice): Statement | undefined {
+function ownerOf(
+  statement: HoursStatement,
+  earlier: HoursStatement[],
+  notice: Notice,
+): HoursStatement | undefined {
   if (givesOnlyWindows(statement)) return ownerOfWindows(statement, earlier, notice)
   const { subject } = statement
   const main = earlier.find(isDefault)
-  if (!main || !isWide(subject) || subject.aside || (isGeneral(notice) && subject !== EVERYONE))
+  if (!main || !isWide(subject) || subject.aside || (isGeneralNotice(notice) && subject !== EVERYONE))
     return undefined
   if (has(subject.words, 'joiner', 'misfit', 'remainingStaff')) return undefined
   // Clock times with no subject, after another's clause, may be that one's.
@@ -169,7 +177,7 @@ function staysAtBase({ meaning }: Token, { trade }: Notice): boolean {
 }
 
 /** Beside the staff who run the services, such a group or an unknown one runs none if it strikes by shifts. */
-function worksAside(statement: Statement, all: Statement[], notice: Notice): boolean {
+function worksAside(statement: HoursStatement, all: HoursStatement[], notice: Notice): boolean {
   const { subject, hours } = statement
   const isByShift = !hasRange(statement) && !has(tokensOf(hours), 'stray')
   const isGroup =
@@ -182,13 +190,13 @@ function worksAside(statement: Statement, all: Statement[], notice: Notice): boo
 }
 
 /** "Trasporto" before a word that the reader does not know may be any kind of transport, or none. */
-const namesTransport = (subject: Subject) =>
+const namesTransport = (subject: ClauseSubject) =>
   namesPlaceOrCompany(subject) ||
   subject.modeWords.some((entry) => entry.modes.length < MODES.length || !subject.isUnread)
 
 /** A general strike's text lists trades without end, so there a group that is not known is probably another. */
-export const mayBeOtherTrade = ({ subject }: Statement, notice: Notice): boolean =>
-  isGeneral(notice) &&
+export const mayBeOtherTrade = ({ subject }: HoursStatement, notice: Notice): boolean =>
+  isGeneralNotice(notice) &&
   subject.isUnread &&
   !namesTransport(subject) &&
   !has(subject.words, 'misfit', 'joiner', 'include')
@@ -204,7 +212,7 @@ function withUnreadDate(hours: Timing[], words: Token[], { days }: Notice): Timi
   return [...hours, { token: tokenOf([next], { kind: 'stray' }), cue: null, before: [] }]
 }
 
-function addTo(owner: Statement, { subject, hours, closing, hasRemark }: Statement): void {
+function addTo(owner: HoursStatement, { subject, hours, closing, hasRemark }: HoursStatement): void {
   if (owner.subject === EVERYONE && subject.isExact) owner.subject = subject
   Object.assign(owner, {
     hours: [...owner.hours, ...hours],
@@ -214,13 +222,13 @@ function addTo(owner: Statement, { subject, hours, closing, hasRemark }: Stateme
 }
 
 export function readStatements(clauses: Clause[], isJoiners: (token: Token) => boolean, notice: Notice) {
-  const all: Statement[] = []
+  const all: HoursStatement[] = []
   const subjects = clauses.map(({ subject: words, leads, hours, closing }, at) => {
     const previous = all.at(-1)
     const read = underHeading(readSubject(withNames(words, notice), notice), previous?.subject)
     const subject = at > 0 && isJoiners(hours[0]!.token) ? { ...read, isExact: false } : read
     if (!subject.aside) notice.unread.push(...unreadIn(subject.words))
-    let statement: Statement = {
+    let statement: HoursStatement = {
       subject,
       leads,
       hours: withUnreadDate(hours, words, notice),
@@ -233,7 +241,7 @@ export function readStatements(clauses: Clause[], isJoiners: (token: Token) => b
       isRemark({ subject, leads, isAlone: clauses.length === 1, notice })
     )
       statement.subject = EVERYONE
-    if (!isGeneral(notice)) statement = inListOfWindows(statement, previous)
+    if (!isGeneralNotice(notice)) statement = inListOfWindows(statement, previous)
     const owner = ownerOf(statement, all, notice)
     if (owner) addTo(owner, statement)
     else all.push(statement)
@@ -245,6 +253,6 @@ export function readStatements(clauses: Clause[], isJoiners: (token: Token) => b
   )
   // A company's strike with no other hours keeps those that it has, whoever they are for, but not their windows.
   const others = passenger.length > 0 ? passenger : all.filter(({ hours }) => !hours.some(isTold))
-  const statements = operating.length > 0 || isGeneral(notice) ? operating : others
+  const statements = operating.length > 0 || isGeneralNotice(notice) ? operating : others
   return { statements, subjects }
 }

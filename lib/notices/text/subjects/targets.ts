@@ -4,7 +4,7 @@ import { MODES, type Mode } from '@/constants/modes'
 import { unique } from '@/lib/lists'
 import { holdsProvince, type Codes } from '@/lib/strikes/area'
 import type { Target } from '@/lib/strikes/model'
-import { province } from '../../places'
+import { province, type RegionOrProvince } from '../../places'
 import type { Notice } from '../notice'
 import { has, meaningsOf, type MeaningOf, type Token } from '../tokens'
 import { LOCAL_TRANSPORT, SURFACE_ROUTES, type ModeWords } from '../words/vocabulary'
@@ -31,9 +31,7 @@ export function modesMeant(entries: ModeWords[]): Mode[] {
   return unique((meant.length > 0 ? meant : entries).flatMap((entry) => entry.modes))
 }
 
-type PlaceWord = MeaningOf<'place'>
-
-const codesOf = (places: PlaceWord['place'][]): Codes => ({
+const codesOf = (places: RegionOrProvince[]): Codes => ({
   regionCodes: unique(places.map(({ regionCode }) => regionCode)),
   provinceCodes: unique(places.flatMap(({ provinceCode }) => provinceCode ?? [])),
 })

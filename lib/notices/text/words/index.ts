@@ -1,10 +1,10 @@
-// Stage 1: text to words, each with its meaning. Fillers drop out.
+// Text to words, each with its meaning. Fillers drop out.
 import { memoByKey } from '@/lib/memo'
 import { fold } from '../../names'
 import { namesIn } from '../../operatorNames'
 import { longestPhrase } from '../../phrases'
 import { fillers, grammarPhrases, isGrammar, isSpelt, ofThe, placePhrases, setOf, stemOf } from './lexicon'
-import type { Mark, Meaning, MeaningOf, Step, Token } from '../tokens'
+import type { Punctuation, Meaning, MeaningOf, RuleStep, Token } from '../tokens'
 import { meantAt, missingSpaceIn } from './typos'
 import { ABBREVIATIONS } from './vocabulary'
 
@@ -19,7 +19,7 @@ const OTHER_PIECE =
 
 const PIECE = new RegExp(`${LABEL.source}|${OTHER_PIECE.source}`, 'gi')
 
-const MARKS: Record<string, Mark> = {
+const MARKS: Record<string, Punctuation> = {
   ',': 'comma',
   '.': 'stop',
   '!': 'stop',
@@ -132,7 +132,7 @@ function longer(
   return !isSpelt(key) || previous?.kind === 'placeWord' ? name : phrase
 }
 
-export function readWords(source: string, steps: Step[]): Token[] {
+export function readWords(source: string, steps: RuleStep[]): Token[] {
   const placed = piecesOf(source)
   const pieces = placed.map(({ piece }) => piece)
   const names = namesAmong(pieces)

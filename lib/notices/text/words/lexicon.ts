@@ -58,7 +58,7 @@ const grammar = lazily(() => {
 
 export const grammarPhrases = () => grammar().phrases
 export const grammarWords = (): string[] => grammar().spellings
-export const kindOf = (word: string): Kind =>
+export const kindOfWord = (word: string): Kind =>
   grammarPhrases().next?.get(stemOf(word))?.value?.kind ?? 'neutral'
 export const isSpelt = (word: string): boolean => grammar().isSpelt(word)
 export const isGrammar = (stem: string): boolean => grammar().stems.has(stem)

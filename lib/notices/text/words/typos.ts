@@ -3,7 +3,16 @@ import { unique } from '@/lib/lists'
 import { lazily, memoByKey } from '@/lib/memo'
 import { isNextKey, isOneEditAway, isSwap } from '../../edits'
 import { provincesWithMunicipality } from '../../municipalities'
-import { fillers, grammarPhrases, grammarWords, isGrammar, isSpelt, kindOf, ofThe, stemOf } from './lexicon'
+import {
+  fillers,
+  grammarPhrases,
+  grammarWords,
+  isGrammar,
+  isSpelt,
+  kindOfWord,
+  ofThe,
+  stemOf,
+} from './lexicon'
 import { CLASSES, type Kind } from '../tokens'
 import { TIME_WORDS } from './vocabulary'
 
@@ -60,7 +69,7 @@ const wordsNear = memoByKey((typed: string): string[] => {
 function areTwoWords(first: string, second: string): boolean {
   const isFirst = (first.length > 3 || linkWords().includes(first)) && (isSpelt(first) || fillers.has(first))
   const isSecond = isFirst && (isGrammar(stemOf(second)) || fillers.has(second) || ofThe.has(second))
-  return isSecond && !(kindOf(first) === 'mode' && kindOf(second) === 'mode')
+  return isSecond && !(kindOfWord(first) === 'mode' && kindOfWord(second) === 'mode')
 }
 
 /** Where a space is missing from two grammar words, or -1. A typo is the likelier slip. */
@@ -88,12 +97,12 @@ const TIME_KINDS: Kind[] = [
 ]
 
 /** "Marco" is no slip for "marzo", unless a number stands by. */
-const tellsTime = (word: string) => TIME_KINDS.includes(kindOf(word))
+const tellsTime = (word: string) => TIME_KINDS.includes(kindOfWord(word))
 
 /** A short word is too easily another: "care" is no slip for "mare", nor "Carlo" for "cargo". */
 function isPlainSlip(typed: string, meant: string): boolean {
   if (typed.length > 5 || isSwap(typed, meant)) return true
-  if (typed.length < 4 || kindOf(meant) === 'neutral' || kindOf(meant) === 'chatter') return false
+  if (typed.length < 4 || kindOfWord(meant) === 'neutral' || kindOfWord(meant) === 'chatter') return false
   return typed.length !== meant.length || (typed.length > 4 && isNextKey(typed, meant))
 }
 

@@ -393,58 +393,9 @@ export const ROUTE_WORDS = `da e per, da e verso, da o per, da o verso, da/per, 
   arrivo e partenza, partenza o arrivo, arrivo o partenza, diretti`
 
 /** Names that are everyday words too. They count only in their own notice, or after a word such as "province". */
-export const COMMON_NAMES = `fermo massa lodi prato cuneo potenza marche latina lecco trapani asti como tessera ronchi
+export const EVERYDAY_NAMES = `fermo massa lodi prato cuneo potenza marche latina lecco trapani asti como tessera ronchi
   caselle palese dolomiti miramare tua net seta sea save cin consulta dat buzz`
 
 /** Firms outside the operator table whose names would read as all of a place's transport. */
 export const FIRMS_NAMED_AS_SECTORS =
   /^(?:roma tpl|\S+ (?:trasporti|mobilit[aà])|ferrovie (?:della calabria|emilia.romagna))$/i
-
-/** Other names of regions, by ISTAT code. */
-export const REGION_ALIASES: Record<string, string> = {
-  Friuli: '06',
-  'Friuli V G': '06',
-  FVG: '06',
-  'Trentino A A': '04',
-  Emilia: '08',
-  Romagna: '08',
-  "Val d'Aosta": '02',
-}
-
-/** Abolished provinces, short names, and well-known places that are no municipality. */
-export const PROVINCE_ALIASES: Record<string, string> = {
-  Trentino: '022',
-  'Alto Adige': '021',
-  Bozen: '021',
-  Monza: '108',
-  Brianza: '108',
-  Forlì: '040',
-  Cesena: '040',
-  Pesaro: '041',
-  Verbania: '103',
-  Mestre: '027',
-  BAT: '110',
-  'Olbia-Tempio': '090',
-  Ogliastra: '091',
-  'Medio Campidano': '111',
-  'Carbonia-Iglesias': '111',
-}
-
-/** Airports that the area field may name, though they are no municipality. */
-export const FILED_AIRPORTS: [name: string, provinceCode: string][] = [
-  ['Malpensa', '012'],
-  ['Linate', '015'],
-]
-
-/** What notices call some municipalities. */
-export const TOWN_ALIASES: Record<string, string> = {
-  trezzo: "Trezzo sull'Adda",
-  sesto: 'Sesto San Giovanni',
-  castellammare: 'Castellammare di Stabia',
-  lamezia: 'Lamezia Terme',
-}
-
-/** The area field's names for the whole country, and the words around a place's name, without spaces. */
-export const NATIONWIDE = ['nazionale', 'italia', 'territorionazionale', 'tuttaitalia', 'tutteleregioni']
-export const KIND_OF_PLACE =
-  /^(?:regione|provincia|comune|cittametropolitana|citta)(?:autonoma)?|(?:provincia|capitale)$/g
