@@ -45,6 +45,7 @@ export const BY_CLAUSE = {
     excluding('il settore trasporti - aereo e marittimo', '-flight 12:00, +train 12:00'),
     excluding('il settore trasporti ovvero aereo e marittimo', '-flight 12:00, +train 12:00'),
     excluding('il settore trasporti, ossia tpl e ferrovie', '-train 12:00, +flight 12:00'),
+    excluding('il tpl, ossia atac', 'rome-a 10:00 runs, milan-m1 10:00 strike'),
     excluding('il ccnl mobilità/attività ferroviarie', '-train 12:00, +bus 12:00'),
     excluding('il trasporto pubblico (terra, aria, mare)', '-train 12:00, -flight 12:00'),
     [GENERAL, 'intera giornata, tpl su gomma dalle 9 alle 13', '-bus 14:00, +metro 14:00'],
@@ -69,6 +70,8 @@ export const BY_CLAUSE = {
     excluding('aereo, ferroviario, tpl, vigili del fuoco dalle 9 alle 13', '-bus 12:00, +ferry 15:00'),
     excluding('aereo, tpl e scuola per i ministeri intero turno', '-bus 12:00, +train 12:00'),
     excluding('il tpl per tutti gli altri settori 24 ore', '-bus 12:00, +train 12:00'),
+    excluding('i voli per altre regioni dalle 9 alle 13', '+flight 15:00'),
+    excluding('il bus per i turnisti del primo turno', '+bus 12:00'),
     excluding('il tpl con nota del 5/3', '-bus 12:00, +train 12:00'),
   ],
   'an excluded mode in other words': [

@@ -33,7 +33,7 @@ const inPlace = setOf(IN_PLACE)
 
 const fillerBefore = (item: Token[]) => wordBefore(item.find((word) => !isSeparator(word))!)
 
-const NARROWING: Kind[] = ['only', 'condition', 'which', 'not']
+const NARROWING: Kind[] = ['only', 'condition', 'which', 'not', 'colon']
 const NEW_ITEM: Kind[] = ['mode', 'otherTrade', 'unknown']
 
 /** "Tpl - Atac" and "Gtt - Torino" say which, where "Gtt Torino - Atac" and "Roma - regione Molise" are lists. */

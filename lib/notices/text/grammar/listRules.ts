@@ -36,12 +36,12 @@ function stopBeforeTrade([item, ...rest]: Token[]): Meaning | null {
 
 /** After another trade, "for" can only open a clause. */
 const stopBeforeFor = (parts: Token[]) =>
-  parts[0]!.kind === 'otherTrade' || has(parts, 'everyoneElse') ? FULL_STOP : stopBeforeTrade(parts)
+  parts[0]!.kind === 'otherTrade' ? FULL_STOP : stopBeforeTrade(parts)
 
 /** The second mode must open as a subject does, and not describe the first: "tpl del settore metro". */
 function stopBeforeMode(parts: Token[]): Meaning | null {
   const [item, ...rest] = parts as [Token, ...Token[]]
-  const opens = /^\W*(?:per|relativamente|il|settore|comparto|trasporto)\b/i.test(item.source.slice(item.end))
+  const opens = /^\W*(?:per|relativamente|il|trasporto)\b/i.test(item.source.slice(item.end))
   const own = meaningsOf([item], 'mode').flatMap(({ entry }) => entry.modes)
   const isPart = meaningsOf(rest, 'mode').some(({ entry }) => intersects(entry.modes, own))
   const isVague = meaningsOf(parts, 'mode').some(({ entry }) => entry.vague)
@@ -101,7 +101,7 @@ export const LIST_RULES: GrammarRule[] = [
   {
     name: 'an exclusion that runs into the hours of shift workers',
     pattern: `[WHO close] ${AFTER_HOURS} for staff? operating (?=[IDLE]* shift | [IDLE]* turn)`,
-    read: (parts) => (parts.at(-1)!.key.startsWith('turnist') ? FULL_STOP : null),
+    read: (parts) => (parts.at(-1)!.key.startsWith('turnist') && !areVehicles(parts[0]!) ? FULL_STOP : null),
     inserts: true,
     examples: { '24 ore escluso il tpl per i turnisti da inizio a fine turno': 'stop' },
   },

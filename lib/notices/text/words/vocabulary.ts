@@ -218,7 +218,8 @@ export const GROUPS = {
 }
 
 /** Those to whom a general strike gives hours of their own. */
-export const TRADES_WITH_OWN_HOURS = /\b(?:vv|vigili|corpo|autostrade\b|sanit[aà](?!r)|ssn|igiene)/i
+export const TRADES_WITH_OWN_HOURS =
+  /\b(?:vv|vigili|corpo|autostrade\b|sanit[aà](?!r)|ssn|igiene|(?:altr|restant). (?:settori|categorie|comparti))/i
 
 /** They never share their hours with a mode. */
 export const FIREFIGHTERS = /^(?:vv|vigili|corpo)/
