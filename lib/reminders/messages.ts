@@ -43,16 +43,17 @@ function listForms(
 }
 
 /** Strikes that are off. The first is always said. */
-const offForms = (wording: Wording, texts: TopicText[]) =>
-  range(1, Math.min(texts.length, MOST_LINES))
-    .reverse()
-    .flatMap((count) =>
-      (['line', 'name'] as const).map((form) =>
-        [...texts.slice(0, count).map((text) => text[form]), ...moreText(wording, texts.length - count)].join(
-          '\n',
-        ),
-      ),
-    )
+function offForms({ t }: Wording, texts: TopicText[]): string[] {
+  const withRest = (lines: TopicText['line'][]) => {
+    const more = texts.length - lines.length
+    return [...lines, more > 0 ? t('notification.moreOff', { more }) : ''].join('\n')
+  }
+  const lines = texts.slice(0, MOST_LINES).map(({ line }) => line)
+  return [
+    ...lines.map((_, dropped) => lines.slice(0, lines.length - dropped)),
+    ...texts.slice(0, 1).map(({ name }) => [name]),
+  ].map(withRest)
+}
 
 /** Why it rings now: "Just announced". The strike is named unless the title is about it. */
 function newsLines(news: News[], { wording, topics }: Telling): string[][] {

@@ -182,7 +182,8 @@ function departureWords(topic: Extract<Topic, { kind: 'departure' }>, telling: T
   const isPlaced = trip.places.length > 0
   const brief =
     trip.time && !isPlaced ? t('notification.departure', { ride: carrier, time: trip.time }) : name
-  const names = [name, brief, departureName(wording, status, day)]
+  const plain = departureName(wording, status, day)
+  const names = [name, brief, plain]
 
   // The day may come first, so the name keeps its small letter.
   const verdict = (name: string) =>
@@ -196,7 +197,9 @@ function departureWords(topic: Extract<Topic, { kind: 'departure' }>, telling: T
       : t('notification.arriveBy', { name, time: endTime(arriveBy) })
   const dated = (text: string) => withDay(text, topic, telling)
   const verdicts = names.map(verdict).map(dated)
-  const said = isOnTitlesDay(topic, telling) ? verdict(name) : verdicts[0]!
+  // A condition leaves no room for the ride's name.
+  const line = verdict(arriveBy === null ? name : plain)
+  const said = isOnTitlesDay(topic, telling) ? line : dated(line)
   const segments = status.segments.length > 0 ? status.segments : status.delays
   const hours = segments.length > 0 ? [dayHoursText(wording, segments), hoursText(wording, segments)] : []
   const heading = (): Heading => ({
@@ -206,7 +209,7 @@ function departureWords(topic: Extract<Topic, { kind: 'departure' }>, telling: T
     ],
     details: (title) => [
       title.includes(carrier) ? [] : [carrier, ''],
-      verdicts.includes(title) ? [] : [verdict(names[2]!), ''],
+      verdicts.includes(title) ? [] : [verdict(plain), ''],
       whoAndWhen(topic, hours, telling),
     ],
     remarks: [

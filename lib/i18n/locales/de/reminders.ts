@@ -57,6 +57,7 @@ export const reminders = {
     calledOff: '{{strike}} am {{date}} abgesagt',
     spared: '{{strike}} am {{date}} betrifft Sie nicht mehr',
     italianTime: 'Italienische Zeit',
+    moreOff: 'Weitere Absagen: +{{more}}',
     more: '+{{more}} weitere',
   },
   strikeOf: {

@@ -56,6 +56,7 @@ export const reminders = {
     calledOff: '{{strike}} on {{date}} revoked',
     spared: '{{strike}} on {{date}} no longer affects you',
     italianTime: 'Italian time',
+    moreOff: 'Also called off: +{{more}}',
     more: '+{{more}} more',
   },
   strikeOf: {

@@ -56,6 +56,7 @@ export const reminders = {
     calledOff: '{{strike}} du {{date}} annulée',
     spared: 'la {{strike}} du {{date}} ne vous concerne plus',
     italianTime: 'Heure italienne',
+    moreOff: 'Autres annulations : +{{more}}',
     more: '+{{more}} dans l’app',
   },
   strikeOf: {

@@ -56,6 +56,7 @@ export const reminders = {
     calledOff: '{{strike}} di {{date}} revocato',
     spared: '{{strike}} di {{date}}: non ti riguarda più',
     italianTime: 'Ora italiana',
+    moreOff: 'Altre revoche: +{{more}}',
     more: '+{{more}} nell’app',
   },
   strikeOf: {

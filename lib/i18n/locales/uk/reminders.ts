@@ -56,6 +56,7 @@ export const reminders = {
     calledOff: '{{strike}} ({{date}}) скасовано',
     spared: '{{strike}} ({{date}}) вас більше не стосується',
     italianTime: 'Час італійський',
+    moreOff: 'Також скасовано: +{{more}}',
     more: 'ще +{{more}}',
   },
   strikeOf: {
