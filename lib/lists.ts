@@ -18,6 +18,7 @@ export type Group<T> = [T, ...T[]]
 
 /** Groups in order of first appearance. Hermes has no Map.groupBy. */
 export function groupBy<T>(items: readonly T[], keyOf: (item: T) => string | number): Group<T>[] {
+  if (items.length < 2) return items.map((item) => [item])
   const groups = new Map<string | number, Group<T>>()
   for (const item of items) {
     const key = keyOf(item)
@@ -39,7 +40,7 @@ export function range(first: number, last: number): number[] {
 export function sortedBy<T>(items: readonly T[], ranksOf: (item: T) => number[]): T[] {
   if (items.length < 2) return [...items]
   return items
-    .map((item, index) => ({ item, ranks: [...ranksOf(item), index] }))
-    .sort((a, b) => a.ranks.reduce((order, rank, at) => order || rank - b.ranks[at]!, 0))
+    .map((item, index) => ({ item, index, ranks: ranksOf(item) }))
+    .sort((a, b) => a.ranks.reduce((order, rank, at) => order || rank - b.ranks[at]!, 0) || a.index - b.index)
     .map(({ item }) => item)
 }

@@ -5,12 +5,12 @@ import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import type { Concern } from '@/lib/travel/concern'
-import { exceptionsOf, impactOn, lanesWith, type Impact } from '@/lib/travel/impact'
+import { exceptionsOf, impactsOn, lanesWith, type Impact } from '@/lib/travel/impact'
 import type { Travel } from '@/lib/travel/model'
 import { followRide, type Follow, type Ride } from '@/lib/travel/rides'
 import { inLeadOrder } from '@/lib/travel/serviceOrder'
 import { statusOf, type RideStatus } from '@/lib/travel/status'
-import { isScheduled, stoppagesBetween } from '@/lib/travel/stoppages'
+import { isScheduled, stoppagesBetween, stoppagesOf } from '@/lib/travel/stoppages'
 import { cardOf, type StrikeCard } from './cards'
 import { doubtOn, type Trust } from './doubt'
 
@@ -25,12 +25,15 @@ export type FollowCard = Omit<RideStatus, 'state'> & {
   next: RideStatus | null
 }
 
-/** The stoppages that reach a ride between two days, revoked ones included. */
-const stoppagesReaching = (strikes: readonly Strike[], ride: Ride, first: Day, last: Day, now: Instant) =>
-  stoppagesBetween(strikes, first, last, now).map((stoppage) => {
-    const impacts = stoppage.notices.map((notice) => impactOn(notice, ride))
-    return { stoppage, impacts, lanes: impacts.flatMap(({ lanes }) => lanes) }
-  })
+/** The first day from `first` on which a ride is stopped, or Infinity. */
+const nextStrikeDay = (strikes: readonly Strike[], ride: Ride, first: Day): Day =>
+  stoppagesOf(strikes).reduce(
+    (day, one) =>
+      one.firstDay < day && first <= one.lastDay && isScheduled(one)
+        ? Math.min(day, nextDayOf(lanesWith('stops', impactsOn(one.notices, ride)), first))
+        : day,
+    Infinity,
+  )
 
 /** Null for something that cannot be followed. */
 export function followCard(
@@ -44,11 +47,7 @@ export function followCard(
   if (!ride) return null
   const status = statusOf(strikes, ride, travel, now)
   const isDoubtful = !trust || doubtOn(trust, status.day) !== null
-  const later = stoppagesReaching(strikes, ride, status.day + 1, Infinity, now)
-  const nextDay = nextDayOf(
-    later.flatMap(({ stoppage, impacts }) => (isScheduled(stoppage) ? lanesWith('stops', impacts) : [])),
-    status.day + 1,
-  )
+  const nextDay = nextStrikeDay(strikes, ride, status.day + 1)
   const isUnsure = status.mayBeStopped ? !status.isHit : isDoubtful && status.state === 'runs'
   return {
     ...status,
@@ -69,8 +68,10 @@ export function comingStrikes(
   now: Instant,
 ): ComingStrike[] {
   const today = romeDay(now)
-  return stoppagesReaching(strikes, followRide(follow, travel)!, today, today + FOLLOW_DAYS, now)
-    .flatMap(({ stoppage, impacts, lanes }) => {
+  return stoppagesBetween(strikes, today, today + FOLLOW_DAYS, now)
+    .flatMap((stoppage) => {
+      const impacts = impactsOn(stoppage.notices, followRide(follow, travel)!)
+      const lanes = impacts.flatMap((impact) => impact.lanes)
       const day = nextDayOf(lanes, today)
       if (day === Infinity) return []
       const has = (effect: Impact['effect']) => impacts.some((impact) => impact.effect === effect)

@@ -1,5 +1,6 @@
 // A day's hours, service by service. They are joined across the notices of one service, never across services.
 import { groupBy, type Group } from '@/lib/lists'
+import { memoByObject } from '@/lib/memo'
 import type { Day } from '@/lib/time/days'
 import { holdsArea, type Codes } from './area'
 import { isAmong, stopsOthers } from './companyKeys'
@@ -22,14 +23,19 @@ const areaOf = ({ covers, strike }: Lane): Codes => (covers.regionCodes.length >
 const holdsAll = (outer: string[] = [], inner: string[] = []) =>
   outer.length === 0 || (inner.length > 0 && inner.every((item) => outer.includes(item)))
 
+const holdsCompanies = (outer: Coverage, inner: Coverage) =>
+  outer.companies.length === 0 ||
+  outer.companies.some(stopsOthers) ||
+  (inner.companies.length > 0 && inner.companies.every((company) => isAmong(company, outer.companies)))
+
 /** Whether some hours are for all the companies, lines and networks of others, wherever they are. */
 export function holdsServices(outer: Coverage, inner: Coverage, mode: Mode): boolean {
-  const holdsCompanies =
-    outer.companies.length === 0 ||
-    outer.companies.some(stopsOthers) ||
-    (inner.companies.length > 0 && inner.companies.every((company) => isAmong(company, outer.companies)))
   const network = inner.network ?? (mode === 'metro' ? 'urban' : null)
-  return holdsCompanies && holdsAll(outer.lineIds, inner.lineIds) && (outer.network ?? network) === network
+  return (
+    holdsCompanies(outer, inner) &&
+    holdsAll(outer.lineIds, inner.lineIds) &&
+    (outer.network ?? network) === network
+  )
 }
 
 export const holdsLane = (outer: Lane, inner: Lane, mode: Mode): boolean =>
@@ -53,8 +59,8 @@ export const narrowness = ({ service, covers }: Lane): number =>
 const noticeOf = ({ strike }: Lane) => strike.id
 
 /** A lane, and what each other notice says about all of it. */
-function joined(lane: Lane, mode: Mode, byNotice: Lane[]): Lane[] {
-  const holding = byNotice.filter((other) => other.strike !== lane.strike && holdsLane(other, lane, mode))
+function joined(lane: Lane, mode: Mode, wider: Lane[]): Lane[] {
+  const holding = wider.filter((other) => holdsLane(other, lane, mode))
   const others = groupBy(holding, noticeOf).flatMap((lanes) => {
     if (lanes.length === 1) return lanes
     const narrowest = Math.max(...lanes.map(narrowness))
@@ -63,27 +69,32 @@ function joined(lane: Lane, mode: Mode, byNotice: Lane[]): Lane[] {
   return [lane, ...others]
 }
 
-const identityOf = ({ covers, strike, usual }: Lane) =>
-  JSON.stringify([covers, strike.regionCodes, strike.provinceCodes, usual?.hours])
+const identityOf = memoByObject(({ covers, strike, usual }: Lane) =>
+  JSON.stringify([covers, strike.regionCodes, strike.provinceCodes, usual?.hours]),
+)
 
 /** The services of some lanes on a day, in their order. `context` holds every lane that may add to their hours. */
 export function servicesOn(lanes: readonly Lane[], day: Day, context = lanes): ServiceDay[] {
+  if (lanes.length === 0) return []
   const byNotice = groupBy(context, noticeOf).flat()
   const positions = new Map(context.map((lane, index) => [lane, index]))
   // Each union's notice repeats the others' lanes, which need joining only once.
   const distinct = groupBy(lanesOn(lanes, day), identityOf).flatMap((alike) =>
     alike.filter(({ strike }) => strike === alike[0].strike),
   )
-  const parts = distinct.flatMap((lane) =>
-    groupBy(
-      lane.covers.modes.map((mode) => ({ mode, lanes: joined(lane, mode, byNotice) })),
+  const parts = distinct.flatMap((lane) => {
+    const wider = byNotice.filter(
+      (other) => other.strike !== lane.strike && holdsCompanies(other.covers, lane.covers),
+    )
+    return groupBy(
+      lane.covers.modes.map((mode) => ({ mode, lanes: joined(lane, mode, wider) })),
       (part) => part.lanes.map((other) => positions.get(other)).join(),
     ).map((group) => ({
       covers: { ...lane.covers, modes: group.map(({ mode }) => mode) },
       lanes: group[0].lanes,
       segments: segmentsOn(group[0].lanes, day),
-    })),
-  )
+    }))
+  })
   return groupBy(
     parts.filter(({ segments }) => segments.length > 0),
     ({ segments }) => `${shapeOf(segments)}${segments.at(-1)!.runsOn}`,

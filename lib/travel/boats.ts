@@ -4,6 +4,7 @@ import { FERRY_TOWNS } from '@/constants/knownTowns'
 import type { Operator } from '@/constants/operators'
 import { WATERS, type ShortCrossing } from '@/constants/waters'
 import { common, intersects, unique } from '@/lib/lists'
+import { memoByObject } from '@/lib/memo'
 import { holdsProvince, regionOf } from '@/lib/strikes/area'
 import type { Strike } from '@/lib/strikes/model'
 import type { Place } from './model'
@@ -71,16 +72,18 @@ export const sails = (
 
 const LOCAL_WATERS = SHORT_CROSSINGS.filter(isLocal)
 
-const lakesNamedBy = ({ companyName }: Strike) =>
-  LOCAL_WATERS.filter((id) => companyName.toLowerCase().includes(id))
+const lakesNamedBy = memoByObject(({ companyName }: Strike) =>
+  LOCAL_WATERS.filter((id) => companyName.toLowerCase().includes(id)),
+)
 
 export const namesLocalWater = (strike: Strike): boolean => lakesNamedBy(strike).length > 0
 
 /** The lakes that a notice's companies are named after, else the local waters of its area. */
-export const localWatersOf = (strike: Strike): ShortCrossing[] =>
+export const localWatersOf = memoByObject((strike: Strike): ShortCrossing[] =>
   namesLocalWater(strike)
     ? lakesNamedBy(strike)
-    : LOCAL_WATERS.filter((id) => WATERS[id].provinceCodes.some((code) => holdsProvince(strike, code)))
+    : LOCAL_WATERS.filter((id) => WATERS[id].provinceCodes.some((code) => holdsProvince(strike, code))),
+)
 
 /** A company of several lakes strikes on those that its notice points to, if on any. */
 export function strikesOn(strike: Strike, operator: Operator, sailing: Sailing): boolean {

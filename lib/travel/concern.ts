@@ -7,7 +7,7 @@ import { lanesOn } from '@/lib/strikes/laneDays'
 import { lanesOf, type Lane } from '@/lib/strikes/lanes'
 import { LOCAL_MODES, type Strike, type Target } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
-import { exceptionsOf, impactOn, isMuted, lanesWith, type Impact } from './impact'
+import { exceptionsOf, impactsOn, isMuted, lanesWith, type Impact } from './impact'
 import type { Travel } from './model'
 import { withRealModes } from './networks'
 import { isAtPortOf, isDownTheLine } from './reach'
@@ -61,35 +61,43 @@ const isEveryday = ({ covers: { modes, companies } }: Lane) =>
   modes.some((mode) => mode !== 'flight' && mode !== 'ferry') ||
   companies.some(({ operatorId }) => operatorWithId(operatorId ?? '')?.modes.includes('bus'))
 
+type Touched = { ride: Ride; impacts: Impact[] }
+
+const impactsIn = (among: Touched[]) => among.flatMap(({ impacts }) => impacts)
+
 function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Concern | null {
   const { notices, firstDay, lastDay } = stoppage
   const strike = (lanes: Lane[]) => (day === null ? lanes : lanesOn(lanes, day)).length > 0
-  const impactsOn = (rides: Ride[]) =>
-    rides.flatMap((ride) => notices.map((notice) => impactOn(notice, ride)))
-  const lanesOfRides = (effect: Impact['effect'], rides: Ride[]) =>
+  const touched = (rides: Ride[]): Touched[] =>
+    rides
+      .map((ride) => ({ ride, impacts: impactsOn(notices, ride) }))
+      .filter(({ impacts }) => impacts.length > 0)
+  const lanesOfRides = (effect: Impact['effect'], among: Touched[]) =>
     unique([
-      ...rides.flatMap((ride) =>
-        ride.kind === 'type' ? [] : inLeadOrder(lanesWith(effect, impactsOn([ride])), travel, ride),
+      ...among.flatMap(({ ride, impacts }) =>
+        ride.kind === 'type' ? [] : inLeadOrder(lanesWith(effect, impacts), travel, ride),
       ),
-      ...inLeadOrder(lanesWith(effect, impactsOn(rides.filter(({ kind }) => kind === 'type'))), travel),
+      ...inLeadOrder(lanesWith(effect, impactsIn(among.filter(({ ride }) => ride.kind === 'type'))), travel),
     ])
 
-  const rides = ridesBetween(travel, day ?? firstDay, day ?? lastDay)
-  const own = impactsOn(rides)
+  const rides = touched(ridesBetween(travel, day ?? firstDay, day ?? lastDay))
+  const own = impactsIn(rides)
   const concern = (level: Level, miss: Miss | null, lanes: Lane[]): Concern => ({
     stoppage,
     level,
     miss,
     lanes,
     exceptions: exceptionsOf(own),
-    isFollowed: rides.some((ride) => ride.kind !== 'type' && strike(lanesWith('stops', impactsOn([ride])))),
+    isFollowed: rides.some(
+      ({ ride, impacts }) => ride.kind !== 'type' && strike(lanesWith('stops', impacts)),
+    ),
   })
   const stopped = lanesOfRides('stops', rides)
   if (strike(stopped)) return concern('yours', null, stopped)
   // A strike far down a followed railway shows on that railway's card alone, unless a trip is made on it.
   const delayed = lanesOfRides('delays', [
-    ...tripsBetween(travel, day ?? firstDay, day ?? lastDay).map((trip) => tripRide(trip, travel)),
-    ...rides.filter((ride) => !isDownTheLine(notices[0], ride)),
+    ...touched(tripsBetween(travel, day ?? firstDay, day ?? lastDay).map((trip) => tripRide(trip, travel))),
+    ...rides.filter(({ ride }) => !isDownTheLine(notices[0], ride)),
   ])
   if (strike(delayed)) return concern('nearby', 'delays', delayed)
   const whole = (level: Level, miss: Miss) => concern(level, miss, inLeadOrder(lanesIn(stoppage), travel))
@@ -102,12 +110,12 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Conce
   if (!isShown) return whole('elsewhere', 'port')
   if (notices.every((notice) => isMuted(notice, travel.mutedCompanies))) return whole('elsewhere', 'muted')
 
-  const { around } = ridesOf(travel)
+  const around = touched(ridesOf(travel).around)
   const near = [...lanesOfRides('stops', around), ...lanesOfRides('delays', around)]
   const isNearby = (lane: Lane) =>
     lane.strike.indirect ? intersects(lane.covers.modes, LOCAL_MODES) : isEveryday(lane)
   if (strike(near)) return concern(strike(near.filter(isNearby)) ? 'nearby' : 'elsewhere', 'notARide', near)
-  if (impactsOn(around).some(({ exceptions }) => exceptions.length > 0)) return whole('elsewhere', 'excluded')
+  if (impactsIn(around).some(({ exceptions }) => exceptions.length > 0)) return whole('elsewhere', 'excluded')
   return whole('elsewhere', isInRegions(notices[0], travel) ? 'otherTown' : 'otherRegion')
 }
 

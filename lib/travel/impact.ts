@@ -15,6 +15,7 @@ import {
   isIntercityBusIn,
   mayDelayAllFlights,
   mayDelayTrain,
+  mayReachRegion,
   namesCompany,
   reachesCompany,
   reachesSpot,
@@ -33,39 +34,54 @@ const NO_IMPACT: Impact = { effect: 'none', lanes: [], exceptions: [] }
 
 type Hit = { lane: Lane; mode: Mode; spot: Spot | null }
 
-function hitsOn(strike: Strike, ride: Ride, reaches: typeof reachesSpot): Hit[] {
-  const lanes = lanesFor(strike, ride)
-  const modes = unique(lanes.flatMap(({ covers }) => covers.modes))
-  const spots = ride.spots.length > 0 ? ride.spots : [null]
-  return (ride.kind === 'operator' ? modes : common(ride.modes, modes)).flatMap((mode) => {
-    const reached = spots.filter((spot) => reaches(strike, ride, mode, spot))
-    const hits = reached.flatMap((spot) =>
-      lanesAt(lanes, ride, mode, spot).map((lane) => ({ lane, mode, spot })),
-    )
-    // The notice says that it is here, so where no service seems to be, the app cannot tell which one is.
-    const isUnplaced =
-      hits.length === 0 &&
-      !ride.line &&
-      !strike.sectorWide &&
-      !strike.services.some(({ regionCodes }) => regionCodes.length > 0)
-    const isCalledHere = (spot: Spot | null) =>
-      !spot || (!ride.operator && holdsProvince(strike, spot.provinceCode))
-    return isUnplaced
-      ? reached
-          .filter(isCalledHere)
-          .flatMap((spot) => lanesAt(lanes, ride, mode, null).map((lane) => ({ lane, mode, spot })))
-      : hits
-  })
-}
-
-function notExcluded(strike: Strike, ride: Ride, hits: Hit[]): Hit[] {
-  if (strike.exclusions.length === 0) return hits
-  const isFreed = ({ lane, mode }: Hit, spot: Spot | null) =>
-    strike.exclusions.some((exclusion) => frees(exclusion, ride, lane.covers, mode, spot))
+function isExcluded(strike: Strike, ride: Ride, { lane, mode, spot }: Hit): boolean {
+  if (strike.exclusions.length === 0) return false
+  const isFreed = (at: Spot | null) =>
+    strike.exclusions.some((exclusion) => frees(exclusion, ride, lane.covers, mode, at))
   // An airline or air traffic control spares the flights to and from an airport, whatever their other end.
   const ends = strike.sectorWide || strike.indirect ? [] : (ride.ends ?? [])
-  const sparesAnEnd = (hit: Hit) => ends.some((end) => end.every((spot) => isFreed(hit, spot)))
-  return hits.filter((hit) => !isFreed(hit, hit.spot) && !sparesAnEnd(hit))
+  return isFreed(spot) || ends.some((end) => end.every(isFreed))
+}
+
+/** Where a strike meets a ride, less its exclusions. Null if it meets it nowhere. */
+function hitsOn(strike: Strike, ride: Ride, reaches: typeof reachesSpot): Hit[] | null {
+  const all = lanesFor(strike, ride)
+  const spots = ride.spots.length > 0 ? ride.spots : [null]
+  let hits: Hit[] | null = null
+  for (const mode of ride.kind === 'operator'
+    ? unique(all.flatMap(({ covers }) => covers.modes))
+    : ride.modes) {
+    const lanes = all.filter(({ covers }) => covers.modes.includes(mode))
+    let unhit = lanes
+    let isMet = false
+    const meet = (spot: Spot | null, here: Lane[]) =>
+      here.forEach((lane) => {
+        const hit = { lane, mode, spot }
+        isMet = true
+        hits ??= []
+        if (isExcluded(strike, ride, hit)) return
+        hits.push(hit)
+        if (ride.kind !== 'operator') unhit = unhit.filter((other) => other !== lane)
+      })
+    // Once every lane is hit, more places add nothing.
+    const reached = spots.filter((spot) => {
+      if (unhit.length === 0 || !reaches(strike, ride, mode, spot)) return false
+      meet(spot, lanesAt(lanes, ride, mode, spot))
+      return true
+    })
+    // The notice says that it is here, so where no service seems to be, the app cannot tell which one is.
+    if (
+      isMet ||
+      ride.line ||
+      strike.sectorWide ||
+      strike.services.some(({ regionCodes }) => regionCodes.length > 0)
+    )
+      continue
+    for (const spot of reached)
+      if (!spot || (!ride.operator && holdsProvince(strike, spot.provinceCode)))
+        meet(spot, lanesAt(lanes, ride, mode, null))
+  }
+  return hits
 }
 
 /** Each lane once, with the modes for which it was hit. A followed operator's lanes in the user's towns stand for it. */
@@ -103,16 +119,16 @@ function companyImpact(strike: Strike, ride: Ride, exceptions: Target[]): Impact
 }
 
 /** What may delay a ride without stopping it: track staff or a control centre far away, ground staff, intercity buses. */
-function sideHits(strike: Strike, ride: Ride): Hit[] {
+function sideHits(strike: Strike, ride: Ride): Hit[] | null {
   if (isDownTheLine(strike, ride) || mayDelayTrain(strike, ride))
     return hitsOn(strike, { ...ride, spots: [] }, () => true)
   if (isIntercityBusIn(strike, ride))
     return hitsOn(strike, { ...ride, spots: [] }, (...[, , mode]) => mode === 'bus')
-  if (ride.kind !== 'trip' || ride.modes[0] !== 'flight') return []
+  if (ride.kind !== 'trip' || ride.modes[0] !== 'flight') return null
   if (mayDelayAllFlights(strike)) return hitsOn(strike, ride, () => true)
   return hasGroundStaff(strike)
     ? hitsOn(strike, { ...ride, operator: undefined, company: undefined }, reachesSpot)
-    : []
+    : null
 }
 
 export function isMuted({ sectorWide, companies }: Strike, names: string[] = []): boolean {
@@ -125,13 +141,15 @@ function readImpact(strike: Strike, ride: Ride): Impact {
   if ((strike.indirect || (!strike.sectorWide && !ride.operator)) && !intersects(strike.modes, ride.modes))
     return NO_IMPACT
   if (isMuted(strike, ride.muted)) return NO_IMPACT
-  const reached =
-    reachesCompany(strike, ride) && !isDownTheLine(strike, ride) ? hitsOn(strike, ride, reachesSpot) : []
-  const hits = reached.length > 0 ? reached : sideHits(strike, ride)
-  const exceptions = hits.length > 0 || ride.line ? strike.exclusions.filter((one) => touches(one, ride)) : []
-  const lanes = withRealModes(lanesHit(notExcluded(strike, ride, hits), ride), ride.spots)
+  const isAboutIt = reachesCompany(strike, ride)
+  if (ride.line && !isAboutIt) return NO_IMPACT
+  const reached = isAboutIt && !isDownTheLine(strike, ride) ? hitsOn(strike, ride, reachesSpot) : null
+  const hits = reached ?? sideHits(strike, ride)
+  if (!hits && !ride.line) return NO_IMPACT
+  const exceptions = strike.exclusions.filter((one) => touches(one, ride))
+  const lanes = withRealModes(lanesHit(hits ?? [], ride), ride.spots)
   if (lanes.length === 0) return companyImpact(strike, ride, exceptions)
-  return { effect: strike.indirect || reached.length === 0 ? 'delays' : 'stops', lanes, exceptions }
+  return { effect: strike.indirect || !reached ? 'delays' : 'stops', lanes, exceptions }
 }
 
 function worstImpact(strike: Strike, ride: Ride): Impact {
@@ -144,7 +162,14 @@ function worstImpact(strike: Strike, ride: Ride): Impact {
 
 const impacts = memoByObject((ride: Ride) => memoByObject((strike: Strike) => worstImpact(strike, ride)))
 
-export const impactOn = (strike: Strike, ride: Ride): Impact => impacts(ride)(strike)
+export const impactOn = (strike: Strike, ride: Ride): Impact => impactsOn([strike], ride)[0] ?? NO_IMPACT
+
+/** The impacts of those of some notices that mean anything for a ride. */
+export function impactsOn(notices: readonly Strike[], ride: Ride): Impact[] {
+  const { regionCode } = ride
+  const near = regionCode ? notices.filter((notice) => mayReachRegion(notice, regionCode)) : notices
+  return near.length === 0 ? [] : near.map(impacts(ride)).filter((impact) => impact !== NO_IMPACT)
+}
 
 /** The exceptions that hold across some impacts. */
 export const exceptionsOf = (all: Impact[]): Target[] =>

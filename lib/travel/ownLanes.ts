@@ -1,9 +1,10 @@
 // Which of a notice's hours are those of a ride.
-import { operatorsWithIds, type Operator } from '@/constants/operators'
+import { operatorsWithIds, operatorWithId, type Operator } from '@/constants/operators'
 import { FUNICULAR_ONLY } from '@/constants/cityNetworks'
 import { mainCityOf } from '@/constants/knownTowns'
 import { common, intersects, toggled, unique } from '@/lib/lists'
 import { holdsProvince } from '@/lib/strikes/area'
+import type { Company } from '@/lib/strikes/companyKeys'
 import { lanesOf, narrowed, operatorLanes, type Lane } from '@/lib/strikes/lanes'
 import { LOCAL_MODES, type Mode, type Service, type Strike } from '@/lib/strikes/model'
 import { holdsServices, narrowness } from '@/lib/strikes/services'
@@ -86,16 +87,15 @@ const withoutWindows = (lane: Lane): Lane =>
 
 function runsAt({ covers }: Lane, ride: Ride, spot: Spot | null): boolean {
   if (!spot) return true
-  const operators = operatorsWithIds(covers.companies.map(({ operatorId }) => operatorId ?? ''))
-  const isElsewhere = (operator: Operator) =>
-    operator.provinceCodes && !operator.mainline && !operator.provinceCodes.includes(spot.provinceCode)
+  const isElsewhere = ({ operatorId }: Company) => {
+    const operator = operatorWithId(operatorId ?? '')
+    return (
+      operator?.provinceCodes && !operator.mainline && !operator.provinceCodes.includes(spot.provinceCode)
+    )
+  }
   const isOtherAirport = spot.airportCode && covers.airportCodes?.includes(spot.airportCode) === false
-  const isOtherOperator =
-    !ride.operator &&
-    operators.length === covers.companies.length &&
-    operators.length > 0 &&
-    operators.every(isElsewhere)
-  return holdsProvince(covers, spot.provinceCode) && !isOtherAirport && !isOtherOperator
+  const isOtherOperator = !ride.operator && covers.companies.length > 0 && covers.companies.every(isElsewhere)
+  return !isOtherAirport && !isOtherOperator && holdsProvince(covers, spot.provinceCode)
 }
 
 /** A line takes the metro's own hours, else its operator's or its city's, else the urban ones, else the general ones. */
@@ -135,15 +135,16 @@ function asFunicular(lanes: Lane[], operatorId: string | undefined, mode: Mode):
   })
 }
 
-/** The lanes that give the hours of one mode at one spot. */
+/** Those of one mode's lanes that give its hours at one spot. */
 export function lanesAt(lanes: Lane[], ride: Ride, mode: Mode, spot: Spot | null): Lane[] {
-  const ofMode = lanes.filter(({ covers }) => covers.modes.includes(mode))
   // A sector's strike stops no trams or metro in a town that has none.
   const lacksMode = ride.kind === 'type' && spot?.name && !existsIn(mode, [spot])
-  const here = ofMode.filter(
+  const here = lanes.filter(
     (lane) => runsAt(lane, ride, spot) && !(lacksMode && lane.covers.companies.length === 0),
   )
   if (ride.line) return here.sort((a, b) => closenessToLine(b) - closenessToLine(a)).slice(0, 1)
-  const kept = here.filter((lane) => !here.some((other) => overrules(other, lane, mode, spot)))
+  const kept = here.filter(
+    (lane) => !here.some((other) => other !== lane && overrules(other, lane, mode, spot)),
+  )
   return spot?.name ? asFunicular(kept, FUNICULAR_ONLY[spot.provinceCode], mode) : kept
 }

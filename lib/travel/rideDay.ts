@@ -1,15 +1,15 @@
 // All that the calendar holds for one ride on one day. The status and the verdicts are both read from this.
 import { memoByKey, memoByObject } from '@/lib/memo'
-import { lanesOn } from '@/lib/strikes/laneDays'
+import { lanesOn, strikesOnDay } from '@/lib/strikes/laneDays'
 import type { Lane } from '@/lib/strikes/lanes'
 import type { Strike, Target } from '@/lib/strikes/model'
 import { isWholeDays } from '@/lib/strikes/spans'
 import { segmentAt, segmentsOn } from '@/lib/strikes/timeline'
 import { MINUTE, type Day, type Instant } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
-import { exceptionsOf, impactOn, lanesWith } from './impact'
+import { exceptionsOf, impactsOn, lanesWith, type Impact } from './impact'
 import type { Ride } from './rides'
-import { isScheduled, stoppagesOf } from './stoppages'
+import { isScheduled, stoppagesOf, type Stoppage } from './stoppages'
 
 /** The last services of the day before run until about now. */
 export const nightEnd = (day: Day): Instant => romeInstant(day, 3 * 60)
@@ -17,8 +17,10 @@ export const nightEnd = (day: Day): Instant => romeInstant(day, 3 * 60)
 /** On the eve of an all-day general strike trains often stop now, whether its notices say so or not. */
 export const eveStart = (day: Day): Instant => romeInstant(day, 21 * 60)
 
-/** The first three hold the lanes of the days on either side too, since hours run on past midnight. */
 export type RideDay = {
+  ride: Ride
+  day: Day
+  /** These three hold the lanes of the days on either side too, since hours run on past midnight. */
   stops: Lane[]
   delays: Lane[]
   companyOnly: Lane[]
@@ -27,6 +29,8 @@ export type RideDay = {
   /** Tomorrow's lanes that may stop its trains tonight. */
   eve: Lane[]
   exceptions: Target[]
+  /** The revoked stoppages that would have reached it, on a day with no other. */
+  calledOff: Stoppage[]
 }
 
 const mayStartOnEve = ({ strike, service, covers }: Lane) =>
@@ -37,13 +41,25 @@ const mayStartOnEve = ({ strike, service, covers }: Lane) =>
   service.spans.every(isWholeDays) &&
   strike.allDay
 
-function readRideDay(strikes: readonly Strike[], ride: Ride, day: Day): RideDay {
-  const impacts = stoppagesOf(strikes)
-    .filter(
-      (stoppage) => isScheduled(stoppage) && stoppage.firstDay <= day + 1 && stoppage.lastDay >= day - 1,
+const calendarAround = memoByObject((strikes: readonly Strike[]) =>
+  memoByKey((day: Day) => {
+    const near = stoppagesOf(strikes).filter(
+      ({ firstDay, lastDay }) => firstDay <= day + 1 && lastDay >= day - 1,
     )
-    .flatMap(({ notices }) => notices.map((notice) => impactOn(notice, ride)))
+    return {
+      scheduled: near.filter(isScheduled).flatMap(({ notices }) => notices),
+      revoked: near.filter(
+        ({ status, firstDay, lastDay }) => status === 'revoked' && firstDay <= day && day <= lastDay,
+      ),
+    }
+  }),
+)
+
+function readRideDay(strikes: readonly Strike[], ride: Ride, day: Day): RideDay {
+  const { scheduled, revoked } = calendarAround(strikes)(day)
+  const impacts = impactsOn(scheduled, ride)
   const stops = lanesWith('stops', impacts)
+  const isToday = ({ lanes }: Impact) => lanes.some((lane) => strikesOnDay(lane, day))
   const isRailway = ride.kind !== 'operator' || ride.modes[0] === 'train'
   const eve = isRailway ? stops.filter((lane) => lane.strike.firstDay === day + 1 && mayStartOnEve(lane)) : []
   const isPublished = (lane: Lane) =>
@@ -51,12 +67,18 @@ function readRideDay(strikes: readonly Strike[], ride: Ride, day: Day): RideDay 
     lane.covers.modes.includes('train') &&
     segmentAt(segmentsOn([lane], day), eveStart(day) + MINUTE)?.runsOn
   return {
+    ride,
+    day,
     stops,
     delays: lanesWith('delays', impacts),
     companyOnly: lanesWith('companyOnly', impacts),
     lastNight: lanesOn(stops, day - 1).filter((lane) => segmentsOn([lane], day - 1).at(-1)?.toServiceEnd),
     eve: eve.length > 0 && stops.some(isPublished) ? [] : eve,
-    exceptions: exceptionsOf(impacts.filter(({ lanes }) => lanesOn(lanes, day).length > 0)),
+    exceptions: exceptionsOf(impacts.filter(isToday)),
+    calledOff:
+      lanesOn(stops, day).length > 0
+        ? []
+        : revoked.filter(({ notices }) => impactsOn(notices, ride).some(isToday)),
   }
 }
 

@@ -4,7 +4,7 @@ import { CITIES, METRO_LINES, linesWithIds, type MetroLine } from '@/constants/m
 import { isFollowable, operatorWithId, type Operator } from '@/constants/operators'
 import { REGION_CODES } from '@/constants/regions'
 import { common, groupBy, unique, without } from '@/lib/lists'
-import { memoByObject } from '@/lib/memo'
+import { memoByKey, memoByObject } from '@/lib/memo'
 import { provincesOfRegion, regionOf } from '@/lib/strikes/area'
 import { LOCAL_MODES, MODES, type Mode } from '@/lib/strikes/model'
 import type { Day } from '@/lib/time/days'
@@ -27,6 +27,8 @@ export type Ride = {
   modes: Mode[]
   /** With none, only national strikes and its own company's reach it. */
   spots: Spot[]
+  /** The one region of a line or a whole type. */
+  regionCode?: string
   /** The user's own towns or stops, whose services come before the rest. */
   homes: string[]
   /** The companies that a whole type leaves out. */
@@ -101,6 +103,7 @@ function typeRides(travel: Travel, modes: Mode[]): Ride[] {
               kind: 'type',
               modes: own,
               spots,
+              regionCode: regionCode ?? undefined,
               homes: homesOf(towns),
               muted: travel.mutedCompanies,
               sailing: own.includes('ferry') && regionCode ? sailingOf(regionCode, towns) : undefined,
@@ -112,13 +115,14 @@ function typeRides(travel: Travel, modes: Mode[]): Ride[] {
 }
 
 export const lineRide = memoByObject((line: MetroLine): Ride => {
-  const { provinceCode } = CITIES[line.city]
+  const { provinceCode, regionCode } = CITIES[line.city]
   const operator = operatorWithId(line.operatorId)
   return {
     key: `line/${line.id}`,
     kind: 'line',
     modes: [line.railway ? 'train' : 'metro'],
     spots: [{ provinceCode }],
+    regionCode,
     homes: [],
     operator,
     line,
@@ -211,12 +215,17 @@ const tripRides = memoByObject((travel: Travel) => memoByObject((trip: Trip) => 
 
 export const tripRide = (trip: Trip, travel: Travel): Ride => tripRides(travel)(trip)
 
-export const ridesOf = memoByObject((travel: Travel) => ({
-  followed: followsOf(travel).flatMap((follow) => followRide(follow, travel) ?? []),
-  wholeTypes: typeRides(travel, without(travel.sectors, travel.occasionalSectors)),
-  /** Every type in the user's places, be it a ride or not. */
-  around: typeRides(travel, [...MODES]),
-}))
+export const ridesOf = memoByObject((travel: Travel) => {
+  const wholeTypes = typeRides(travel, without(travel.sectors, travel.occasionalSectors))
+  return {
+    followed: followsOf(travel).flatMap((follow) => followRide(follow, travel) ?? []),
+    wholeTypes,
+    /** Every type in the user's places, be it a ride or not. */
+    around: typeRides(travel, [...MODES]).map(
+      (ride) => wholeTypes.find(({ key }) => key === ride.key) ?? ride,
+    ),
+  }
+})
 
 const ridesOfStays = memoByObject((travel: Travel) =>
   memoByObject(({ town }: Stay): Ride[] => {
@@ -233,13 +242,20 @@ const ridesOfStays = memoByObject((travel: Travel) =>
 /** The local transport of a stay's town, whatever the filters. */
 export const stayRides = (stay: Stay, travel: Travel): Ride[] => ridesOfStays(travel)(stay)
 
-/** The user's rides on some days: trips, lines, operators, stays, then whole types. */
-export function ridesBetween(travel: Travel, first: Day, last = first): Ride[] {
+function readRidesBetween(travel: Travel, first: Day, last: Day): Ride[] {
   const { followed, wholeTypes } = ridesOf(travel)
   const trips = tripsBetween(travel, first, last).map((trip) => tripRide(trip, travel))
   const stays = staysBetween(travel, first, last).flatMap((stay) => stayRides(stay, travel))
   return groupBy([...trips, ...followed, ...stays, ...wholeTypes], ({ key }) => key).map(([ride]) => ride)
 }
+
+const ridesByDay = memoByObject((travel: Travel) =>
+  memoByKey((day: Day) => readRidesBetween(travel, day, day)),
+)
+
+/** The user's rides on some days: trips, lines, operators, stays, then whole types. */
+export const ridesBetween = (travel: Travel, first: Day, last = first): Ride[] =>
+  first === last ? ridesByDay(travel)(first) : readRidesBetween(travel, first, last)
 
 /** A line or an operator, as an address or a saved list names it. */
 export type Follow = { kind: 'line' | 'operator'; id: string }

@@ -1,20 +1,20 @@
 // The one status of a ride at an instant. Screens, notifications, the widget and `inspect` only word it.
 import type { UsualWindows } from '@/constants/operators'
 import { groupBy, sortedBy, unique, type Group } from '@/lib/lists'
+import { memoByObject } from '@/lib/memo'
 import { lanesOn } from '@/lib/strikes/laneDays'
 import type { Coverage, Lane } from '@/lib/strikes/lanes'
 import type { Strike, Target } from '@/lib/strikes/model'
 import { outlookOf, urgencyOf, type Outlook } from '@/lib/strikes/outlook'
-import { servicesOn } from '@/lib/strikes/services'
+import { servicesOn, type ServiceDay } from '@/lib/strikes/services'
 import type { Segment } from '@/lib/strikes/timeline'
 import { MINUTE, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
-import { impactOn } from './impact'
 import type { Travel } from './model'
-import { eveStart, nightEnd, rideDay } from './rideDay'
+import { eveStart, nightEnd, rideDay, type RideDay } from './rideDay'
 import { ridesBetween, tripRide, type Ride } from './rides'
 import { inLeadOrder, isMainService } from './serviceOrder'
-import { stoppageKey, stoppagesBetween } from './stoppages'
+import { isListed, stoppageKey } from './stoppages'
 import { tripsBetween } from './tripDays'
 import { departureOn, mayNotRun, tripStatus, type TripStatus } from './trips'
 
@@ -40,29 +40,32 @@ export type ServiceStatus = Cause & {
 export const hasEnded = ({ outlook }: ServiceStatus): boolean => outlook.phase === 'ended'
 
 /** How some lanes' services stand on a day, in the lanes' order but for those that have ended. */
-export function serviceStatuses(
-  lanes: Lane[],
+export const serviceStatuses = (lanes: Lane[], day: Day, now: Instant): ServiceStatus[] =>
+  servicesAt(servicesOn(lanes, day), day, now, () => true)
+
+function servicesAt(
+  services: ServiceDay[],
   day: Day,
   now: Instant,
-  isMain: (lane: Lane) => boolean = () => true,
+  isMain: (lane: Lane) => boolean,
 ): ServiceStatus[] {
-  const all = groupBy(lanes, (lane) => Number(isMain(lane)))
-    .flatMap((part) => servicesOn(part, day, lanes))
-    .map((service) => ({
-      notice: service.lanes[0]!.strike,
-      covers: service.covers,
-      segments: service.segments,
+  const all = services.map((service) => {
+    const { lanes, covers, segments } = service
+    const notices = lanesOn(lanes, day).map(({ strike }) => strike)
+    return {
+      notice: lanes[0]!.strike,
+      covers,
+      segments,
       outlook: outlookOf(service, Math.max(now, romeInstant(day))),
-      stoppageKeys: unique(lanesOn(service.lanes, day).map(({ strike }) => stoppageKey(strike))),
-      isMain: isMain(service.lanes[0]!),
-      notNamed: lanesOn(service.lanes, day).every(({ strike }) => strike.sectorWide),
-      isLimited: lanesOn(service.lanes, day).every(({ strike }) => strike.limitedTo),
+      stoppageKeys: unique(notices.map(stoppageKey)),
+      isMain: isMain(lanes[0]!),
+      notNamed: notices.every(({ sectorWide }) => sectorWide),
+      isLimited: notices.every(({ limitedTo }) => limitedTo),
       undrawn: unique(
-        service.lanes.flatMap(({ usual }) =>
-          usual && (usual.weak || usual.hours.length === 0) ? usual : [],
-        ),
+        lanes.flatMap(({ usual }) => (usual && (usual.weak || usual.hours.length === 0) ? usual : [])),
       ),
-    }))
+    }
+  })
   return sortedBy(all, (one) => [Number(hasEnded(one)), hasEnded(one) ? -one.outlook.until.at : 0])
 }
 
@@ -112,28 +115,33 @@ function tripsLeft(travel: Travel, now: Instant) {
   )
 }
 
-const isCalledOff = (strikes: readonly Strike[], ride: Ride, day: Day, now: Instant) =>
-  stoppagesBetween(strikes, day, day, now).some(
-    ({ status, notices }) =>
-      status === 'revoked' && notices.some((notice) => lanesOn(impactOn(notice, ride).lanes, day).length > 0),
-  )
+/** The part of a status that holds all day. */
+const servicesOf = memoByObject((travel: Travel) =>
+  memoByObject(({ ride, day, stops, delays, companyOnly }: RideDay) => {
+    const joined = (lanes: Lane[]) => {
+      const ordered = inLeadOrder(lanes, travel, ride)
+      const parts = groupBy(lanesOn(ordered, day), (lane) => Number(isMainService(lane, travel, ride)))
+      return parts.flatMap((part) => servicesOn(part, day, ordered))
+    }
+    return { stops: joined(stops), delays: joined(delays), companyOnly: joined(companyOnly) }
+  }),
+)
 
 export function statusOf(strikes: readonly Strike[], ride: Ride, travel: Travel, now: Instant): RideStatus {
   const day = romeDay(now)
   const lanes = rideDay(strikes, ride, day)
-  const standing = (among: Lane[]) =>
+  const ofDay = servicesOf(travel)(lanes)
+  const standing = (among: ServiceDay[]) =>
     sortedBy(
-      serviceStatuses(inLeadOrder(among, travel, ride), day, now, (lane) =>
-        isMainService(lane, travel, ride),
-      ),
+      servicesAt(among, day, now, (lane) => isMainService(lane, travel, ride)),
       (one) => (hasEnded(one) ? [2, 0] : [Number(!one.isMain), urgencyOf(one.outlook)]),
     )
-  const own = standing(lanes.stops)
+  const own = standing(ofDay.stops)
   const isHit = !own.every(hasEnded)
   // A bus depot's hours are the line's only while no strike of its own is left today.
-  const ofCompany = isHit ? [] : standing(lanes.companyOnly).filter((one) => !hasEnded(one))
+  const ofCompany = isHit ? [] : standing(ofDay.companyOnly).filter((one) => !hasEnded(one))
   const services = ofCompany.length > 0 ? ofCompany : own
-  const delays = standing(lanes.delays).find((one) => !hasEnded(one))
+  const delays = standing(ofDay.delays).find((one) => !hasEnded(one))
   const lastNight = now < nightEnd(day) ? causeOf(lanes.lastNight) : null
   const eve = causeOf(lanes.eve)
   const left = tripsLeft(travel, now)
@@ -141,7 +149,7 @@ export function statusOf(strikes: readonly Strike[], ride: Ride, travel: Travel,
     .sort((a, b) => a.at - b.at)
   // Just after midnight, a night commute is due twice: that it is safe now says nothing of tonight.
   const judged = left.map((one) => tripStatus(strikes, one.trip, one.day, travel))
-  const quiet = () => (!lastNight && isCalledOff(strikes, ride, day, now) ? 'revoked' : 'runs')
+  const isCalledOff = !lastNight && lanes.calledOff.some((stoppage) => isListed(stoppage, now))
   const changes = [
     ...[...services, ...(delays ? [delays] : [])].map(({ outlook }) => outlook.until.at),
     ...left.map(({ at }) => at + MINUTE),
@@ -151,7 +159,7 @@ export function statusOf(strikes: readonly Strike[], ride: Ride, travel: Travel,
   return {
     ride,
     day,
-    state: services[0] ? STATES[services[0].outlook.phase] : quiet(),
+    state: services[0] ? STATES[services[0].outlook.phase] : isCalledOff ? 'revoked' : 'runs',
     isHit,
     services,
     companyOnly: ofCompany.length > 0,

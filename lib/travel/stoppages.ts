@@ -92,17 +92,18 @@ export const stoppageWithNotice = (strikes: readonly Strike[], id: string): Stop
 
 export const isScheduled = ({ status }: Pick<Stoppage, 'status'>): boolean => status === 'scheduled'
 
-/** The stoppages that touch some days. A revoked one drops out a few days after its last notice went. */
+/** A revoked stoppage drops out a few days after its last notice went. */
+export const isListed = ({ notices }: Stoppage, now: Instant): boolean =>
+  notices.some((notice) => isStillListed(notice, now))
+
+/** The listed stoppages that touch some days. */
 export const stoppagesBetween = (
   strikes: readonly Strike[],
   first: Day,
   last: Day,
   now: Instant,
 ): Stoppage[] =>
-  stoppagesOf(strikes).filter(
-    ({ firstDay, lastDay, notices }) =>
-      firstDay <= last && first <= lastDay && notices.some((notice) => isStillListed(notice, now)),
-  )
+  stoppagesOf(strikes).filter((one) => one.firstDay <= last && first <= one.lastDay && isListed(one, now))
 
 /** A notice that says what the stoppage is confined to, if all of its notices are confined. */
 export const limitedNotice = ({ notices }: Pick<Stoppage, 'notices'>): Strike | null =>
