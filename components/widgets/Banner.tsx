@@ -103,7 +103,7 @@ export function Banner({ answer }: { answer: TodayAnswer }) {
         <Deferred>
           <Landscape tone={tone} />
         </Deferred>
-        {lead && <BannerPanel lead={lead} lines={text.lines} />}
+        {lead && <BannerPanel alerts={alerts} />}
       </View>
     </View>
   )

@@ -1,3 +1,4 @@
+import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { DayBar } from '@/components/timeline/DayBar'
 import { Icon } from '@/components/ui/Icon'
@@ -6,15 +7,17 @@ import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { HAIRLINE, colours, radius, space, tones } from '@/constants/theme'
 import { barOf, isSafe, unnamedOperatorOf, type Alert } from '@/lib/answers/alerts'
+import { useLive } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import { leaveForPage } from '@/lib/platform/links'
-import type { BannerText } from '@/lib/wording/banner'
+import { furtherLines } from '@/lib/wording/banner'
 
 /** The frosted panel under the answer: its day's bar, and a line for each further departure or ride. */
-export function BannerPanel({ lead, lines }: { lead: Alert; lines: BannerText['lines'] }) {
-  const { t } = useWording()
-  const bar = barOf(lead)
-  const unnamed = unnamedOperatorOf(lead)
+export function BannerPanel({ alerts }: { alerts: Alert[] }) {
+  const wording = useWording()
+  const lines = useLive(useCallback((now) => furtherLines(wording, alerts, now), [wording, alerts]))
+  const bar = barOf(alerts[0]!)
+  const unnamed = unnamedOperatorOf(alerts[0]!)
   if (!bar && lines.length === 0) return null
   return (
     <View style={styles.panel} testID="today-rides">
@@ -37,7 +40,7 @@ export function BannerPanel({ lead, lines }: { lead: Alert; lines: BannerText['l
         >
           <Icon name="link" size={16} />
           <Text variant="caption" colour={colours.accent} style={layout.fill}>
-            {t('line.notNamed', { operator: unnamed.name })}
+            {wording.t('line.notNamed', { operator: unnamed.name })}
           </Text>
         </Touchable>
       )}

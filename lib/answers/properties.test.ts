@@ -7,7 +7,7 @@ import { MODES } from '@/lib/strikes/model'
 import { MINUTE, formatMinutes, isoDate } from '@/lib/time/days'
 import { LEVELS, concernsOn } from '@/lib/travel/concern'
 import { stoppageKey, stoppagesOf } from '@/lib/travel/stoppages'
-import { bannerText } from '@/lib/wording/banner'
+import { bannerText, furtherLines } from '@/lib/wording/banner'
 import {
   AIR,
   ALL_LOCAL,
@@ -232,7 +232,8 @@ test('Today says what a trip’s screen says, the worst first, and no reassuranc
   fc.assert(
     fc.property(feeds, travellers, moments, (strikes, travel, now) => {
       const answer = answerToday(strikes, travel, FRESH, now)
-      const { overline, headline, detail, lines } = bannerText(wording, answer, now)
+      const { overline, headline, detail } = bannerText(wording, answer, now)
+      const lines = furtherLines(wording, answer.alerts, now)
       const text = [overline, headline, detail, ...lines.map((line) => line.text)].join('\n')
       expect(text).toMatch(/Strike today|No strike today/)
       expect(text).not.toMatch(/undefined|NaN|{{/)

@@ -3,7 +3,7 @@ import { wordingFor } from '@/lib/i18n/translator'
 import { readFeed } from '@/lib/notices'
 import { isShortNotice } from '@/lib/strikes/notices'
 import { stoppagesOf } from '@/lib/travel/stoppages'
-import { bannerText, ribbonText } from '@/lib/wording/banner'
+import { bannerText, furtherLines, ribbonText } from '@/lib/wording/banner'
 import { cardHours } from '@/lib/wording/cardText'
 import { departureLines } from '@/lib/wording/followText'
 import { exclusionName } from '@/lib/wording/titles'
@@ -58,8 +58,9 @@ const answer = (samples, travel, time = '10:00', day = FRIDAY, trust = FRESH) =>
 const textOf = (samples, travel, time = '10:00', day = FRIDAY, trust = FRESH) =>
   bannerText(wording, answer(samples, travel, time, day, trust), at(time, day))
 
-function said(...args) {
-  const { headline, detail, lines } = textOf(...args)
+function said(samples, travel, time = '10:00', day = FRIDAY, trust = FRESH) {
+  const { headline, detail } = textOf(samples, travel, time, day, trust)
+  const lines = furtherLines(wording, answer(samples, travel, time, day, trust).alerts, at(time, day))
   return [headline, detail, ...lines.map(({ text }) => text)].filter(Boolean).join(' | ')
 }
 

@@ -18,8 +18,6 @@ export type BannerText = ServiceSentence & {
   overline: string | null
   /** What qualifies the answer. */
   remarks: string[]
-  /** One for each further departure or ride. */
-  lines: { text: string; alert: Alert }[]
   warnings: string[]
 }
 
@@ -63,8 +61,12 @@ function statementOf(
     : reassurance(wording, answer)
 }
 
-/** Departures and main networks get a line each. Other firms and municipalities share one. */
-function linesOf(wording: Wording, alerts: Alert[], now: Instant): BannerText['lines'] {
+/** What follows the answer. Departures and main networks get a line each. Other firms and municipalities share one. */
+export function furtherLines(
+  wording: Wording,
+  alerts: Alert[],
+  now: Instant,
+): { text: string; alert: Alert }[] {
   const said = new Set<string>()
   const isSide = (alert: Alert) => alert !== alerts[0] && alert.kind === 'service' && !alert.cause.isMain
   const lines = alerts.flatMap((alert) => {
@@ -100,7 +102,6 @@ export function bannerText(wording: Wording, answer: BannerAnswer, now: Instant)
         ? t('banner.none')
         : null,
     remarks: remarks.flatMap((remark) => remark || []),
-    lines: linesOf(wording, alerts, now),
     warnings: [...(doubt ? [t(`doubt.${doubt}`)] : []), ...unwatched.map((what) => t(`caution.${what}`))],
   }
 }
