@@ -91,6 +91,17 @@ export const BY_CLAUSE = {
     [ALL_LOCAL, '24 ore esclusa atm s.p.a. (milano)', 'milan-m1 10:00 runs'],
     [ALL_LOCAL, '24 ore esclusa atm s.p.a. (messina)', 'milan-m1 10:00 strike'],
   ],
+  'an exclusion that is narrower than its first words': [
+    excluding('la Società Trasporti Torino', 'turin-1 10:00 strike'),
+    excluding('Trasporti Genova SpA', 'genoa-m 10:00 strike'),
+    excluding('le società di trasporto di Milano', 'milan-m1 10:00 runs'),
+    excluding('il tpl, cioè i bus', '+metro 12:00'),
+    excluding('il tpl (bus)', '+metro 12:00'),
+    excluding('il tpl (bus, tram e metro)', '-metro 12:00'),
+    excluding('il tpl, ovvero autobus e tram', '+metro 12:00, -bus 12:00'),
+    excluding('il trasporto ferroviario e marittimo delle merci', '+train 12:00'),
+    excluding('il trasporto ferroviario e il trasporto merci', '-train 12:00'),
+  ],
   'figures that are no time': [
     numbered('per i settori 10,11,12'),
     numbered('personale dei lotti 1-2'),

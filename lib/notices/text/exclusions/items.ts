@@ -1,7 +1,7 @@
 // The items of an exclusion. Each is a clause of its own, and one that is not understood frees nothing.
 import { MODES } from '@/constants/modes'
 import { operatorsWithIds } from '@/constants/operators'
-import { unique } from '@/lib/lists'
+import { unique, without } from '@/lib/lists'
 import { setOf } from '../words/lexicon'
 import { withNames } from '../subjects/naming'
 import type { Notice } from '../notice'
@@ -13,6 +13,7 @@ import {
   isSeparator,
   lastIndexWhere,
   meaningsOf,
+  quote,
   saysWho,
   splitAt,
   wordBefore,
@@ -20,7 +21,7 @@ import {
   type Rule,
   type Token,
 } from '../tokens'
-import { ARTICLES, IN_PLACE } from '../words/vocabulary'
+import { AND_FREIGHT, ARTICLES, IN_PLACE, ONE_FIRM } from '../words/vocabulary'
 
 /** An item is unread, or names staff or services that the app does not tell apart, or frees its target. */
 type Verdict = 'unread' | 'nothing' | 'frees'
@@ -127,6 +128,20 @@ const isOneRailway = (words: Token[], named: Named) =>
   named.modes.join() === 'train' &&
   words.some(({ key }) => key === 'ferrovia' || key === 'linea')
 
+/** "La Società Trasporti Brindisi" is not all transport there. */
+const isOneFirm = (words: Token[], named: Named) =>
+  named.operatorIds.length === 0 &&
+  namesPlace(named) &&
+  ONE_FIRM.test(`${fillerBefore(words)} ${quote(words)}`)
+
+/** "Il tpl, cioè i bus" */
+function spellsOutLess(words: Token[]): boolean {
+  const at = words.findIndex(({ kind }) => kind === 'colon' || kind === 'open')
+  const modesIn = (part: Token[]) => meaningsOf(part, 'mode').flatMap(({ entry }) => entry.modes)
+  const listed = at < 0 ? [] : modesIn(words.slice(at))
+  return listed.length > 0 && without(modesIn(words.slice(0, at)), listed).length > 0
+}
+
 type ItemRule = Rule & { verdict: Verdict; applies: (words: Token[], named: Named) => boolean }
 
 /** The first that applies decides. An item that none applies to frees what it names. */
@@ -168,6 +183,15 @@ export const ITEM_RULES: ItemRule[] = [
       )
     },
     examples: { '24 ore esclusi i bus in partenza': 'unread', '24 ore esclusi i bus per le isole': 'unread' },
+  },
+  {
+    name: 'an excluded firm that is not known, or a sector with only some of its members',
+    verdict: 'unread',
+    applies: (words, named) => isOneFirm(words, named) || spellsOutLess(words),
+    examples: {
+      '24 ore esclusa la società trasporti roma': 'unread',
+      '24 ore escluso il tpl, cioè i bus': 'unread',
+    },
   },
   {
     name: 'an excluded part of a mode',
@@ -232,12 +256,13 @@ function withPlaceOf(next: Item, item: Item, notice: Notice): Item {
 }
 
 /** "I trasporti, aereo e marittimo" may spell out which, unless it says "all". */
-const isSpeltOut = (item: Item, next: Item | undefined) =>
-  item.modes.length === MODES.length &&
-  !has(item.words, 'every') &&
-  next !== undefined &&
-  (next.words[0]!.kind !== 'and' || next.words[0]!.key === 'ovvero') &&
-  next.modes.length > 0
+function isSpeltOut(item: Item, next: Item | undefined): boolean {
+  if (!next || next.modes.length === 0 || has(item.words, 'every')) return false
+  const [link] = next.words
+  return next.words.some(({ key }) => key === 'ovvero')
+    ? without(next.modes, item.modes).length === 0
+    : item.modes.length === MODES.length && link!.kind !== 'and'
+}
 
 const isCountable = ({ modeWords }: Item) => modeWords.some((entry) => entry.countable)
 const firstWho = ({ words }: Item) => words.find(saysWho)!.kind
@@ -264,6 +289,7 @@ function underHeadOf(previous: Item | undefined, item: Item, notice: Notice): It
 
 /** Words after the last of some vehicles may hold for all: "bus e treni già in viaggio". */
 function withEndOf(next: Item, item: Item): Item {
+  if (AND_FREIGHT.test(quote(next.words))) return { ...item, verdict: 'unread' }
   const isShared =
     item.verdict === 'frees' && next.verdict !== 'frees' && firstWho(next) === 'mode' && !namesPlace(item)
   return isShared && isCountable(item) && isCountable(next) ? sharing(item, next) : item
