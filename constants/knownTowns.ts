@@ -1,7 +1,7 @@
 /** A place's name by language. Where one is missing, the Italian name is used. */
 export type PlaceNames = { it: string; en?: string; fr?: string; de?: string; uk?: string }
 
-export type KnownTown = PlaceNames & { provinceCode: string }
+type KnownTown = PlaceNames & { provinceCode: string }
 
 /** Well-known municipalities, roughly from the largest down. A province's first is its main city. */
 export const KNOWN_TOWNS: KnownTown[] = [

@@ -2,7 +2,7 @@
 import { range } from '@/lib/lists'
 import type { Mode } from './modes'
 
-export type NamedService = {
+type NamedService = {
   /** None where several companies run it, or one that the app does not know. */
   operatorId?: string
   mode: Mode

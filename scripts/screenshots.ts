@@ -1,32 +1,30 @@
 // Regenerates the README's screenshots from the web build, on sample notices.
 import { chromium } from '@playwright/test'
-import { preferencesSchema } from '@/lib/storage/preferencesSchema'
 import { isoDate, parseDay } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
-import { MILAN_COMMUTER, redirectFeed, seedPreferences } from './lib/appPage'
+import { redirectFeed, seedPreferences } from './lib/appPage'
 import { launchOptions } from './lib/chromium'
 import { runCommand } from './lib/command'
 import { ensureBuild } from './lib/expo'
 import { sampleNotices, toFeed } from './lib/samples'
 import { listen, sendFeed, staticFiles } from './lib/servers'
+import { preferencesOf } from './lib/user'
 
 const DAY = parseDay('2027-03-12')
 const SCREENS = { today: '/', strike: '/strike/9001', trip: '/trip/florence', upcoming: '/upcoming' }
 
-const MILAN = { name: 'Milano', provinceCode: '015' }
-const TO_FLORENCE = {
-  id: 'florence',
-  mode: 'train',
-  date: isoDate(DAY + 1),
-  time: '21:30',
-  places: [MILAN, { name: 'Firenze', provinceCode: '048' }],
-  operatorId: 'trenitalia',
-}
-const USER = preferencesSchema.parse({
-  ...MILAN_COMMUTER,
-  towns: [MILAN],
-  occasionalSectors: ['train', 'flight', 'ferry', 'taxi'],
-  trips: [TO_FLORENCE],
+const USER = preferencesOf({
+  provinceCodes: ['015'],
+  picked: ['milan-m1'],
+  trips: [
+    {
+      id: 'florence',
+      mode: 'train',
+      at: `${isoDate(DAY + 1)}T19:30`,
+      places: ['015', '048'],
+      company: 'Frecciarossa',
+    },
+  ],
 })
 
 runCommand(async () => {

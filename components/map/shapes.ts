@@ -9,7 +9,7 @@ export type RegionMapProps = {
   onSelect(code: RegionCode): void
 }
 
-export type Point = { latitude: number; longitude: number }
+type Point = { latitude: number; longitude: number }
 
 export const ITALY = { west: 6.5, east: 18.7, south: 35.4, north: 47.2 }
 

@@ -51,7 +51,7 @@ export function ReminderSettings() {
       </Card>
       <Footnote>{t('reminders.phoneTime')}</Footnote>
       {exactAlarmsStartDenied() && (
-        <Note text={t('reminders.exact')} tone="grey">
+        <Note text={t('ringing.late')} tone="grey">
           <ExactAlarmsButton />
         </Note>
       )}

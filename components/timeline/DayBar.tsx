@@ -8,7 +8,7 @@ import { unique } from '@/lib/lists'
 import { fractionOf, hourTicks, timeLabels, type BarMark } from '@/lib/strikes/barMarks'
 import { widened, type Segment } from '@/lib/strikes/timeline'
 import type { Day, Instant } from '@/lib/time/days'
-import { romeDay, romeTime } from '@/lib/time/rome'
+import { romeDay } from '@/lib/time/rome'
 import { SegmentShape } from './Shapes'
 
 const LABEL_WIDTH = 35

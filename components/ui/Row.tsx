@@ -74,7 +74,7 @@ type ChoiceProps = {
 }
 
 /** The mark of a checkbox, or of a radio button if round. */
-export function Tick({ checked, round }: { checked: boolean; round?: boolean }) {
+function Tick({ checked, round }: { checked: boolean; round?: boolean }) {
   return (
     <View style={[styles.box, round && styles.round, checked && styles.checked]}>
       {checked && <Icon name="check" size={16} colour={colours.background} />}

@@ -11,17 +11,15 @@ export function OtherStrikes({ cards }: { cards: StrikeCard[] }) {
   const wording = useWording()
   const { t } = wording
   if (cards.length === 0) return null
-  const names = cards.map((card) => {
-    const who = strikerText(wording, card)
-    return card.status === 'scheduled'
-      ? who
-      : labelled(wording, who, t(`strike.${card.status}`).toLowerCase())
-  })
+  const { status } = cards[0]!
+  // After a mixed list, "revoked" would read as said of all of it.
+  const names = cards.filter((card) => card.status === status).map((card) => strikerText(wording, card))
+  const who = capitalised(shortList(unique(names), 4))
   return (
     <Fold
       icon="info"
       title={t('today.others')}
-      subtitle={capitalised(shortList(unique(names), 4))}
+      subtitle={status === 'scheduled' ? who : labelled(wording, who, t(`strike.${status}`).toLowerCase())}
       testID="other-strikes"
     >
       {cards.map((card) => (

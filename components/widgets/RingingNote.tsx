@@ -43,16 +43,16 @@ export function RingingNote() {
     return (
       <Note text={t('ringing.blocked')}>
         {permission === 'denied' ? (
-          <Button label={t('ringing.openSettings')} onPress={openSystemSettings} />
+          <Button label={t('reminders.openSettings')} onPress={openSystemSettings} />
         ) : (
-          <Button label={t('ringing.allow')} onPress={askPermission} />
+          <Button label={t('reminders.allow')} onPress={askPermission} />
         )}
       </Note>
     )
   }
   if (failed) {
     return (
-      <Note text={t('ringing.failed')}>
+      <Note text={t('reminders.failed')}>
         <Button label={t('action.retry')} onPress={reconcileReminders} />
       </Note>
     )

@@ -58,7 +58,7 @@ export function followCard(
   }
 }
 
-export type ComingStrike = { card: StrikeCard; lastDay: Day }
+type ComingStrike = { card: StrikeCard; lastDay: Day }
 
 /** Its stoppages of the coming days, each once, on the first day that it has left. */
 export function comingStrikes(

@@ -22,7 +22,7 @@ export type RegionDay = {
   hidden: number
 }
 
-export type MapAnswer = {
+type MapAnswer = {
   regions: RegionDay[]
   /** The scheduled stoppages that showing every type would add to some region. */
   hidden: number

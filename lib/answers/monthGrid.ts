@@ -4,7 +4,7 @@ import { dayFrom, partsOf, type Day } from '@/lib/time/days'
 import { weekdayOf } from '@/lib/travel/tripDays'
 import { isUpcoming } from './upcoming'
 
-export type GridPage = {
+type GridPage = {
   /** Monday to Sunday. A day of another month is null. Weeks with no coming day are left out. */
   weeks: (Day | null)[][]
   /** A day of the page before and of the page after, where Upcoming reaches them. */

@@ -33,7 +33,7 @@ export function tilesOf(
   banner: BannerAnswer,
   now: Instant,
 ): Tile[] {
-  const { statuses, cards, doubt } = banner
+  const { statuses, cards, doubt, unwatched } = banner
   const levelOf = ({ notice }: Cause) => cards.find(({ key }) => key === stoppageKey(notice))?.level
   const all = [...statuses, ...ridesOf(travel).around.map((ride) => statusOf(strikes, ride, travel, now))]
   const services = all.flatMap((status) => status.services)
@@ -61,7 +61,10 @@ export function tilesOf(
         },
       ]
     }
-    const isUnplaced = travel.regionCodes.length === 0 && [...LOCAL_MODES, 'taxi'].includes(mode)
+    const isUnplaced =
+      mode === 'taxi'
+        ? travel.regionCodes.length === 0
+        : LOCAL_MODES.includes(mode) && unwatched.includes('noRegion')
     const state = doubt || isUnplaced ? 'unsure' : 'clear'
     return existsFor(mode, travel) ? [{ mode, state, tone: TONES[state], noticeId: null }] : []
   })

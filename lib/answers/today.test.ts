@@ -145,6 +145,25 @@ describe('the worst comes first', () => {
     expect(said([GENERAL], NAPLES, '07:00')).toMatch(/^ANM buses and trams may stop at 08:30/)
   })
 
+  test('boats speak for a small island, and no passing coach firm for a small town', () => {
+    const inTown = (name) => ({ regionCodes: ['15'], towns: [{ name, provinceCode: '063' }] })
+    expect(textOf([GENERAL], inTown('Capri'), '07:00').headline).toMatch(/ferries.* may be stopped/)
+    expect(textOf([GENERAL], { ...EVERYDAY, ...inTown('Pozzuoli') }, '07:00').headline).toMatch(/^(EAV|ANM)/)
+  })
+
+  test('a stay is a place, for the tiles as for the banner', () => {
+    const leg = { mode: 'flight', places: [TOWNS.rome] }
+    const trips = [
+      { ...leg, id: 'in', date: '2027-03-11', isInbound: true },
+      { ...leg, id: 'out', date: '2027-03-14' },
+    ]
+    const { tone, tiles } = answer([{ ...ATAC, first: FRIDAY + 9 }], { regionCodes: [], trips })
+    expect([tone, tiles.filter(({ state }) => state === 'unsure').map(({ mode }) => mode)]).toEqual([
+      'green',
+      ['taxi'],
+    ])
+  })
+
   test('another municipality’s service leads only once the city’s strike is over, and by name', () => {
     const sample = {
       text: 'superficie e metropolitana 8.45-15, extraurbano trezzo 8.45-15 e dalle 18 a fine servizio',

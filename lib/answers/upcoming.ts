@@ -80,7 +80,7 @@ export function stateOn(
   return area === 'mine' ? 'elsewhere' : 'nearby'
 }
 
-export type UpcomingPage = { cards: StrikeCard[]; hasMore: boolean }
+type UpcomingPage = { cards: StrikeCard[]; hasMore: boolean }
 
 /** Whole days of cards from `first` on, until there are `wanted` of them. A strike of several days is on each. */
 export function upcomingPage(

@@ -32,7 +32,7 @@ export type NotificationScheduler = {
 
 export type LocalNotification = Notification & { fireAt: Instant }
 
-export type LocalScheduler = NotificationScheduler & {
+type LocalScheduler = NotificationScheduler & {
   /** Stands for the user's answer in the system's settings. */
   setPermission(permission: Permission): void
   switchOff(): void

@@ -7,11 +7,11 @@ import { onChangeElsewhere } from './otherWindows'
 import { readRecord, writeRecord, type Migration, type Read } from './records'
 import { withUnknownFields } from './unknownFields'
 
-export type StorageProblem = 'unreadable' | 'newer' | 'damaged' | 'unsaved'
+type StorageProblem = 'unreadable' | 'newer' | 'damaged' | 'unsaved'
 
-export type UserState<Value> = { value: Value; loaded: boolean; problem: StorageProblem | null }
+type UserState<Value> = { value: Value; loaded: boolean; problem: StorageProblem | null }
 
-export type UserStore<Value> = StoreApi<UserState<Value>> & {
+type UserStore<Value> = StoreApi<UserState<Value>> & {
   /** Reads the record once, and tries again whatever failed before. */
   load(): Promise<void>
   /** Applies a change at once. A save that fails shows in `problem`. */

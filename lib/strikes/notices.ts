@@ -5,7 +5,7 @@ import type { Strike } from './model'
 const REVOKED_DAYS_SHOWN = 3
 
 /** The notice that the law asks for. */
-export const DAYS_OF_NOTICE = 10
+const DAYS_OF_NOTICE = 10
 
 export const isShortNotice = ({ announcedAt, firstDay }: Strike): boolean =>
   announcedAt !== null && firstDay - parseDay(announcedAt.slice(0, 10)) < DAYS_OF_NOTICE

@@ -20,7 +20,8 @@ const isLocal = (crossing: ShortCrossing) => Boolean(WATERS[crossing].isLocal)
 const crossingsAt = (provinceCodes: string[]) =>
   SHORT_CROSSINGS.filter((id) => intersects(WATERS[id].provinceCodes, provinceCodes))
 
-const isIslandTown = ({ name, provinceCode }: Place) => FERRY_TOWNS[provinceCode]?.includes(name) ?? false
+export const isIslandTown = ({ name, provinceCode }: Place) =>
+  FERRY_TOWNS[provinceCode]?.includes(name) ?? false
 
 /** Every boat of some provinces. */
 export const sailingIn = (provinceCodes: string[]): Sailing => ({

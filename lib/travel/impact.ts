@@ -1,5 +1,5 @@
 // The one rule: what a notice means for one ride, service by service.
-import { common, intersects, unique } from '@/lib/lists'
+import { intersects, unique } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { holdsProvince } from '@/lib/strikes/area'
 import { companyKey, nameKey } from '@/lib/strikes/companyKeys'

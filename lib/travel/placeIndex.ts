@@ -12,7 +12,7 @@ import { provincesOfRegion, regionOf } from '@/lib/strikes/area'
 import type { Place } from './model'
 
 /** Plain words between spaces. Cyrillic has many spellings of an Italian name, so what varies is dropped. */
-export const spelled = (text: string): string =>
+const spelled = (text: string): string =>
   fold(text)
     .replace(/ß/g, 'ss')
     .replace(/[іы]/g, 'и')

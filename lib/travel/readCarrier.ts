@@ -7,7 +7,7 @@ import type { Mode } from '@/lib/strikes/model'
 import { carrierNames, carriersWithKey, carrierWords, runsAt, type CarrierName } from './carrierNames'
 import type { Place } from './model'
 
-export type Carrier = {
+type Carrier = {
   /** With none, every company's strike counts. */
   operator?: Operator
   mode: Mode

@@ -167,7 +167,7 @@ const operatorRides = memoByObject((travel: Travel) =>
   })),
 )
 
-export const operatorRide = (operator: Operator, travel: Travel): Ride => operatorRides(travel)(operator)
+const operatorRide = (operator: Operator, travel: Travel): Ride => operatorRides(travel)(operator)
 
 function alternativesTo(trip: Trip, travel: Travel): Ride[] {
   const { mode, operatorId, company, longDistance, places } = trip

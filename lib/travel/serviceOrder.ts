@@ -1,32 +1,44 @@
 // Which of a strike's services speaks for it.
 import { CITY_OPERATORS, FUNICULAR_ONLY } from '@/constants/cityNetworks'
 import { mainCityOf } from '@/constants/knownTowns'
+import type { Operator } from '@/constants/operators'
 import { intersects, sortedBy } from '@/lib/lists'
 import { holdsProvince } from '@/lib/strikes/area'
 import type { Lane } from '@/lib/strikes/lanes'
-import { LOCAL_MODES, MODES } from '@/lib/strikes/model'
+import { LOCAL_MODES, MODES, type Strike } from '@/lib/strikes/model'
+import { isIslandTown } from './boats'
 import { holdsSpot, localOperatorsIn } from './freed'
 import type { Place, Travel } from './model'
 import type { Ride } from './rides'
 
 /** The operators of a town's own network. A smaller town may depend on any of its province's. */
-function operatorIdsOf({ name, provinceCode }: Place): string[] {
+function operatorIdsOf({ name, provinceCode }: Place, { sectorWide }: Strike): string[] {
   const own = name === mainCityOf(provinceCode)?.it && CITY_OPERATORS[provinceCode]
+  // Where all of them strike, those that only pass through do not speak for it.
+  const isSideline = ({ id, intercity }: Operator) =>
+    FUNICULAR_ONLY[provinceCode] === id || (sectorWide && intercity)
   return (
-    own || localOperatorsIn(provinceCode).flatMap(({ id }) => (FUNICULAR_ONLY[provinceCode] === id ? [] : id))
+    own || localOperatorsIn(provinceCode).flatMap((operator) => (isSideline(operator) ? [] : operator.id))
   )
 }
+
+const isOnSmallIsland = (town: Place) => isIslandTown(town) && town.name !== mainCityOf(town.provinceCode)?.it
 
 /** Whether a service is a town's own network, and not another firm's, another municipality's or a sideline. */
 export function isMainService({ covers, strike, service }: Lane, travel: Travel, ride?: Ride): boolean {
   const towns = ride?.towns ?? travel.towns
   const isNational = covers.modes.every((mode) => mode === 'flight' || (mode === 'train' && strike.mainline))
-  if (ride?.kind === 'line' || ride?.kind === 'trip' || isNational) return true
+  if (ride?.kind === 'line' || ride?.kind === 'trip') return true
+  if (!ride?.operator && towns.length > 0 && towns.every(isOnSmallIsland))
+    return covers.modes.includes('ferry')
+  if (isNational) return true
   const isSingledOut =
     service.provinceCodes.length > 0 && strike.services.some((one) => one.regionCodes.length === 0)
   if (isSingledOut || covers.townNames) return towns.some((town) => holdsSpot(covers, town))
   if (covers.network && covers.network !== 'urban') return false
-  const own = towns.flatMap((town) => (holdsProvince(strike, town.provinceCode) ? operatorIdsOf(town) : []))
+  const own = towns.flatMap((town) =>
+    holdsProvince(strike, town.provinceCode) ? operatorIdsOf(town, strike) : [],
+  )
   if (ride?.operator || own.length === 0) return true
   return covers.companies.some(({ operatorId }) => own.includes(operatorId ?? ''))
 }

@@ -3,15 +3,15 @@ import { CITY_OPERATORS } from '@/constants/cityNetworks'
 import { CITIES, METRO_LINES, type MetroLine } from '@/constants/metroLines'
 import { OPERATORS, isFollowable, type Operator } from '@/constants/operators'
 import { groupBy, intersects, sortedBy, without, type Group } from '@/lib/lists'
+import { isIslandTown } from './boats'
 import type { Travel } from './model'
 import { townsIn } from './towns'
-import { livesByFerry } from './wholeTypes'
 
 export const OPERATOR_KINDS = ['train', 'bus', 'ferry', 'flight'] as const
-export type OperatorKind = (typeof OPERATOR_KINDS)[number]
+type OperatorKind = (typeof OPERATOR_KINDS)[number]
 
 /** Each city's lines are one group. */
-export type Suggestions = {
+type Suggestions = {
   nearCities: Group<MetroLine>[]
   nearOperators: Operator[]
   otherCities: Group<MetroLine>[]
@@ -30,7 +30,7 @@ const isNear = ({ regionCodes, provinceCodes }: Served, habits: Habits) =>
   })
 
 /** An operator's first type is its main one. Metros and trams go with buses, as local transport. */
-export const operatorKind = ({ modes }: Operator): OperatorKind =>
+const operatorKind = ({ modes }: Operator): OperatorKind =>
   OPERATOR_KINDS.find((kind) => kind === modes[0]) ?? 'bus'
 
 const isNationalRailway = ({ mainline, regionCodes }: Operator) =>
@@ -47,7 +47,7 @@ export function suggestFollows(habits: Habits): Suggestions {
   // Ferry firms are known only by region, which is too wide to call them the user's own unless they live by boat.
   const local = taken.filter(
     (operator) =>
-      isNear(operator, habits) && (operatorKind(operator) !== 'ferry' || habits.towns.some(livesByFerry)),
+      isNear(operator, habits) && (operatorKind(operator) !== 'ferry' || habits.towns.some(isIslandTown)),
   )
   const cityOperatorIds = habits.towns.flatMap(({ provinceCode }) => CITY_OPERATORS[provinceCode] ?? [])
   const nearOperators = [

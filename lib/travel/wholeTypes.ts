@@ -1,11 +1,11 @@
 // Which ticked types are rides as a whole. They follow the user's towns and picks until the user sets them.
 import * as z from 'zod'
 import { VENICE } from '@/constants/cityNetworks'
-import { FERRY_TOWNS } from '@/constants/knownTowns'
 import { common, intersects, without } from '@/lib/lists'
 import { regionOf } from '@/lib/strikes/area'
 import { LOCAL_MODES, modeSchema, type Mode } from '@/lib/strikes/model'
-import { travelSchema, type Place, type Travel } from './model'
+import { isIslandTown } from './boats'
+import { travelSchema, type Travel } from './model'
 import { ridesOf, servedProvinces, type Ride } from './rides'
 import { townsIn } from './towns'
 
@@ -18,9 +18,6 @@ export const habitsSchema = travelSchema.extend({
   replacedSectors: z.array(modeSchema).default([]),
   onboarded: z.boolean().default(false),
 })
-
-export const livesByFerry = ({ name, provinceCode }: Place): boolean =>
-  FERRY_TOWNS[provinceCode]?.includes(name) ?? false
 
 export const everydayTypes = ({ towns }: Pick<Travel, 'towns'>): Mode[] => [
   'train',
@@ -57,7 +54,7 @@ function replacedByPicks(travel: Travel): Mode[] {
   const cover = (rides: Ride[]) =>
     homes.length > 0 && homes.every((home) => rides.some((ride) => serves(ride, home)))
   if (cover(picks.filter(({ operator }) => !operator!.mainline)))
-    return without(everyday, travel.towns.some(livesByFerry) ? ['ferry'] : [])
+    return without(everyday, travel.towns.some(isIslandTown) ? ['ferry'] : [])
   return cover(picks) ? ['train'] : []
 }
 
@@ -67,7 +64,7 @@ export function withWholeTypes<Habits extends z.infer<typeof habitsSchema>>(habi
   if (occasionalSetBy !== 'preset') return habits
   const everyday = everydayTypes(habits)
   const seldomTaken = intersects<Mode>(sectors, ['train', ...LOCAL_MODES])
-    ? without(sectors, [...everyday, ...(towns.some(livesByFerry) ? (['ferry'] as const) : [])])
+    ? without(sectors, [...everyday, ...(towns.some(isIslandTown) ? (['ferry'] as const) : [])])
     : []
   const replaced = without(replacedByPicks(habits), switchedSectors)
   const replacedSectors = onboarded ? common(replaced, habits.replacedSectors) : replaced

@@ -14,7 +14,7 @@ import { answerFace, openAppFace } from './text'
 /** `travel` is null before first run. */
 export type WidgetFacts = { feed: FeedFacts | undefined; travel: Travel | null; wording: Wording }
 
-export type WidgetEntry = { at: Instant; face: WidgetFace }
+type WidgetEntry = { at: Instant; face: WidgetFace }
 
 /** iOS draws every entry in advance, in a process with little memory. */
 const MAX_ENTRIES = 100

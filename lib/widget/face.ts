@@ -10,7 +10,7 @@ export const WIDGET_NAME = 'StrikeToday'
 const TODAY_LINK = 'italystrikes:///'
 
 /** An empty text is left out. */
-export type WidgetText = { date: string; status: string; answer: string; detail: string; next: string }
+type WidgetText = { date: string; status: string; answer: string; detail: string; next: string }
 
 const SYMBOLS = {
   red: 'exclamationmark.triangle.fill',

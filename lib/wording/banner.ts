@@ -44,7 +44,7 @@ function statementOf(
   now: Instant,
 ): ServiceSentence {
   const { t } = wording
-  const { tone, alerts, doubt, unwatched } = answer
+  const { alerts, doubt, unwatched } = answer
   const [lead] = alerts
   if (lead?.kind === 'ended' && answer.cards[0]?.status === 'ended')
     return {
@@ -54,8 +54,7 @@ function statementOf(
   if (lead) return alertText(wording, lead, now)
   if (doubt === 'cannotCover' || (isStrikeDay && doubt))
     return { headline: t('banner.unknown'), detail: null }
-  if (!isStrikeDay)
-    return { headline: t('banner.none'), detail: tone === 'green' ? t('banner.noneForYou') : null }
+  if (!isStrikeDay) return { headline: t('banner.none'), detail: null }
   return unwatched[0]
     ? { headline: t(`banner.${unwatched[0] === 'noRegion' ? 'noRegion' : 'noRide'}`), detail: null }
     : reassurance(wording, answer)

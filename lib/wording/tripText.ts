@@ -59,7 +59,7 @@ export function tripFacts(wording: Wording, { trip, day }: TripAnswer, today: Da
   return factsAfter(wording, dayName(wording, day, today, isOtherYear ? 'full' : 'short'), trip)
 }
 
-export const verdictText = ({ t }: Wording, state: TripState): string =>
+const verdictText = ({ t }: Wording, state: TripState): string =>
   t(`verdict.${state === 'clearIf' ? 'clear' : state}`)
 
 /** "Clear if it arrives by 22:00" */

@@ -4,7 +4,7 @@ import { createServer, type IncomingMessage, type RequestListener, type ServerRe
 import type { AddressInfo } from 'node:net'
 import sirv from 'sirv'
 
-export type LocalServer = { url: string; close(): Promise<void> }
+type LocalServer = { url: string; close(): Promise<void> }
 
 export async function listen(handler: RequestListener, port = 0): Promise<LocalServer> {
   const server = createServer(handler)

@@ -64,7 +64,7 @@ const starts = memoByObject((travel: Travel) =>
   memoByObject((stoppage: Stoppage) => startOf(stoppage, travel)),
 )
 
-export type Reminder = {
+export type ExpectedReminder = {
   /** It rings once under this name. */
   name: string
   fireAt: Instant
@@ -116,7 +116,12 @@ export function carried(set: Step['set'][number], step: Step, travel: Travel): S
 }
 
 /** The reminders that hold after a sync, past ones included. `own` is all that the user has set so far. */
-export function remindersAt(step: Step, { preferences }: User, red: RedDay[], own: Step['set']): Reminder[] {
+export function remindersAt(
+  step: Step,
+  { preferences }: User,
+  red: RedDay[],
+  own: Step['set'],
+): ExpectedReminder[] {
   const { zone } = step
   const evening = (day: Day, end: Instant) => ({
     name: `evening before ${day}`,

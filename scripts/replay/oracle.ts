@@ -16,7 +16,7 @@ import {
   verdictsAt,
   withoutDatedTrips,
   type RedDay,
-  type Reminder,
+  type ExpectedReminder,
 } from './expected'
 import type { Step } from './phone'
 import { departuresLeftOut, isTooLong, mentions } from './reading'
@@ -26,14 +26,14 @@ const MAX_PENDING = 60
 
 export const isNews = ({ id }: LocalNotification): boolean => id.startsWith('news:')
 
-type Subject = Pick<Reminder, 'stoppage' | 'tripId'>
+type Subject = Pick<ExpectedReminder, 'stoppage' | 'tripId'>
 
 /** A change that the user must hear of, with how long it can wait. */
 type Change = Subject & { what: string; begins: Instant }
 
 const label = ({ stoppage, tripId }: Subject) => tripId ?? stoppage!.notices[0].id
 
-type View = { step: Step; red: RedDay[]; own: Step['set']; reminders: Reminder[] }
+type View = { step: Step; red: RedDay[]; own: Step['set']; reminders: ExpectedReminder[] }
 
 const daysIn = ({ red }: View, stoppage?: Stoppage) => red.filter((one) => one.stoppage === stoppage)
 const stoppagesIn = ({ red }: View) => [...new Set(red.map(({ stoppage }) => stoppage))]
@@ -97,7 +97,7 @@ export function faultsIn(steps: Step[], user: User): string[] {
   /** A reissue of one of these takes back a revocation that the user was told of. */
   const toldOff: Stoppage[] = []
   const rungNames = new Set<string>()
-  let held: Reminder[] = []
+  let held: ExpectedReminder[] = []
   let before: View | undefined
 
   for (const step of steps) {
@@ -105,7 +105,7 @@ export function faultsIn(steps: Step[], user: User): string[] {
     const kept = (before?.own ?? []).flatMap((set) => carried(set, step, user.preferences))
     const [red, own] = [redIn(strikes), [...kept, ...step.set]]
     // A time that has come in one zone does not come again in the next.
-    const reminders = remindersAt(step, user, red, own).map((one): Reminder => {
+    const reminders = remindersAt(step, user, red, own).map((one): ExpectedReminder => {
       const past = before?.reminders.find(({ name, fireAt }) => name === one.name && fireAt <= now)
       return past ? { ...one, fireAt: past.fireAt, stale: Math.max(one.stale, past.fireAt + 1) } : one
     })
@@ -125,7 +125,7 @@ export function faultsIn(steps: Step[], user: User): string[] {
     })
 
     // One that was set at the last sync, and whose time the phone has slept through or flown over.
-    const wasSet = ({ name }: Reminder) =>
+    const wasSet = ({ name }: ExpectedReminder) =>
       [...(before?.reminders ?? []), ...held].some(
         (one) => one.name === name && one.fireAt > before!.step.now,
       )
@@ -138,7 +138,11 @@ export function faultsIn(steps: Step[], user: User): string[] {
     held = [...held, ...told].filter(({ fireAt }) => fireAt > now)
 
     const theirs = [...red, ...(before?.red ?? []), ...own].flatMap(({ stoppage }) => allNotices(stoppage))
-    const check = (expected: Reminder[], rung: LocalNotification[], ringsAt: (one: Reminder) => Instant) => {
+    const check = (
+      expected: ExpectedReminder[],
+      rung: LocalNotification[],
+      ringsAt: (one: ExpectedReminder) => Instant,
+    ) => {
       for (const one of expected) {
         const found = rung.find((other) => other.fireAt === ringsAt(one) && mentions(other, one, user))
         if (!found) faults.push(`${romeIso(ringsAt(one))} lost: ${one.name}, about ${label(one)}`)

@@ -8,7 +8,7 @@ import { ridesOf } from '@/lib/travel/rides'
 import { allNotices, type Stoppage } from '@/lib/travel/stoppages'
 import { rideName } from '@/lib/wording/rideNames'
 import { tripName } from '@/lib/wording/tripText'
-import { departuresAtRisk, type Reminder } from './expected'
+import { departuresAtRisk, type ExpectedReminder } from './expected'
 import type { Step } from './phone'
 import { wordingOf, type User } from './users'
 
@@ -36,7 +36,7 @@ function names(text: Text, stoppage: Stoppage, { preferences }: User): boolean {
 /** It opens the stoppage or the trip, or names it. A "+2 more" is taken on trust. */
 export function mentions(
   notification: LocalNotification,
-  { stoppage, tripId }: Reminder,
+  { stoppage, tripId }: ExpectedReminder,
   user: User,
 ): boolean {
   const { preferences } = user
@@ -55,7 +55,7 @@ export function mentions(
 /** The times of the departures at risk, still to leave on a reminder's day, that its notification does not give. */
 export const departuresLeftOut = (
   notification: LocalNotification,
-  { day }: Reminder,
+  { day }: ExpectedReminder,
   step: Step,
   { preferences }: User,
 ): string[] =>

@@ -44,7 +44,7 @@ describe('Upcoming', () => {
     expect(screen.getByTestId('upcoming-places')).toHaveTextContent('LazioBuses')
     expect(listed()).toEqual(['2'])
     shows('Not one of your rides.')
-    expect(upcoming().getByLabelText('Friday 12 March: Strike nearby')).toBeOnTheScreen()
+    expect(upcoming().getByLabelText('Friday 12 March: Strike')).toBeOnTheScreen()
 
     await tap('upcoming-places')
     await press('All regions')

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { BackHandler, Platform } from 'react-native'
-import { flip, launch, press, relaunch, settle } from '../support/app'
+import { flip, launch, press, settle } from '../support/app'
 import { savePreferences, saved } from '../support/device'
 
 const preferences = () => saved('preferences')

@@ -4,7 +4,7 @@ import * as sentences from '@/lib/wording/cardText'
 import * as titles from '@/lib/wording/titles'
 import { flip, launch, press, relaunch, returnToApp, settle, waitUntil } from '../support/app'
 import { calendar, savePreferences, saved } from '../support/device'
-import { FRIDAY, WITH_WINDOW, at, feedOf, freshFeedOf } from '../support/notices'
+import { AIR, FRIDAY, WITH_WINDOW, at, feedOf, freshFeedOf } from '../support/notices'
 import { phone, setOnline } from '../support/phone'
 
 const M1 = { followedLineIds: ['milan-m1'] }
@@ -175,4 +175,11 @@ test('settings that cannot be read are reported, with no first run in their plac
   phone.canRead = true
   await press('Retry')
   expect(screen.getByTestId('line-status-milan-m1')).toBeOnTheScreen()
+})
+
+test('the row of other strikes calls none revoked while one of them is on', async () => {
+  savePreferences({ occasionalSectors: ['flight'] })
+  calendar.answer = freshFeedOf({ ...AIR, company: 'EASYJET' }, { ...AIR, company: 'VOLOTEA', revoked: true })
+  await launch()
+  expect(screen.getByTestId('other-strikes')).toHaveTextContent('Other strikes todayeasyJet flights')
 })

@@ -6,9 +6,6 @@ export const notice = {
   },
   ringing: {
     blocked: 'Erinnerungen sind eingeschaltet, kommen aber erst an, wenn Sie Mitteilungen erlauben.',
-    allow: 'Mitteilungen erlauben',
-    openSettings: 'Systemeinstellungen öffnen',
-    failed: 'Einige Erinnerungen konnten nicht gestellt werden.',
     late: 'Erinnerungen können bis zu einer Stunde zu spät kommen, wenn „Wecker und Erinnerungen“ nicht erlaubt ist.',
     allowAlarms: 'Wecker erlauben',
   },

@@ -23,8 +23,6 @@ export const reminders = {
     webOnly: 'Erinnerungen melden sich nur in der Handy-App.',
     failed: 'Einige Erinnerungen konnten nicht geplant werden.',
     phoneTime: 'Erinnerungen richten sich nach der Uhr dieses Geräts.',
-    exact:
-      'Android kann Erinnerungen verzögern, wenn „Wecker und Erinnerungen“ für diese App nicht erlaubt ist.',
     afterMidnight: 'Nach Mitternacht, in der Nacht vor dem Streik',
     early: 'Früher Hinweis',
     earlyHint: 'Eine Mitteilung, sobald ein Streik angekündigt wird, der Sie betrifft',

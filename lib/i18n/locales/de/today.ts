@@ -2,7 +2,6 @@ export const today = {
   banner: {
     strike: 'Heute Streik',
     none: 'Heute kein Streik',
-    noneForYou: 'Für Ihre Orte und Verkehrsmittel ist nichts angekündigt.',
     ended: 'Beendet um {{time}}',
     unknown: 'Keine Daten für heute',
     places: 'Ihre Orte: {{places}}',

@@ -6,9 +6,6 @@ export const notice = {
   },
   ringing: {
     blocked: 'Reminders are on, but cannot ring until you allow notifications.',
-    allow: 'Allow notifications',
-    openSettings: 'Open system settings',
-    failed: 'Some reminders could not be set.',
     late: 'Reminders can be up to an hour late unless you allow “Alarms & reminders”.',
     allowAlarms: 'Allow alarms',
   },

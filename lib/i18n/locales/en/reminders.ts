@@ -23,7 +23,6 @@ export const reminders = {
     webOnly: 'Reminders ring only in the phone app.',
     failed: 'Some reminders could not be scheduled.',
     phoneTime: 'Reminder times follow this device’s clock.',
-    exact: 'Android may delay reminders unless “Alarms & reminders” is allowed for this app.',
     afterMidnight: 'After midnight, in the night before the strike',
     early: 'Early notice',
     earlyHint: 'One message when a strike of yours is first announced',

@@ -2,7 +2,6 @@ export const today = {
   banner: {
     strike: 'Strike today',
     none: 'No strike today',
-    noneForYou: 'Nothing announced for your places and transport.',
     ended: 'Ended at {{time}}',
     unknown: 'Today is not known',
     places: 'Your places: {{places}}',

@@ -7,9 +7,6 @@ export const notice = {
   ringing: {
     blocked:
       'Les rappels sont activés, mais ne peuvent pas sonner tant que les notifications ne sont pas autorisées.',
-    allow: 'Autoriser les notifications',
-    openSettings: 'Ouvrir les réglages système',
-    failed: 'Certains rappels n’ont pas pu être programmés.',
     late: 'Les rappels peuvent avoir jusqu’à une heure de retard si « Alarmes et rappels » n’est pas autorisé.',
     allowAlarms: 'Autoriser les alarmes',
   },

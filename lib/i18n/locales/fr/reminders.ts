@@ -23,7 +23,6 @@ export const reminders = {
     webOnly: 'Les rappels ne sonnent que dans l’app pour téléphone.',
     failed: 'Certains rappels n’ont pas pu être programmés.',
     phoneTime: 'Les rappels suivent l’horloge de cet appareil.',
-    exact: 'Android peut retarder les rappels si « Alarmes et rappels » n’est pas autorisé pour cette app.',
     afterMidnight: 'Après minuit, dans la nuit qui précède la grève',
     early: 'Alerte anticipée',
     earlyHint: 'Un message dès qu’une grève qui vous concerne est annoncée',

@@ -2,7 +2,6 @@ export const today = {
   banner: {
     strike: 'Grève aujourd’hui',
     none: 'Pas de grève aujourd’hui',
-    noneForYou: 'Rien d’annoncé pour vos lieux et vos transports.',
     ended: 'Terminée à {{time}}',
     unknown: 'Pas de données pour aujourd’hui',
     places: 'Vos lieux : {{places}}',

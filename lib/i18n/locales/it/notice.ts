@@ -6,9 +6,6 @@ export const notice = {
   },
   ringing: {
     blocked: 'I promemoria sono attivi, ma non possono suonare finché non consenti le notifiche.',
-    allow: 'Consenti le notifiche',
-    openSettings: 'Apri le impostazioni di sistema',
-    failed: 'Non è stato possibile impostare alcuni promemoria.',
     late: 'I promemoria possono tardare fino a un’ora se non consenti «Sveglie e promemoria».',
     allowAlarms: 'Consenti le sveglie',
   },

@@ -23,7 +23,6 @@ export const reminders = {
     webOnly: 'I promemoria suonano solo nell’app per telefono.',
     failed: 'Non è stato possibile programmare alcuni promemoria.',
     phoneTime: 'I promemoria seguono l’orologio di questo dispositivo.',
-    exact: 'Android può ritardare i promemoria se «Sveglie e promemoria» non è consentito a questa app.',
     afterMidnight: 'Dopo mezzanotte, nella notte prima dello sciopero',
     early: 'Avviso in anticipo',
     earlyHint: 'Un messaggio quando viene annunciato uno sciopero che ti riguarda',

@@ -2,7 +2,6 @@ export const today = {
   banner: {
     strike: 'Oggi sciopero',
     none: 'Oggi nessuno sciopero',
-    noneForYou: 'Nulla di annunciato per i tuoi luoghi e i tuoi mezzi.',
     ended: 'Terminato alle {{time}}',
     unknown: 'Nessun dato per oggi',
     places: 'I tuoi luoghi: {{places}}',

@@ -1,7 +1,7 @@
 // The items of an exclusion. Each is a clause of its own, and one that is not understood frees nothing.
 import { MODES } from '@/constants/modes'
 import { operatorsWithIds } from '@/constants/operators'
-import { unique, without } from '@/lib/lists'
+import { common, intersects, unique, without } from '@/lib/lists'
 import { setOf } from '../words/lexicon'
 import { withNames } from '../subjects/naming'
 import type { Notice } from '../notice'
@@ -21,7 +21,7 @@ import {
   type Rule,
   type Token,
 } from '../tokens'
-import { AND_FREIGHT, ARTICLES, IN_PLACE, ONE_FIRM } from '../words/vocabulary'
+import { AND_FREIGHT, ARTICLES, IN_PLACE, NAMED_FIRM } from '../words/vocabulary'
 
 /** An item is unread, or names staff or services that the app does not tell apart, or frees its target. */
 type Verdict = 'unread' | 'nothing' | 'frees'
@@ -132,14 +132,13 @@ const isOneRailway = (words: Token[], named: Named) =>
 const isOneFirm = (words: Token[], named: Named) =>
   named.operatorIds.length === 0 &&
   namesPlace(named) &&
-  ONE_FIRM.test(`${fillerBefore(words)} ${quote(words)}`)
+  NAMED_FIRM.test(`${fillerBefore(words)} ${quote(words)}`)
 
-/** "Il tpl, cioè i bus" */
-function spellsOutLess(words: Token[]): boolean {
+/** "Il tpl, cioè i bus" is only the buses. */
+function asSpeltOut(words: Token[], named: Named): Named {
   const at = words.findIndex(({ kind }) => kind === 'colon' || kind === 'open')
-  const modesIn = (part: Token[]) => meaningsOf(part, 'mode').flatMap(({ entry }) => entry.modes)
-  const listed = at < 0 ? [] : modesIn(words.slice(at))
-  return listed.length > 0 && without(modesIn(words.slice(0, at)), listed).length > 0
+  const listed = at < 0 ? [] : meaningsOf(words.slice(at), 'mode').flatMap(({ entry }) => entry.modes)
+  return intersects(named.modes, listed) ? { ...named, modes: common(named.modes, listed) } : named
 }
 
 type ItemRule = Rule & { verdict: Verdict; applies: (words: Token[], named: Named) => boolean }
@@ -185,12 +184,11 @@ export const ITEM_RULES: ItemRule[] = [
     examples: { '24 ore esclusi i bus in partenza': 'unread', '24 ore esclusi i bus per le isole': 'unread' },
   },
   {
-    name: 'an excluded firm that is not known, or a sector with only some of its members',
+    name: 'an excluded firm that is not known',
     verdict: 'unread',
-    applies: (words, named) => isOneFirm(words, named) || spellsOutLess(words),
+    applies: isOneFirm,
     examples: {
       '24 ore esclusa la società trasporti roma': 'unread',
-      '24 ore escluso il tpl, cioè i bus': 'unread',
     },
   },
   {
@@ -206,7 +204,7 @@ export const ITEM_RULES: ItemRule[] = [
 ]
 
 function readItem(words: Token[], notice: Notice): Item {
-  const named = namedIn(words, notice)
+  const named = asSpeltOut(words, namedIn(words, notice))
   const rule = ITEM_RULES.find(({ applies }) => applies(words, named))
   notice.steps.push({ rule: rule?.name ?? 'an excluded item', tokens: words, made: rule?.verdict ?? 'frees' })
   return { ...named, words, verdict: rule?.verdict ?? 'frees' }

@@ -227,7 +227,7 @@ export const FIREFIGHTERS = /^(?:vv|vigili|corpo)/
 /** Any other trade opens a clause with one of these. Right after a mode, it may be its load: "aereo sanitario". */
 export const TRADE_HEADING = /(?:personale|lavoratori|settore|comparto)(?!.*(?:merci|cargo))/i
 
-export const ONE_FIRM =
+export const NAMED_FIRM =
   /a societ[aà]|\b(?:azienda|s\.?p\.?a|s\.?r\.?l|scarl)\b|autolinee (?!d[ie]\w*\b|in |nel)/i
 
 /** In "ferroviario e marittimo delle merci", both may be freight. */
