@@ -44,7 +44,8 @@ describe('Upcoming', () => {
     expect(screen.getByTestId('upcoming-places')).toHaveTextContent('LazioBuses')
     expect(listed()).toEqual(['2'])
     shows('Not one of your rides.')
-    expect(upcoming().getByLabelText('Friday 12 March: Strike')).toBeOnTheScreen()
+    // The chips hide the rail strike, which still marks its day.
+    expect(upcoming().getByLabelText('Friday 12 March: Your strike')).toBeOnTheScreen()
 
     await tap('upcoming-places')
     await press('All regions')

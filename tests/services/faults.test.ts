@@ -278,13 +278,16 @@ test('what release 1.0 saved opens whole and offline, with the same reminders, a
   ])
 })
 
-test('format 2 of the feed and the reminders opens whole', async () => {
-  const sample = await openOffline('saved-format-2')
-  expect(currentFeed()).toMatchObject(sample.feed.data)
-  expect(remindersStore.getState().value).toMatchObject(sample.reminders.data)
-  await refresh()
-  expect([firedTitles(), scheduler.pending().map(({ fireAt }) => new Date(fireAt).toISOString())]).toEqual([
-    [],
-    sample.reminders.data.reminders.map(({ fireAt }) => fireAt).sort(),
-  ])
-})
+test.each(['saved-format-2', 'saved-1.1'])(
+  '%s opens whole and offline, with the same reminders',
+  async (name) => {
+    const sample = await openOffline(name)
+    expect(currentFeed()).toMatchObject(sample.feed.data)
+    expect(remindersStore.getState().value).toMatchObject(sample.reminders.data)
+    await refresh()
+    expect([firedTitles(), scheduler.pending().map(({ fireAt }) => new Date(fireAt).toISOString())]).toEqual([
+      [],
+      [...new Set(sample.reminders.data.reminders.map(({ fireAt }) => fireAt))].sort(),
+    ])
+  },
+)
