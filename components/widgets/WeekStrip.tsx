@@ -15,8 +15,8 @@ import { dayText } from '@/lib/wording/dateText'
 import { labelled } from '@/lib/wording/wording'
 import { DAY_LOOKS } from './dayLooks'
 
-function openDay({ day, noticeIds: [only, ...more] }: DayMark) {
-  if (only && more.length === 0) openStrike(only)
+function openDay({ day, noticeId }: DayMark) {
+  if (noticeId) openStrike(noticeId)
   else router.navigate({ pathname: '/upcoming', params: { day: isoDate(day) } })
 }
 

@@ -2,12 +2,12 @@
 import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import { concernsOn, type Level } from '@/lib/travel/concern'
+import { concernOf, concernsOn, isYours, type Level } from '@/lib/travel/concern'
 import type { Travel } from '@/lib/travel/model'
 import { rideDay } from '@/lib/travel/rideDay'
 import { ridesBetween } from '@/lib/travel/rides'
 import { staysBetween } from '@/lib/travel/stays'
-import { isScheduled } from '@/lib/travel/stoppages'
+import { isScheduled, stoppagesBetween, type Stoppage } from '@/lib/travel/stoppages'
 import { quietOn, type Quiet, type Trust } from './doubt'
 
 /** What the user has left out, so that the absence of a strike says little. */
@@ -22,8 +22,8 @@ export function unwatchedIn(travel: Travel, day: Day): Unwatched[] {
 export type DayMark = {
   day: Day
   state: Level | 'eve' | Quiet
-  /** A notice of each stoppage that gives the day its state. */
-  noticeIds: string[]
+  /** The notice to open, where one stoppage alone gives the day its state. */
+  noticeId?: string
 }
 
 export const isQuiet = (state: DayMark['state']): state is Quiet =>
@@ -36,21 +36,29 @@ export function markOf(
   day: Day,
   now: Instant,
 ): DayMark {
+  const marked = (state: DayMark['state'], [only, other]: Stoppage[]) => ({
+    day,
+    state,
+    noticeId: other ? undefined : only?.notices[0].id,
+  })
+  const own: Stoppage[] = []
+  for (const stoppage of stoppagesBetween(strikes, day, day, now).filter(isScheduled))
+    if (own.length < 2 && isYours(concernOf(stoppage, travel, day))) own.push(stoppage)
+  if (own.length > 0) return marked('yours', own)
+
   // Another region's general strike is listed everywhere, but marks only its own.
   const scheduled = concernsOn(strikes, travel, day, now).filter(
     ({ stoppage, miss }) => isScheduled(stoppage) && miss !== 'otherRegion',
   )
   const level = scheduled[0]?.level
-  const noticeIds = scheduled.flatMap((one) => (one.level === level ? one.stoppage.notices[0].id : []))
-  if (level === 'yours') return { day, state: level, noticeIds }
+  const stoppages = scheduled.flatMap((one) => (one.level === level ? one.stoppage : []))
   const [eve] = ridesBetween(travel, day).flatMap((ride) =>
     ride.modes.includes('train') ? rideDay(strikes, ride, day).eve : [],
   )
-  if (eve) return { day, state: 'eve', noticeIds: [eve.strike.id] }
-  if (level === 'nearby') return { day, state: level, noticeIds }
+  if (eve) return { day, state: 'eve', noticeId: eve.strike.id }
+  if (level === 'nearby') return marked(level, stoppages)
   const quiet = quietOn(trust, day, romeDay(now))
-  if (quiet === 'unpublished') return { day, state: quiet, noticeIds: [] }
-  if (quiet === 'unsure' || unwatchedIn(travel, day).length > 0)
-    return { day, state: 'unsure', noticeIds: [] }
-  return { day, state: level ?? quiet, noticeIds }
+  if (quiet === 'unpublished') return { day, state: quiet }
+  if (quiet === 'unsure' || unwatchedIn(travel, day).length > 0) return { day, state: 'unsure' }
+  return marked(level ?? quiet, stoppages)
 }

@@ -16,9 +16,6 @@ export const nameKey = memoByKey(spellingKey)
 
 export const companyKey = memoByObject((company: Company): string => nameKey(companyName(company)))
 
-export const isAmong = (company: Company, companies: readonly Company[]): boolean =>
-  companies.some((other) => companyKey(other) === companyKey(company))
-
 /** Track staff and air traffic control stop every company that depends on them. */
 export function stopsOthers({ operatorId }: Company): boolean {
   const role = operatorWithId(operatorId ?? '')?.role

@@ -3,7 +3,7 @@ import { groupBy, type Group } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import type { Day } from '@/lib/time/days'
 import { holdsArea, type Codes } from './area'
-import { isAmong, stopsOthers } from './companyKeys'
+import { companyKey, stopsOthers, type Company } from './companyKeys'
 import { lanesOn } from './laneDays'
 import type { Coverage, Lane } from './lanes'
 import type { Mode } from './model'
@@ -23,10 +23,17 @@ const areaOf = ({ covers, strike }: Lane): Codes => (covers.regionCodes.length >
 const holdsAll = (outer: string[] = [], inner: string[] = []) =>
   outer.length === 0 || (inner.length > 0 && inner.every((item) => outer.includes(item)))
 
-const holdsCompanies = (outer: Coverage, inner: Coverage) =>
-  outer.companies.length === 0 ||
-  outer.companies.some(stopsOthers) ||
-  (inner.companies.length > 0 && inner.companies.every((company) => isAmong(company, outer.companies)))
+const keysOf = memoByObject((companies: Company[]) => companies.map(companyKey))
+const standForAll = memoByObject(
+  (companies: Company[]) => companies.length === 0 || companies.some(stopsOthers),
+)
+
+function holdsCompanies({ companies: outer }: Coverage, { companies: inner }: Coverage): boolean {
+  if (standForAll(outer)) return true
+  const keys = keysOf(outer)
+  for (let at = 0; at < inner.length; at++) if (!keys.includes(companyKey(inner[at]!))) return false
+  return inner.length > 0
+}
 
 /** Whether some hours are for all the companies, lines and networks of others, wherever they are. */
 export function holdsServices(outer: Coverage, inner: Coverage, mode: Mode): boolean {

@@ -15,10 +15,10 @@ import {
   isIntercityBusIn,
   mayDelayAllFlights,
   mayDelayTrain,
-  mayReachRegion,
   namesCompany,
   reachesCompany,
   reachesSpot,
+  regionsInReach,
 } from './reach'
 
 export type Impact = {
@@ -164,11 +164,16 @@ const impacts = memoByObject((ride: Ride) => memoByObject((strike: Strike) => wo
 
 export const impactOn = (strike: Strike, ride: Ride): Impact => impactsOn([strike], ride)[0] ?? NO_IMPACT
 
+const byRegion = memoByObject((notices: readonly Strike[]) => {
+  const near: Record<string, Strike[]> = {}
+  notices.forEach((notice) => regionsInReach(notice).forEach((code) => (near[code] ??= []).push(notice)))
+  return near
+})
+
 /** The impacts of those of some notices that mean anything for a ride. */
 export function impactsOn(notices: readonly Strike[], ride: Ride): Impact[] {
-  const { regionCode } = ride
-  const near = regionCode ? notices.filter((notice) => mayReachRegion(notice, regionCode)) : notices
-  return near.length === 0 ? [] : near.map(impacts(ride)).filter((impact) => impact !== NO_IMPACT)
+  const near = ride.regionCode ? byRegion(notices)[ride.regionCode] : notices
+  return near?.map(impacts(ride)).filter((impact) => impact !== NO_IMPACT) ?? []
 }
 
 /** The exceptions that hold across some impacts. */

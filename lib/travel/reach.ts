@@ -3,6 +3,7 @@ import { AIRPORTS, CONTROL_CENTRE_PROVINCES, type Airport } from '@/constants/ai
 import { ISLANDS, ISLAND_REGIONS } from '@/constants/islands'
 import { operatorsWithIds, type Operator } from '@/constants/operators'
 import { RAIL_HUB_PROVINCES } from '@/constants/operators/railways'
+import { REGION_CODES } from '@/constants/regions'
 import { intersects, unique } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { holdsProvince, namesRegion, regionOf } from '@/lib/strikes/area'
@@ -191,12 +192,9 @@ export const isIntercityBusIn = (strike: Strike, { kind, spots }: Ride): boolean
   spots.some(({ provinceCode }) => namesRegion(strike, regionOf(provinceCode))) &&
   namedOperators(strike).some(({ intercity }) => intercity)
 
-const regionsServed = memoByObject((strike: Strike) =>
-  unique(namedOperators(strike).flatMap(servedProvinces).map(regionOf)),
-)
-
 /** Only boats, and an operator's own network, carry a strike beyond the regions that it names. */
-export const mayReachRegion = (strike: Strike, regionCode: string): boolean =>
-  namesRegion(strike, regionCode) ||
-  strike.modes.includes('ferry') ||
-  regionsServed(strike).includes(regionCode)
+export const regionsInReach = memoByObject((strike: Strike): readonly string[] =>
+  isNationwide(strike) || strike.modes.includes('ferry')
+    ? REGION_CODES
+    : unique([...strike.regionCodes, ...namedOperators(strike).flatMap(servedProvinces).map(regionOf)]),
+)
