@@ -1,16 +1,17 @@
 // What the card and the screen of a line or an operator say.
 import { FLIGHT_WINDOWS, type UsualWindows } from '@/constants/operators'
+import { memoByObject } from '@/lib/memo'
 import { lanesExtent, nextDayOf } from '@/lib/strikes/laneDays'
 import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import type { Concern } from '@/lib/travel/concern'
-import { exceptionsOf, impactsOn, lanesWith, type Impact } from '@/lib/travel/impact'
+import { exceptionsOf, impactOn, impactsOn, noticesNear, type Impact } from '@/lib/travel/impact'
 import type { Travel } from '@/lib/travel/model'
 import { followRide, type Follow, type Ride } from '@/lib/travel/rides'
 import { inLeadOrder } from '@/lib/travel/serviceOrder'
 import { statusOf, type RideStatus } from '@/lib/travel/status'
-import { isScheduled, stoppagesBetween, stoppagesOf } from '@/lib/travel/stoppages'
+import { isScheduled, stoppagesBetween } from '@/lib/travel/stoppages'
 import { cardOf, type StrikeCard } from './cards'
 import { doubtOn, type Trust } from './doubt'
 
@@ -25,15 +26,21 @@ export type FollowCard = Omit<RideStatus, 'state'> & {
   next: RideStatus | null
 }
 
+const scheduledInOrder = memoByObject((strikes: readonly Strike[]) =>
+  strikes.filter(isScheduled).sort((a, b) => a.firstDay - b.firstDay),
+)
+
 /** The first day from `first` on which a ride is stopped, or Infinity. */
-const nextStrikeDay = (strikes: readonly Strike[], ride: Ride, first: Day): Day =>
-  stoppagesOf(strikes).reduce(
-    (day, one) =>
-      one.firstDay < day && first <= one.lastDay && isScheduled(one)
-        ? Math.min(day, nextDayOf(lanesWith('stops', impactsOn(one.notices, ride)), first))
-        : day,
-    Infinity,
-  )
+function nextStrikeDay(strikes: readonly Strike[], ride: Ride, first: Day): Day {
+  let day = Infinity
+  for (const notice of noticesNear(scheduledInOrder(strikes), ride)) {
+    if (notice.firstDay >= day) break
+    if (notice.lastDay < first) continue
+    const { effect, lanes } = impactOn(notice, ride)
+    if (effect === 'stops') day = Math.min(day, nextDayOf(lanes, first))
+  }
+  return day
+}
 
 /** Null for something that cannot be followed. */
 export function followCard(

@@ -1,5 +1,5 @@
 // A day's hours, service by service. They are joined across the notices of one service, never across services.
-import { groupBy, type Group } from '@/lib/lists'
+import { groupBy, intersects, type Group } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import type { Day } from '@/lib/time/days'
 import { holdsArea, type Codes } from './area'
@@ -80,30 +80,51 @@ const identityOf = memoByObject(({ covers, strike, usual }: Lane) =>
   JSON.stringify([covers, strike.regionCodes, strike.provinceCodes, usual?.hours]),
 )
 
+let lanesSeen = 0
+const numberOf = memoByObject((_lane: Lane) => lanesSeen++)
+const keyOf = (lanes: Lane[]) => lanes.map(numberOf).join()
+
+type Part = { covers: Coverage; lanes: Lane[]; segments: Segment[]; shape: string }
+
+const partsKnown = memoByObject((_lane: Lane) => new Map<string, Part[]>())
+
+/** A lane's modes, parted by what joins them. Each region meets a national strike's lanes again, so they are kept. */
+function laneParts(lane: Lane, day: Day, wider: Lane[]): Part[] {
+  const [known, key] = [partsKnown(lane), `${day}/${keyOf(wider)}`]
+  if (known.has(key)) return known.get(key)!
+  const byMode = lane.covers.modes.map((mode) => ({ mode, lanes: joined(lane, mode, wider) }))
+  const parts = groupBy(byMode, ({ lanes }) => keyOf(lanes)).flatMap((group) => {
+    const { lanes } = group[0]
+    const segments = segmentsOn(lanes, day)
+    const covers = { ...lane.covers, modes: group.map(({ mode }) => mode) }
+    return segments.length > 0
+      ? { covers, lanes, segments, shape: `${shapeOf(segments)}${segments.at(-1)!.runsOn}` }
+      : []
+  })
+  known.set(key, parts)
+  return parts
+}
+
 /** The services of some lanes on a day, in their order. `context` holds every lane that may add to their hours. */
 export function servicesOn(lanes: readonly Lane[], day: Day, context = lanes): ServiceDay[] {
   if (lanes.length === 0) return []
   const byNotice = groupBy(context, noticeOf).flat()
-  const positions = new Map(context.map((lane, index) => [lane, index]))
   // Each union's notice repeats the others' lanes, which need joining only once.
   const distinct = groupBy(lanesOn(lanes, day), identityOf).flatMap((alike) =>
     alike.filter(({ strike }) => strike === alike[0].strike),
   )
-  const parts = distinct.flatMap((lane) => {
-    const wider = byNotice.filter(
-      (other) => other.strike !== lane.strike && holdsCompanies(other.covers, lane.covers),
-    )
-    return groupBy(
-      lane.covers.modes.map((mode) => ({ mode, lanes: joined(lane, mode, wider) })),
-      (part) => part.lanes.map((other) => positions.get(other)).join(),
-    ).map((group) => ({
-      covers: { ...lane.covers, modes: group.map(({ mode }) => mode) },
-      lanes: group[0].lanes,
-      segments: segmentsOn(group[0].lanes, day),
-    }))
-  })
-  return groupBy(
-    parts.filter(({ segments }) => segments.length > 0),
-    ({ segments }) => `${shapeOf(segments)}${segments.at(-1)!.runsOn}`,
-  ).map((group) => ({ ...group[0], covers: group.map(({ covers }) => covers) as Group<Coverage> }))
+  const parts = distinct.flatMap((lane) =>
+    laneParts(
+      lane,
+      day,
+      byNotice.filter(
+        (other) => other.strike !== lane.strike && intersects(other.covers.modes, lane.covers.modes),
+      ),
+    ),
+  )
+  return groupBy(parts, ({ shape }) => shape).map((group) => ({
+    covers: group.map(({ covers }) => covers) as Group<Coverage>,
+    lanes: group[0].lanes,
+    segments: group[0].segments,
+  }))
 }

@@ -1,5 +1,5 @@
 // The one rule: what a notice means for one ride, service by service.
-import { intersects, unique } from '@/lib/lists'
+import { common, intersects, unique } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { holdsProvince } from '@/lib/strikes/area'
 import { companyKey, nameKey } from '@/lib/strikes/companyKeys'
@@ -48,9 +48,8 @@ function hitsOn(strike: Strike, ride: Ride, reaches: typeof reachesSpot): Hit[] 
   const all = lanesFor(strike, ride)
   const spots = ride.spots.length > 0 ? ride.spots : [null]
   let hits: Hit[] | null = null
-  for (const mode of ride.kind === 'operator'
-    ? unique(all.flatMap(({ covers }) => covers.modes))
-    : ride.modes) {
+  const modes = unique(all.flatMap(({ covers }) => covers.modes))
+  for (const mode of ride.kind === 'operator' ? modes : common(ride.modes, modes)) {
     const lanes = all.filter(({ covers }) => covers.modes.includes(mode))
     let unhit = lanes
     let isMet = false
@@ -162,7 +161,7 @@ function worstImpact(strike: Strike, ride: Ride): Impact {
 
 const impacts = memoByObject((ride: Ride) => memoByObject((strike: Strike) => worstImpact(strike, ride)))
 
-export const impactOn = (strike: Strike, ride: Ride): Impact => impactsOn([strike], ride)[0] ?? NO_IMPACT
+export const impactOn = (strike: Strike, ride: Ride): Impact => impacts(ride)(strike)
 
 const byRegion = memoByObject((notices: readonly Strike[]) => {
   const near: Record<string, Strike[]> = {}
@@ -170,10 +169,14 @@ const byRegion = memoByObject((notices: readonly Strike[]) => {
   return near
 })
 
+/** Those of some notices that are worth judging for a ride. */
+export const noticesNear = (notices: readonly Strike[], { regionCode }: Ride): readonly Strike[] =>
+  regionCode ? (byRegion(notices)[regionCode] ?? []) : notices
+
 /** The impacts of those of some notices that mean anything for a ride. */
 export function impactsOn(notices: readonly Strike[], ride: Ride): Impact[] {
-  const near = ride.regionCode ? byRegion(notices)[ride.regionCode] : notices
-  return near?.map(impacts(ride)).filter((impact) => impact !== NO_IMPACT) ?? []
+  const near = noticesNear(notices, ride)
+  return near.length === 0 ? [] : near.map(impacts(ride)).filter((impact) => impact !== NO_IMPACT)
 }
 
 /** The exceptions that hold across some impacts. */
