@@ -36,7 +36,7 @@ describe('default reminders', () => {
       {},
       [],
     ],
-    ['none for a type that is only for trips', [AIR], { occasionalSectors: ['flight'] }, []],
+    ['none for a type that is no ride', [AIR], { occasionalSectors: ['flight'] }, []],
     ['none when they are off', [{}], OFF, []],
     ['none during the first run', [{}], { onboarded: false }, []],
   ])('%s', async (_name, samples, preferences, expected) =>
@@ -49,6 +49,22 @@ describe('default reminders', () => {
   ])('come before a 06:30 commute only when it is at risk: %s', async (text, time) => {
     const trips = [{ id: 'out', mode: 'metro', lineId: 'milan-m1', weekdays: [5], time: '06:30' }]
     expect((await userWith([{ text }], { ...M1, trips })).times()).toEqual(['-1 20:00', time])
+  })
+
+  test('warn of a 00:15 commute in the evening, and still ring in the morning', async () => {
+    const trips = ['14:00', '00:15'].map((time) => ({
+      id: time,
+      mode: 'metro',
+      lineId: 'milan-m1',
+      weekdays: [4, 5],
+      time,
+    }))
+    const user = await userWith([{ text: 'dalle 00.01 alle 15' }], { ...M1, trips })
+    expect(user.times()).toEqual(['-1 20:00', '0 07:00'])
+    expect(user.texts()).toEqual([
+      expect.stringMatching(/00:15.* at risk/),
+      expect.stringMatching(/^Your 14:00 on M1 is at risk/),
+    ])
   })
 
   test('can be switched on for any stoppage, and removed one by one', async () => {

@@ -4,6 +4,7 @@ import type { Mode } from '@/lib/strikes/model'
 import { HOUR, MINUTE, parseMinutes, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeMinutes } from '@/lib/time/rome'
 import type { Travel } from '@/lib/travel/model'
+import { nightEnd } from '@/lib/travel/rideDay'
 import { mainDay, type Stoppage } from '@/lib/travel/stoppages'
 import { tripsBetween } from '@/lib/travel/tripDays'
 import { tripStatus, type TripStatus } from '@/lib/travel/trips'
@@ -77,7 +78,8 @@ function beforeCommute(bell: Bell, day: Day, { strikes, preferences, zone }: Sit
     const leavesFirst = trip.time !== null && trip.time <= preferences.morningTime
     if (!leavesFirst || zone.minutesAt(bell.fireAt) !== romeMinutes(bell.fireAt)) return []
     const status = tripStatus(strikes, trip, day, travel)
-    return status.verdict === 'atRisk' ? setsOff(status)! : []
+    // A ride home after midnight is the evening reminder's to tell.
+    return status.verdict === 'atRisk' && status.departure! >= nightEnd(day) ? setsOff(status)! : []
   })
   return { ...bell, fireAt: Math.min(bell.fireAt, ...times) }
 }

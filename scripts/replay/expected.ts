@@ -132,7 +132,11 @@ export function remindersAt(
   const morning = (day: Day, end: Instant) => {
     const early = departuresAtRisk(step, preferences, day).filter(
       ({ trip, verdict }) =>
-        verdict === 'atRisk' && !trip.date && trip.time && trip.time <= preferences.morningTime,
+        verdict === 'atRisk' &&
+        !trip.date &&
+        trip.time &&
+        trip.time >= '03:00' &&
+        trip.time <= preferences.morningTime,
     )
     const usual = zone.instantAt(day, parseMinutes(preferences.morningTime))
     return {
