@@ -31,6 +31,14 @@ test("strikes are known no further than the file's last notice", () => {
   expect(trust(recordsOf({})).knownUntil).toBe(FRIDAY + 30)
 })
 
+test.each([20, 1100])('%i notices far ahead say nothing of the days before them', (length) => {
+  const far = Array.from({ length }, (_, index) => ({ first: FRIDAY + 90 + index }))
+  expect(trust(feedOf({ first: FRIDAY + 14 }, ...far))).toMatchObject({
+    doubt: null,
+    knownUntil: FRIDAY + 14,
+  })
+})
+
 test('strikes are kept from 8 days back to any day ahead', () => {
   const feed = feedOf({ first: FRIDAY - 9 }, { first: FRIDAY - 8 }, { first: FRIDAY + 300 })
   expect(idsOf(readSnapshot(feed, 'a', null, NOW))).toEqual(['2', '3'])

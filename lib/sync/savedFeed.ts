@@ -12,8 +12,8 @@ import type { Snapshot } from './feedFormat'
 const DAYS_KEPT_BEHIND = 8
 /** Android cannot read back a record of 2 MB. A busy month takes a sixth of this. */
 const MAX_SAVED_CHARACTERS = 900_000
-/** Enough to see past a few mistyped years. */
-const NOTICE_DAYS_KEPT = 20
+/** The nearest ones, so that no number of mistyped years can crowd them out. */
+const NOTICE_DAYS_KEPT = 1000
 const MISSING_KEPT_FOR = 30 * DAY
 
 /** What a new release reads as the last did, so that a difference is the calendar's. */
@@ -96,7 +96,10 @@ export function* readSnapshotInSteps(
     ...doubts,
     format: reading.format,
     skipped: reading.skipped,
-    noticeDays: [...new Set(reading.firstDays.values())].sort((a, b) => b - a).slice(0, NOTICE_DAYS_KEPT),
+    noticeDays: [...new Set(reading.firstDays.values())]
+      .filter((day) => day >= from)
+      .sort((a, b) => a - b)
+      .slice(0, NOTICE_DAYS_KEPT),
     readerVersion: READER_VERSION,
     readOn: today,
     fingerprint,
