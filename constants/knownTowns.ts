@@ -188,6 +188,9 @@ export const AIRPORT_WORDS: PlaceNames[] = [
 export const mainCityOf = (provinceCode: string): KnownTown | undefined =>
   KNOWN_TOWNS.find((town) => town.provinceCode === provinceCode)
 
+export const isMainCity = ({ name, provinceCode }: { name?: string; provinceCode: string }): boolean =>
+  name === mainCityOf(provinceCode)?.it
+
 /** Towns where a boat is everyday transport, by province: the small islands and the Strait of Messina. */
 export const FERRY_TOWNS: Record<string, string[]> = {
   '049': [

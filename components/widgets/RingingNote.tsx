@@ -3,24 +3,20 @@ import { Button } from '@/components/ui/Button'
 import { Note } from '@/components/ui/Note'
 import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { unique } from '@/lib/lists'
 import { exactAlarmsStartDenied, requestExactAlarms } from '@/lib/platform/exactAlarms'
 import { openSystemSettings } from '@/lib/platform/links'
 import { askPermission } from '@/lib/reminders/actions'
 import { deliveryStore, reconcileReminders } from '@/lib/reminders/reconcile'
 import { scheduler } from '@/lib/reminders/scheduler'
 import { remindersStore } from '@/lib/reminders/store'
-import { preferencesStore } from '@/lib/storage/preferences'
+import { setListed } from '@/lib/storage/preferences'
 
 const EXACT_ALARMS = 'exactAlarms'
 
 /** The app cannot learn the user's answer, so it asks once. */
 async function allowExactAlarms() {
   await requestExactAlarms()
-  await preferencesStore.update((value) => ({
-    ...value,
-    dismissed: unique([...value.dismissed, EXACT_ALARMS]),
-  }))
+  await setListed('dismissed', EXACT_ALARMS, true)
 }
 
 /** For Settings too, since the grant can be withdrawn without the app knowing. */

@@ -38,7 +38,7 @@ export const OPERATORS: Operator[] = [...LAND_OPERATORS, ...AIR_OPERATORS, ...SE
 
 const BY_ID = new Map(OPERATORS.map((operator) => [operator.id, operator]))
 
-export const operatorWithId = (id: string): Operator | undefined => BY_ID.get(id)
+export const operatorWithId = (id?: string | null): Operator | undefined => BY_ID.get(id ?? '')
 
 export const operatorsWithIds = (ids: readonly string[]): Operator[] =>
   ids.flatMap((id) => BY_ID.get(id) ?? [])

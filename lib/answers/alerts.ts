@@ -45,7 +45,7 @@ export function unnamedOperatorOf(alert: Alert): Operator | undefined {
   const { ride, isHit, services } = alert.status
   const service = alert.kind === 'service' ? alert.cause : services[0]
   if (!isHit || !service?.notNamed) return undefined
-  return ride.operator ?? operatorWithId(service.covers[0].companies[0]?.operatorId ?? '')
+  return ride.operator ?? operatorWithId(service.covers[0].companies[0]?.operatorId)
 }
 
 const ORDER = [

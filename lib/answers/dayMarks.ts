@@ -2,7 +2,7 @@
 import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import { concernOf, concernsOn, isYours, type Level } from '@/lib/travel/concern'
+import { concernOf, concernsOn, isYours, type Concern, type Level } from '@/lib/travel/concern'
 import type { Travel } from '@/lib/travel/model'
 import { rideDay } from '@/lib/travel/rideDay'
 import { ridesBetween } from '@/lib/travel/rides'
@@ -29,6 +29,17 @@ export type DayMark = {
 export const isQuiet = (state: DayMark['state']): state is Quiet =>
   !['yours', 'nearby', 'elsewhere', 'eve'].includes(state)
 
+/** Another region's general strike is listed everywhere, but marks only its own. */
+export const concernsMarking = (
+  strikes: readonly Strike[],
+  travel: Travel,
+  day: Day,
+  now: Instant,
+): Concern[] =>
+  concernsOn(strikes, travel, day, now).filter(
+    ({ stoppage, miss }) => isScheduled(stoppage) && miss !== 'otherRegion',
+  )
+
 export function markOf(
   strikes: readonly Strike[],
   travel: Travel,
@@ -46,10 +57,7 @@ export function markOf(
     if (own.length < 2 && isYours(concernOf(stoppage, travel, day))) own.push(stoppage)
   if (own.length > 0) return marked('yours', own)
 
-  // Another region's general strike is listed everywhere, but marks only its own.
-  const scheduled = concernsOn(strikes, travel, day, now).filter(
-    ({ stoppage, miss }) => isScheduled(stoppage) && miss !== 'otherRegion',
-  )
+  const scheduled = concernsMarking(strikes, travel, day, now)
   const level = scheduled[0]?.level
   const stoppages = scheduled.flatMap((one) => (one.level === level ? one.stoppage : []))
   const [eve] = ridesBetween(travel, day).flatMap((ride) =>

@@ -42,7 +42,7 @@ export function draftOf(trip: Trip, today: Day): TripDraft {
     minutes: time === null ? null : parseMinutes(time),
     from,
     to,
-    company: company ?? operatorWithId(operatorId ?? '')?.name ?? '',
+    company: company ?? operatorWithId(operatorId)?.name ?? '',
     lineId,
     longDistance,
   }

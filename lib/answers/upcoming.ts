@@ -6,10 +6,9 @@ import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { concernOf, concernsOn, isYours, type Concern } from '@/lib/travel/concern'
 import { travelSchema, type Travel } from '@/lib/travel/model'
-import { isScheduled } from '@/lib/travel/stoppages'
 import { browsedCard, byStanding, passesAnyType, ofTypes } from './browsing'
 import type { StrikeCard } from './cards'
-import { isQuiet, markOf, type DayMark } from './dayMarks'
+import { concernsMarking, isQuiet, markOf, type DayMark } from './dayMarks'
 import { doubtOn, type Trust } from './doubt'
 
 export const UPCOMING_DAYS = 60
@@ -70,11 +69,9 @@ export function stateOn(
   const { area, travel, shown, unfiltered } = scope
   const own = markOf(strikes, travel, trust, day, now).state
   if (shown === travel) return own
-  // A strike that the chips hide still marks its day.
-  const there = concernsOn(strikes, unfiltered, day, now).filter(
-    ({ stoppage, miss }) => isScheduled(stoppage) && miss !== 'otherRegion',
-  )
   if ((area === 'mine' || area === 'all') && !isQuiet(own)) return own
+  // A strike that the chips hide still marks its day.
+  const there = concernsMarking(strikes, unfiltered, day, now)
   if (there.some(({ stoppage }) => isYours(concernOf(stoppage, travel, day)))) return 'yours'
   if (there.length === 0) return markOf(strikes, unfiltered, trust, day, now).state
   return area === 'mine' ? 'elsewhere' : 'nearby'

@@ -22,7 +22,7 @@ const recordsSchema = () =>
 /** A record's `companyId`, when the table has it, says who an unknown name is. */
 function whoStrikes(record: StrikeRecord, modes: Mode[]) {
   const named = readCompaniesOf(record.companyName, modes, record)
-  const given = operatorWithId(record.companyId ?? '')
+  const given = operatorWithId(record.companyId)
   const isGiven = given && named.companies.every(({ operatorId }) => operatorId === null)
   const companies = isGiven ? [{ name: record.companyName, operatorId: given.id }] : named.companies
   const operatorIds = unique(

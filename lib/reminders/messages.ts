@@ -2,7 +2,7 @@
 import { range, unique, without } from '@/lib/lists'
 import type { Instant } from '@/lib/time/days'
 import { romeMinutes } from '@/lib/time/rome'
-import { capitalised, type Wording } from '@/lib/wording/wording'
+import { capitalised, labelled, type Wording } from '@/lib/wording/wording'
 import { fittedBody, fittedTitle } from './fitting'
 import type { Message } from './model'
 import type { News } from './news'
@@ -66,7 +66,7 @@ function newsLines(news: News[], { wording, topics }: Telling): string[][] {
       wording,
       stoppages.map(({ notices }) => notices[0]),
     )
-    return [[wording.t('answer.labelled', { name, text }), '']]
+    return [[labelled(wording, name, text), '']]
   })
 }
 

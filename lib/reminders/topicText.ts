@@ -16,7 +16,7 @@ import { dayHoursText, endTime, hoursText, untilText } from '@/lib/wording/hours
 import { rideName, subjectOf } from '@/lib/wording/rideNames'
 import { exceptText, placeText } from '@/lib/wording/titles'
 import { tripName } from '@/lib/wording/tripText'
-import { capitalised, listText, shortList, type Wording } from '@/lib/wording/wording'
+import { capitalised, labelled, listText, shortList, type Wording } from '@/lib/wording/wording'
 import { isCoveredBy, noticesBehind, type Topic } from './topics'
 import { needsReminding, type Situation } from './watches'
 
@@ -79,10 +79,10 @@ function whoAndWhen(topic: Topic, hours: string[], telling: Telling): string[] {
   const who = strikesText(wording, notices)
   if (notices.length > 0 && notices.every(({ firstDay }) => firstDay > topic.day))
     return [`${who} ${dayWords(topic.day + 1, telling)}`, '']
-  const labelled = hours.flatMap((text) =>
-    [who, wording.t('strikeOf.other')].map((name) => wording.t('answer.labelled', { name, text })),
+  const withHours = hours.flatMap((text) =>
+    [who, wording.t('strikeOf.other')].map((name) => labelled(wording, name, text)),
   )
-  return [...labelled, who, '']
+  return [...withHours, who, '']
 }
 
 /** A service's next stop, or the end of the one under way. "Stops" is only for an hour that a notice gives it. */
@@ -236,8 +236,7 @@ function offWords(topic: Extract<Topic, { stoppage: unknown }>, { wording }: Tel
   const newDate = newDateText(wording, stoppage)
   const withNewDate = (strike: string) => [said(strike), newDate].filter(Boolean).join('. ')
   // Without its label, it would read as a strike that is on.
-  const which = (text: string) =>
-    kind === 'calledOff' ? t('answer.labelled', { name: t('strike.revoked'), text }) : text
+  const which = (text: string) => (kind === 'calledOff' ? labelled(wording, t('strike.revoked'), text) : text)
   return {
     heading: () => ({
       titles: [...ofRides.map((name) => t('strikeOf.company', { name })), who, t('strikeOf.other')]

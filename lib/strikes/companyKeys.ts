@@ -8,8 +8,7 @@ export type Company = Strike['companies'][number]
 export const asCompany = ({ id, name }: Operator): Company => ({ name, operatorId: id })
 
 /** The table's name for a company that it has, since the calendar spells each in many ways. */
-export const companyName = ({ name, operatorId }: Company): string =>
-  operatorWithId(operatorId ?? '')?.name ?? name
+export const companyName = ({ name, operatorId }: Company): string => operatorWithId(operatorId)?.name ?? name
 
 /** Equal for two spellings of one name. */
 export const nameKey = memoByKey(spellingKey)
@@ -18,6 +17,6 @@ export const companyKey = memoByObject((company: Company): string => nameKey(com
 
 /** Track staff and air traffic control stop every company that depends on them. */
 export function stopsOthers({ operatorId }: Company): boolean {
-  const role = operatorWithId(operatorId ?? '')?.role
+  const role = operatorWithId(operatorId)?.role
   return role === 'track' || role === 'airControl'
 }

@@ -59,7 +59,7 @@ const servesIslands = (strike: Strike, { sectors, regionCodes }: Travel) =>
 /** Local transport, trains and taxis. A local operator's boats are local transport. */
 const isEveryday = ({ covers: { modes, companies } }: Lane) =>
   modes.some((mode) => mode !== 'flight' && mode !== 'ferry') ||
-  companies.some(({ operatorId }) => operatorWithId(operatorId ?? '')?.modes.includes('bus'))
+  companies.some(({ operatorId }) => operatorWithId(operatorId)?.modes.includes('bus'))
 
 type Touched = { ride: Ride; impacts: Impact[] }
 

@@ -6,6 +6,7 @@ import { holdsProvince, regionOf } from '@/lib/strikes/area'
 import { nameKey } from '@/lib/strikes/companyKeys'
 import type { Coverage } from '@/lib/strikes/lanes'
 import type { Mode, Strike, Target } from '@/lib/strikes/model'
+import { railwaysOfRegions } from './railways'
 import { servedProvinces, type Ride, type Spot } from './rides'
 
 /** The table's local operators in a province. */
@@ -18,10 +19,7 @@ function soleOperators({ kind }: Ride, mode: Mode, spot: Spot | null): Operator[
   if (!spot) return []
   if (mode === 'metro') return localOperatorsIn(spot.provinceCode).filter(({ modes }) => modes.includes(mode))
   if (mode !== 'train' || kind !== 'type') return []
-  return LAND_OPERATORS.filter(
-    ({ mainline, role, regionCodes }) =>
-      mainline && !role && regionCodes.includes(regionOf(spot.provinceCode)),
-  )
+  return railwaysOfRegions([regionOf(spot.provinceCode)])
 }
 
 type Places = Pick<Target, 'regionCodes' | 'provinceCodes' | 'airportCodes' | 'townNames'>

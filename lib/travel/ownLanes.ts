@@ -1,7 +1,7 @@
 // Which of a notice's hours are those of a ride.
 import { operatorsWithIds, operatorWithId, type Operator } from '@/constants/operators'
 import { FUNICULAR_ONLY } from '@/constants/cityNetworks'
-import { mainCityOf } from '@/constants/knownTowns'
+import { isMainCity } from '@/constants/knownTowns'
 import { common, intersects, toggled, unique } from '@/lib/lists'
 import { holdsProvince } from '@/lib/strikes/area'
 import type { Company } from '@/lib/strikes/companyKeys'
@@ -88,7 +88,7 @@ const withoutWindows = (lane: Lane): Lane =>
 function runsAt({ covers }: Lane, ride: Ride, spot: Spot | null): boolean {
   if (!spot) return true
   const isElsewhere = ({ operatorId }: Company) => {
-    const operator = operatorWithId(operatorId ?? '')
+    const operator = operatorWithId(operatorId)
     return (
       operator?.provinceCodes && !operator.mainline && !operator.provinceCodes.includes(spot.provinceCode)
     )
@@ -115,9 +115,9 @@ function overrules(lane: Lane, wider: Lane, mode: Mode, spot: Spot | null): bool
     (wider.service.network && !lane.service.network)
   if (isWider || narrowness(lane) <= narrowness(wider) || !holdsSpot(lane.covers, spot)) return false
   // The table's operators stand for a main city's buses, trams and metro. A smaller town may have others.
-  const isMainCity = spot !== null && spot.name === mainCityOf(spot.provinceCode)?.it
   const standsForTown =
-    isMainCity &&
+    spot !== null &&
+    isMainCity(spot) &&
     lane.service === wider.service &&
     wider.covers.companies.length === 0 &&
     LOCAL_MODES.includes(mode)

@@ -1,5 +1,5 @@
 // What Enter takes: the one place that a text names in full. A beginning or a slip is only ever offered.
-import { KNOWN_TOWNS, mainCityOf } from '@/constants/knownTowns'
+import { KNOWN_TOWNS, isMainCity } from '@/constants/knownTowns'
 import { AIRPORT, COMMON_NAMES, FEATURE_WORDS, LAKE, NEUTRAL_WORDS } from '@/constants/places/words'
 import { intersects } from '@/lib/lists'
 import { lazily } from '@/lib/memo'
@@ -61,9 +61,9 @@ const allOf = ({ wellKnown, obscure }: Name) => [...wellKnown, ...obscure]
 const areTogether = (a: Place, b: Place) => intersects(surroundingsOf(a), surroundingsOf(b))
 
 /** An airport or a district is narrower than its city, and a city than its region. */
-function breadth({ name, provinceCode, provinceCodes, airportCode }: Place): number {
-  if (airportCode) return -1
-  return provinceCodes?.length ?? Number(mainCityOf(provinceCode)?.it === name)
+function breadth(place: Place): number {
+  if (place.airportCode) return -1
+  return place.provinceCodes?.length ?? Number(isMainCity(place))
 }
 
 /** The big cities have too many stations to list, and each is named "Milano …" on its tickets. */

@@ -21,11 +21,16 @@ export function isLongDistance({ mode, longDistance, operatorId, places, abroad 
   if (mode !== 'train') return false
   if (longDistance !== null) return longDistance
   if (operatorId === 'italo') return true
-  if (operatorWithId(operatorId ?? '')?.provinceCodes) return false
+  if (operatorWithId(operatorId)?.provinceCodes) return false
   const [from, to] = places
   if (!from || !to) return abroad !== undefined
   return !intersects(regionsOf(from), regionsOf(to)) && !isOnLocalRailway(places)
 }
+
+export const railwaysOfRegions = (codes: string[]): Operator[] =>
+  LAND_OPERATORS.filter(
+    ({ mainline, role, regionCodes }) => mainline && !role && intersects(regionCodes, codes),
+  )
 
 /** The regions' own railways, which a regional trip may be with even on a Trenitalia ticket. */
 export function regionalRailwaysOf(trip: Trip): Operator[] {
@@ -37,8 +42,5 @@ export function regionalRailwaysOf(trip: Trip): Operator[] {
     isLongDistance(trip)
   )
     return []
-  return LAND_OPERATORS.filter(
-    ({ mainline, role, regionCodes }) =>
-      mainline && !role && intersects(regionCodes, places.flatMap(regionsOf)),
-  )
+  return railwaysOfRegions(places.flatMap(regionsOf))
 }

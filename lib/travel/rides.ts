@@ -184,7 +184,7 @@ function alternativesTo(trip: Trip, travel: Travel): Ride[] {
 function tripRideOf(trip: Trip, travel: Travel): Ride {
   const [line] = linesWithIds([trip.lineId ?? ''])
   if (line) return lineRide(line)
-  const operator = operatorWithId(trip.operatorId ?? '')
+  const operator = operatorWithId(trip.operatorId)
   // A commute names no place, and is the operator as the user follows it.
   if (operator && trip.places.length === 0 && trip.date === null) return operatorRide(operator, travel)
   const everywhere = { ...travel, towns: [], regionCodes: REGION_CODES }

@@ -1,6 +1,6 @@
 // Which of a strike's services speaks for it.
 import { CITY_OPERATORS, FUNICULAR_ONLY } from '@/constants/cityNetworks'
-import { mainCityOf } from '@/constants/knownTowns'
+import { isMainCity } from '@/constants/knownTowns'
 import type { Operator } from '@/constants/operators'
 import { intersects, sortedBy } from '@/lib/lists'
 import { holdsProvince } from '@/lib/strikes/area'
@@ -13,7 +13,7 @@ import type { Ride } from './rides'
 
 /** The operators of a town's own network. A smaller town may depend on any of its province's. */
 function operatorIdsOf({ name, provinceCode }: Place, { sectorWide }: Strike): string[] {
-  const own = name === mainCityOf(provinceCode)?.it && CITY_OPERATORS[provinceCode]
+  const own = isMainCity({ name, provinceCode }) && CITY_OPERATORS[provinceCode]
   // Where all of them strike, those that only pass through do not speak for it.
   const isSideline = ({ id, intercity }: Operator) =>
     FUNICULAR_ONLY[provinceCode] === id || (sectorWide && intercity)
@@ -22,7 +22,7 @@ function operatorIdsOf({ name, provinceCode }: Place, { sectorWide }: Strike): s
   )
 }
 
-const isOnSmallIsland = (town: Place) => isIslandTown(town) && town.name !== mainCityOf(town.provinceCode)?.it
+const isOnSmallIsland = (town: Place) => isIslandTown(town) && !isMainCity(town)
 
 /** Whether a service is a town's own network, and not another firm's, another municipality's or a sideline. */
 export function isMainService({ covers, strike, service }: Lane, travel: Travel, ride?: Ride): boolean {

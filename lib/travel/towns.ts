@@ -1,6 +1,6 @@
 // A user's towns and regions, which change together.
-import { PROVINCES } from '@/constants/regions'
 import { unique, without } from '@/lib/lists'
+import { regionOf } from '@/lib/strikes/area'
 import type { Place, Travel } from './model'
 import { cityOf, isRegion, provinceParts } from './places'
 
@@ -10,7 +10,7 @@ export const isSamePlace = (a: Place, b: Place): boolean =>
   a.name === b.name && a.provinceCode === b.provinceCode && a.airportCode === b.airportCode
 
 export const townsIn = (towns: Place[], regionCode: string): Place[] =>
-  towns.filter((town) => PROVINCES[town.provinceCode]?.region === regionCode)
+  towns.filter((town) => regionOf(town.provinceCode) === regionCode)
 
 /** Picking a place ticks its regions. A region is no town, and an airport outside its city's province brings that too. */
 export function withTown({ regionCodes, towns }: Places, picked: Place): Places {
@@ -20,10 +20,7 @@ export function withTown({ regionCodes, towns }: Places, picked: Place): Places 
     ? []
     : parts.filter((town) => !towns.some((other) => isSamePlace(other, town)))
   return {
-    regionCodes: unique([
-      ...regionCodes,
-      ...parts.map(({ provinceCode }) => PROVINCES[provinceCode]!.region),
-    ]),
+    regionCodes: unique([...regionCodes, ...parts.map(({ provinceCode }) => regionOf(provinceCode))]),
     towns: [...towns, ...added],
   }
 }
@@ -37,6 +34,6 @@ export const withoutRegion = ({ regionCodes, towns }: Places, regionCode: string
 /** Removing a region's last town unticks the region. */
 export function withoutTown({ regionCodes, towns }: Places, town: Place): Places {
   const rest = { regionCodes, towns: towns.filter((other) => !isSamePlace(other, town)) }
-  const regionCode = PROVINCES[town.provinceCode]?.region ?? ''
+  const regionCode = regionOf(town.provinceCode)
   return townsIn(rest.towns, regionCode).length > 0 ? rest : withoutRegion(rest, regionCode)
 }

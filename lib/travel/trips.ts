@@ -81,7 +81,7 @@ function carriersBehind(lanes: Lane[], { operator }: Ride): Company[] {
   const carriers = lanes
     .flatMap(({ covers }) => covers.companies)
     .flatMap((company) => {
-      const { trackOf, role } = operatorWithId(company.operatorId ?? '') ?? {}
+      const { trackOf, role } = operatorWithId(company.operatorId) ?? {}
       return trackOf ? operatorsWithIds(trackOf).map(asCompany) : role === 'ground' ? [] : company
     })
   const stopsAnyway =

@@ -1,9 +1,17 @@
 // Names of towns, provinces and airports. Today uses these, so they must not load the municipalities.
 import { AIRPORTS, airportWithCode } from '@/constants/airports'
-import { PROVINCES, isRegionCode } from '@/constants/regions'
-import { AIRPORT_WORDS, KNOWN_TOWNS, LANDMARKS, mainCityOf, type PlaceNames } from '@/constants/knownTowns'
+import { isRegionCode } from '@/constants/regions'
+import {
+  AIRPORT_WORDS,
+  KNOWN_TOWNS,
+  LANDMARKS,
+  isMainCity,
+  mainCityOf,
+  type PlaceNames,
+} from '@/constants/knownTowns'
 import { lazily } from '@/lib/memo'
 import { placeKey } from '@/lib/notices/names'
+import { regionOf } from '@/lib/strikes/area'
 import type { Place } from '@/lib/travel/model'
 import { isRegion } from '@/lib/travel/places'
 import { capitalised, type Wording } from './wording'
@@ -54,7 +62,7 @@ export function distinctTownNames(wording: Wording, towns: Place[]): string[] {
 
 /** A region's largest cities, for those who do not know that Rome is in Lazio. */
 export const mainCitiesText = ({ language }: Wording, regionCode: string): string =>
-  KNOWN_TOWNS.filter((town) => PROVINCES[town.provinceCode]?.region === regionCode)
+  KNOWN_TOWNS.filter((town) => regionOf(town.provinceCode) === regionCode)
     .slice(0, 3)
     .map((town) => town[language] ?? town.it)
     .join(', ')
@@ -62,15 +70,14 @@ export const mainCitiesText = ({ language }: Wording, regionCode: string): strin
 /** What tells a place from its namesakes: "Province of Lecce · Apulia", "Airport · FCO · Lazio". */
 export function whereaboutsText(wording: Wording, place: Place): string {
   const { t } = wording
-  const { name, provinceCode, provinceCodes, airportCode } = place
+  const { provinceCode, provinceCodes, airportCode } = place
   if (isRegion(place)) return t('place.region')
   if (provinceCodes) return provinceCodes.map((code) => provinceName(wording, code)).join(', ')
-  const regionCode = PROVINCES[provinceCode]?.region ?? ''
-  const isMainCity = mainCityOf(provinceCode)?.it === name
+  const regionCode = regionOf(provinceCode)
   return [
     airportCode
       ? `${t('place.airport')} · ${airportCode}`
-      : !isMainCity && t('place.province', { city: provinceName(wording, provinceCode) }),
+      : !isMainCity(place) && t('place.province', { city: provinceName(wording, provinceCode) }),
     isRegionCode(regionCode) && t(`region.${regionCode}`),
   ]
     .filter(Boolean)

@@ -19,8 +19,7 @@ import { capitalised, listText, type Wording } from './wording'
 type Carried = Pick<Trip, 'lineId' | 'operatorId' | 'company'>
 
 const carrierOf = (wording: Wording, { lineId, operatorId, company }: Carried): string =>
-  linesText(wording, linesWithIds([lineId ?? ''])) ||
-  (company ?? operatorWithId(operatorId ?? '')?.name ?? '')
+  linesText(wording, linesWithIds([lineId ?? ''])) || (company ?? operatorWithId(operatorId)?.name ?? '')
 
 /** "Flight Rome Fiumicino – Naples". A commute names no place, and goes by its line or operator. */
 export function tripName(wording: Wording, trip: Trip): string {
@@ -34,7 +33,7 @@ export function tripName(wording: Wording, trip: Trip): string {
 
 /** Whose strikes count, where the company field does not say just that. */
 export function companyNote(wording: Wording, trip: Trip): string | null {
-  const operator = operatorWithId(trip.operatorId ?? '')
+  const operator = operatorWithId(trip.operatorId)
   if (!operator) return trip.company && wording.t('tripField.unknownCompany', { name: trip.company })
   const names = [operator, ...regionalRailwaysOf(trip)].map(({ name }) => name)
   if (trip.company === null && names.length === 1) return null
