@@ -48,6 +48,7 @@ export const BUS_FIRMS: Operator[] = [
     RAILWAY,
   ),
   firm('ferrovie-del-gargano', 'Ferrovie del Gargano', '071', ['FERROVIE DEL GARGANO'], RAILWAY),
+  firm('sad', 'SAD', '021', ['SAD'], RAILWAY),
   firm('rhaetian-railway', 'Ferrovia Retica', '014', ['FERROVIA RETICA'], { modes: ['train'] }),
 
   firm(

@@ -93,6 +93,7 @@ export const FERRIES: Operator[] = [
     '01 03 04 05',
     [
       'NAVIGAZIONE LAGHI',
+      'NAVIGAZIONE SUI LAGHI',
       'NAVIGARDA',
       'NAVIGAZIONE LAGO MAGGIORE',
       'NAVIGAZIONE LAGO DI COMO',

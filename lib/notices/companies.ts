@@ -37,10 +37,11 @@ export const sectorsAmong = (items: (SectorTag | Trait)[]): Sector[] =>
 const isOffLand = (tags: SectorTag[]) => sectorsAmong(tags).length > 0 && !intersects(tags, ['rail', 'local'])
 
 /** A name counts only in its own sector: SEA is no bus company, and the railway group's ferries no railway. */
-function isInSector(operator: Operator, tags: SectorTag[]): boolean {
+function isInSector(operator: Operator, tags: SectorTag[], traits: Trait[]): boolean {
   if (tags.includes('unknown') && sectorsAmong(tags).length === 0) return true
   if (AIR_OPERATORS.includes(operator)) return tags.includes('air')
-  if (SEA_OPERATORS.includes(operator)) return tags.includes('sea')
+  // Lake and lagoon boats are filed as local transport.
+  if (SEA_OPERATORS.includes(operator)) return tags.includes('sea') || traits.includes('boats')
   return !isOffLand(tags)
 }
 
@@ -56,7 +57,7 @@ function operatorsCalled(name: string, tags: SectorTag[]): Operator[] {
 export function readCompany(text: string, { tags, area }: RowContext): Striker {
   const { traits, names, isPhrase } = readCompanyWords(text)
   const candidates = names.flatMap((name) => name.candidates)
-  const named = operatorsAmong(candidates, area).filter((operator) => isInSector(operator, tags))
+  const named = operatorsAmong(candidates, area).filter((operator) => isInSector(operator, tags, traits))
   const operators = named.length > 0 ? named : operatorsCalled(text, tags)
   return {
     name: (isPhrase && operators[0]?.name) || text,

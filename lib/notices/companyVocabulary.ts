@@ -37,7 +37,7 @@ export const TRAIT_WORDS = {
 
   // What a firm does.
   railway: 'ferrovi*, ferrotramviaria, ferrovienord, fnm, treni',
-  boats: 'navigazione, traghett*, vaporetti, alilaguna',
+  boats: 'navigazione, traghett*, vaporetti, alilaguna, navigarda',
   airline: `air, airline, airlines, airways, aerolinee, linee aeree, navigant*, piloti, assistenti volo,
     alitalia, cityliner, meridiana, blue panorama`,
   passengers: 'viaggiatori, passeggeri, persone',
@@ -45,7 +45,7 @@ export const TRAIT_WORDS = {
     multiservizi, facility, appalt*, indotto, catering, ristorazione, sala blu, sale blu, rimorchiatori,
     rimorchio, ormeggiatori, dussmann, gloser, miorelli, fidente, b&b, coopservice, rekeep, manutencoop,
     elior, romeo gestioni, ferservizi, securpol, sicuritalia, italpol, cosmopol, sers, dnata`,
-  port: 'porto, porti, portual*, terminal, aeroport*, aeroportual*, airport, airports',
+  port: 'porto, porti, portual*, adsp, terminal, aeroport*, aeroportual*, airport, airports',
   freight: `cargo, merci, freight, logistic*, logistics, spedizioni, intermodal*, shunting, container,
     autotrasporto, elicotteri, helicopters, elisoccorso, autostrade, retail, duty free, scuolabus`,
   freightFirm: `mercitalia, mercitalia shunting terminal, fs logistix, terminali italia, db cargo,
@@ -66,7 +66,8 @@ export const TRAIT_WORDS = {
     che, o, azienda, impresa, compagnia, istituto, gestore, operatore, esercente, vettore, societa, gruppo,
     personale, lavoratori, lavoratrici, dipendenti, addetti, lavoro, aree, produttiv*, livello, nazional*,
     regional*, provincial*, local*, territorio, regione, provincia, italia, operanti, svolgono, attivita,
-    associate, indirizzo, scalo, servizi*, automobilistici, urban*, extraurban*, figli, c, co, affini`,
+    associate, indirizzo, scalo, servizi*, automobilistici, urban*, extraurban*, figli, c, co, affini,
+    lago, laghi, maggiore, garda`,
   legalForm: 'spa, srl, scarl, scpa, snc, ltd, limited, dac',
 }
 

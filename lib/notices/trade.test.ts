@@ -124,6 +124,12 @@ test.each([
   [LOCAL, 'TIRRENIA BUS', 'bus tram, TIRRENIA BUS'],
   [LOCAL, 'CAREMAR S.P.A.', 'ferry, caremar'],
   [SEA, 'ACTV', 'ferry, actv'],
+  [LOCAL, 'GESTIONE GOVERNATIVA NAVIGAZIONE LAGHI', 'ferry, navigazione-laghi'],
+  [LOCAL, 'GESTIONE DI NAVIGAZIONE SUI LAGHI MAGGIORE, DI GARDA E DI COMO', 'ferry, navigazione-laghi'],
+  [LOCAL, 'AUTOLINEE GRIMALDI', 'bus tram, AUTOLINEE GRIMALDI'],
+  [LOCAL, 'SAD', 'train bus, sad'],
+  [SEA, 'LAVORATORI DEI PORTI, SOCI DELLE IMPRESE ART. 16 E 17', 'ferry, sector, indirect'],
+  [SEA, 'LAVORATORI DEI PORTI E MARITTIMI', 'ferry, sector'],
   [MULTI, 'SAVE THE CHILDREN', 'left out'],
   [MULTI, 'ITA AIRWAYS', 'flight, ita-airways'],
   // Phrases, typos included.

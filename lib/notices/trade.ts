@@ -123,9 +123,17 @@ const mayRunBuses = (company: Striker, tags: SectorTag[]) =>
 const namesSectorToo = (company: Striker) =>
   common(company.traits, ['many']).length > 1 || (is(company, 'all') && is(company, ...SECTOR_TRAITS))
 
+/** What follows "lavoratori dei porti" only spells out who they are, unless it names a carrier. */
+const arePortWorkers = (companies: Striker[], tags: SectorTag[]) =>
+  sectorsAmong(tags).join() === 'sea' &&
+  is(companies[0]!, 'port') &&
+  !is(companies[0]!, 'name') &&
+  !companies.some((company) => company.operators.length > 0 || is(company, 'boats', 'sea'))
+
 /** One firm and its partners are not the sector. */
 function companiesIn(field: string, setting: RowContext): Striker[] {
   const companies = splitCompanies(field).map((text) => readCompany(text, setting))
+  if (arePortWorkers(companies, setting.tags)) return [{ ...companies[0]!, isSectorWide: true }]
   const partners = companies.every(({ isSectorWide }) => isSectorWide) ? NAMED_GROUP : PARTNERS
   return companies.map((company) =>
     company.isSectorWide && partners.test(company.name) && !namesSectorToo(company) && !isEveryone(company)

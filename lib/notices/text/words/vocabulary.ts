@@ -81,7 +81,7 @@ export const TIME_WORDS = {
   start: 'inizio, inizierà, avrà inizio, apertura',
   end: 'fine, termine, terminerà, chiusura, conclusione',
   serviceStart: `inizio servizio, inizio serv, inizio giornata, inizio esercizio, inizio corse, prima corsa,
-    apertura servizio, avvio servizio`,
+    apertura servizio, avvio servizio, i.s`,
   serviceEnd: `fine servizio, fine serv, fine esercizio, fine corse, termine servizio, termine serv, termine esercizio,
     termine corse, ultima corsa, cessato servizio, chiusura servizio, conclusione servizio, f.s`,
   shiftStart: 'inizio turno, inizio prestazione',
