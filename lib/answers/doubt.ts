@@ -10,8 +10,8 @@ import { stoppageWithNotice } from '@/lib/travel/stoppages'
 const OLD_AFTER = 2 * DAY
 const SOURCE_STALLED_AFTER = 5 * DAY
 export const DAYS_PUBLISHED_AHEAD = 30
-/** A new file always holds a notice this far ahead. */
-const LEAST_DAYS_AHEAD = 13
+/** The notice that the law asks for. A new file always looks further, even before Christmas. */
+const LEAST_DAYS_AHEAD = 10
 const DAYS_WITHOUT_ANY_NOTICE = 7
 
 export type Doubt =
