@@ -10,6 +10,7 @@ export const DAY_LOOKS: Record<DayMark['state'], { tone: Tone; icon: IconName }>
   elsewhere: { tone: 'green', icon: 'info' },
   clear: { tone: 'green', icon: 'clear' },
   clearSoFar: { tone: 'grey', icon: 'check' },
+  noneYet: { tone: 'grey', icon: 'calendar' },
   unpublished: { tone: 'grey', icon: 'clock' },
   unsure: { tone: 'grey', icon: 'unknown' },
 }

@@ -66,7 +66,7 @@ export function markOf(
   if (eve) return { day, state: 'eve', noticeId: eve.strike.id }
   if (level === 'nearby') return marked(level, stoppages)
   const quiet = quietOn(trust, day, romeDay(now))
-  if (quiet === 'unpublished') return { day, state: quiet }
+  if (quiet === 'noneYet' || quiet === 'unpublished') return { day, state: quiet }
   if (quiet === 'unsure' || unwatchedIn(travel, day).length > 0) return { day, state: 'unsure' }
   return marked(level ?? quiet, stoppages)
 }

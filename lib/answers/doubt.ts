@@ -15,7 +15,13 @@ const LEAST_DAYS_AHEAD = 10
 const DAYS_WITHOUT_ANY_NOTICE = 7
 
 export type Doubt =
-  'cannotCover' | 'notRefreshed' | 'notSaved' | 'noticesMissing' | 'sourceStalled' | 'unreadNotice'
+  | 'noCalendar'
+  | 'cannotCover'
+  | 'notRefreshed'
+  | 'notSaved'
+  | 'noticesMissing'
+  | 'sourceStalled'
+  | 'unreadNotice'
 
 type Days = { first: Day; last: Day }
 
@@ -24,6 +30,8 @@ export type Trust = {
   doubt: Doubt | null
   /** The last day for which the absence of a strike means something. */
   knownUntil: Day
+  /** The last day for which a current register has the strikes that are announced so early. */
+  announcedUntil?: Day
   /** The days of unreadable rows that may be passenger strikes. */
   unreadDays?: Days[]
 }
@@ -114,10 +122,11 @@ export const doubtOn = ({ doubt, unreadDays }: Trust, day: Day): Doubt | null =>
   doubt ?? (unreadDays?.some(({ first, last }) => first <= day && day <= last) ? 'unreadNotice' : null)
 
 /** What a day with no strike can be called. */
-export type Quiet = 'clear' | 'clearSoFar' | 'unpublished' | 'unsure'
+export type Quiet = 'clear' | 'clearSoFar' | 'noneYet' | 'unpublished' | 'unsure'
 
 export function quietOn(trust: Trust, day: Day, today: Day): Quiet {
-  if (day > Math.max(trust.knownUntil, today)) return 'unpublished'
+  if (day > Math.max(trust.knownUntil, today))
+    return day <= (trust.announcedUntil ?? today) ? 'noneYet' : 'unpublished'
   if (doubtOn(trust, day)) return 'unsure'
   return day <= today + 1 ? 'clear' : 'clearSoFar'
 }

@@ -3,9 +3,12 @@ import hash from '@emotion/hash'
 import { QueryClient } from '@tanstack/react-query'
 import * as z from 'zod'
 import { createStore } from 'zustand/vanilla'
+import { strikesIn } from '@/lib/answers/joined'
+import { now } from '@/lib/clock'
 import { serial } from '@/lib/serial'
 import { logFault } from '@/lib/storage/faultLog'
 import { readRecord, wroteRecord, writeRecord } from '@/lib/storage/records'
+import type { Strike } from '@/lib/strikes/model'
 import { FEED_MIGRATIONS, savedFeedSchema, type SavedFeed } from './feedFormat'
 
 export const FEED_KEY = ['feed'] as const
@@ -37,7 +40,17 @@ export const feedCacheStore = createStore<FeedCache>(() => ({
   unwrittenMark: null,
 }))
 
-export const currentFeed = (): SavedFeed | undefined => queryClient.getQueryData(FEED_KEY)
+export const NOT_SYNCED: SavedFeed = {
+  snapshot: null,
+  sync: { lastSuccessAt: null, lastAttemptAt: '1970-01-01T00:00:00.000Z', lastError: null, etag: null },
+}
+
+export const currentFeed = (): SavedFeed => queryClient.getQueryData(FEED_KEY) ?? NOT_SYNCED
+
+export const currentStrikes = (): Strike[] => strikesIn(currentFeed(), now())
+
+/** Null where strikes failed to load, since planning without them would cancel their reminders. */
+export const strikesToPlan = async (): Promise<Strike[] | null> => currentFeed().snapshot && currentStrikes()
 
 const restore = (feed: SavedFeed) =>
   queryClient.setQueryData(FEED_KEY, feed, { updatedAt: Date.parse(feed.sync.lastAttemptAt) })

@@ -68,8 +68,6 @@ async function refreshed(): Promise<SavedFeed> {
     return {
       snapshot: saved?.snapshot ?? null,
       sync: {
-        lastSuccessAt: null,
-        etag: null,
         ...saved?.sync,
         lastAttemptAt,
         lastError: faultOf(error),

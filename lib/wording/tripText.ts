@@ -89,7 +89,8 @@ export function tripRemarks(wording: Wording, answer: TripAnswer, now: Instant):
   const { t } = wording
   const { state, quiet, exceptions, trip } = answer
   if (state === 'past') return []
-  const mayWorsen = state !== 'atRisk' && (quiet === 'clearSoFar' || quiet === 'unpublished')
+  const mayWorsen =
+    state !== 'atRisk' && (quiet === 'clearSoFar' || quiet === 'noneYet' || quiet === 'unpublished')
   const remarks = [
     exceptText(wording, exceptions),
     state === 'atRisk' && isLongDistance(trip) && t('tripReason.lists'),

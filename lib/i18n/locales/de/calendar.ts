@@ -25,6 +25,8 @@ export const calendar = {
   quietDay: {
     clear: 'Für diesen Tag ist kein Streik angekündigt.',
     clearSoFar: 'Für diesen Tag ist bisher kein Streik angekündigt. Das kann sich noch ändern.',
+    noneYet:
+      'Für diesen Tag ist noch kein Streik angekündigt. Die meisten werden weniger als einen Monat vorher angekündigt.',
     unpublished: 'Dieser Tag ist noch nicht veröffentlicht, es kann Streiks geben.',
     unsure: 'Dieser Tag ist unklar: Es können Streiks fehlen.',
   },

@@ -13,6 +13,8 @@ export const data = {
     skipped_other: '{{count}} Meldungen waren nicht lesbar.',
   },
   doubt: {
+    noCalendar:
+      'Der Streikkalender konnte nicht geladen werden. Angezeigt wird nur die Liste des Ministeriums, und es können Streiks fehlen.',
     cannotCover:
       'Die gespeicherten Daten decken heute nicht ab. Aktualisieren Sie sie oder fragen Sie den Betreiber.',
     notRefreshed: 'Die Daten wurden seit Tagen nicht aktualisiert. Neue Streiks können fehlen.',

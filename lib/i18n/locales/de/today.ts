@@ -103,6 +103,7 @@ export const today = {
     nearby: 'Streik in der Nähe',
     clear: 'Streikfrei, wenn kurzfristig nichts dazukommt',
     clearSoFar: 'Bisher streikfrei',
+    noneYet: 'Noch keiner angekündigt',
     unpublished: 'Noch nicht veröffentlicht',
     unsure: 'Unklar',
     elsewhere: 'Streik, nicht auf Ihren Wegen',

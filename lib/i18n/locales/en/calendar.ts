@@ -25,6 +25,7 @@ export const calendar = {
   quietDay: {
     clear: 'No strike announced for this day.',
     clearSoFar: 'No strike announced for this day so far. More may be announced.',
+    noneYet: 'None announced yet for this day. Most strikes are announced less than a month ahead.',
     unpublished: 'This day is not published yet, and may have strikes.',
     unsure: 'This day is not known: strikes may be missing.',
   },

@@ -13,6 +13,8 @@ export const data = {
     skipped_other: '{{count}} notices could not be read.',
   },
   doubt: {
+    noCalendar:
+      'The strike calendar could not be loaded. Only the ministry’s list is shown, and strikes may be missing.',
     cannotCover: 'The saved data does not cover today. Refresh it, or check with your operator.',
     notRefreshed: 'The data has not been updated for days. New strikes may be missing.',
     notSaved: 'The latest update may not have been saved. Connect to load it again.',

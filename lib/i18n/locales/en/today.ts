@@ -103,6 +103,7 @@ export const today = {
     nearby: 'Strike nearby',
     clear: 'Clear, barring short notice',
     clearSoFar: 'Clear so far',
+    noneYet: 'None announced yet',
     unpublished: 'Not published yet',
     unsure: 'Not known',
     elsewhere: 'Strike, not on your rides',

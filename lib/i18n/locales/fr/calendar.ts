@@ -25,6 +25,8 @@ export const calendar = {
   quietDay: {
     clear: 'Aucune grève annoncée pour ce jour.',
     clearSoFar: 'Aucune grève annoncée pour ce jour pour l’instant. Il peut encore y en avoir.',
+    noneYet:
+      'Aucune grève annoncée pour ce jour pour l’instant. La plupart le sont moins d’un mois à l’avance.',
     unpublished: 'Ce jour n’est pas encore publié et peut compter des grèves.',
     unsure: 'Ce jour est incertain : des grèves peuvent manquer.',
   },

@@ -13,6 +13,8 @@ export const data = {
     skipped_other: '{{count}} préavis n’ont pas pu être lus.',
   },
   doubt: {
+    noCalendar:
+      'Le calendrier des grèves n’a pas pu être chargé. Seule la liste du ministère est affichée, et des grèves peuvent manquer.',
     cannotCover:
       'Les données enregistrées ne couvrent pas ce jour. Actualisez-les ou vérifiez auprès de l’opérateur.',
     notRefreshed:

@@ -103,6 +103,7 @@ export const today = {
     nearby: 'Grève à proximité',
     clear: 'Sans grève, sauf préavis court',
     clearSoFar: 'Sans grève pour l’instant',
+    noneYet: 'Aucune annoncée pour l’instant',
     unpublished: 'Pas encore publié',
     unsure: 'Inconnu',
     elsewhere: 'Grève, hors de vos transports',

@@ -25,6 +25,8 @@ export const calendar = {
   quietDay: {
     clear: 'Nessuno sciopero annunciato per questo giorno.',
     clearSoFar: 'Finora nessuno sciopero annunciato per questo giorno. Possono ancora arrivarne.',
+    noneYet:
+      'Nessuno sciopero annunciato finora per questo giorno. La maggior parte è annunciata con meno di un mese di anticipo.',
     unpublished: 'Questo giorno non è ancora pubblicato e potrebbe avere scioperi.',
     unsure: 'Su questo giorno non c’è certezza: potrebbero mancare degli scioperi.',
   },

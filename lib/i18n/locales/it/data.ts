@@ -13,6 +13,8 @@ export const data = {
     skipped_other: '{{count}} avvisi non sono leggibili.',
   },
   doubt: {
+    noCalendar:
+      'Il calendario degli scioperi non è stato caricato. Vedi solo l’elenco del ministero, e potrebbero mancare degli scioperi.',
     cannotCover: 'I dati salvati non coprono oggi. Aggiornali o verifica con l’operatore.',
     notRefreshed: 'I dati non si aggiornano da giorni. Potrebbero mancare nuovi scioperi.',
     notSaved: 'L’ultimo aggiornamento potrebbe non essere stato salvato. Connettiti per ricaricarlo.',

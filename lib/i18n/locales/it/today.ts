@@ -103,6 +103,7 @@ export const today = {
     nearby: 'Sciopero nei dintorni',
     clear: 'Regolare, salvo preavvisi brevi',
     clearSoFar: 'Regolare per ora',
+    noneYet: 'Nessuno annunciato finora',
     unpublished: 'Non ancora pubblicato',
     unsure: 'Non noto',
     elsewhere: 'Sciopero, non sui tuoi mezzi',
