@@ -6,7 +6,7 @@ import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { concernOf, concernsOn, isYours, type Concern } from '@/lib/travel/concern'
 import { travelSchema, type Travel } from '@/lib/travel/model'
-import { browsedCard, byStanding, passesAnyType, ofTypes } from './browsing'
+import { browsedCard, byStanding, passesAnyType, ofTypes, saysNoStrike } from './browsing'
 import type { StrikeCard } from './cards'
 import { concernsMarking, isQuiet, markOf, type DayMark } from './dayMarks'
 import { doubtOn, type Trust } from './doubt'
@@ -68,13 +68,15 @@ export function stateOn(
 ): DayState {
   const { area, travel, shown, unfiltered } = scope
   const own = markOf(strikes, travel, trust, day, now).state
-  if (shown === travel) return own
-  if ((area === 'mine' || area === 'all') && !isQuiet(own)) return own
+  const warns = own !== 'elsewhere' && !isQuiet(own)
+  if (shown === travel || (warns && (area === 'mine' || area === 'all'))) return own
   // A strike that the chips hide still marks its day.
   const there = concernsMarking(strikes, unfiltered, day, now)
   if (there.some(({ stoppage }) => isYours(concernOf(stoppage, travel, day)))) return 'yours'
-  if (there.length === 0) return markOf(strikes, unfiltered, trust, day, now).state
-  return area === 'mine' ? 'elsewhere' : 'nearby'
+  // What the user asks to see is never green during a strike, though it is no ride of theirs.
+  const { state } = markOf(strikes, area === 'mine' ? shown : unfiltered, trust, day, now)
+  if (state === 'yours') return 'nearby'
+  return there.length > 0 && isQuiet(state) && saysNoStrike(state) ? 'elsewhere' : state
 }
 
 type UpcomingPage = { cards: StrikeCard[]; hasMore: boolean }

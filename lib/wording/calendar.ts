@@ -23,6 +23,6 @@ export const areaText = (wording: Wording, { area, shown }: Scope): string =>
     ? wording.t('upcoming.allRegions')
     : shortList(travelPlaces(wording, shown), 4) || wording.t('upcoming.nationalOnly')
 
-/** A strike in a region that the user only looks at is not near them. */
-export const dayStateText = ({ t }: Wording, state: DayState, { area }: Scope): string =>
-  state === 'nearby' && area !== 'mine' ? t('strike.title') : t(`dayState.${state}`)
+/** A strike of a region or a type that the user only looks at need not be near them. */
+export const dayStateText = ({ t }: Wording, state: DayState, { shown, travel }: Scope): string =>
+  state === 'nearby' && shown !== travel ? t('strike.title') : t(`dayState.${state}`)
