@@ -14,6 +14,7 @@ import { TabFrame } from '@/components/ui/TabFrame'
 import { QuietNote } from '@/components/upcoming/QuietNote'
 import { NoData } from '@/components/widgets/DataNotes'
 import type { RegionCode } from '@/constants/regions'
+import { saysNoStrike } from '@/lib/answers/browsing'
 import { MAP_DAYS, answerMap } from '@/lib/answers/map'
 import { useAnswer, type Facts } from '@/lib/hooks/useAnswer'
 import { useToday } from '@/lib/hooks/useLive'
@@ -52,7 +53,8 @@ function MapScreen() {
       <ScrollView contentContainerStyle={[contentStyle, styles.content]} testID="map">
         <DayChips today={today} chosen={day} onChoose={setDay} />
         <MapTypes own={own} showsAll={showsAll} hidden={hidden} onShowAll={setShowsAll} />
-        {doubt ? <Note text={t(`doubt.${doubt}`)} /> : quiet === 'unpublished' && <QuietNote quiet={quiet} />}
+        {doubt ? <Note text={t(`doubt.${doubt}`)} /> : !saysNoStrike(quiet) && <QuietNote quiet={quiet} />}
+        {regions.some(({ isEve }) => isEve) && <Note text={t('caution.trainsOnEve')} />}
         <Deferred>
           <View style={[styles.map, layout.bleed]}>
             <RegionMap regions={regions} selected={selected} onSelect={setSelected} />

@@ -29,7 +29,7 @@ export function OpenRegion({ region, day, modes, quiet, onShowAll, onClose }: Pr
   const wording = useWording()
   const { t } = wording
   const today = useToday()
-  const { code, hidden } = region
+  const { code, hidden, isEve } = region
   const cards = useAnswer(
     useCallback(
       ({ strikes, travel, now }: Facts) => regionCards(strikes, travel, { code, modes, day }, now),
@@ -37,8 +37,9 @@ export function OpenRegion({ region, day, modes, quiet, onShowAll, onClose }: Pr
     ),
   )
   const reason = blankReason(region, quiet)
-  const notes = (reason || hidden > 0) && (
+  const notes = (reason || hidden > 0 || isEve) && (
     <View style={layout.cards}>
+      {isEve && <Note text={t('caution.trainsOnEve')} />}
       {hidden > 0 && (
         <Note text={t('map.hidden', { count: hidden })}>
           <Button label={t('map.showAll')} onPress={onShowAll} />

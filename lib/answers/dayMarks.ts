@@ -40,6 +40,12 @@ export const concernsMarking = (
     ({ stoppage, miss }) => isScheduled(stoppage) && miss !== 'otherRegion',
   )
 
+/** Tomorrow's general strike, if it may stop trains tonight. */
+export const eveOf = (strikes: readonly Strike[], travel: Travel, day: Day): Strike | undefined =>
+  ridesBetween(travel, day).flatMap((ride) =>
+    ride.modes.includes('train') ? rideDay(strikes, ride, day).eve : [],
+  )[0]?.strike
+
 export function markOf(
   strikes: readonly Strike[],
   travel: Travel,
@@ -60,10 +66,8 @@ export function markOf(
   const scheduled = concernsMarking(strikes, travel, day, now)
   const level = scheduled[0]?.level
   const stoppages = scheduled.flatMap((one) => (one.level === level ? one.stoppage : []))
-  const [eve] = ridesBetween(travel, day).flatMap((ride) =>
-    ride.modes.includes('train') ? rideDay(strikes, ride, day).eve : [],
-  )
-  if (eve) return { day, state: 'eve', noticeId: eve.strike.id }
+  const eve = eveOf(strikes, travel, day)
+  if (eve) return { day, state: 'eve', noticeId: eve.id }
   if (level === 'nearby') return marked(level, stoppages)
   const quiet = quietOn(trust, day, romeDay(now))
   if (quiet === 'noneYet' || quiet === 'unpublished') return { day, state: quiet }

@@ -68,6 +68,14 @@ describe('a region that is not shaded', () => {
   })
 })
 
+test('on the eve of a general strike, a region whose trains may stop is not called clear', () => {
+  const eve = (text) => answerMap(strikesOf({ ...GENERAL, text }), MODES, TRUST, FRIDAY - 1, NOW).regions
+  expect(eve('intera giornata').map((region) => [region.isEve, blankReason(region, 'clear')])).toEqual(
+    Array(20).fill([true, null]),
+  )
+  expect(eve('intera giornata, escluso il trasporto ferroviario').some(({ isEve }) => isEve)).toBe(false)
+})
+
 describe("a region's cards", () => {
   test('include revoked strikes, last', () => {
     const statuses = cards(strikesOf({ ...ATAC, revoked: true }, RAIL), '12').map(({ status }) => status)

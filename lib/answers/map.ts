@@ -10,6 +10,7 @@ import { travelSchema, type Travel } from '@/lib/travel/model'
 import { isScheduled, stoppagesBetween, type Stoppage } from '@/lib/travel/stoppages'
 import { browsedCard, byStanding, passesAnyType, ofTypes, saysNoStrike } from './browsing'
 import type { StrikeCard } from './cards'
+import { eveOf } from './dayMarks'
 import { doubtOn, quietOn, type Doubt, type Quiet, type Trust } from './doubt'
 
 export const MAP_DAYS = 14
@@ -20,6 +21,8 @@ export type RegionDay = {
   count: number
   /** Those of the other types. */
   hidden: number
+  /** Its trains may stop tonight, for tomorrow's general strike. */
+  isEve: boolean
 }
 
 type MapAnswer = {
@@ -56,7 +59,8 @@ export function answerMap(
     const all = concernsIn(code, scheduled, day)
     const hidden = all.filter((concern) => !shownAs(concern, modes))
     for (const { stoppage } of hidden) hiddenAnywhere.add(stoppage)
-    return { code, count: all.length - hidden.length, hidden: hidden.length }
+    const isEve = eveOf(strikes, allTravelIn(code), day) !== undefined
+    return { code, count: all.length - hidden.length, hidden: hidden.length, isEve }
   })
   return {
     regions,
@@ -85,6 +89,6 @@ export const regionCards = (
     .map((seen) => browsedCard(seen, travel, day, now))
     .sort(byStanding)
 
-/** What to say of a region that is not shaded. It is not called clear while other types strike there. */
-export const blankReason = ({ count, hidden }: RegionDay, quiet: Quiet): Quiet | null =>
-  count > 0 || (hidden > 0 && saysNoStrike(quiet)) ? null : quiet
+/** What to say of a region that is not shaded. It is not called clear while other types strike there, or on an eve. */
+export const blankReason = ({ count, hidden, isEve }: RegionDay, quiet: Quiet): Quiet | null =>
+  count > 0 || ((hidden > 0 || isEve) && saysNoStrike(quiet)) ? null : quiet
