@@ -33,8 +33,6 @@ const snapshotSchema = z.object({
   unreadDays: z.array(z.object({ first: z.number(), last: z.number() })),
   /** The saved notices that the file lacks, and how long each is kept. */
   missing: z.array(z.object({ id: z.string(), until: z.number() })).default([]),
-  /** Unused, but release 1.1 opens no feed without it. */
-  missingUntil: z.number().nullable(),
   /** The last day that is saved whole, if the file's strikes did not all fit. */
   keptUntil: z.number().nullable(),
   fingerprint: z.string(),
@@ -94,7 +92,6 @@ function fromFormat1(data: unknown) {
       })),
       noticeDays: snapshot.lastNoticeDay === null ? [] : [snapshot.lastNoticeDay],
       unreadDays: [],
-      missingUntil: null,
       keptUntil: snapshot.nextUnreadDay === null ? null : snapshot.nextUnreadDay - 1,
     },
   }

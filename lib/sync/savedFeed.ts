@@ -60,7 +60,6 @@ function withSaved(
     strikes: [...byId.values()].sort(byStart),
     unreadDays,
     missing: missing.map((strike) => ({ id: strike.id, until: deadlineOf(strike) })),
-    missingUntil: null,
   }
 }
 
