@@ -28,7 +28,8 @@ export function CityLines({ lines, withStatus }: { lines: Group<MetroLine>; with
 export function RidePicker({ withStatus }: { withStatus?: boolean }) {
   const wording = useWording()
   const { t } = wording
-  const { regionCodes, towns, sectors, followedOperatorIds } = usePreferences()
+  const travel = usePreferences()
+  const { regionCodes, towns, sectors, followedOperatorIds } = travel
   const { nearCities, nearOperators, otherCities, otherOperators } = useMemo(
     () => suggestFollows({ regionCodes, towns, sectors }),
     [regionCodes, towns, sectors],
@@ -37,7 +38,7 @@ export function RidePicker({ withStatus }: { withStatus?: boolean }) {
   const cityCard = (lines: Group<MetroLine>) => (
     <CityLines key={lines[0].city} lines={lines} withStatus={withStatus} />
   )
-  const everyday = everydayTypes({ towns })
+  const everyday = everydayTypes(travel)
   const operatorRow = (operator: Operator, inLongList: boolean) => (
     <OperatorRow key={operator.id} operator={operator} withStatus={withStatus} inLongList={inLongList} />
   )

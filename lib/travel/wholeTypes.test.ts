@@ -5,6 +5,7 @@ import { habitsSchema, withWholeTypes } from './wholeTypes'
 
 const { rome, milan, venice } = TOWNS
 const town = (name, provinceCode) => ({ name, provinceCode })
+const procida = town('Procida', '063')
 const EVERYDAY = 'train metro bus tram'
 
 const changed = (habits, changes) => {
@@ -13,7 +14,7 @@ const changed = (habits, changes) => {
     ...next.regionCodes,
     ...next.towns.map(({ provinceCode }) => regionOf(provinceCode)),
   ])
-  return withWholeTypes({ ...next, regionCodes })
+  return withWholeTypes({ ...next, regionCodes }, habitsSchema.parse(habits))
 }
 const firstRun = (choices) => changed({ occasionalSetBy: 'preset' }, choices)
 const whole = ({ sectors, occasionalSectors }) => without(sectors, occasionalSectors).join(' ')
@@ -21,11 +22,21 @@ const whole = ({ sectors, occasionalSectors }) => without(sectors, occasionalSec
 test.each([
   ['nothing', {}, EVERYDAY],
   ['flights and ferries alone', { sectors: ['flight', 'ferry'] }, 'flight ferry'],
-  ['a small island', { towns: [town('Procida', '063')] }, `${EVERYDAY} ferry`],
+  ['a small island', { towns: [procida] }, `${EVERYDAY} ferry`],
   ['the Strait', { towns: [town('Messina', '083')] }, `${EVERYDAY} ferry`],
   ['a large island', { towns: [town('Cagliari', '092')] }, EVERYDAY],
   ['Venice', { towns: [venice] }, `${EVERYDAY} ferry`],
   ['Venice and its operator', { towns: [venice], followedOperatorIds: ['actv'] }, ''],
+  ['Venice and a bus firm', { towns: [venice], followedOperatorIds: ['atvo'] }, 'ferry'],
+  ['Venice, a bus firm and ships', { towns: [venice], followedOperatorIds: ['atvo', 'gnv'] }, 'ferry'],
+  ['an island and its buses', { towns: [procida], followedOperatorIds: ['eav'] }, 'ferry'],
+  ['an island and its boats', { towns: [procida], followedOperatorIds: ['caremar'] }, `${EVERYDAY} ferry`],
+  ['an island, its buses and boats', { towns: [procida], followedOperatorIds: ['eav', 'caremar'] }, ''],
+  [
+    'Venice’s boats for an island',
+    { towns: [venice, procida], followedOperatorIds: ['actv', 'eav'] },
+    'ferry',
+  ],
   ['a town and its line', { towns: [rome], followedLineIds: ['rome-b'] }, ''],
   ['a region and its line', { regionCodes: ['12'], followedLineIds: ['rome-b'] }, ''],
   ['a line and no place', { followedLineIds: ['rome-b'] }, EVERYDAY],
@@ -44,15 +55,34 @@ test('a type that the user has set is left alone', () => {
   )
 })
 
-test('after first run following only adds, and a place with no pick brings the types back', () => {
-  const rider = changed(firstRun({ towns: [rome], followedLineIds: ['rome-b'] }), { onboarded: true })
-  const moved = changed(rider, { towns: [rome, milan] })
-  const later = [
-    changed(rider, { followedLineIds: [] }),
-    moved,
-    changed(moved, { followedLineIds: ['rome-b', 'milan-m1'] }),
-  ]
-  expect([rider, ...later].map(whole)).toEqual(['', EVERYDAY, EVERYDAY, EVERYDAY])
+describe('after first run', () => {
+  const IN_ROME = { towns: [rome], regionCodes: ['12'] }
+  const IN_BOTH = { towns: [rome, milan] }
+  const lines = (...followedLineIds) => ({ followedLineIds })
+  const rider = changed(firstRun({ ...IN_ROME, ...lines('rome-b') }), { onboarded: true })
+
+  test.each([
+    ['adding a town and removing it', [IN_BOTH, IN_ROME], [EVERYDAY, '']],
+    ['dropping the only pick and following it again', [lines(), lines('rome-b')], [EVERYDAY, '']],
+    ['dropping the only pick and following another', [lines(), lines('rome-a')], [EVERYDAY, EVERYDAY]],
+    ['following another and dropping the first', [lines('rome-b', 'rome-a'), lines('rome-a')], ['', '']],
+    ['following a new town’s line', [IN_BOTH, lines('rome-b', 'milan-m1')], [EVERYDAY, EVERYDAY]],
+    ['adding a town that has a pick', [lines('rome-b', 'milan-m1'), IN_BOTH], ['', '']],
+    [
+      'switching a type while they are back',
+      [IN_BOTH, { switchedSectors: ['bus'] }, IN_ROME],
+      [EVERYDAY, EVERYDAY, 'bus'],
+    ],
+  ])('%s', (_name, changes, types) => {
+    // A record from before `replacedBy` was saved behaves alike.
+    for (let habits of [rider, { ...rider, replacedBy: undefined }])
+      expect(changes.map((change) => whole((habits = changed(habits, change))))).toEqual(types)
+  })
+
+  test('a pick that was taken back in first run switches nothing off', () => {
+    const undecided = changed(firstRun({ ...IN_ROME, ...lines('rome-b') }), lines())
+    expect(whole(changed(changed(undecided, { onboarded: true }), lines('rome-b')))).toBe(EVERYDAY)
+  })
 })
 
 test('people who upgrade keep their types', () => {
