@@ -6,10 +6,10 @@ import { operatorsWithIds, type Operator } from '@/constants/operators'
 import type { StoppageAnswer } from '@/lib/answers/stoppage'
 import { usePreference, usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { intersects } from '@/lib/lists'
 import { setListed } from '@/lib/storage/preferences'
 import { nameKey } from '@/lib/strikes/companyKeys'
 import { isMuted } from '@/lib/travel/impact'
+import { notFollowed, pickIdsOf } from '@/lib/travel/picks'
 
 function FollowChoice({ operator: { id, name } }: { operator: Operator }) {
   const { t } = useWording()
@@ -39,7 +39,7 @@ export function StrikeChoices({
 }) {
   const { t } = useWording()
   const preferences = usePreferences()
-  const { mutedCompanies, followedOperatorIds } = preferences
+  const { mutedCompanies } = preferences
   const own = [...mutableNames, ...notice.companies.map(({ name }) => name)].map(nameKey)
   const mute = () => mutableNames.forEach((name) => setListed('mutedCompanies', name, true))
   const unmute = () =>
@@ -47,10 +47,11 @@ export function StrikeChoices({
       .filter((name) => own.includes(nameKey(name)))
       .forEach((name) => setListed('mutedCompanies', name, false))
   // What the user follows is theirs whatever they mute.
-  const canMute = mutableNames.length > 0 && !isFollowed && !intersects(followableIds, followedOperatorIds)
+  const unfollowed = notFollowed(mutableNames, pickIdsOf(preferences))
+  const canMute = mutableNames.length > 0 && !isFollowed && unfollowed.length === mutableNames.length
   if (canMute && isMuted(notice, mutedCompanies)) {
     return (
-      <Note text={t('detail.muted', { name: mutableNames.join(', ') })} tone="grey">
+      <Note text={t('settings.mutedNote', { name: mutableNames.join(', ') })} tone="grey">
         <Button label={t('action.undo')} icon="undo" onPress={unmute} testID="unmute" />
       </Note>
     )

@@ -1,6 +1,7 @@
 import { unique, without } from '@/lib/lists'
 import type { Mode } from '@/lib/strikes/model'
 import type { Place } from '@/lib/travel/model'
+import { notFollowed, pickIdsOf } from '@/lib/travel/picks'
 import { withTown, withoutRegion, withoutTown } from '@/lib/travel/towns'
 import { withWholeTypes } from '@/lib/travel/wholeTypes'
 import { preferencesSchema, type Preferences } from './preferencesSchema'
@@ -11,21 +12,27 @@ export type { Preferences }
 export const preferencesStore = createUserStore('preferences', preferencesSchema)
 
 /** After a failed read, a change is made again on what was stored. So each says what the user wants, and none toggles. */
-const change = (changesTo: (preferences: Preferences) => Partial<Preferences>): Promise<void> =>
-  preferencesStore.update((preferences) => withWholeTypes({ ...preferences, ...changesTo(preferences) }))
+export const changePreferences = (changesTo: (saved: Preferences) => Partial<Preferences>): Promise<void> =>
+  preferencesStore.update((before) => {
+    const after = { ...before, ...changesTo(before) }
+    const mutedCompanies = notFollowed(after.mutedCompanies, without(pickIdsOf(after), pickIdsOf(before)))
+    return withWholeTypes({ ...after, mutedCompanies }, before)
+  })
 
-export const setPreferences = (changes: Partial<Preferences>): Promise<void> => change(() => changes)
+export const setPreferences = (changes: Partial<Preferences>): Promise<void> =>
+  changePreferences(() => changes)
 
 /** From here on, a new install's whole types follow its towns and picks. People who upgrade keep theirs. */
 export const beginFirstRun = (): Promise<void> =>
-  change(({ onboarded, occasionalSetBy }) =>
+  changePreferences(({ onboarded, occasionalSetBy }) =>
     onboarded || occasionalSetBy ? {} : { occasionalSetBy: 'preset' },
   )
 
-export const addTown = (town: Place): Promise<void> => change((preferences) => withTown(preferences, town))
+export const addTown = (town: Place): Promise<void> =>
+  changePreferences((preferences) => withTown(preferences, town))
 
 export const removeTown = (town: Place): Promise<void> =>
-  change((preferences) => withoutTown(preferences, town))
+  changePreferences((preferences) => withoutTown(preferences, town))
 
 const listed = <Item>(items: Item[], item: Item, isListed: boolean) =>
   isListed ? unique([...items, item]) : without(items, [item])
@@ -38,14 +45,14 @@ export const setListed = <Key extends List>(
   item: Preferences[Key][number],
   isListed: boolean,
 ): Promise<void> =>
-  change((preferences) =>
+  changePreferences((preferences) =>
     key === 'regionCodes' && !isListed
       ? withoutRegion(preferences, item)
       : { [key]: listed<string>(preferences[key], item, isListed) },
   )
 
 export const setWholeType = (mode: Mode, isRide: boolean): Promise<void> =>
-  change(({ occasionalSectors, switchedSectors }) => ({
+  changePreferences(({ occasionalSectors, switchedSectors }) => ({
     occasionalSectors: listed(occasionalSectors, mode, !isRide),
     switchedSectors: listed(switchedSectors, mode, true),
   }))

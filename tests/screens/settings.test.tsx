@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { METRO_LINES } from '@/constants/metroLines'
-import { flip, launch, press } from '../support/app'
+import { flip, launch, pendingTimes, press } from '../support/app'
 import { calendar, savePreferences, saved } from '../support/device'
-import { recordsOf } from '../support/notices'
+import { ATAC, FRIDAY, at, freshFeedOf, recordsOf } from '../support/notices'
 
 const ROME = { name: 'Roma', provinceCode: '058' }
 
@@ -44,6 +44,9 @@ test('a new place brings back the types that picks had replaced, and says so', a
   expect(screen.queryByText(/your rides again/)).toBeNull()
   await press('Tuscany')
   expect(screen.getByText(/your rides again: Trains, Metro, Buses, Trams/)).toBeOnTheScreen()
+  await press('Tuscany')
+  expect(screen.queryByText(/your rides again/)).toBeNull()
+  expect(saved('preferences').occasionalSectors).toEqual(expect.arrayContaining(replaced))
 })
 
 test('two towns of one name can be told apart and removed separately', async () => {
@@ -59,6 +62,37 @@ test('each muted company has its own undo, and the section goes with the last', 
   expect(saved('preferences').mutedCompanies).toEqual(['AUTOSERVIZI ESEMPIO'])
   await press('Undo')
   expect(screen.queryByText('Not my transport')).toBeNull()
+})
+
+describe('muting', () => {
+  async function openStrike(preferences, sample = ATAC) {
+    savePreferences({ regionCodes: ['12'], ...preferences })
+    calendar.answer = freshFeedOf({ text: 'dalle 9 alle 13', ...sample })
+    await launch(at('10:00', FRIDAY - 4), '/strike/1')
+  }
+
+  test.each(['operator-toggle-atac', 'line-toggle-rome-b'])('is undone by %s', async (toggle) => {
+    await open('/metro', { regionCodes: ['12'], mutedCompanies: ['ATAC', 'Cotral'] })
+    await flip(screen.getByTestId(toggle))
+    expect(saved('preferences').mutedCompanies).toEqual(['Cotral'])
+  })
+
+  test('keeps the reminders that the user added, and says so', async () => {
+    await openStrike()
+    await press(screen.getByText(/^30 min/))
+    expect(pendingTimes()).toHaveLength(3)
+    await press('Not my transport')
+    expect(screen.getByText(/Reminders that you added yourself stay/)).toBeOnTheScreen()
+    expect(pendingTimes()).toEqual(['2027-03-12T08:30'])
+  })
+
+  test.each([
+    [[], 1],
+    [['rome-b'], 0],
+  ])('for ATAC’s buses, with the lines %j followed, is offered %i times', async (followedLineIds, times) => {
+    await openStrike({ followedLineIds }, { ...ATAC, text: 'personale di superficie dalle 9 alle 13' })
+    expect(screen.queryAllByTestId('mute')).toHaveLength(times)
+  })
 })
 
 test('the Metro tab lists every line, the user’s city first, and a row opens its screen', async () => {

@@ -47,7 +47,10 @@ export const settings = {
   settings: {
     travel: 'Ihre Wege',
     muted: 'Nicht mein Verkehrsmittel',
-    mutedHint: 'Deren Streiks bleiben sichtbar, ohne Erinnerung. Generalstreiks zählen immer.',
+    mutedHint:
+      'Deren Streiks bleiben sichtbar, nur mit Ihren selbst angelegten Erinnerungen. Generalstreiks zählen immer.',
+    mutedNote:
+      'Streiks bei {{name}} bleiben gelistet, färben Heute aber nicht mehr rot und bringen keine Standard-Erinnerungen. Ihre selbst angelegten bleiben.',
     unmute: 'Aufheben',
     unmuteCompany: 'Für {{company}} aufheben',
     language: 'Sprache',

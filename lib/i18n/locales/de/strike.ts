@@ -42,8 +42,6 @@ export const strike = {
     unfollow: '{{name}} nicht mehr folgen',
     following: 'Sie folgen {{name}}: Der Status steht unter Heute.',
     mute: 'Nicht mein Verkehrsmittel',
-    muted:
-      'Streiks bei {{name}} bleiben gelistet, färben Heute aber nicht mehr rot und bringen keine Erinnerungen.',
   },
   timeline: {
     risk: 'Ausfälle drohen',

@@ -46,7 +46,10 @@ export const settings = {
   settings: {
     travel: 'Your travel',
     muted: 'Not my transport',
-    mutedHint: 'Their strikes still show, without reminders. General strikes always count.',
+    mutedHint:
+      'Their strikes still show, with only the reminders that you add yourself. General strikes always count.',
+    mutedNote:
+      'Strikes at {{name}} stay listed, but no longer turn Today red or bring default reminders. Reminders that you added yourself stay.',
     unmute: 'Undo',
     unmuteCompany: 'Undo for {{company}}',
     language: 'Language',

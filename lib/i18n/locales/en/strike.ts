@@ -42,7 +42,6 @@ export const strike = {
     unfollow: 'Stop following {{name}}',
     following: 'You follow {{name}}: its status is on Today.',
     mute: 'Not my transport',
-    muted: 'Strikes at {{name}} stay listed, but no longer turn Today red or bring reminders.',
   },
   timeline: {
     risk: 'service at risk',

@@ -46,7 +46,10 @@ export const settings = {
   settings: {
     travel: 'Vos déplacements',
     muted: 'Je ne les utilise pas',
-    mutedHint: 'Leurs grèves restent visibles, sans rappel. Les grèves générales comptent toujours.',
+    mutedHint:
+      'Leurs grèves restent visibles, avec les seuls rappels que vous ajoutez. Les grèves générales comptent toujours.',
+    mutedNote:
+      'Les grèves de {{name}} restent listées, mais ne mettent plus Aujourd’hui en rouge et n’envoient plus de rappels par défaut. Ceux que vous avez ajoutés restent.',
     unmute: 'Rétablir',
     unmuteCompany: 'Rétablir {{company}}',
     language: 'Langue',

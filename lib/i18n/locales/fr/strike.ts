@@ -42,8 +42,6 @@ export const strike = {
     unfollow: 'Ne plus suivre {{name}}',
     following: 'Vous suivez {{name}} : son état est dans Aujourd’hui.',
     mute: 'Je ne l’utilise pas',
-    muted:
-      'Les grèves de {{name}} restent listées, mais ne mettent plus Aujourd’hui en rouge et n’envoient plus de rappels.',
   },
   timeline: {
     risk: 'service menacé',

@@ -46,7 +46,10 @@ export const settings = {
   settings: {
     travel: 'I tuoi spostamenti',
     muted: 'Non è il mio mezzo',
-    mutedHint: 'I loro scioperi restano visibili, senza promemoria. Gli scioperi generali contano sempre.',
+    mutedHint:
+      'I loro scioperi restano visibili, con i soli promemoria che aggiungi tu. Gli scioperi generali contano sempre.',
+    mutedNote:
+      'Gli scioperi di {{name}} restano in elenco, ma non rendono più rosso Oggi né portano i promemoria predefiniti. Quelli che hai aggiunto tu restano.',
     unmute: 'Ripristina',
     unmuteCompany: 'Ripristina {{company}}',
     language: 'Lingua',

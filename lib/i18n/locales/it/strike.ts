@@ -42,7 +42,6 @@ export const strike = {
     unfollow: 'Non seguire più {{name}}',
     following: 'Segui {{name}}: il suo stato è in Oggi.',
     mute: 'Non è il mio mezzo',
-    muted: 'Gli scioperi di {{name}} restano in elenco, ma non rendono più rosso Oggi né portano promemoria.',
   },
   timeline: {
     risk: 'servizio a rischio',
