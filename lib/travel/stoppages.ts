@@ -1,5 +1,5 @@
 // One stoppage is often many notices, one for each union. It is what users see and choose.
-import { groupBy, unique, type Group } from '@/lib/lists'
+import { groupBy, unique, without, type Group } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { companyKey } from '@/lib/strikes/companyKeys'
 import { nextDayOf } from '@/lib/strikes/laneDays'
@@ -14,7 +14,7 @@ export type Stoppage = {
   key: string
   /** Revoked only when all its notices are. */
   status: Strike['status']
-  /** The notices that have its status, the widest first. */
+  /** The notices that have its status, the widest first. Of a revoked one, those that went last. */
   notices: Group<Strike>
   /** The rest of its notices. */
   withdrawn: Strike[]
@@ -42,10 +42,15 @@ export const stoppageKey = memoByObject((strike: Strike): string => {
 
 const STATUSES = ['scheduled', 'postponed', 'revoked'] as const
 
+/** One that arrived revoked went before any that the device saw going. */
+const wentAt = ({ status, revokedAt }: Strike) =>
+  status === 'revoked' ? Date.parse(revokedAt ?? '') || 0 : 0
+
 function stoppageOf(all: Group<Strike>): Stoppage {
   const status = STATUSES.find((one) => all.some((strike) => strike.status === one))!
+  const last = status === 'revoked' ? Math.max(...all.map(wentAt)) : 0
   const notices = all
-    .filter((strike) => strike.status === status)
+    .filter((strike) => strike.status === status && wentAt(strike) === last)
     .sort(
       (a, b) => Number(a.indirect) - Number(b.indirect) || b.modes.length - a.modes.length,
     ) as Group<Strike>
@@ -53,7 +58,7 @@ function stoppageOf(all: Group<Strike>): Stoppage {
     key: stoppageKey(all[0]),
     status,
     notices,
-    withdrawn: all.filter((strike) => strike.status !== status),
+    withdrawn: without(all, notices),
     firstDay: Math.min(...notices.map(({ firstDay }) => firstDay)),
     lastDay: Math.max(...notices.map(({ lastDay }) => lastDay)),
     newDate: null,
@@ -71,7 +76,7 @@ function newDateOf(revoked: Stoppage, all: Stoppage[]): Stoppage['newDate'] {
   const [next, ...rivals] = all.filter(
     (other) =>
       isScheduled(other) &&
-      cameWithRevocation(other.notices, revoked.notices) &&
+      other.notices.some((added) => allNotices(revoked).some((gone) => cameWithRevocation(added, gone))) &&
       mainDay(other) !== mainDay(revoked) &&
       [whoStrikes, whereItIs].every((read) => read(other.notices[0]) === read(revoked.notices[0])),
   )
@@ -93,8 +98,8 @@ export const stoppageWithNotice = (strikes: readonly Strike[], id: string): Stop
 export const isScheduled = ({ status }: Pick<Stoppage, 'status'>): boolean => status === 'scheduled'
 
 /** A revoked stoppage drops out a few days after its last notice went. */
-export const isListed = ({ notices }: Stoppage, now: Instant): boolean =>
-  notices.some((notice) => isStillListed(notice, now))
+export const isListed = (stoppage: Stoppage, now: Instant): boolean =>
+  allNotices(stoppage).some((notice) => isStillListed(notice, now))
 
 /** The listed stoppages that touch some days. */
 export const stoppagesBetween = (
