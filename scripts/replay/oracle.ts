@@ -4,7 +4,7 @@ import type { LocalNotification } from '@/lib/reminders/localScheduler'
 import type { Strike } from '@/lib/strikes/model'
 import { DAY, parseMinutes, type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant, romeIso } from '@/lib/time/rome'
-import { allNotices, stoppagesOf, type Stoppage } from '@/lib/travel/stoppages'
+import { stoppagesOf, type Stoppage } from '@/lib/travel/stoppages'
 import {
   carried,
   hoursAhead,
@@ -54,6 +54,11 @@ function changesBetween(before: View, after: View, { preferences }: User): Chang
     const begins = Math.min(was.begins, is.begins)
     return stoppage && was.text !== is.text ? [{ what: 'change of hours', stoppage, begins }] : []
   })
+  const pickedOff = [...new Set(before.own.map(({ stoppage }) => stoppage))].flatMap((old): Change[] => {
+    const stoppage = successorOf(old, after.step)
+    const isOff = old.status === 'scheduled' && stoppage?.status === 'revoked' && old.lastDay >= romeDay(now)
+    return isOff && !watched.includes(old) ? [{ what: 'revocation', stoppage, begins: now }] : []
+  })
   const arrivals = stoppagesIn(after).flatMap((stoppage): Change[] => {
     const { begins } = hoursAhead(daysIn(after, stoppage), now)
     if (begins === Infinity || stoppagesIn(before).some((old) => isSame(old, stoppage))) return []
@@ -78,7 +83,7 @@ function changesBetween(before: View, after: View, { preferences }: User): Chang
       tripId: status.trip.id,
       begins: leavesHome(status) ?? romeInstant(status.day),
     }))
-  return [...edits, ...arrivals, ...trips]
+  return [...edits, ...pickedOff, ...arrivals, ...trips]
 }
 
 /** At once, or at the morning time for what is found at night and begins after it. */
@@ -137,7 +142,10 @@ export function faultsIn(steps: Step[], user: User): string[] {
     const atOnce = told.filter(({ fireAt }) => fireAt === now)
     held = [...held, ...told].filter(({ fireAt }) => fireAt > now)
 
-    const theirs = [...red, ...(before?.red ?? []), ...own].flatMap(({ stoppage }) => allNotices(stoppage))
+    // A notice that was revoked before this sync, or arrived so, is nobody's.
+    const theirs = [...red, ...own, ...(before?.red ?? []), ...(before?.own ?? [])].flatMap(({ stoppage }) =>
+      stoppage.status === 'scheduled' ? stoppage.notices : [],
+    )
     const check = (
       expected: ExpectedReminder[],
       rung: LocalNotification[],

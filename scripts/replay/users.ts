@@ -1,6 +1,7 @@
 import { METRO_LINES } from '@/constants/metroLines'
 import { REGION_CODES } from '@/constants/regions'
 import { wordingFor } from '@/lib/i18n/translator'
+import { memoByKey, memoByObject } from '@/lib/memo'
 import type { Preferences } from '@/lib/storage/preferencesSchema'
 import { parseDay, type Day } from '@/lib/time/days'
 import { travelSchema } from '@/lib/travel/model'
@@ -20,8 +21,15 @@ export type User = {
   most?: number
 }
 
-export const wordingOf = ({ language }: Preferences): Wording =>
-  wordingFor(isLanguage(language) ? language : 'en')
+/** Translating is much of a replay's work, and each plan repeats most sentences of the last. */
+export const wordingOf = memoByObject(({ language }: Preferences): Wording => {
+  const wording = wordingFor(isLanguage(language) ? language : 'en')
+  const translate = memoByKey((call: string) => Reflect.apply(wording.t, null, JSON.parse(call)))
+  return {
+    ...wording,
+    t: new Proxy(wording.t, { apply: (_t, _this, call) => translate(JSON.stringify(call)) }),
+  }
+})
 
 const ROME = { provinceCodes: ['058'], picked: ['rome-b'] }
 const MILAN = { provinceCodes: ['015'], picked: ['milan-m2', 'trenord'] }
@@ -38,13 +46,13 @@ const { trips: MILAN_COMMUTE } = travelSchema.parse({
 
 /** Each starts from first run, and the first three do nothing more. */
 export const USERS: User[] = [
-  { name: 'Rome, metro B', preferences: preferencesOf(ROME), most: 38 },
+  { name: 'Rome, metro B', preferences: preferencesOf(ROME), most: 47 },
   {
     name: 'Turin, its metro',
     preferences: preferencesOf({ provinceCodes: ['001'], picked: ['turin-1'] }),
-    most: 25,
+    most: 33,
   },
-  { name: 'Milan, M2 and Trenord', preferences: preferencesOf(MILAN), most: 85 },
+  { name: 'Milan, M2 and Trenord', preferences: preferencesOf(MILAN), most: 108 },
   { name: 'Milan, with commute times', preferences: { ...preferencesOf(MILAN), trips: MILAN_COMMUTE } },
   { name: 'Rome, with the early notice', preferences: preferencesOf({ ...ROME, earlyNoticeOn: true }) },
   {
