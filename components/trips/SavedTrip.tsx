@@ -17,7 +17,7 @@ import { openNextLeg } from '@/lib/navigation'
 import { preferencesStore } from '@/lib/storage/preferences'
 import type { Trip } from '@/lib/travel/model'
 import { endsOf } from '@/lib/travel/places'
-import { stayAfter } from '@/lib/travel/stays'
+import { LONGEST_STAY, stayAfter, stayPlaceOf } from '@/lib/travel/stays'
 import { companyNote, tripFacts, tripName } from '@/lib/wording/tripText'
 import { StayCard } from './StayCard'
 import { TripAdvice } from './TripAdvice'
@@ -31,7 +31,8 @@ export function SavedTrip({ trip, isJustSaved, onEdit, onDelete }: Props) {
   const { t } = wording
   const answer = useTripAnswer(trip)
   const today = useToday()
-  const stay = stayAfter(trip, usePreferences())
+  const travel = usePreferences()
+  const stay = stayAfter(trip, travel)
   const note = companyNote(wording, trip)
   const isStored = useStore(preferencesStore, ({ problem }) => problem === null)
   return (
@@ -60,7 +61,7 @@ export function SavedTrip({ trip, isJustSaved, onEdit, onDelete }: Props) {
         {endsOf(trip).to && !stay && (
           <Row
             title={t('trip.nextLeg')}
-            subtitle={t('trip.nextLegHint')}
+            subtitle={stayPlaceOf(trip, travel) && t('trip.nextLegHint', { days: LONGEST_STAY })}
             action="add"
             onPress={() => openNextLeg(trip.id)}
             testID="trip-next-leg"

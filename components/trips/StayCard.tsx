@@ -1,9 +1,6 @@
-import { useCallback } from 'react'
 import { Card } from '@/components/ui/Card'
 import { Row } from '@/components/ui/Row'
 import { strikeIcon } from '@/components/widgets/StrikeRow'
-import { strikesDuring } from '@/lib/answers/trip'
-import { useAnswer } from '@/lib/hooks/useAnswer'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
 import type { Stay } from '@/lib/travel/model'
@@ -11,19 +8,18 @@ import { dayText } from '@/lib/wording/dateText'
 import { townName } from '@/lib/wording/placeText'
 import { strikeName } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
+import { useStayStrikes } from './useTrips'
 
 /** The stay that a trip begins, with the strikes that fall in it. */
 export function StayCard({ stay }: { stay: Stay }) {
   const wording = useWording()
   const { t } = wording
-  const found = useAnswer(
-    useCallback(({ strikes, travel, now }) => strikesDuring(stay, strikes, travel, now), [stay]),
-  )
+  const found = useStayStrikes(stay.tripId)
   return (
     <Card>
       <Row
         icon="place"
-        title={t('trip.stay', { town: townName(wording, stay.town) })}
+        title={t('trip.stay', { town: stay.places.map((place) => townName(wording, place)).join(', ') })}
         subtitle={t('trip.stayHint', { day: dayText(wording, stay.last, 'short') })}
         testID="trip-stay"
       />

@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/Icon'
 import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
 import { IconTile, Row } from '@/components/ui/Row'
+import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { colours, space } from '@/constants/theme'
@@ -12,14 +13,16 @@ import { useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import { openLine, openOperator, openTrip, openTripCheck } from '@/lib/navigation'
 import type { Trip } from '@/lib/travel/model'
+import { dayText } from '@/lib/wording/dateText'
 import { commuteFacts, commuteName, tripFacts, tripName } from '@/lib/wording/tripText'
-import { useTripAnswer } from './useTrips'
+import { useStayStrikes, useTripAnswer } from './useTrips'
 import { VerdictTag } from './VerdictTag'
 
 /** It works out its own verdict, so a trip that is not on screen costs nothing. */
 export const TripRow = memo(function TripRow({ trip }: { trip: Trip }) {
   const wording = useWording()
   const answer = useTripAnswer(trip)
+  const [during] = useStayStrikes(trip.id)
   return (
     <Touchable
       onPress={() => openTrip(trip.id)}
@@ -32,6 +35,13 @@ export const TripRow = memo(function TripRow({ trip }: { trip: Trip }) {
         <Footnote>{tripFacts(wording, answer, useToday())}</Footnote>
         <View style={layout.wrap}>
           <VerdictTag answer={answer} />
+          {during && (
+            <Tag
+              label={wording.t('trip.stayStrike', { day: dayText(wording, during.day, 'short') })}
+              tone="red"
+              icon="warning"
+            />
+          )}
         </View>
       </View>
       <Icon name="forward" colour={colours.muted} />

@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react'
-import { answerTrip, type TripAnswer } from '@/lib/answers/trip'
+import { answerTrip, strikesDuring, type TripAnswer } from '@/lib/answers/trip'
 import { tripListOf, type TripList } from '@/lib/answers/tripList'
 import { useAnswer } from '@/lib/hooks/useAnswer'
 import { useLive, useToday } from '@/lib/hooks/useLive'
@@ -12,6 +12,9 @@ export const useTripAnswer = (trip: Trip): TripAnswer =>
   useAnswer(
     useCallback(({ strikes, travel, trust, now }) => answerTrip(trip, strikes, travel, trust, now), [trip]),
   )
+
+export const useStayStrikes = (tripId: string) =>
+  useAnswer(useCallback(({ strikes, travel, now }) => strikesDuring(tripId, strikes, travel, now), [tripId]))
 
 export function useTripReason(answer: TripAnswer): string {
   const wording = useWording()

@@ -5,9 +5,10 @@ import type { Strike } from '@/lib/strikes/model'
 import { safeAround, type SafeEdge } from '@/lib/strikes/safeHours'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import type { Stay, Travel, Trip } from '@/lib/travel/model'
+import type { Travel, Trip } from '@/lib/travel/model'
 import { rideDay } from '@/lib/travel/rideDay'
 import { stayRides } from '@/lib/travel/rides'
+import { stayAfter } from '@/lib/travel/stays'
 import { stoppageKey } from '@/lib/travel/stoppages'
 import { tripStatus, type TripStatus, type Verdict } from '@/lib/travel/trips'
 import { doubtOn, quietOn, type Doubt, type Quiet, type Trust } from './doubt'
@@ -57,13 +58,15 @@ export function answerTrip(
   }
 }
 
-/** A notice of each stoppage in what is left of a stay, with its first day there. */
+/** A notice of each stoppage in what is left of the stay that a trip begins, with its first day there. */
 export function strikesDuring(
-  stay: Stay,
+  tripId: string,
   strikes: readonly Strike[],
   travel: Travel,
   now: Instant,
 ): { notice: Strike; day: Day }[] {
+  const stay = stayAfter({ id: tripId }, travel)
+  if (!stay) return []
   const found = range(Math.max(stay.first, romeDay(now)), stay.last).flatMap((day) =>
     stayRides(stay, travel)
       .flatMap((ride) => lanesOn(rideDay(strikes, ride, day).stops, day))

@@ -10,11 +10,12 @@ import { weekdayOf } from '@/lib/travel/tripDays'
 export const MAX_TRIPS = 500
 const DAYS_KEPT = 7
 
-/** A dated trip goes a week after its day, or after the stay that it begins. */
+/** Its day, or the last of the stay that it begins. */
+const lastDayOf = (trip: Trip, travel: Travel): Day =>
+  trip.date === null ? Infinity : (stayAfter(trip, travel)?.last ?? parseDay(trip.date))
+
 export const isKept = (trip: Trip, travel: Travel, today: Day): boolean =>
-  trip.date === null ||
-  today <= parseDay(trip.date) + DAYS_KEPT ||
-  today <= (stayAfter(trip, travel)?.last ?? -Infinity) + DAYS_KEPT
+  today <= lastDayOf(trip, travel) + DAYS_KEPT
 
 /** Its date, or the next of its weekdays. */
 export const nextDayOfTrip = ({ date, weekdays }: Trip, today: Day): Day =>
@@ -55,7 +56,7 @@ function commutesOf(travel: Travel): Commute[] {
 export const returnsNextDay = ({ out, back }: CommuteTimes): boolean => back < out
 
 export type TripList = {
-  /** Today's included, the nearest first. */
+  /** Today's included, and the one whose stay is not over. The nearest first. */
   coming: Trip[]
   /** The latest first. */
   past: Trip[]
@@ -67,9 +68,10 @@ export function tripListOf(travel: Travel, today: Day): TripList {
     .filter((trip) => isKept(trip, travel, today) && !followOfLeg(trip, travel))
     .map((trip) => ({ trip, day: nextDayOfTrip(trip, today), minutes: parseMinutes(trip.time ?? '00:00') }))
     .sort((a, b) => a.day - b.day || a.minutes - b.minutes)
+    .map(({ trip }) => trip)
   return {
-    coming: ordered.flatMap(({ trip, day }) => (day >= today ? trip : [])),
-    past: ordered.flatMap(({ trip, day }) => (day < today ? trip : [])).reverse(),
+    coming: ordered.filter((trip) => lastDayOf(trip, travel) >= today),
+    past: ordered.filter((trip) => lastDayOf(trip, travel) < today).reverse(),
     commutes: commutesOf(travel),
   }
 }

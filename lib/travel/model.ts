@@ -58,5 +58,5 @@ export type Travel = z.infer<typeof travelSchema> & {
   stays?: Stay[]
 }
 
-/** Some days in a town that is not the user's own, from the trip that leads there. */
-export type Stay = { tripId: string; town: Place; first: Day; last: Day }
+/** Some days away from home, from the trip that leads there. It has two places if the next trip starts elsewhere. */
+export type Stay = { tripId: string; places: Place[]; first: Day; last: Day }

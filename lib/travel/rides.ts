@@ -11,7 +11,7 @@ import type { Day } from '@/lib/time/days'
 import { getsAboutByBoat, sailingAround, sailingBetween, sailingIn, type Sailing } from './boats'
 import type { Place, Stay, Travel, Trip } from './model'
 import { existsIn } from './networks'
-import { provinceParts } from './places'
+import { isRegion, provinceParts, provincesOf } from './places'
 import { isLongDistance, regionalRailwaysOf } from './railways'
 import { staysBetween } from './stays'
 import { townsIn } from './towns'
@@ -45,8 +45,12 @@ export type Ride = {
   sailing?: Sailing
   /** What else a trip may be on. A strike of any of them counts. */
   alternatives?: Ride[]
-  /** The towns of a stay. */
+  /** It is a type in the place of a stay, and not at home. */
+  isStay?: true
+  /** The towns of a stay. None where that is in a whole region. */
   towns?: Place[]
+  /** It is no ride, but all of a type in the provinces of the user's towns. */
+  isAround?: true
 }
 
 const inProvince = (provinceCode: string): Spot => ({ provinceCode })
@@ -216,30 +220,33 @@ const tripRides = memoByObject((travel: Travel) => memoByObject((trip: Trip) => 
 export const tripRide = (trip: Trip, travel: Travel): Ride => tripRides(travel)(trip)
 
 export const ridesOf = memoByObject((travel: Travel) => {
-  const wholeTypes = typeRides(travel, without(travel.sectors, travel.occasionalSectors))
   return {
     followed: followsOf(travel).flatMap((follow) => followRide(follow, travel) ?? []),
-    wholeTypes,
+    wholeTypes: typeRides(travel, without(travel.sectors, travel.occasionalSectors)),
     /** Every type in the user's places, be it a ride or not. */
-    around: typeRides(travel, [...MODES]).map(
-      (ride) => wholeTypes.find(({ key }) => key === ride.key) ?? ride,
-    ),
+    around: typeRides(travel, [...MODES]).map((ride): Ride => ({ ...ride, isAround: true })),
   }
 })
 
 const ridesOfStays = memoByObject((travel: Travel) =>
-  memoByObject(({ town }: Stay): Ride[] => {
-    const towns = provinceParts(town)
-    const there = { ...travel, towns, regionCodes: unique(homesOf(towns).map(regionOf)) }
-    return typeRides(there, getsAboutByBoat(town) ? [...LOCAL_MODES, 'ferry'] : LOCAL_MODES).map((ride) => ({
-      ...ride,
-      key: `stay/${ride.homes}`,
-      towns,
-    }))
+  memoByObject(({ places }: Stay): Ride[] => {
+    const parts = places.flatMap(provinceParts)
+    const inRegions = places.filter(isRegion).flatMap(provincesOf)
+    const towns = parts.filter(({ provinceCode }) => !inRegions.includes(provinceCode))
+    return unique(homesOf(parts).map(regionOf)).flatMap((regionCode) => {
+      const own = townsIn(towns, regionCode)
+      const modes: Mode[] = [
+        'train',
+        ...LOCAL_MODES,
+        ...(own.some(getsAboutByBoat) ? ['ferry' as const] : []),
+      ]
+      const [ride] = typeRides({ ...travel, towns, regionCodes: [regionCode] }, modes)
+      return { ...ride!, key: `stay/${regionCode}/${own.map(({ name }) => name)}`, isStay: true, towns: own }
+    })
   }),
 )
 
-/** The local transport of a stay's town, whatever the filters. */
+/** The everyday transport of a stay's places, whatever the filters. */
 export const stayRides = (stay: Stay, travel: Travel): Ride[] => ridesOfStays(travel)(stay)
 
 function readRidesBetween(travel: Travel, first: Day, last: Day): Ride[] {

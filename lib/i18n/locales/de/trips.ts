@@ -20,9 +20,11 @@ export const trips = {
     keepEditing: 'Weiter bearbeiten',
     discard: 'Änderungen verwerfen',
     nextLeg: 'Nächste Etappe hinzufügen',
-    nextLegHint: 'Dann wird der Nahverkehr während Ihres Aufenthalts beobachtet.',
+    nextLegHint:
+      'Dann werden Züge und Nahverkehr während Ihres Aufenthalts beobachtet, bis zu {{days}} Tage lang.',
     stay: 'Ihr Aufenthalt: {{town}}',
-    stayHint: 'Der Nahverkehr wird bis zur Abreise beobachtet ({{day}}).',
+    stayHint: 'Züge und Nahverkehr werden bis {{day}} beobachtet',
+    stayStrike: 'Streik während des Aufenthalts: {{day}}',
   },
   tripField: {
     date: 'Datum',

@@ -20,9 +20,10 @@ export const trips = {
     keepEditing: 'Keep editing',
     discard: 'Discard changes',
     nextLeg: 'Add the next leg',
-    nextLegHint: 'Local transport is then watched during your stay.',
+    nextLegHint: 'Trains and local transport are then watched during your stay, for up to {{days}} days.',
     stay: 'Your stay: {{town}}',
-    stayHint: 'Local transport is watched until you leave ({{day}}).',
+    stayHint: 'Trains and local transport are watched until {{day}}',
+    stayStrike: 'Strike during your stay: {{day}}',
   },
   tripField: {
     date: 'Date',

@@ -20,9 +20,11 @@ export const trips = {
     keepEditing: 'Continuer à modifier',
     discard: 'Abandonner les modifications',
     nextLeg: 'Ajouter l’étape suivante',
-    nextLegHint: 'Les transports locaux seront surveillés pendant votre séjour.',
+    nextLegHint:
+      'Les trains et les transports locaux seront surveillés pendant votre séjour, {{days}} jours au plus.',
     stay: 'Votre séjour : {{town}}',
-    stayHint: 'Les transports locaux sont surveillés jusqu’au départ ({{day}}).',
+    stayHint: 'Trains et transports locaux surveillés jusqu’au {{day}}',
+    stayStrike: 'Grève pendant le séjour : {{day}}',
   },
   tripField: {
     date: 'Date',

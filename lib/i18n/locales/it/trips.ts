@@ -20,9 +20,11 @@ export const trips = {
     keepEditing: 'Continua a modificare',
     discard: 'Annulla le modifiche',
     nextLeg: 'Aggiungi la prossima tratta',
-    nextLegHint: 'Così il trasporto locale è controllato durante il soggiorno.',
+    nextLegHint:
+      'Così treni e trasporto locale sono controllati durante il soggiorno, fino a {{days}} giorni.',
     stay: 'Il tuo soggiorno: {{town}}',
-    stayHint: 'Il trasporto locale è controllato fino alla partenza ({{day}}).',
+    stayHint: 'Treni e trasporto locale sono controllati fino a {{day}}',
+    stayStrike: 'Sciopero durante il soggiorno: {{day}}',
   },
   tripField: {
     date: 'Data',
