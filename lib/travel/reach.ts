@@ -10,6 +10,7 @@ import { holdsProvince, namesRegion, regionOf } from '@/lib/strikes/area'
 import { nameKey } from '@/lib/strikes/companyKeys'
 import type { Mode, Strike } from '@/lib/strikes/model'
 import { hasSeaBoats, localWatersOf, namesLocalWater, strikesOn, type Sailing } from './boats'
+import { isOtherTown } from './localFirms'
 import { servedProvinces, type Ride, type Spot } from './rides'
 
 const namedOperators = memoByObject((strike: Strike): Operator[] =>
@@ -58,7 +59,7 @@ export function reachesCompany(strike: Strike, ride: Ride): boolean {
 const isNationwide = (strike: Strike) => strike.scope === 'national' || strike.unplaced
 
 /** The airports at which a strike is called. "FIUMICINO" is not Ciampino, but "ROMA" may be either. */
-const airportsOf = memoByObject((strike: Strike): Airport[] => {
+export const airportsOf = memoByObject((strike: Strike): Airport[] => {
   const firms = namedOperators(strike)
   const isGround = strike.indirect || firms.some(({ role }) => role)
   const inArea = AIRPORTS.filter(
@@ -141,6 +142,9 @@ export function reachesSpot(strike: Strike, ride: Ride, mode: Mode, spot: Spot |
   const { provinceCode, airportCode } = spot
   const onWaters = mode === 'ferry' && ride.sailing ? reachesWaters(strike, ride, ride.sailing) : undefined
   if (onWaters !== undefined) return onWaters
+  // The table's operators run between towns, so a trip may meet them anywhere in the province.
+  const goesByTown = ride.kind === 'type' ? !ride.isAround : !isNamed && strike.operatorIds.length === 0
+  if (goesByTown && isOtherTown(strike, spot)) return false
   if (ride.kind === 'type') {
     // Only local transport is limited to the user's towns, and only once they have said which these are.
     const goesByRegion = ride.homes.length === 0 || mode === 'flight' || mode === 'ferry'
