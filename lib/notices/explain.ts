@@ -1,6 +1,7 @@
 // How a notice was read, in words, for `inspect --explain`.
 import { finish } from '@/lib/steps'
 import { formatMinutes } from '@/lib/time/days'
+import { textOf } from './lines'
 import { readingLines } from './readingLines'
 import { readRows } from './rows'
 import { readRow } from './strikes'
@@ -70,7 +71,7 @@ function unusedIn(text: string, { accountedFor }: TextReading): string {
 }
 
 export const rowWithId = (file: string, id: string) =>
-  finish(readRows(file.replace(/^\uFEFF/, ''), (row) => row.id === id)).rows[0]
+  finish(readRows(textOf(file), (row) => row.id === id)).rows[0]
 
 /** What each rule made of one notice of a feed, which words were left unread, and the result. */
 export function explainNotice(file: string, id: string): string {

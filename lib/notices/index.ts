@@ -1,7 +1,7 @@
 import { finish, type Steps } from '@/lib/steps'
 import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
-import { FeedError, MAX_FEED_BYTES } from './feedError'
+import { textOf } from './lines'
 import { readRecords } from './specRecords'
 import { readRows, type Rows } from './rows'
 import { rowsToStrikes } from './strikes'
@@ -21,9 +21,7 @@ export const byStart = (a: Strike, b: Strike): number => a.firstDay - b.firstDay
  * Throws a FeedError for a file that is refused whole, which does not depend on `from`.
  */
 export function* readFeedInSteps(file: string, now: Instant, from: Day = -Infinity): Steps<FeedReading> {
-  if (file.length > MAX_FEED_BYTES) throw new FeedError('tooLarge')
-  const text = file.startsWith('\uFEFF') ? file.slice(1) : file
-  if (!/\S/.test(text)) throw new FeedError('empty')
+  const text = textOf(file)
   if (/^\s*\[\s*[{\]]/.test(text)) {
     const strikes = readRecords(text).sort(byStart)
     return { format: 'records', strikes, skipped: 0, firstDays: new Map(), unread: [], faults: [] }

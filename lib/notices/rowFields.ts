@@ -7,6 +7,9 @@ import type { Fields } from './shape'
 export const withPlainKeys = (fields: Fields): Fields =>
   Object.fromEntries(Object.entries(fields).map(([key, field]) => [key.trim().toLowerCase(), field]))
 
+export const isOptionalText = (field: unknown): field is string | null | undefined =>
+  typeof field === 'string' || field === null || field === undefined
+
 const tidiedDate = (text: string) =>
   text
     .trim()

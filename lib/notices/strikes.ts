@@ -1,21 +1,19 @@
 import { unique } from '@/lib/lists'
 import { memoByKey } from '@/lib/memo'
 import { mapInSteps, type Steps } from '@/lib/steps'
-import type { Span, Strike } from '@/lib/strikes/model'
-import { extentOf, isWholeDays } from '@/lib/strikes/spans'
+import { hoursOf } from '@/lib/strikes/hours'
+import type { Strike } from '@/lib/strikes/model'
 import { dayFrom, type Day } from '@/lib/time/days'
-import { romeDay, romeIso, romeTime } from '@/lib/time/rome'
 import { safeLink } from './noticeLinks'
 import { readArea } from './places'
 import type { CalendarRow } from './rows'
 import { MAX_TEXT_LENGTH, parseText, readText } from './text'
-import { toSpan, wholeDays } from './text/hours/stretches'
 import { readTrade } from './trade'
 
 const withPlainSpaces = (text: string) => text.trim().replace(/[^\S\n]+/g, ' ')
 
 /** One oversized field must not fill the phone's storage. The official notice has the whole of it. */
-const bounded = (text: string) =>
+export const bounded = (text: string) =>
   text.length > MAX_TEXT_LENGTH ? `${text.slice(0, MAX_TEXT_LENGTH)}…` : withPlainSpaces(text)
 
 /** A mistyped year must still give dates that can be written and saved. */
@@ -27,8 +25,6 @@ function unionsOf(published: string): string {
   const names = published.split(/proclamante:|aderente:|[|,\n]/i).map((name) => name.trim())
   return unique(names.filter(Boolean)).join(', ')
 }
-
-const asClockTimes = (window: Span) => ({ start: romeTime(window.start), end: romeTime(window.end) })
 
 /** The provider's cleaning leaves a bracket at the end of some texts. */
 const withoutStrayBracket = (text: string) => (text.includes('[') ? text : text.replace(/\]/g, ''))
@@ -51,14 +47,10 @@ export function readRow(row: CalendarRow, parse = parseText) {
   }
 }
 
-function rowToStrike(row: CalendarRow, readAt: string, parse: typeof parseText): Strike | null {
+export function rowToStrike(row: CalendarRow, readAt: string, parse = parseText): Strike | null {
   const reading = readRow(row, parse)
   if (!reading) return null
   const { companyName, area, trade, days, noticeText, text } = reading
-  const [main = { spans: [toSpan(wholeDays(days, true))], windows: [] }] = text.services
-  const spans = text.services.length > 1 ? text.services.flatMap((service) => service.spans) : main.spans
-  const { start, end } = extentOf(spans)
-  const hoursKnown = spans.some((span) => span.known)
   return {
     id: row.id,
     sector: trade.sector,
@@ -68,19 +60,13 @@ function rowToStrike(row: CalendarRow, readAt: string, parse: typeof parseText):
     scope: area.scope,
     regionCodes: area.regionCodes,
     provinceCodes: area.provinceCodes,
-    startAt: romeIso(start),
-    endAt: romeIso(end),
-    allDay: hoursKnown && isWholeDays(spans[0]!),
-    guaranteeWindows: main.windows.map(asClockTimes),
+    ...hoursOf(text.services, days),
     status: row.revocato ? 'revoked' : 'scheduled',
     revokedAt: null,
     noticeUrl: safeLink(row.dettagli_link),
     announcedAt: null,
     sourceUpdatedAt: readAt,
     modes: text.modes,
-    hoursKnown,
-    firstDay: romeDay(start),
-    lastDay: romeDay(end - 1),
     noticeText,
     placeNames: area.placeNames,
     unplaced: area.unplaced,
@@ -96,7 +82,6 @@ function rowToStrike(row: CalendarRow, readAt: string, parse: typeof parseText):
     limit: text.limit,
     exclusionText: text.exclusionText,
     exclusions: text.exclusions,
-    services: text.services,
   }
 }
 
