@@ -16,6 +16,7 @@ const LAYERS = [
   { paths: ['lib/strikes'], packages: ZOD },
   { paths: ['lib/notices'], packages: [...ZOD, 'fastest-levenshtein'] },
   { paths: ['lib/travel'], packages: [...ZOD, 'fastest-levenshtein'] },
+  { paths: ['lib/register'], packages: [...ZOD, '@emotion/hash'] },
   { paths: ['lib/answers'], packages: [] },
   { paths: ['lib/wording'], packages: ['date-fns', 'i18next'] },
   { paths: ['lib/i18n'], packages: ['date-fns', 'i18next', 'intl-pluralrules'] },

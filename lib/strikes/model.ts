@@ -96,6 +96,20 @@ export const recordSchema = z.object({
 })
 export type StrikeRecord = z.infer<typeof recordSchema>
 
+/** What a minister's order does to a strike. */
+const orderSchema = z.enum(['shortens', 'postpones'])
+
+/** The ministry's own words for a strike: `categoria`, `modalita` and `note`. */
+const ministryRecordSchema = z.object({
+  id: z.string(),
+  who: z.string(),
+  hours: z.string(),
+  note: z.string().nullable(),
+  order: orderSchema.nullable(),
+  isRevoked: z.boolean(),
+})
+export type MinistryRecord = z.infer<typeof ministryRecordSchema>
+
 export const strikeSchema = recordSchema.extend({
   modes: z.array(modeSchema),
   hoursKnown: z.boolean(),
@@ -133,5 +147,13 @@ export const strikeSchema = recordSchema.extend({
   unreadText: z.string().nullable(),
   exclusions: z.array(targetSchema),
   services: z.array(serviceSchema),
+  /** The register's records of it. One with no notice is its own first. */
+  records: z.array(ministryRecordSchema).optional(),
+  /** Other ids that it has had: those of its records, and of records that were merged into them. */
+  aliases: texts.optional(),
+  /** One that is postponed by order is `indirect` too. */
+  order: orderSchema.optional(),
+  /** The register gives trains their hours in this general strike, so nothing need be guessed of its eve. */
+  eveIsKnown: z.boolean().optional(),
 })
 export type Strike = z.infer<typeof strikeSchema>

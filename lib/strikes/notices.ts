@@ -12,3 +12,8 @@ export const isShortNotice = ({ announcedAt, firstDay }: Strike): boolean =>
 
 export const isStillListed = ({ status, revokedAt, endAt }: Strike, now: Instant): boolean =>
   status !== 'revoked' || now - Date.parse(revokedAt ?? endAt) <= REVOKED_DAYS_SHOWN * DAY
+
+export const RECORD_ID_PREFIX = 'mit-'
+
+/** It is the id of one of the ministry's records, and not of a notice of the calendar. */
+export const isRecordId = (id: string): boolean => id.startsWith(RECORD_ID_PREFIX)

@@ -1,0 +1,46 @@
+// A record's limit and exclusions are read apart from its hours, and then laid on it or on its notice.
+import { common, intersects, without } from '@/lib/lists'
+import { daysOf, hoursOf, type Days } from '@/lib/strikes/hours'
+import type { Mode, Service, Strike } from '@/lib/strikes/model'
+
+/** The days that a strike is called for. Its trains may start on the eve. */
+export function mainDays({ services, firstDay, lastDay }: Strike): Days {
+  if (services.length === 0) return { first: firstDay, last: lastDay }
+  const main = services.find(({ label }) => label === null)
+  return main ? daysOf(main.spans) : { first: lastDay, last: lastDay }
+}
+
+export const withServices = <Kind extends Strike>(strike: Kind, services: Service[]): Kind => ({
+  ...strike,
+  ...hoursOf(services, mainDays(strike)),
+})
+
+type Exclusions = Pick<Strike, 'exclusions' | 'exclusionText'> & { excludedModes: Mode[] }
+
+/** Only a general strike can be left with no transport at all. */
+export function excluding<Kind extends Strike>(strike: Kind, excluded: Exclusions): Kind {
+  const services = strike.services
+    .map((service) => ({ ...service, modes: without(service.modes, excluded.excludedModes) }))
+    .filter(({ modes }) => modes.length > 0)
+  if (services.length === 0 && strike.sector !== 'general') return strike
+  return {
+    ...withServices(strike, services),
+    modes: without(strike.modes, excluded.excludedModes),
+    exclusions: [...strike.exclusions, ...excluded.exclusions],
+    exclusionText: [strike.exclusionText, excluded.exclusionText].filter(Boolean).join('; ') || null,
+  }
+}
+
+/** A strike that has a limit of its own, or gives its services different hours, says more than the limit does. */
+export function limited<Kind extends Strike>(
+  strike: Kind,
+  { limitedTo, limit, services: [part, ...otherParts] }: Pick<Strike, 'limitedTo' | 'limit' | 'services'>,
+): Kind {
+  const [service, ...others] = strike.services
+  if (!limitedTo || !part || !service || strike.limitedTo || others.length + otherParts.length > 0)
+    return strike
+  if (!intersects(service.modes, part.modes)) return strike
+  const { label, network, lineIds } = part
+  const services = [{ ...service, label, network, lineIds, modes: common(service.modes, part.modes) }]
+  return { ...strike, limitedTo, limit, services }
+}

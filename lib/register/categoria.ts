@@ -1,0 +1,152 @@
+// A record's `categoria` says in one breath who strikes, for which company, and where.
+import { AIRPORTS } from '@/constants/airports'
+import { PROVINCES } from '@/constants/regions'
+import { intersects, unique } from '@/lib/lists'
+import { lazily } from '@/lib/memo'
+import { nameWords } from '@/lib/notices/names'
+import { longestPhrase, noPhrases, phraseNode } from '@/lib/notices/phrases'
+import { namedPlaces, readArea } from '@/lib/notices/places'
+import { holdsArea } from '@/lib/strikes/area'
+
+const anyOf = (words: string) => `(?:${words.trim().split(/,\s*/).join('|')})`
+
+const FIRM =
+  /\bSOCC?\b\.?\s*|\bSOCIET[AÀ]'? (?!E |DI HANDLING|CHE |DEL |ASSOCIATE)(?:DI NAVIGAZIONE )?|\b(?=GRUPPO )/
+const SECTOR =
+  /\b(?:AZIENDE|IMPRESE|SOCIET[AÀ]|COMPAGNIE|COMPART[OI]|SETTOR[EI]|SISTEMA|TRASPORTO|TPL|TAXI|PORTI)\b/
+
+/** With no word that opens the company, it starts after these. */
+const STAFF = new RegExp(
+  `^(?:${anyOf(`PE\\w?SONALE?, PERS, LAVORAT\\w+, DIPENDENT[EI], ADDETT[OI], OPERAT\\w+, PILOTI, ASSISTENTI, VOLO, TERRA,
+    NAVIGANTE, TECNICO, CABINA, MARITTIM[OI], VIAGGIANTE, MOBILE, MACCHINA, MACCHINISTI, BORDO, EQUIPAGGI, AUTISTI,
+    ESERCIZIO, TUTTO, IL, DI, DEL, DELL[AE'], DEI, DALL[AE], AL, ED?`)}\\b[\\s.,']*)+`,
+)
+
+const AREA = `REGION[EI], PROVINC\\w+, BACIN[OI], COMUN[EI], TERRITORIO, CITT[AÀ]'?`
+
+/** The first of these after a company's first word ends its name. */
+const AFTER_NAME = new RegExp(
+  `\\s*-?\\s${anyOf(`DEL, DELL[AOE'], DEI, DEGLI, IN, NELL?[AEI']?, AL, ALLA, A, VARI, E PERSONALE`)}?\\s?` +
+    `${anyOf(`${AREA}, AREA, COMPRENSORIO, DIPARTIMENTO, UNIT[AÀ]'?, SED[EI], BAS[EI], SCAL[OI], PRESSO, OPERANT[EI],
+      AEROPORT[OI](?= \\w), APT, ACC, DIREZIONE, DIR, DIVISIONE, DIV, D[BOPRT][A-Z]?[CHIRT]?, DBRSI, COA\\w*, OMC\\w*, IMC, IMPIANT[OI],
+      DEPOSIT[OI], RIMESS[AE], REPARTO, STRUTTURA, SALA, SETTORE, COMPARTO, LINE[AE](?= \\S*\\d| METRO| [A-C]\\b| VESUV| FLEGR), SERVIZIO, ADDETT[OI], IMPIEGAT[OI], APPARTENENTE, APPALTO,
+      MANUTENZIONE, INFRASTRUTTUR[AE], PRODUZIONE, CIRCOLAZIONE, VENDITA, EQUIPAGGI, PERSONALE`)}(?![\\wÀ])`,
+)
+const AFTER_SECTOR = new RegExp(
+  `\\s(?:DELL[AE] |NELL[AE] )?${anyOf(`${AREA}, SU GOMMA, EXTRAURBANO`)}(?![\\wÀ])|\\s?\\(`,
+)
+
+const EXCLUSION = /[\s(*,-]*\b(?:CON |AD? )?(?:ESCLUS|ECCE[TZ]|TRANNE)/
+
+function cutAt(text: string, pattern: RegExp): [string, string] {
+  const at = text.search(pattern)
+  return at < 0 ? [text, ''] : [text.slice(0, at), text.slice(at)]
+}
+
+/** "ATAC DI ROMA" ends before its town, and "FERROVIE DI ESEMPIO" does not. */
+function cutAtTown(name: string): [string, string] {
+  const town = [...name.matchAll(/ DI (?=(.+?)(?: ?[,(/]| ED? | - |$))/g)].find(
+    ([, place]) => !readArea(place!).unplaced || /\([A-Z]{2,3}\)/.test(name),
+  )
+  return town ? [name.slice(0, town.index), name.slice(town.index)] : [name, '']
+}
+
+export type Categoria = {
+  company: string
+  /** The words about staff before the company. */
+  staff: string
+  /** What follows the company: its units, lines and places. */
+  rest: string
+  exclusion: string
+}
+
+export function splitCategoria(published: string): Categoria {
+  const [text, exclusion] = cutAt(published.toUpperCase().replace(/’/g, "'"), EXCLUSION)
+  const firm = FIRM.exec(text)
+  const sectorAt = text.search(SECTOR)
+  // "AZIENDE TPL … SOC. ROSSI" is the sector still, where "SETTORE FUNICOLARI SOC. ANM" is one firm.
+  const isFirm = firm !== null && !/\b(?:AZIENDE|IMPRESE)\b(?! GRUPPO)/.test(text.slice(0, firm.index))
+  const staffEnd = isFirm ? firm.index : (STAFF.exec(text)?.[0].length ?? 0)
+  const after = text.slice(staffEnd + (isFirm ? firm[0].length : 0))
+  const isSector = !isFirm && sectorAt >= 0 && sectorAt <= staffEnd + 'SERVIZIO '.length
+  const [name, units] = cutAt(after, isSector ? AFTER_SECTOR : AFTER_NAME)
+  const [company, town] = cutAtTown(name)
+  return { company, staff: text.slice(0, staffEnd), rest: town + units, exclusion }
+}
+
+type Place = { name: string; isAirport: boolean }
+
+const places = lazily(() => {
+  const phrases = noPhrases<Place>()
+  for (const [name] of namedPlaces()) phraseNode(phrases, nameWords(name)).value = { name, isAirport: false }
+  for (const { names, provinceCode } of AIRPORTS) {
+    const isItsOwn = (one: string) => readArea(one).provinceCodes.join() === provinceCode
+    const name = isItsOwn(names[0]!) ? names[0]! : PROVINCES[provinceCode]!.name
+    for (const one of names) phraseNode(phrases, nameWords(one)).value ??= { name, isAirport: true }
+  }
+  return phrases
+})
+
+function placesIn(text: string, isByAir: boolean): string[] {
+  const words = nameWords(text)
+  const names = []
+  for (let at = 0; at < words.length;) {
+    const found = longestPhrase(places(), words, at)
+    if (found && (isByAir || !found.value.isAirport)) names.push(found.value.name.toUpperCase())
+    at = found?.end ?? at + 1
+  }
+  return unique(names)
+}
+
+/** The list that ends a text, if all of it is places. */
+function listedIn(text: string, opening: RegExp): string[] {
+  const list = opening.exec(text)?.[1]?.replace(/\(\w+\)|\bE DELLA BRIANZA/g, '')
+  const names = list?.split(/,|\/| ED? /).map((name) => name.trim()) ?? []
+  return names.some((name) => readArea(name).unplaced) ? [] : names
+}
+
+/**
+ * A record's area, as the calendar would write it. `filed` is its province or region, or null for "Italia".
+ * Only a list that is understood whole makes that smaller, and other places add to it.
+ */
+export function areaOf(who: Categoria, filed: string | null, isByAir: boolean, isKnownFirm: boolean): string {
+  const named = placesIn(`${who.staff} ${who.rest}`, isByAir)
+  if (filed === null) {
+    const inName = named.length > 0 || /\bAIR\b/.test(who.company) ? [] : placesIn(who.company, isByAir)
+    return [...named, ...inName].join() || 'NAZIONALE'
+  }
+  // A known company's town may be only that of its head office.
+  const opening = isKnownFirm
+    ? /(?:PROVINC|BACIN|COMUN)\w+ DI (.+)/
+    : /^(?: DI|.*?(?:PROVINC|BACIN|COMUN)\w+ DI) (.+)/
+  const listed = isByAir ? named : listedIn(who.rest, opening)
+  const area = readArea(filed)
+  const holdsIt = intersects(readArea(listed.join()).regionCodes, area.regionCodes)
+  const isOtherProvince = area.provinceCodes.length > 0 && !holdsArea(readArea(listed.join()), area)
+  if (holdsIt) return (isOtherProvince ? [filed, ...listed] : listed).join()
+  const regions = /\bREGION[EI]\b|UNIT\S+ PRODUTTIVE/.test(who.rest)
+  return [filed, ...named.filter((name) => regions || readArea(name).scope !== 'regional')].join()
+}
+
+const MOVES_NO_VEHICLE =
+  /VENDITA|ASSISTENZA|CUSTOMER|BIGLIETTER|CALL CENTER|OFFICIN|\b[IO]MC|MANUTENZIONE|AMMINISTRATIV|UFFICI|PULIZI|RISTORAZIONE|VERIFICATORI|SOSTA|SALA BLU/
+const MOVES_VEHICLES =
+  /MACCHIN|BORDO|EQUIPAGG|VIAGGIANT|MOBILE|ESERCIZIO|CIRCOLAZ|CONDOTTA|INFRASTRUTT|SEGNAL|CONTROL|ARMAMENTO|LINEA/
+
+/** The words that confine the strike to some staff, units or lines, less the place that the area already has. */
+export const limitOf = ({ staff, rest }: Categoria): string =>
+  `${staff.replace(/^\S*SONALE?\b|^LAVORATORI|\bDIPENDENT[EI]\b|\b(?:DELL[AE]|DEL|DALL[AE]) $/g, '')} ${rest}`
+    .replace(/ DI ([\w']+)(?: \(\w+\))?(?= |$)/g, (words, name: string) =>
+      placesIn(name, false).length > 0 ? '' : words,
+    )
+    .replace(/^[\s-]+|[\s-]+$/g, '')
+
+/** Whether every group that is named sells, assists, cleans or repairs. */
+export function movesNoVehicle(who: Categoria): boolean {
+  const limit = limitOf(who)
+  // The division and the places that follow a group are not more groups.
+  const [groups] = cutAt(limit, /\s(?:DIREZIONE|DIV|DIR|SED[EI]|REGION[EI]|PRESSO)\b/)
+  return (
+    !MOVES_VEHICLES.test(limit) && groups.split(/,|\/| ED? /).every((group) => MOVES_NO_VEHICLE.test(group))
+  )
+}
