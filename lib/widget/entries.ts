@@ -32,9 +32,7 @@ function* facesFrom(
   const today = romeDay(now)
   const lastDay = today + DAYS_PUBLISHED_AHEAD
   const rides = { ...travel, trips: [] }
-  const marks = yield* mapInSteps(range(today + 1, lastDay), (day) =>
-    markOf(strikes, travel, FRESH, day, now),
-  )
+  const marks = yield* mapInSteps(range(today + 1, lastDay), (day) => markOf(strikes, rides, FRESH, day, now))
 
   return (at) => {
     const day = romeDay(at)
