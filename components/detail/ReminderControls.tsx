@@ -15,7 +15,7 @@ import { useStrikes } from '@/lib/hooks/useFeed'
 import { useLive } from '@/lib/hooks/useLive'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { switchDefaults } from '@/lib/reminders/actions'
+import { setOnStoppage } from '@/lib/reminders/actions'
 import { controlsOf } from '@/lib/reminders/controls'
 import { deliveryStore } from '@/lib/reminders/reconcile'
 import { scheduler } from '@/lib/reminders/scheduler'
@@ -48,7 +48,7 @@ export function ReminderControls({ stoppage }: { stoppage: Stoppage }) {
           <SwitchRow
             name="defaults"
             value={defaults === 'on'}
-            onChange={(on) => switchDefaults(stoppage, on, controls.crosses)}
+            onChange={(on) => setOnStoppage(stoppage, { kind: 'defaults', on })}
           />
         )}
         {listed.map((reminder) => (

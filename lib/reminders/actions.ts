@@ -1,9 +1,9 @@
 // What the reminder controls do.
 import type { Strike } from '@/lib/strikes/model'
-import { currentFeed } from '@/lib/sync/feedCache'
+import { currentStrikes } from '@/lib/sync/feedCache'
 import type { Stoppage } from '@/lib/travel/stoppages'
 import { silences } from './carrying'
-import { withSetting, withSwitch, withoutSetting } from './choices'
+import { withSetting, withoutSetting } from './choices'
 import type { Choice, Setting } from './model'
 import { deliveryStore, reconcileReminders } from './reconcile'
 import { scheduler } from './scheduler'
@@ -17,7 +17,7 @@ export async function askPermission(): Promise<void> {
 }
 
 function save(edit: (choices: Choice[], strikes: Strike[]) => Choice[]): Promise<void> {
-  const strikes = currentFeed()?.snapshot?.strikes ?? []
+  const strikes = currentStrikes()
   return remindersStore.update((saved) => ({ ...saved, choices: edit(saved.choices, strikes) }))
 }
 
@@ -30,9 +30,4 @@ export async function setOnStoppage(stoppage: Stoppage, setting: Setting): Promi
 export async function clearFromStoppage(stoppage: Stoppage, setting: Setting): Promise<void> {
   await save((choices, strikes) => withoutSetting(choices, setting, stoppage, strikes))
   await reconcileReminders()
-}
-
-export async function switchDefaults(stoppage: Stoppage, on: boolean, crosses: Setting[]): Promise<void> {
-  await save((choices, strikes) => withSwitch(choices, on, crosses, stoppage, strikes))
-  await (on ? askPermission() : reconcileReminders())
 }

@@ -50,15 +50,13 @@ function edited(setting: Setting, stoppage: Stoppage, situation: Situation): Set
   }
 }
 
+const isSwitched = (stoppage: Stoppage, { strikes, saved }: Situation) =>
+  saved.choices.some((choice) => choice.setting.kind === 'defaults' && stoppageAt(choice, strikes) === stoppage)
+
 /** A setting on a strike's new date. Null for one that cannot ring there, or would overrule a choice made there. */
 function postponed(setting: Setting, next: Stoppage, situation: Situation): Setting | null {
-  const { strikes, preferences, saved, zone, now } = situation
-  if (setting.kind === 'defaults') {
-    const isSwitched = saved.choices.some(
-      (choice) => choice.setting.kind === 'defaults' && stoppageAt(choice, strikes) === next,
-    )
-    return isSwitched ? null : setting
-  }
+  const { preferences, zone, now } = situation
+  if (setting.kind === 'defaults') return isSwitched(next, situation) ? null : setting
   if (setting.kind !== 'custom') return setting
   const { day, start } = customAt(setting.fireAt, next, preferences)
   const fireAt =
@@ -73,12 +71,15 @@ export const silences = (setting: Setting): boolean =>
 
 /** The user's choices, anchored to their stoppages as these now are. */
 export function currentChoices(situation: Situation): Choice[] {
-  const { strikes, saved } = situation
+  const { strikes, preferences, saved } = situation
   const orphans = saved.choices.filter((choice) => !stoppageAt(choice, strikes))
   const dropped = orphans.slice(0, -MAX_ORPHANS)
   return saved.choices.flatMap((choice) => {
     const stoppage = stoppageAt(choice, strikes)
     if (!stoppage) return dropped.includes(choice) ? [] : choice
+    // Settings' switch lifts a cross as the stoppage's own does.
+    if (choice.setting.kind === 'removed' && !preferences.defaultRemindersOn && !isSwitched(stoppage, situation))
+      return []
     const next = stoppage.newDate && stoppageWithNotice(strikes, stoppage.newDate.noticeId)
     if (next && !silences(choice.setting)) {
       const setting = postponed(choice.setting, next, situation)

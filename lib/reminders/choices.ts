@@ -5,7 +5,8 @@ import { anchorOf, stoppageAt } from './anchors'
 import type { Choice, Setting } from './model'
 
 function replaces(setting: Setting, old: Setting): boolean {
-  if (setting.kind === 'defaults') return old.kind === 'defaults'
+  // The switch is the one way back for a reminder that was crossed out.
+  if (setting.kind === 'defaults') return old.kind === 'defaults' || old.kind === 'removed'
   if (setting.kind === 'custom') return old.kind === 'custom' && old.fireAt === setting.fireAt
   if (setting.kind === 'beforeStart') return old.kind === 'beforeStart' && old.minutes === setting.minutes
   return old.kind === 'removed' && old.slot === setting.slot && old.day === setting.day
@@ -20,15 +21,3 @@ export const withSetting: Edit = (choices, setting, stoppage, strikes) => [
   ...withoutSetting(choices, setting, stoppage, strikes),
   { ...anchorOf(stoppage), setting },
 ]
-
-/** Sets the switch of the default reminders. `crosses` are those that would leave it with nothing to ring. */
-export function withSwitch(
-  choices: Choice[],
-  on: boolean,
-  crosses: Setting[],
-  stoppage: Stoppage,
-  strikes: readonly Strike[],
-): Choice[] {
-  const lifted = crosses.reduce((rest, cross) => withoutSetting(rest, cross, stoppage, strikes), choices)
-  return withSetting(lifted, { kind: 'defaults', on }, stoppage, strikes)
-}

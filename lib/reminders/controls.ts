@@ -17,8 +17,6 @@ export type Listed = {
 
 export type Controls = {
   defaults: 'on' | 'off' | 'passed'
-  /** The crosses that switching on lifts: none, unless they leave nothing to ring. */
-  crosses: Setting[]
   listed: Listed[]
   /** The first day whose morning reminder would come after the strike. */
   noMorningOn: Day | null
@@ -60,9 +58,6 @@ export function controlsOf(stoppage: Stoppage, situation: Situation): Controls |
   const start = ownStart(stoppage, preferences)
   return {
     defaults: defaults.length > 0 ? 'on' : slots.some(canRing) ? 'off' : 'passed',
-    crosses: slots.some((due) => canRing(due) && !isRemoved(watch, due))
-      ? []
-      : settings.filter(({ kind }) => kind === 'removed'),
     listed: [...defaults.slice(0, DEFAULTS_LISTED), ...dues.filter(({ setting }) => setting), ...ofTrips]
       .map(listedAs)
       .sort((a, b) => a.fireAt - b.fireAt),

@@ -1,7 +1,7 @@
 // A user, a phone and a changing feed, with the planner between them and no storage or screens.
 import { wordingFor } from '@/lib/i18n/translator'
 import { matchPending } from '@/lib/reminders/applyPlan'
-import { withSetting, withSwitch } from '@/lib/reminders/choices'
+import { withSetting } from '@/lib/reminders/choices'
 import { controlsOf } from '@/lib/reminders/controls'
 import { createLocalScheduler } from '@/lib/reminders/localScheduler'
 import { savedRemindersSchema } from '@/lib/reminders/model'
@@ -55,15 +55,7 @@ export async function userWith(samples, preferences = {}, start = {}) {
     scheduler,
     run,
     set,
-    switchDefaults(on) {
-      const { crosses } = controlsOf(stoppage(), state)
-      return run({
-        saved: {
-          ...state.saved,
-          choices: withSwitch(state.saved.choices, on, crosses, stoppage(), state.strikes),
-        },
-      })
-    },
+    switchDefaults: (on) => set({ kind: 'defaults', on }),
     setCustom: (fireAt, id = 1) => set(customAt(fireAt, stoppage(id), state.preferences), id),
     sync: (next, now = state.now) => run({ strikes: strikesOf(...next), now }),
     prefer: (changes) => run({ preferences: preferencesSchema.parse({ ...state.preferences, ...changes }) }),
