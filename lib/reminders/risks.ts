@@ -1,12 +1,12 @@
 // The user's hours in a form that can be saved and compared. Only what lies ahead counts.
-import type { ServiceDay } from '@/lib/strikes/services'
+import type { ServiceHours } from '@/lib/strikes/services'
 import { isWindow } from '@/lib/strikes/timeline'
 import { unique } from '@/lib/lists'
 import type { Instant } from '@/lib/time/days'
 import type { Risks } from './model'
 
 /** Companies and places are left out: another union's notice words them differently, and changes nothing. */
-export function risksOf({ covers, segments }: ServiceDay): Risks[] {
+export function risksOf({ covers, segments }: ServiceHours): Risks[] {
   const spans = segments
     .filter((segment) => !isWindow(segment))
     .map(({ start, end, kind }) => ({ start, end, isKnown: kind === 'risk' }))

@@ -2,18 +2,15 @@
 import { range } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import type { Preferences } from '@/lib/storage/preferencesSchema'
-import { nextDayOf } from '@/lib/strikes/laneDays'
-import { lanesOf } from '@/lib/strikes/lanes'
 import type { Strike } from '@/lib/strikes/model'
-import { servicesOn, type ServiceDay } from '@/lib/strikes/services'
-import { dayInterval } from '@/lib/strikes/spans'
-import { isWindow, segmentsIn } from '@/lib/strikes/timeline'
+import { isWindow } from '@/lib/strikes/timeline'
 import { parseDay, type Day, type Instant } from '@/lib/time/days'
 import { romeInstant, romeMinutes } from '@/lib/time/rome'
 import type { DeviceZone } from '@/lib/time/zone'
-import { concernOf, isYours, type Concern } from '@/lib/travel/concern'
+import { concernOf, isYours, lanesIn, type Concern } from '@/lib/travel/concern'
 import { isMuted } from '@/lib/travel/impact'
 import type { Travel, Trip } from '@/lib/travel/model'
+import { serviceStatuses, type ServiceStatus } from '@/lib/travel/status'
 import { staysOf } from '@/lib/travel/stays'
 import { isScheduled, type Stoppage } from '@/lib/travel/stoppages'
 import { mayNotRun, tripStatus, type TripStatus } from '@/lib/travel/trips'
@@ -32,6 +29,8 @@ export type Situation = {
 /** A long strike is planned this many days at a time, which fills the limit on pending notifications. */
 const DAYS_PLANNED = 31
 
+const daysPlanned = ({ lastDay }: Stoppage, first: Day) => range(first, Math.min(lastDay, first + DAYS_PLANNED))
+
 /** Dated trips have their own reminders, by their verdict, so they make no strike "yours" here. */
 export const everydayTravel = memoByObject((travel: Travel): Travel => {
   const trips = travel.trips.filter(({ date }) => date === null)
@@ -42,14 +41,14 @@ export const everydayTravel = memoByObject((travel: Travel): Travel => {
 function partIn(stoppage: Stoppage, travel: Travel, day: Day | null = null): Concern | null {
   const whole = concernOf(stoppage, travel)
   if (!whole) {
-    const lanes = stoppage.notices.flatMap(lanesOf)
+    const lanes = lanesIn(stoppage)
     return { stoppage, level: 'elsewhere', miss: 'notARide', lanes, exceptions: [], isFollowed: false }
   }
   const part = concernOf(stoppage, travel, day)
   return isYours(whole) && !isYours(part) ? null : part
 }
 
-export type StrikeDay = { day: Day; concern: Concern; services: ServiceDay[]; end: Instant }
+export type StrikeDay = { day: Day; concern: Concern; services: ServiceStatus[]; end: Instant }
 
 const strikeDays = memoByObject((_travel: Travel) =>
   memoByObject((_stoppage: Stoppage) => new Map<Day, StrikeDay[]>()),
@@ -59,7 +58,7 @@ function strikeDay(stoppage: Stoppage, travel: Travel, day: Day): StrikeDay[] {
   const concern = partIn(stoppage, travel, day)
   if (!concern) return []
   if (concern.lanes.length === 0) return [{ day, concern, services: [], end: romeInstant(day + 1) }]
-  const services = servicesOn(concern.lanes, day)
+  const services = serviceStatuses(concern.lanes, day, romeInstant(day))
   const end = Math.max(...services.map(({ segments }) => segments.at(-1)!.end))
   return services.length > 0 ? [{ day, concern, services, end }] : []
 }
@@ -67,8 +66,7 @@ function strikeDay(stoppage: Stoppage, travel: Travel, day: Day): StrikeDay[] {
 /** The days from `today` on which a stoppage disrupts some travel. */
 export function daysOf(stoppage: Stoppage, travel: Travel, today: Day): StrikeDay[] {
   const byDay = strikeDays(travel)(stoppage)
-  const first = Math.max(stoppage.firstDay, today)
-  return range(first, Math.min(stoppage.lastDay, first + DAYS_PLANNED)).flatMap((day) => {
+  return daysPlanned(stoppage, Math.max(stoppage.firstDay, today)).flatMap((day) => {
     if (!byDay.has(day)) byDay.set(day, strikeDay(stoppage, travel, day))
     return byDay.get(day)!
   })
@@ -76,14 +74,16 @@ export function daysOf(stoppage: Stoppage, travel: Travel, today: Day): StrikeDa
 
 function readStart(stoppage: Stoppage, travel: Travel): Instant | null {
   const { lanes } = partIn(stoppage, travel)!
-  if (lanes.length === 0) return null
-  const day = nextDayOf(lanes.slice(0, 1), stoppage.firstDay)
-  const [lead] = day === Infinity ? [] : servicesOn(lanes, day)
-  const segments = lead ? segmentsIn(lead.lanes, dayInterval(stoppage.firstDay, day)) : []
-  const risk = segments.find((segment) => !isWindow(segment))
-  if (risk?.kind !== 'risk' || risk.fromServiceStart) return null
-  // A strike for the whole day begins, for a rider, when its first window closes.
-  return romeMinutes(segments[0]!.start) === 0 ? risk.start : segments[0]!.start
+  const isLead = ({ covers }: ServiceStatus) => covers[0].modes.includes(lanes[0]!.covers.modes[0]!)
+  for (const day of daysPlanned(stoppage, stoppage.firstDay)) {
+    const segments = serviceStatuses(lanes, day, romeInstant(day)).find(isLead)?.segments
+    if (!segments) continue
+    const risk = segments.find((segment) => !isWindow(segment))
+    if (risk?.kind !== 'risk' || risk.fromServiceStart) return null
+    // A strike for the whole day begins, for a rider, when its first window closes.
+    return romeMinutes(segments[0]!.start) === 0 ? risk.start : segments[0]!.start
+  }
+  return null
 }
 
 const starts = memoByObject((travel: Travel) =>
