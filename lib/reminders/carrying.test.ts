@@ -2,7 +2,7 @@ import { readSnapshot } from '@/lib/sync/savedFeed'
 import { DAY } from '@/lib/time/days'
 import { stoppageWithNotice } from '@/lib/travel/stoppages'
 import { FRIDAY, GENERAL, at, feedOf } from '@/tests/support/notices'
-import { MONDAY, ONLY_M1, textOf, userWith } from '@/tests/support/reminders'
+import { MONDAY, ONLY_M1, textOf, timeOf, userWith } from '@/tests/support/reminders'
 
 const OLD = { text: 'dalle 9 alle 13' }
 const REVOKED = { ...OLD, revoked: true }
@@ -100,6 +100,33 @@ describe('a postponement', () => {
     await user.set({ kind: 'defaults', on: onOld })
     await user.syncOnDay(2, [REVOKED, NEW])
     expect(user.times()).toHaveLength(count)
+  })
+})
+
+describe('a reminder that would move into the night', () => {
+  const EARLY = 'dalle 3.01 alle 7'
+  const BEFORE_60 = (user) => user.set({ kind: 'beforeStart', minutes: 60 })
+  const CUSTOM = (user) => user.setCustom(at('08:00'))
+
+  test.each([
+    ['a custom one, by an edit', CUSTOM, [{ text: EARLY }], '-1 19:30'],
+    ['a custom one, by a postponement', CUSTOM, [REVOKED, { ...NEW, text: EARLY }], '13 19:30'],
+    ['one before the start, by an edit', BEFORE_60, [{ text: EARLY }], '-1 19:30'],
+    ['one before the start, by a postponement', BEFORE_60, [REVOKED, { ...NEW, text: EARLY }], '13 19:30'],
+    ['one before a late start', BEFORE_60, [{ text: 'dalle 23.30 alle 24' }], '0 19:30'],
+  ])('goes back to the evening time: %s', async (_name, set, next, time) => {
+    const user = await riderWith([OLD], { defaultRemindersOn: false, eveningTime: '19:30' })
+    await set(user)
+    await user.syncOnDay(1, next)
+    expect([user.times(), user.controls(next.length).listed.map(timeOf)]).toEqual([[time], [time]])
+  })
+
+  test('stays there if the user had put it in the night', async () => {
+    const user = await riderWith([{ text: 'dalle 5 alle 9' }])
+    await BEFORE_60(user)
+    await user.setCustom(at('04:30'))
+    await user.syncOnDay(1, [{ text: EARLY }])
+    expect(user.times()).toEqual(['0 02:01', '0 02:31'])
   })
 })
 

@@ -4,8 +4,8 @@ import type { DeviceZone } from '@/lib/time/zone'
 import { isScheduled, mainDay, stoppageWithNotice, type Stoppage } from '@/lib/travel/stoppages'
 import { anchorOf, stoppageAt } from './anchors'
 import type { Choice, Setting } from './model'
-import { customAt, ownEnd, type Custom } from './times'
-import { isMutedFor, type Situation } from './watches'
+import { customAt, movedTo, ownEnd, type Custom } from './times'
+import { isMutedFor, ownStart, type Situation } from './watches'
 
 /** What the user set for strikes that have left the feed is kept, since a wrong clock can hide them for a while. */
 const MAX_ORPHANS = 100
@@ -26,7 +26,7 @@ function editedCustom(custom: Custom, stoppage: Stoppage, situation: Situation):
   const onDay = daysLater(custom.fireAt, days, zone)
   const ahead = (custom.start ?? -Infinity) - custom.fireAt
   const isOvertaken = start !== null && onDay >= (ahead > 0 ? start : end)
-  const wanted = isOvertaken ? start - (ahead > 0 ? ahead : HOUR) : onDay
+  const wanted = isOvertaken ? movedTo(start - (ahead > 0 ? ahead : HOUR), custom.fireAt, situation) : onDay
   // Moving it into the past would silence it.
   const fireAt = [wanted, custom.fireAt].find((time) => time > now && time < end) ?? custom.fireAt
   return { kind: 'custom', fireAt, day, start: start ?? (days === 0 ? custom.start : null) }
@@ -46,12 +46,14 @@ function edited(setting: Setting, stoppage: Stoppage, situation: Situation): Set
         afterMute: (setting.afterMute ?? true) && isMutedFor(stoppage, situation.preferences),
       }
     case 'beforeStart':
-      return setting
+      return { ...setting, start: setting.start ?? ownStart(stoppage, situation.preferences) }
   }
 }
 
 const isSwitched = (stoppage: Stoppage, { strikes, saved }: Situation) =>
-  saved.choices.some((choice) => choice.setting.kind === 'defaults' && stoppageAt(choice, strikes) === stoppage)
+  saved.choices.some(
+    (choice) => choice.setting.kind === 'defaults' && stoppageAt(choice, strikes) === stoppage,
+  )
 
 /** A setting on a strike's new date. Null for one that cannot ring there, or would overrule a choice made there. */
 function postponed(setting: Setting, next: Stoppage, situation: Situation): Setting | null {
@@ -61,7 +63,7 @@ function postponed(setting: Setting, next: Stoppage, situation: Situation): Sett
   const { day, start } = customAt(setting.fireAt, next, preferences)
   const fireAt =
     start !== null && setting.start !== null
-      ? start - (setting.start - setting.fireAt)
+      ? movedTo(start - (setting.start - setting.fireAt), setting.fireAt, situation)
       : daysLater(setting.fireAt, day - setting.day, zone)
   return fireAt > now ? editedCustom({ kind: 'custom', fireAt, day, start }, next, situation) : null
 }
@@ -78,7 +80,11 @@ export function currentChoices(situation: Situation): Choice[] {
     const stoppage = stoppageAt(choice, strikes)
     if (!stoppage) return dropped.includes(choice) ? [] : choice
     // Settings' switch lifts a cross as the stoppage's own does.
-    if (choice.setting.kind === 'removed' && !preferences.defaultRemindersOn && !isSwitched(stoppage, situation))
+    if (
+      choice.setting.kind === 'removed' &&
+      !preferences.defaultRemindersOn &&
+      !isSwitched(stoppage, situation)
+    )
       return []
     const next = stoppage.newDate && stoppageWithNotice(strikes, stoppage.newDate.noticeId)
     if (next && !silences(choice.setting)) {

@@ -17,7 +17,8 @@ const settingSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('defaults'), on: z.boolean(), afterMute: z.boolean().optional() }),
   /** `strikeDay` is the strike's when it was last planned, so that the cross can move with it. */
   z.object({ kind: z.literal('removed'), slot: z.enum(SLOTS), day: z.int(), strikeDay: z.int().optional() }),
-  z.object({ kind: z.literal('beforeStart'), minutes: z.int() }),
+  /** `start` is the one that it was set for. */
+  z.object({ kind: z.literal('beforeStart'), minutes: z.int(), start: z.number().nullish() }),
   /** `day` and `start` are the strike's when it was last planned, so that it can move by as much as they do. */
   z.object({ kind: z.literal('custom'), fireAt: z.number(), day: z.int(), start: z.number().nullable() }),
 ])

@@ -21,6 +21,7 @@ import {
 } from './watches'
 
 export type Custom = Extract<Setting, { kind: 'custom' }>
+type BeforeStart = Extract<Setting, { kind: 'beforeStart' }>
 
 /** A moment at which something rings. */
 export type Bell = {
@@ -114,10 +115,27 @@ const ownDays = (stoppage: Stoppage, { preferences, now }: Situation): StrikeDay
 export const ownEnd = (stoppage: Stoppage, situation: Situation): Instant =>
   ownDays(stoppage, situation).at(-1)?.end ?? -Infinity
 
+const NIGHT_BEGINS = 22 * 60
+const isNight = (minutes: number) => minutes >= NIGHT_BEGINS || minutes < 6 * 60
+
+/** A reminder that the app would move into the night goes back to the evening time. */
+export function movedTo(fireAt: Instant, from: Instant, { preferences, zone }: Situation): Instant {
+  const time = zone.minutesAt(fireAt)
+  if (!isNight(time) || isNight(zone.minutesAt(from))) return fireAt
+  const evening = parseMinutes(preferences.eveningTime)
+  const day = zone.dayAt(fireAt) - (time < NIGHT_BEGINS ? 1 : 0)
+  return zone.instantAt(day, isNight(evening) ? NIGHT_BEGINS - 60 : evening)
+}
+
 /** One whose start is no longer known rings at the morning time. */
-function beforeStartBell(minutes: number, stoppage: Stoppage, situation: Situation): (Bell & { day: Day })[] {
+function beforeStartBell(setting: BeforeStart, stoppage: Stoppage, situation: Situation) {
   const start = ownStart(stoppage, situation.preferences)
-  if (start !== null) return ownBell(start - minutes * MINUTE, start, stoppage, situation)
+  const ahead = setting.minutes * MINUTE
+  if (start !== null)
+    return ownBell(start - ahead, start, stoppage, situation).map((bell) => ({
+      ...bell,
+      fireAt: movedTo(bell.fireAt, (setting.start ?? start) - ahead, situation),
+    }))
   const [first] = daysOf(stoppage, situation.preferences, stoppage.firstDay)
   return first ? [{ ...defaultBell('morning', first, situation), day: first.day }].filter(canRing) : []
 }
@@ -131,14 +149,16 @@ function ownBell(fireAt: Instant, about: Instant, stoppage: Stoppage, situation:
 function ownDues(watch: Watch, situation: Situation): Due[] {
   const { stoppage, settings } = watch
   // Two stoppages that have become one can each bring the same reminder.
-  return groupBy(settings, (setting) => JSON.stringify(setting)).flatMap(([setting]): Due[] => {
-    if (setting.kind !== 'custom' && setting.kind !== 'beforeStart') return []
-    const bells =
-      setting.kind === 'custom'
-        ? ownBell(setting.fireAt, setting.fireAt, stoppage, situation)
-        : beforeStartBell(setting.minutes, stoppage, situation)
-    return bells.map((bell) => ({ ...bell, kind: setting.kind, setting, watch }))
-  })
+  return groupBy(settings, (setting) => JSON.stringify({ ...setting, start: null })).flatMap(
+    ([setting]): Due[] => {
+      if (setting.kind !== 'custom' && setting.kind !== 'beforeStart') return []
+      const bells =
+        setting.kind === 'custom'
+          ? ownBell(setting.fireAt, setting.fireAt, stoppage, situation)
+          : beforeStartBell(setting, stoppage, situation)
+      return bells.map((bell) => ({ ...bell, kind: setting.kind, setting, watch }))
+    },
+  )
 }
 
 /** Every reminder of a scheduled stoppage that has rung today or can still ring. */
@@ -161,7 +181,6 @@ export function tripDues(trip: TripWatch, situation: Situation): Due[] {
   }).filter(canRing)
 }
 
-const NIGHT_BEGINS = 22 * 60
 /** However late the morning reminder is set. */
 const NIGHT_ENDS_BY = 10 * 60
 

@@ -29,7 +29,8 @@ export type Situation = {
 /** A long strike is planned this many days at a time, which fills the limit on pending notifications. */
 const DAYS_PLANNED = 31
 
-const daysPlanned = ({ lastDay }: Stoppage, first: Day) => range(first, Math.min(lastDay, first + DAYS_PLANNED))
+const daysPlanned = ({ lastDay }: Stoppage, first: Day) =>
+  range(first, Math.min(lastDay, first + DAYS_PLANNED))
 
 /** Dated trips have their own reminders, by their verdict, so they make no strike "yours" here. */
 export const everydayTravel = memoByObject((travel: Travel): Travel => {

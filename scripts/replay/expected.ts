@@ -2,6 +2,7 @@
 import { cardOf } from '@/lib/answers/cards'
 import { range } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
+import type { Preferences } from '@/lib/storage/preferencesSchema'
 import { strikesOnDay } from '@/lib/strikes/laneDays'
 import { isWindow, type Segment } from '@/lib/strikes/timeline'
 import { HOUR, MINUTE, parseDay, parseMinutes, type Day, type Instant } from '@/lib/time/days'
@@ -98,21 +99,26 @@ export const withoutDatedTrips = (travel: Travel): Travel => ({
   stays: staysOf(travel),
 })
 
+/** Where a reminder rings that the app has moved: at the evening time, if it would newly fall between 22:00 and 06:00. */
+function outOfNight(fireAt: Instant, was: Instant, { zone }: Step, { eveningTime }: Preferences): Instant {
+  const isNight = (at: Instant) => (zone.minutesAt(at) + 2 * 60) % (24 * 60) < 8 * 60
+  const evening = zone.instantAt(zone.dayAt(fireAt - 12 * HOUR), parseMinutes(eveningTime))
+  return isNight(fireAt) && !isNight(was) ? evening : fireAt
+}
+
 /** What the user set, once its stoppage has been edited or postponed. */
-export function carried(set: Step['set'][number], step: Step, travel: Travel): Step['set'] {
+export function carried(set: Step['set'][number], step: Step, travel: Preferences): Step['set'] {
   const same = successorOf(set.stoppage, step)
   const stoppage = same?.newDate ? stoppageWithNotice(step.strikes, same.newDate.noticeId) : same
   if (!stoppage) return []
-  const [was, is] = same?.newDate ? [set.stoppage, stoppage].map(starts(travel)) : []
-  if (was && is) return [{ stoppage, customAt: set.customAt + is - was }]
+  const [was, is] = [set.stoppage, stoppage].map(starts(travel))
+  const kept = { stoppage, firstStart: set.firstStart ?? was ?? is }
   const isMoved = stoppage.firstDay > set.stoppage.lastDay || stoppage.lastDay < set.stoppage.firstDay
-  const day = step.zone.dayAt(set.customAt) + (isMoved ? mainDay(stoppage) - mainDay(set.stoppage) : 0)
-  return [
-    {
-      stoppage,
-      customAt: isMoved ? step.zone.instantAt(day, step.zone.minutesAt(set.customAt)) : set.customAt,
-    },
-  ]
+  const day = step.zone.dayAt(set.customAt) + mainDay(stoppage) - mainDay(set.stoppage)
+  const onDay = isMoved ? step.zone.instantAt(day, step.zone.minutesAt(set.customAt)) : set.customAt
+  const keepsDistance = was && is && (same?.newDate || (set.customAt < was && is <= onDay))
+  const customAt = keepsDistance ? outOfNight(set.customAt + is - was, set.customAt, step, travel) : onDay
+  return [{ ...kept, customAt }]
 }
 
 /** The reminders that hold after a sync, past ones included. `own` is all that the user has set so far. */
@@ -171,10 +177,16 @@ export function remindersAt(
       stale: days.find(({ end }) => end > about)?.end ?? romeInstant(stoppage.lastDay + 1),
       stoppage,
     })
+    const ahead = MINUTES_BEFORE * MINUTE
     const beforeStart =
       start === null
         ? days.slice(0, 1).map(({ day, end }) => ({ ...morning(day, end), stoppage }))
-        : [at(start - MINUTES_BEFORE * MINUTE, start)]
+        : [
+            {
+              ...at(start - ahead, start),
+              fireAt: outOfNight(start - ahead, (set.firstStart ?? start) - ahead, step, preferences),
+            },
+          ]
     return [at(set.customAt, set.customAt), ...beforeStart]
   })
   return [...defaults, ...ofTrips, ...chosen].filter(({ fireAt, stale }) => fireAt < stale)

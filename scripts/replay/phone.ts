@@ -22,7 +22,7 @@ export type Step = Sync & {
   /** The phone is off until then. */
   isOff: boolean
   /** The stoppages on which the user set their own reminders after this sync. */
-  set: { stoppage: Stoppage; customAt: Instant }[]
+  set: { stoppage: Stoppage; customAt: Instant; firstStart?: Instant | null }[]
   atSync: LocalNotification[]
   afterwards: LocalNotification[]
   pending: number
