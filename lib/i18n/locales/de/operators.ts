@@ -65,6 +65,7 @@ export const operators = {
     sais: 'Überlandbusse auf Sizilien',
     ast: 'Überlandbusse auf Sizilien',
     'rhaetian-railway': 'Berninabahn ab Tirano',
+    sad: 'Busse und Lokalbahnen in Südtirol',
   },
   glossOfKind: {
     track: 'Personal für Gleise und Signale',

@@ -65,6 +65,7 @@ export const operators = {
     sais: 'buses between Sicily’s towns',
     ast: 'buses between Sicily’s towns',
     'rhaetian-railway': 'the Bernina trains from Tirano',
+    sad: 'buses and local trains in South Tyrol',
   },
   glossOfKind: {
     track: 'railway track and signalling staff',

@@ -65,6 +65,7 @@ export const operators = {
     sais: 'cars interurbains de Sicile',
     ast: 'cars interurbains de Sicile',
     'rhaetian-railway': 'trains de la Bernina depuis Tirano',
+    sad: 'bus et trains locaux du Tyrol du Sud',
   },
   glossOfKind: {
     track: 'personnel des voies et de la signalisation',

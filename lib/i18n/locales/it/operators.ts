@@ -65,6 +65,7 @@ export const operators = {
     sais: 'bus extraurbani in Sicilia',
     ast: 'bus extraurbani in Sicilia',
     'rhaetian-railway': 'treni del Bernina da Tirano',
+    sad: 'bus e treni locali in Alto Adige',
   },
   glossOfKind: {
     track: 'personale della rete ferroviaria',
