@@ -73,15 +73,15 @@ const tiles = (...args) => answer(...args).tiles.map(({ mode, state }) => `${mod
 
 describe('the answer follows a ride through its day', () => {
   test.each([
-    ['07:00', 'M1 runs until 08:45 | Then 15:00–18:00'],
-    ['10:00', 'M1 is at risk until 15:00 | Service again 15:00–18:00'],
+    ['07:00', 'M1 runs until 08:45 | Runs again 15:00–18:00'],
+    ['10:00', 'M1 is at risk until 15:00 | Runs again 15:00–18:00'],
     ['16:00', 'M1 runs until 18:00 | Then on strike until end of service'],
     ['19:00', 'M1 is at risk until end of service'],
   ])('at %s', (time, text) => expect(said([WITH_WINDOW], M1, time)).toBe(text))
 
   test.each([
-    [{ text: 'dalle 11 alle 15' }, 'ATM Milano runs until 11:00 | Then from 15:00'],
-    [{ text: 'dalle 11.01 alle 14.59' }, 'ATM Milano runs until 11:00 | Then from 15:00'],
+    [{ text: 'dalle 11 alle 15' }, 'ATM Milano runs until 11:00 | Runs again from 15:00'],
+    [{ text: 'dalle 11.01 alle 14.59' }, 'ATM Milano runs until 11:00 | Runs again from 15:00'],
     [{ text: 'dalle 11 alle 23.59' }, 'ATM Milano runs until 11:00 | Then on strike until 24:00'],
     [
       { text: '4 ore' },
@@ -102,6 +102,12 @@ describe('the answer follows a ride through its day', () => {
     ],
   ])('%j', (sample, text) => expect(said([sample], {})).toBe(text))
 
+  test('a window that has yet to begin is given by both its ends', () => {
+    expect(said([WITH_WINDOW], { ...M1, trips: onM1('18:20') }, '12:00')).toBe(
+      'Your 18:20 on M1 is at risk | Service is guaranteed 15:00–18:00',
+    )
+  })
+
   test('lines with the same hours share a sentence', () => {
     expect(said([{ text: 'dalle 9 alle 13' }], { ...M1, followedLineIds: ['milan-m1', 'milan-m3'] })).toBe(
       'M1 and M3 are at risk until 13:00',
@@ -119,7 +125,7 @@ describe('the worst comes first', () => {
   test('a departure at risk, before an earlier one that is safe', () => {
     expect(said([GENERAL], TWO_LEGS, '07:00').split(' | ')).toEqual([
       'Your 08:55 on M1 is at risk',
-      'Service is usually guaranteed until 08:45.',
+      'Service is usually guaranteed until 08:45',
       'Your 18:20 on M1 is at risk',
       'Your 08:10 on Trenord is usually guaranteed if it arrives by 09:00',
       'Your 18:50 on Trenord is usually guaranteed if it arrives by 21:00',
@@ -205,7 +211,7 @@ describe('hours are joined by service', () => {
   test('Como has its funicular’s own hours, and never Milan’s windows', () => {
     const como = { towns: [{ name: 'Como', provinceCode: '013' }], sectors: ['metro', 'bus', 'tram'] }
     expect(said([THREE_CITIES], como, '16:00')).toMatch(/^ATM Milano funiculars.* are at risk until 16:30$/)
-    expect(said([{}], como, '16:00')).toBe('ATM Milano funiculars are at risk until 24:00')
+    expect(said([{}], como, '16:00')).toBe('ATM Milano funiculars are at risk all day')
     expect(tiles([THREE_CITIES], como, '16:00')).toEqual(['bus strike'])
   })
 
@@ -252,14 +258,18 @@ describe('hours are joined by service', () => {
   })
 
   test.each([
-    [[OVERNIGHT], FRIDAY, 'Sat 21:00'],
-    [[WITH_EVE, GENERAL], FRIDAY - 1, 'Fri 24:00'],
-  ])('an overnight strike has one end, on the banner and its card', (samples, day, end) => {
-    expect(textOf(samples, MILAN, '19:00', day).detail).toBe(`Then on strike until ${end}`)
-    expect(cardHours(wording, answer(samples, MILAN, '19:00', day).cards[0]).hours).toBe(
-      `from 21:00 until ${end}`,
-    )
-  })
+    [[OVERNIGHT], FRIDAY, 'Sat 06:00–09:00, from 18:00', 'Sat 21:00'],
+    [[WITH_EVE, GENERAL], FRIDAY - 1, 'Fri 06:00–09:00, 18:00–21:00', 'Fri 24:00'],
+  ])(
+    'an overnight strike gives the next day’s windows, and its card the end',
+    (samples, day, windows, end) => {
+      for (const time of ['19:00', '22:00'])
+        expect(textOf(samples, MILAN, time, day).detail).toBe(`Regional trains usually run ${windows}`)
+      expect(cardHours(wording, answer(samples, MILAN, '19:00', day).cards[0]).hours).toBe(
+        `from 21:00 until ${end}`,
+      )
+    },
+  )
 })
 
 describe('colour', () => {
@@ -369,7 +379,7 @@ describe('the eve', () => {
   test('has a ribbon from noon, for the user’s own strike', () => {
     const tomorrow = (time, travel = M1) => answer([WITH_WINDOW], travel, time, FRIDAY - 1).tomorrow
     expect(ribbonText(wording, tomorrow('12:00'))).toBe(
-      'Strike tomorrow · M1: 08:45–15:00, 18:00–end of service',
+      'Strike tomorrow · M1 at risk: 08:45–15:00, 18:00–end of service',
     )
     expect([tomorrow('11:59'), tomorrow('12:00', PICKED)]).toEqual([[], []])
   })

@@ -25,7 +25,10 @@ test.each([
     'M1 stops at 09:00 tomorrow\nATM Milano and NET strike: 09:00–13:00.',
   ],
 ])('a line’s reminder gives the answer for %s', async (_name, samples, text) =>
-  expect((await userWith(samples, ONLY_M1)).texts()).toEqual([text, text.replace('tomorrow', 'today')]),
+  expect((await userWith(samples, ONLY_M1)).texts()).toEqual([
+    text,
+    text.replace('tomorrow', 'today').replace('stops at', 'runs until'),
+  ]),
 )
 
 test.each([
@@ -76,10 +79,17 @@ test('the evening before its second day, an overnight strike says that it starts
     WITH_TRENORD,
   )
   expect(user.texts()[2].split('\n')).toEqual([
-    'Trenord stops at 21:00 today',
+    'Trenord runs until 21:00 today',
     'Trenord strike: from 21:00.',
     'Trenord at risk tomorrow: until 21:00; usually guaranteed 06:00–09:00, 18:00–21:00.',
   ])
+})
+
+test('a stop that is under way gives its end, and no second day', async () => {
+  const user = await userWith([
+    { ...RAIL, company: 'ITALO', last: FRIDAY + 1, text: 'dalle 3 del 12/3 alle 2 del 13/3' },
+  ])
+  expect(user.texts()[1]).toMatch(/^Italo trains are at risk until Sat 02:00\n/)
 })
 
 test('the evening before a general strike, train riders are warned of its eve', async () => {

@@ -200,7 +200,7 @@ describe('news found at night', () => {
   test("joins that morning's reminder", async () => {
     const user = await userWith([NINE], ONLY_M1)
     await user.sync([LATER], at('02:00'))
-    expect(user.texts()).toEqual([expect.stringMatching(/^M1 stops at 18:00 today\nHours changed/)])
+    expect(user.texts()).toEqual([expect.stringMatching(/^M1 runs until 18:00 today\nHours changed/)])
   })
 
   test('is shown when a phone that was off comes on', async () => {

@@ -2,18 +2,15 @@
 import { unique, without } from '@/lib/lists'
 import { companyName } from '@/lib/strikes/companyKeys'
 import type { Strike } from '@/lib/strikes/model'
-import { isStopped } from '@/lib/strikes/outlook'
-import { closesDay } from '@/lib/strikes/safeHours'
-import { isWindow, roundedDown, roundedUp } from '@/lib/strikes/timeline'
 import type { Day, Instant } from '@/lib/time/days'
-import { romeDay, romeMinutes, romeTime } from '@/lib/time/rome'
-import type { ServiceStatus } from '@/lib/travel/status'
+import { romeDay } from '@/lib/time/rome'
 import { mayNotRun } from '@/lib/travel/trips'
 import { limitSentence, newDateText } from '@/lib/wording/cardText'
 import { dayText } from '@/lib/wording/dateText'
 import { departureName, departureReason, departureText } from '@/lib/wording/departures'
-import { dayHoursText, endTime, hoursText, untilText } from '@/lib/wording/hours'
+import { dayHoursText, endTime, hoursText } from '@/lib/wording/hours'
 import { rideName, subjectOf } from '@/lib/wording/rideNames'
+import { turnOf, turnText } from '@/lib/wording/serviceText'
 import { exceptText, placeText } from '@/lib/wording/titles'
 import { tripName } from '@/lib/wording/tripText'
 import { capitalised, labelled, listText, shortList, type Wording } from '@/lib/wording/wording'
@@ -85,32 +82,6 @@ function whoAndWhen(topic: Topic, hours: string[], telling: Telling): string[] {
   return [...withHours, who, '']
 }
 
-/** A service's next stop, or the end of the one under way. "Stops" is only for an hour that a notice gives it. */
-function turnOf({ outlook, segments, notNamed, isLimited }: ServiceStatus, day: Day, wording: Wording) {
-  const { t } = wording
-  const { phase, until, ahead } = outlook
-  if (phase === 'hoursUnknown') return { verb: 'mayStop', time: t('hours.anyTime') } as const
-  if (isStopped(outlook)) {
-    const last = segments.at(-1)!
-    const start = roundedDown(last.start)
-    const since = romeMinutes(start) === 0 ? t('hours.allDay') : t('hours.from', { time: romeTime(start) })
-    const resumes = until.at < last.end || !closesDay(last)
-    const time = resumes ? untilText(wording, { ...until, at: roundedUp(until.at) }, day) : since
-    return { verb: notNamed ? 'mayBeStopped' : 'atRisk', time } as const
-  }
-  const risk = ahead.find((segment) => !isWindow(segment))
-  if (!risk || romeDay(risk.start) > day)
-    return {
-      verb: phase === 'usual' ? 'usuallyRuns' : 'runs',
-      time: risk ? untilText(wording, until, day) : t('answer.throughout'),
-    } as const
-  const followsUsual = segments.some(({ kind, end }) => kind === 'usual' && end === risk.start)
-  return {
-    verb: notNamed || isLimited || followsUsual || risk.kind === 'unknown' ? 'mayStop' : 'stops',
-    time: t(risk.kind === 'unknown' ? 'hours.from' : 'hours.at', { time: romeTime(roundedDown(risk.start)) }),
-  } as const
-}
-
 type ServiceTopic = Extract<Topic, { service: unknown }>
 
 const delaysText = (name: string, topic: Topic, telling: Telling) =>
@@ -133,13 +104,10 @@ function serviceHeading(topic: ServiceTopic, telling: Telling): Heading {
     subjectOf(wording, service, ride),
     { text: shortList(brief, 1), isPlural: brief.length > 1 },
   ].filter(({ text }) => text)
-  const { verb, time } = turnOf(service, day, wording)
-  const when = t('notification.timeAndDay', { time, day: dayWords(day, telling) })
-  const titles = [...subjects, { text: t('notification.someServices'), isPlural: true }].map(
-    ({ text: name, isPlural }) =>
-      kind === 'delays'
-        ? delaysText(name, topic, telling)
-        : t(`${isPlural ? 'several' : 'single'}.${verb}`, { name, when }),
+  const { verb, when: time, isDated } = turnOf(wording, service, day, day > romeDay(telling.at))
+  const when = isDated ? time : t('notification.timeAndDay', { time, day: dayWords(day, telling) })
+  const titles = [...subjects, { text: t('notification.someServices'), isPlural: true }].map((subject) =>
+    kind === 'delays' ? delaysText(subject.text, topic, telling) : turnText(wording, subject, { verb, when }),
   )
   const end = laterEnd(topic, telling)
   return {

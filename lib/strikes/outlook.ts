@@ -16,6 +16,8 @@ export type Outlook = {
   until: Edge
   /** What follows the phase today, or adjoins it after midnight. */
   ahead: Segment[]
+  /** Tomorrow's windows, where the strike runs on into them. */
+  nextDay: Segment[]
   /** The end of the current or next unbroken stretch of strike, unless nobody published it. */
   end: Edge | null
 }
@@ -52,7 +54,7 @@ export function outlookOf(service: ServiceDay, now: Instant): Outlook {
   const next = segments.find((segment) => segment.end > now)
   if (!next) {
     const until = endOf(segments.at(-1)!)
-    return { phase: 'ended', until, ahead: [], end: until }
+    return { phase: 'ended', until, ahead: [], nextDay: [], end: until }
   }
   const day = romeDay(now)
   const extent = lanesExtent(lanes)
@@ -70,6 +72,7 @@ export function outlookOf(service: ServiceDay, now: Instant): Outlook {
     phase: hasBegun ? PHASES[next.kind] : 'notBegun',
     until: hasBegun ? endEdge(all[phaseEnd]!) : { at: next.start, inWords: false },
     ahead: all.slice(phaseEnd + 1, shown + 1),
+    nextDay: all.filter((one) => isWindow(one) && romeDay(one.start) === day + 1),
     end: isPublished(lanes, last) ? endEdge(last) : null,
   }
 }

@@ -4,7 +4,12 @@ import { romeMinutes } from '@/lib/time/rome'
 import { isWindow, segmentAt, type Segment } from './timeline'
 
 /** What lies beyond an edge of the hours at risk: a window, or no strike at all. */
-export type SafeEdge = { at: Instant; kind: 'guaranteed' | 'usual' | 'noStrike' }
+export type SafeEdge = {
+  at: Instant
+  kind: 'guaranteed' | 'usual' | 'noStrike'
+  /** When the safe hours before it begin, if the strike stops the service earlier that day too. */
+  since?: Instant
+}
 
 const LAST_MINUTE = 23 * 60 + 59
 
@@ -29,8 +34,10 @@ export function safeAround(
     return beyond && !isWindow(beyond) ? outermost(beyond, step) : from
   }
   const [first, last] = [outermost(current, previous), outermost(current, next)]
+  const earlier = segments.filter((one) => !isWindow(one) && one.end < first.start).at(-1)
+  const since = earlier && { since: previous(first)?.start ?? earlier.end }
   return {
-    before: romeMinutes(first.start) === 0 ? null : edge(first.start, previous(first)),
+    before: romeMinutes(first.start) === 0 ? null : { ...edge(first.start, previous(first)), ...since },
     after: closesDay(last) ? null : edge(last.end, next(last)),
   }
 }

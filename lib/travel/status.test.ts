@@ -31,8 +31,8 @@ describe('a day with a guaranteed window', () => {
   test.each([
     [-3, '10:00', 'runs | Next strike: Fri 12 March'],
     [-1, '22:00', 'runs | Strike tomorrow: 08:45–15:00, 18:00–end of service'],
-    [0, '08:44', 'strike | Running until 08:45 | Then 15:00–18:00.'],
-    [0, '08:45', 'strike | Service at risk until 15:00 | Service again 15:00–18:00.'],
+    [0, '08:44', 'strike | Running until 08:45 | Runs again 15:00–18:00.'],
+    [0, '08:45', 'strike | Service at risk until 15:00 | Runs again 15:00–18:00.'],
     [0, '15:00', 'guaranteed | Guaranteed until 18:00 | Then on strike until end of service.'],
     [0, '18:00', 'strike | Service at risk until end of service'],
     [1, '02:59', 'unsure | Last night’s strike may still affect it'],
@@ -48,7 +48,7 @@ test.each([
   [
     'called off beside one that is on',
     [{ revoked: true }, { text: 'dalle 18 alle 22' }],
-    'strike | Running until 18:00 | Then from 22:00.',
+    'strike | Running until 18:00 | Runs again from 22:00.',
   ],
   [
     'in a window while another has yet to begin',
@@ -90,7 +90,7 @@ test.each([
 test("last night's strike is mentioned until 03:00, also before today's", () => {
   const samples = [{ ...WITH_WINDOW, first: FRIDAY - 1 }, { text: 'dalle 18 alle 22' }]
   expect(card(samples, '00:20')).toBe(
-    'strike | Running until 18:00 | Last night’s strike may still affect it. | Then from 22:00.',
+    'strike | Running until 18:00 | Last night’s strike may still affect it. | Runs again from 22:00.',
   )
 })
 

@@ -61,7 +61,7 @@ describe('home-screen widget', () => {
     const entries = entriesOf(factsOf([{ ...WITH_WINDOW, first: FRIDAY + 20 }]))
     expect(faceAt(entries, at('07:00', FRIDAY + 20))).toMatchObject({
       answer: 'M1 runs until 08:45',
-      detail: 'Then 15:00–18:00. Open the app to check for strikes',
+      detail: 'Runs again 15:00–18:00. Open the app to check for strikes',
     })
   })
 
@@ -80,7 +80,7 @@ describe('home-screen widget', () => {
       finish(wholeDayFaceInSteps(factsOf([WITH_WINDOW]), at(time))),
     )
     expect(early).toEqual(late)
-    expect(early.answer).toBe('M1: 08:45–15:00, 18:00–end of service')
+    expect(early.answer).toBe('M1 at risk: 08:45–15:00, 18:00–end of service')
     expect(early.bar.map(({ kind }) => kind[0]).join('')).toMatch(/^n{17}r{13}g{6}r{12}$/)
   })
 
@@ -96,12 +96,17 @@ describe('home-screen widget', () => {
       'a safe commute',
       [WITH_WINDOW],
       { ...COMMUTE, time: '07:37' },
-      'Strike today · ATM Milano. M1 runs until 08:45. Then 15:00–18:00.',
+      'Strike today · ATM Milano. M1 runs until 08:45. Runs again 15:00–18:00.',
     ],
   ])('keeps %s private', (_name, samples, trip, words) => {
     expect(faceAt(entriesOf(factsOf(samples, { ...ON_M1, trips: [trip] })), at('07:00')).label).toBe(
       `Fri 12 Mar. ${words}`,
     )
+  })
+
+  test('never gives the day of a trip’s strike as the next strike', () => {
+    const [{ face }] = entriesOf(factsOf([IN_VENICE], { ...ON_M1, trips: [FLIGHT] }))
+    expect(face.label).toBe('Thu 11 Mar. No strike today.')
   })
 
   test('has Today’s tone at any instant, and never a trip’s place or time', () => {

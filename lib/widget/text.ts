@@ -6,7 +6,7 @@ import { mayNotRun } from '@/lib/travel/trips'
 import { alsoAffectedText, wholeDayText } from '@/lib/wording/alertText'
 import { bannerText } from '@/lib/wording/banner'
 import { dayText } from '@/lib/wording/dateText'
-import { capitalised, type Wording } from '@/lib/wording/wording'
+import { capitalised, sentencesText, type Wording } from '@/lib/wording/wording'
 import { faceOf, type WidgetFace } from './face'
 
 type Moment = {
@@ -58,7 +58,7 @@ export function answerFace(wording: Wording, moment: Moment): WidgetFace {
     date: capitalised(dayText(wording, own.day, 'short')),
     status: !isSameStriker && overline.startsWith(t('banner.strike')) ? t('banner.strike') : overline,
     answer: answer!,
-    detail: details.flatMap((detail) => detail?.replace(/\.$/, '') ?? []).join('. '),
+    detail: sentencesText(details),
     next: nextStrike ? t('today.next', { day: dayText(wording, nextStrike, 'short') }) : '',
   }
   return faceOf(own.tone, text, tripless.alerts[0] && barOf(tripless.alerts[0])?.segments)

@@ -12,10 +12,12 @@ import { departureName, departureReason, departureText } from './departures'
 import { dayHoursText, endTime, hoursText } from './hours'
 import { limitText } from './limitText'
 import { subjectOf } from './rideNames'
-import { serviceStatement, type ServiceSentence } from './serviceText'
+import { afterTurn, turnOf, turnText } from './serviceText'
 import { placeText } from './titles'
 import { tripName } from './tripText'
-import { capitalised, labelled, shortList, type Wording } from './wording'
+import { capitalised, shortList, type Wording } from './wording'
+
+export type Statement = { headline: string; details: string[] }
 
 /** "Only metro C is on strike" */
 export function limitHeadline(wording: Wording, notice: Strike, operator: string): string {
@@ -30,7 +32,7 @@ export const delaysReason = (wording: Wording, notice: Strike): string =>
     ? wording.t('answer.supportOnly')
     : wording.t('answer.strikeIn', { place: placeText(wording, notice, 2) })
 
-export function alertText(wording: Wording, alert: Alert, now: Instant): ServiceSentence {
+export function alertText(wording: Wording, alert: Alert, now: Instant): Statement {
   const { t } = wording
   const { ride, day } = alert.status
   if (alert.kind === 'departure') {
@@ -41,19 +43,19 @@ export function alertText(wording: Wording, alert: Alert, now: Instant): Service
     ]
     return {
       headline: departureText(wording, trip, departureName(wording, trip, day, ride)),
-      detail: details.filter(Boolean).join(' · ') || null,
+      details: details.flatMap((detail) => detail || []),
     }
   }
   const subject = subjectOf(wording, alert.cause, ride)
-  const { text: name, isPlural } = subject
+  const name = subject.text
   const { notice } = alert.cause
-  const say = (headline: string, detail: string | null = null) => ({
-    headline: capitalised(headline),
-    detail,
-  })
+  const say = (headline: string, ...details: string[]) => ({ headline: capitalised(headline), details })
   switch (alert.kind) {
     case 'service':
-      return serviceStatement(wording, subject, alert.cause, day)
+      return say(
+        turnText(wording, subject, turnOf(wording, alert.cause, day)),
+        ...afterTurn(wording, alert.cause, day),
+      )
     case 'limited':
       return say(
         limitHeadline(wording, notice, ride.operator!.name),
@@ -67,7 +69,7 @@ export function alertText(wording: Wording, alert: Alert, now: Instant): Service
       return say(t('answer.lastNight', { name }))
     case 'eve': {
       const when = t('hours.from', { time: romeTime(eveStart(day)) })
-      return say(t(isPlural ? 'several.mayStop' : 'single.mayStop', { name, when }), t('caution.trainsOnEve'))
+      return say(turnText(wording, subject, { verb: 'mayStop', when }), t('caution.trainsOnEve'))
     }
   }
 }
@@ -91,10 +93,10 @@ export function alsoAffectedText(wording: Wording, alerts: Alert[]): string | nu
   return names.length > 0 ? wording.t('answer.also', { names: shortList(unique(names), 3) }) : null
 }
 
-/** An alert for its whole day, with no "now": "Metro B: 08:30–17:00, 20:00–end of service". */
+/** An alert for its whole day, with no "now": "Metro B at risk: 08:30–17:00, 20:00–end of service". */
 export function wholeDayText(wording: Wording, alert: Alert): string {
   if (alert.kind !== 'service') return alertText(wording, alert, 0).headline
   const { notice, covers, segments } = alert.cause
   const name = subjectOf(wording, { notice, covers }, alert.status.ride).text
-  return capitalised(labelled(wording, name, dayHoursText(wording, segments)))
+  return capitalised(wording.t('notification.hours', { name, hours: dayHoursText(wording, segments) }))
 }

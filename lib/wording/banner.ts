@@ -5,15 +5,16 @@ import { unique } from '@/lib/lists'
 import { roundedUp } from '@/lib/strikes/timeline'
 import type { Instant } from '@/lib/time/days'
 import { existsIn } from '@/lib/travel/networks'
-import { alertText, alsoAffectedText, wholeDayText } from './alertText'
+import { alertText, alsoAffectedText, wholeDayText, type Statement } from './alertText'
 import { limitSentence } from './cardText'
 import { endTime } from './hours'
 import { rideName, strikerText } from './rideNames'
-import type { ServiceSentence } from './serviceText'
 import { exceptText } from './titles'
-import { capitalised, listText, type Wording } from './wording'
+import { capitalised, listText, sentencesText, type Wording } from './wording'
 
-export type BannerText = ServiceSentence & {
+export type BannerText = {
+  headline: string
+  detail: string | null
   /** "Strike today · ATAC", where the large text says something else. */
   overline: string | null
   /** What qualifies the answer. */
@@ -23,7 +24,7 @@ export type BannerText = ServiceSentence & {
 
 const MOST_RIDES_NAMED = 2
 
-function reassurance(wording: Wording, { statuses }: BannerAnswer): ServiceSentence {
+function reassurance(wording: Wording, { statuses }: BannerAnswer): Statement {
   const rides = statuses.map(({ ride }) => ride)
   const names = unique(
     rides.flatMap((ride) =>
@@ -33,30 +34,24 @@ function reassurance(wording: Wording, { statuses }: BannerAnswer): ServiceSente
     ),
   )
   return names.length <= MOST_RIDES_NAMED && rides.every(({ kind }) => kind === 'line' || kind === 'operator')
-    ? { headline: wording.t('banner.spared', { rides: listText(wording, names, 'or') }), detail: null }
-    : { headline: wording.t('banner.sparedAll'), detail: capitalised(listText(wording, names)) }
+    ? { headline: wording.t('banner.spared', { rides: listText(wording, names, 'or') }), details: [] }
+    : { headline: wording.t('banner.sparedAll'), details: [capitalised(listText(wording, names))] }
 }
 
-function statementOf(
-  wording: Wording,
-  answer: BannerAnswer,
-  isStrikeDay: boolean,
-  now: Instant,
-): ServiceSentence {
+function statementOf(wording: Wording, answer: BannerAnswer, isStrikeDay: boolean, now: Instant): Statement {
   const { t } = wording
   const { alerts, doubt, unwatched } = answer
   const [lead] = alerts
   if (lead?.kind === 'ended' && answer.cards[0]?.status === 'ended')
     return {
       headline: t('banner.ended', { time: endTime(roundedUp(lead.cause.outlook.until.at)) }),
-      detail: null,
+      details: [],
     }
   if (lead) return alertText(wording, lead, now)
-  if (doubt === 'cannotCover' || (isStrikeDay && doubt))
-    return { headline: t('banner.unknown'), detail: null }
-  if (!isStrikeDay) return { headline: t('banner.none'), detail: null }
+  if (doubt === 'cannotCover' || (isStrikeDay && doubt)) return { headline: t('banner.unknown'), details: [] }
+  if (!isStrikeDay) return { headline: t('banner.none'), details: [] }
   return unwatched[0]
-    ? { headline: t(`banner.${unwatched[0] === 'noRegion' ? 'noRegion' : 'noRide'}`), detail: null }
+    ? { headline: t(`banner.${unwatched[0] === 'noRegion' ? 'noRegion' : 'noRide'}`), details: [] }
     : reassurance(wording, answer)
 }
 
@@ -69,10 +64,10 @@ export function furtherLines(
   const said = new Set<string>()
   const isSide = (alert: Alert) => alert !== alerts[0] && alert.kind === 'service' && !alert.cause.isMain
   const lines = alerts.flatMap((alert) => {
-    const { headline, detail } = alertText(wording, alert, now)
+    const { headline, details } = alertText(wording, alert, now)
     if (said.has(headline) || (alert !== alerts[0] && alert.kind === 'ended')) return []
     said.add(headline)
-    return { alert, text: alert.kind === 'service' && detail ? `${headline}. ${detail}` : headline }
+    return { alert, text: sentencesText([headline, ...(alert.kind === 'service' ? details : [])]) }
   })
   const sides = lines.map(({ alert }) => alert).filter(isSide)
   const also = alsoAffectedText(wording, sides)
@@ -93,8 +88,10 @@ export function bannerText(wording: Wording, answer: BannerAnswer, now: Instant)
         exceptText(wording, lead.status.exceptions),
       ]
     : []
+  const { headline, details } = statementOf(wording, answer, Boolean(striker), now)
   return {
-    ...statementOf(wording, answer, Boolean(striker), now),
+    headline,
+    detail: sentencesText(details) || null,
     overline: striker
       ? `${t('banner.strike')} · ${strikerText(wording, striker)}`
       : lead && !doubt

@@ -11,9 +11,16 @@ import { endTime } from './hours'
 import { rideName } from './rideNames'
 import { capitalised, listText, type Wording } from './wording'
 
-/** "service is guaranteed until 18:00", "the strike ends at 15:00". */
-export const safeEdgeText = ({ t }: Wording, { at, kind }: SafeEdge, side: 'before' | 'after'): string =>
-  t(`${side}Risk.${kind}`, { time: romeTime((side === 'before' ? roundedDown : roundedUp)(at)) })
+/** "service is guaranteed until 08:45". After an earlier stop "until" would be false, so it gives both ends. */
+export function safeEdgeText(
+  { t }: Wording,
+  { at, kind, since }: SafeEdge,
+  side: 'before' | 'after',
+): string {
+  const time = romeTime((side === 'before' ? roundedDown : roundedUp)(at))
+  if (since === undefined) return t(`${side}Risk.${kind}`, { time })
+  return t(`betweenRisks.${kind}`, { hours: `${romeTime(roundedUp(since))}–${time}` })
+}
 
 /** "your 08:55 on M2", as seen on `today`. Without a ride, the screen around it names that. */
 export function departureName(wording: Wording, { trip, day }: TripStatus, today: Day, ride?: Ride): string {

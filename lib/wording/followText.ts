@@ -14,8 +14,7 @@ import { limitSentence } from './cardText'
 import { dayText } from './dateText'
 import { departureName, departureText } from './departures'
 import { dayHoursText, endTime, undrawnText, untilText } from './hours'
-import { subjectOf } from './rideNames'
-import { serviceStatement } from './serviceText'
+import { afterTurn } from './serviceText'
 import { exceptText } from './titles'
 import { labelled, type Wording } from './wording'
 
@@ -55,7 +54,7 @@ export function followNotes(wording: Wording, card: FollowCard): string[] {
   const operator = ride.operator!.name
   const during = (service: ServiceStatus) => [
     lastNight && t('line.lastNight'),
-    serviceStatement(wording, subjectOf(wording, service, ride), service, day).detail,
+    ...afterTurn(wording, service, day),
     service.notNamed && t('line.notNamed', { operator }),
     service.isLimited && limitSentence(wording, service.notice),
     exceptText(wording, card.exceptions),

@@ -1,23 +1,56 @@
-// How a service stands, in two short sentences: "Metro B runs until 08:30", "Then 17:00–20:00".
+// How a service stands: "Metro B runs until 08:30", "Runs again 17:00–20:00". Today and notifications share these words.
 import { isStopped, type Outlook } from '@/lib/strikes/outlook'
 import { closesDay } from '@/lib/strikes/safeHours'
+import { isWholeDays } from '@/lib/strikes/spans'
 import { isWindow, roundedDown, roundedUp, widened, type Segment } from '@/lib/strikes/timeline'
-import type { Day } from '@/lib/time/days'
-import { romeDay, romeTime } from '@/lib/time/rome'
+import type { Day, Instant } from '@/lib/time/days'
+import { romeDay, romeMinutes, romeTime } from '@/lib/time/rome'
 import type { ServiceStatus } from '@/lib/travel/status'
+import { dayText } from './dateText'
 import { rangeText, untilText } from './hours'
 import type { SentenceSubject } from './rideNames'
-import { capitalised, type Wording } from './wording'
+import type { Wording } from './wording'
 
-export type ServiceSentence = { headline: string; detail: string | null }
-
-type State = {
-  verb: 'runs' | 'usuallyRuns' | 'mayStop' | 'atRisk' | 'mayBeStopped'
+type Turn = {
+  verb: 'stops' | 'runs' | 'usuallyRuns' | 'mayStop' | 'atRisk' | 'mayBeStopped'
   when: string
-  detail: string | null
+  /** `when` names another day. */
+  isDated?: boolean
 }
 
-const riskEnd = ({ end, toServiceEnd }: Segment) => ({ at: roundedUp(end), inWords: toServiceEnd })
+/** A service's next stop, or the end of the one under way. Told on an earlier day, it leads with the strike's start. */
+export function turnOf(wording: Wording, service: ServiceStatus, day: Day, isAhead = false): Turn {
+  const { t } = wording
+  const { outlook, segments, notNamed, isLimited } = service
+  const { phase, until, ahead } = outlook
+  const upTo = (at: Instant) => ({
+    when: untilText(wording, { ...until, at }, day),
+    isDated: romeDay(at - 1) > day,
+  })
+  if (phase === 'hoursUnknown') return { verb: 'mayStop', when: t('hours.anyTime') }
+  if (isStopped(outlook)) {
+    const verb = notNamed ? 'mayBeStopped' : 'atRisk'
+    const last = segments.at(-1)!
+    const start = roundedDown(last.start)
+    if (!isAhead || until.at < last.end || !closesDay(last))
+      return isWholeDays(last) && !last.runsOn
+        ? { verb, when: t('hours.allDay') }
+        : { verb, ...upTo(roundedUp(until.at)) }
+    const since = t('hours.from', { time: romeTime(start) })
+    return { verb, when: romeMinutes(start) === 0 ? t('hours.allDay') : since }
+  }
+  const risk = ahead.find((segment) => !isWindow(segment))
+  const isUsual = phase === 'usual' || ahead[0]?.kind === 'usual'
+  if (!risk) return { verb: isUsual ? 'usuallyRuns' : 'runs', when: t('answer.throughout') }
+  const stop = roundedDown(risk.start)
+  const isSure = !notNamed && !isLimited && !isUsual && risk.kind !== 'unknown'
+  if (romeDay(stop) > day || (isSure && !isAhead))
+    return { verb: isUsual ? 'usuallyRuns' : 'runs', ...upTo(stop) }
+  return { verb: isSure ? 'stops' : 'mayStop', when: t('hours.at', { time: romeTime(stop) }) }
+}
+
+export const turnText = ({ t }: Wording, { text, isPlural }: SentenceSubject, { verb, when }: Turn): string =>
+  t(`${isPlural ? 'several' : 'single'}.${verb}`, { name: text, when })
 
 /** The hours of a window, or only its start if the strike is over when it closes. */
 function windowText(wording: Wording, window: Segment, { end }: Outlook): string {
@@ -27,78 +60,41 @@ function windowText(wording: Wording, window: Segment, { end }: Outlook): string
     : rangeText(wording, widened(window))
 }
 
-/** A service that runs now: until when, and when it next does. */
-function runningState(wording: Wording, { outlook, notNamed }: ServiceStatus, day: Day): State {
-  const { t } = wording
-  const { phase, ahead, end } = outlook
-  const riskAt = ahead.findIndex((segment) => !isWindow(segment))
-  const isUsual = phase === 'usual' || (riskAt !== 0 && ahead[0]?.kind === 'usual')
-  const verb = isUsual ? 'usuallyRuns' : 'runs'
-  if (riskAt < 0) return { verb, when: t('answer.throughout'), detail: null }
-
-  let lastAt = riskAt
-  while (ahead[lastAt + 1]?.start === ahead[lastAt]!.end && !isWindow(ahead[lastAt + 1]!)) lastAt++
-  const [last, next] = [ahead[lastAt]!, ahead[lastAt + 1]]
-  const again = (hours: string, isSure: boolean) =>
-    t(`answer.${notNamed ? 'again' : 'then'}${isSure ? '' : 'Usually'}`, { hours })
-  const detail = () => {
-    if (next?.start === last.end && romeDay(next.start) === day)
-      return again(windowText(wording, next, outlook), next.kind !== 'usual')
-    if (last.kind === 'unknown') return t('answer.thenUnknown')
-    if (!closesDay(last) && romeDay(last.end) === day)
-      return again(t('hours.from', { time: romeTime(roundedUp(last.end)) }), true)
-    const edge = end && end.at > last.end ? { ...end, at: roundedUp(end.at) } : riskEnd(last)
-    return t('answer.thenAtRisk', { until: untilText(wording, edge, day) })
-  }
-  const stop = roundedDown(ahead[riskAt]!.start)
-  return notNamed
-    ? { verb: 'mayStop', when: t('hours.at', { time: romeTime(stop) }), detail: detail() }
-    : { verb, when: untilText(wording, { at: stop, inWords: false }, day), detail: detail() }
+/** "Runs again 17:00–20:00". A railway's usual windows are for regional trains only. */
+function againText(wording: Wording, service: ServiceStatus, windows: Segment[], day: Day): string {
+  const { notice, covers, outlook } = service
+  const { kind, start } = windows[0]!
+  const isRegional = notice.mainline && covers[0].modes.join() === 'train'
+  const times = windows.map((window) => windowText(wording, window, outlook)).join(', ')
+  const hours = romeDay(start) > day ? `${dayText(wording, romeDay(start), 'weekday')} ${times}` : times
+  return wording.t(`answer.again${kind !== 'usual' ? '' : isRegional ? 'Regional' : 'Usually'}`, { hours })
 }
 
-function stoppedState(
-  wording: Wording,
-  { outlook, notNamed, notice, covers }: ServiceStatus,
-  day: Day,
-): State {
+/** What follows the turn: when the service is back, or else how long the strike lasts. */
+export function afterTurn(wording: Wording, service: ServiceStatus, day: Day): string[] {
   const { t } = wording
-  const { phase, until, ahead } = outlook
-  const window = ahead.find(isWindow)
-  const usually = window?.kind === 'usual' ? 'Usually' : ''
-  const regional = usually && notice.mainline && covers[0].modes.join() === 'train' ? 'Regional' : usually
+  const { outlook, segments } = service
+  const { phase, until, ahead, end, nextDay } = outlook
+  const again = (windows: Segment[]) => againText(wording, service, windows, day)
+  const today = ahead.filter(({ start }) => romeDay(start) === day)
   if (phase === 'hoursUnknown') {
-    const hours = window && romeDay(window.start) === day && rangeText(wording, widened(window))
-    const detail = [t('answer.unknown'), hours && t(`answer.again${regional}`, { hours })]
-      .filter(Boolean)
-      .join('. ')
-    return { verb: 'mayStop', when: t('hours.anyTime'), detail }
+    const window = today.find(isWindow)
+    return [t('answer.unknown'), ...(window ? [again([window])] : [])]
   }
-  const next = ahead[0]?.start === until.at ? ahead[0] : null
-  return {
-    verb: notNamed ? 'mayBeStopped' : 'atRisk',
-    when: untilText(wording, { ...until, at: roundedUp(until.at) }, day),
-    detail:
-      next &&
-      (next === window
-        ? t(`answer.again${regional}`, { hours: windowText(wording, next, outlook) })
-        : t('answer.thenUnknown')),
-  }
-}
+  const riskAt = isStopped(outlook) ? -1 : today.findIndex((segment) => !isWindow(segment))
+  if (riskAt < 0 && !isStopped(outlook)) return []
 
-export function serviceStatement(
-  wording: Wording,
-  subject: SentenceSubject,
-  service: ServiceStatus,
-  day: Day,
-): ServiceSentence {
-  const { verb, when, detail } = (isStopped(service.outlook) ? stoppedState : runningState)(
-    wording,
-    service,
-    day,
-  )
-  const headline = wording.t(`${subject.isPlural ? 'several' : 'single'}.${verb}`, {
-    name: subject.text,
-    when,
-  })
-  return { headline: capitalised(headline), detail }
+  // The stop that is under way or next, with any unknown hours that adjoin it.
+  let last = today[riskAt] ?? segments.find((segment) => segment.end >= until.at) ?? segments.at(-1)!
+  const after = () => today.find(({ start }) => start === last.end)
+  for (let next = after(); next && !isWindow(next); next = after()) last = next
+  const window = after()
+  if (last.kind === 'unknown' && (!window || riskAt < 0)) return [t('answer.thenUnknown')]
+  if (window) return [again([window])]
+  if (last.runsOn && nextDay.length > 0) return [again(nextDay)]
+  if (riskAt < 0) return []
+  if (!closesDay(last))
+    return [t('answer.again', { hours: t('hours.from', { time: romeTime(roundedUp(last.end)) }) })]
+  const edge = end && end.at > last.end ? end : { at: last.end, inWords: last.toServiceEnd }
+  return [t('answer.thenAtRisk', { until: untilText(wording, { ...edge, at: roundedUp(edge.at) }, day) })]
 }

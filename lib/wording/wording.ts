@@ -29,6 +29,10 @@ export const listText = ({ t }: Wording, items: string[], word: 'and' | 'or' = '
     ? t(`list.${word}`, { most: items.slice(0, -1).join(', '), last: items.at(-1) })
     : items.join()
 
+/** Some sentences on one line, with no full stop at its end. */
+export const sentencesText = (sentences: (string | null)[]): string =>
+  sentences.flatMap((sentence) => sentence?.replace(/\.$/, '') || []).join('. ')
+
 /** The first few items, and how many are left out. */
 export const shortList = (items: string[], most: number): string =>
   items.length > most + 1 ? `${items.slice(0, most).join(', ')} +${items.length - most}` : items.join(', ')

@@ -168,7 +168,7 @@ test.describe('in New York', () => {
 
   test("today is Italy's today, and its hours are labelled", async ({ page, open }) => {
     await open('/', { now: at('01:00') })
-    await expect(page.getByTestId('today-banner')).toContainText('M1 runs until 08:45Then 15:00–18:00')
+    await expect(page.getByTestId('today-banner')).toContainText('M1 runs until 08:45Runs again 15:00–18:00')
     await expect(page.getByText('Last updated 19:00')).toBeVisible()
     await expect(page.getByText('Strike hours are in Italian time.')).toBeVisible()
   })

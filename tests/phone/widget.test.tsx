@@ -42,7 +42,7 @@ describe('home-screen widget', () => {
       'Fri 12 Mar',
       'Strike today · ATM Milano',
       'M1 runs until 08:45',
-      'Then 15:00–18:00',
+      'Runs again 15:00–18:00',
       'Next strike: Fri 19 Mar',
     ]
 
@@ -68,7 +68,7 @@ describe('home-screen widget', () => {
   })
 
   only(!IS_IOS)('on Android', () => {
-    const [HOURS, NEXT] = ['M1: 08:45–15:00, 18:00–end of service', 'Next strike: Fri 19 Mar']
+    const [HOURS, NEXT] = ['M1 at risk: 08:45–15:00, 18:00–end of service', 'Next strike: Fri 19 Mar']
 
     test('each size draws the day’s hours, and the wide one its bar', async () => {
       await refresh()

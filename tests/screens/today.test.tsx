@@ -116,7 +116,7 @@ test('a followed operator has a card and a screen like a line’s', async () => 
   savePreferences({ followedOperatorIds: ['tper'] })
   calendar.answer = freshFeedOf({ company: 'TPER', area: 'BOLOGNA' })
   await launch(at('07:30'))
-  expect(banner()).toHaveTextContent(/TPER usually runs until 08:30Then usually 16:30–19:30/)
+  expect(banner()).toHaveTextContent(/TPER may stop at 08:30Usually runs again 16:30–19:30/)
   expect(screen.getByTestId('operator-status-tper')).toHaveTextContent('Guaranteed window now')
   await press(screen.getByTestId('operator-card-tper'))
   expect(screen.getByText('Until 08:30, 16:30–19:30')).toBeOnTheScreen()

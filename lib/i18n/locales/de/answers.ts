@@ -17,8 +17,6 @@ export const answers = {
   },
   answer: {
     throughout: 'bis Streikende',
-    then: 'Dann {{hours}}',
-    thenUsually: 'Dann meist {{hours}}',
     again: 'Wieder in Betrieb {{hours}}',
     againUsually: 'Meist garantiert {{hours}}',
     againRegional: 'Regionalzüge verkehren meist {{hours}}',

@@ -86,6 +86,11 @@ export const today = {
     usual: 'der Betrieb ist meist bis {{time}} garantiert',
     noStrike: 'der Streik beginnt um {{time}}',
   },
+  betweenRisks: {
+    guaranteed: 'der Betrieb ist {{hours}} garantiert',
+    usual: 'der Betrieb ist meist {{hours}} garantiert',
+    noStrike: 'kein Streik {{hours}}',
+  },
   afterRisk: {
     guaranteed: 'der Betrieb ist ab {{time}} garantiert',
     usual: 'der Betrieb ist meist ab {{time}} garantiert',

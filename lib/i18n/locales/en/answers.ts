@@ -17,9 +17,7 @@ export const answers = {
   },
   answer: {
     throughout: 'until the strike ends',
-    then: 'Then {{hours}}',
-    thenUsually: 'Then usually {{hours}}',
-    again: 'Service again {{hours}}',
+    again: 'Runs again {{hours}}',
     againUsually: 'Usually runs again {{hours}}',
     againRegional: 'Regional trains usually run {{hours}}',
     thenAtRisk: 'Then on strike {{until}}',

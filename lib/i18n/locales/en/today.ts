@@ -86,6 +86,11 @@ export const today = {
     usual: 'service is usually guaranteed until {{time}}',
     noStrike: 'the strike starts at {{time}}',
   },
+  betweenRisks: {
+    guaranteed: 'service is guaranteed {{hours}}',
+    usual: 'service is usually guaranteed {{hours}}',
+    noStrike: 'there is no strike {{hours}}',
+  },
   afterRisk: {
     guaranteed: 'service is guaranteed from {{time}}',
     usual: 'service is usually guaranteed from {{time}}',

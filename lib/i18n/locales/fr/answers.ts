@@ -17,8 +17,6 @@ export const answers = {
   },
   answer: {
     throughout: 'jusqu’à la fin de la grève',
-    then: 'Puis {{hours}}',
-    thenUsually: 'Puis d’ordinaire {{hours}}',
     again: 'Reprise du service {{hours}}',
     againUsually: 'Service d’ordinaire garanti {{hours}}',
     againRegional: 'Trains régionaux d’ordinaire garantis {{hours}}',

@@ -86,6 +86,11 @@ export const today = {
     usual: 'le service est d’ordinaire garanti jusqu’à {{time}}',
     noStrike: 'la grève commence à {{time}}',
   },
+  betweenRisks: {
+    guaranteed: 'le service est garanti sur la plage {{hours}}',
+    usual: 'le service est d’ordinaire garanti sur la plage {{hours}}',
+    noStrike: 'pas de grève sur la plage {{hours}}',
+  },
   afterRisk: {
     guaranteed: 'le service est garanti à partir de {{time}}',
     usual: 'le service est d’ordinaire garanti à partir de {{time}}',

@@ -17,8 +17,6 @@ export const answers = {
   },
   answer: {
     throughout: 'fino a fine sciopero',
-    then: 'Poi {{hours}}',
-    thenUsually: 'Poi di solito {{hours}}',
     again: 'Di nuovo in servizio {{hours}}',
     againUsually: 'Servizio di solito garantito {{hours}}',
     againRegional: 'Regionali di solito garantiti {{hours}}',

@@ -86,6 +86,11 @@ export const today = {
     usual: 'il servizio è di solito garantito fino alle {{time}}',
     noStrike: 'lo sciopero inizia alle {{time}}',
   },
+  betweenRisks: {
+    guaranteed: 'il servizio è garantito nella fascia {{hours}}',
+    usual: 'il servizio è di solito garantito nella fascia {{hours}}',
+    noStrike: 'non c’è sciopero nella fascia {{hours}}',
+  },
   afterRisk: {
     guaranteed: 'il servizio è garantito dalle {{time}}',
     usual: 'il servizio è di solito garantito dalle {{time}}',

@@ -17,8 +17,6 @@ export const answers = {
   },
   answer: {
     throughout: 'до кінця страйку',
-    then: 'Потім {{hours}}',
-    thenUsually: 'Потім зазвичай {{hours}}',
     again: 'Рух відновиться {{hours}}',
     againUsually: 'Зазвичай гарантовано {{hours}}',
     againRegional: 'Регіональні потяги зазвичай їздять {{hours}}',

@@ -86,6 +86,11 @@ export const today = {
     usual: 'рух зазвичай гарантовано до {{time}}',
     noStrike: 'страйк починається о {{time}}',
   },
+  betweenRisks: {
+    guaranteed: 'рух гарантовано {{hours}}',
+    usual: 'рух зазвичай гарантовано {{hours}}',
+    noStrike: 'страйку немає {{hours}}',
+  },
   afterRisk: {
     guaranteed: 'рух гарантовано з {{time}}',
     usual: 'рух зазвичай гарантовано з {{time}}',
