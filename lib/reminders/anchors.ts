@@ -1,7 +1,7 @@
 // What is saved about a stoppage follows it through revocations, reissues and edits.
 import { memoByObject } from '@/lib/memo'
 import type { Strike } from '@/lib/strikes/model'
-import { allNotices, isScheduled, stoppagesOf, type Stoppage } from '@/lib/travel/stoppages'
+import { isScheduled, stoppagesOf, stoppageWithNotice, type Stoppage } from '@/lib/travel/stoppages'
 import type { Anchor } from './model'
 
 export const anchorOf = ({ key, notices }: Stoppage): Anchor => ({
@@ -9,18 +9,19 @@ export const anchorOf = ({ key, notices }: Stoppage): Anchor => ({
   noticeIds: notices.map(({ id }) => id),
 })
 
-const indexOf = memoByObject((strikes: readonly Strike[]) => {
-  const all = stoppagesOf(strikes)
-  return {
-    byKey: new Map(all.map((stoppage) => [stoppage.key, stoppage])),
-    byNotice: new Map(all.flatMap((stoppage) => allNotices(stoppage).map(({ id }) => [id, stoppage]))),
-  }
-})
+const byKey = memoByObject(
+  (strikes: readonly Strike[]) =>
+    new Map(
+      stoppagesOf(strikes)
+        .filter(isScheduled)
+        .map((one) => [one.key, one]),
+    ),
+)
 
+/** Only its own notices can call it off: a revoked one that merely shares its key says nothing of it. */
 export function stoppageAt({ key, noticeIds }: Anchor, strikes: readonly Strike[]): Stoppage | undefined {
-  const { byKey, byNotice } = indexOf(strikes)
-  const found = [byKey.get(key), ...noticeIds.map((id) => byNotice.get(id))].flatMap((one) => one ?? [])
-  return found.find(isScheduled) ?? found[0]
+  const found = noticeIds.flatMap((id) => stoppageWithNotice(strikes, id) ?? [])
+  return byKey(strikes).get(key) ?? found.find(isScheduled) ?? found[0]
 }
 
 /** Saved items by their stoppage. Those whose stoppage is not in the feed are under `undefined`. */

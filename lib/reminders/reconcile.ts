@@ -7,7 +7,7 @@ import { logFault } from '@/lib/storage/faultLog'
 import { currentWording } from '@/lib/storage/language'
 import { preferencesStore } from '@/lib/storage/preferences'
 import { reflectsStorage } from '@/lib/storage/userStore'
-import { currentFeed, feedCacheStore } from '@/lib/sync/feedCache'
+import { currentFeed, currentStrikes, feedCacheStore, strikesToPlan } from '@/lib/sync/feedCache'
 import { inSlices } from '@/lib/sync/inSlices'
 import { DAY } from '@/lib/time/days'
 import { matchPending, showNow, type PlannedNotification } from './applyPlan'
@@ -45,12 +45,12 @@ function outdatedMarks(): PlannedNotification[] {
 async function reconcile(): Promise<void> {
   const permission = await scheduler.getPermission()
   deliveryStore.setState({ permission })
-  const strikes = currentFeed()?.snapshot?.strikes
+  const strikes = await strikesToPlan()
   const preferences = preferencesStore.getState()
   const reminders = remindersStore.getState()
   // Planning from data that failed to load would cancel reminders that the user still wants.
   if (!strikes || !reflectsStorage(preferences) || !reflectsStorage(reminders)) return
-  if (currentFeed()?.sync.outdated) throw new Error('the saved strikes could undo what newer ones planned')
+  if (currentFeed().sync.outdated) throw new Error('the saved strikes could undo what newer ones planned')
 
   const plan = await inSlices(
     planInSteps({
@@ -59,7 +59,7 @@ async function reconcile(): Promise<void> {
       saved: reminders.value,
       permitted: permission === 'granted',
       now: now(),
-      readerVersion: currentFeed()?.snapshot?.readerVersion,
+      readerVersion: currentFeed().snapshot?.readerVersion,
       zone: currentZone(),
       wording: currentWording(),
     }),
@@ -68,7 +68,7 @@ async function reconcile(): Promise<void> {
   if (
     remindersStore.getState().value !== reminders.value ||
     preferencesStore.getState().value !== preferences.value ||
-    currentFeed()?.snapshot?.strikes !== strikes
+    currentStrikes() !== strikes
   )
     return reconcile()
   const saved = replaceEqualDeep(reminders.value, plan.saved)

@@ -1,5 +1,5 @@
 // One stoppage is often many notices, one for each union. It is what users see and choose.
-import { groupBy, unique, without, type Group } from '@/lib/lists'
+import { groupBy, sortedBy, unique, without, type Group } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { companyKey } from '@/lib/strikes/companyKeys'
 import { nextDayOf } from '@/lib/strikes/laneDays'
@@ -92,8 +92,20 @@ export const stoppagesOf = memoByObject((strikes: readonly Strike[]): Stoppage[]
 
 export const allNotices = ({ notices, withdrawn }: Stoppage): Strike[] => [...notices, ...withdrawn]
 
+const byId = memoByObject((strikes: readonly Strike[]) => {
+  const pairs = stoppagesOf(strikes).flatMap((stoppage) =>
+    allNotices(stoppage).flatMap(({ id, aliases = [] }) =>
+      [id, ...aliases].map((one) => ({ id: one, stoppage })),
+    ),
+  )
+  // A record can belong to several stoppages' notices. The map keeps the last, so the first that stands goes there.
+  const ranked = sortedBy(pairs, ({ stoppage }) => [Number(isScheduled(stoppage)), -stoppage.firstDay])
+  return new Map(ranked.map(({ id, stoppage }) => [id, stoppage]))
+})
+
+/** By the id of any of its notices, or of a record that belongs to one. */
 export const stoppageWithNotice = (strikes: readonly Strike[], id: string): Stoppage | undefined =>
-  stoppagesOf(strikes).find((stoppage) => allNotices(stoppage).some((notice) => notice.id === id))
+  byId(strikes).get(id)
 
 export const isScheduled = ({ status }: Pick<Stoppage, 'status'>): boolean => status === 'scheduled'
 
