@@ -2,10 +2,11 @@
 // It also prints the place that a typed text is taken for.
 import { readFileSync } from 'node:fs'
 import { parseArgs } from 'node:util'
-import { explainNotice } from '@/lib/notices/explain'
+
 import { placeNamed } from '@/lib/travel/placeNamed'
 import { provincesOf } from '@/lib/travel/places'
 import { runCommand, userPath } from './lib/command'
+import { explain } from './lib/explain'
 import { readFiles } from './lib/files'
 import { stateAt } from './lib/moments'
 import { preferencesOf } from './lib/user'
@@ -35,7 +36,7 @@ runCommand(() => {
   if (values.find) return values.find.forEach(printPlace)
   const file = contentOf(positionals[0]!)
   const register = values.register === undefined ? undefined : contentOf(values.register)
-  if (values.explain !== undefined) return console.log(explainNotice(file, values.explain))
+  if (values.explain !== undefined) return console.log(explain(values.explain, file, register))
   const user = values.user === undefined ? undefined : preferencesOf(JSON.parse(contentOf(values.user)))
   const { strikes, skipped } = readFiles(file, register)
   const results = values.at?.map((at) => stateAt(strikes, at, user)) ?? strikes

@@ -3,7 +3,7 @@ import { finish } from '@/lib/steps'
 import { formatMinutes } from '@/lib/time/days'
 import { textOf } from './lines'
 import { readingLines } from './readingLines'
-import { readRows } from './rows'
+import { readRows, type CalendarRow } from './rows'
 import { readRow } from './strikes'
 import { parseText, type TextReading } from './text'
 import { quoteRuns } from './text/quoting'
@@ -73,16 +73,14 @@ function unusedIn(text: string, { accountedFor }: TextReading): string {
 export const rowWithId = (file: string, id: string) =>
   finish(readRows(textOf(file), (row) => row.id === id)).rows[0]
 
-/** What each rule made of one notice of a feed, which words were left unread, and the result. */
-export function explainNotice(file: string, id: string): string {
-  const row = rowWithId(file, id)
-  const reading = row && readRow(row)
-  if (!reading) throw new Error(`The file has no passenger notice ${id}.`)
-  const { companyName, noticeText, text } = reading
+/** What each rule made of a row's text, which words were left unread, and the result. Null for another trade. */
+export function explainRow(row: CalendarRow): string | null {
+  const reading = readRow(row)
+  if (!reading) return null
+  const { noticeText, text } = reading
   const steps = text.steps.map(stepText)
   const width = Math.max(0, ...steps.map(({ rule }) => rule.length))
   return [
-    `Notice ${id}: ${companyName}`,
     `Text: ${noticeText}`,
     '',
     ...steps.map(({ rule, words, made }) => `${rule.padEnd(width)}  ${words} → ${made}`),
@@ -90,4 +88,11 @@ export function explainNotice(file: string, id: string): string {
     `Not used: ${unusedIn(noticeText, text) || 'nothing'}`,
     ...readingLines(text),
   ].join('\n')
+}
+
+export function explainNotice(file: string, id: string): string {
+  const row = rowWithId(file, id)
+  const explained = row && explainRow(row)
+  if (!explained) throw new Error(`The file has no passenger notice ${id}.`)
+  return `Notice ${id}: ${row.azienda}\n${explained}`
 }

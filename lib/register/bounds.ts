@@ -1,5 +1,5 @@
 // A record's limit and exclusions are read apart from its hours, and then laid on it or on its notice.
-import { common, intersects, without } from '@/lib/lists'
+import { common, without } from '@/lib/lists'
 import { daysOf, hoursOf, type Days } from '@/lib/strikes/hours'
 import type { Mode, Service, Strike } from '@/lib/strikes/model'
 
@@ -37,10 +37,13 @@ export function limited<Kind extends Strike>(
   { limitedTo, limit, services: [part, ...otherParts] }: Pick<Strike, 'limitedTo' | 'limit' | 'services'>,
 ): Kind {
   const [service, ...others] = strike.services
-  if (!limitedTo || !part || !service || strike.limitedTo || others.length + otherParts.length > 0)
-    return strike
-  if (!intersects(service.modes, part.modes)) return strike
+  if (!limit || !part || !service || strike.limitedTo || others.length + otherParts.length > 0) return strike
   const { label, network, lineIds } = part
-  const services = [{ ...service, label, network, lineIds, modes: common(service.modes, part.modes) }]
-  return { ...strike, limitedTo, limit, services }
+  const modes = common(service.modes, part.modes)
+  const isSmaller = modes.length < service.modes.length || network !== null || lineIds.length > 0
+  // The ministry names a company's units in jargon, which would tell a passenger nothing.
+  const tells = isSmaller || (limit.kind !== 'services' && limit.kind !== 'unit')
+  return modes.length > 0 && tells
+    ? { ...strike, limitedTo, limit, services: [{ ...service, label, network, lineIds, modes }] }
+    : strike
 }

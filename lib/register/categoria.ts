@@ -3,6 +3,7 @@ import { AIRPORTS } from '@/constants/airports'
 import { PROVINCES } from '@/constants/regions'
 import { intersects, unique } from '@/lib/lists'
 import { lazily } from '@/lib/memo'
+import { readCompanyWords } from '@/lib/notices/companyWords'
 import { nameWords } from '@/lib/notices/names'
 import { longestPhrase, noPhrases, phraseNode } from '@/lib/notices/phrases'
 import { namedPlaces, readArea } from '@/lib/notices/places'
@@ -30,7 +31,7 @@ const AFTER_NAME = new RegExp(
     `${anyOf(`${AREA}, AREA, COMPRENSORIO, DIPARTIMENTO, UNIT[AÀ]'?, SED[EI], BAS[EI], SCAL[OI], PRESSO, OPERANT[EI],
       AEROPORT[OI](?= \\w), APT, ACC, DIREZIONE, DIR, DIVISIONE, DIV, D[BOPRT][A-Z]?[CHIRT]?, DBRSI, COA\\w*, OMC\\w*, IMC, IMPIANT[OI],
       DEPOSIT[OI], RIMESS[AE], REPARTO, STRUTTURA, SALA, SETTORE, COMPARTO, LINE[AE](?= \\S*\\d| METRO| [A-C]\\b| VESUV| FLEGR), SERVIZIO, ADDETT[OI], IMPIEGAT[OI], APPARTENENTE, APPALTO,
-      MANUTENZIONE, INFRASTRUTTUR[AE], PRODUZIONE, CIRCOLAZIONE, VENDITA, EQUIPAGGI, PERSONALE`)}(?![\\wÀ])`,
+      MANUTENZIONE, INFRASTRUTTUR[AE], PRODUZIONE, CIRCOLAZIONE, VENDITA, EQUIPAGGI, PERSONALE`)}(?![\\wÀ])| - GRUPPO`,
 )
 const AFTER_SECTOR = new RegExp(
   `\\s(?:DELL[AE] |NELL[AE] )?${anyOf(`${AREA}, SU GOMMA, EXTRAURBANO`)}(?![\\wÀ])|\\s?\\(`,
@@ -43,10 +44,14 @@ function cutAt(text: string, pattern: RegExp): [string, string] {
   return at < 0 ? [text, ''] : [text.slice(0, at), text.slice(at)]
 }
 
-/** "ATAC DI ROMA" ends before its town, and "FERROVIE DI ESEMPIO" does not. */
+const knownNames = (text: string) => readCompanyWords(text).names.length
+
+/** "ATAC DI ROMA" ends before its town. "AEROPORTI DI ROMA" and "STP DI TERRA D'OTRANTO" do not. */
 function cutAtTown(name: string): [string, string] {
-  const town = [...name.matchAll(/ DI (?=(.+?)(?: ?[,(/]| ED? | - |$))/g)].find(
-    ([, place]) => !readArea(place!).unplaced || /\([A-Z]{2,3}\)/.test(name),
+  const town = [...name.matchAll(/ DI (?=(.+?)(?: ?[,(/]| ED? | - | AIRPORT|$))/g)].find(
+    ({ 1: place, index }) =>
+      (!readArea(place!).unplaced || /\([A-Z]{2,3}\)$/.test(name)) &&
+      knownNames(name.slice(0, index)) >= knownNames(name),
   )
   return town ? [name.slice(0, town.index), name.slice(town.index)] : [name, '']
 }
@@ -71,7 +76,12 @@ export function splitCategoria(published: string): Categoria {
   const isSector = !isFirm && sectorAt >= 0 && sectorAt <= staffEnd + 'SERVIZIO '.length
   const [name, units] = cutAt(after, isSector ? AFTER_SECTOR : AFTER_NAME)
   const [company, town] = cutAtTown(name)
-  return { company, staff: text.slice(0, staffEnd), rest: town + units, exclusion }
+  return {
+    company: company.replace(/[\s,*]+$/, ''),
+    staff: text.slice(0, staffEnd),
+    rest: town + units,
+    exclusion,
+  }
 }
 
 type Place = { name: string; isAirport: boolean }
@@ -98,6 +108,9 @@ function placesIn(text: string, isByAir: boolean): string[] {
   return unique(names)
 }
 
+const LIST = /(?:PROVINC|BACIN|COMUN)\w+ DI (.+)/
+const TOWN_OR_LIST = /^(?: DI|.*?(?:PROVINC|BACIN|COMUN)\w+ DI) (.+)/
+
 /** The list that ends a text, if all of it is places. */
 function listedIn(text: string, opening: RegExp): string[] {
   const list = opening.exec(text)?.[1]?.replace(/\(\w+\)|\bE DELLA BRIANZA/g, '')
@@ -109,23 +122,24 @@ function listedIn(text: string, opening: RegExp): string[] {
  * A record's area, as the calendar would write it. `filed` is its province or region, or null for "Italia".
  * Only a list that is understood whole makes that smaller, and other places add to it.
  */
-export function areaOf(who: Categoria, filed: string | null, isByAir: boolean, isKnownFirm: boolean): string {
-  const named = placesIn(`${who.staff} ${who.rest}`, isByAir)
-  if (filed === null) {
-    const inName = named.length > 0 || /\bAIR\b/.test(who.company) ? [] : placesIn(who.company, isByAir)
-    return [...named, ...inName].join() || 'NAZIONALE'
-  }
-  // A known company's town may be only that of its head office.
-  const opening = isKnownFirm
-    ? /(?:PROVINC|BACIN|COMUN)\w+ DI (.+)/
-    : /^(?: DI|.*?(?:PROVINC|BACIN|COMUN)\w+ DI) (.+)/
-  const listed = isByAir ? named : listedIn(who.rest, opening)
+export function areaOf(who: Categoria, filed: string | null, isByAir: boolean): string {
+  let named = placesIn(`${who.staff} ${who.rest}`, isByAir)
+  // "GH PALERMO" is there, but "AIR DOLOMITI" flies everywhere.
+  if (named.length === 0 && (isByAir || !filed) && !/\bAIR\b/.test(who.company))
+    named = placesIn(who.company, isByAir)
+  if (!filed) return named.join() || 'NAZIONALE'
   const area = readArea(filed)
-  const holdsIt = intersects(readArea(listed.join()).regionCodes, area.regionCodes)
-  const isOtherProvince = area.provinceCodes.length > 0 && !holdsArea(readArea(listed.join()), area)
-  if (holdsIt) return (isOtherProvince ? [filed, ...listed] : listed).join()
-  const regions = /\bREGION[EI]\b|UNIT\S+ PRODUTTIVE/.test(who.rest)
-  return [filed, ...named.filter((name) => regions || readArea(name).scope !== 'regional')].join()
+  // The town of a known company, or of one that is filed under a region, may be only that of its head office.
+  const isLocalFirm = area.scope !== 'regional' && knownNames(who.company) === 0
+  const listed = isByAir ? named : listedIn(who.rest, isLocalFirm ? TOWN_OR_LIST : LIST)
+  const listedArea = readArea(listed.join())
+  if (intersects(listedArea.regionCodes, area.regionCodes))
+    return (area.scope === 'regional' || holdsArea(listedArea, area) ? listed : [filed, ...listed]).join()
+  const namesRegions = /\bREGION|UNIT\S+ PRODUTTIVE/.test(who.rest)
+  return unique([
+    filed,
+    ...named.filter((name) => namesRegions || readArea(name).scope !== 'regional'),
+  ]).join()
 }
 
 const MOVES_NO_VEHICLE =
@@ -133,20 +147,23 @@ const MOVES_NO_VEHICLE =
 const MOVES_VEHICLES =
   /MACCHIN|BORDO|EQUIPAGG|VIAGGIANT|MOBILE|ESERCIZIO|CIRCOLAZ|CONDOTTA|INFRASTRUTT|SEGNAL|CONTROL|ARMAMENTO|LINEA/
 
-/** The words that confine the strike to some staff, units or lines, less the place that the area already has. */
+const FIRST_PLACE =
+  /\s(?:DELLA |DE[IL] )?(?:REGION[EI]|PROVINC|COMUN[EI]|TERRITORIO|BACIN[OI] DI|AEROPORT[OI]|OPERANT|PRESSO)/
+
+/** The words that confine the strike to some staff, depots or lines, less the places that the area already has. */
 export const limitOf = ({ staff, rest }: Categoria): string =>
-  `${staff.replace(/^\S*SONALE?\b|^LAVORATORI|\bDIPENDENT[EI]\b|\b(?:DELL[AE]|DEL|DALL[AE]) $/g, '')} ${rest}`
+  `${staff.replace(/^\S*SONALE?\b|^LAVORATORI|\bDIPENDENT[EI]\b|\b(?:DELL[AE]|DEL|DALL[AE]) $/g, '')}${cutAt(rest, FIRST_PLACE)[0]}`
     .replace(/ DI ([\w']+)(?: \(\w+\))?(?= |$)/g, (words, name: string) =>
       placesIn(name, false).length > 0 ? '' : words,
     )
-    .replace(/^[\s-]+|[\s-]+$/g, '')
+    .replace(/^[\s-]+|[\s-]+$|\s(?=\s)/g, '')
 
 /** Whether every group that is named sells, assists, cleans or repairs. */
 export function movesNoVehicle(who: Categoria): boolean {
-  const limit = limitOf(who)
   // The division and the places that follow a group are not more groups.
-  const [groups] = cutAt(limit, /\s(?:DIREZIONE|DIV|DIR|SED[EI]|REGION[EI]|PRESSO)\b/)
+  const [groups] = cutAt(limitOf(who), /\s(?:DIREZIONE|DIV|DIR|SED[EI])\b/)
   return (
-    !MOVES_VEHICLES.test(limit) && groups.split(/,|\/| ED? /).every((group) => MOVES_NO_VEHICLE.test(group))
+    !MOVES_VEHICLES.test(who.staff + who.rest) &&
+    groups.split(/,|\/| ED? /).every((group) => MOVES_NO_VEHICLE.test(group))
   )
 }

@@ -1,8 +1,8 @@
 // Unions have to tell the ministry of a strike in transport, so in a general strike a current register speaks for it.
-import { intersects, unique } from '@/lib/lists'
+import { unique } from '@/lib/lists'
 import { holdsArea } from '@/lib/strikes/area'
 import type { Strike } from '@/lib/strikes/model'
-import { unionKeys } from '@/lib/strikes/unions'
+import { sharesKey, unionKeys } from '@/lib/strikes/unions'
 import { isScheduled } from '@/lib/travel/stoppages'
 import { mainDays, withServices } from './bounds'
 import { sharesUnion } from './matching'
@@ -20,7 +20,7 @@ export function spokenFor(notice: Strike, records: RecordStrike[]): Strike {
   const services = notice.services.filter(({ label }) => label !== null)
   // A union that only joins a strike does not take its order with it.
   const caller = unionKeys(notice.unions).slice(0, 1)
-  const own = records.filter(({ unions }) => intersects(unionKeys(unions), caller))
+  const own = records.filter(({ unions }) => sharesKey(unionKeys(unions), caller))
   const order = own.every((record) => record.order === own[0]!.order) ? own[0]?.order : undefined
   return {
     ...withServices(notice, services),

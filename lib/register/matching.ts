@@ -5,7 +5,7 @@ import { nameWords } from '@/lib/notices/names'
 import { holdsArea, holdsProvince, provincesOfArea } from '@/lib/strikes/area'
 import { stopsOthers, type Company } from '@/lib/strikes/companyKeys'
 import type { Strike } from '@/lib/strikes/model'
-import { unionKeys } from '@/lib/strikes/unions'
+import { sharesKey, unionKeys } from '@/lib/strikes/unions'
 import { airportsOf } from '@/lib/travel/reach'
 
 /** Words that many firms have in their names, or that only one of the files writes. */
@@ -45,12 +45,16 @@ export const sharesDay = (one: Strike, other: Strike): boolean =>
   one.firstDay <= other.lastDay && other.firstDay <= one.lastDay
 
 export const sharesUnion = (one: Strike, other: Strike): boolean =>
-  intersects(unionKeys(one.unions), unionKeys(other.unions))
+  sharesKey(unionKeys(one.unions), unionKeys(other.unions))
 
 const isNational = ({ scope }: Strike) => scope === 'national'
 
 export function isInSameArea(record: Strike, notice: Strike): boolean {
-  if (isNational(record) || isNational(notice)) return isNational(record) === isNational(notice)
+  // A ground firm works at a few airports, which either file may leave out.
+  if (isNational(record) || isNational(notice))
+    return (
+      isNational(record) === isNational(notice) || (record.indirect && notice.indirect && !record.sectorWide)
+    )
   if (record.unplaced || notice.unplaced) return true
   const airports = record.sector === 'flight' ? airportsOf(record) : []
   if (airports.length === 0) return provincesOfArea(record).some((code) => holdsProvince(notice, code))

@@ -2,7 +2,7 @@
 import hash from '@emotion/hash'
 import { intersects, without } from '@/lib/lists'
 import { SECTOR_MODES } from '@/lib/notices/companies'
-import { readCompanyWords } from '@/lib/notices/companyWords'
+
 import type { CalendarRow } from '@/lib/notices/rows'
 import { readRow, rowToStrike } from '@/lib/notices/strikes'
 import type { parseText } from '@/lib/notices/text'
@@ -53,31 +53,29 @@ const forTypes = (types: Type[]) => ({
   azienda: types.map(({ tag }) => `Aziende ${tag}`).join(),
 })
 
+const IS_WIDE = /generale|plurisettoriale/i
 const GENERAL = { settore: 'Generale', azienda: 'TUTTE LE CATEGORIE PUBBLICHE E PRIVATE' }
 const ALL_WORKERS = /PUBBLIC\w+,? (?:ED? )?PRIVAT|TUTT\w+ (?:I|LE) (?:SETTORI|CATEGORIE|COMPARTI|LAVORATORI)/
 
 /** The sector and company fields that the calendar would have. */
 function tradeOf({ settore, modalita }: RegisterRow, { staff, company, rest }: Categoria) {
-  if (/generale/i.test(settore)) return GENERAL
-  if (!/plurisettoriale/i.test(settore)) return { settore, azienda: company }
-  const who = `${staff} ${company} ${rest}`
-  if (/GENERALE/.test(who)) return GENERAL
-  // "SCIOPERO PLURISETTORIALE" is for some sectors, and its hours say which of them are transport.
+  if (/taxi/i.test(settore)) return { settore, azienda: 'TAXI' }
+  if (!IS_WIDE.test(settore)) return { settore, azienda: company }
   const byHours = typesIn(modalita.replace(/ESCLUS.*/i, ''))
-  if (
-    ALL_WORKERS.test(who) &&
-    !/APPALTATRICI/.test(who) &&
-    !(/PLURISETTORIALE/.test(who) && byHours.length > 0)
-  )
-    return GENERAL
-  const named = typesIn(who)
+  // A strike that calls itself multi-sector lists its sectors in its hours.
+  const listsSectors = /PLURISETTORIALE/.test(company) && byHours.length > 0
+  if (/generale/i.test(settore + company) || (ALL_WORKERS.test(company) && !listsSectors)) return GENERAL
+  const named = typesIn(`${staff} ${company} ${rest}`)
   const types = named.length > 0 ? named : byHours
   if (types.length === 0)
     return {
-      settore: /TRASPORT[IO]\b(?! MERCI)/.test(who) ? 'Plurisettoriale trasporti' : '',
+      settore: /TRASPORT[IO]\b(?! MERCI)/.test(company) ? `${settore} trasporti` : settore,
       azienda: company,
     }
-  return named.length === 1 ? { ...forTypes(types), azienda: company } : forTypes(types)
+  // As in the calendar, the railways' strikes carry the local tag too.
+  return named.length === 1 && named[0] === TYPES[0]
+    ? { ...forTypes(TYPES.slice(0, 2)), azienda: company }
+    : { ...forTypes(types), ...(named.length === 1 && { azienda: company }) }
 }
 
 const DATE = /\b(\d\d?)\/(\d\d?)\b(?:\/\d+)?/g
@@ -107,7 +105,7 @@ function rowsOf(record: RegisterRow, who: Categoria): { rows: CalendarRow[]; mov
   const { first, last, modalita, sindacati, place, settore } = record
   const trade = tradeOf(record, who)
   const id = `${RECORD_ID_PREFIX}${hash(JSON.stringify([record.receivedAt, record.categoria, modalita, sindacati, first]))}`
-  const isKnownFirm = readCompanyWords(who.company).names.length > 0
+
   const row = {
     ...trade,
     id,
@@ -115,13 +113,13 @@ function rowsOf(record: RegisterRow, who: Categoria): { rows: CalendarRow[]; mov
     last,
     modalita,
     sindacato: sindacati.replace(/\bOS[A-Z]\b\/? ?/gi, '').replace(/\s*[/+]+\s*/g, ', '),
-    ambito_geografico: areaOf(who, place, /aereo/i.test(settore), isKnownFirm),
+    ambito_geografico: areaOf(who, place, /aereo/i.test(settore)),
     dettagli_link: '',
     revocato: record.isRevoked,
   }
-  if (!/generale|plurisettoriale/i.test(settore)) return { rows: [row], moved: [] }
+  if (!IS_WIDE.test(settore)) return { rows: [row], moved: [] }
   const parts = modalita.split(/(?:;|\s[-/])\s*(?=(?:\d\d?\/\d\d?\S* )?(?!DALLE)[A-Z*])/i).map((text) => {
-    const types = /ESCLUS/i.test(text) ? [] : typesIn(text)
+    const types = /ESCLUS/i.test(text) ? [] : typesIn(text.replace(LEADING_DATE, '').split(/[:\d]/)[0]!)
     return { text, types, days: types.length > 0 && ownDays(text, record) }
   })
   const apart = parts.filter(({ days }) => days)

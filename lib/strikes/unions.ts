@@ -35,3 +35,10 @@ export const unionKeys = memoByKey((unions: string): string[] =>
     .map(keyOf)
     .filter(Boolean),
 )
+
+/** A name may come with its initials, or cut short. Several unions are some kind of "Cobas". */
+const holdsName = (key: string, part: string) =>
+  key === part || (part.length > 4 && part !== 'cobas' && key.includes(part))
+
+export const sharesKey = (keys: string[], others: string[]): boolean =>
+  keys.some((key) => others.some((other) => holdsName(key, other) || holdsName(other, key)))
