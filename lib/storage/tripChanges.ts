@@ -13,7 +13,7 @@ import { formatMinutes } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { followRide, type Follow } from '@/lib/travel/rides'
 import type { Travel, Trip } from '@/lib/travel/model'
-import { preferencesStore } from './preferences'
+import { changePreferences, preferencesStore } from './preferences'
 
 export const newTripId = (): string => `${now().toString(36)}-${Math.random().toString(36).slice(2, 8)}`
 
@@ -26,10 +26,10 @@ export const hasRoomFor = (id: string): boolean =>
   keptBut(preferencesStore.getState().value, id).length < MAX_TRIPS
 
 export const saveTrip = (trip: Trip): Promise<void> =>
-  preferencesStore.update((saved) => ({ ...saved, trips: [...keptBut(saved, trip.id), trip] }))
+  changePreferences((saved) => ({ trips: [...keptBut(saved, trip.id), trip] }))
 
 export const removeTrip = (id: string): Promise<void> =>
-  preferencesStore.update((saved) => ({ ...saved, trips: saved.trips.filter((trip) => trip.id !== id) }))
+  changePreferences((saved) => ({ trips: saved.trips.filter((trip) => trip.id !== id) }))
 
 const offCommute = (travel: Travel, follow: Follow) =>
   travel.trips.filter((trip) => !isSameFollow(followOfLeg(trip, travel), follow))
@@ -53,14 +53,13 @@ function legsOf(follow: Follow, times: CommuteTimes, travel: Travel): Trip[] {
 
 /** Setting times follows the line or operator. */
 export const saveCommute = (follow: Follow, times: CommuteTimes): Promise<void> =>
-  preferencesStore.update((saved) => {
+  changePreferences((saved) => {
     const list = follow.kind === 'line' ? 'followedLineIds' : 'followedOperatorIds'
     return {
-      ...saved,
       [list]: unique([...saved[list], follow.id]),
       trips: [...offCommute(saved, follow), ...legsOf(follow, times, saved)],
     }
   })
 
 export const removeCommute = (follow: Follow): Promise<void> =>
-  preferencesStore.update((saved) => ({ ...saved, trips: offCommute(saved, follow) }))
+  changePreferences((saved) => ({ trips: offCommute(saved, follow) }))
