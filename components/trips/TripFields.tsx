@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text'
 import { linesFor, type TripDraft } from '@/lib/answers/tripDraft'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Mode } from '@/lib/strikes/model'
+import { formatMinutes } from '@/lib/time/days'
 import type { Trip } from '@/lib/travel/model'
 import { isTimedByArrival } from '@/lib/travel/places'
 import { isLongDistance } from '@/lib/travel/railways'
@@ -25,7 +26,11 @@ const MODES: Mode[] = ['train', 'flight', 'ferry', 'bus', 'metro', 'tram', 'taxi
 const ENDS = ['from', 'to'] as const
 const NOON = 12 * 60
 
-function When({ draft: { day, minutes }, isArrival, onChange }: Props & { isArrival: boolean }) {
+function When({
+  draft: { day, minutes, otherMinutes = null },
+  isArrival,
+  onChange,
+}: Props & { isArrival: boolean }) {
   const { t } = useWording()
   const date = t(isArrival ? 'tripField.arrivalDate' : 'tripField.date')
   const time = t(isArrival ? 'tripField.arrival' : 'tripField.time')
@@ -37,7 +42,13 @@ function When({ draft: { day, minutes }, isArrival, onChange }: Props & { isArri
       {minutes === null ? (
         <Row
           title={t(isArrival ? 'tripField.addArrival' : 'tripField.addTime')}
-          subtitle={t('tripField.anyTime')}
+          subtitle={
+            otherMinutes === null
+              ? t('tripField.anyTime')
+              : t(isArrival ? 'tripField.wasDeparture' : 'tripField.wasArrival', {
+                  time: formatMinutes(otherMinutes),
+                })
+          }
           action="add"
           onPress={() => onChange({ minutes: NOON })}
           testID="trip-add-time"

@@ -14,6 +14,8 @@ export type End = Place | { abroad: string } | string
 export type TripDraft = Pick<Trip, 'id' | 'mode' | 'lineId' | 'longDistance'> & {
   day: Day
   minutes: number | null
+  /** The departure time while the arrival's is asked for, or the other way round. */
+  otherMinutes?: number | null
   from: End
   to: End
   company: string
@@ -96,10 +98,12 @@ export function changedDraft(draft: TripDraft, changes: Partial<TripDraft>): Tri
   const next = { ...draft, ...changes }
   const [before, after] = [draft, next].map((one) => tripOf({ ...one, longDistance: null })) as [Trip, Trip]
   if (changes.mode && after.mode !== changes.mode) return changedDraft(draft, { ...changes, company: '' })
+  const isRetimed = isTimedByArrival(after) !== isTimedByArrival(before)
   return {
     ...next,
     longDistance: after.longDistance === before.longDistance ? next.longDistance : null,
-    minutes: isTimedByArrival(after) === isTimedByArrival(before) ? next.minutes : null,
+    // Replacing a flight's start passes through having none, so its time is only set aside.
+    ...(isRetimed && { minutes: next.otherMinutes ?? null, otherMinutes: next.minutes }),
   }
 }
 
