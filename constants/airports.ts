@@ -176,3 +176,30 @@ export const airportWithCode = (code: string): Airport | undefined =>
 
 /** Where ENAV has an area control centre, whose strikes reach flights far away: Rome, Milan, Padua and Brindisi. */
 export const CONTROL_CENTRE_PROVINCES = ['058', '015', '028', '074']
+
+/** By province, the airports in common use beyond its own, or its region's where it has none. Model-compiled. */
+export const AIRPORTS_NEAR: Record<string, string[]> = {
+  '003': ['MXP'],
+  '004': ['TRN'],
+  '007': ['TRN', 'MXP'],
+  '011': ['PSA'],
+  '021': ['VRN'],
+  '022': ['VRN'],
+  '026': ['VCE'],
+  '034': ['BLQ'],
+  '040': ['BLQ'],
+  '048': ['PSA'],
+  '049': ['PSA'],
+  '054': ['FCO'],
+  '065': ['NAP'],
+  '070': ['NAP'],
+  '071': ['BRI'],
+  '076': ['BRI', 'NAP'],
+  '077': ['BRI'],
+  '081': ['PMO'],
+  '088': ['CTA'],
+  '094': ['NAP'],
+  '099': ['BLQ'],
+  '101': ['SUF'],
+  '103': ['MXP'],
+}

@@ -51,12 +51,12 @@ export const SERVICES: NamedService[] = [
     codes: 'RJ, RJX, ÖBB, OEBB, DB, Deutsche Bahn, SNCF',
   },
   {
-    ...regional(
-      'trenitalia',
-      'Regionale / Regionali / Regionalzug / Regionalbahn / Regional Express / Passante, Regionale Veloce',
-      'Regional, Regio, Регіональний, R, RE, REG, RV, RGV, Suburbano, Metropolitano, MET',
-    ),
+    mode: 'train',
+    longDistance: false,
     isCategory: true,
+    names:
+      'Regionale / Regionali / Regionalzug / Regionalbahn / Regional Express / Passante, Regionale Veloce',
+    codes: 'Regional, Regio, Регіональний, R, RE, REG, RV, RGV, Suburbano, Metropolitano, MET',
   },
   regional(
     'trenitalia',

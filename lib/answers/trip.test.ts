@@ -104,7 +104,7 @@ test('an exception that leaves it at risk is named', () => {
   const notice = { ...AIR, company: 'ENAV', text: 'intera giornata, esclusi i voli da e per Ciampino' }
   expect(said([notice], { mode: 'flight', places: [rome], time: '12:00' })).toMatchObject({
     state: 'atRisk',
-    remarks: [expect.stringMatching(/Ciampino/)],
+    remarks: [expect.stringMatching(/Ciampino/), 'Airports checked: Rome Fiumicino, Rome Ciampino'],
   })
 })
 

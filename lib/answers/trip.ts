@@ -31,8 +31,8 @@ function stateOf({ verdict, basis, arriveBy }: TripStatus, quiet: Quiet | null):
   return basis === 'usual' || basis === 'lastNight' ? basis : verdict
 }
 
-function safeHoursOf({ verdict, departure, segments }: TripStatus, now: Instant) {
-  if (verdict !== 'atRisk' || departure === null) return null
+function safeHoursOf({ verdict, basis, departure, segments }: TripStatus, now: Instant) {
+  if (verdict !== 'atRisk' || basis === 'takeOff' || departure === null) return null
   const { before, after } = safeAround(segments, departure)
   return { before: before && before.at > now ? before : null, after }
 }

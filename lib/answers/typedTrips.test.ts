@@ -39,6 +39,14 @@ const NOTICES = {
   'RFI in Florence': { ...RAIL, company: 'RFI', area: 'FIRENZE' },
   'RFI in Ancona': { ...RAIL, company: 'RFI', area: 'ANCONA' },
   EAV: { company: 'EAV', area: 'NAPOLI' },
+  FSE: { company: 'FERROVIE DEL SUD EST', area: 'BARI' },
+  ARST: { company: 'ARST', area: 'SARDEGNA' },
+  'the Marconi Express': { company: 'MARCONI EXPRESS SPA', area: 'BOLOGNA' },
+  'RFI in Sicily tomorrow': { ...RAIL, company: 'RFI', area: 'SICILIA', text: DAYTIME, first: FRIDAY + 1 },
+  'Trenitalia tomorrow': { ...RAIL, text: DAYTIME, first: FRIDAY + 1 },
+  'easyJet yesterday': { ...AIR, company: 'EASYJET', first: FRIDAY - 1 },
+  'ENAV yesterday': { ...AIR, company: 'ENAV', first: FRIDAY - 1 },
+  'ENAV in Naples': { ...AIR, company: 'ENAV', area: 'NAPOLI' },
   FAL: { company: 'FERROVIE APPULO LUCANE', area: 'BARI' },
   ATAC: { company: 'ATAC', area: 'ROMA' },
   ACTV: { company: 'ACTV', area: 'VENEZIA' },
@@ -69,7 +77,7 @@ function draftFrom(text) {
   return {
     ...blankDraft('trip', FRIDAY),
     mode,
-    minutes: parseMinutes(time),
+    minutes: time === 'untimed' ? null : parseMinutes(time),
     from: end(from),
     to: end(to),
     company,
@@ -105,6 +113,35 @@ test.each([
   ['RFI in Florence', 'train 12:00 Palermo > Messina: Intercity', 'Clear'],
   ['RFI in Ancona', 'train 12:00 Milan > Rome', 'Clear'],
   ['EAV', 'metro 12:00 Naples > Pompeii: Circumvesuviana', 'At risk'],
+  ['EAV', 'train 12:00 Naples > Sorrento: Regionale', 'At risk if it is with EAV'],
+  ['ARST', 'train 10:00 Sassari > Alghero: R 112', 'At risk if it is with ARST'],
+  [
+    'FSE',
+    'train 10:40 Putignano > Alberobello: Regionale 92113',
+    'At risk if it is with Ferrovie del Sud Est',
+  ],
+  ['FSE', 'train 10:40 Putignano > Alberobello: Trenitalia', 'At risk if it is with Ferrovie del Sud Est'],
+  ['FSE', 'train 10:40 Foggia > Barletta: Trenitalia', 'Clear'],
+  ['Italo', 'train 12:00 Naples > Salerno: Regionale', 'Clear'],
+  ['Italo', 'train 12:00 Naples > Salerno', 'At risk if it is with Italo'],
+  [
+    'RFI in Sicily tomorrow',
+    'train 20:10 Milan > Palermo: Intercity Notte 1963',
+    'Clear if it arrives by 09:00',
+  ],
+  ['RFI in Sicily tomorrow', 'train untimed Milan > Palermo', 'Clear if it arrives by 09:00'],
+  ['Trenitalia tomorrow', 'train 19:00 Turin > Lecce: ICN 757', 'Clear if it arrives by 10:00'],
+  ['Trenitalia tomorrow', 'train 19:00 Turin > Lecce: Frecciarossa', 'Clear'],
+  ['Trenitalia tomorrow', 'train untimed Turin > Lecce: Nightjet', 'Clear if it arrives by 10:00'],
+  ['Trenitalia tomorrow', 'train untimed Turin > Lecce', 'Clear'],
+  ['easyJet yesterday', 'flight 00:20 London > Rome: easyJet', 'At risk'],
+  ['easyJet yesterday', 'flight 03:20 London > Rome: easyJet', 'Clear'],
+  ['easyJet yesterday', 'flight 00:20 Rome > London: easyJet', 'Clear'],
+  ['ENAV yesterday', 'flight 00:20 London > Rome: easyJet', 'Clear'],
+  ['ENAV in Naples', 'flight 12:00 Amalfi Coast > London', 'At risk'],
+  ['everyone', 'bus 07:00 Bologna: TPER', 'Usually guaranteed'],
+  ['everyone', 'bus 07:00 Bologna: Marconi Express', 'At risk'],
+  ['the Marconi Express', 'bus 12:00 Bologna: Marconi Express', 'At risk'],
   ['FAL', 'train 12:00 Bari > Matera', 'At risk if it is with Ferrovie Appulo Lucane'],
   ['ATAC', 'bus 12:00 Termini > Ciampino: Terravision', 'Clear'],
   ['ATVO', 'bus 12:00 Venice > Jesolo: ATV', 'At risk if it is with ATVO'],
@@ -181,7 +218,9 @@ test('a trip at risk with no company stays so, whatever is typed, unless that ho
         spans.some((span) => span.startsWith(key) && /^(\d+[a-z]?)?$/.test(span.slice(key.length)))
       for (const [strike, draft] of cases) {
         const trip = tripOf({ ...draft, company })
-        const isKnown = carrierNames().some((one) => one.operator?.id === trip.operatorId && isNamed(one))
+        const isKnown = carrierNames().some(
+          (one) => (one.operator?.id === trip.operatorId || one.longDistance === false) && isNamed(one),
+        )
         if (!isKnown) expect(answerOf(strike, trip).verdict).toBe('atRisk')
       }
     }),
@@ -219,7 +258,37 @@ test('a company that an earlier release saved as typed counts as none, and is un
   expect(tripOf(draftOf(trip, FRIDAY))).toEqual({ ...trip, operatorId: 'easyjet' })
 })
 
+test.each([
+  ['Regionale 92113', null],
+  ['treno RV', null],
+  ['R92113', null],
+  ['Trenitalia regionale', 'trenitalia'],
+  ['Leonardo Express', 'trenitalia'],
+  ['FR 9611', 'trenitalia'],
+])(
+  '“%s”, which an earlier release saved as Trenitalia’s, opens with the company %s',
+  (company, operatorId) => {
+    const saved = { ...tripOf(draftFrom(`train 12:00 Rome: ${company}`)), operatorId: 'trenitalia' }
+    expect(travelOf({ trips: [saved] }).trips).toEqual([{ ...saved, operatorId }])
+  },
+)
+
+test('a strike that a night train runs into is the traveller’s on the next day', () => {
+  const levelAfter = (text) => {
+    const travel = travelOf({ trips: [tripOf(draftFrom(text))] })
+    return concernsOn(STRIKES['RFI in Sicily tomorrow'], travel, FRIDAY + 1, at('00:00'))[0]?.level
+  }
+  expect(levelAfter('train 20:10 Milan > Palermo')).toBe('yours')
+  expect(levelAfter('train 07:00 Rome > Palermo')).toBeUndefined()
+})
+
 describe('a change in the form', () => {
+  test('keeps a flight’s time while its start is replaced', () => {
+    const draft = draftFrom('flight 11:30 Milan > Rome')
+    const replaced = changedDraft(changedDraft(draft, { from: '' }), { from: placeNamed('BGY') })
+    expect(tripOf(replaced).time).toBe('11:30')
+  })
+
   test('asks for the time again once that is the arrival’s', () => {
     const draft = draftFrom('flight 11:30 Milan > Rome')
     expect(changedDraft(draft, { to: { abroad: 'London' } }).minutes).toBe(draft.minutes)

@@ -1,4 +1,5 @@
 import * as z from 'zod'
+import { BARE_CATEGORY } from '@/constants/serviceKinds'
 import { MODES, clockTimeSchema, modeSchema } from '@/lib/strikes/model'
 import type { Day } from '@/lib/time/days'
 
@@ -40,6 +41,12 @@ const tripSchema = z.object({
 })
 export type Trip = z.infer<typeof tripSchema>
 
+/** Earlier releases saved a "Regionale" as Trenitalia's, which freed it of a local railway's strike. */
+const withoutGuessedCompany = (trip: Trip): Trip =>
+  trip.operatorId === 'trenitalia' && BARE_CATEGORY.test(trip.company ?? '')
+    ? { ...trip, operatorId: null }
+    : trip
+
 /** What the user travels on, as far as the rules need to know. */
 export const travelSchema = z.object({
   regionCodes: texts,
@@ -51,7 +58,7 @@ export const travelSchema = z.object({
   followedOperatorIds: texts,
   /** "Not my transport": names as the calendar publishes them. */
   mutedCompanies: texts,
-  trips: z.array(tripSchema).default([]),
+  trips: z.array(tripSchema.transform(withoutGuessedCompany)).default([]),
 })
 export type Travel = z.infer<typeof travelSchema> & {
   /** Never saved. They follow from the dated trips, and are given only where those are left out. */

@@ -2,6 +2,7 @@
 import { operatorsWithIds, operatorWithId, type Operator } from '@/constants/operators'
 import { FUNICULAR_ONLY } from '@/constants/cityNetworks'
 import { isMainCity } from '@/constants/knownTowns'
+import { WITHOUT_WINDOWS } from '@/constants/serviceKinds'
 import { common, intersects, toggled, unique } from '@/lib/lists'
 import { holdsProvince } from '@/lib/strikes/area'
 import type { Company } from '@/lib/strikes/companyKeys'
@@ -75,6 +76,7 @@ export function lanesFor(strike: Strike, ride: Ride): Lane[] {
   // Its own notice can give an operator a mode that the table lacks.
   const isAlone = kind === 'operator' && strike.companies.length === 1 && namesCompany(strike, ride)
   const lanes = lanesOfOperator(strike, operator, isAlone ? strike.modes : modes)
+  if (WITHOUT_WINDOWS.test(ride.company ?? '')) return lanes.map((lane) => ({ ...lane, usual: null }))
   if (!line) return longDistance ? lanes.map(withoutWindows) : lanes
   return lanes
     .filter(({ covers }) => covers.lineIds.length === 0 || covers.lineIds.includes(line.id))

@@ -1,5 +1,6 @@
 // What kind of train a trip is on, and whose it may be.
 import { LAND_OPERATORS, operatorWithId, type Operator } from '@/constants/operators'
+import { NIGHT_TRAIN } from '@/constants/serviceKinds'
 import { intersects } from '@/lib/lists'
 import { regionOf } from '@/lib/strikes/area'
 import type { Place, Trip } from './model'
@@ -27,12 +28,20 @@ export function isLongDistance({ mode, longDistance, operatorId, places, abroad 
   return !intersects(regionsOf(from), regionsOf(to)) && !isOnLocalRailway(places)
 }
 
+const SICILY = '19'
+
+/** A night train, or a long-distance one to or from Sicily, which runs for most of a day. */
+export function isLongHaul(trip: Trip): boolean {
+  const inSicily = trip.places.filter((place) => regionsOf(place).includes(SICILY))
+  return isLongDistance(trip) && (inSicily.length === 1 || NIGHT_TRAIN.test(trip.company ?? ''))
+}
+
 export const railwaysOfRegions = (codes: string[]): Operator[] =>
   LAND_OPERATORS.filter(
     ({ mainline, role, regionCodes }) => mainline && !role && intersects(regionCodes, codes),
   )
 
-/** The regions' own railways, which a regional trip may be with even on a Trenitalia ticket. */
+/** The regions' own railways and Ferrovie del Sud Est, which a regional trip may be with even on a Trenitalia ticket. */
 export function regionalRailwaysOf(trip: Trip): Operator[] {
   const { mode, date, operatorId, places } = trip
   if (
@@ -42,5 +51,7 @@ export function regionalRailwaysOf(trip: Trip): Operator[] {
     isLongDistance(trip)
   )
     return []
-  return railwaysOfRegions(places.flatMap(regionsOf))
+  const fse = operatorWithId('fse')!
+  const isOnFse = operatorId !== null && intersects(places.flatMap(provincesOf), fse.provinceCodes!)
+  return [...railwaysOfRegions(places.flatMap(regionsOf)), ...(isOnFse ? [fse] : [])]
 }

@@ -35,7 +35,12 @@ function namesAsTyped(strike: Strike, typed: string): boolean {
 export function namesCompany(strike: Strike, { operator, company }: Ride): boolean {
   if (strike.indirect || strike.sectorWide) return false
   if (operator && namedOperators(strike).includes(operator)) return true
-  const typed = operator ? operator.coaches && (company ?? operator.name) : company
+  // A notice may name a service as a firm of its own. A local operator's initials are other firms' too.
+  const typed = operator?.coaches
+    ? (company ?? operator.name)
+    : !operator || company?.includes(' ')
+      ? company
+      : undefined
   return typed !== undefined && namesAsTyped(strike, typed)
 }
 
@@ -46,9 +51,10 @@ const stopsTrackOf = (strike: Strike, railway: Operator) =>
 
 /** Whether a strike is about the company of a ride. With none given, every company's strike counts. */
 export function reachesCompany(strike: Strike, ride: Ride): boolean {
-  const { kind, operator, longDistance } = ride
+  const { kind, operator, longDistance, isRegional } = ride
   if (longDistance && !strike.mainline) return false
-  if (!operator) return true
+  // Italo runs no regional trains.
+  if (!operator) return !(isRegional && namesOnlyKnown(strike) && strike.operatorIds.join() === 'italo')
   // Support firms work for whoever uses their airport, port or station.
   if (strike.indirect)
     return kind !== 'line' && (operator.mainline || ride.modes[0] === 'flight' || ride.modes[0] === 'ferry')

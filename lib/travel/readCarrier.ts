@@ -81,14 +81,12 @@ export function readCarrier(typed: string, mode: Mode, places: Place[]): Carrier
   const meant = specific.length > 0 ? specific : all
   const [operator, ...rivals] = unique(meant.map((name) => name.operator))
   const says = (longDistance: boolean) => all.some((name) => name.longDistance === longDistance)
-  if (!operator || rivals.length > 0 || hasUnknown || isHalfTyped(words.join(''), meant, mode))
-    return { mode, longDistance: says(true) || words.some(soundsLongDistance) || null }
+  const isUnderstood = rivals.length === 0 && !hasUnknown && !isHalfTyped(words.join(''), meant, mode)
+  const soundsSo = !(isUnderstood && operator?.regionCodes.length) && words.some(soundsLongDistance)
+  const longDistance = says(true) || (says(false) && (isUnderstood || !soundsSo) ? false : soundsSo || null)
+  if (!isUnderstood) return { mode, longDistance }
 
   const { modes } = meant.find(({ kind }) => kind === 'service') ?? meant[0]!
-  const isNumberedSo = operator.regionCodes.length === 0 && words.some(soundsLongDistance)
-  return {
-    operator,
-    mode: [mode, 'train' as const].find((one) => modes.includes(one)) ?? modes[0]!,
-    longDistance: says(true) || (says(false) ? false : isNumberedSo || null),
-  }
+  const type = [mode, 'train' as const].find((one) => modes.includes(one)) ?? modes[0]!
+  return { operator, mode: type, longDistance }
 }

@@ -1,5 +1,5 @@
 // Whatever the user travels on, in the one form that the impact rule takes: a type in a place, a line, an operator or a trip.
-import { AIRPORTS, type Airport } from '@/constants/airports'
+import { AIRPORTS, AIRPORTS_NEAR, type Airport } from '@/constants/airports'
 import { CITIES, METRO_LINES, linesWithIds, type MetroLine } from '@/constants/metroLines'
 import { isFollowable, operatorWithId, type Operator } from '@/constants/operators'
 import { REGION_CODES } from '@/constants/regions'
@@ -12,7 +12,7 @@ import { getsAboutByBoat, sailingAround, sailingBetween, sailingIn, type Sailing
 import type { Place, Stay, Travel, Trip } from './model'
 import { existsIn } from './networks'
 import { isRegion, provinceParts, provincesOf } from './places'
-import { isLongDistance, regionalRailwaysOf } from './railways'
+import { isLongDistance, isLongHaul, regionalRailwaysOf } from './railways'
 import { staysBetween } from './stays'
 import { townsIn } from './towns'
 import { tripsBetween } from './tripDays'
@@ -40,6 +40,8 @@ export type Ride = {
   /** A trip's company as typed, which a notice may name though the table does not. */
   company?: string
   longDistance?: boolean
+  /** Its name or the user says that it is a regional train. */
+  isRegional?: boolean
   /** The airports that each end of a flight may mean. */
   ends?: Spot[][]
   sailing?: Sailing
@@ -61,14 +63,17 @@ const airportsWhere = (fits: (airport: Airport) => boolean) =>
 const regionAirports = (regionCode: string) =>
   airportsWhere((airport) => regionOf(airport.provinceCode) === regionCode)
 
-/** Where someone at a place flies from: its own airports, else those of its region. */
-function airportsFor(place: Place): Spot[] {
+/** Where someone at a place flies from: its own airports, else those of its region, and those in use nearby. */
+export function airportsFor(place: Place): Spot[] {
   if (place.airportCode) return [place]
   const { provinceCode } = place
   const own = airportsWhere((airport) =>
     [airport.provinceCode, airport.cityProvinceCode].includes(provinceCode),
   )
-  const near = own.length > 0 ? own : regionAirports(regionOf(provinceCode))
+  const near = [
+    ...(own.length > 0 ? own : regionAirports(regionOf(provinceCode))),
+    ...airportsWhere(({ code }) => AIRPORTS_NEAR[provinceCode]?.includes(code) ?? false),
+  ]
   return near.length > 0 ? near : [place]
 }
 
@@ -201,7 +206,14 @@ function tripRideOf(trip: Trip, travel: Travel): Ride {
       ? operatorSpots(operator, everywhere)
       : typeRides(everywhere, [trip.mode]).flatMap((one) => one.spots)
   return {
-    key: JSON.stringify([trip.mode, trip.places, trip.operatorId, trip.company, isLongDistance(trip)]),
+    key: JSON.stringify([
+      trip.mode,
+      trip.places,
+      trip.operatorId,
+      trip.company,
+      trip.longDistance,
+      trip.abroad,
+    ]),
     kind: 'trip',
     modes: [trip.mode],
     spots: spots.length > 0 ? spots : unplaced(),
@@ -209,6 +221,7 @@ function tripRideOf(trip: Trip, travel: Travel): Ride {
     operator,
     company: trip.company ?? undefined,
     longDistance: isLongDistance(trip),
+    isRegional: trip.longDistance === false,
     ends,
     sailing: trip.mode === 'ferry' && places.length > 0 ? sailingBetween(trip.places) : undefined,
     alternatives: alternativesTo(trip, travel),
@@ -251,7 +264,10 @@ export const stayRides = (stay: Stay, travel: Travel): Ride[] => ridesOfStays(tr
 
 function readRidesBetween(travel: Travel, first: Day, last: Day): Ride[] {
   const { followed, wholeTypes } = ridesOf(travel)
-  const trips = tripsBetween(travel, first, last).map((trip) => tripRide(trip, travel))
+  const overnight = tripsBetween(travel, first - 1).filter(
+    (trip) => isLongHaul(trip) && (trip.time ?? '24:00') >= '12:00',
+  )
+  const trips = [...overnight, ...tripsBetween(travel, first, last)].map((trip) => tripRide(trip, travel))
   const stays = staysBetween(travel, first, last).flatMap((stay) => stayRides(stay, travel))
   return groupBy([...trips, ...followed, ...stays, ...wholeTypes], ({ key }) => key).map(([ride]) => ride)
 }

@@ -10,6 +10,8 @@ import { isWindow, roundedDown, segmentsIn, segmentsOn, type Segment } from '@/l
 import { HOUR, MINUTE, parseMinutes, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import type { Travel, Trip } from './model'
+import { isTimedByArrival } from './places'
+import { isLongDistance, isLongHaul } from './railways'
 import { eveStart, nightEnd, rideDay } from './rideDay'
 import { tripRide, type Ride } from './rides'
 import { isMainService } from './serviceOrder'
@@ -23,7 +25,7 @@ export type TripStatus = {
   departure: Instant | null
   verdict: Verdict
   /** What the verdict rests on, where that is less sure than a notice's own hours. */
-  basis: 'usual' | 'unknown' | 'eve' | 'lastNight' | null
+  basis: 'usual' | 'unknown' | 'takeOff' | 'eve' | 'lastNight' | null
   /** A train's verdict holds only if it arrives by then. */
   arriveBy: Instant | null
   /** It is at risk only if it is with one of these. None where it is whoever runs it. */
@@ -52,22 +54,27 @@ const commuteLanes = (lanes: Lane[], travel: Travel, ride: Ride) =>
 
 const riskIn = (lanes: Lane[], within: Interval) => segmentsIn(lanes, within).find((one) => !isWindow(one))
 
-const LONGEST_RUN = { regional: 2 * HOUR, longDistance: 12 * HOUR }
+const LONGEST_RUN = { regional: 2 * HOUR, longDistance: 12 * HOUR, longHaul: 20 * HOUR }
+const FLIGHT_FROM_ABROAD = 3 * HOUR
 
 const isOf =
   (operatorIds: string[]) =>
   ({ operatorId }: Company) =>
     operatorIds.includes(operatorId ?? '')
 
-/** Trenitalia lets a train finish its run within an hour of the start. */
-const graceOf = ({ covers: { companies } }: Lane) =>
-  companies.length > 0 && companies.every(isOf(['trenitalia', 'trenitalia-tper'])) ? HOUR : 0
+/** Trenitalia lets a train finish its run within an hour of the start. Track staff do not. */
+const graceOf = ({ strike, covers: { companies } }: Lane) =>
+  companies.length > 0 &&
+  companies.every(isOf(['trenitalia', 'trenitalia-tper'])) &&
+  !strike.companies.some(stopsOthers)
+    ? HOUR
+    : 0
 
 /** Each lane that would stop a train short, and by when it must arrive. Only Trenord's windows are for arrivals. */
-function limitsOnTheWay(ride: Ride, verdict: Verdict, start: Instant, stops: Lane[], eve: Lane[]) {
-  if (ride.modes[0] !== 'train' || (verdict !== 'clear' && verdict !== 'guaranteed')) return []
-  const end =
-    start + LONGEST_RUN[ride.longDistance || verdict === 'guaranteed' ? 'longDistance' : 'regional'] + MINUTE
+function limitsOnTheWay(trip: Trip, verdict: Verdict, start: Instant, stops: Lane[], eve: Lane[]) {
+  if (verdict !== 'clear' && verdict !== 'guaranteed') return []
+  const kind = isLongDistance(trip) || verdict === 'guaranteed' ? 'longDistance' : 'regional'
+  const end = start + LONGEST_RUN[isLongHaul(trip) ? 'longHaul' : kind] + MINUTE
   const ahead =
     verdict === 'clear' ? stops : stops.filter(({ covers }) => covers.companies.some(isOf(['trenord'])))
   return [
@@ -99,9 +106,20 @@ export function tripStatus(strikes: readonly Strike[], trip: Trip, day: Day, tra
   const when = departure === null ? dayInterval(day) : { start: departure, end: departure + MINUTE }
   const risking = (among: Lane[], within = when) => among.filter((lane) => riskIn([lane], within))
   const covering = [...stops, ...delays].filter((lane) => segmentsIn([lane], when).length > 0)
+  // An airline's crews stop a flight where it leaves. A sector's strike may be theirs, but its windows are for landings too.
+  const takeOff =
+    departure !== null && trip.mode === 'flight' && isTimedByArrival(trip)
+      ? risking(stops, { start: departure - FLIGHT_FROM_ABROAD, end: when.end }).filter(({ strike }) =>
+          strike.sectorWide ? covering.length === 0 : !strike.companies.every(stopsOthers),
+        )
+      : []
 
   const findings: [Verdict, TripStatus['basis'], Lane[]][] = [
-    ['atRisk', riskIn(stops, when)?.kind === 'unknown' ? 'unknown' : null, risking(stops)],
+    [
+      'atRisk',
+      riskIn(stops, when)?.kind === 'unknown' ? 'unknown' : takeOff.length > 0 ? 'takeOff' : null,
+      [...risking(stops), ...takeOff],
+    ],
     ['mayStop', 'lastNight', when.end <= nightEnd(day) ? lastNight : []],
     ['mayStop', 'eve', when.end > eveStart(day) ? eve : []],
     ['delays', null, segmentsIn(stops, when).length === 0 ? risking(delays) : []],
@@ -109,7 +127,9 @@ export function tripStatus(strikes: readonly Strike[], trip: Trip, day: Day, tra
   ]
   const [verdict, basis, behind] = findings.find(([, , found]) => found.length > 0) ?? ['clear', null, []]
 
-  const limits = departure === null ? [] : limitsOnTheWay(ride, verdict, departure, stops, eve)
+  // With no time, only a train that runs overnight is sure to meet the next day.
+  const isUnderWay = ride.modes[0] === 'train' && (departure !== null || isLongHaul(trip))
+  const limits = isUnderWay ? limitsOnTheWay(trip, verdict, when.end - MINUTE, stops, eve) : []
   const reaching = [...limits.map(({ lane }) => lane), ...behind, ...lanesOn([...stops, ...delays], day)]
   return {
     trip,

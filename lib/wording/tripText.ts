@@ -7,12 +7,13 @@ import { unique } from '@/lib/lists'
 import { dayFrom, formatMinutes, partsOf, type Day, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import type { Trip } from '@/lib/travel/model'
-import { isTimedByArrival } from '@/lib/travel/places'
+import { isTimedByArrival, provinceParts } from '@/lib/travel/places'
 import { isLongDistance, regionalRailwaysOf } from '@/lib/travel/railways'
+import { airportsFor } from '@/lib/travel/rides'
 import { dayName, dayText } from './dateText'
 import { departureName, departureReason, departureText, safeEdgeText, withCondition } from './departures'
 import { hoursText } from './hours'
-import { townName } from './placeText'
+import { airportName, townName } from './placeText'
 import { exceptText, linesText, placeText, strikeName } from './titles'
 import { capitalised, listText, type Wording } from './wording'
 
@@ -70,10 +71,10 @@ export function verdictLabel(wording: Wording, answer: TripAnswer): string {
 /** Why it has its verdict, in one sentence. */
 export function tripReason(wording: Wording, answer: TripAnswer, now: Instant): string {
   const { t } = wording
-  const { state, verdict, quiet, departure, segments, notices } = answer
+  const { state, verdict, quiet, departure, arriveBy, segments, notices } = answer
   if (state === 'past') return t('tripReason.past')
   if (verdict === 'mayStop') return departureReason(wording, answer, now)!
-  if (departure !== null && notices.length > 0 && state !== 'unsure')
+  if ((departure ?? arriveBy) !== null && notices.length > 0 && state !== 'unsure')
     return [
       `${departureText(wording, answer, departureName(wording, answer, answer.day))}.`,
       departureReason(wording, answer, now),
@@ -82,6 +83,16 @@ export function tripReason(wording: Wording, answer: TripAnswer, now: Instant): 
       .join(' ')
   if (verdict === 'clear') return t(`tripReason.${quiet ?? 'noData'}`)
   return t(`tripReason.${verdict}`, { hours: hoursText(wording, segments) })
+}
+
+/** The airports that a flight's towns and areas are taken for. */
+function airportsText(wording: Wording, { mode, places }: Trip): string | false {
+  const unnamed = places.filter(({ airportCode }) => mode === 'flight' && !airportCode)
+  const airports = unnamed.flatMap(provinceParts).flatMap(airportsFor)
+  const names = unique(
+    airports.flatMap(({ airportCode }) => (airportCode ? airportName(wording, airportCode) : [])),
+  )
+  return names.length > 0 && wording.t('tripReason.airports', { names: names.join(', ') })
 }
 
 /** What qualifies the reason. */
@@ -93,6 +104,7 @@ export function tripRemarks(wording: Wording, answer: TripAnswer, now: Instant):
     state !== 'atRisk' && (quiet === 'clearSoFar' || quiet === 'noneYet' || quiet === 'unpublished')
   const remarks = [
     exceptText(wording, exceptions),
+    airportsText(wording, trip),
     state === 'atRisk' && isLongDistance(trip) && t('tripReason.lists'),
     mayWorsen && t(`tripReason.${quiet}`),
   ]
