@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { ModalScreen } from '@/components/ui/Screen'
 import { NoData } from '@/components/widgets/DataNotes'
-import { useFeed } from '@/lib/hooks/useFeed'
+import { useStrikes, useTrust } from '@/lib/hooks/useFeed'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Strike } from '@/lib/strikes/model'
 import { NotFound } from './NotFound'
@@ -11,14 +11,14 @@ import { NotFound } from './NotFound'
 export function WithStrike({ children }: { children(strike: Strike): ReactNode }) {
   const { t } = useWording()
   const { id } = useLocalSearchParams<{ id: string }>()
-  const snapshot = useFeed()?.snapshot
-  if (!snapshot) {
+  const strikes = useStrikes()
+  if (!useTrust()) {
     return (
       <ModalScreen>
         <NoData />
       </ModalScreen>
     )
   }
-  const strike = snapshot.strikes.find((other) => other.id === id)
+  const strike = strikes.find((other) => other.id === id)
   return strike ? children(strike) : <NotFound text={t('detail.notFound')} />
 }

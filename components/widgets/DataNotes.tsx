@@ -23,7 +23,7 @@ import { deviceTimeText } from '@/lib/wording/dateText'
 
 export function NoData() {
   const { t } = useWording()
-  const fault = useFeed()?.sync.lastError
+  const fault = useFeed().sync.lastError
   const isSyncing = useIsSyncing()
   if (!fault || isSyncing) {
     return (
@@ -35,8 +35,13 @@ export function NoData() {
       </View>
     )
   }
+  const isOffline = fault === 'network'
   return (
-    <EmptyState icon="offline" text={t('data.none')} detail={t(`fault.${fault}`)}>
+    <EmptyState
+      icon={isOffline ? 'offline' : 'warning'}
+      text={t(isOffline ? 'data.none' : 'data.notLoaded')}
+      detail={t(`fault.${fault}`)}
+    >
       <Button label={t('action.retry')} icon="refresh" onPress={refresh} primary />
     </EmptyState>
   )
@@ -52,7 +57,7 @@ export function DoubtNote() {
 
 export function SkippedNote() {
   const { t } = useWording()
-  const count = useFeed()?.snapshot?.skipped
+  const count = useFeed().snapshot?.skipped
   return count ? <Note text={t('data.skipped', { count })} /> : null
 }
 
@@ -60,7 +65,7 @@ export function StorageNote() {
   const { t } = useWording()
   const preferences = useStore(preferencesStore, (state) => state.problem)
   const reminders = useStore(remindersStore, (state) => state.problem)
-  const feed = useStore(feedCacheStore, (state) => (state.unsaved ? 'unsaved' : null))
+  const feed = useStore(feedCacheStore, (state) => (state.unsaved.length > 0 ? 'unsaved' : null))
   const problem = preferences ?? reminders ?? feed
   if (!problem) return null
   return (
@@ -87,7 +92,7 @@ export function OfflineBadge() {
 export function LastUpdated() {
   const wording = useWording()
   const { t } = wording
-  const lastSuccessAt = useFeed()?.sync.lastSuccessAt
+  const lastSuccessAt = useFeed().sync.lastSuccessAt
   return (
     <View style={layout.wrap}>
       <OfflineBadge />

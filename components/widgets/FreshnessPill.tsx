@@ -10,27 +10,29 @@ import { useFeed, useIsSyncing, useTrust } from '@/lib/hooks/useFeed'
 import { useLive, useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import { refresh } from '@/lib/refresh/refresh'
-import { formatMinutes } from '@/lib/time/days'
+import { formatMinutes, type Instant } from '@/lib/time/days'
 import { dayText } from '@/lib/wording/dateText'
 
 /** When the app last checked the calendar. It says nothing of the file's own age, which the app cannot know. */
 export function FreshnessPill() {
   const wording = useWording()
   const { t } = wording
-  const sync = useFeed()?.sync
+  const { sync } = useFeed()
   const trust = useTrust()
   const italianDay = useToday()
   const doubt = trust && doubtOn(trust, italianDay)
   const isSyncing = useIsSyncing()
   const today = useLive(deviceZone.dayAt)
-  if (!sync?.lastSuccessAt) return null
+  if (!trust) return null
 
-  const checkedAt = Date.parse(sync.lastSuccessAt)
-  const day = deviceZone.dayAt(checkedAt)
-  const checked =
-    day === today
-      ? t('data.checkedAt', { time: formatMinutes(deviceZone.minutesAt(checkedAt)) })
+  function checkedText(at: Instant) {
+    const day = deviceZone.dayAt(at)
+    return day === today
+      ? t('data.checkedAt', { time: formatMinutes(deviceZone.minutesAt(at)) })
       : t('data.checkedOn', { date: dayText(wording, day, 'short') })
+  }
+  // The register can have come without the calendar.
+  const checked = sync.lastSuccessAt ? checkedText(Date.parse(sync.lastSuccessAt)) : t('action.retry')
   const warning = sync.lastError ? t('data.checkFailed') : doubt && t(`doubt.${doubt}`)
   return (
     <Touchable

@@ -1,4 +1,5 @@
 // How far the saved data can be trusted.
+import { isCurrent, type Register } from '@/lib/register/model'
 import type { Strike } from '@/lib/strikes/model'
 import { DAY, type Day, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
@@ -10,6 +11,7 @@ import { stoppageWithNotice } from '@/lib/travel/stoppages'
 const OLD_AFTER = 2 * DAY
 const SOURCE_STALLED_AFTER = 5 * DAY
 export const DAYS_PUBLISHED_AHEAD = 30
+export const UPCOMING_DAYS = 60
 /** The notice that the law asks for. A new file always looks further, even before Christmas. */
 const LEAST_DAYS_AHEAD = 10
 const DAYS_WITHOUT_ANY_NOTICE = 7
@@ -54,17 +56,12 @@ type FileFacts = {
 export type FeedFacts = {
   snapshot: FileFacts | null
   sync: { lastSuccessAt: string | null; outdated?: boolean }
+  register?: (Register & Pick<FileFacts, 'changedAt' | 'keptUntil'>) | null
 }
 
 /** A notice much further ahead than the calendar looks is a slip, and says nothing of the days before it. */
 export const lastNoticeDay = ({ noticeDays }: FileFacts, today: Day): Day =>
-  Math.max(...noticeDays.filter((day) => day <= today + 2 * DAYS_PUBLISHED_AHEAD + 1))
-
-const lacksVisibleNotice = ({ strikes, missing }: FileFacts, travel: Travel, now: Instant) =>
-  missing.some(({ id, until }) => {
-    const stoppage = now < until && stoppageWithNotice(strikes, id)
-    return stoppage && concernOf(stoppage, travel) !== null
-  })
+  Math.max(...noticeDays.filter((day) => day <= today + UPCOMING_DAYS + 1))
 
 function cannotCover(file: FileFacts, checkedAt: Instant, now: Instant): boolean {
   const today = romeDay(now)
@@ -77,33 +74,53 @@ function cannotCover(file: FileFacts, checkedAt: Instant, now: Instant): boolean
   )
 }
 
-/** Null until there is any data. */
-export function trustOf(feed: FeedFacts | undefined, travel: Travel, now: Instant): Trust | null {
-  if (!feed?.snapshot || !feed.sync.lastSuccessAt) return null
-  const { snapshot: file, sync } = feed
-  const checkedAt = Date.parse(feed.sync.lastSuccessAt)
+/** How the calendar stands by itself, for any user. Null until there is one. */
+export function calendarStanding({ snapshot: file, sync }: FeedFacts, now: Instant) {
+  if (!file || !sync.lastSuccessAt) return null
+  const checkedAt = Date.parse(sync.lastSuccessAt)
   const isCalendar = file.format === 'calendar'
   const firstSeen = isCalendar ? Math.min(Date.parse(file.changedAt), checkedAt) : checkedAt
   const lastDay = isCalendar ? lastNoticeDay(file, romeDay(now)) : Infinity
+  const horizon = romeDay(firstSeen) + DAYS_PUBLISHED_AHEAD
 
-  function doubt(): Doubt | null {
+  const doubt = (): Doubt | null => {
     if (cannotCover(file, checkedAt, now)) return 'cannotCover'
     if (sync.outdated) return 'notSaved'
-    if (now - checkedAt > OLD_AFTER) return 'notRefreshed'
-    if (lacksVisibleNotice(file, travel, now)) return 'noticesMissing'
-    const isStalled =
-      checkedAt - firstSeen > SOURCE_STALLED_AFTER || lastDay - romeDay(firstSeen) < LEAST_DAYS_AHEAD
-    return isStalled ? 'sourceStalled' : null
+    return now - checkedAt > OLD_AFTER ? 'notRefreshed' : null
   }
 
   return {
     doubt: doubt(),
-    knownUntil: Math.min(
-      romeDay(firstSeen) + DAYS_PUBLISHED_AHEAD,
-      lastDay === -Infinity ? file.readOn : lastDay,
-      file.keptUntil ?? Infinity,
-    ),
-    unreadDays: file.unreadDays,
+    missingIds: file.missing.flatMap(({ id, until }) => (now < until ? id : [])),
+    isStalled:
+      checkedAt - firstSeen > SOURCE_STALLED_AFTER || lastDay - romeDay(firstSeen) < LEAST_DAYS_AHEAD,
+    horizon,
+    knownUntil: Math.min(horizon, lastDay === -Infinity ? file.readOn : lastDay, file.keptUntil ?? Infinity),
+  }
+}
+
+/** Null until there is any data. */
+export function trustOf(feed: FeedFacts, travel: Travel, now: Instant): Trust | null {
+  const { snapshot, register } = feed
+  const today = romeDay(now)
+  const calendar = calendarStanding(feed, now)
+  if (!snapshot || !calendar) {
+    const hasStrikes = register?.strikes.some(({ lastDay }) => lastDay >= today)
+    return hasStrikes ? { doubt: 'noCalendar', knownUntil: today + DAYS_PUBLISHED_AHEAD } : null
+  }
+  const lacksVisibleNotice = calendar.missingIds.some((id) => {
+    const stoppage = stoppageWithNotice(snapshot.strikes, id)
+    return stoppage && concernOf(stoppage, travel) !== null
+  })
+  const current = register && isCurrent(register, now) ? register : null
+  const isStalled = calendar.isStalled && !(current && today < calendar.horizon)
+  const doubt = calendar.doubt ?? (lacksVisibleNotice ? 'noticesMissing' : isStalled ? 'sourceStalled' : null)
+  return {
+    doubt,
+    knownUntil: calendar.knownUntil,
+    announcedUntil:
+      current && !doubt ? Math.min(today + UPCOMING_DAYS, current.keptUntil ?? Infinity) : undefined,
+    unreadDays: snapshot.unreadDays,
   }
 }
 

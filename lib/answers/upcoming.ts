@@ -9,9 +9,7 @@ import { travelSchema, type Travel } from '@/lib/travel/model'
 import { browsedCard, byStanding, passesAnyType, ofTypes, saysNoStrike } from './browsing'
 import type { StrikeCard } from './cards'
 import { concernsMarking, isQuiet, markOf, type DayMark } from './dayMarks'
-import { doubtOn, type Trust } from './doubt'
-
-export const UPCOMING_DAYS = 60
+import { UPCOMING_DAYS, doubtOn, type Trust } from './doubt'
 
 export const isUpcoming = (day: Day, today: Day): boolean => today <= day && day <= today + UPCOMING_DAYS
 

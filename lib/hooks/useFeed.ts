@@ -1,26 +1,31 @@
 import { onlineManager, skipToken, useIsFetching, useQuery } from '@tanstack/react-query'
-import { useCallback, useSyncExternalStore } from 'react'
+import { useCallback, useMemo, useSyncExternalStore } from 'react'
+import { useStore } from 'zustand'
 import { trustOf, type Trust } from '@/lib/answers/doubt'
+import { strikesIn } from '@/lib/answers/joined'
+import { screenClock } from '@/lib/clock'
 import type { Strike } from '@/lib/strikes/model'
-import { FEED_KEY, queryClient } from '@/lib/sync/feedCache'
-import type { SavedFeed } from '@/lib/sync/feedFormat'
+import { queryClient } from '@/lib/sync/feedCache'
+import { NOT_SYNCED, type Feed, type FileKey, type SavedFile } from '@/lib/sync/feedFormat'
 import { useLive } from './useLive'
 import { usePreferences } from './usePreferences'
 
-/** Screens only watch the feed. Fetching and saving it belong to lib/sync. */
-function useFeedPart<Part>(select: (feed: SavedFeed) => Part): Part | undefined {
-  return useQuery({ queryKey: FEED_KEY, queryFn: skipToken, select }, queryClient).data
+/** Screens only watch a file. Fetching and saving it belong to lib/sync. */
+const useFile = <Key extends FileKey>(key: Key): SavedFile<Key> =>
+  useQuery<SavedFile<Key>>({ queryKey: [key], queryFn: skipToken }, queryClient).data ?? NOT_SYNCED
+
+export function useFeed(): Feed {
+  const calendar = useFile('feed')
+  const register = useFile('register').snapshot
+  return useMemo(() => ({ ...calendar, register }), [calendar, register])
 }
 
-const whole = (feed: SavedFeed) => feed
-const strikesOf = (feed: SavedFeed) => feed.snapshot?.strikes
-const NO_STRIKES: Strike[] = []
+export function useStrikes(): Strike[] {
+  const feed = useFeed()
+  return useStore(screenClock, (now) => strikesIn(feed, now))
+}
 
-export const useFeed = (): SavedFeed | undefined => useFeedPart(whole)
-
-export const useStrikes = (): Strike[] => useFeedPart(strikesOf) ?? NO_STRIKES
-
-export const useIsSyncing = (): boolean => useIsFetching({ queryKey: FEED_KEY }, queryClient) > 0
+export const useIsSyncing = (): boolean => useIsFetching({ queryKey: ['feed'] }, queryClient) > 0
 
 const watchNetwork = (listener: () => void) => onlineManager.subscribe(listener)
 

@@ -7,7 +7,7 @@ import { scheduler } from '@/lib/reminders/scheduler'
 import { remindersStore } from '@/lib/reminders/store'
 import { applyLanguage } from '@/lib/storage/language'
 import { preferencesStore } from '@/lib/storage/preferences'
-import { heedOutdatedMarks, loadFeed } from '@/lib/sync/feedCache'
+import { currentStrikes, feedCacheStore, heedOutdatedMarks, loadFeed } from '@/lib/sync/feedCache'
 import type { SavedFeed, SyncFault } from '@/lib/sync/feedFormat'
 import { isFeedStale, syncFeed, watchFeed } from '@/lib/sync/syncFeed'
 import { updateWidget } from '@/lib/widget/host'
@@ -39,10 +39,14 @@ async function afterSync({ snapshot, sync }: SavedFeed): Promise<void> {
   refreshFailureStore.setState(snapshot ? sync.lastError : null, true)
   // A sync that fails at once can end before they have been read.
   await loadSavedState()
+  const strikes = currentStrikes()
   await updateRemindersAndWidget()
+  // The register may come after the calendar.
+  await feedCacheStore.getState().lastSync?.ended
+  if (currentStrikes() !== strikes) await updateRemindersAndWidget()
 }
 
-/** Always asks the server. Resolves to whether the download worked. */
+/** Always asks the server. Resolves to whether the calendar's download worked. */
 export async function refresh(): Promise<boolean> {
   await loadSavedState()
   const feed = await syncFeed()

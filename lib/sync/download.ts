@@ -5,21 +5,19 @@ import { range } from '@/lib/lists'
 import { FeedError, MAX_FEED_BYTES } from '@/lib/notices/feedError'
 import { mapInSteps } from '@/lib/steps'
 import type { Instant } from '@/lib/time/days'
+import { CALENDAR_URL, REGISTER_URL } from './addresses'
 import { conditionalHeaders } from './conditionalHeaders'
 import { DownloadError } from './faultOf'
+import type { FileKey } from './feedFormat'
 import { inSlices } from './inSlices'
 
-const CALENDAR_URL =
-  'https://raw.githubusercontent.com/ondata/liberiamoli-tutti/main/scioperi/data/cgsse/cgsse_data.jsonl'
+const clientFor = (baseURL: string | undefined) =>
+  create({ baseURL, timeout: 20_000, responseType: 'text', transformResponse: [] })
 
-export const feedClient = create({
-  baseURL: process.env.EXPO_PUBLIC_FEED_URL || CALENDAR_URL,
-  timeout: 20_000,
-  responseType: 'text',
-  transformResponse: [],
-})
+export const feedClient = clientFor(CALENDAR_URL)
+export const registerClient = clientFor(REGISTER_URL)
 
-export type Download = {
+type Download = {
   /** Null when the server says that the file with the known ETag is still current. */
   file: { text: string; fingerprint: string } | null
   etag: string | null
@@ -46,7 +44,8 @@ function retryAfterOf(response: AxiosResponse): number | null {
   return wait > 0 ? wait : response.status === 429 ? 0 : null
 }
 
-export async function downloadFeed(knownEtag: string | null): Promise<Download> {
+export async function download(key: FileKey, knownEtag: string | null): Promise<Download> {
+  const client = key === 'feed' ? feedClient : registerClient
   const stop = new AbortController()
   let reason: Error | undefined
   const abort = (error: Error) => {
@@ -56,10 +55,10 @@ export async function downloadFeed(knownEtag: string | null): Promise<Download> 
   // Android reports axios's own timeout as a network error.
   const timer = setTimeout(
     () => abort(new DownloadError('timeout', 'no answer in time')),
-    feedClient.defaults.timeout,
+    client.defaults.timeout,
   )
   try {
-    const response = await feedClient.get<string>('', {
+    const response = await client.get<string>('', {
       headers: conditionalHeaders(knownEtag),
       signal: stop.signal,
       timeout: 0,
@@ -78,7 +77,11 @@ export async function downloadFeed(knownEtag: string | null): Promise<Download> 
   } catch (error) {
     const response = isAxiosError(error) ? error.response : undefined
     if (response && response.status >= 300)
-      throw new DownloadError('server', String(error), retryAfterOf(response))
+      throw new DownloadError(
+        response.status === 429 ? 'busy' : 'server',
+        String(error),
+        retryAfterOf(response),
+      )
     throw reason ?? new DownloadError('network', String(error))
   } finally {
     clearTimeout(timer)

@@ -1,19 +1,19 @@
-// The one query client, and the saving and restoring of its feed.
-import hash from '@emotion/hash'
+// The one query client, and the saving and restoring of the two files that it holds.
 import { QueryClient } from '@tanstack/react-query'
 import * as z from 'zod'
 import { createStore } from 'zustand/vanilla'
 import { strikesIn } from '@/lib/answers/joined'
 import { now } from '@/lib/clock'
+import { without } from '@/lib/lists'
 import { serial } from '@/lib/serial'
 import { logFault } from '@/lib/storage/faultLog'
 import { readRecord, wroteRecord, writeRecord } from '@/lib/storage/records'
 import type { Strike } from '@/lib/strikes/model'
-import { FEED_MIGRATIONS, savedFeedSchema, type SavedFeed } from './feedFormat'
+import { FILE_KEYS, FORMATS, NOT_SYNCED, type Feed, type FileKey, type SavedFile } from './feedFormat'
 
-export const FEED_KEY = ['feed'] as const
-const STORAGE_KEY = 'feed'
 const MARK_KEY = 'feed.outdated'
+/** Says that the strikes on disk are older than those that reminders were planned from. */
+const MARK = 'outdated'
 
 export const queryClient = new QueryClient({
   // By default an offline query pauses without an error, and unused data is thrown away.
@@ -23,80 +23,102 @@ export const queryClient = new QueryClient({
 })
 
 type FeedCache = {
-  loaded: boolean
-  unsaved: boolean
-  onDisk: SavedFeed | undefined
-  /** A download has worked since the app started. */
+  /** A file is here once its record has been read, whatever that held. */
+  onDisk: { [Key in FileKey]?: SavedFile<FileKey> }
+  unsaved: FileKey[]
+  /** The calendar has been downloaded since the app started. */
   hasSynced: boolean
-  /** The mark of an outdated feed on disk, when not even that could be written. */
+  isMarked: boolean
+  /** The mark, when not even that could be written. */
   unwrittenMark: string | null
+  /** The strikes that the latest sync began with, and the end of both its downloads. */
+  lastSync: { before: Strike[]; ended: Promise<unknown> } | null
 }
 
 export const feedCacheStore = createStore<FeedCache>(() => ({
-  loaded: false,
-  unsaved: false,
-  onDisk: undefined,
+  onDisk: {},
+  unsaved: [],
   hasSynced: false,
+  isMarked: false,
   unwrittenMark: null,
+  lastSync: null,
 }))
 
-export const NOT_SYNCED: SavedFeed = {
-  snapshot: null,
-  sync: { lastSuccessAt: null, lastAttemptAt: '1970-01-01T00:00:00.000Z', lastError: null, etag: null },
-}
+export const savedFile = <Key extends FileKey>(key: Key): SavedFile<Key> =>
+  queryClient.getQueryData([key]) ?? NOT_SYNCED
 
-export const currentFeed = (): SavedFeed => queryClient.getQueryData(FEED_KEY) ?? NOT_SYNCED
+export const currentFeed = (): Feed => ({ ...savedFile('feed'), register: savedFile('register').snapshot })
 
 export const currentStrikes = (): Strike[] => strikesIn(currentFeed(), now())
 
 /** Null where strikes failed to load, since planning without them would cancel their reminders. */
-export const strikesToPlan = async (): Promise<Strike[] | null> => currentFeed().snapshot && currentStrikes()
-
-const restore = (feed: SavedFeed) =>
-  queryClient.setQueryData(FEED_KEY, feed, { updatedAt: Date.parse(feed.sync.lastAttemptAt) })
-
-/** Names one saved copy, so a mark that is left behind means nothing after the next save. */
-const outdatedMark = ({ snapshot, sync }: SavedFeed) =>
-  `outdated:${hash(`${snapshot?.fingerprint}${sync.lastSuccessAt}`)}`
-
-const asOutdated = (feed: SavedFeed): SavedFeed => ({ ...feed, sync: { ...feed.sync, outdated: true } })
-
-/** Heeds the mark of an earlier run that had newer strikes, and could not save them. */
-export function heedOutdatedMarks(marks: string[]): void {
-  const feed = currentFeed()
-  if (feed && !feedCacheStore.getState().hasSynced && marks.includes(outdatedMark(feed)))
-    restore(asOutdated(feed))
+export async function strikesToPlan(): Promise<Strike[] | null> {
+  const { lastSync } = feedCacheStore.getState()
+  // The file that is still on its way may take back what the other has brought.
+  if (lastSync && lastSync.before !== currentStrikes()) await lastSync.ended
+  const { snapshot, sync, register } = currentFeed()
+  const lostRegister = savedFile('register').sync.outdated && !feedCacheStore.getState().hasSynced
+  return (snapshot || (register && !sync.outdated)) && !lostRegister ? currentStrikes() : null
 }
 
-/** Reads the record once, or again if storage failed. */
+const hold = (key: FileKey, file: SavedFile<FileKey>) =>
+  queryClient.setQueryData([key], file, { updatedAt: Date.parse(file.sync.lastAttemptAt) })
+
+const doubt = (key: FileKey, file = savedFile(key)) =>
+  hold(key, { ...file, sync: { ...file.sync, outdated: true } })
+
+const noteOnDisk = (key: FileKey, file: SavedFile<FileKey>) =>
+  feedCacheStore.setState(({ onDisk }) => ({ onDisk: { ...onDisk, [key]: file } }))
+
+/** Heeds the mark of an earlier run that had newer strikes, and could not save them. */
+export function heedOutdatedMarks(marks: unknown[]): void {
+  if (marks.includes(MARK) && !feedCacheStore.getState().hasSynced) doubt('feed')
+}
+
+/** Reads a record once, or again if storage failed. */
+export async function loadFile(key: FileKey): Promise<void> {
+  if (feedCacheStore.getState().onDisk[key]) return
+  const { schema, migrations } = FORMATS[key]
+  const { status, value, cause } = await readRecord<SavedFile<FileKey>>(key, schema, migrations)
+  if (feedCacheStore.getState().onDisk[key]) return
+  if (cause) void logFault(`read ${key}`, cause)
+  const hasNewer = savedFile(key).snapshot !== null
+  // Only the saved copy knows what changed when, so the next download is read against that.
+  if (value) hold(key, value)
+  if (hasNewer ? value : cause) doubt(key)
+  if (status !== 'unreadable') noteOnDisk(key, value ?? NOT_SYNCED)
+}
+
 export const loadFeed = serial(async () => {
-  if (feedCacheStore.getState().loaded) return
-  const [{ status, value, cause }, mark] = await Promise.all([
-    readRecord(STORAGE_KEY, savedFeedSchema, FEED_MIGRATIONS),
-    readRecord(MARK_KEY, z.string()),
-  ])
-  if (cause) void logFault(`read ${STORAGE_KEY}`, cause)
-  if (value && !currentFeed()?.snapshot) restore(value)
-  if (mark.value) heedOutdatedMarks([mark.value])
-  feedCacheStore.setState({ loaded: status !== 'unreadable', onDisk: value })
+  const lacking = FILE_KEYS.filter((key) => !savedFile(key).snapshot)
+  const [mark] = await Promise.all([readRecord(MARK_KEY, z.string()), ...lacking.map(loadFile)])
+  feedCacheStore.setState({ isMarked: mark.value === MARK })
+  heedOutdatedMarks([mark.value])
 })
 
-/** Resolves to the feed to go on with. */
-export async function saveFeed(feed: SavedFeed): Promise<SavedFeed> {
-  // With no strikes in memory, a write could only destroy some that failed to load.
-  if (!feed.snapshot) return feed
-  if (!feed.sync.lastError) feedCacheStore.setState({ hasSynced: true })
+const updateMark = serial(async () => {
+  const { onDisk, unsaved, hasSynced, isMarked } = feedCacheStore.getState()
+  const isBehind = unsaved.some((key) => onDisk[key]?.snapshot?.strikes !== savedFile(key).snapshot?.strikes)
+  if (isBehind !== isMarked && (isBehind || hasSynced) && (await wroteRecord(MARK_KEY, isBehind ? MARK : '')))
+    feedCacheStore.setState({ isMarked: isBehind })
+  feedCacheStore.setState((state) => ({ unwrittenMark: isBehind && !state.isMarked ? MARK : null }))
+})
+
+/** Goes on with a file, and saves it if that can be done. */
+export async function saveFile<Key extends FileKey>(key: Key, file: SavedFile<Key>): Promise<void> {
+  hold(key, file)
+  if (!file.snapshot && !file.sync.pauseFor) return
+  if (key === 'feed' && !file.sync.lastError) feedCacheStore.setState({ hasSynced: true })
   try {
-    await writeRecord(STORAGE_KEY, feed, FEED_MIGRATIONS)
-    feedCacheStore.setState({ unsaved: false, onDisk: feed, unwrittenMark: null })
-    return feed
+    if (!feedCacheStore.getState().onDisk[key]) throw new Error('the saved copy has yet to be read')
+    await writeRecord(key, file, FORMATS[key].migrations)
+    noteOnDisk(key, file)
+    feedCacheStore.setState(({ unsaved }) => ({ unsaved: without(unsaved, [key]) }))
   } catch (error) {
-    const { onDisk, hasSynced } = feedCacheStore.getState()
-    const mark = onDisk && onDisk.snapshot?.strikes !== feed.snapshot.strikes ? outdatedMark(onDisk) : null
-    const unwrittenMark = mark && !(await wroteRecord(MARK_KEY, mark)) ? mark : null
-    feedCacheStore.setState({ unsaved: true, unwrittenMark })
-    void logFault(`write ${STORAGE_KEY}`, error)
+    feedCacheStore.setState(({ unsaved }) => ({ unsaved: [...without(unsaved, [key]), key] }))
+    void logFault(`write ${key}`, error)
     // A disk that is full now may also have refused an earlier run's strikes, and its mark.
-    return hasSynced ? feed : asOutdated(feed)
+    if (key === 'feed' && !feedCacheStore.getState().hasSynced) doubt(key)
   }
+  await updateMark()
 }

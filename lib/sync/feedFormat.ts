@@ -1,8 +1,8 @@
-// The saved feed. Opening it needs none of the reader.
+// The saved calendar and register. Opening them needs none of the reader.
 import * as z from 'zod'
 import { operatorsWithIds } from '@/constants/operators'
 import { READER_VERSION } from '@/lib/notices/version'
-import type { Migration } from '@/lib/storage/records'
+import { registerSchema } from '@/lib/register/model'
 import { strikeSchema } from '@/lib/strikes/model'
 import type { Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
@@ -11,6 +11,7 @@ const faultSchema = z.enum([
   'network',
   'timeout',
   'server',
+  'busy',
   'empty',
   'tooLarge',
   'notJson',
@@ -21,45 +22,66 @@ const faultSchema = z.enum([
 ])
 export type SyncFault = z.infer<typeof faultSchema>
 
-const snapshotSchema = z.object({
+const readingSchema = z.object({
   readerVersion: z.number(),
-  format: z.enum(['calendar', 'records']),
-  strikes: z.array(strikeSchema),
-  skipped: z.number(),
-  /** The day on which the file was read. Notices that were long over by then are not kept. */
+  /** The day on which the file was read. Strikes that were long over by then are not kept. */
   readOn: z.number(),
-  /** The latest days on which notices of any trade begin. */
-  noticeDays: z.array(z.number()),
-  unreadDays: z.array(z.object({ first: z.number(), last: z.number() })),
-  /** The saved notices that the file lacks, and how long each is kept. */
-  missing: z.array(z.object({ id: z.string(), until: z.number() })).default([]),
   /** The last day that is saved whole, if the file's strikes did not all fit. */
   keptUntil: z.number().nullable(),
   fingerprint: z.string(),
   /** When this device first saw the file as it is now. */
   changedAt: z.iso.datetime(),
-  /** The same moment by the server's clock, if it told. */
+})
+export type Reading = z.infer<typeof readingSchema>
+
+const snapshotSchema = readingSchema.extend({
+  format: z.enum(['calendar', 'records']),
+  strikes: z.array(strikeSchema),
+  skipped: z.number(),
+  /** The latest days on which notices of any trade begin. */
+  noticeDays: z.array(z.number()),
+  unreadDays: z.array(z.object({ first: z.number(), last: z.number() })),
+  /** The saved notices that the file lacks, and how long each is kept. */
+  missing: z.array(z.object({ id: z.string(), until: z.number() })).default([]),
+  /** `changedAt` by the server's clock, if it told. */
   servedAt: z.number().nullable().default(null),
 })
 export type Snapshot = z.infer<typeof snapshotSchema>
 
-export const savedFeedSchema = z.object({
-  snapshot: snapshotSchema.nullable(),
-  sync: z.object({
-    lastSuccessAt: z.iso.datetime().nullable(),
-    lastAttemptAt: z.iso.datetime(),
-    lastError: faultSchema.nullable(),
-    etag: z.string().nullable(),
-    /** How long after the last attempt a busy server is left alone. */
-    pauseFor: z.number().optional(),
-    /** The device may have had newer strikes than these, and failed to save them. */
-    outdated: z.boolean().optional(),
-  }),
+const registerSnapshotSchema = readingSchema.extend(registerSchema.shape)
+export type RegisterSnapshot = z.infer<typeof registerSnapshotSchema>
+
+const syncSchema = z.object({
+  lastSuccessAt: z.iso.datetime().nullable(),
+  lastAttemptAt: z.iso.datetime(),
+  lastError: faultSchema.nullable(),
+  etag: z.string().nullable(),
+  /** How long after the last attempt a busy server is left alone. */
+  pauseFor: z.number().optional(),
+  /** The device may have had newer strikes than these, and failed to save them or to read them back. */
+  outdated: z.boolean().optional(),
 })
-export type SavedFeed = z.infer<typeof savedFeedSchema>
+
+/** Each file's key, in storage and among the queries. */
+export const FILE_KEYS = ['feed', 'register'] as const
+export type FileKey = (typeof FILE_KEYS)[number]
+export type Snapshots = { feed: Snapshot; register: RegisterSnapshot }
+export type SavedFile<Key extends FileKey> = {
+  snapshot: Snapshots[Key] | null
+  sync: z.infer<typeof syncSchema>
+}
+export type SavedFeed = SavedFile<'feed'>
+
+/** The calendar, with the register beside it. How the register's sync went is of no concern to anything else. */
+export type Feed = SavedFeed & { register: RegisterSnapshot | null }
+
+export const NOT_SYNCED = {
+  snapshot: null,
+  sync: { lastSuccessAt: null, lastAttemptAt: '1970-01-01T00:00:00.000Z', lastError: null, etag: null },
+}
 
 /** Whether reading the same file again, today and with this reader, would add nothing. */
-export function isReusable({ readerVersion, readOn, keptUntil }: Snapshot, now: Instant): boolean {
+export function isReusable({ readerVersion, readOn, keptUntil }: Reading, now: Instant): boolean {
   const today = romeDay(now)
   return readerVersion === READER_VERSION && (keptUntil === null ? today >= readOn : today === readOn)
 }
@@ -97,4 +119,13 @@ function fromFormat1(data: unknown) {
   }
 }
 
-export const FEED_MIGRATIONS: Migration[] = [fromFormat1]
+const savedSchema = <Content>(snapshot: z.ZodType<Content>) =>
+  z.object({ snapshot: snapshot.nullable(), sync: syncSchema })
+
+export const savedFeedSchema = savedSchema(snapshotSchema)
+export const savedRegisterSchema = savedSchema(registerSnapshotSchema)
+
+export const FORMATS = {
+  feed: { schema: savedFeedSchema, migrations: [fromFormat1] },
+  register: { schema: savedRegisterSchema, migrations: [] },
+}

@@ -1,13 +1,12 @@
-// A file first seen under a wrong clock would look stalled once the clock is right.
+// A calendar first seen under a wrong clock would look stalled once the clock is right.
 import { DAYS_PUBLISHED_AHEAD, lastNoticeDay } from '@/lib/answers/doubt'
 import { HOUR, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import type { Snapshot } from './feedFormat'
+import type { FileKey, SavedFile, Snapshot } from './feedFormat'
 
 const agree = (one: Instant, other: Instant) => Math.abs(one - other) < HOUR
 
-function firstSeen(snapshot: Snapshot, now: Instant, serverTime: Instant | null): Instant {
-  const noted = Date.parse(snapshot.changedAt)
+function firstSeen(snapshot: Snapshot, noted: Instant, now: Instant, serverTime: Instant | null): Instant {
   const { servedAt } = snapshot
   if (servedAt !== null && serverTime !== null && agree(serverTime, now))
     return agree(servedAt, noted) ? noted : servedAt
@@ -16,11 +15,17 @@ function firstSeen(snapshot: Snapshot, now: Instant, serverTime: Instant | null)
   return daysAhead > DAYS_PUBLISHED_AHEAD + 1 ? Math.max(noted, now) : noted
 }
 
-export const withFirstSeenPutRight = (
-  snapshot: Snapshot,
+export function withFirstSeenPutRight<File extends Snapshot>(
+  file: File,
+  before: SavedFile<FileKey>,
   now: Instant,
   serverTime: Instant | null,
-): Snapshot => ({
-  ...snapshot,
-  changedAt: new Date(firstSeen(snapshot, now, serverTime)).toISOString(),
-})
+): File {
+  const noted = Date.parse(file.changedAt)
+  const isNew = file.fingerprint !== before.snapshot?.fingerprint
+  const snapshot = isNew ? { ...file, servedAt: serverTime } : file
+  // A file changed after the last check, whatever the clock says now.
+  const checkedAt = (isNew && Date.parse(before.sync.lastSuccessAt ?? '')) || noted
+  const seenAt = firstSeen(snapshot, Math.max(noted, checkedAt), now, serverTime)
+  return { ...snapshot, changedAt: new Date(seenAt).toISOString() }
+}

@@ -67,6 +67,14 @@ test('a revocation is dated when this device first sees it, and only if it saw t
   expect(third.strikes.map(({ revokedAt }) => revokedAt)).toEqual([new Date(NOW - DAY).toISOString(), null])
 })
 
+test('what only a new reader finds in the same file is not dated as new', () => {
+  const first = readSnapshot(feedOf({}), 'a', null, NOW - DAY)
+  const { strikes } = readSnapshot(feedOf({ text: 'dalle 9 alle 13' }, {}), 'a', first, NOW)
+  expect(strikes.map(({ addedAt, sourceUpdatedAt }) => [addedAt, sourceUpdatedAt])).toEqual(
+    Array(2).fill([undefined, first.changedAt]),
+  )
+})
+
 test('a notice that the file loses is kept, and the file doubted, until it ends', () => {
   const lacking = readSnapshot(freshFeedOf(), 'b', readSnapshot(freshFeedOf({}), 'a', null, NOW), NOW)
   expect(idsOf(readSnapshot(freshFeedOf(), 'c', lacking, NOW))).toEqual(['1'])

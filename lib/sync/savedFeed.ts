@@ -2,11 +2,12 @@
 import { byStart, readFeedInSteps, type FeedReading } from '@/lib/notices'
 import { FeedError } from '@/lib/notices/feedError'
 import { READER_VERSION } from '@/lib/notices/version'
+import { readRegisterInSteps } from '@/lib/register/read'
 import { finish, type Steps } from '@/lib/steps'
 import type { Strike } from '@/lib/strikes/model'
 import { DAY, type Day, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import type { Snapshot } from './feedFormat'
+import type { FileKey, Reading, RegisterSnapshot, Snapshot, Snapshots } from './feedFormat'
 
 /** A dated trip stays for a week, and a strike can run a day past its row's last date. */
 const DAYS_KEPT_BEHIND = 8
@@ -19,12 +20,15 @@ const MISSING_KEPT_FOR = 30 * DAY
 /** What a new release reads as the last did, so that a difference is the calendar's. */
 const PUBLISHED = ['status', 'firstDay', 'lastDay', 'noticeText'] as const
 
-/** The calendar dates no notice, revocation or edit, so the device notes when it first sees them. */
-function noteHistory(strikes: Strike[], earlier: Strike[]): void {
-  const before = new Map(earlier.map((strike) => [strike.id, strike]))
+/** Neither file dates an arrival, revocation or edit, so the device notes when it first sees them. */
+function noteHistory(strikes: Strike[], previous: Snapshots[FileKey], fingerprint: string): void {
+  const isSameFile = previous.fingerprint === fingerprint
+  const before = new Map(previous.strikes.map((strike) => [strike.id, strike]))
   for (const strike of strikes) {
     const old = before.get(strike.id)
-    strike.addedAt = old ? old.addedAt : strike.sourceUpdatedAt
+    // What only a new reader finds in a file has been there all along.
+    if (isSameFile) strike.sourceUpdatedAt = old?.sourceUpdatedAt ?? previous.changedAt
+    strike.addedAt = old || isSameFile ? old?.addedAt : strike.sourceUpdatedAt
     if (!old) continue
     if (strike.status === 'revoked')
       strike.revokedAt = old.status === 'revoked' ? old.revokedAt : strike.sourceUpdatedAt
@@ -63,33 +67,42 @@ function withSaved(
   }
 }
 
-function asManyAsFit(strikes: Strike[]): Pick<Snapshot, 'strikes' | 'keptUntil'> {
+function asManyAsFit<One extends Strike>(strikes: One[]): { strikes: One[]; keptUntil: Day | null } {
   let size = 0
   const over = strikes.findIndex((strike) => (size += JSON.stringify(strike).length) > MAX_SAVED_CHARACTERS)
   if (over < 0) return { strikes, keptUntil: null }
-  return { strikes: strikes.slice(0, over), keptUntil: strikes[over]!.firstDay - 1 }
+  // Whole days only: some of a day's records could free what the rest of them stop.
+  const keptUntil = strikes[over]!.firstDay - 1
+  return { strikes: strikes.slice(0, over).filter(({ firstDay }) => firstDay <= keptUntil), keptUntil }
 }
 
+const readingOf = (fingerprint: string, previous: Reading | null, now: Instant) => ({
+  readerVersion: READER_VERSION,
+  readOn: romeDay(now),
+  fingerprint,
+  changedAt: previous?.fingerprint === fingerprint ? previous.changedAt : new Date(now).toISOString(),
+})
+
 /** Throws a FeedError for a file that is refused. `onSkipped` hears the line and field of each invalid row. */
-export function* readSnapshotInSteps(
+type Reader<Content> = (
   text: string,
   fingerprint: string,
-  previous: Snapshot | null,
+  previous: Content | null,
   now: Instant,
   onSkipped?: (faults: string[]) => void,
-): Steps<Snapshot> {
-  const today = romeDay(now)
-  const from = today - DAYS_KEPT_BEHIND
+) => Steps<Content>
+
+const readCalendar: Reader<Snapshot> = function* (text, fingerprint, previous, now, onSkipped) {
+  const from = romeDay(now) - DAYS_KEPT_BEHIND
   const reading = yield* readFeedInSteps(text, now, from)
   if (reading.skipped > 0) onSkipped?.(reading.faults)
   const isCalendar = reading.format === 'calendar'
   if (!isCalendar && reading.strikes.length === 0 && previous?.format === 'calendar')
     throw new FeedError('empty')
-  if (previous && isCalendar) noteHistory(reading.strikes, previous.strikes)
+  if (previous && isCalendar) noteHistory(reading.strikes, previous, fingerprint)
   // Records are taken as given.
   const saved = isCalendar && previous?.format === 'calendar' ? previous : null
   const { strikes, ...doubts } = withSaved(reading, saved, now, from)
-  const sameFile = previous?.fingerprint === fingerprint ? previous : null
   return {
     ...asManyAsFit(strikes),
     ...doubts,
@@ -99,13 +112,26 @@ export function* readSnapshotInSteps(
       .filter((day) => day >= from)
       .sort((a, b) => a - b)
       .slice(0, NOTICE_DAYS_KEPT),
-    readerVersion: READER_VERSION,
-    readOn: today,
-    fingerprint,
-    changedAt: sameFile?.changedAt ?? new Date(now).toISOString(),
-    servedAt: sameFile?.servedAt ?? null,
+    ...readingOf(fingerprint, previous, now),
+    servedAt: previous?.servedAt ?? null,
   }
 }
 
-export const readSnapshot = (...input: Parameters<typeof readSnapshotInSteps>): Snapshot =>
-  finish(readSnapshotInSteps(...input))
+const readRegister: Reader<RegisterSnapshot> = function* (text, fingerprint, previous, now, onSkipped) {
+  const from = romeDay(now) - DAYS_KEPT_BEHIND
+  const { faults, ...register } = yield* readRegisterInSteps(text, now, from, previous)
+  if (faults.length > 0) onSkipped?.(faults)
+  if (previous) noteHistory(register.strikes, previous, fingerprint)
+  return { ...register, ...asManyAsFit(register.strikes), ...readingOf(fingerprint, previous, now) }
+}
+
+export const READERS: { [Key in FileKey]: Reader<Snapshots[Key]> } = {
+  feed: readCalendar,
+  register: readRegister,
+}
+
+export const readSnapshot = (...input: Parameters<typeof readCalendar>): Snapshot =>
+  finish(readCalendar(...input))
+
+export const readRegisterSnapshot = (...input: Parameters<typeof readRegister>): RegisterSnapshot =>
+  finish(readRegister(...input))

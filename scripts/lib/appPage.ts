@@ -1,4 +1,4 @@
-// Opens the release web build in a browser, with its feed served from this machine.
+// Opens the release web build in a browser, with its files served from this machine.
 import type { BrowserContext } from '@playwright/test'
 import type { Preferences } from '@/lib/storage/preferences'
 
@@ -8,12 +8,20 @@ export const MILAN_COMMUTER: Partial<Preferences> = {
   followedLineIds: ['milan-m1'],
 }
 
-/** Sends the app's requests for the real calendar to a local server. Unlike a route, this keeps CORS and going offline real. */
-export async function redirectFeed(context: BrowserContext, feedUrl: string): Promise<void> {
+/** An address that fails at once, with no request. */
+const NOWHERE = 'blob:none'
+
+/** Sends the app's requests for the real files to a local server. Unlike a route, this keeps CORS and going offline real. */
+export async function redirectFeed(
+  context: BrowserContext,
+  feedUrl: string,
+  registerUrl = NOWHERE,
+): Promise<void> {
   await context.addInitScript(`{
+    const local = ${JSON.stringify({ 'cgsse_data.jsonl': feedUrl, 'mit_data.jsonl': registerUrl })}
     const open = XMLHttpRequest.prototype.open
     XMLHttpRequest.prototype.open = function (method, url, ...rest) {
-      return open.call(this, method, url.endsWith('/cgsse_data.jsonl') ? ${JSON.stringify(feedUrl)} : url, ...rest)
+      return open.call(this, method, local[url.split('/').pop()] ?? url, ...rest)
     }
   }`)
 }

@@ -1,4 +1,4 @@
-// Invented notices in the provider's format. None of these strikes is real.
+// Invented notices and records in the provider's formats. None of these strikes is real.
 import { isoDate, type Day } from '@/lib/time/days'
 
 export type Sample = {
@@ -33,7 +33,50 @@ function sampleRow({ id, first, last = first, ...sample }: Sample) {
 export const toFeed = (samples: Sample[]): string =>
   samples.map((sample) => `${JSON.stringify(sampleRow(sample))}\n`).join('')
 
-const written = (day: Day) => isoDate(day).split('-').slice(1).reverse().join('/')
+export type RecordSample = {
+  first: Day
+  last?: Day
+  announced: Day
+  received?: Day
+  sector?: string
+  who?: string
+  unions?: string
+  region?: string
+  province?: string
+  hours?: string
+  note?: string
+  revoked?: boolean
+}
+
+const writtenInFull = (day: Day) => isoDate(day).split('-').reverse().join('/')
+
+function sampleRecord({ first, last = first, announced, received = announced, ...sample }: RecordSample) {
+  const { region = 'Lombardia', province = sample.region ? 'Tutte' : 'Milano' } = sample
+  return {
+    stato: sample.revoked
+      ? 'Revocato (include le azioni di revoca, sospensione e differimento)'
+      : 'In Programma',
+    inizio: writtenInFull(first),
+    fine: writtenInFull(last),
+    sindacati: sample.unions ?? 'OSR SINDACATO ESEMPIO',
+    settore: sample.sector ?? 'Trasporto pubblico locale',
+    categoria: sample.who ?? 'PERSONALE SOC. ATM DI MILANO',
+    modalita: sample.hours ?? '24 ORE',
+    rilevanza: region === 'Italia' ? 'Nazionale' : 'Locale',
+    note: sample.note ?? null,
+    data_proclamazione: writtenInFull(announced),
+    regione: region,
+    provincia: province,
+    data_ricezione: `${writtenInFull(received)} 09:30`,
+    inizio_iso: isoDate(first),
+    fine_iso: isoDate(last),
+  }
+}
+
+export const toRegister = (samples: RecordSample[]): string =>
+  samples.map((sample) => `${JSON.stringify(sampleRecord(sample))}\n`).join('')
+
+const written = (day: Day) => writtenInFull(day).slice(0, 5)
 
 /** A busy month around `today`, with one of each kind of notice. */
 export function sampleNotices(today: Day): Sample[] {
@@ -101,4 +144,36 @@ export function sampleNotices(today: Day): Sample[] {
     { sector: 'Scuola', first: today + 28, company: 'SCUOLE ESEMPIO', area: 'NAZIONALE' },
   ]
   return samples.map((sample, index) => ({ id: 9001 + index, ...sample }))
+}
+
+/** The ministry's side of `sampleNotices`, and two strikes that the calendar does not reach. */
+export function sampleRecords(today: Day): RecordSample[] {
+  return [
+    { first: today, announced: today - 8, hours: '24 ORE: VARIE MODALITA' },
+    {
+      first: today + 8,
+      announced: today - 20,
+      sector: 'Generale',
+      region: 'Italia',
+      who: 'SCIOPERO GENERALE CATEGORIE PUBBLICHE E PRIVATE',
+      hours: `24 ORE - FERROVIARIO: DALLE 21.00 DEL ${written(today + 7)} ALLE 21.00 DEL ${written(today + 8)}`,
+      note: 'ESCLUSI I SETTORI AEREO E MARITTIMO',
+    },
+    {
+      first: today + 38,
+      announced: today - 1,
+      sector: 'Ferroviario',
+      region: 'Italia',
+      who: 'PERSONALE SOC. TRENITALIA',
+      hours: '8 ORE: DALLE 09.01 ALLE 17.00',
+    },
+    {
+      first: today + 45,
+      announced: today - 2,
+      region: 'Lazio',
+      province: 'Roma',
+      who: 'PERSONALE SOC. ATAC DI ROMA',
+      hours: '4 ORE: DALLE 08.30 ALLE 12.30',
+    },
+  ]
 }

@@ -20,9 +20,10 @@ export async function listen(handler: RequestListener, port = 0): Promise<LocalS
   }
 }
 
-/** Answers as the calendar's host does: with an ETag that pages cannot read, and with no preflight. */
-export function sendFeed(request: IncomingMessage, response: ServerResponse, text: string): void {
+/** Answers as the calendar's host does: with an ETag that pages cannot read, and with no preflight. Null is no file. */
+export function sendFeed(request: IncomingMessage, response: ServerResponse, text: string | null): void {
   if (request.method !== 'GET') return void response.writeHead(403).end()
+  if (text === null) return void response.writeHead(404, { 'access-control-allow-origin': '*' }).end()
   const etag = `"${createHash('sha1').update(text).digest('hex')}"`
   const headers = {
     etag,

@@ -42,12 +42,14 @@ export const test = base.extend({
   ],
 
   calendar: async ({ context }, provide) => {
-    const calendar = { text: toFeed(sampleNotices(FRIDAY)), answers: [] }
+    // The register is missing until a test gives it a text.
+    const calendar = { text: toFeed(sampleNotices(FRIDAY)), register: null, answers: [] }
     const server = await listen((request, response) => {
+      if (request.url === '/register') return sendFeed(request, response, calendar.register)
       sendFeed(request, response, calendar.text)
       calendar.answers.push(response.statusCode)
     })
-    await redirectFeed(context, server.url)
+    await redirectFeed(context, server.url, `${server.url}/register`)
     await provide(Object.assign(calendar, { url: server.url }))
     await server.close()
   },

@@ -6,18 +6,19 @@ import { deliveryStore } from '@/lib/reminders/reconcile'
 import { scheduler } from '@/lib/reminders/scheduler'
 import { remindersStore } from '@/lib/reminders/store'
 import { preferencesStore } from '@/lib/storage/preferences'
-import { feedClient } from '@/lib/sync/download'
+import { feedClient, registerClient } from '@/lib/sync/download'
 import { feedCacheStore, queryClient } from '@/lib/sync/feedCache'
 import { refreshFailureStore } from '@/lib/refresh/refresh'
 import { phone } from './phone'
 
-/** The feed's stand-in: its text, or a function that returns or throws. */
+/** Each file's stand-in: its text, or a function that returns or throws. The register is unreachable unless a test sets it. */
 export const calendar = { answer: '[]', requests: 0 }
+export const register = { answer: null, requests: 0 }
 
-async function answerRequest(config) {
-  calendar.requests++
-  if (!phone.isOnline) throw new AxiosError('Network Error', 'ERR_NETWORK')
-  const data = typeof calendar.answer === 'function' ? await calendar.answer() : calendar.answer
+const adapterOf = (file) => async (config) => {
+  file.requests++
+  if (!phone.isOnline || file.answer === null) throw new AxiosError('Network Error', 'ERR_NETWORK')
+  const data = typeof file.answer === 'function' ? await file.answer() : file.answer
   return { status: 200, statusText: 'OK', headers: {}, config, data }
 }
 
@@ -47,8 +48,10 @@ export function resetDevice() {
     disk: new Map(),
   })
   Object.assign(calendar, { answer: '[]', requests: 0 })
-  // No test may reach the real calendar.
-  Object.assign(feedClient.defaults, { baseURL: 'http://127.0.0.1:1/', adapter: answerRequest })
+  Object.assign(register, { answer: null, requests: 0 })
+  // No test may reach the real files.
+  Object.assign(feedClient.defaults, { baseURL: 'http://127.0.0.1:1/', adapter: adapterOf(calendar) })
+  Object.assign(registerClient.defaults, { baseURL: 'http://127.0.0.1:1/', adapter: adapterOf(register) })
   Object.assign(scheduler, createLocalScheduler(now), { rings: true })
   restartApp()
 }

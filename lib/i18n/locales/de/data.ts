@@ -1,6 +1,7 @@
 export const data = {
   data: {
     none: 'Noch keine Daten — zum Laden der Streiks bitte verbinden',
+    notLoaded: 'Streiks konnten nicht geladen werden',
     loading: 'Streiks werden geladen',
     updateFailed: 'Aktualisierung fehlgeschlagen — Sie sehen gespeicherte Daten',
     offline: 'Offline',
@@ -30,6 +31,7 @@ export const data = {
     network: 'Der Kalender war nicht erreichbar.',
     timeout: 'Der Kalender hat zu spät geantwortet.',
     server: 'Der Server des Kalenders ist überlastet oder gestört. Versuchen Sie es später erneut.',
+    busy: 'Der Server des Kalenders hat zu viele Anfragen erhalten und die App gebeten zu warten. Sie versucht es von selbst erneut.',
     empty: 'Die Datei war leer.',
     tooLarge: 'Die Datei war größer als 32 MB.',
     notJson: 'Die Datei war unvollständig oder kein Kalender.',

@@ -1,6 +1,7 @@
 export const data = {
   data: {
     none: 'No data yet — connect to load strikes',
+    notLoaded: 'Strikes could not be loaded',
     loading: 'Loading strikes',
     updateFailed: "Couldn't update — showing saved data",
     offline: 'Offline',
@@ -27,6 +28,7 @@ export const data = {
     network: 'The calendar could not be reached.',
     timeout: 'The calendar took too long to answer.',
     server: 'The calendar’s server is busy or down. Try again later.',
+    busy: 'The calendar’s server has had too many requests, and asked the app to wait. It will try again by itself.',
     empty: 'The download was empty.',
     tooLarge: 'The download was over 32 MB.',
     notJson: 'The download was incomplete or not a calendar.',

@@ -1,6 +1,7 @@
 export const data = {
   data: {
     none: 'Pas encore de données — connectez-vous pour charger les grèves',
+    notLoaded: 'Impossible de charger les grèves',
     loading: 'Chargement des grèves',
     updateFailed: 'Mise à jour impossible — données enregistrées affichées',
     offline: 'Hors ligne',
@@ -30,6 +31,7 @@ export const data = {
     network: 'Le calendrier est injoignable.',
     timeout: 'Le calendrier a mis trop de temps à répondre.',
     server: 'Le serveur du calendrier est saturé ou en panne. Réessayez plus tard.',
+    busy: 'Le serveur du calendrier a reçu trop de requêtes et a demandé à l’application de patienter. Elle réessaiera d’elle-même.',
     empty: 'Le fichier téléchargé était vide.',
     tooLarge: 'Le fichier dépassait 32 Mo.',
     notJson: 'Le fichier était incomplet ou n’était pas un calendrier.',

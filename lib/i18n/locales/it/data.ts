@@ -1,6 +1,7 @@
 export const data = {
   data: {
     none: 'Ancora nessun dato — connettiti per caricare gli scioperi',
+    notLoaded: 'Impossibile caricare gli scioperi',
     loading: 'Caricamento degli scioperi',
     updateFailed: 'Aggiornamento non riuscito — vedi i dati salvati',
     offline: 'Offline',
@@ -28,6 +29,7 @@ export const data = {
     network: 'Il calendario non è raggiungibile.',
     timeout: 'Il calendario non ha risposto in tempo.',
     server: 'Il server del calendario è occupato o non funziona. Riprova più tardi.',
+    busy: 'Il server del calendario ha ricevuto troppe richieste e ha chiesto all’app di aspettare. Riproverà da sola.',
     empty: 'Il file scaricato era vuoto.',
     tooLarge: 'Il file superava i 32 MB.',
     notJson: 'Il file era incompleto o non era un calendario.',
