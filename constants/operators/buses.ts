@@ -47,7 +47,13 @@ export const BUS_FIRMS: Operator[] = [
     ['FERROTRAMVIARIA', 'FERROVIE DEL NORD BARESE'],
     RAILWAY,
   ),
-  firm('ferrovie-del-gargano', 'Ferrovie del Gargano', '071', ['FERROVIE DEL GARGANO'], RAILWAY),
+  firm(
+    'ferrovie-del-gargano',
+    'Ferrovie del Gargano',
+    '071',
+    ['FERROVIE DEL GARGANO', 'FERR. GARGANO', 'FER. GARGANO'],
+    RAILWAY,
+  ),
   firm('sad', 'SAD', '021', ['SAD'], RAILWAY),
   firm('rhaetian-railway', 'Ferrovia Retica', '014', ['FERROVIA RETICA'], { modes: ['train'] }),
 

@@ -5,10 +5,14 @@ export const REGION_ALIASES: Record<string, string> = {
   Friuli: '06',
   'Friuli V G': '06',
   FVG: '06',
+  'Friuli V Giulia': '06',
   'Trentino A A': '04',
+  'Trentino A. Adige': '04',
+  'Trentino A Adige': '04',
   Emilia: '08',
   Romagna: '08',
   "Val d'Aosta": '02',
+  "V d'Aosta": '02',
 }
 
 /** Abolished provinces, short names, and well-known places that are no municipality. */
@@ -23,6 +27,8 @@ export const PROVINCE_ALIASES: Record<string, string> = {
   Pesaro: '041',
   Verbania: '103',
   Mestre: '027',
+  'R Calabria': '080',
+  'R Emilia': '035',
   BAT: '110',
   'Olbia-Tempio': '090',
   Ogliastra: '091',

@@ -37,14 +37,9 @@ export function readRow(row: CalendarRow, parse = parseText) {
   if (!trade) return null
   const days = { first: onCalendar(row.first), last: onCalendar(row.last) }
   const noticeText = bounded(withoutStrayBracket(row.modalita ?? ''))
-  return {
-    companyName,
-    area,
-    trade,
-    days,
-    noticeText,
-    text: readText(parse(noticeText), { trade, area, days }),
-  }
+  const text = readText(parse(noticeText), { trade, area, days })
+  if (trade.needsText && text.modes.length === 0) return null
+  return { companyName, area, trade, days, noticeText, text }
 }
 
 export function rowToStrike(row: CalendarRow, readAt: string, parse = parseText): Strike | null {

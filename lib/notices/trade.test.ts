@@ -19,7 +19,7 @@ const read = (sectors, field, area = 'NAZIONALE') => readTrade(sectors, field, r
 /** Modes, then each company's id or name, then what else holds of it. */
 function summary(sectors, field, area) {
   const trade = read(sectors, field, area)
-  if (!trade) return 'left out'
+  if (!trade || trade.needsText) return 'left out'
   if (trade.sector === 'general') return 'general'
   const names = trade.companies.map(({ name, operatorId }) => operatorId ?? name)
   const marks = [trade.sectorWide && 'sector', trade.indirect && 'indirect']

@@ -33,6 +33,8 @@ export type Trade = Pick<
 > & {
   /** Only railways strike, so "local transport" in the text is some of their trains. */
   isRailway: boolean
+  /** Its companies name no transport, so it stops only the types that its text puts on strike. */
+  needsText?: true
 }
 
 const tagsOfSector = memoByKey((sector: string): SectorTag[] => {
@@ -153,7 +155,8 @@ export function readTrade(sectors: string, companyField: string, area: RowContex
   const direct = companies.filter((company) => !isSupport(company, setting))
   const striking = direct.length > 0 ? direct : companies
   const modes = unique(striking.flatMap((company) => modesStruck(company, tags)))
-  if (modes.length === 0) return null
+  if (modes.length === 0)
+    return named.length > 0 && intersects(tags, ['general', 'multi']) ? { ...GENERAL, needsText: true } : null
 
   const operators = direct.flatMap((company) => company.operators).filter(({ role }) => role !== 'ground')
   const sectorWide = striking.some((company) => company.isSectorWide)

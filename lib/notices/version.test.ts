@@ -12,8 +12,7 @@ test('READER_VERSION is the fingerprint of the readings and of the tables behind
   const readings = WORDINGS.flatMap(([, wordings]) =>
     wordings.map(([who, text]) => strikesOf({ ...who, text })),
   )
-  // Usual windows are looked up when a strike is shown, and are never saved with it.
-  const operators = OPERATORS.map((operator) => ({ ...operator, usualWindows: null, website: null }))
+  const operators = OPERATORS.map((operator) => ({ ...operator, website: null }))
   const reader = JSON.stringify(
     [readings, operators, vocabulary, companyVocabulary, placeVocabulary, GRAMMAR],
     (_, value) => (value instanceof RegExp ? value.source : value),

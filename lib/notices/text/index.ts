@@ -3,19 +3,18 @@
 import { MODES, type Mode } from '@/constants/modes'
 import { intersects, without } from '@/lib/lists'
 import type { Service, Strike } from '@/lib/strikes/model'
-import type { Day } from '@/lib/time/days'
 import { readClauses, type Clauses } from './clauses'
 import { tokensOf } from './clauses/timings'
 import { readExclusions, type Placed } from './exclusions'
 import { applyGrammar } from './grammar'
 import { limitOf } from './services/limits'
 import { withNames } from './subjects/naming'
-import { isGeneralNotice, type Notice, type RowDays } from './notice'
+import { isGeneralNotice, type Notice } from './notice'
 import { readPlans } from './hours'
 import { quoteRuns } from './quoting'
-import { modesWithText, readServices } from './services'
+import { modesOnStrike, modesWithText, readServices } from './services'
 import { readStatements } from './subjects/statements'
-import { resolve } from './hours/stretches'
+import { daysNamedIn } from './hours/stretches'
 import { EVERYONE, unreadIn, type ClauseSubject } from './subjects'
 import { has, isStop, lastIndexWhere, meaningsOf, splitAt, type RuleStep, type Token } from './tokens'
 import { readWords } from './words'
@@ -68,15 +67,6 @@ function placedExclusions({ exclusions, clauses, tokens }: ParsedText, subjects:
   })
 }
 
-function namedDays(tokens: Token[], row: RowDays): Day[] {
-  if (row.first === row.last) return []
-  const dates = tokens.flatMap(({ meaning }) => {
-    if (meaning.kind === 'range') return [meaning.from?.date, meaning.to?.date]
-    return meaning.kind === 'date' ? meaning.date : []
-  })
-  return dates.flatMap((date) => (date && !('daysAfter' in date) ? resolve(date, row) : []))
-}
-
 const modesIn = (words: Token[]): Mode[] =>
   meaningsOf(words, 'mode').flatMap(({ entry }) => (entry.modes.length < MODES.length ? entry.modes : []))
 
@@ -106,19 +96,26 @@ export function readText(parsed: ParsedText, row: Omit<Notice, 'steps' | 'unread
 
   const struck = [...modesIn(loose.flat()), ...statements.flatMap(({ subject }) => modesIn(subject.words))]
   const excluded = readExclusions(placedExclusions(parsed, subjects), struck, notice)
-  const modes = without(modesWithText(notice, statements), excluded.modes)
+  const named = row.trade.needsText
+    ? modesOnStrike([...loose, ...subjects.map(({ words }) => words)])
+    : modesWithText(notice, statements)
+  const modes = without(named, excluded.modes)
 
   const hasExceptions = parsed.exclusions.length > 0 || (isGeneralNotice(notice) && clauses.length > 0)
   const text = {
     deniesWindows: has(tokens, 'denied'),
     isOneClause: clauses.length === 1,
     hasExceptions,
-    namedDays: namedDays(tokens, row.days),
+    namedDays: row.days.last > row.days.first ? daysNamedIn(tokens, row.days) : [],
   }
   const plans = readPlans(statements, text, notice)
   const mentionsOthers = loose.some(mayNameOthers)
   const services = readServices(plans, modes, mentionsOthers, notice)
-  const unread = [...notice.unread, ...droppedWindows(services, notice), ...loose.flatMap(unappliedIn)]
+  const unread = [
+    ...notice.unread,
+    ...droppedWindows(services, notice),
+    ...(row.trade.needsText ? [] : loose.flatMap(unappliedIn)),
+  ]
   return {
     modes,
     services,

@@ -58,7 +58,7 @@ export const BOUNDARY_RULES: BoundaryRule[] = [
     split: (gap) => {
       const who = gap.words.filter(saysWho)
       const isRemark = who[0]?.kind === 'unknown' || who.every(({ kind }) => kind === 'operating')
-      const mayFollow = isRemark || (!opensWithComma(gap) && gap.firstAwaitsSubject)
+      const mayFollow = isRemark || ((!opensWithComma(gap) || gap.secondIsFollowed) && gap.firstAwaitsSubject)
       return mayFollow && has(afterSubject(gap), 'and') ? gap.lastWho + 1 : null
     },
     examples: { 'dalle 9 alle 13 per la metro e dalle 14 alle 18 per i bus': '"per la metro" | "e"' },

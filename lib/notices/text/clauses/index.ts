@@ -45,7 +45,7 @@ function takeExclusions(tokens: Token[], exclusions: ExclusionClause[]): Token[]
       continue
     }
     const edge = lastIndexWhere(kept, (one) => isHours(one) || isStop(one) || isPause(one))
-    const isItsOwn = !isHours(kept[edge]) && kept.some(isHours)
+    const isItsOwn = !isHours(kept[edge]) && kept.some(isHours) && kept.at(-1)!.kind !== 'open'
     exclusions.push({ token, before: isItsOwn ? kept.splice(edge + 1) : kept.slice(edge + 1) })
     kept.push({ ...tokenOf([token], { kind: 'comma' }), end: token.start })
   }

@@ -51,17 +51,21 @@ function onlyIncludes(words: Token[], { lead }: Run): boolean {
 
 function isSetOff(words: Token[]): boolean {
   const marked = words.filter(({ kind }) => kind !== 'and')
+  const last = marked.at(-1)?.kind
   return (
     has(marked.slice(0, 1), 'comma', 'dash', 'open') &&
-    has(marked.slice(-1), 'comma', 'dash', 'close') &&
+    (last === 'comma' ||
+      (last === 'dash' && has(marked.slice(0, 1), 'dash')) ||
+      (last === 'close' && has(marked.slice(0, 2), 'open'))) &&
     !has(marked.slice(1, 2), 'for', 'staff', 'only') &&
     !marked.some(isStop)
   )
 }
 
-function mayBeSubject(words: Token[]): boolean {
+function mayBeSubject(words: Token[], lead: Token[]): boolean {
   const continuesList = has([words[0]!, words.at(-1)!], 'and')
-  if (has(words, 'unknown')) return !continuesList && cueIn(words) !== null
+  const opensAlike = words.find(saysWho)?.kind === 'mode' && has(lead, 'mode') && isPause(words[0])
+  if (has(words, 'unknown')) return !continuesList && (opensAlike || cueIn(words) !== null)
   return (
     has(words, 'mode', 'lines', 'name') ||
     !(continuesList || (runsNoService(words) && has(words, 'guarantee', 'include')))
@@ -77,7 +81,7 @@ function isRemarkBetween(words: Token[], { lead, hours }: Run, [range, next]: To
   const isStrike = isRange(previous) && !isTold(previous) && !has(lead, 'guarantee') && !runsNoService(lead)
   if (!isStrike || range!.kind !== 'range' || !isSetOff(words)) return false
   if (words[0]!.kind === 'open' && next?.kind === 'open') return false
-  return !mayBeSubject(words)
+  return !mayBeSubject(words, lead)
 }
 
 const endsService = (timing: Timing) => rangesOf([timing]).some(({ to }) => to?.inWords && !to.ofShift)

@@ -17,7 +17,10 @@ function isUnlike(hours: Timing[], at: number): boolean {
   if (!previous || !next) return false
   if (isRange(previous) && isRange(next)) return isTold(next) && !isTold(previous)
   const isSetApart =
-    hours[at]!.before.some(isSeparator) || next.cue !== null || previous.token.kind === 'wholeDay'
+    hours[at]!.before.some(isSeparator) ||
+    next.cue !== null ||
+    previous.token.kind === 'wholeDay' ||
+    next.token.kind === 'length'
   return isSetApart && (hours[at]!.before.some(isSeparator) || !addsUp(rangesOf(earlier), lengthOf(later)))
 }
 

@@ -47,6 +47,7 @@ const isDashedList = (previous: Token[], rest: Token[]) =>
 function carriesOn(rest: Token[], previous: Token[]): boolean {
   const first = firstWord(rest)
   if (first && NARROWING.includes(first.kind)) return true
+  if (rest[0]!.kind === 'comma' && first && /^(?:di|presso)$/.test(fillerBefore(rest))) return true
   const isFor = first?.kind === 'for' && rest[0]!.kind !== 'and'
   if (isFor && has(rest.slice(0, 4), 'firms')) return true
   const who = rest.find(saysWho)
@@ -296,7 +297,10 @@ function withEndOf(next: Item, item: Item): Item {
 /** A place between commas says where: "il tpl, in Sardegna", or "per la Sardegna, il tpl". */
 function saysWhere(first: Token[], second: Token[]): boolean {
   if (second[0]!.kind !== 'comma' || has(first, 'place') === has(second, 'place')) return false
-  if (namesOnlyPlaces(second)) return has(first, 'mode') && !articles.has(fillerBefore(second))
+  if (namesOnlyPlaces(second)) {
+    const isOwnItem = !has(first, 'mode') && second[1]!.kind === 'placeWord' && fillerBefore(second) === ''
+    return !isOwnItem && !articles.has(fillerBefore(second))
+  }
   return namesOnlyPlaces(first) && (has(first, 'for', 'only') || inPlace.has(fillerBefore(first)))
 }
 

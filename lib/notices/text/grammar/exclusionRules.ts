@@ -24,7 +24,7 @@ const NEXT_SUBJECT = `comma ((?!${NEXT_CLAUSE}) [IDLE WHO COMMA])* [WHO] [IDLE]*
 /** Bare names after a semicolon can be no sentence of their own. */
 const MORE_NAMES = '(?<=name neutral?) semicolon (?=[name neutral firms ofThe semicolon]+ ($ | stop))'
 const LIST = `(${WORD} | (?!${NEXT_CLAUSE} | ${NEXT_SUBJECT}) [COMMA] | ${MORE_NAMES})+`
-const LIST_END = `(?=$ | [STOP comma dash close] | [COMMA] joiner | and? include [IDLE]* [WHO] | and? [with open]? ${CUE} | and for)`
+const LIST_END = `(?=$ | [STOP comma dash close] | [COMMA] joiner | and? include [IDLE]* [WHO] | and? [with open]? ${CUE} | and for | and [IDLE]{1,4} affected)`
 
 export const EXCLUSION_RULES: GrammarRule[] = [
   {
@@ -36,7 +36,7 @@ export const EXCLUSION_RULES: GrammarRule[] = [
   },
   {
     name: 'an exception with hours of its own',
-    pattern: `${CUE} (?=[IDLE WHO and]+ comma? for? which [IDLE whereas]* [strike takesPart] [IDLE reduced whereas]* ${CLOCK}) | except (?=[IDLE WHO and]* [WHO] [colon open] strike? ${CLOCK})`,
+    pattern: `${CUE} (?=[IDLE WHO and]+ comma? for? which [IDLE whereas]* [strike takesPart] [IDLE reduced whereas]* ${CLOCK}) | except (?=[IDLE WHO and]* [WHO] [colon open] strike? ${CLOCK} | [IDLE]* mode route [IDLE name and]+ range $)`,
     read: as('whereas'),
     examples: {
       '24 ore ad eccezione della metro che sciopera dalle 9 alle 13': 'whereas',

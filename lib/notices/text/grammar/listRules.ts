@@ -120,6 +120,13 @@ export const LIST_RULES: GrammarRule[] = [
     examples: { '24 ore escluso il tpl nel rispetto delle fasce di garanzia': 'stop' },
   },
   {
+    name: "a list of those on strike that runs into one mode's hours",
+    pattern: `[WHO] for (?<=[takesPart affected] [^HOURS STOP for]* [comma and] [IDLE WHO]+) [IDLE]* mode [IDLE]* ${CLOCK}`,
+    read: ([item]) => (areVehicles(item!) ? null : FULL_STOP),
+    inserts: true,
+    examples: { '24 ore. riguarda bus, metro e officine per la metro dalle 9 alle 13': 'stop' },
+  },
+  {
     name: 'a railway and the other railways',
     pattern: `everyoneElse (?<=${CUE} [^HOURS STOP]* name neutral* [COMMA] [ofThe every]* everyoneElse) [neutral which]* mode`,
     read: (parts) => meaningsOf(parts, 'mode').find(({ entry }) => entry.modes.join() === 'train') ?? null,

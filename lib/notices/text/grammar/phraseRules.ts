@@ -2,10 +2,18 @@
 import { intersects } from '@/lib/lists'
 import { inTitleCase } from '../../names'
 import { meaningsOf, quote, saysWho, type Meaning, type Token } from '../tokens'
-import { FIRMS_NAMED_AS_SECTORS, LOCAL_TRANSPORT, SURFACE_ROUTES, type NamedLimit } from '../words/vocabulary'
+import {
+  ALL_TRANSPORT,
+  FIRMS_NAMED_AS_SECTORS,
+  LOCAL_TRANSPORT,
+  SURFACE_ROUTES,
+  type NamedLimit,
+} from '../words/vocabulary'
+import { CLOCK, CUE } from './listRules'
 import { as, type GrammarRule } from './rewrite'
 
 const FEW = '[IDLE]{0,5}'
+const PROMISE = '((?![open close]) [IDLE and unknown otherTrade mode stray only])'
 const NAME = '[ofThe chatter part]{0,2} (unknown ofThe?){1,4}'
 
 /** A depot or other unit, called by the words after it. */
@@ -110,9 +118,30 @@ export const PHRASE_RULES: GrammarRule[] = [
   {
     name: "another trade's guarantee",
     pattern:
-      '(guarantee [neutral]* otherTrade unknown? | (?<=^ | [STOP comma dash open]) otherTrade guarantee) (?=$ | [STOP comma dash close] | colon? [WHO])',
+      '(guarantee [neutral]* otherTrade unknown? | (?<=^ | [STOP comma dash open] | range and) [otherTrade offices] guarantee) (?=$ | [STOP comma dash close] | colon? [WHO])',
     read: as('remark'),
     examples: { 'dalle 9 alle 12 e (garantiti gli scuolabus) dalle 15 alle 18': 'remark' },
+  },
+  {
+    name: 'a promise about another trade',
+    pattern: `(?<=^ | [STOP comma dash open]) (?=${PROMISE}* otherTrade) ${PROMISE}* guarantee ${PROMISE}* (?=$ | [STOP close])`,
+    read: (parts) =>
+      meaningsOf(parts, 'mode').every(({ entry }) => entry === ALL_TRANSPORT) ? { kind: 'remark' } : null,
+    examples: { 'dalle 9 alle 13. per gli scuolabus sarà garantita la corsa del mattino': 'remark' },
+  },
+  {
+    name: 'a ban on overtime',
+    pattern: `overtime ([IDLE overtime turn]* (and? overtime | and? [date period] | (?<=[date period stray]) [COMMA] [date period stray] | range))*`,
+    // Undated hours may be the strike's own.
+    read: (parts) =>
+      meaningsOf(parts, 'range').every(({ from, to }) => from?.date && to?.date) ? { kind: 'remark' } : null,
+    examples: { 'dalle 9 alle 13; blocco dello straordinario dal 2/3 al 31/3': 'remark' },
+  },
+  {
+    name: 'overtime with hours that may be anyone’s',
+    pattern: 'overtime',
+    read: as('shift'),
+    examples: { 'dalle 9 alle 13 e straordinario dalle 18 alle 20': 'shift' },
   },
   {
     name: 'the usual formula',
@@ -143,6 +172,12 @@ export const PHRASE_RULES: GrammarRule[] = [
     pattern: 'otherDay',
     read: as('condition'),
     examples: { 'esclusi i voli già previsti': 'condition' },
+  },
+  {
+    name: 'the day of the vote or strike for which some are excluded',
+    pattern: `[date period stray] (?<=${CUE} [^STOP]* affected [^STOP range length dayLength wholeDay]*) (?![^STOP]* ${CLOCK})`,
+    read: as('unknown'),
+    examples: { '24 ore, esclusi i comuni interessati dalle elezioni del 14/3': 'unknown' },
   },
   {
     name: 'a reason',

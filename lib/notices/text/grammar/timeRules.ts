@@ -137,7 +137,7 @@ function intoAnotherDay(parts: Token[]): Meaning | null {
 
 const TIME = '[FIGURE EDGE]'
 const SLIPS = '[hour comma stop colon]'
-const DATE = '([ofThe day FROM TO open]{0,3} date close?)'
+const DATE = '((comma (?=ofThe))? [ofThe day FROM TO open]{0,3} date close?)'
 const ASIDE = '[unknown neutral chatter onwards comma stop semicolon and with]{0,2}'
 const END = `(${ASIDE} dash? until | stop? [dash slash] [clock number])`
 /** "Dalle 9 dalle 13" is a slip for "alle", unless the second one opens a range of its own. */
@@ -190,11 +190,12 @@ export const TIME_RULES: GrammarRule[] = [
   },
   {
     name: 'a length',
-    pattern: `${NOT_A_CLOCK} (number hour (and? number minutes | and partOfHour | and number (?![hour dash slash TO])) | [number decimal] hour | number minutes | number day (?!date))`,
+    pattern: `${NOT_A_CLOCK} (number hour (and? number minutes | and partOfHour | and number (?![hour dash slash TO]) | number (?=colon)) | [number decimal] hour | number minutes | number day (?!date))`,
     read: lengthOf,
     examples: {
       '4 ore': '240 minutes',
       '2 ore e 30 min.': '150 minutes',
+      "3 ore 30': dalle 9 alle 12.30": '210 minutes',
       "un'astensione di tre ore e mezza": '210 minutes',
     },
   },

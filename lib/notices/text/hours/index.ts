@@ -1,4 +1,5 @@
 // Each statement's hours, and those of whatever no statement singles out. Nothing narrows unless it is understood.
+import { FLIGHT_WINDOWS, operatorsWithIds } from '@/constants/operators'
 import { without } from '@/lib/lists'
 import type { Day } from '@/lib/time/days'
 import { isGeneralNotice, type Notice } from '../notice'
@@ -13,7 +14,7 @@ import {
   spellsOut,
   type HoursStatement,
 } from '../subjects/statements'
-import { dayOf, lastEndOf, wholeDays, type Stretch } from './stretches'
+import { dayOf, daysNamedIn, lastEndOf, wholeDays, type Stretch } from './stretches'
 import { EVERYONE, isWide, type ClauseSubject } from '../subjects'
 import { isDate, isRange, isTold, rangesOf, tokensOf, type Timing } from '../clauses/timings'
 import { has, isIdle, isSeparator, tokenOf } from '../tokens'
@@ -67,6 +68,17 @@ function hoursOf(statement: HoursStatement, main: HoursStatement | undefined, no
       ]
 }
 
+function usualHoursOf({ operatorIds }: ClauseSubject, { trade }: Notice): string[][] {
+  const own = operatorIds.length > 0 ? operatorIds : trade.operatorIds
+  const usual = operatorsWithIds(trade.mainline ? ['trenitalia', ...own] : own).flatMap(
+    (one) => one.usualWindows,
+  )
+  return [...usual, ...(trade.modes.includes('flight') ? [FLIGHT_WINDOWS] : [])].flatMap((one) => [
+    one.hours,
+    one.holidayHours ?? [],
+  ])
+}
+
 function planOf(
   statement: HoursStatement,
   main: HoursStatement | undefined,
@@ -88,6 +100,7 @@ function planOf(
       mayBeWindows,
       deniesWindows: text.deniesWindows,
       isAlone: text.isOneClause,
+      usualHours: usualHoursOf(statement.subject, notice),
     },
     notice,
   )
@@ -118,7 +131,9 @@ const looksLikeGroup = ({ words }: ClauseSubject) =>
 function isUnreadRemark(statement: HoursStatement, hasMain: boolean, notice: Notice): boolean {
   const { subject, hours } = statement
   if (!subject.isUnread || !isWide(subject) || mayBeOtherTrade(statement, notice)) return false
-  return has(subject.words, 'misfit') || !hours.some(isRange) || (hasMain && !looksLikeGroup(subject))
+  if (has(subject.words, 'misfit')) return true
+  if (isGeneralNotice(notice) && subject.modeWords.length > 0) return false
+  return !hours.some(isRange) || (hasMain && !looksLikeGroup(subject))
 }
 
 /** Another trade's night shift is no reason for an alarm on the eve. */
@@ -134,10 +149,10 @@ function onRowDays(plan: HoursPlan, { days }: Notice): HoursPlan {
 }
 
 /**
- * A day at either end of the row that no hours touch and no date names has unknown hours. If some words were
- * not understood, so has the night that leads to it.
+ * A day at either end of the row that no hours touch has unknown hours, unless the text's dates skip it. If some
+ * words were not understood, so has the night that leads to it.
  */
-function emptyDays(plans: HoursPlan[], { namedDays }: TextFacts, { days, unread }: Notice): Stretch[] {
+function emptyDays(plans: HoursPlan[], skipped: Day[], { days, unread }: Notice): Stretch[] {
   const stretches = plans.flatMap((plan) => plan.stretches)
   const start = Math.min(...stretches.map((stretch) => stretch.start))
   const end = Math.max(...stretches.map(lastEndOf))
@@ -145,8 +160,8 @@ function emptyDays(plans: HoursPlan[], { namedDays }: TextFacts, { days, unread 
   const touched =
     unread.length > 0 ? { start, end } : wholeDays({ first: dayOf(start), last: dayOf(end - 1) }, false)
   return [
-    ...(dayOf(start) > days.first && !namedDays.includes(days.first) ? [{ ...row, end: touched.start }] : []),
-    ...(dayOf(end) < days.last && !namedDays.includes(days.last) ? [{ ...row, start: touched.end }] : []),
+    ...(dayOf(start) > days.first && !skipped.includes(days.first) ? [{ ...row, end: touched.start }] : []),
+    ...(dayOf(end) < days.last && !skipped.includes(days.last) ? [{ ...row, start: touched.end }] : []),
   ]
 }
 
@@ -200,17 +215,6 @@ function addedTo(general: HoursPlan, part: Planned, { trade }: Notice): Planned[
   ]
 }
 
-/** With no general hours, those under a heading that is not understood may be any of the others'. */
-function withUnread(parts: Planned[]): Planned[] {
-  const unread = parts.filter(
-    ({ subject }) => subject.isUnread && isWide(subject) && !looksLikeGroup(subject),
-  )
-  return parts.map((part) => ({
-    ...part,
-    plan: merged([part.plan, ...without(unread, [part]).map(({ plan }) => plan)]),
-  }))
-}
-
 export function readPlans(statements: HoursStatement[], text: TextFacts, notice: Notice): Plans {
   const mains = mainOf(statements, notice)
   const others = statements.filter((one) => !isDefault(one))
@@ -228,11 +232,14 @@ export function readPlans(statements: HoursStatement[], text: TextFacts, notice:
   const fallbacks = hasMain ? mains : statements.filter((one) => isRemainder(one, statements))
   const stated = fallbacks.length > 0 ? fallbacks.map(plan) : [unstatedRest(others, text, notice)]
   const general = merged([...stated, ...trades.map((one) => onRowDays(plan(one), notice))])
-  const parts = hasMain ? own.flatMap((part) => addedTo(general, part, notice)) : withUnread(own)
+  const parts = hasMain ? own.flatMap((part) => addedTo(general, part, notice)) : own
 
   const all = [...(hasMain || parts.length === 0 ? [general] : []), ...parts.map((part) => part.plan)]
+  // Only a date that closes a range, or is somebody else's, says that a day is free.
+  const dates = statements.flatMap(({ hours }) => tokensOf(hours.filter(isDate)))
+  const skipped = notice.unread.length > 0 ? [] : without(text.namedDays, daysNamedIn(dates, notice.days))
   const unknown = [
-    ...emptyDays(all, text, notice),
+    ...emptyDays(all, skipped, notice),
     ...remarks.flatMap((one) => asUnknown(plan(one).stretches, notice.days)),
   ]
   const finished = (some: HoursPlan, isCrossed: boolean): HoursPlan => ({

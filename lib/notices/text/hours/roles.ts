@@ -1,5 +1,5 @@
 // Whether a clause's ranges are its strike or its guaranteed windows. A stated length settles it.
-import { MINUTES_PER_DAY } from '@/lib/time/days'
+import { MINUTES_PER_DAY, parseMinutes } from '@/lib/time/days'
 import {
   addsUp,
   isRange,
@@ -13,7 +13,7 @@ import {
   type Range,
   type Timing,
 } from '../clauses/timings'
-import { has, type Rule, type RuleStep } from '../tokens'
+import { has, type Moment, type Rule, type RuleStep } from '../tokens'
 
 /** What the rest of the text says about a clause. */
 export type Surroundings = {
@@ -23,6 +23,8 @@ export type Surroundings = {
   deniesWindows: boolean
   /** No other clause gives any hours. */
   isAlone: boolean
+  /** Each set of usual windows of those whom the clause is about, as "HH:mm-HH:mm". */
+  usualHours: string[][]
 }
 
 type Facts = Surroundings & {
@@ -38,6 +40,8 @@ type Facts = Surroundings & {
 }
 
 const FIRST_SERVICE = 5 * 60
+/** The end of service counts as midnight, but may come this much later. */
+const LAST_SERVICE = 3 * 60
 const LONGEST_WINDOW = 4.5 * 60
 /** The law guarantees about six hours. */
 const LONGEST_GUARANTEE = 9 * 60
@@ -81,6 +85,16 @@ const overlap = (first: Timing[], second: Timing[]) =>
     ),
   )
 
+const isNear = (moment: Moment | null, time = '') =>
+  Math.abs((moment?.minutes ?? NaN) - parseMinutes(time)) <= 1
+
+const areSame = (ranges: Range[], windows: string[]) =>
+  ranges.length === windows.length &&
+  windows.every((window) => {
+    const [start, end] = window.split('-')
+    return ranges.some(({ from, to }) => (!from || from.inWords || isNear(from, start)) && isNear(to, end))
+  })
+
 const isCalledGuaranteed = ({ told }: Facts) => told.some(({ cue }) => cue === 'guarantee')
 const isOnlyStart = (ranges: Timing[]) =>
   ranges.length === 1 && rangesOf(ranges).every(({ from, to }) => from && !to)
@@ -107,6 +121,16 @@ export const ROLE_RULES: RoleRule[] = [
       addsUp(rangesOf(facts.ranges), facts.length) &&
       !(isCalledGuaranteed(facts) && facts.told.length > 1),
     examples: { '4 ore nel rispetto delle fasce di garanzia dalle 9 alle 13': 'strike' },
+  },
+  {
+    name: "bare ranges that are the operator's usual windows",
+    verdict: 'windows',
+    applies: ({ ranges, usualHours, deniesWindows }) =>
+      ranges.length > 1 &&
+      !deniesWindows &&
+      ranges.every(({ cue }) => cue !== 'strike') &&
+      usualHours.some((hours) => areSame(rangesOf(ranges), hours)),
+    examples: { 'da inizio servizio alle 8.45 e dalle 15 alle 17.59': 'windows' },
   },
   {
     name: 'windows that are then denied',
@@ -184,8 +208,9 @@ export const ROLE_RULES: RoleRule[] = [
       const total = totalOf(rangesOf(hours))
       if (length === null || total === 0 || length >= MINUTES_PER_DAY || addsUp(rangesOf(hours), length))
         return false
+      const runsLate = rangesOf(hours).at(-1)!.to?.inWords
       return (
-        total < length ||
+        total + (runsLate ? LAST_SERVICE : 0) < length ||
         (total > length &&
           !isDayLong &&
           isRange(hours[0]!) &&
@@ -238,7 +263,7 @@ export function readRoles(
   const rest = hours.filter((timing) => !windows.includes(timing))
   const { strike } = readRoles(
     rest,
-    { closing: null, mayBeWindows: false, deniesWindows: true, isAlone: false },
+    { closing: null, mayBeWindows: false, deniesWindows: true, isAlone: false, usualHours: [] },
     steps,
   )
   return { strike, windows: strike ? rangesOf(windows) : [] }

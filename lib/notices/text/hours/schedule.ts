@@ -64,6 +64,9 @@ function sectionPlan(section: Section, row: Dating, surroundings: Surroundings, 
   )
   const isDoubtful = placed.some(({ known }) => !known)
   if (isDoubtful) notice.unread.push(tokensOf(halves))
+  // Over several days, half a range may run into any of them.
+  if (isDoubtful && row.last > row.first && (ranges.length > 1 || !ranges[0]!.from?.date))
+    return { stretches: asUnknown(placed, row), windows: [], isDoubtful }
   const spans = readWindows(windows, row, named)
   if (windows.length > 0) notice.windows.push({ words: tokensOf(without(section.hours, strike)), spans })
   const stretches =

@@ -67,8 +67,10 @@ export function uncovered(mode: Mode, all: Part[], isStrict: boolean, notice: No
     )
   )
     return false
+  // Trams are named by their city, so hours in another province that leave its trams out do not stop them.
+  const speaking = mode === 'tram' && !isStrict && !notice.trade.sectorWide ? all : parts
   const left = provinces.filter(
-    (code) => !parts.some((part) => namesPlace(part) && holdsProvince(part, code)),
+    (code) => !speaking.some((part) => namesPlace(part) && holdsProvince(part, code)),
   )
   return left.length > 0 && (notice.area.scope === 'national' || left)
 }

@@ -1,5 +1,5 @@
 // Statements become the services of a strike, each with its modes and its schedule.
-import type { Mode } from '@/constants/modes'
+import { MODES, type Mode } from '@/constants/modes'
 import { operatorsWithIds } from '@/constants/operators'
 import { common, intersects, unique, without } from '@/lib/lists'
 import { holdsProvince } from '@/lib/strikes/area'
@@ -7,12 +7,13 @@ import type { Service } from '@/lib/strikes/model'
 import { province } from '../../places'
 import { METRO_PROVINCES, uncovered } from './coverage'
 import { isPlainlyLimited } from './limits'
-import type { Notice } from '../notice'
+import { isGeneralNotice, type Notice } from '../notice'
 import type { Plans, Planned } from '../hours'
 import { scheduleOf, type HoursPlan } from '../hours/schedule'
 import type { HoursStatement } from '../subjects/statements'
-import { EVERYONE, type ClauseSubject } from '../subjects'
-import { namesPlaceOrCompany, placesIn } from '../subjects/targets'
+import { EVERYONE, isWide, type ClauseSubject } from '../subjects'
+import { modesMeant, namesPlaceOrCompany, placesIn } from '../subjects/targets'
+import { has, isComma, isStop, meaningsOf, splitAt, type Token } from '../tokens'
 
 /** The company's modes, and those that its text gives hours of their own. */
 export function modesWithText({ trade }: Notice, statements: HoursStatement[]): Mode[] {
@@ -20,6 +21,20 @@ export function modesWithText({ trade }: Notice, statements: HoursStatement[]): 
     .flatMap(({ subject }) => subject.modeWords)
     .filter((entry) => !entry.vague && !intersects(entry.modes, trade.modes))
   return added.length > 0 ? unique([...trade.modes, ...added.flatMap((entry) => entry.modes)]) : trade.modes
+}
+
+/** The types of passenger transport that some words list among those on strike. */
+export function modesOnStrike(runs: Token[][]): Mode[] {
+  const items = runs
+    .flatMap((words) => splitAt(words, isStop))
+    .filter((sentence) => !has(sentence, 'guarantee', 'joiner'))
+    .flatMap((sentence) => splitAt(sentence, (word) => isComma(word) || word.kind === 'for'))
+  const entries = items.flatMap((item) =>
+    meaningsOf(item, 'mode')
+      .map(({ entry }) => entry)
+      .filter((entry) => !entry.partial && !(entry.vague && has(item, 'unknown', 'otherTrade'))),
+  )
+  return common([...MODES], modesMeant(entries))
 }
 
 /** Keeps those of `modes` that a clue names, unless that leaves none. */
@@ -58,7 +73,12 @@ function draftsOf(parts: Planned[], modes: Mode[], notice: Notice): Draft[] {
     )
     .map((part) => ({ ...part, modes: modesOf(part.subject, modes, notice, tramIsNamed) }))
   return drafts.map((draft, at) => {
-    const taken = drafts.slice(at + 1).flatMap((later) => (singlesOutModes(later.subject) ? later.modes : []))
+    // In a general strike, a trade that is not known is none of the modes with a clause of their own.
+    const others =
+      isGeneralNotice(notice) && draft.subject.isUnread && isWide(draft.subject)
+        ? drafts
+        : drafts.slice(at + 1)
+    const taken = others.flatMap((other) => (singlesOutModes(other.subject) ? other.modes : []))
     const isListed = (mode: Mode) => draft.subject.modeWords.some((entry) => entry.modes.join() === mode)
     return {
       ...draft,
@@ -96,7 +116,11 @@ function restOf(
 ): { subject: ClauseSubject; modes: Mode[] } {
   const parts = drafts
     .filter(({ subject }) => subject.isExact || !hasMain)
-    .map((draft) => ({ ...draft.subject, modes: draft.modes }))
+    // A subject that was widened out of doubt speaks only for the modes that it names.
+    .map(({ subject, modes: own }) => ({
+      ...subject,
+      modes: subject.modes.length > 0 || subject.isExact ? own : narrowed(own, modesMeant(subject.modeWords)),
+    }))
   const gaps = modes
     .map((mode) => ({ mode, left: uncovered(mode, parts, hasMain, notice) }))
     .filter(({ left }) => left)

@@ -82,7 +82,9 @@ const mayBeAnything = (item: Token[]) =>
 /** A limit holds for a list only if it holds for each of its items. */
 function widened(named: Named, items: Token[][]): Named {
   if (items.length < 2) return named
-  if (items.some(mayBeAnything)) return { ...named, ...EVERYONE, modeWords: named.modeWords }
+  // After a dash, such words only say which part of the item before them is meant.
+  if (items.some((item, at) => mayBeAnything(item) && (at === 0 || !has(item.slice(0, 1), 'dash', 'slash'))))
+    return { ...named, ...EVERYONE, modeWords: named.modeWords }
   const listed = splitAt(items.flat(), ({ kind }) => kind === 'and')
   const some = (test: (item: Token[]) => boolean) => listed.length > 1 && listed.some(test)
   const isCompanyAlone = (item: Token[]) => has(item, 'operator') && !has(item, 'mode', 'lines')
@@ -171,7 +173,7 @@ export function readSubject(words: Token[], notice: Notice): ClauseSubject {
   const isOpen = has(words, 'include', 'misfit') || opensWithRemark(words)
   const { aside, counted } = sortedOut(all, isOpen, words[0]!.kind === 'and', notice)
   const named = modesOfItems(counted, namedIn(counted.flat(), notice))
-  const target = isOpen ? { ...named, ...EVERYONE } : widened(named, counted)
+  const target = isOpen ? { ...EVERYONE, modeWords: named.modeWords } : widened(named, counted)
   const isUnread = counted.flat().some(isUnreadWord) || words.some(namesSomeoneAside)
   const isPart = has(words, 'joiner') || namesOnlyPart(counted, named, notice)
   return {

@@ -25,9 +25,9 @@ function operatorOf(
   { area, trade, isItem }: Context,
 ): Meaning | null {
   const operators = operatorsAmong(candidates, area)
-  // A contractor's notice may name the airport company that it works for.
+  // A contractor's notice may name the airport company that it works for, and a railway's the track that it runs on.
   const isClient =
-    trade.indirect &&
+    (trade.indirect || (!trade.sectorWide && operators.every(({ role }) => role === 'track'))) &&
     !isItem &&
     !operators.some(({ id }) => trade.companies.some(({ operatorId }) => operatorId === id))
   if (isClient && operators.length > 0) return { kind: 'neutral' }

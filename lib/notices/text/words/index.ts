@@ -3,10 +3,20 @@ import { memoByKey } from '@/lib/memo'
 import { fold } from '../../names'
 import { namesIn } from '../../operatorNames'
 import { longestPhrase } from '../../phrases'
-import { fillers, grammarPhrases, isGrammar, isSpelt, ofThe, placePhrases, setOf, stemOf } from './lexicon'
+import {
+  fillers,
+  grammarPhrases,
+  isGrammar,
+  isSpelt,
+  ofThe,
+  placePhrases,
+  setOf,
+  stemOf,
+  unclipped,
+} from './lexicon'
 import type { Punctuation, Meaning, MeaningOf, RuleStep, Token } from '../tokens'
 import { meantAt, missingSpaceIn } from './typos'
-import { ABBREVIATIONS } from './vocabulary'
+import { ABBREVIATIONS, LEADING, PHRASE_OPENERS } from './vocabulary'
 
 // Figures that are no time: a list (10,11,12), an ordinal that is not the first of a month, or an aircraft.
 const LABEL =
@@ -39,6 +49,8 @@ const MARKS: Record<string, Punctuation> = {
 
 const UNKNOWN: Meaning = { kind: 'unknown' }
 const abbreviations = setOf(ABBREVIATIONS)
+const leading = setOf(LEADING)
+const phraseOpeners = setOf(PHRASE_OPENERS)
 
 function figureMeaning(text: string): Meaning {
   const [whole = '', fraction, year] = text.split(/\D+/)
@@ -70,9 +82,13 @@ const readPiece = memoByKey((text: string): Piece => {
 
 const isLetter = (character = '') => /[a-zà-ÿ]/i.test(character)
 
-/** The stop of "serv." and the hyphen of "sud-est" part nothing. */
+const wholeOf = (word: string) => (readPiece(word).isKnown ? undefined : unclipped(word))
+
+/** The stop of "serv.", the hyphen of "sud-est" and the comma of "del, 19/1" part nothing. */
 function isInsideWording(source: string, at: number, previous: string): boolean {
-  if (source[at] === '.') return isLetter(source[at - 1]) && abbreviations.has(previous)
+  if (source[at] === ',') return leading.has(previous)
+  if (source[at] === '.')
+    return isLetter(source[at - 1]) && (abbreviations.has(previous) || wholeOf(previous) !== undefined)
   return source[at] === '-' && isLetter(source[at - 1]) && isLetter(source[at + 1])
 }
 
@@ -98,9 +114,11 @@ function piecesOf(source: string): Placed[] {
     const start = source.indexOf(text, end)
     const lower = text.toLowerCase()
     end = start + text.length
-    if (!isFiller(lower, source[end]) && !isInsideWording(source, start, previous))
+    const whole = source[end] === '.' && wholeOf(lower)
+    if (whole) placed.push({ piece: { ...readPiece(whole), key: lower }, start, end })
+    else if (!isFiller(lower, source[end]) && !isInsideWording(source, start, previous))
       placed.push(...unglued(lower, start))
-    previous = lower
+    if (lower !== "'" && lower !== '’') previous = lower
   }
   return placed
 }
@@ -152,7 +170,9 @@ export function readWords(source: string, steps: RuleStep[]): Token[] {
     pieces[at] = { ...readPiece(meant), key: pieces[at]!.key }
   }
 
-  const stems = pieces.map(({ stem }) => stem)
+  const stems = pieces.map(({ stem }, at) =>
+    stem === ',' && phraseOpeners.has(pieces[at - 1]?.key ?? '') ? '' : stem,
+  )
   const words: Token[] = []
   for (let at = 0; at < pieces.length;) {
     const { value, end } = longer(

@@ -48,6 +48,7 @@ const grammar = lazily(() => {
   const words = [...spellings.keys(), ...fillers]
   // Names are matched as spelt, so these come after the words that a typo may stand for.
   add(vocabulary.UNION_NAMES, { kind: 'union' })
+  add(vocabulary.TRENITALIA_DIVISIONS, { kind: 'operator', operatorIds: ['trenitalia'] })
   return {
     phrases,
     spellings: words,
@@ -63,11 +64,19 @@ export const kindOfWord = (word: string): Kind =>
 export const isSpelt = (word: string): boolean => grammar().isSpelt(word)
 export const isGrammar = (stem: string): boolean => grammar().stems.has(stem)
 
+const clipped = [...setOf(vocabulary.CLIPPED)].map((entry) => entry.split('|') as [string, string])
+
+/** The word that some letters are short for. */
+export const unclipped = (word: string): string | undefined =>
+  clipped.find(([head, tail]) => word.startsWith(head) && (head + tail).startsWith(word))?.join('')
+
 /** Regions, provinces and airports, by their words as spelt. */
 export const placePhrases = lazily(() => {
   const phrases = noPhrases<MeaningOf<'name'>>()
   const named = (name: string) => {
-    const words = (fold(name).match(/[a-z]+/g) ?? []).filter((word) => !fillers.has(word) && !ofThe.has(word))
+    const words = (fold(name).match(/[a-z]+|\./g) ?? []).filter(
+      (word) => !fillers.has(word) && !ofThe.has(word),
+    )
     return (phraseNode(phrases, words).value ??= { kind: 'name' })
   }
   for (const [name, place] of namedPlaces()) named(name).place = place

@@ -11,6 +11,7 @@ import {
   isSpelt,
   kindOfWord,
   ofThe,
+  placePhrases,
   stemOf,
 } from './lexicon'
 import { CLASSES, type Kind } from '../tokens'
@@ -34,11 +35,12 @@ const hourWordNear = (typed: string): string | undefined =>
 
 const SHORTEST_WITH_TYPO = 4
 const SHORTEST_INFLECTED = 6
+const SHORTEST_UNMISTAKABLE = 8
 
 /** Doubling the wrong consonant is one slip: "marritimo". */
 const undoubled = memoByKey((word: string) => word.replace(/(.)\1/g, '$1'))
 
-/** A word with another ending than the vocabulary's may have a letter missing, extra or swapped, but not wrong. */
+/** A word with another ending than the vocabulary's may have a letter missing, extra or swapped, or if long, wrong. */
 function isNear(typed: string, stem: string, meant: string): boolean {
   if (typed.length < SHORTEST_WITH_TYPO && typed.length >= meant.length)
     return typed.length === meant.length && isSwap(typed, meant)
@@ -46,7 +48,9 @@ function isNear(typed: string, stem: string, meant: string): boolean {
   if (typed.length < SHORTEST_INFLECTED) return false
   const other = stemOf(meant)
   if (undoubled(stem) === undoubled(other)) return true
-  return other.length === stem.length ? isSwap(stem, other) : isOneEditAway(stem, other)
+  return other.length === stem.length && typed.length < SHORTEST_UNMISTAKABLE
+    ? isSwap(stem, other)
+    : isOneEditAway(stem, other)
 }
 
 /** One edit leaves one of a word's first two letters among the first two. */
@@ -67,14 +71,19 @@ const wordsNear = memoByKey((typed: string): string[] => {
 
 /** A short first word is too often a mere prefix, and two modes together are a name: "Trambus". */
 function areTwoWords(first: string, second: string): boolean {
-  const isFirst = (first.length > 3 || linkWords().includes(first)) && (isSpelt(first) || fillers.has(first))
-  const isSecond = isFirst && (isGrammar(stemOf(second)) || fillers.has(second) || ofThe.has(second))
+  const isLong = first.length > 3 || linkWords().includes(first) || second.length >= SHORTEST_INFLECTED
+  if (!isLong || !(isSpelt(first) || fillers.has(first) || kindOfWord(first) === 'mode')) return false
+  const isSecond =
+    isGrammar(stemOf(second)) ||
+    fillers.has(second) ||
+    ofThe.has(second) ||
+    Boolean(placePhrases().next?.get(second)?.value)
   return isSecond && !(kindOfWord(first) === 'mode' && kindOfWord(second) === 'mode')
 }
 
-/** Where a space is missing from two grammar words, or -1. A typo is the likelier slip. */
+/** Where a space is missing from a grammar word and the word or place after it, or -1. A typo is the likelier slip. */
 export const missingSpaceIn = memoByKey((typed: string): number => {
-  for (let at = 3; at < typed.length - 2; at++)
+  for (let at = 3; at < typed.length - 1; at++)
     if (areTwoWords(typed.slice(0, at), typed.slice(at))) return wordsNear(typed).length > 0 ? -1 : at
   return -1
 })

@@ -12,12 +12,25 @@ export const FILLERS = `il lo la l i gli le un una uno di d in nel nell nella ne
 export const ARTICLES = 'il lo la l i gli le'
 export const IN_PLACE = 'in nel nell nella nello nei nelle negli'
 
+/** Nothing ends on one of these, so a comma after it is a slip. */
+export const LEADING = `il lo la gli le di nel nella presso della dello delle degli del dell dei dal dall dalle da al all
+  alle per con`
+
+/** A comma after one of these is a slip if the word after it makes a phrase: "trasporto, aereo". */
+export const PHRASE_OPENERS = 'trasporto appalti inizio fine termine intera fasce'
+
 /** A full stop after one of these ends no sentence. */
-export const ABBREVIATIONS = `vv ff serv lav escl trasp ferr coop art artt min pers soc dip div prov az dir reg sett op
-  ex ecc etc ca co gg oo ss nr prot ord amm extraurb urb org sind lun mar mer gio ven sab dom f g l m n p r s t v`
+export const ABBREVIATIONS = `vv ff serv lav fer coop art artt min pers soc socc dip div prov az dir reg sett op
+  ex ecc etc ca co gg oo ss nr prot ord amm extraurb urb org sind lun mar mer gio ven sab dom sist adr f g l m n p r s t v`
+
+/** Words that a full stop cuts short, anywhere from the bar on: "ferr.", "ferrov.", "ferroviar.". */
+export const CLIPPED = `ferr|oviario marit|timo aerop|ortuale autostr|adale autofer|rotranvieri autom|obilistico tras|porto
+  pub|blico loc|ale app|alti circ|olazione sic|urezza strad|ale port|uale elic|otteri logis|tica rot|aia mod|alita
+  terr|itoriale viag|giante navig|ante man|utenzione infr|astruttura ammin|istrativo imp|ianti escl|uso giorn|ata
+  prest|azione cons|ultazioni prec|edentemente naz|ionale magg|iori metrop|olitana`
 
 /** Words that differ from another only in their ending, and mean something else. */
-export const UNSTEMMED = 'sciopera sciopererà salve salvi prima dalle giorni mezzi'
+export const UNSTEMMED = 'sciopera sciopererà salve salvi prima dalle giorni mezzi metre'
 
 export const MONTHS =
   'gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre'
@@ -101,9 +114,10 @@ export const TIME_WORDS = {
     intera durata giornata, intero arco giornata, intero servizio giornaliero`,
   /** Says when only with other words, as in `shift`. */
   turn: 'turno, prestazione, nastro',
-  shift: `intero turno, intera prestazione, mezzo turno, metà turno, mezza giornata, straordinario,
+  shift: `intero turno, intera prestazione, mezzo turno, metà turno, mezza giornata,
     turno mattutino, turno pomeridiano, turno notturno, turno mattina, giornata lavorativa, orario lavoro,
     intero orario`,
+  overtime: 'straordinario, supplementare, reperibilità',
   /** Of a shift or a service, or else of staff who work office hours. */
   daily: 'giornaliero',
   /** Says something about time that the reader cannot put on a clock. */
@@ -114,7 +128,8 @@ export const TIME_WORDS = {
   /** After another mode, it is local transport. */
   locally: 'locale',
   local: `territoriale, territorialmente, localmente, aziendale, diverse, differenti, differenziate, variabili,
-    definire, stabilire, comunicare, concordare, definirsi, stabilirsi`,
+    definire, stabilire, comunicare, concordare, definirsi, stabilirsi, non comunicate, non specificate,
+    non indicate, non definite, non precisate, non pervenute`,
 }
 
 /** Words that shape a sentence. */
@@ -141,7 +156,7 @@ export const CUES = {
     servizi minimi, servizi essenziali, servizi pubblici essenziali,
     servizi indispensabili, prestazioni indispensabili, prestazioni minime, minimi, essenziali, indispensabili`,
   band: 'fascia, fasce orarie, finestre',
-  exclude: `escluso, escl, esclusione, esclude, escluderà, escludono, escludendo, escludere, esonerato, esonero, esentato, esente, esenzione,
+  exclude: `escluso, esclusione, esclude, escluderà, escludono, escludendo, escludere, esonerato, esonero, esentato, esente, esenzione,
     stato escluso, stato revocato per, a esclusione, ad esclusione, fatta esclusione, sola esclusione, unica esclusione, esclusione totale,
     totale esclusione, revocato per, revocato limitatamente, revoca per, sospeso per`,
   /** Like `exclude`, but after another exclusion it takes some of that back. */
@@ -169,16 +184,20 @@ export const CUES = {
     differito dal, rinviato dal`,
   reduced: 'ridotto, stato ridotto, riduzione, rimodulato',
   insteadOf: 'anziché, luogo, inizialmente, originariamente',
-  strike: `sciopero, astensione, fermo, agitazione, azione, stop, astensione dal lavoro, sciopero regionale,
+  strike: `sciopero, astensione, fermo, agitazione, azione, stop, blocco, astensione dal lavoro, sciopero regionale,
     sciopero provinciale, avrà luogo, asterrà, asterranno, astiene, astengono, fermerà, fermeranno`,
 }
 
 export const UNION_NAMES = `cgil, cisl, uil, ugl, usb, cub, cobas, orsa, sgb, faisa, cisal, confsal, fast, filt, fit, uilt,
   uiltrasporti, adl, usi, confail, slai, unicobas, rsu`
 
+/** Trenitalia's regional divisions, which notices name without the company. */
+export const TRENITALIA_DIVISIONS =
+  'dor, dtr, dbr, direzione operativa regionale, direzione business regionale'
+
 /** Words for who strikes, other than modes and names. */
 export const GROUPS = {
-  otherTrade: `vvf, vv f, vv ff, vvff, vigili fuoco, corpo nazionale, autostrade, autostradale, sanità, sanitario, ssn,
+  otherTrade: `vvf, vv f, vv ff, vvff, vigili fuoco, corpo nazionale, autostrade, autostradale, autostr, sanità, sanitario, ssn,
     medici, infermieri, ospedali, farmacie, scuola, istruzione, università, ricerca, igiene ambientale, igiene urbana,
     rifiuti, ministeri, funzioni centrali, funzioni locali, pubblico impiego, pubblica amministrazione, elicotteri, merci,
     trasporto merci, merci rotaia, merci gomma, trasporto merci rotaia, trasporto merci gomma, autotrasporto, cargo,
@@ -186,7 +205,8 @@ export const GROUPS = {
     camere commercio, polizia, polizia locale, polizia municipale, credito, banche, poste, postale, elettrico, energia,
     petrolio, gas, acqua, carburanti, benzinai, telecomunicazioni, giustizia, commercio, turismo, industria,
     metalmeccanici, trasporto scolastico, scolastico, scuolabus, trasporto funebre, meteo, soccorso stradale, anas, sicurezza stradale,
-    circolazione e sicurezza stradale`,
+    circolazione e sicurezza stradale, ncc, noleggio con conducente, disabili, diversamente abili, studenti, alunni,
+    agricoltura, forze ordine`,
   offices: `impianti fissi, impianti, normalista, call center, centralino, magazzini, infrastruttura, operai, meccanici, lavaggisti,
     indiretto, tecnico, staff, parcheggi, sosta, ausiliario, ausiliari traffico, verificatori, servizi interni, interno,
     personale fisso, sedentario, turni fissi, vendita, vendita e assistenza, assistenza clienti, assistenti alla clientela,
@@ -212,7 +232,7 @@ export const GROUPS = {
   some: 'varie, alcune, talune, certe, numerose, molte, servizio ridotto, corse ridotte',
   staff:
     'personale, maestranze, pers, lavoratori, lavoratrici, lav ri, lav, dipendenti, agenti, operatori, dip',
-  firms: 'aziende, società, imprese, compagnie, vettori, gestori, soc, az, ditta',
+  firms: 'aziende, società, imprese, compagnie, vettori, gestori, soc, socc, az, ditta',
   placeWord: `regione, provincia, città, città metropolitana, area metropolitana, comune, bacino, territorio, isola, zona, zone,
     reg, prov`,
 }
@@ -273,9 +293,9 @@ export const LIMIT_WORDS = [
 export const IDLE_WORDS = {
   /** Changes nothing wherever it stands. */
   neutral: `settore, comparto, sett, categorie, servizio, serv, attività, seguenti, gruppo, spa, srl, scarl, area, ambito,
-    utenza, passeggeri, viaggiatori, persone, mondo, tipo, tipologia, genere, forma, natura, sue, loro, civile, collegamenti, pubblico e privato, mezzi, rete, sistema, operante, impiegato, ccnl,
+    utenza, passeggeri, viaggiatori, persone, mondo, tipo, tipi, tipologia, genere, forma, natura, sue, loro, civile, collegamenti, pubblico e privato, mezzi, rete, sistema, operante, impiegato, ccnl,
     sono, sarà, saranno, verrà, verranno, viene, vengono, resta, restano, rimane, rimangono, intende, intendono, essere,
-    presente, dall astensione, dalla protesta, dall agitazione, dalla mobilitazione,
+    dr, presente, dall astensione, dalla protesta, dall agitazione, dalla mobilitazione,
     dalla proclamazione, ora locale, ora italiana, tutta italia, territorio nazionale, sedi territoriali, appartenente,
     svolgono, competenza, tratti, entrambe giornate, entrambi giorni, esercitano, esercenti, effettuano, gestiscono,
     operano, applicano, cui applica ccnl, suo complesso, sua interezza, sua totalità, merci e passeggeri,
@@ -295,7 +315,7 @@ export const IDLE_WORDS = {
     mit, ministro trasporti, ministero trasporti, ministro infrastrutture e trasporti,
     ministero infrastrutture e trasporti, partenza capolinea, pendolari, avrà, durerà, decorrerà, effettuerà, attuato,
     fissato, portate a termine, senza decurtazione, ex, smi, pieno, rigoroso, completo, integrale, solare, individuate, vanno,
-    maggiore utenza, massima utenza`,
+    maggiore utenza, massima utenza, limitazione, entrata, uscita`,
 }
 
 export type PlainKind =
@@ -330,7 +350,7 @@ export const SURFACE_ROUTES: ModeWords = { words: '', modes: ['bus', 'tram'], va
 
 export const LOCAL_TRANSPORT: ModeWords = {
   modes: LOCAL_MODES,
-  words: `tpl, trasporto pubblico locale, trasporto locale, trasporto pubblico, pubblico locale, trasp pubblico locale,
+  words: `tpl, trasporto pubblico locale, trasporto locale, trasporto pubblico, pubblico locale,
     autoferrotranvieri, autoferrotranviario, autoferrotranvieri e internavigatori, autoferrotranvieri internavigatori,
     mezzi pubblici`,
 }
@@ -345,14 +365,14 @@ export const ALL_TRANSPORT: ModeWords = {
   modes: [...MODES],
   vague: true,
   words:
-    'trasporti, trasp, trasporti in generale, trasporti pubblici e privati, trasporto merci e passeggeri, mobilità',
+    'trasporti, trasporti in generale, trasporti pubblici e privati, trasporto merci e passeggeri, mobilità',
 }
 
 export const MODE_WORDS: ModeWords[] = [
   {
     modes: ['train'],
     words: `ferroviario, ferrovie, trasporto ferroviario, circolazione ferroviaria, tpl ferroviario,
-      ferroviarie tpl, ferroviarie trasporto pubblico locale, trasp ferroviario, ferrovieri`,
+      ferroviarie tpl, ferroviarie trasporto pubblico locale, ferrovieri, ferrov`,
   },
   { modes: ['train'], countable: true, words: 'treni, convogli' },
   railway('Circumvesuviana', 'linee vesuviane, circumvesuviana'),
@@ -368,20 +388,20 @@ export const MODE_WORDS: ModeWords[] = [
   { modes: ['tram'], countable: true, words: 'tram' },
   {
     modes: ['flight'],
-    words: 'aereo, aero, trasporto aereo, trasporto aero, trasp aereo, aviazione, cielo',
+    words: 'aereo, aero, trasporto aereo, trasporto aero, aviazione, cielo',
   },
   { modes: ['flight'], vague: true, countable: true, words: 'voli, volo' },
   { modes: ['flight'], vague: true, partial: true, words: 'aeroporto, aeroportuale, scalo' },
   {
     modes: ['ferry'],
-    words: 'marittimo, trasporto marittimo, trasp marittimo, navigazione, navale, mare, via mare',
+    words: 'marittimo, trasporto marittimo, navigazione, navale, mare, via mare, maritt',
   },
   { modes: ['ferry'], countable: true, words: 'traghetto, vaporetti, navi, aliscafi, battelli' },
   { modes: ['ferry'], vague: true, partial: true, words: 'isole minori, isole maggiori' },
   { modes: ['taxi'], words: 'taxi, tassisti, trasporto pubblico non linea' },
   LOCAL_TRANSPORT,
   { modes: ['bus', 'tram'], vague: true, words: 'superficie' },
-  { modes: ['metro', 'train'], vague: true, partial: true, words: 'ferro, ferr, rotaia' },
+  { modes: ['metro', 'train'], vague: true, partial: true, words: 'ferro, rotaia' },
   { modes: ['train', ...LOCAL_MODES], vague: true, words: 'gomma e ferro, ferro e gomma' },
   LAND_TRANSPORT,
   ALL_TRANSPORT,
@@ -405,4 +425,4 @@ export const EVERYDAY_NAMES = `fermo massa lodi prato cuneo potenza marche latin
 
 /** Firms outside the operator table whose names would read as all of a place's transport. */
 export const FIRMS_NAMED_AS_SECTORS =
-  /^(?:roma tpl|\S+ (?:trasporti|mobilit[aà])|ferrovie (?:della calabria|emilia.romagna))$/i
+  /^(?:roma tpl|\S+ (?:trasp(?:orti)?|mobilit[aà])|ferr(?:ovie|ov\.?|\.) ?(?:(?:della )?calabria|emilia.romagna))$/i
