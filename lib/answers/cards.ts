@@ -22,6 +22,7 @@ export type StrikeCard = {
   runsOnUntil: Edge | null
   exceptions: Target[]
   limited: Strike | null
+  order?: Strike['order']
   newDate: Stoppage['newDate']
 }
 
@@ -33,10 +34,13 @@ export function cardOf(
   const { key, status, notices } = stoppage
   const services = serviceStatuses(lanes, day, now)
   const [lead] = services
+  const notice = lanes[0]?.strike ?? notices[0]
+  // One union's strike can be postponed while another's goes on.
+  const { order } = notices.find((one) => one.order === 'shortens') ?? notice
   return {
     key,
     day,
-    notice: lanes[0]?.strike ?? notices[0],
+    notice,
     status: status === 'scheduled' && lead && hasEnded(lead) ? 'ended' : status,
     level,
     miss,
@@ -45,6 +49,7 @@ export function cardOf(
     runsOnUntil: lead?.segments.at(-1)?.runsOn ? lead.outlook.end : null,
     exceptions,
     limited: limitedNotice(stoppage),
+    order,
     newDate: stoppage.newDate,
   }
 }

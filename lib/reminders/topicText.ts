@@ -5,7 +5,7 @@ import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { mayNotRun } from '@/lib/travel/trips'
-import { limitSentence, newDateText } from '@/lib/wording/cardText'
+import { limitSentence, newDateText, orderText } from '@/lib/wording/cardText'
 import { dayText } from '@/lib/wording/dateText'
 import { departureName, departureReason, departureText } from '@/lib/wording/departures'
 import { dayHoursText, endTime, hoursText } from '@/lib/wording/hours'
@@ -118,7 +118,11 @@ function serviceHeading(topic: ServiceTopic, telling: Telling): Heading {
         : [...subjects.map(({ text }) => text).filter((text) => !title.includes(text)), ''],
       whoAndWhen(topic, [dayHoursText(wording, segments, end), hoursText(wording, segments, end)], telling),
     ],
-    remarks: [service.isLimited ? limitSentence(wording, notice) : null, exceptText(wording, exceptions)],
+    remarks: [
+      orderText(wording, notice),
+      service.isLimited ? limitSentence(wording, notice) : null,
+      exceptText(wording, exceptions),
+    ],
   }
 }
 

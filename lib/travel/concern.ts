@@ -105,7 +105,7 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Conce
 
   const isShown = notices.some((notice) => passesFilters(notice, travel))
   if (!isShown && !notices.some((notice) => servesIslands(notice, travel))) return null
-  if (notices[0].modes.length === 0) return whole('elsewhere', 'noTransport')
+  if (notices.every(({ modes }) => modes.length === 0)) return whole('elsewhere', 'noTransport')
   if (!strike(notices.flatMap(lanesOf))) return null
   if (!isShown) return whole('elsewhere', 'port')
   if (notices.every((notice) => isMuted(notice, travel.mutedCompanies))) return whole('elsewhere', 'muted')

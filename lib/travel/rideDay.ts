@@ -36,6 +36,7 @@ export type RideDay = {
 const mayStartOnEve = ({ strike, service, covers }: Lane) =>
   strike.sector === 'general' &&
   strike.scope === 'national' &&
+  !strike.eveIsKnown &&
   covers.modes.includes('train') &&
   service.label === null &&
   service.spans.every(isWholeDays) &&

@@ -8,6 +8,7 @@ import type { Instant } from '@/lib/time/days'
 import { romeTime } from '@/lib/time/rome'
 import { eveStart } from '@/lib/travel/rideDay'
 import { mayNotRun } from '@/lib/travel/trips'
+import { orderText } from './cardText'
 import { departureName, departureReason, departureText } from './departures'
 import { dayHoursText, endTime, hoursText } from './hours'
 import { limitText } from './limitText'
@@ -28,9 +29,11 @@ export function limitHeadline(wording: Wording, notice: Strike, operator: string
 }
 
 export const delaysReason = (wording: Wording, notice: Strike): string =>
-  notice.indirect
-    ? wording.t('answer.supportOnly')
-    : wording.t('answer.strikeIn', { place: placeText(wording, notice, 2) })
+  notice.order === 'postpones'
+    ? orderText(wording, notice)!
+    : notice.indirect
+      ? wording.t('answer.supportOnly')
+      : wording.t('answer.strikeIn', { place: placeText(wording, notice, 2) })
 
 export function alertText(wording: Wording, alert: Alert, now: Instant): Statement {
   const { t } = wording

@@ -6,7 +6,7 @@ import { roundedUp } from '@/lib/strikes/timeline'
 import type { Instant } from '@/lib/time/days'
 import { existsIn } from '@/lib/travel/networks'
 import { alertText, alsoAffectedText, wholeDayText, type Statement } from './alertText'
-import { limitSentence } from './cardText'
+import { limitSentence, orderText } from './cardText'
 import { endTime } from './hours'
 import { rideName, strikerText } from './rideNames'
 import { exceptText } from './titles'
@@ -89,6 +89,7 @@ export function bannerText(wording: Wording, answer: BannerAnswer, now: Instant)
       ]
     : []
   const { headline, details } = statementOf(wording, answer, Boolean(striker), now)
+  const order = striker && orderText(wording, striker)
   return {
     headline,
     detail: sentencesText(details) || null,
@@ -97,7 +98,7 @@ export function bannerText(wording: Wording, answer: BannerAnswer, now: Instant)
       : lead && !doubt
         ? t('banner.none')
         : null,
-    remarks: remarks.flatMap((remark) => remark || []),
+    remarks: [...remarks, order].flatMap((remark) => (remark && !details.includes(remark) ? remark : [])),
     warnings: [...(doubt ? [t(`doubt.${doubt}`)] : []), ...unwatched.map((what) => t(`caution.${what}`))],
   }
 }

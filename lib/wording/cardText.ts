@@ -4,7 +4,7 @@ import type { Strike } from '@/lib/strikes/model'
 import { dayText } from './dateText'
 import { hoursText } from './hours'
 import { limitText } from './limitText'
-import { companiesNamed, coverageTitle, coveredModesText, exceptText, placeText } from './titles'
+import { companiesNamed, coverageTitle, coveredModesText, exceptText, isSupport, placeText } from './titles'
 import { capitalised, type Wording } from './wording'
 
 /** "Buses, Trams · Milan" */
@@ -45,12 +45,16 @@ export function limitSentence(wording: Wording, notice: Strike | null): string |
   return part ? wording.t('miss.limitedTo', { part }) : wording.t('miss.limited', { part: notice.limitedTo })
 }
 
+/** What a minister's order does to a strike. */
+export const orderText = ({ t }: Wording, { order }: Pick<Strike, 'order'>): string | null =>
+  order ? t(`byOrder.${order}`) : null
+
 /** Why a strike is not the user's own, where its limit does not say so. */
 export function missText(
   wording: Wording,
   { miss, notice }: Pick<StrikeCard, 'miss' | 'notice'>,
 ): string | null {
-  if (notice.indirect) return wording.t('miss.indirect')
+  if (notice.indirect) return isSupport(notice) ? wording.t('miss.indirect') : null
   return miss && wording.t(`miss.${miss === 'limited' ? 'notARide' : miss}`)
 }
 
@@ -64,6 +68,7 @@ export function cardRemarks(wording: Wording, card: StrikeCard): string[] {
   const except = exceptText(wording, exceptions)
   return [
     cardHours(wording, card)?.differ && wording.t('strike.hoursDiffer'),
+    orderText(wording, card),
     limitSentence(wording, limited),
     !(miss === 'limited' && limited) && !(miss === 'excluded' && except) && missText(wording, card),
     except,

@@ -7,7 +7,7 @@ import type { Coverage } from '@/lib/strikes/lanes'
 import { MODES } from '@/lib/strikes/model'
 import type { Ride } from '@/lib/travel/rides'
 import type { Cause, ServiceStatus } from '@/lib/travel/status'
-import { distinctions, linesText, placeText, strikeGloss } from './titles'
+import { distinctions, isSupport, linesText, placeText, strikeGloss } from './titles'
 import { listText, shortList, type Wording } from './wording'
 
 export type SentenceSubject = { text: string; isPlural: boolean }
@@ -66,7 +66,7 @@ export function subjectOf(wording: Wording, cause: Cause | ServiceStatus, ride?:
   }
   // A railway's windows are for regional trains only.
   const isRegional = notice.mainline && 'outlook' in cause && cause.outlook.phase === 'usual'
-  const covers = cause.covers.map((one) => (notice.indirect ? { ...one, companies: [] } : one))
+  const covers = cause.covers.map((one) => (isSupport(notice) ? { ...one, companies: [] } : one))
   const everyones = covers.flatMap(({ companies, modes }) => (companies.length === 0 ? modes : []))
   const parts = groupBy(
     covers.filter(({ companies, modes }) => companies.length === 0 || without(modes, everyones).length > 0),
@@ -89,9 +89,9 @@ export function strikerText(wording: Wording, { notice, level, miss, modes }: St
     wording,
     (notice.sectorWide ? notice.modes : modes).map((mode) => t(`modeWord.${mode}`)),
   )
-  const isBackstage = notice.indirect || notice.companies.some(stopsOthers)
+  const isBackstage = isSupport(notice) || notice.companies.some(stopsOthers)
   const named = () => {
-    if (notice.sectorWide || !company) return notice.indirect ? t('answer.supportStaff', { types }) : types
+    if (notice.sectorWide || !company) return isSupport(notice) ? t('answer.supportStaff', { types }) : types
     if (isBackstage) return `${company} (${strikeGloss(wording, notice) ?? types})`
     const isWhole =
       notice.modes.length > MOST_TYPES_NAMED && (level === 'yours' || modes.length > MOST_TYPES_NAMED)

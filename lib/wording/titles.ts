@@ -14,6 +14,9 @@ import { operatorGloss } from './glosses'
 import { airportName, airportsFiledAs, provinceName, publishedPlaceName, townName } from './placeText'
 import { listText, shortList, type Wording } from './wording'
 
+/** A strike that is postponed by order is indirect too, but its staff are no support staff. */
+export const isSupport = ({ indirect, order }: Strike): boolean => indirect && order !== 'postpones'
+
 /** The company as published. A phrase for a whole sector is no name, and is translated. */
 export function strikeName({ t }: Wording, strike: Strike): string {
   if (!strike.companyIsPhrase) return strike.companyName

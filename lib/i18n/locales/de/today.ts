@@ -24,6 +24,10 @@ export const today = {
     otherRegion: 'Nicht in Ihren Regionen.',
     limitedTo: 'Nur betroffen: {{part}}.',
   },
+  byOrder: {
+    shortens: 'Eine Anordnung des Ministeriums verkürzt den Streik, falls kein Gericht sie aufhebt.',
+    postpones: 'Eine Anordnung des Ministeriums verschiebt den Streik, falls kein Gericht sie aufhebt.',
+  },
   modeState: {
     strike: 'Streik',
     delays: 'Verspätung',

@@ -24,6 +24,10 @@ export const today = {
     otherRegion: 'Not in your regions.',
     limitedTo: 'Limited to {{part}}.',
   },
+  byOrder: {
+    shortens: 'A ministry order shortens this strike, unless a court lifts it.',
+    postpones: 'A ministry order postpones this strike, unless a court lifts it.',
+  },
   modeState: {
     strike: 'Strike',
     delays: 'Delays',

@@ -24,6 +24,10 @@ export const today = {
     otherRegion: 'Hors de vos régions.',
     limitedTo: 'Concerne seulement {{part}}.',
   },
+  byOrder: {
+    shortens: 'Un arrêté ministériel écourte cette grève, sauf si un tribunal le suspend.',
+    postpones: 'Un arrêté ministériel reporte cette grève, sauf si un tribunal le suspend.',
+  },
   modeState: {
     strike: 'Grève',
     delays: 'Retards',

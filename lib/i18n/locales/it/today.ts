@@ -24,6 +24,10 @@ export const today = {
     otherRegion: 'Non è nelle tue regioni.',
     limitedTo: 'Riguarda solo {{part}}.',
   },
+  byOrder: {
+    shortens: 'Un’ordinanza del ministero riduce questo sciopero, se un giudice non la sospende.',
+    postpones: 'Un’ordinanza del ministero rinvia questo sciopero, se un giudice non la sospende.',
+  },
   modeState: {
     strike: 'Sciopero',
     delays: 'Ritardi',
