@@ -9,9 +9,11 @@ import type { Spot } from './rides'
 
 /** The municipalities to which a firm's strike on land is confined, as published. None for any other strike. */
 export function townsStruck(strike: Strike): string[] {
-  const { scope, unplaced, sectorWide, mainline, modes, placeNames } = strike
+  const { scope, unplaced, sectorWide, mainline, modes, operatorIds, placeNames } = strike
   const isLocalFirm = !sectorWide && !mainline && !intersects(modes, ['flight', 'ferry'])
-  return isLocalFirm && scope === 'local' && !unplaced ? placeNames : []
+  // ATVO files under San Donà, and stops the buses of Venice and Jesolo.
+  const mayBeHeadOffice = operatorIds.length > 0 && placeNames.length === 1
+  return isLocalFirm && !mayBeHeadOffice && scope === 'local' && !unplaced ? placeNames : []
 }
 
 /** "COMUNE DI VASTO (CH)" is Vasto. */

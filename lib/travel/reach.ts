@@ -148,9 +148,7 @@ export function reachesSpot(strike: Strike, ride: Ride, mode: Mode, spot: Spot |
   const { provinceCode, airportCode } = spot
   const onWaters = mode === 'ferry' && ride.sailing ? reachesWaters(strike, ride, ride.sailing) : undefined
   if (onWaters !== undefined) return onWaters
-  // The table's operators run between towns, so a trip may meet them anywhere in the province.
-  const goesByTown = ride.kind === 'type' ? !ride.isAround : !isNamed && strike.operatorIds.length === 0
-  if (goesByTown && isOtherTown(strike, spot)) return false
+  if (!isNamed && !ride.isAround && isOtherTown(strike, spot)) return false
   if (ride.kind === 'type') {
     // Only local transport is limited to the user's towns, and only once they have said which these are.
     const goesByRegion = ride.homes.length === 0 || mode === 'flight' || mode === 'ferry'
