@@ -9,11 +9,14 @@ import { ridesBetween } from '@/lib/travel/rides'
 import { staysBetween } from '@/lib/travel/stays'
 import { isScheduled, stoppagesBetween, type Stoppage } from '@/lib/travel/stoppages'
 import { quietOn, type Quiet, type Trust } from './doubt'
+import { isKept } from './tripList'
 
 /** What the user has left out, so that the absence of a strike says little. */
 export type Unwatched = 'noRegion' | 'noType' | 'noRide'
 
 export function unwatchedIn(travel: Travel, day: Day): Unwatched[] {
+  // A visitor has no place of their own, and is answered for their trips.
+  if (travel.regionCodes.length === 0 && travel.trips.some((trip) => isKept(trip, travel, day))) return []
   const lacks = travel.sectors.length === 0 ? 'noType' : ridesBetween(travel, day).length === 0 && 'noRide'
   const hasPlace = travel.regionCodes.length > 0 || staysBetween(travel, day).length > 0
   return ([!hasPlace && 'noRegion', lacks] as const).flatMap((one) => one || [])

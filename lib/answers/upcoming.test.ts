@@ -114,6 +114,11 @@ describe("a day's mark", () => {
     expect(states({ regionCodes: [] }, { modes: ['bus'] })).not.toMatch(/clear/)
   })
 
+  test('is clear for a visitor with no place, until their trips are long over', () => {
+    const travel = { regionCodes: [], trips: [{ id: 't', mode: 'train', date: isoDate(FRIDAY + 1) }] }
+    expect(states(travel)).toMatch(/^clear clear .* unsure unpublished$/)
+  })
+
   test("agrees with Today's week, also with every type chosen", () => {
     const travel = travelOf({ followedLineIds: ['rome-a'] })
     const days = range(FRIDAY, FRIDAY + 25)
