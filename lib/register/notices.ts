@@ -70,7 +70,8 @@ function withOtherDays(notice: Strike, record: Strike): Strike {
   return withServices(notice, services)
 }
 
-const BARE_RANGES = /^(?:[\d\s.,:;/–-]|\b(?:dalle|alle|e|ore(?! *\D))\b)+$/i
+const isBareRanges = (text: string) => !/[a-z]/i.test(text.replace(/\b(?:d?alle(?: ore)?|e)\b/gi, ''))
+
 const LONGEST_WINDOW = 4 * HOUR
 
 /** Two short ranges with a gap between them, the other way round. */
@@ -92,7 +93,7 @@ function narrowedBy(notice: Strike, records: [RecordStrike, ...RecordStrike[]]):
   const [first] = records
   const all = (test: (record: RecordStrike) => unknown) => records.every(test)
   let strike = notice
-  if (BARE_RANGES.test(notice.noticeText) && all(({ noticeText }) => /^24 ORE/i.test(noticeText)))
+  if (isBareRanges(notice.noticeText) && all(({ noticeText }) => /^24 ORE/i.test(noticeText)))
     strike = withServices(strike, strike.services.map(insideOut))
   if (all(({ order }) => order))
     strike = { ...strike, order: all(({ order }) => order === 'postpones') ? 'postpones' : 'shortens' }

@@ -183,15 +183,20 @@ export function strikesOfRecord(
 ): RecordStrike[] {
   const { rows, moved, who, limit, exclusion } = inputOf(record)
   return rows.flatMap((row, index) => {
-    const read = (modalita: string) => readRow({ ...row, last: row.first, modalita }, parse)!
-    let strike = rowToStrike(row, readAt, parse)
+    const read = (modalita: string) => readRow({ ...row, last: row.first, modalita }, parse)
+    const wide = rowToStrike(row, readAt, parse)
     const ownDay = index === 0 ? moved : []
-    if (!strike || (ownDay.length > 0 && without(strike.modes, ownDay).length === 0)) return []
+    if (!wide || (ownDay.length > 0 && without(wide.modes, ownDay).length === 0)) return []
     const isGeneral = row.settore === GENERAL.settore
-    if (limit && !isGeneral) strike = limited(strike, read(limit).text)
-    const { trade, text } = read(exclusion)
-    const excludedModes = [...without(trade.modes, text.modes), ...ownDay]
-    strike = excluding(strike, { ...text, excludedModes })
+    const part = limit && !isGeneral ? read(limit) : null
+    const freed = read(exclusion)
+    const allModes = freed?.trade.modes ?? wide.modes
+    const strike = excluding(part ? limited(wide, part.text) : wide, {
+      exclusions: [],
+      exclusionText: null,
+      ...freed?.text,
+      excludedModes: [...without(allModes, freed?.text.modes ?? allModes), ...ownDay],
+    })
     const { id, modes, companies } = strike
     const order = orderIn(record.note, modes)
     const isAside = movesNoVehicle(who) && !companies.some(stopsOthers)
@@ -206,7 +211,7 @@ export function strikesOfRecord(
       records: [{ id, who: categoria, hours, note: note || null, order, isRevoked }],
       receivedAt,
       isGeneral,
-      excludedModes: without(trade.modes, modes),
+      excludedModes: without(allModes, modes),
     }
   })
 }
