@@ -58,7 +58,7 @@ test('two towns of one name can be told apart and removed separately', async () 
 
 test('each muted company has its own undo, and the section goes with the last', async () => {
   await open('/settings', { mutedCompanies: ['COTRAL SPA', 'AUTOSERVIZI ESEMPIO'] })
-  await press(screen.getByLabelText('Undo for COTRAL SPA'))
+  await press(screen.getByRole('button', { name: /COTRAL SPA/ }))
   expect(saved('preferences').mutedCompanies).toEqual(['AUTOSERVIZI ESEMPIO'])
   await press('Undo')
   expect(screen.queryByText('Not my transport')).toBeNull()
