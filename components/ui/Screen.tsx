@@ -29,7 +29,7 @@ export function Title({ children }: { children: string }) {
 export function TabScreen({ title, children }: { title: string; children: ReactNode }) {
   return (
     <TabFrame>
-      <ScrollView contentContainerStyle={useContentStyle()}>
+      <ScrollView contentContainerStyle={useContentStyle()} keyboardShouldPersistTaps="handled">
         <Title>{title}</Title>
         {children}
       </ScrollView>
