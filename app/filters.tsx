@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router'
 import { PlacesPicker } from '@/components/pickers/PlacesPicker'
 import { RidePicker } from '@/components/pickers/RidePicker'
 import { TransportPicker } from '@/components/pickers/TransportPicker'
+import { TypesBackNote } from '@/components/pickers/WholeTypes'
 import { Button } from '@/components/ui/Button'
 import { SectionLabel } from '@/components/ui/Card'
 import { Deferred } from '@/components/ui/Deferred'
@@ -26,10 +27,11 @@ export default function FiltersScreen() {
         </Deferred>
       )}
       {only === 'rides' && (
-        <Deferred>
+        <>
           <Text muted>{t('onboarding.linesHint')}</Text>
+          <TypesBackNote />
           <RidePicker />
-        </Deferred>
+        </>
       )}
       <Button label={t('action.done')} onPress={closeScreen} primary waits />
     </ModalScreen>

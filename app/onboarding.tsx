@@ -1,11 +1,11 @@
-import { router } from 'expo-router'
+import { Redirect, router } from 'expo-router'
 import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { RidePicker } from '@/components/pickers/RidePicker'
 import type { PlaceSearchHandle } from '@/components/pickers/PlaceSearch'
 import { PlacesPicker } from '@/components/pickers/PlacesPicker'
 import { ReminderSettings } from '@/components/pickers/ReminderSettings'
+import { RidePicker } from '@/components/pickers/RidePicker'
 import { TransportPicker } from '@/components/pickers/TransportPicker'
 import { StepHeader } from '@/components/shell/StepHeader'
 import { Button } from '@/components/ui/Button'
@@ -16,9 +16,13 @@ import { Text } from '@/components/ui/Text'
 import { StorageNote } from '@/components/widgets/DataNotes'
 import { colours, space } from '@/constants/theme'
 import { useBackButton } from '@/lib/hooks/useBackButton'
+import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
+import { openTripCheck } from '@/lib/navigation'
 import { askPermission } from '@/lib/reminders/actions'
-import { beginFirstRun, preferencesStore, setPreferences } from '@/lib/storage/preferences'
+import { beginFirstRun, setPreferences } from '@/lib/storage/preferences'
+import { hasJourney } from '@/lib/travel/wholeTypes'
+import { typesOffText } from '@/lib/wording/settings'
 
 const STEPS = [
   { name: 'regions', Picker: PlacesPicker },
@@ -27,32 +31,35 @@ const STEPS = [
   { name: 'reminders', Picker: ReminderSettings },
 ] as const
 
-function finish(wasSkipped: boolean) {
-  void setPreferences({ onboarded: true })
-  if (!wasSkipped && preferencesStore.getState().value.defaultRemindersOn) void askPermission()
-  router.replace('/')
-}
-
 export default function OnboardingScreen() {
-  const { t } = useWording()
+  const wording = useWording()
+  const { t } = wording
+  const preferences = usePreferences()
   const { bottom } = useSafeAreaInsets()
   const [step, setStep] = useState(0)
   const { name, Picker } = STEPS[step]!
   const isLast = step === STEPS.length - 1
   const searchRef = useRef<PlaceSearchHandle>(null)
+  const typesOff = name === 'lines' && typesOffText(wording, preferences)
+  const isVisitor = hasJourney(preferences)
 
   function advance(wasSkipped: boolean) {
     if (!wasSkipped && searchRef.current?.takeTyped() === false) return
-    if (isLast) finish(wasSkipped)
-    else setStep(step + 1)
+    if (!isLast) return setStep(step + 1)
+    void setPreferences({ onboarded: true })
+    if (!wasSkipped && preferences.defaultRemindersOn) void askPermission()
+    router.replace('/')
   }
 
   useEffect(() => void beginFirstRun(), [])
+  // First run ends as the trip is saved, so that its reminders ring even if its screen is never closed.
+  useEffect(() => void (isVisitor && setPreferences({ onboarded: true })), [isVisitor])
   useBackButton(() => {
     if (step > 0) setStep(step - 1)
     return step > 0
   })
 
+  if (isVisitor) return <Redirect href="/" />
   return (
     <View style={layout.screen}>
       <StepHeader step={step + 1} steps={STEPS.length} onBack={() => setStep(step - 1)} />
@@ -60,9 +67,20 @@ export default function OnboardingScreen() {
         <Title>{t(`onboarding.${name}Title`)}</Title>
         <Text muted>{t(`onboarding.${name}Hint`)}</Text>
         <StorageNote />
-        {name === 'regions' ? <PlacesPicker searchRef={searchRef} /> : <Picker />}
+        {name === 'regions' ? (
+          <PlacesPicker searchRef={searchRef}>
+            <Button label={t('onboarding.visitor')} icon="trip" onPress={() => openTripCheck()} />
+          </PlacesPicker>
+        ) : (
+          <Picker />
+        )}
       </KeyboardScroll>
       <View style={[layout.divided, styles.bar, { paddingBottom: bottom + space.gap }]}>
+        {typesOff && (
+          <Text variant="caption" role="alert" style={layout.column}>
+            {typesOff}
+          </Text>
+        )}
         <View style={[layout.wrap, layout.column]}>
           <Button
             label={t('action.skip')}
@@ -85,6 +103,11 @@ export default function OnboardingScreen() {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.gutter, paddingTop: space.gap, backgroundColor: colours.bars },
+  bar: {
+    paddingHorizontal: space.gutter,
+    paddingTop: space.gap,
+    gap: space.gap,
+    backgroundColor: colours.bars,
+  },
   main: { flexGrow: 1 },
 })

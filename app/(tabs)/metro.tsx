@@ -1,4 +1,5 @@
-import { RideSearch } from '@/components/pickers/RideSearch'
+import { RidePicker } from '@/components/pickers/RidePicker'
+import { TypesBackNote } from '@/components/pickers/WholeTypes'
 import { onceShown } from '@/components/shell/onceShown'
 import { TabScreen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
@@ -12,7 +13,8 @@ function MetroScreen() {
       <Text muted>{t('picker.intro')}</Text>
       <DoubtNote />
       <StorageNote />
-      <RideSearch />
+      <TypesBackNote />
+      <RidePicker withStatus />
     </TabScreen>
   )
 }

@@ -1,4 +1,4 @@
-import type { Ref } from 'react'
+import type { ReactNode, Ref } from 'react'
 import { View } from 'react-native'
 import { SectionLabel } from '@/components/ui/Card'
 import { RemovableChip } from '@/components/ui/Chip'
@@ -12,8 +12,10 @@ import { PlaceSearch, type PlaceSearchHandle } from './PlaceSearch'
 import { RegionPicker } from './RegionPicker'
 import { TypesBackNote } from './WholeTypes'
 
-/** The user's towns, above the regions that they tick. */
-export function PlacesPicker({ searchRef }: { searchRef?: Ref<PlaceSearchHandle> }) {
+type Props = { searchRef?: Ref<PlaceSearchHandle>; children?: ReactNode }
+
+/** The user's towns, above the regions that they tick. Its children go between the two. */
+export function PlacesPicker({ searchRef, children }: Props) {
   const wording = useWording()
   const { t } = wording
   const towns = usePreference('towns')
@@ -40,7 +42,8 @@ export function PlacesPicker({ searchRef }: { searchRef?: Ref<PlaceSearchHandle>
         </View>
       )}
       <TypesBackNote />
-      <Footnote>{t('filters.townsHint')}</Footnote>
+      {towns.length > 0 && <Footnote>{t('filters.townsHint')}</Footnote>}
+      {children}
       <SectionLabel>{t('filters.regions')}</SectionLabel>
       <RegionPicker />
     </>

@@ -6,20 +6,20 @@ import { layout } from '@/components/ui/layout'
 import { Note } from '@/components/ui/Note'
 import { Text } from '@/components/ui/Text'
 import { Toggle } from '@/components/ui/Toggle'
-import { MODES, type Mode } from '@/constants/modes'
+import type { Mode } from '@/constants/modes'
 import { MIN_TARGET, space } from '@/constants/theme'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { common, without } from '@/lib/lists'
+import { without } from '@/lib/lists'
 import { setWholeType } from '@/lib/storage/preferences'
-import { existsFor } from '@/lib/travel/rides'
+import { offeredAmong, replacedByPicks } from '@/lib/travel/wholeTypes'
 import { wholeTypesText, wholeTypeText } from '@/lib/wording/settings'
 
 /** A switch for each of some types that is ticked: "All buses in Rome". */
 export function WholeTypes({ modes }: { modes: Mode[] }) {
   const wording = useWording()
   const travel = usePreferences()
-  const shown = common(MODES, common(modes, travel.sectors)).filter((mode) => existsFor(mode, travel))
+  const shown = offeredAmong(modes, travel)
   if (shown.length === 0) return null
   return (
     <Card>
@@ -45,12 +45,14 @@ export function WholeTypes({ modes }: { modes: Mode[] }) {
   )
 }
 
-/** Says so when a change on this screen has left a place with no pick, and whole types are rides again. */
+/** Says so when types that were off while this screen was open are rides again, for want of a pick. */
 export function TypesBackNote() {
   const wording = useWording()
   const travel = usePreferences()
-  const [wereReplaced] = useState(travel.replacedSectors)
-  const types = wholeTypesText(wording, travel, without(wereReplaced, travel.switchedSectors))
+  const [wereOff, setWereOff] = useState(travel.replacedSectors)
+  if (travel.replacedSectors.length > wereOff.length) setWereOff(travel.replacedSectors)
+  const back = without(wereOff, [...replacedByPicks(travel), ...travel.switchedSectors])
+  const types = wholeTypesText(wording, travel, back)
   return types ? <Note text={wording.t('picker.typesBack', { types })} /> : null
 }
 

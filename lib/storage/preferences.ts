@@ -28,11 +28,10 @@ export const beginFirstRun = (): Promise<void> =>
     onboarded || occasionalSetBy ? {} : { occasionalSetBy: 'preset' },
   )
 
-export const addTown = (town: Place): Promise<void> =>
-  changePreferences((preferences) => withTown(preferences, town))
+export const addTown = (town: Place): Promise<void> => changePreferences((saved) => withTown(saved, town))
 
 export const removeTown = (town: Place): Promise<void> =>
-  changePreferences((preferences) => withoutTown(preferences, town))
+  changePreferences((saved) => withoutTown(saved, town))
 
 const listed = <Item>(items: Item[], item: Item, isListed: boolean) =>
   isListed ? unique([...items, item]) : without(items, [item])
@@ -45,10 +44,10 @@ export const setListed = <Key extends List>(
   item: Preferences[Key][number],
   isListed: boolean,
 ): Promise<void> =>
-  changePreferences((preferences) =>
+  changePreferences((saved) =>
     key === 'regionCodes' && !isListed
-      ? withoutRegion(preferences, item)
-      : { [key]: listed<string>(preferences[key], item, isListed) },
+      ? withoutRegion(saved, item)
+      : { [key]: listed<string>(saved[key], item, isListed) },
   )
 
 export const setWholeType = (mode: Mode, isRide: boolean): Promise<void> =>

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check'
-import { METRO_LINES } from '@/constants/metroLines'
+import { CITIES, METRO_LINES } from '@/constants/metroLines'
 import { MODES } from '@/constants/modes'
 import { OPERATORS, isFollowable } from '@/constants/operators'
 import { REGION_CODES } from '@/constants/regions'
@@ -25,15 +25,16 @@ test('a town gets its own metro and operators, and a region without towns all of
     'italo',
   ])
   expect(near({ regionCodes: ['03'] })).toEqual(expect.arrayContaining(['milan', 'brescia', 'atb-bergamo']))
-  expect(near({})).toEqual([])
+  expect(near({})).toEqual(Object.keys(CITIES))
 })
 
 test('only the ticked types are put first', () => {
   expect(near({ ...inTown('Bologna', '037'), sectors: ['bus'] })).toEqual(['tper', 'autoguidovie'])
 })
 
-test('ferries are put first on an island, and not on the mainland', () => {
+test('ferries are put first on an island and in Venice, and not on the mainland', () => {
   expect(near(inTown('Procida', '063'))).toContain('caremar')
+  expect(near(inTown('Venezia', '027'))).toEqual(['actv', 'atvo', 'alilaguna', 'trenitalia', 'italo'])
   expect(near(inTown('Caserta', '061'))).not.toContain('caremar')
 })
 

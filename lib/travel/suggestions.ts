@@ -3,9 +3,10 @@ import { CITY_OPERATORS } from '@/constants/cityNetworks'
 import { CITIES, METRO_LINES, type MetroLine } from '@/constants/metroLines'
 import { OPERATORS, isFollowable, type Operator } from '@/constants/operators'
 import { groupBy, intersects, sortedBy, without, type Group } from '@/lib/lists'
-import { isIslandTown } from './boats'
+import { sailingAround, sails } from './boats'
 import type { Travel } from './model'
 import { townsIn } from './towns'
+import { livesByBoat } from './wholeTypes'
 
 export const OPERATOR_KINDS = ['train', 'bus', 'ferry', 'flight'] as const
 type OperatorKind = (typeof OPERATOR_KINDS)[number]
@@ -37,22 +38,23 @@ const isNationalRailway = ({ mainline, regionCodes }: Operator) =>
   Boolean(mainline) && regionCodes.length === 0
 
 export function suggestFollows(habits: Habits): Suggestions {
+  const hasPlace = habits.regionCodes.length > 0
   const cities = groupBy(METRO_LINES, (line) => line.city)
   const nearCities = cities.filter(([{ city }]) => {
     const { regionCode, provinceCode } = CITIES[city]
-    return isNear({ regionCodes: [regionCode], provinceCodes: [provinceCode] }, habits)
+    return !hasPlace || isNear({ regionCodes: [regionCode], provinceCodes: [provinceCode] }, habits)
   })
   const followable = OPERATORS.filter(isFollowable)
   const taken = followable.filter(({ modes }) => intersects(modes, habits.sectors))
-  // Ferry firms are known only by region, which is too wide to call them the user's own unless they live by boat.
-  const local = taken.filter(
-    (operator) =>
-      isNear(operator, habits) && (operatorKind(operator) !== 'ferry' || habits.towns.some(isIslandTown)),
+  // Ferry firms are the user's own only where they live by boat.
+  const sailing = sailingAround(habits.towns.filter(livesByBoat))
+  const local = taken.filter((one) =>
+    operatorKind(one) === 'ferry' ? sails(one, sailing) : isNear(one, habits),
   )
   const cityOperatorIds = habits.towns.flatMap(({ provinceCode }) => CITY_OPERATORS[provinceCode] ?? [])
   const nearOperators = [
     ...sortedBy(local, ({ id, mainline }) => [cityOperatorIds.includes(id) ? 0 : mainline ? 1 : 2]),
-    ...(habits.regionCodes.length > 0 ? taken.filter(isNationalRailway) : []),
+    ...(hasPlace ? taken.filter(isNationalRailway) : []),
   ]
   const others = without(followable, nearOperators).sort((a, b) =>
     a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1,

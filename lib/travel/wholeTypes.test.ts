@@ -6,6 +6,7 @@ import { habitsSchema, withWholeTypes } from './wholeTypes'
 const { rome, milan, venice } = TOWNS
 const town = (name, provinceCode) => ({ name, provinceCode })
 const procida = town('Procida', '063')
+const trips = [{ id: 'in', mode: 'flight', date: '2027-03-12', places: [rome] }]
 const EVERYDAY = 'train metro bus tram'
 
 const changed = (habits, changes) => {
@@ -37,6 +38,8 @@ test.each([
     { towns: [venice, procida], followedOperatorIds: ['actv', 'eav'] },
     'ferry',
   ],
+  ['a trip and no place', { trips }, ''],
+  ['a trip and a town', { trips, towns: [milan] }, EVERYDAY],
   ['a town and its line', { towns: [rome], followedLineIds: ['rome-b'] }, ''],
   ['a region and its line', { regionCodes: ['12'], followedLineIds: ['rome-b'] }, ''],
   ['a line and no place', { followedLineIds: ['rome-b'] }, EVERYDAY],
@@ -77,6 +80,13 @@ describe('after first run', () => {
     // A record from before `replacedBy` was saved behaves alike.
     for (let habits of [rider, { ...rider, replacedBy: undefined }])
       expect(changes.map((change) => whole((habits = changed(habits, change))))).toEqual(types)
+  })
+
+  test('a visitor’s types come back with a town or without the trips, and a later trip switches none off', () => {
+    const visitor = changed(firstRun({ trips }), { onboarded: true })
+    const skipper = changed(firstRun({}), { onboarded: true })
+    const later = [changed(visitor, IN_ROME), changed(visitor, { trips: [] }), changed(skipper, { trips })]
+    expect([changed(visitor, {}), ...later].map(whole)).toEqual(['', EVERYDAY, EVERYDAY, EVERYDAY])
   })
 
   test('a pick that was taken back in first run switches nothing off', () => {

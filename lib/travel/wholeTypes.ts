@@ -3,11 +3,11 @@ import * as z from 'zod'
 import { VENICE } from '@/constants/cityNetworks'
 import { intersects, without } from '@/lib/lists'
 import { regionOf } from '@/lib/strikes/area'
-import { LOCAL_MODES, modeSchema, type Mode } from '@/lib/strikes/model'
+import { LOCAL_MODES, MODES, modeSchema, type Mode } from '@/lib/strikes/model'
 import { isIslandTown, sailingAround, sails } from './boats'
 import { travelSchema, type Place, type Travel } from './model'
 import { pickIdsOf } from './picks'
-import { ridesOf, servedProvinces, type Ride } from './rides'
+import { existsFor, ridesOf, servedProvinces, type Ride } from './rides'
 import { townsIn } from './towns'
 
 export const habitsSchema = travelSchema.extend({
@@ -21,33 +21,32 @@ export const habitsSchema = travelSchema.extend({
   replacedBy: z.record(z.string(), z.array(z.string())).optional(),
   onboarded: z.boolean().default(false),
 })
+export type Habits = z.infer<typeof habitsSchema>
 
 const LAND_TYPES: Mode[] = ['train', ...LOCAL_MODES]
 
-const livesByBoat = (town: Place) => town.provinceCode === VENICE || isIslandTown(town)
+export const livesByBoat = (town: Place) => town.provinceCode === VENICE || isIslandTown(town)
 
 export const everydayTypes = ({ towns }: Travel): Mode[] =>
   towns.some(livesByBoat) ? [...LAND_TYPES, 'ferry'] : LAND_TYPES
 
-/** A town, or a region that has none. */
-type Home = { regionCode: string; provinceCode?: string }
+/** Those of some types that are ticked, and that the user's places have. */
+export const offeredAmong = (modes: readonly Mode[], travel: Travel): Mode[] =>
+  MODES.filter((mode) => modes.includes(mode) && travel.sectors.includes(mode) && existsFor(mode, travel))
 
-function serves({ line, operator, spots }: Ride, { regionCode, provinceCode }: Home): boolean {
+/** A commute, which belongs to a line or an operator, has no places. */
+export const hasJourney = ({ trips }: Travel): boolean => trips.some(({ places }) => places.length > 0)
+
+function serves({ line, operator, spots }: Ride, regionCode: string, town?: Place): boolean {
   const provinces = line ? spots.map((spot) => spot.provinceCode) : servedProvinces(operator!)
   if (provinces.length === 0) return Boolean(operator!.mainline)
-  return provinceCode
-    ? provinces.includes(provinceCode)
-    : (line ? provinces.map(regionOf) : operator!.regionCodes).includes(regionCode)
+  if (town) return provinces.includes(town.provinceCode)
+  return (line ? provinces.map(regionOf) : operator!.regionCodes).includes(regionCode)
 }
 
-/** The types that the user's picks, or some of them, stand in for. */
+/** The types that the user's picks, or some of them, stand in for. A visitor's trips stand in for all. */
 export function replacedByPicks(travel: Travel, pickIds = pickIdsOf(travel)): Mode[] {
-  const homes = travel.regionCodes.flatMap((regionCode): Home[] => {
-    const towns = townsIn(travel.towns, regionCode)
-    return towns.length > 0
-      ? towns.map(({ provinceCode }) => ({ regionCode, provinceCode }))
-      : [{ regionCode }]
-  })
+  if (travel.regionCodes.length === 0) return hasJourney(travel) ? LAND_TYPES : []
   const picks = ridesOf(travel).followed.filter(({ line, operator }) =>
     pickIds.includes((line ?? operator!).id),
   )
@@ -57,24 +56,25 @@ export function replacedByPicks(travel: Travel, pickIds = pickIdsOf(travel)): Mo
     ({ operator }) => operator!.mainline && operator!.usualWindows[0]?.hours.length,
   )
   const cover = (rides: Ride[]) =>
-    homes.length > 0 && homes.every((home) => rides.some((ride) => serves(ride, home)))
+    travel.regionCodes.every((code) => {
+      const isServed = (town?: Place) => rides.some((ride) => serves(ride, code, town))
+      const towns = townsIn(travel.towns, code)
+      return towns.length > 0 ? towns.every(isServed) : isServed()
+    })
   if (!cover(local)) return cover([...local, ...regional]) ? ['train'] : []
   const hasBoatPick = (town: Place) => picks.some(({ operator }) => sails(operator!, sailingAround([town])))
   return travel.towns.filter(livesByBoat).every(hasBoatPick) ? everydayTypes(travel) : LAND_TYPES
 }
 
 /** To be applied after every change. Once first run is over, following only adds, unless it undoes a change. */
-export function withWholeTypes<Habits extends z.infer<typeof habitsSchema>>(
-  habits: Habits,
-  before = habits,
-): Habits {
-  const { sectors, occasionalSectors, occasionalSetBy, switchedSectors, onboarded } = habits
+export function withWholeTypes<Saved extends Habits>(habits: Saved, before = habits): Saved {
+  const { sectors, occasionalSectors, occasionalSetBy, switchedSectors } = habits
   if (occasionalSetBy !== 'preset') return habits
   const seldomTaken = intersects(sectors, LAND_TYPES) ? without(sectors, everydayTypes(habits)) : []
   const wereOff = Object.fromEntries(before.replacedSectors.map((mode) => [mode, pickIdsOf(before)]))
-  const replacedBy = onboarded ? { ...before.replacedBy, ...wereOff } : undefined
+  const replacedBy = before.onboarded ? { ...before.replacedBy, ...wereOff } : undefined
   const replacedSectors = without(replacedByPicks(habits), switchedSectors).filter(
-    (mode) => !replacedBy || replacedByPicks(habits, replacedBy[mode] ?? []).includes(mode),
+    (mode) => !replacedBy || (mode in replacedBy && replacedByPicks(habits, replacedBy[mode]).includes(mode)),
   )
   const isOff = (mode: Mode) =>
     (switchedSectors.includes(mode) ? occasionalSectors : [...seldomTaken, ...replacedSectors]).includes(mode)

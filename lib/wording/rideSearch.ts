@@ -1,21 +1,23 @@
-// Finds lines and operators by the words that describe them, in the user's language or in Italian.
+// Finds lines and operators by the words that describe them, and by the names that the trip form knows.
 import { mainCityOf } from '@/constants/knownTowns'
 import { CITIES, METRO_LINES, type MetroLine } from '@/constants/metroLines'
 import { OPERATORS, isFollowable, operatorWithId, type Operator } from '@/constants/operators'
-import { groupBy, sortedBy, type Group } from '@/lib/lists'
+import { TYPE_WORDS } from '@/constants/typeWords'
+import { common, groupBy, sortedBy, unique, type Group } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
-import { fold } from '@/lib/notices/names'
+import { carrierNames, carrierWords } from '@/lib/travel/carrierNames'
+import type { Travel } from '@/lib/travel/model'
+import { suggestFollows } from '@/lib/travel/suggestions'
 import { operatorGloss } from './glosses'
 import { provinceName } from './placeText'
 import { linesText } from './titles'
 import type { Wording } from './wording'
 
 const MOST_OPERATORS = 12
+/** A train's or a bus's, which says nothing about who runs it. */
+const ROUTE_NUMBER = /^\d\d+$/
 
-const wordsOf = (...texts: (string | undefined)[]) =>
-  fold(texts.join(' '))
-    .split(/[\s,.()’'/–-]+/)
-    .filter(Boolean)
+const wordsOf = (...texts: (string | undefined)[]) => carrierWords(texts.join(' '))
 
 const indexOf = memoByObject((wording: Wording) => {
   const places = (codes: readonly string[] = []) =>
@@ -24,7 +26,8 @@ const indexOf = memoByObject((wording: Wording) => {
     lines: METRO_LINES.map((line) => ({
       line,
       words: wordsOf(
-        'metro linea',
+        TYPE_WORDS.metro,
+        TYPE_WORDS.line,
         line.code,
         line.code.replace(/^M/, ''),
         linesText(wording, [line]),
@@ -36,8 +39,8 @@ const indexOf = memoByObject((wording: Wording) => {
     operators: OPERATORS.filter(isFollowable).map((operator) => ({
       operator,
       words: wordsOf(
-        operator.name,
-        ...operator.matchNames,
+        ...carrierNames().flatMap((one) => (one.operator === operator ? [one.name, one.key] : [])),
+        ...operator.modes.map((mode) => TYPE_WORDS[mode]),
         operatorGloss(wording, operator),
         ...places(operator.provinceCodes),
       ),
@@ -45,22 +48,28 @@ const indexOf = memoByObject((wording: Wording) => {
   }
 })
 
+/** What serves the user's places comes first. */
 export function searchRides(
   wording: Wording,
   typed: string,
+  travel: Travel,
 ): { cities: Group<MetroLine>[]; operators: Operator[] } {
-  const asked = wordsOf(typed)
+  const asked = wordsOf(typed).filter((word, at) => at === 0 || !ROUTE_NUMBER.test(word))
   // The "B" of "metro B" is a line's code, and not the start of Battistini.
   const fits = (word: string, part: string) =>
     part.length === 1 && asked.length > 1 ? word === part : word.startsWith(part)
-  const hasAll = (words: string[]) => asked.every((part) => words.some((word) => fits(word, part)))
+  // "Freccia Rossa" is one word.
+  const hasAll = (words: string[]) =>
+    asked.length > 0 &&
+    [asked, [asked.join('')]].some((parts) => parts.every((part) => words.some((word) => fits(word, part))))
   const { lines, operators } = indexOf(wording)
+  const { nearCities, nearOperators } = suggestFollows(travel)
+  const nearFirst = <Item>(near: Item[], items: Item[]) => unique([...common(near, items), ...items])
+  const foundLines = lines.flatMap(({ line, words }) => (hasAll(words) ? line : []))
   const found = operators.flatMap(({ operator, words }) => (hasAll(words) ? operator : []))
+  const byName = sortedBy(found, ({ name }) => [Number(!hasAll(wordsOf(name)))])
   return {
-    cities: groupBy(
-      lines.flatMap(({ line, words }) => (hasAll(words) ? line : [])),
-      ({ city }) => city,
-    ),
-    operators: sortedBy(found, ({ name }) => [Number(!hasAll(wordsOf(name)))]).slice(0, MOST_OPERATORS),
+    cities: groupBy(nearFirst(nearCities.flat(), foundLines), ({ city }) => city),
+    operators: nearFirst(nearOperators, byName).slice(0, MOST_OPERATORS),
   }
 }

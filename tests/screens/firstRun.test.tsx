@@ -1,7 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { router } from 'expo-router'
 import { BackHandler, Platform } from 'react-native'
-import { flip, launch, press, settle } from '../support/app'
-import { savePreferences, saved } from '../support/device'
+import { DateField } from '@/components/pickers/WallFields'
+import { flip, launch, pendingTimes, press, settle } from '../support/app'
+import { calendar, savePreferences, saved } from '../support/device'
+import { FRIDAY, RAIL, at, freshFeedOf } from '../support/notices'
 
 const preferences = () => saved('preferences')
 const showsStep = (step) => expect(screen.getByText(`Step ${step} of 4`)).toBeOnTheScreen()
@@ -90,12 +93,25 @@ describe('whole types', () => {
     await press('Next')
     await press('Metro B')
     expect(preferences().occasionalSectors).toHaveLength(7)
+    expect(screen.getByText(/off: All trains, All metro lines, All buses, All trams\.$/)).toBeOnTheScreen()
     await flip(screen.getByLabelText('All buses in Rome'))
+    expect(screen.getByText(/off: All trains, All metro lines, All trams\.$/)).toBeOnTheScreen()
     await press('Metro A')
     expect(preferences().occasionalSectors).not.toContain('bus')
 
     await press(screen.getAllByTestId('commute-add')[1])
     expect(preferences().trips).toMatchObject([{ lineId: 'rome-b', time: '08:00' }, { time: '18:00' }])
+  })
+
+  test('keep the vaporetti for someone who picks a bus firm in Venice', async () => {
+    await launch()
+    await addTown('Venice')
+    await press('Next')
+    await press('Next')
+    expect(screen.queryByText(/switched off/)).toBeNull()
+    await press('ATVO')
+    expect(screen.getByText(/off: All trains, All buses, All trams\.$/)).toBeOnTheScreen()
+    expect(screen.getByLabelText('All vaporetti and ferries in Venice')).toBeChecked()
   })
 
   test('do not change for someone who upgrades', async () => {
@@ -123,6 +139,47 @@ test('step 3 puts the town’s operators first, folds the rest, and a tap on a r
     followedOperatorIds: ['tper', 'ryanair'],
   })
   expect(screen.getByText('Following Ryanair')).toBeOnTheScreen()
+})
+
+test('step 3 finds an operator by the name of its service', async () => {
+  await launch()
+  await skip()
+  await skip()
+  fireEvent.changeText(screen.getByTestId('ride-search'), 'Metromare')
+  await press('Cotral')
+  expect(preferences().followedOperatorIds).toEqual(['cotral'])
+})
+
+describe('a visitor', () => {
+  async function close() {
+    await act(async () => router.back())
+    await settle()
+  }
+
+  test('who leaves the trip unsaved is back at step 1', async () => {
+    await launch()
+    await press('Only visiting? Add a trip')
+    await close()
+    showsStep(1)
+    expect(preferences().onboarded).toBe(false)
+  })
+
+  test('is reminded of a saved trip, and goes on to Today with no way back', async () => {
+    calendar.answer = freshFeedOf(RAIL)
+    await launch(at('10:00', FRIDAY - 4))
+    await press('Only visiting? Add a trip')
+    await act(async () => screen.UNSAFE_getByType(DateField).props.onChange(FRIDAY))
+    fireEvent.changeText(screen.getByTestId('trip-from'), 'Roma')
+    await settle()
+    await press(screen.getByTestId('trip-from-result-0'))
+    await press(screen.getByTestId('trip-save'))
+    expect(screen).toHavePathname('/trip/new')
+    expect(preferences()).toMatchObject({ onboarded: true, occasionalSectors: preferences().sectors })
+    expect(pendingTimes()).toContain('2027-03-11T20:00')
+    await close()
+    expect(screen.getByTestId('today-banner')).toBeOnTheScreen()
+    expect(router.canGoBack()).toBe(false)
+  })
 })
 
 describe('taps', () => {

@@ -16,8 +16,7 @@ export const settings = {
       'Folgen Sie einer Linie oder einem Betreiber, um sie unabhängig von Ihren Filtern unter Heute zu sehen.',
     follow: '{{name}} folgen',
     near: 'Betreiber in Ihrer Nähe',
-    metros: 'U-Bahn-Linien',
-    otherMetros: 'Weitere U-Bahnen',
+    otherMetros: 'U-Bahnen anderer Städte',
     operators: 'Betreiber',
     otherOperators: 'Weitere Betreiber',
     train: 'Bahnen',
@@ -28,15 +27,17 @@ export const settings = {
     noneFollowed: 'Nichts ausgewählt',
     search: 'Linie oder Betreiber suchen',
     searchExample: 'M2, Trenord, Florenz…',
-    notFound: 'Nichts passt zu „{{query}}“. Versuchen Sie es mit der Stadt.',
-    typesBack:
-      'Für einen Ihrer Orte ist keine Linie und kein Betreiber gewählt. Daher zählen wieder: {{types}}.',
+    notFound:
+      'Nichts passt zu „{{query}}“. Versuchen Sie die nächste größere Stadt. Ist ein ganzes Verkehrsmittel gewählt, etwa „Alle Busse“, zählen auch nicht gelistete Betreiber.',
+    typesBack: 'Ihre Auswahl deckt nicht mehr alle Ihre Wege ab. Daher zählen wieder: {{types}}.',
+    typesOff: 'Wegen Ihrer Auswahl jetzt ausgeschaltet: {{types}}.',
   },
   onboarding: {
     step: 'Schritt {{step}} von {{steps}}',
     regionsTitle: 'Wo sind Sie unterwegs?',
     regionsHint:
       'Wählen Sie Orte oder ganze Regionen. Sie sehen deren Streiks, dazu landesweite und Generalstreiks.',
+    visitor: 'Nur zu Besuch? Reise hinzufügen',
     transportTitle: 'Womit reisen Sie?',
     transportHint: 'Sie sehen die Streiks aller gewählten Verkehrsmittel.',
     linesTitle: 'Womit fahren Sie oft?',
@@ -52,7 +53,6 @@ export const settings = {
     mutedNote:
       'Streiks bei {{name}} bleiben gelistet, färben Heute aber nicht mehr rot und bringen keine Standard-Erinnerungen. Ihre selbst angelegten bleiben.',
     unmute: 'Aufheben',
-    unmuteCompany: 'Für {{company}} aufheben',
     language: 'Sprache',
     system: 'Systemsprache',
     about: 'Über die App',
@@ -75,6 +75,7 @@ export const settings = {
     flight: 'Alle Flüge',
     ferry: 'Alle Fähren',
     taxi: 'Alle Taxis',
+    lagoon: 'Alle Vaporetti und Fähren',
     in: '{{all}} · {{places}}',
   },
 }

@@ -15,8 +15,7 @@ export const settings = {
     intro: 'Follow a line or an operator to see it on Today, whatever your filters are.',
     follow: 'Follow {{name}}',
     near: 'Operators near you',
-    metros: 'Metro lines',
-    otherMetros: 'Other metros',
+    otherMetros: 'Metros in other cities',
     operators: 'Operators',
     otherOperators: 'Other operators',
     train: 'Railways',
@@ -27,15 +26,17 @@ export const settings = {
     noneFollowed: 'None followed',
     search: 'Find a line or operator',
     searchExample: 'M2, Trenord, Florence…',
-    notFound: 'No line or operator matches “{{query}}”. Try its town.',
-    typesBack:
-      'One of your places has no line or operator picked, so these count as your rides again: {{types}}.',
+    notFound:
+      'No line or operator matches “{{query}}”. Try the nearest city. A whole type among your rides, such as “All buses”, covers unlisted firms too.',
+    typesBack: 'Your picks no longer cover all your travel, so these count as your rides again: {{types}}.',
+    typesOff: 'You picked your own, so these switched off: {{types}}.',
   },
   onboarding: {
     step: 'Step {{step}} of {{steps}}',
     regionsTitle: 'Where do you travel?',
     regionsHint:
       'Add your towns, or tick whole regions. You see their strikes, and national and general ones.',
+    visitor: 'Only visiting? Add a trip',
     transportTitle: 'How do you travel?',
     transportHint: 'You see the strikes of each ticked type.',
     linesTitle: 'What do you take?',
@@ -51,7 +52,6 @@ export const settings = {
     mutedNote:
       'Strikes at {{name}} stay listed, but no longer turn Today red or bring default reminders. Reminders that you added yourself stay.',
     unmute: 'Undo',
-    unmuteCompany: 'Undo for {{company}}',
     language: 'Language',
     system: 'System language',
     about: 'About',
@@ -74,6 +74,7 @@ export const settings = {
     flight: 'All flights',
     ferry: 'All ferries',
     taxi: 'All taxis',
+    lagoon: 'All vaporetti and ferries',
     in: '{{all}} in {{places}}',
   },
 }

@@ -15,8 +15,7 @@ export const settings = {
     intro: 'Suivez une ligne ou un opérateur pour les voir dans Aujourd’hui, quels que soient vos filtres.',
     follow: 'Suivre {{name}}',
     near: 'Opérateurs près de chez vous',
-    metros: 'Lignes de métro',
-    otherMetros: 'Autres métros',
+    otherMetros: 'Métros des autres villes',
     operators: 'Opérateurs',
     otherOperators: 'Autres opérateurs',
     train: 'Chemins de fer',
@@ -27,15 +26,18 @@ export const settings = {
     noneFollowed: 'Aucun suivi',
     search: 'Chercher une ligne ou un opérateur',
     searchExample: 'M2, Trenord, Florence…',
-    notFound: 'Aucune ligne ni aucun opérateur pour « {{query}} ». Essayez sa ville.',
+    notFound:
+      'Aucune ligne ni aucun opérateur pour « {{query}} ». Essayez la grande ville voisine. Un type entier parmi vos transports, comme « Tous les bus », couvre aussi les opérateurs absents de la liste.',
     typesBack:
-      'Un de vos lieux n’a ni ligne ni opérateur choisi. Comptent donc de nouveau parmi vos transports : {{types}}.',
+      'Vos choix ne couvrent plus tous vos déplacements. Comptent donc de nouveau parmi vos transports : {{types}}.',
+    typesOff: 'Votre choix remplace ceci, désormais désactivé : {{types}}.',
   },
   onboarding: {
     step: 'Étape {{step}} sur {{steps}}',
     regionsTitle: 'Où voyagez-vous ?',
     regionsHint:
       'Ajoutez vos villes ou cochez des régions. Vous verrez leurs grèves, et les grèves nationales et générales.',
+    visitor: 'De passage ? Ajoutez un trajet',
     transportTitle: 'Comment voyagez-vous ?',
     transportHint: 'Vous voyez les grèves de chaque type coché.',
     linesTitle: 'Que prenez-vous ?',
@@ -51,7 +53,6 @@ export const settings = {
     mutedNote:
       'Les grèves de {{name}} restent listées, mais ne mettent plus Aujourd’hui en rouge et n’envoient plus de rappels par défaut. Ceux que vous avez ajoutés restent.',
     unmute: 'Rétablir',
-    unmuteCompany: 'Rétablir {{company}}',
     language: 'Langue',
     system: 'Langue du système',
     about: 'À propos',
@@ -74,6 +75,7 @@ export const settings = {
     flight: 'Tous les vols',
     ferry: 'Tous les ferries',
     taxi: 'Tous les taxis',
+    lagoon: 'Tous les vaporetti et ferries',
     in: '{{all}} · {{places}}',
   },
 }

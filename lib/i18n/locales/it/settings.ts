@@ -15,8 +15,7 @@ export const settings = {
     intro: 'Segui una linea o un operatore per vederli in Oggi, qualunque siano i tuoi filtri.',
     follow: 'Segui {{name}}',
     near: 'Operatori della tua zona',
-    metros: 'Linee della metro',
-    otherMetros: 'Altre metropolitane',
+    otherMetros: 'Metropolitane di altre città',
     operators: 'Operatori',
     otherOperators: 'Altri operatori',
     train: 'Ferrovie',
@@ -27,15 +26,18 @@ export const settings = {
     noneFollowed: 'Nessuno seguito',
     search: 'Cerca una linea o un’azienda',
     searchExample: 'M2, Trenord, Firenze…',
-    notFound: 'Nessuna linea o azienda corrisponde a «{{query}}». Prova con la sua città.',
+    notFound:
+      'Nessuna linea o azienda corrisponde a «{{query}}». Prova con il capoluogo. Un tipo intero tra i tuoi mezzi, come «Tutti gli autobus», copre anche le aziende non in elenco.',
     typesBack:
-      'Per uno dei tuoi luoghi non hai scelto linee o aziende, quindi tornano tra i tuoi mezzi: {{types}}.',
+      'Le tue scelte non coprono più tutti i tuoi spostamenti, quindi tornano tra i tuoi mezzi: {{types}}.',
+    typesOff: 'Hai scelto i tuoi mezzi, quindi abbiamo disattivato: {{types}}.',
   },
   onboarding: {
     step: 'Passo {{step}} di {{steps}}',
     regionsTitle: 'Dove viaggi?',
     regionsHint:
       'Aggiungi le tue città o scegli intere regioni. Vedrai i loro scioperi, più quelli nazionali e generali.',
+    visitor: 'Solo di passaggio? Aggiungi un viaggio',
     transportTitle: 'Come viaggi?',
     transportHint: 'Vedi gli scioperi di ogni tipo selezionato.',
     linesTitle: 'Che cosa prendi?',
@@ -51,7 +53,6 @@ export const settings = {
     mutedNote:
       'Gli scioperi di {{name}} restano in elenco, ma non rendono più rosso Oggi né portano i promemoria predefiniti. Quelli che hai aggiunto tu restano.',
     unmute: 'Ripristina',
-    unmuteCompany: 'Ripristina {{company}}',
     language: 'Lingua',
     system: 'Lingua del sistema',
     about: 'Informazioni',
@@ -74,6 +75,7 @@ export const settings = {
     flight: 'Tutti i voli',
     ferry: 'Tutti i traghetti',
     taxi: 'Tutti i taxi',
+    lagoon: 'Tutti i vaporetti e traghetti',
     in: '{{all}} · {{places}}',
   },
 }
