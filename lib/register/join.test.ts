@@ -95,6 +95,32 @@ describe("a company's record", () => {
     expect(joinedOf([notice], [record])).toHaveLength(count)
   })
 
+  test("of a union's two for one day goes to the notice with its hours", () => {
+    const hours = ['4 ORE: DALLE 8.30 ALLE 12.30', '4 ORE: DALLE 18.00 ALLE 22.00']
+    const strikes = joinedOf(
+      [
+        { ...ATAC, ...MORNING },
+        { ...ATAC, text: 'dalle 18 alle 22' },
+      ],
+      hours.map((text) => ({ ...OF_ATAC, hours: text })),
+    )
+    expect(strikes.map(({ records }) => records.map((record) => record.hours))).toEqual([
+      [hours[0]],
+      [hours[1]],
+    ])
+  })
+
+  test("is quoted for its limit, and does not repeat the notice's exclusion", () => {
+    const record = {
+      ...IN_ROME,
+      who: 'PERSONALE SOC. ATAC RIMESSA DI TRASTEVERE',
+      note: 'ESCLUSA LA LINEA C',
+    }
+    expect(joinedOf([{ ...ATAC, text: 'intera giornata, esclusa la linea c' }], [record])).toMatchObject([
+      { limitedTo: 'RIMESSA DI TRASTEVERE', exclusionText: 'linea c' },
+    ])
+  })
+
   test('adds its clock hours on a day that the notice lacks', () => {
     const record = {
       ...OF_ATAC,

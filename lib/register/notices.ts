@@ -41,7 +41,11 @@ export function noticeFinder(notices: readonly Strike[]): (record: RecordStrike)
     const alike = near([...companyClues(record), ...ofModes(true)])
     const named = alike.filter((notice) => sharesCompany(record, notice))
     const isOwn = (notice: Strike) => sharesUnion(record, notice)
-    if (named.some(isOwn)) return named.filter(isOwn)
+    const own = named.filter(isOwn)
+    // A union may call two groups of a company's staff out on one day, each for its own hours.
+    const hasItsHours = (notice: Strike) => isWithin(record, notice) && isWithin(notice, record)
+    if (own.some(hasItsHours)) return own.filter((notice) => hasItsHours(notice) || !notice.hoursKnown)
+    if (own.length > 0) return own
     // One file may list the companies where the other says "the sector".
     const ofSector = (record.sectorWide ? near(ofModes(false)) : alike).filter(
       (notice) =>
