@@ -3,14 +3,13 @@ import { KNOWN_TOWNS, isMainCity } from '@/constants/knownTowns'
 import { AIRPORT, COMMON_NAMES, FEATURE_WORDS, LAKE, NEUTRAL_WORDS } from '@/constants/places/words'
 import { intersects } from '@/lib/lists'
 import { lazily } from '@/lib/memo'
+import { joinNames } from './longestNames'
 import type { Place } from './model'
 import { municipalityIndex, unlinked, wellKnownIndex, wordsOf } from './placeIndex'
 import { surroundingsOf } from './places'
 
 export type AirportOrder = 'first' | 'last'
 
-/** In words. */
-const LONGEST_NAME = 6
 const BIG_CITIES = 12
 const PROVINCE_INITIALS = /\(\s*[a-z]{2}\s*\)/i
 
@@ -38,22 +37,13 @@ function readNames(typed: string, airportOrder: AirportOrder): { names: Name[]; 
   const { airport, lake, features, neutral } = vocabulary()
   const words = wordsOf(unlinked(` ${wordsOf(typed.replace(PROVINCE_INITIALS, '')).join(' ')}`))
   const prefersAirports = airportOrder === 'first' || intersects(words, airport)
-  const nameAt = (start: number, end: number) => {
-    const key = words.slice(start, end).join('')
+  const nameOf = (key: string) => {
     if (features.includes(key) || neutral.includes(key)) return undefined
     return (intersects(words, lake) && nameWith(`lago${key}`, false)) || nameWith(key, prefersAirports)
   }
-  const names: Name[] = []
-  const rest: string[] = []
-  for (let start = 0; start < words.length;) {
-    let end = Math.min(words.length, start + LONGEST_NAME)
-    while (end > start + 1 && !nameAt(start, end)) end--
-    const name = nameAt(start, end)
-    if (name) names.push(name)
-    else if (!neutral.includes(words[start]!) && !/^t?\d+$/.test(words[start]!)) rest.push(words[start]!)
-    start = end
-  }
-  return { names, rest }
+  const keys = joinNames(words, nameOf)
+  const isLeft = (key: string) => !nameOf(key) && !neutral.includes(key) && !/^t?\d+$/.test(key)
+  return { names: keys.flatMap((key) => nameOf(key) ?? []), rest: keys.filter(isLeft) }
 }
 
 const allOf = ({ wellKnown, obscure }: Name) => [...wellKnown, ...obscure]

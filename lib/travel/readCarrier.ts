@@ -5,6 +5,7 @@ import { unique } from '@/lib/lists'
 import { lazily } from '@/lib/memo'
 import type { Mode } from '@/lib/strikes/model'
 import { carrierNames, carriersWithKey, carrierWords, runsAt, type CarrierName } from './carrierNames'
+import { joinNames } from './longestNames'
 import type { Place } from './model'
 
 type Carrier = {
@@ -15,8 +16,6 @@ type Carrier = {
   longDistance: boolean | null
 }
 
-/** In words. */
-const LONGEST_NAME = 6
 /** Enough of "Frecciarossa" to tell it, however it goes on. */
 const TELLING_LETTERS = 4
 const NUMBER = /^\d+[a-z]?$/
@@ -37,23 +36,15 @@ function meaningsOf(key: string, mode: Mode, places: Place[]): CarrierName[] {
 const withoutNumber = (word: string): string[] =>
   [/^([a-z]+)\d+[a-z]?$/, /^(\w\w)\d+[a-z]?$/].flatMap((form) => form.exec(word)?.[1] ?? [])
 
-/** Each name among some words, as all that it may mean, and whether any other word is left. */
-function namesAmong(words: string[], meanings: (key: string) => CarrierName[]) {
-  const names: CarrierName[][] = []
-  let hasUnknown = false
-  for (let start = 0, end; start < words.length; start = end) {
-    const keyTo = (last: number) => words.slice(start, last).join('')
-    const isKnown = (key: string) => meanings(key).length > 0 || plainWords().includes(key)
-    end = Math.min(words.length, start + LONGEST_NAME)
-    while (end > start + 1 && !isKnown(keyTo(end))) end--
-    const key = keyTo(end)
+/** Each name among some words, as all that it may mean. An unknown word means nothing. */
+function namesAmong(words: string[], meanings: (key: string) => CarrierName[]): CarrierName[][] {
+  const isPlain = (key: string) => plainWords().includes(key)
+  return joinNames(words, (key) => meanings(key).length > 0 || isPlain(key)).flatMap((key, at) => {
     // "No" is Neos' code only where it comes first.
-    if (NUMBER.test(key) || (start > 0 && plainWords().includes(key))) continue
+    if (NUMBER.test(key) || (at > 0 && isPlain(key))) return []
     const found = [key, ...withoutNumber(key)].map(meanings).find(({ length }) => length > 0)
-    if (found) names.push(found)
-    else hasUnknown ||= !plainWords().includes(key)
-  }
-  return { names, hasUnknown }
+    return found || !isPlain(key) ? [found ?? []] : []
+  })
 }
 
 /** "DE" is Condor's code, and how "Delta" begins. */
@@ -75,7 +66,8 @@ const soundsLongDistance = (word: string): boolean =>
 
 export function readCarrier(typed: string, mode: Mode, places: Place[]): Carrier {
   const words = carrierWords(typed)
-  const { names, hasUnknown } = namesAmong(words, (key) => meaningsOf(key, mode, places))
+  const names = namesAmong(words, (key) => meaningsOf(key, mode, places))
+  const hasUnknown = names.some(({ length }) => length === 0)
   const all = names.flat()
   const specific = all.filter(({ isCategory }) => !isCategory)
   const meant = specific.length > 0 ? specific : all

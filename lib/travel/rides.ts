@@ -80,13 +80,9 @@ export function airportsFor(place: Place): Spot[] {
 const homesOf = (places: Place[]) => unique(places.map(({ provinceCode }) => provinceCode))
 
 function spotsIn(regionCode: string, towns: Place[], isFlight: boolean): Spot[] {
-  const whole = towns.length > 0 ? towns : provincesOfRegion(regionCode).map(inProvince)
-  const airports = isFlight
-    ? towns.length > 0
-      ? towns.flatMap(airportsFor)
-      : regionAirports(regionCode)
-    : []
-  return airports.length > 0 ? airports : whole
+  if (towns.length > 0) return isFlight ? towns.flatMap(airportsFor) : towns
+  const airports = isFlight ? regionAirports(regionCode) : []
+  return airports.length > 0 ? airports : provincesOfRegion(regionCode).map(inProvince)
 }
 
 /** Whether the user's places have a type at all. */
@@ -99,28 +95,27 @@ export const existsFor = (mode: Mode, { regionCodes, towns }: Travel): boolean =
 const sailingOf = (regionCode: string, towns: Place[]) =>
   towns.length > 0 ? sailingAround(towns) : sailingIn(provincesOfRegion(regionCode))
 
-/** Some transport types, in the user's towns, or in the whole of each region that has none. */
+/** Some transport types, in a region's towns, or in the whole of one that has none. */
+function typeRide(travel: Travel, modes: Mode[], regionCode?: string): Ride {
+  const towns = regionCode ? townsIn(travel.towns, regionCode) : []
+  return {
+    key: `type/${regionCode}/${modes}`,
+    kind: 'type',
+    modes,
+    spots: regionCode ? spotsIn(regionCode, towns, modes[0] === 'flight') : [],
+    regionCode,
+    homes: homesOf(towns),
+    muted: travel.mutedCompanies,
+    sailing: modes.includes('ferry') && regionCode ? sailingOf(regionCode, towns) : undefined,
+  }
+}
+
 function typeRides(travel: Travel, modes: Mode[]): Ride[] {
-  const ridesIn = (regionCode: string | null) =>
-    [without<Mode>(modes, ['flight']), common<Mode>(modes, ['flight'])].flatMap((own): Ride[] => {
-      const towns = regionCode ? townsIn(travel.towns, regionCode) : []
-      const spots = regionCode ? spotsIn(regionCode, towns, own[0] === 'flight') : []
-      return own.length > 0
-        ? [
-            {
-              key: `type/${regionCode}/${own}`,
-              kind: 'type',
-              modes: own,
-              spots,
-              regionCode: regionCode ?? undefined,
-              homes: homesOf(towns),
-              muted: travel.mutedCompanies,
-              sailing: own.includes('ferry') && regionCode ? sailingOf(regionCode, towns) : undefined,
-            },
-          ]
-        : []
-    })
-  return travel.regionCodes.length > 0 ? travel.regionCodes.flatMap(ridesIn) : ridesIn(null)
+  const groups = [without<Mode>(modes, ['flight']), common<Mode>(modes, ['flight'])].filter(
+    ({ length }) => length > 0,
+  )
+  const regions = travel.regionCodes.length > 0 ? travel.regionCodes : [undefined]
+  return regions.flatMap((regionCode) => groups.map((own) => typeRide(travel, own, regionCode)))
 }
 
 export const lineRide = memoByObject((line: MetroLine): Ride => {
@@ -176,8 +171,6 @@ const operatorRides = memoByObject((travel: Travel) =>
   })),
 )
 
-const operatorRide = (operator: Operator, travel: Travel): Ride => operatorRides(travel)(operator)
-
 function alternativesTo(trip: Trip, travel: Travel): Ride[] {
   const { mode, operatorId, company, longDistance, places } = trip
   const railways = regionalRailwaysOf(trip).map(({ id }) => tripRideOf({ ...trip, operatorId: id }, travel))
@@ -195,7 +188,7 @@ function tripRideOf(trip: Trip, travel: Travel): Ride {
   if (line) return lineRide(line)
   const operator = operatorWithId(trip.operatorId)
   // A commute names no place, and is the operator as the user follows it.
-  if (operator && trip.places.length === 0 && trip.date === null) return operatorRide(operator, travel)
+  if (operator && trip.places.length === 0 && trip.date === null) return operatorRides(travel)(operator)
   const everywhere = { ...travel, towns: [], regionCodes: REGION_CODES }
   const ends =
     trip.mode === 'flight' ? trip.places.map((end) => provinceParts(end).flatMap(airportsFor)) : undefined
@@ -204,7 +197,7 @@ function tripRideOf(trip: Trip, travel: Travel): Ride {
   const unplaced = () =>
     operator
       ? operatorSpots(operator, everywhere)
-      : typeRides(everywhere, [trip.mode]).flatMap((one) => one.spots)
+      : REGION_CODES.flatMap((code) => spotsIn(code, [], trip.mode === 'flight'))
   return {
     key: JSON.stringify([
       trip.mode,
@@ -248,13 +241,9 @@ const ridesOfStays = memoByObject((travel: Travel) =>
     const towns = parts.filter(({ provinceCode }) => !inRegions.includes(provinceCode))
     return unique(homesOf(parts).map(regionOf)).flatMap((regionCode) => {
       const own = townsIn(towns, regionCode)
-      const modes: Mode[] = [
-        'train',
-        ...LOCAL_MODES,
-        ...(own.some(getsAboutByBoat) ? ['ferry' as const] : []),
-      ]
-      const [ride] = typeRides({ ...travel, towns, regionCodes: [regionCode] }, modes)
-      return { ...ride!, key: `stay/${regionCode}/${own.map(({ name }) => name)}`, isStay: true, towns: own }
+      const boats: Mode[] = own.some(getsAboutByBoat) ? ['ferry'] : []
+      const ride = typeRide({ ...travel, towns }, ['train', ...LOCAL_MODES, ...boats], regionCode)
+      return { ...ride, key: `stay/${regionCode}/${own.map(({ name }) => name)}`, isStay: true, towns: own }
     })
   }),
 )
@@ -291,5 +280,5 @@ export const followsOf = ({ followedLineIds, followedOperatorIds }: Travel): Fol
 export function followRide({ kind, id }: Follow, travel: Travel): Ride | undefined {
   if (kind === 'line') return linesWithIds([id]).map(lineRide)[0]
   const operator = operatorWithId(id)
-  return operator && isFollowable(operator) ? operatorRide(operator, travel) : undefined
+  return operator && isFollowable(operator) ? operatorRides(travel)(operator) : undefined
 }

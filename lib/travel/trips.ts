@@ -83,6 +83,15 @@ function limitsOnTheWay(trip: Trip, verdict: Verdict, start: Instant, stops: Lan
   ].flatMap(({ lane, at }) => (at < end ? { lane, arriveBy: roundedDown(at) + graceOf(lane) } : []))
 }
 
+/** Crews stop a flight from abroad where it leaves. A sector's strike may be theirs, unless it guarantees the landing. */
+function takeOffLanes(trip: Trip, landing: Instant, stops: Lane[], isCovered: boolean): Lane[] {
+  if (trip.mode !== 'flight' || !isTimedByArrival(trip)) return []
+  const flight = { start: landing - FLIGHT_FROM_ABROAD, end: landing + MINUTE }
+  const isOfCrews = ({ strike }: Lane) =>
+    strike.sectorWide ? !isCovered : !strike.companies.every(stopsOthers)
+  return stops.filter((lane) => isOfCrews(lane) && riskIn([lane], flight))
+}
+
 /** The carriers that some lanes stop, unless they stop every one or the ride's own. */
 function carriersBehind(lanes: Lane[], { operator }: Ride): Company[] {
   const carriers = lanes
@@ -106,20 +115,11 @@ export function tripStatus(strikes: readonly Strike[], trip: Trip, day: Day, tra
   const when = departure === null ? dayInterval(day) : { start: departure, end: departure + MINUTE }
   const risking = (among: Lane[], within = when) => among.filter((lane) => riskIn([lane], within))
   const covering = [...stops, ...delays].filter((lane) => segmentsIn([lane], when).length > 0)
-  // An airline's crews stop a flight where it leaves. A sector's strike may be theirs, but its windows are for landings too.
-  const takeOff =
-    departure !== null && trip.mode === 'flight' && isTimedByArrival(trip)
-      ? risking(stops, { start: departure - FLIGHT_FROM_ABROAD, end: when.end }).filter(({ strike }) =>
-          strike.sectorWide ? covering.length === 0 : !strike.companies.every(stopsOthers),
-        )
-      : []
+  const takeOff = departure === null ? [] : takeOffLanes(trip, departure, stops, covering.length > 0)
+  const risk = riskIn(stops, when)?.kind === 'unknown' ? 'unknown' : takeOff.length > 0 ? 'takeOff' : null
 
   const findings: [Verdict, TripStatus['basis'], Lane[]][] = [
-    [
-      'atRisk',
-      riskIn(stops, when)?.kind === 'unknown' ? 'unknown' : takeOff.length > 0 ? 'takeOff' : null,
-      [...risking(stops), ...takeOff],
-    ],
+    ['atRisk', risk, [...risking(stops), ...takeOff]],
     ['mayStop', 'lastNight', when.end <= nightEnd(day) ? lastNight : []],
     ['mayStop', 'eve', when.end > eveStart(day) ? eve : []],
     ['delays', null, segmentsIn(stops, when).length === 0 ? risking(delays) : []],
