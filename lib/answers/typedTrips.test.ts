@@ -32,6 +32,17 @@ const NOTICES = {
   'Trenitalia in Liguria': { ...RAIL, area: 'LIGURIA' },
   'all railways by day': { ...RAIL, company: 'AZIENDE DEL SETTORE', text: DAYTIME },
   'all railways but Trenord': { ...RAIL, company: 'AZIENDE DEL SETTORE', text: '24 ore, esclusa Trenord' },
+  'all railways but Trentino’s': {
+    ...RAIL,
+    company: 'AZIENDE DEL SETTORE',
+    text: '24 ore con esclusione trenitalia trentino alto adige',
+  },
+  'all railways but Trenitalia': {
+    ...RAIL,
+    company: 'AZIENDE DEL SETTORE',
+    text: '24 ore, esclusa Trenitalia',
+  },
+  SAD: { company: 'SAD', area: 'BOLZANO' },
   Trenord: { ...RAIL, company: 'TRENORD', area: 'LOMBARDIA' },
   Tper: { ...RAIL, company: 'TRENITALIA TPER', area: 'EMILIA ROMAGNA' },
   Italo: { ...RAIL, company: 'ITALO NTV' },
@@ -142,6 +153,10 @@ test.each([
   ['everyone', 'bus 07:00 Bologna: TPER', 'Usually guaranteed'],
   ['everyone', 'bus 07:00 Bologna: Marconi Express', 'At risk'],
   ['the Marconi Express', 'bus 12:00 Bologna: Marconi Express', 'At risk'],
+  ['all railways but Trentino’s', 'train 12:00 Trento > Bolzano: Regionale', 'Clear'],
+  ['all railways but Trentino’s', 'train 12:00 Trento > Malè: Regionale', 'At risk'],
+  ['all railways but Trentino’s', 'train 12:00 Trento > Verona: Regionale', 'At risk'],
+  ['all railways but Trentino’s', 'train 12:00 Trento > Bolzano: Railjet', 'At risk'],
   ['FAL', 'train 12:00 Bari > Matera', 'At risk if it is with Ferrovie Appulo Lucane'],
   ['ATAC', 'bus 12:00 Termini > Ciampino: Terravision', 'Clear'],
   ['ATVO', 'bus 12:00 Venice > Jesolo: ATV', 'At risk if it is with ATVO'],
@@ -189,6 +204,18 @@ test.each([
     sectors: ['ferry'],
   })
   expect(concernsOn(STRIKES[strike], travel, FRIDAY, at('00:00'))[0]?.level === 'yours').toBe(isTheirs)
+})
+
+test.each([
+  ['all railways but Trentino’s', 'Trento', false],
+  ['all railways but Trentino’s', 'Verona', true],
+  ['all railways but Trenitalia', 'Naples', true],
+])('a strike of %s is that of a train rider in %s: %s', (strike, name, isTheirs) => {
+  const travel = travelOf({
+    ...withTown(travelOf({ regionCodes: [] }), placeNamed(name)),
+    sectors: ['train'],
+  })
+  expect(concernsOn(STRIKES[strike], travel, FRIDAY, at('00:00'))[0].level === 'yours').toBe(isTheirs)
 })
 
 test('a trip at risk with no company stays so, whatever is typed, unless that holds a known name', () => {

@@ -1,5 +1,5 @@
 // Whom a notice's exclusions free.
-import { LAND_OPERATORS, operatorsWithIds, type Operator } from '@/constants/operators'
+import { LAND_OPERATORS, operatorsWithIds, operatorWithId, type Operator } from '@/constants/operators'
 import { groupBy, intersects } from '@/lib/lists'
 import { memoByKey } from '@/lib/memo'
 import { holdsProvince, regionOf } from '@/lib/strikes/area'
@@ -14,12 +14,13 @@ export const localOperatorsIn = memoByKey((provinceCode: string): Operator[] =>
   LAND_OPERATORS.filter((operator) => !operator.mainline && servedProvinces(operator).includes(provinceCode)),
 )
 
-/** Those who run all of a type in a place: its metro's operators, or its region's own railway. */
-function soleOperators({ kind }: Ride, mode: Mode, spot: Spot | null): Operator[] {
-  if (!spot) return []
-  if (mode === 'metro') return localOperatorsIn(spot.provinceCode).filter(({ modes }) => modes.includes(mode))
-  if (mode !== 'train' || kind !== 'type') return []
-  return railwaysOfRegions([regionOf(spot.provinceCode)])
+/** Those who run all of a type in a place: its metro's operators, its region's own railway, or Trenitalia's office there. */
+function soleOperatorIds({ kind, isRegional }: Ride, mode: Mode, spot: Spot, exclusion: Target): string[] {
+  const idsOf = (all: Operator[]) => all.flatMap(({ id, modes }) => (modes.includes(mode) ? id : []))
+  if (mode === 'metro') return idsOf(localOperatorsIn(spot.provinceCode))
+  if (mode !== 'train' || (kind !== 'type' && !isRegional)) return []
+  const own = kind === 'type' ? idsOf(railwaysOfRegions([regionOf(spot.provinceCode)])) : []
+  return own.length === 0 && exclusion.regionCodes.length > 0 ? ['trenitalia'] : own
 }
 
 type Places = Pick<Target, 'regionCodes' | 'provinceCodes' | 'airportCodes' | 'townNames'>
@@ -57,19 +58,13 @@ export function frees(
   spot: Spot | null,
 ): boolean {
   const { operatorIds, lineIds } = exclusion
-  const isCompany =
-    allAmong(
-      covers.companies.map(({ operatorId }) => operatorId),
-      operatorIds,
-    ) ||
-    (!ride.operator &&
-      allAmong(
-        soleOperators(ride, mode, spot).map(({ id }) => id),
-        operatorIds,
-      ))
+  const striking = covers.companies.map(({ operatorId }) => operatorId)
+  const isLocalRailway = mode === 'train' && striking.some((id) => !operatorWithId(id)?.mainline)
+  const running =
+    spot && !ride.operator && !isLocalRailway ? soleOperatorIds(ride, mode, spot, exclusion) : []
   return (
     isFor(exclusion, mode) &&
-    isCompany &&
+    (allAmong(striking, operatorIds) || allAmong(running, operatorIds)) &&
     allAmong(covers.lineIds, lineIds) &&
     (freesWholeCompany(exclusion) || holdsSpot(exclusion, spot))
   )
