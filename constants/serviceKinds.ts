@@ -3,7 +3,7 @@
 export const NIGHT_TRAIN = /nott|night|nuit|nacht|sleeper|нічн|\b(?:icn|nj|en)(?![a-z])/i
 
 /** Services that their operator's usual windows do not cover. */
-export const WITHOUT_WINDOWS = /marconi/i
+export const WITHOUT_WINDOWS = /marconi|people ?mover/i
 
 /** A category of regional train, with no word of Trenitalia. */
 export const BARE_CATEGORY =

@@ -94,7 +94,7 @@ export const SERVICES: NamedService[] = [
   { operatorId: 'anm', mode: 'bus', names: 'Alibus' },
   { operatorId: 'amts-catania', mode: 'bus', names: 'Alibus' },
   { operatorId: 'amt-genova', mode: 'bus', names: 'Volabus' },
-  { operatorId: 'tper', mode: 'bus', names: 'Marconi Express' },
+  { operatorId: 'tper', mode: 'bus', names: 'Marconi Express / Marconi / People Mover' },
   { operatorId: 'air-pullman', mode: 'bus', names: 'Malpensa Shuttle' },
 ]
 

@@ -157,6 +157,8 @@ test.each([
   ['all railways but Trentino’s', 'train 12:00 Trento > Malè: Regionale', 'At risk'],
   ['all railways but Trentino’s', 'train 12:00 Trento > Verona: Regionale', 'At risk'],
   ['all railways but Trentino’s', 'train 12:00 Trento > Bolzano: Railjet', 'At risk'],
+  ['SAD', 'train 12:00 Bolzano > Merano: Trenitalia', 'At risk if it is with SAD'],
+  ['everyone', 'train 07:00 Bologna: people mover', 'At risk'],
   ['FAL', 'train 12:00 Bari > Matera', 'At risk if it is with Ferrovie Appulo Lucane'],
   ['ATAC', 'bus 12:00 Termini > Ciampino: Terravision', 'Clear'],
   ['ATVO', 'bus 12:00 Venice > Jesolo: ATV', 'At risk if it is with ATVO'],

@@ -1,5 +1,5 @@
 // What kind of train a trip is on, and whose it may be.
-import { LAND_OPERATORS, operatorWithId, type Operator } from '@/constants/operators'
+import { LAND_OPERATORS, operatorsWithIds, operatorWithId, type Operator } from '@/constants/operators'
 import { NIGHT_TRAIN } from '@/constants/serviceKinds'
 import { intersects } from '@/lib/lists'
 import { regionOf } from '@/lib/strikes/area'
@@ -41,7 +41,7 @@ export const railwaysOfRegions = (codes: string[]): Operator[] =>
     ({ mainline, role, regionCodes }) => mainline && !role && intersects(regionCodes, codes),
   )
 
-/** The regions' own railways and Ferrovie del Sud Est, which a regional trip may be with even on a Trenitalia ticket. */
+/** The regions' own railways and two local ones, which a regional trip may be with even on a Trenitalia ticket. */
 export function regionalRailwaysOf(trip: Trip): Operator[] {
   const { mode, date, operatorId, places } = trip
   if (
@@ -51,7 +51,8 @@ export function regionalRailwaysOf(trip: Trip): Operator[] {
     isLongDistance(trip)
   )
     return []
-  const fse = operatorWithId('fse')!
-  const isOnFse = operatorId !== null && intersects(places.flatMap(provincesOf), fse.provinceCodes!)
-  return [...railwaysOfRegions(places.flatMap(regionsOf)), ...(isOnFse ? [fse] : [])]
+  const local = operatorsWithIds(operatorId ? ['fse', 'sad'] : []).filter(({ provinceCodes = [] }) =>
+    intersects(places.flatMap(provincesOf), provinceCodes),
+  )
+  return [...railwaysOfRegions(places.flatMap(regionsOf)), ...local]
 }
