@@ -10,6 +10,7 @@ import type { Trip } from '@/lib/travel/model'
 import { isTimedByArrival, provinceParts } from '@/lib/travel/places'
 import { isLongDistance, regionalRailwaysOf } from '@/lib/travel/railways'
 import { airportsFor } from '@/lib/travel/rides'
+import { orderText } from './cardText'
 import { dayName, dayText } from './dateText'
 import { departureName, departureReason, departureText, safeEdgeText, withCondition } from './departures'
 import { hoursText } from './hours'
@@ -98,11 +99,12 @@ function airportsText(wording: Wording, { mode, places }: Trip): string | false 
 /** What qualifies the reason. */
 export function tripRemarks(wording: Wording, answer: TripAnswer, now: Instant): string[] {
   const { t } = wording
-  const { state, quiet, exceptions, trip } = answer
+  const { state, quiet, exceptions, notices, trip } = answer
   if (state === 'past') return []
   const mayWorsen =
     state !== 'atRisk' && (quiet === 'clearSoFar' || quiet === 'noneYet' || quiet === 'unpublished')
   const remarks = [
+    notices[0] && orderText(wording, notices[0]),
     exceptText(wording, exceptions),
     airportsText(wording, trip),
     state === 'atRisk' && isLongDistance(trip) && t('tripReason.lists'),
