@@ -470,7 +470,7 @@ export const LOCAL_OPERATORS: Operator[] = [
     modes: ['bus', 'train'],
     regionCodes: ['04'],
     provinceCodes: ['022'],
-    matchNames: ['TRENTINO TRASPORTI'],
+    matchNames: ['TRENTINO TRASPORTI', 'TRENTINO TRASP.'],
     website: 'https://www.trentinotrasporti.it/it/sciopero',
     usualWindows: [
       {
@@ -580,7 +580,14 @@ export const LOCAL_OPERATORS: Operator[] = [
     regionCodes: ['16'],
     provinceCodes: ['072', '073', '074', '075'],
     intercity: true,
-    matchNames: ['FERROVIE DEL SUD EST', 'FERROVIE DEL SUDEST', 'FSE', 'FS SUD EST'],
+    matchNames: [
+      'FERROVIE DEL SUD EST',
+      'FERROVIE DEL SUDEST',
+      'FSE',
+      'FS SUD EST',
+      'FER. SUD EST',
+      'FERR. SUD EST',
+    ],
     usualWindows: [
       {
         modes: ['train', 'bus'],
@@ -671,6 +678,8 @@ export const LOCAL_OPERATORS: Operator[] = [
     regionCodes: ['12'],
     provinceCodes: ['059'],
     matchNames: ['CSC MOBILITÀ'],
+    sharedNames: ['CSC'],
+    homeProvinceCodes: ['059'],
     website: 'https://cscmobilita.com/avvisi/',
     usualWindows: [
       {

@@ -50,7 +50,7 @@ export const TRAIT_WORDS = {
     autotrasporto, elicotteri, helicopters, elisoccorso, autostrade, retail, duty free, scuolabus`,
   freightFirm: `mercitalia, mercitalia shunting terminal, fs logistix, terminali italia, db cargo,
     sbb cargo, rail cargo, rail traction, captrain, medway, gts rail, ermes rail, evm rail, logyca,
-    serfer, inrail, hupac, tx logistik, dinazzano, fedex, federal express, dhl, ups, tnt, poste, amazon, alha, bcube, mle bcube, avincis,
+    serfer, inrail, hupac, tx logistik, dinazzano, fedex, federal express, dhl, ups, tnt, poste, amazon, alha, bcube, mle, mle bcube, avincis,
     babcock, airest, lagardere, autogrill, chef express, dufry, dufrital, mychef, my chef`,
   otherTrade: `pubblico impiego, pubblica amministrazione, pubbliche amministrazioni, enti locali,
     funzioni locali, funzioni centrali, scuol*, istruzione, universita, ricerca, sanita, sanitari*,

@@ -47,7 +47,7 @@ const isDashedList = (previous: Token[], rest: Token[]) =>
 function carriesOn(rest: Token[], previous: Token[]): boolean {
   const first = firstWord(rest)
   if (first && NARROWING.includes(first.kind)) return true
-  if (rest[0]!.kind === 'comma' && first && /^(?:di|presso)$/.test(fillerBefore(rest))) return true
+  if (/^,[ (]*(?:di|presso) /i.test(quote(rest))) return true
   const isFor = first?.kind === 'for' && rest[0]!.kind !== 'and'
   if (isFor && has(rest.slice(0, 4), 'firms')) return true
   const who = rest.find(saysWho)

@@ -23,6 +23,7 @@ const NEXT_CLAUSE = '[comma dash] and? for (?!only? [placeWord name firms])'
 const NEXT_SUBJECT = `comma ((?!${NEXT_CLAUSE}) [IDLE WHO COMMA])* [WHO] [IDLE]* ${CLOCK}`
 /** Bare names after a semicolon can be no sentence of their own. */
 const MORE_NAMES = '(?<=name neutral?) semicolon (?=[name neutral firms ofThe semicolon]+ ($ | stop))'
+const ASIDE = '[comma dash] [IDLE unknown reason]+ [comma dash]'
 const LIST = `(${WORD} | (?!${NEXT_CLAUSE} | ${NEXT_SUBJECT}) [COMMA] | ${MORE_NAMES})+`
 const LIST_END = `(?=$ | [STOP comma dash close] | [COMMA] joiner | and? include [IDLE]* [WHO] | and? [with open]? ${CUE} | and for | and [IDLE]{1,4} affected)`
 
@@ -36,7 +37,7 @@ export const EXCLUSION_RULES: GrammarRule[] = [
   },
   {
     name: 'an exception with hours of its own',
-    pattern: `${CUE} (?=[IDLE WHO and]+ comma? for? which [IDLE whereas]* [strike takesPart] [IDLE reduced whereas]* ${CLOCK}) | except (?=[IDLE WHO and]* [WHO] [colon open] strike? ${CLOCK} | [IDLE]* mode route [IDLE name and]+ range $)`,
+    pattern: `${CUE} (?=[IDLE WHO and]+ (${ASIDE} | comma)? for? which [IDLE whereas]* [strike takesPart] [IDLE reduced whereas]* ${CLOCK}) | except (?=[IDLE WHO and]* [WHO] [colon open] strike? ${CLOCK} | [IDLE]* mode route [IDLE name and]+ range $)`,
     read: as('whereas'),
     examples: {
       '24 ore ad eccezione della metro che sciopera dalle 9 alle 13': 'whereas',
@@ -45,7 +46,7 @@ export const EXCLUSION_RULES: GrammarRule[] = [
   },
   {
     name: 'an exception that may have hours of its own',
-    pattern: `(?<=[range dayLength wholeDay] .*) ${CUE} (?=[IDLE WHO and]+ comma range (?![range and]* [IDLE]* [WHO]))`,
+    pattern: `(?<=[range dayLength wholeDay] .*) ${CUE} (?=[IDLE WHO and]+ (${ASIDE} | comma) range (?![range and]* [IDLE]* [WHO]))`,
     read: as('misfit'),
     examples: { '24 ore, eccetto la metro, dalle 9 alle 13': 'misfit' },
   },

@@ -1,7 +1,7 @@
 // Negation, guarantees, and the asides that say nothing about who strikes.
 import { intersects } from '@/lib/lists'
 import { inTitleCase } from '../../names'
-import { meaningsOf, quote, saysWho, type Meaning, type Token } from '../tokens'
+import { isComma, meaningsOf, quote, saysWho, splitAt, type Meaning, type Token } from '../tokens'
 import {
   ALL_TRANSPORT,
   FIRMS_NAMED_AS_SECTORS,
@@ -19,9 +19,16 @@ const NAME = '[ofThe chatter part]{0,2} (unknown ofThe?){1,4}'
 /** A depot or other unit, called by the words after it. */
 function namedUnit(parts: Token[]): NamedLimit | undefined {
   const { limit } = meaningsOf(parts, 'unit', 'garage')[0]!
-  const name = inTitleCase(quote(parts.slice(1).filter(({ kind }) => kind !== 'ofThe')))
-  return limit && limit.kind !== 'staff' && name ? { kind: limit.kind, names: [name] } : limit
+  const names = splitAt(parts.slice(1), isComma).map((words) =>
+    inTitleCase(quote(words.filter((word) => word.kind !== 'ofThe' && !isComma(word)))),
+  )
+  return limit && limit.kind !== 'staff' && names.length > 0 ? { kind: limit.kind, names } : limit
 }
+
+const garageOf = (parts: Token[]): Meaning => ({
+  kind: 'mode',
+  entry: { ...SURFACE_ROUTES, limit: namedUnit(parts) },
+})
 
 /** "Tpl su gomma" is buses alone, "trasporto pubblico marittimo" every ferry, and "tpl marittimo" some ferries. */
 function kindOfLocalTransport(parts: Token[]): Meaning | null {
@@ -123,6 +130,12 @@ export const PHRASE_RULES: GrammarRule[] = [
     examples: { 'dalle 9 alle 12 e (garantiti gli scuolabus) dalle 15 alle 18': 'remark' },
   },
   {
+    name: 'an aside on which staff are included',
+    pattern: 'open (?=[^close]* include) [neutral staff offices operating include and]+ close',
+    read: as('remark'),
+    examples: { 'metro (uffici compresi) dalle 9 alle 13': 'remark' },
+  },
+  {
     name: 'a promise about another trade',
     pattern: `(?<=^ | [STOP comma dash open]) (?=${PROMISE}* otherTrade) ${PROMISE}* guarantee ${PROMISE}* (?=$ | [STOP close])`,
     read: (parts) =>
@@ -208,9 +221,15 @@ export const PHRASE_RULES: GrammarRule[] = [
     examples: { 'deposito di Tor Sapienza': 'unit' },
   },
   {
+    name: 'garages with their names',
+    pattern: `garage ${NAME} ([comma and] ${NAME})+ (?=$ | [STOP colon HOURS])`,
+    read: (parts) => (parts[0]!.key === 'rimesse' ? garageOf(parts) : null),
+    examples: { 'rimesse di Acilia, Tor Vergata e Magliana: 24 ore': 'mode' },
+  },
+  {
     name: 'a garage with its name',
     pattern: `garage (${NAME})?`,
-    read: (parts) => ({ kind: 'mode', entry: { ...SURFACE_ROUTES, limit: namedUnit(parts) } }),
+    read: garageOf,
     examples: { 'capolinea di via Esempio': 'mode' },
   },
 ]

@@ -50,6 +50,8 @@ const leavesOutServices = ({ modes, airportCodes, words }: ClauseSubject, { trad
 export function limitOf(subjects: ClauseSubject[], notice: Notice): Pick<Strike, 'limitedTo' | 'limit'> {
   const [only] = subjects
   if (!only || subjects.length > 1 || only.isUnread || !isPlainlyLimited(subjects, notice)) return NO_LIMIT
+  // A ship's crew is all that it sails with.
+  if (has(only.words, 'crew') && !notice.trade.modes.includes('flight')) return NO_LIMIT
   const isNarrower = leavesOutServices(only, notice)
   if (!isNarrower && !isTellingPart(only)) return NO_LIMIT
   const servicesSayIt = isNarrower || only.network !== null || only.lineIds.length > 0

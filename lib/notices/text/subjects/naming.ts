@@ -84,7 +84,7 @@ const LONGEST_TOWN = 4
 function townAt(words: Token[], at: number, notice: Notice): [Token, number] | null {
   for (let count = Math.min(LONGEST_TOWN, words.length - at); count > 0; count--) {
     const name = words.slice(at, at + count)
-    const town = has(name, 'unknown') && !name.some(isSeparator) && townOf(name, notice)
+    const town = has(name, 'unknown') && !name.some(isSeparator) && !has(name, 'open') && townOf(name, notice)
     if (town) return [tokenOf(name, town), count]
   }
   return null

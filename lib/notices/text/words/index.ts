@@ -22,10 +22,10 @@ import { ABBREVIATIONS, LEADING, PHRASE_OPENERS } from './vocabulary'
 const LABEL =
   /\d\d?,\d[1-46-9](?:,\d+)+|\d[°º^ª](?! ?(?:\/|gen|feb|mar|apr|mag|giu|lug|ago|settem|ott|nov|dic))|\b(?:a3|b7)\d\d\b/i
 
-// A dotted date, a time with a slip in its separator or with seconds, an order's number (198T), any other number,
-// a line such as M1, initials, a word, or one mark.
+// A dotted date, a time with a slip in its separator or with seconds, an order's number (198T), a route (46B),
+// any other number, a line such as M1, initials, a word, or one mark.
 const OTHER_PIECE =
-  /\d\d?\.(?:0?[1-9]|1[0-2])\.(?:20\d\d|[23]\d(?![.:,]?\d))|\d\d?(?:[.:] | [.:] ?|[.:,]{2})(?:00|15|30|45|59)(?![.:,/]?\d)|\d,5(?= ?[a-z])|\d\d?:\d\d:00|\d{3} ?t\b|\d+(?:[.:]\d+|[,;'h]\d\d(?![\d/]))?|[mb]\d\b|[a-z](?:\.[a-z]\b)+\.?|[a-zß-öø-ÿ\u0300-\u036f]+|\S/
+  /\d\d?\.(?:0?[1-9]|1[0-2])\.(?:20\d\d|[23]\d(?![.:,]?\d))|\d\d?(?:[.:] | [.:] ?|[.:,]{2})(?:00|15|30|45|59)(?![.:,/]?\d)|\d,5(?= ?[a-z])|\d\d?:\d\d:00|\d{3} ?t\b|\d\d[bc]\b|\d+(?:[.:]\d+|[,;'h]\d\d(?![\d/]))?|[mb]\d\b|[a-z](?:\.[a-z]\b)+\.?|[a-zß-öø-ÿ\u0300-\u036f]+|\S/
 
 const PIECE = new RegExp(`${LABEL.source}|${OTHER_PIECE.source}`, 'gi')
 
@@ -55,6 +55,7 @@ const phraseOpeners = setOf(PHRASE_OPENERS)
 function figureMeaning(text: string): Meaning {
   const [whole = '', fraction, year] = text.split(/\D+/)
   if (text.endsWith('t')) return { kind: 'law' }
+  if (/[bc]$/.test(text)) return { kind: 'letter' }
   if (Number(year) > 0) return { kind: 'date', date: { date: Number(whole), month: Number(fraction) } }
   if (!fraction) return { kind: 'number', whole: Number(whole), digits: whole.length }
   if (fraction.length > 2) return { kind: 'garbled' }
@@ -152,7 +153,9 @@ function longer(
 
 export function readWords(source: string, steps: RuleStep[]): Token[] {
   const placed = piecesOf(source)
-  const pieces = placed.map(({ piece }) => piece)
+  const pieces = placed.map(({ piece }, at) =>
+    piece.key === ',' && phraseOpeners.has(placed[at - 1]?.piece.key ?? '') ? { ...piece, stem: '' } : piece,
+  )
   const names = namesAmong(pieces)
   const tokenAt = (at: number, end: number, meaning: Meaning): Token => ({
     meaning,
@@ -170,9 +173,7 @@ export function readWords(source: string, steps: RuleStep[]): Token[] {
     pieces[at] = { ...readPiece(meant), key: pieces[at]!.key }
   }
 
-  const stems = pieces.map(({ stem }, at) =>
-    stem === ',' && phraseOpeners.has(pieces[at - 1]?.key ?? '') ? '' : stem,
-  )
+  const stems = pieces.map(({ stem }) => stem)
   const words: Token[] = []
   for (let at = 0; at < pieces.length;) {
     const { value, end } = longer(

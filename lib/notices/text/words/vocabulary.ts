@@ -17,7 +17,7 @@ export const LEADING = `il lo la gli le di nel nella presso della dello delle de
   alle per con`
 
 /** A comma after one of these is a slip if the word after it makes a phrase: "trasporto, aereo". */
-export const PHRASE_OPENERS = 'trasporto appalti inizio fine termine intera fasce'
+export const PHRASE_OPENERS = 'trasporto appalti inizio fine termine intera fasce alto'
 
 /** A full stop after one of these ends no sentence. */
 export const ABBREVIATIONS = `vv ff serv lav fer coop art artt min pers soc socc dip div prov az dir reg sett op
@@ -211,12 +211,12 @@ export const GROUPS = {
     indiretto, tecnico, staff, parcheggi, sosta, ausiliario, ausiliari traffico, verificatori, servizi interni, interno,
     personale fisso, sedentario, turni fissi, vendita, vendita e assistenza, assistenza clienti, assistenti alla clientela,
     centri servizi al cliente`,
-  operating: `viaggiante, turnista, turnificato, personale mobile, esercizio, movimento, guida,
+  operating: `viaggiante, turnista, turnificato, mobile, pdm, pdb, pv, esercizio, movimento, guida,
     conducenti, autisti, macchinisti, circolazione, operatori esercizio, macchina, bordo,
     capitreno, equipaggi, operativo, condotta, turni rotativi, personale h 24, operativo h 24, turnista h 24`,
   /** Joins staff to the running of services, or with "not" parts them from it. */
   linked:
-    'legato, collegato, connesso, addetto, adibito, strumentale, nesso, strumentalità, direttamente, afferente',
+    'legato, collegato, connesso, addetto, adibito, assegnato, strumentale, nesso, strumentalità, direttamente, afferente',
   remainingStaff: `restante personale, rimanente personale, altro personale, resto personale, personale restante,
     restanti lavoratori, altri lavoratori, altri dipendenti, restanti dipendenti`,
   everyoneElse: `altri settori, restanti settori, rimanenti settori, altre categorie, restanti categorie, altri comparti,
@@ -315,7 +315,7 @@ export const IDLE_WORDS = {
     mit, ministro trasporti, ministero trasporti, ministro infrastrutture e trasporti,
     ministero infrastrutture e trasporti, partenza capolinea, pendolari, avrà, durerà, decorrerà, effettuerà, attuato,
     fissato, portate a termine, senza decurtazione, ex, smi, pieno, rigoroso, completo, integrale, solare, individuate, vanno,
-    maggiore utenza, massima utenza, limitazione, entrata, uscita`,
+    maggiore utenza, massima utenza, limitazione, pianificato, sostitutivo, entrata, uscita`,
 }
 
 export type PlainKind =
@@ -372,7 +372,7 @@ export const MODE_WORDS: ModeWords[] = [
   {
     modes: ['train'],
     words: `ferroviario, ferrovie, trasporto ferroviario, circolazione ferroviaria, tpl ferroviario,
-      ferroviarie tpl, ferroviarie trasporto pubblico locale, ferrovieri, ferrov`,
+      ferroviarie tpl, ferroviarie trasporto pubblico locale, ferrovieri, ferrov, dtf`,
   },
   { modes: ['train'], countable: true, words: 'treni, convogli' },
   railway('Circumvesuviana', 'linee vesuviane, circumvesuviana'),
@@ -381,7 +381,7 @@ export const MODE_WORDS: ModeWords[] = [
   { modes: ['train'], partial: true, words: 'trenino, trenino verde, fs' },
   { modes: ['metro'], words: 'metro, metropolitana, metroferro, metroferroviario, sotterranea' },
   { modes: ['metro'], partial: true, words: 'people mover, poma' },
-  { modes: ['bus'], words: 'automobilistico, autolinee, gomma, trasporto automobilistico' },
+  { modes: ['bus'], words: 'automobilistico, autolinee, gomma, trasporto automobilistico, dta' },
   { modes: ['bus'], countable: true, words: 'bus, autobus, pullman, corriere' },
   { modes: ['bus'], partial: true, words: 'filobus, filoviario, navette' },
   { modes: ['tram'], words: 'tranvia, tramvia, tranviario, tramviario, metrotranviario, metro tranviario' },
@@ -391,7 +391,7 @@ export const MODE_WORDS: ModeWords[] = [
     words: 'aereo, aero, trasporto aereo, trasporto aero, aviazione, cielo',
   },
   { modes: ['flight'], vague: true, countable: true, words: 'voli, volo' },
-  { modes: ['flight'], vague: true, partial: true, words: 'aeroporto, aeroportuale, scalo' },
+  { modes: ['flight'], vague: true, partial: true, words: 'aeroporto, aeroportuale, scalo, apt' },
   {
     modes: ['ferry'],
     words: 'marittimo, trasporto marittimo, navigazione, navale, mare, via mare, maritt',
