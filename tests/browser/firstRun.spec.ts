@@ -62,3 +62,25 @@ test('a search that could not load says so, keeps the text, and works after Retr
   await button(page, 'Retry').click()
   await expect(page.getByTestId('town-search-result-0')).toContainText('Province of Rome')
 })
+
+test('a visitor’s saved trip ends first run, and the browser’s Back opens Today', async ({ page, open }) => {
+  await open('/', { preferences: null })
+  await button(page, 'Only visiting? Add a trip').click()
+  await page.getByTestId('trip-from').fill('Roma')
+  await page.getByTestId('trip-from-result-0').click()
+  await page.getByTestId('trip-save').click()
+  await expect.poll(async () => (await saved(page)).onboarded).toBe(true)
+  await page.goBack()
+  await expect(page.getByTestId('today-banner')).toBeVisible()
+})
+
+test('on the smallest phone, step 3 says what switched off without moving Next', async ({ page, open }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await open('/onboarding', { preferences: { regionCodes: ['12'] } })
+  for (let step = 0; step < 2; step++) await doubleTap(page, button(page, 'Next'))
+  const nextAt = await button(page, 'Next').boundingBox()
+  await page.getByTestId('line-rome-b').click()
+  await expect(page.getByText(/these switched off: All trains/)).toBeInViewport({ ratio: 1 })
+  expect(await button(page, 'Next').boundingBox()).toEqual(nextAt)
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([])
+})
