@@ -3,7 +3,7 @@ import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { concernOf, concernsOn, isYours, type Concern, type Level } from '@/lib/travel/concern'
-import type { Travel } from '@/lib/travel/model'
+import type { Travel, Trip } from '@/lib/travel/model'
 import { rideDay } from '@/lib/travel/rideDay'
 import { ridesBetween } from '@/lib/travel/rides'
 import { staysBetween } from '@/lib/travel/stays'
@@ -16,7 +16,8 @@ export type Unwatched = 'noRegion' | 'noType' | 'noRide'
 
 export function unwatchedIn(travel: Travel, day: Day): Unwatched[] {
   // A visitor has no place of their own, and is answered for their trips.
-  if (travel.regionCodes.length === 0 && travel.trips.some((trip) => isKept(trip, travel, day))) return []
+  const isVisit = (trip: Trip) => trip.date !== null && isKept(trip, travel, day)
+  if (travel.regionCodes.length === 0 && travel.trips.some(isVisit)) return []
   const lacks = travel.sectors.length === 0 ? 'noType' : ridesBetween(travel, day).length === 0 && 'noRide'
   const hasPlace = travel.regionCodes.length > 0 || staysBetween(travel, day).length > 0
   return ([!hasPlace && 'noRegion', lacks] as const).flatMap((one) => one || [])
