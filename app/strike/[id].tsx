@@ -33,7 +33,7 @@ function StoppageDetail({ noticeId }: { noticeId: string }) {
         <ReminderControls stoppage={stoppage} />
         <StrikeSharing answer={answer} />
         <StrikeFacts answer={answer} stoppage={stoppage} />
-        <StrikeSources stoppage={stoppage} />
+        <StrikeSources stoppage={stoppage} records={answer.register.records} />
         <Footnote>{t('detail.disclaimer')}</Footnote>
       </Deferred>
     </ModalScreen>

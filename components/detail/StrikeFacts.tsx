@@ -4,24 +4,30 @@ import { Row } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
 import type { StoppageAnswer } from '@/lib/answers/stoppage'
 import { useWording } from '@/lib/hooks/useWording'
-import { unique } from '@/lib/lists'
+import { groupBy, sortedBy, unique } from '@/lib/lists'
+import { isRecordId } from '@/lib/strikes/notices'
+import { unionKeys } from '@/lib/strikes/unions'
 import type { Stoppage } from '@/lib/travel/stoppages'
+import { dayText } from '@/lib/wording/dateText'
 import { boundText } from '@/lib/wording/hours'
-import { exclusionName, modesText, placeText } from '@/lib/wording/titles'
+import { exclusionName, placeText, strikeName } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
 
 export function StrikeFacts({ answer, stoppage }: { answer: StoppageAnswer; stoppage: Stoppage }) {
   const wording = useWording()
   const { t } = wording
-  const { notice, start, end, excluded } = answer
-  const names = [
-    modesText(wording, excluded.modes),
-    ...excluded.targets.map((target) => exclusionName(wording, target)),
-  ]
-  const spared = unique(names.filter(Boolean)).map(capitalised)
-  const unions = unique(
-    stoppage.notices.flatMap((one) => one.unions.split(',').map((union) => union.trim())),
-  ).filter(Boolean)
+  const { notice, start, end, excluded, announcedOn, register } = answer
+  const spared = unique(excluded.targets.map((target) => capitalised(exclusionName(wording, target))))
+  // The heading gives the name that riders know.
+  const isNamed =
+    notice.companyIsPhrase || isRecordId(notice.id) || notice.companyName === strikeName(wording, notice)
+  const who = [...(isNamed ? [] : [notice.companyName]), ...register.who]
+  const spellings = sortedBy(stoppage.notices, ({ id }) => [Number(isRecordId(id))]).flatMap((one) =>
+    one.unions.split(',').map((union) => union.trim()),
+  )
+  const unions = groupBy(spellings.filter(Boolean), (union) => unionKeys(union).join() || union).map(
+    ([first]) => first,
+  )
   return (
     <>
       {spared.length + excluded.quotes.length > 0 && (
@@ -40,7 +46,15 @@ export function StrikeFacts({ answer, stoppage }: { answer: StoppageAnswer; stop
           title={t(`scope.${notice.scope}`)}
           subtitle={placeText(wording, notice, Infinity)}
         />
+        {who.length > 0 && <Row icon="general" title={who.join('\n')} subtitle={t('detail.who')} />}
         {unions.length > 0 && <Row icon="people" title={unions.join(', ')} subtitle={t('detail.unions')} />}
+        {announcedOn !== null && (
+          <Row
+            icon="calendar"
+            title={dayText(wording, announcedOn, 'full')}
+            subtitle={t('detail.announcedOn')}
+          />
+        )}
       </Card>
     </>
   )

@@ -11,19 +11,23 @@ import type { StoppageAnswer } from '@/lib/answers/stoppage'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
 import { openNotice } from '@/lib/platform/links'
-import { limitSentence, missText, newDateText } from '@/lib/wording/cardText'
+import { isRecordId } from '@/lib/strikes/notices'
+import { limitSentence, missText, newDateText, orderText } from '@/lib/wording/cardText'
 import { modesText, placeText, strikeGloss, strikeName } from '@/lib/wording/titles'
-import { capitalised } from '@/lib/wording/wording'
+import { capitalised, labelled } from '@/lib/wording/wording'
 
 export function StrikeHeading({ answer }: { answer: StoppageAnswer }) {
   const wording = useWording()
   const { t } = wording
   const { notice, status, level, hasBegun, modes, limited, keptOnBy, newDate, unread } = answer
   const isOff = status === 'revoked' || status === 'postponed'
-  const gloss = notice.companyIsPhrase ? notice.companyName : strikeGloss(wording, notice)
+  const gloss =
+    notice.companyIsPhrase && !isRecordId(notice.id) ? notice.companyName : strikeGloss(wording, notice)
   const reason = isOff ? null : missText(wording, answer)
   const limit = limitSentence(wording, limited)
-  const { id, noticeUrl } = notice
+  const { link, register, excluded, struckAnyway } = answer
+  const order = isOff ? null : orderText(wording, register)
+  const spared = isOff || modes.length === 0 ? null : modesText(wording, excluded.modes) || null
   return (
     <>
       <View style={layout.wrap}>
@@ -47,8 +51,17 @@ export function StrikeHeading({ answer }: { answer: StoppageAnswer }) {
         </View>
       </View>
       {gloss && <Footnote>{capitalised(gloss)}</Footnote>}
-      {noticeUrl && (
-        <Button label={t('detail.openNotice')} icon="notice" onPress={() => openNotice({ id, noticeUrl })} />
+      {link && <Button label={t('detail.openNotice')} icon="notice" onPress={() => openNotice(link)} />}
+      {register.isOnlySource && <Footnote>{t('register.onlySource')}</Footnote>}
+      {order && (
+        <Note text={order}>
+          {register.orderQuotes.length > 0 && <Quote>{register.orderQuotes.join('\n')}</Quote>}
+        </Note>
+      )}
+      {register.isDisputed && <Note text={t('register.disputed')} />}
+      {spared && <Note text={labelled(wording, t('detail.spared'), spared)} tone="grey" />}
+      {!isOff && struckAnyway.length > 0 && (
+        <Note text={labelled(wording, t('detail.struckAnyway'), modesText(wording, struckAnyway))} />
       )}
       {status === 'revoked' && (
         <Note text={newDateText(wording, answer) ?? t('detail.revokedNote')} tone="grey">

@@ -8,9 +8,11 @@ import { Text } from '@/components/ui/Text'
 import { operatorsWithIds } from '@/constants/operators'
 import { useWording } from '@/lib/hooks/useWording'
 import { openNotice } from '@/lib/platform/links'
-import type { Strike } from '@/lib/strikes/model'
+import type { MinistryRecord, Strike } from '@/lib/strikes/model'
+import { isRecordId } from '@/lib/strikes/notices'
 import { allNotices, type Stoppage } from '@/lib/travel/stoppages'
 import { labelled } from '@/lib/wording/wording'
+import { MinistryWords } from './MinistryWords'
 import { OperatorLink } from './OperatorLink'
 
 function Notice({ notice, isOneOfMany }: { notice: Strike; isOneOfMany: boolean }) {
@@ -41,10 +43,10 @@ function Notice({ notice, isOneOfMany }: { notice: Strike; isOneOfMany: boolean 
   )
 }
 
-/** Every notice of a stoppage in its own words, each one tap from its official page. */
-export function StrikeSources({ stoppage }: { stoppage: Stoppage }) {
+/** Every notice of a stoppage in its own words, each one tap from its official page, and then the ministry's. */
+export function StrikeSources({ stoppage, records }: { stoppage: Stoppage; records: MinistryRecord[] }) {
   const { t } = useWording()
-  const notices = allNotices(stoppage)
+  const notices = allNotices(stoppage).filter(({ id }) => !isRecordId(id))
   const isOneOfMany = notices.length > 1
   return (
     <>
@@ -55,6 +57,7 @@ export function StrikeSources({ stoppage }: { stoppage: Stoppage }) {
           ))}
         </Card>
       )}
+      <MinistryWords records={records} />
       {operatorsWithIds(stoppage.notices[0].operatorIds).map((operator) => (
         <OperatorLink key={operator.id} operator={operator} />
       ))}

@@ -5,6 +5,7 @@ import { NoData } from '@/components/widgets/DataNotes'
 import { useStrikes, useTrust } from '@/lib/hooks/useFeed'
 import { useWording } from '@/lib/hooks/useWording'
 import type { Strike } from '@/lib/strikes/model'
+import { stoppageWithNotice } from '@/lib/travel/stoppages'
 import { NotFound } from './NotFound'
 
 /** Finds the strike that the address names, or says why there is none. */
@@ -19,6 +20,6 @@ export function WithStrike({ children }: { children(strike: Strike): ReactNode }
       </ModalScreen>
     )
   }
-  const strike = strikes.find((other) => other.id === id)
+  const strike = strikes.find((other) => other.id === id) ?? stoppageWithNotice(strikes, id)?.notices[0]
   return strike ? children(strike) : <NotFound text={t('detail.notFound')} />
 }

@@ -11,15 +11,16 @@ import { MODES, type Mode, type Span, type Strike, type Target } from '@/lib/str
 import { isShortNotice } from '@/lib/strikes/notices'
 import { holdsServices } from '@/lib/strikes/services'
 import { lastEnd } from '@/lib/strikes/spans'
-import type { Day, Instant } from '@/lib/time/days'
+import { parseDay, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
-import { concernOf, lanesIn, type Level, type Miss } from '@/lib/travel/concern'
+import { concernOf, isYours, lanesIn, type Level, type Miss } from '@/lib/travel/concern'
 import { madeByAll } from '@/lib/travel/freed'
 import type { Travel } from '@/lib/travel/model'
 import { keptOnBy } from '@/lib/travel/overlaps'
 import { inLeadOrder } from '@/lib/travel/serviceOrder'
-import { isScheduled, limitedNotice, type Stoppage } from '@/lib/travel/stoppages'
+import { isScheduled, limitedNotice, stoppagesBetween, type Stoppage } from '@/lib/travel/stoppages'
 import type { AdviceQuestion } from './advice'
+import { registerFacts, type RegisterFacts } from './registerFacts'
 import { windowNotesOf, type WindowNote } from './windowNotes'
 
 export type Timeline = { modes: Mode[]; runs: DayRun[]; goesOnUntil: Day | null; notes: WindowNote[] }
@@ -37,7 +38,11 @@ export type StoppageAnswer = {
   modes: Mode[]
   /** It stops a trip or something followed. */
   isFollowed: boolean
+  /** The notice whose official page opens, if any has one. */
+  link: { id: string; noticeUrl: string } | null
+  announcedOn: Day | null
   isShortNotice: boolean
+  register: RegisterFacts
   limited: Strike | null
   /** The user's own services, or all of them where it has none of theirs. */
   own: Timeline
@@ -46,6 +51,8 @@ export type StoppageAnswer = {
   end: Bound
   /** What every notice excludes. */
   excluded: { modes: Mode[]; targets: Target[]; quotes: string[] }
+  /** The types that a general strike excludes, and that another strike stops on its days. */
+  struckAnyway: Mode[]
   /** The notices' words that were not understood. */
   unread: string[]
   /** A notice of another strike that stops the same service, when this one is called off. */
@@ -114,9 +121,18 @@ function excludedBy({ notices }: Stoppage): StoppageAnswer['excluded'] {
   // The words are quoted only where no other notice takes back some of them.
   const holdsWhole = ({ modes: own, exclusions }: Strike) =>
     struck.every((mode) => own.includes(mode)) && exclusions.length === targets.length
-  const quotes = notices.every(({ exclusionText }) => exclusionText) ? notices.filter(holdsWhole) : []
+  // The types of a general strike are already said in a line of their own.
+  const isQuoted =
+    notices.every(({ exclusionText }) => exclusionText) && (modes.length === 0 || targets.length > 0)
+  const quotes = isQuoted ? notices.filter(holdsWhole) : []
   return { modes, targets, quotes: unique(quotes.map(({ exclusionText }) => exclusionText!)) }
 }
+
+const isStruck = (mode: Mode, during: Stoppage, strikes: readonly Strike[], travel: Travel, now: Instant) =>
+  stoppagesBetween(strikes, during.firstDay, during.lastDay, now)
+    .filter(isScheduled)
+    .filter((other) => other.notices[0].scope === 'national' || isYours(concernOf(other, travel)))
+    .some(({ notices }) => notices.some(({ modes, indirect }) => !indirect && modes.includes(mode)))
 
 function adviceQuestion(own: Lane[], notice: Strike, { regionCodes }: Travel): AdviceQuestion {
   const isNear = (code: string) =>
@@ -150,6 +166,9 @@ export function answerStoppage(
   const { start, end } = boundsOf(own, notice)
   const hasEnded = now >= (end.at ?? romeInstant(end.day + 1))
   const companies = notice.sectorWide ? [] : notices.flatMap((one) => one.companies)
+  const excluded = excludedBy(stoppage)
+  const linked = [notice, ...notices].find(({ noticeUrl }) => noticeUrl)
+  const [announced] = notices.flatMap(({ announcedAt }) => announcedAt ?? []).sort()
   return {
     notice,
     status: isScheduled(stoppage) && hasEnded ? 'ended' : stoppage.status,
@@ -158,13 +177,17 @@ export function answerStoppage(
     miss: concern ? concern.miss : 'notARide',
     modes: modesOf([...own, ...all]),
     isFollowed: concern?.isFollowed ?? false,
+    link: linked ? { id: linked.id, noticeUrl: linked.noticeUrl! } : null,
+    announcedOn: announced ? parseDay(announced.slice(0, 10)) : null,
     isShortNotice: notices.every(isShortNotice),
+    register: registerFacts(stoppage, notice),
     limited: limitedNotice(stoppage),
     own: timelineOf(own, today),
     others: rest.length > 0 ? timelineOf(rest, today) : null,
     start,
     end,
-    excluded: excludedBy(stoppage),
+    excluded,
+    struckAnyway: excluded.modes.filter((mode) => isStruck(mode, stoppage, strikes, travel, now)),
     unread: unique(notices.flatMap(({ unreadText }) => unreadText ?? [])),
     keptOnBy: isScheduled(stoppage) ? null : (keptOnBy(stoppage, strikes, travel)[0]?.notices[0].id ?? null),
     newDate: stoppage.newDate,

@@ -1,10 +1,18 @@
 // A stoppage as text to pass on, or to keep in a calendar.
 import type { StoppageAnswer, Timeline } from '@/lib/answers/stoppage'
 import type { DayRun } from '@/lib/strikes/dayRuns'
-import { limitSentence } from './cardText'
+import { limitSentence, orderText } from './cardText'
 import { dayText } from './dateText'
 import { segmentSentence } from './hours'
-import { companiesNamed, coverageTitle, exceptText, modesText, placeText, strikeName } from './titles'
+import {
+  companiesNamed,
+  coverageTitle,
+  exceptText,
+  isSupport,
+  modesText,
+  placeText,
+  strikeName,
+} from './titles'
 import { capitalised, labelled, type Wording } from './wording'
 
 export function runTitle(wording: Wording, { first, last }: DayRun): string {
@@ -43,12 +51,13 @@ export function sharedStrike(wording: Wording, answer: StoppageAnswer): { title:
     : timelineText(wording, own, companiesNamed(notice))
   const remarks = [
     notice.modes.length === 0 && t('miss.noTransport'),
-    notice.indirect && t('miss.indirect'),
+    isSupport(notice) && t('miss.indirect'),
+    orderText(wording, answer.register),
     limitSentence(wording, limited),
     exceptText(wording, excluded.targets),
     others && labelled(wording, t('detail.otherServices'), `${modesText(wording, others.modes)}.`),
     t('date.italianTime'),
   ]
-  const parts = [title, ...hours, !isOff && remarks.filter(Boolean).join(' '), notice.noticeUrl]
+  const parts = [title, ...hours, !isOff && remarks.filter(Boolean).join(' '), answer.link?.noticeUrl]
   return { title, text: parts.filter(Boolean).join('\n\n') }
 }

@@ -48,10 +48,19 @@ export const data = {
     unsaved:
       'Speichern auf diesem Gerät fehlgeschlagen. Geben Sie Speicher frei und versuchen Sie es erneut.',
   },
+  files: {
+    title: 'Daten auf diesem Gerät',
+    register: 'Streikregister des Ministeriums',
+    none: 'Nicht geladen',
+    changed: 'Diese Fassung zuerst gesehen am {{date}}',
+    received: 'Letzter Eintrag vom {{date}}',
+  },
   privacy: {
     title: 'Datenschutz',
     kept: 'Kein Konto, keine Werbung, keine Analyse. Ihre Orte, Verkehrsmittel, Reisen und Erinnerungen bleiben auf diesem Gerät und werden nicht in der Cloud gesichert.',
+    widget:
+      'Der Text des Widgets kann Ihre Linien nennen. Unter iOS wird er in iCloud gesichert, unter Android können andere Apps ihn lesen.',
     contacted:
-      'Die App lädt den öffentlichen Kalender von GitHub und Karten von Apple oder Google. Diese sehen wie die Websites, deren Links Sie öffnen, Ihre IP-Adresse, aber keine Ihrer Einstellungen.',
+      'Die App lädt den öffentlichen Kalender und das Register des Ministeriums von GitHub und Karten von Apple oder Google. Diese sehen wie die Websites, deren Links Sie öffnen, Ihre IP-Adresse, aber keine Ihrer Einstellungen.',
   },
 }

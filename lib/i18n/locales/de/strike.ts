@@ -23,11 +23,15 @@ export const strike = {
   detail: {
     start: 'Beginn',
     end: 'Ende',
+    who: 'Wer streikt',
+    announcedOn: 'Angekündigt am',
     unions: 'Gewerkschaften',
     hours: 'Wann Ausfälle drohen',
     revokedHours: 'Ursprünglich geplante Zeiten',
     revokedNote: 'Dieser Streik wurde abgesagt oder verschoben.',
     stillOn: 'Ein anderer Streik betrifft diesen Betrieb weiterhin.',
+    spared: 'Von diesem Streik nicht betroffen',
+    struckAnyway: 'Ein anderer Streik am selben Tag',
     excluded: 'Nicht betroffen',
     text: 'Wortlaut der Meldung',
     openNotice: 'Amtliche Meldung öffnen',
@@ -42,6 +46,13 @@ export const strike = {
     unfollow: '{{name}} nicht mehr folgen',
     following: 'Sie folgen {{name}}: Der Status steht unter Heute.',
     mute: 'Nicht mein Verkehrsmittel',
+  },
+  register: {
+    words: 'Wortlaut des Ministeriums',
+    onlySource:
+      'Aus dem Streikregister des Verkehrsministeriums. Im amtlichen Kalender steht dazu bisher keine Meldung.',
+    disputed:
+      'Das Ministerium führt diesen Streik als abgesagt, der amtliche Kalender nicht. Fragen Sie beim Betreiber nach.',
   },
   timeline: {
     risk: 'Ausfälle drohen',

@@ -43,10 +43,19 @@ export const data = {
     damaged: 'Some saved settings were damaged and have been reset. Please check them.',
     unsaved: 'Couldn’t save on this device. Free some space and try again.',
   },
+  files: {
+    title: 'Data on this device',
+    register: 'The ministry’s register of strikes',
+    none: 'Not loaded',
+    changed: 'This version first seen on {{date}}',
+    received: 'Latest entry on {{date}}',
+  },
   privacy: {
     title: 'Privacy',
     kept: 'There is no account, advertising or analytics. Your places, rides, trips and reminders stay on this device, and are left out of cloud backups.',
+    widget:
+      'The widget’s text can name your lines. On iOS it is included in iCloud backups, and on Android other apps can read it.',
     contacted:
-      'The app downloads the public calendar from GitHub, and maps from Apple or Google. They see your IP address, as do the sites whose links you open, but none of your settings.',
+      'The app downloads the public calendar and the ministry’s register from GitHub, and maps from Apple or Google. They see your IP address, as do the sites whose links you open, but none of your settings.',
   },
 }

@@ -23,11 +23,15 @@ export const strike = {
   detail: {
     start: 'Start',
     end: 'End',
+    who: 'Who strikes',
+    announcedOn: 'Date announced',
     unions: 'Unions',
     hours: 'When service is at risk',
     revokedHours: 'Hours that were planned',
     revokedNote: 'This notice was called off or postponed.',
     stillOn: 'Another strike still stops this service.',
+    spared: 'Not affected by this strike',
+    struckAnyway: 'Another strike on the same day',
     excluded: 'Not affected',
     text: 'The notice’s own words',
     openNotice: 'Open official notice',
@@ -42,6 +46,13 @@ export const strike = {
     unfollow: 'Stop following {{name}}',
     following: 'You follow {{name}}: its status is on Today.',
     mute: 'Not my transport',
+  },
+  register: {
+    words: 'The ministry’s own words',
+    onlySource:
+      'From the transport ministry’s register of strikes. The official calendar has no notice of it so far.',
+    disputed:
+      'The ministry lists this strike as called off, but the official calendar does not. Check with your operator.',
   },
   timeline: {
     risk: 'service at risk',

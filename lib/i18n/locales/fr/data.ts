@@ -47,10 +47,19 @@ export const data = {
     damaged: 'Des réglages endommagés ont été réinitialisés. Vérifiez-les.',
     unsaved: 'Impossible d’enregistrer sur cet appareil. Libérez de l’espace et réessayez.',
   },
+  files: {
+    title: 'Données sur cet appareil',
+    register: 'Registre des grèves du ministère',
+    none: 'Non chargé',
+    changed: 'Version vue pour la première fois le {{date}}',
+    received: 'Dernière entrée le {{date}}',
+  },
   privacy: {
     title: 'Confidentialité',
     kept: 'Ni compte, ni publicité, ni statistiques. Vos lieux, transports, trajets et rappels restent sur cet appareil et sont exclus des sauvegardes en ligne.',
+    widget:
+      'Le texte du widget peut nommer vos lignes. Sur iOS, il figure dans les sauvegardes iCloud, et sur Android d’autres apps peuvent le lire.',
     contacted:
-      'L’app télécharge le calendrier public depuis GitHub, et les cartes depuis Apple ou Google. Comme les sites dont vous ouvrez les liens, ils voient votre adresse IP, mais aucun de vos réglages.',
+      'L’app télécharge le calendrier public et le registre du ministère depuis GitHub, et les cartes depuis Apple ou Google. Comme les sites dont vous ouvrez les liens, ils voient votre adresse IP, mais aucun de vos réglages.',
   },
 }

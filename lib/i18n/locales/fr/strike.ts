@@ -23,11 +23,15 @@ export const strike = {
   detail: {
     start: 'Début',
     end: 'Fin',
+    who: 'Qui fait grève',
+    announcedOn: 'Date de l’annonce',
     unions: 'Syndicats',
     hours: 'Quand le service est menacé',
     revokedHours: 'Horaires qui étaient prévus',
     revokedNote: 'Ce préavis a été annulé ou reporté.',
     stillOn: 'Une autre grève touche toujours ce service.',
+    spared: 'Non concernés par cette grève',
+    struckAnyway: 'Une autre grève le même jour',
     excluded: 'Non concernés',
     text: 'Le texte du préavis',
     openNotice: 'Ouvrir le préavis officiel',
@@ -42,6 +46,13 @@ export const strike = {
     unfollow: 'Ne plus suivre {{name}}',
     following: 'Vous suivez {{name}} : son état est dans Aujourd’hui.',
     mute: 'Je ne l’utilise pas',
+  },
+  register: {
+    words: 'Le texte du ministère',
+    onlySource:
+      'Tiré du registre des grèves du ministère des Transports. Le calendrier officiel n’a pas de préavis pour l’instant.',
+    disputed:
+      'Le ministère indique que cette grève est annulée, mais pas le calendrier officiel. Vérifiez auprès de votre opérateur.',
   },
   timeline: {
     risk: 'service menacé',

@@ -45,10 +45,19 @@ export const data = {
     damaged: 'Alcune impostazioni erano danneggiate e sono state ripristinate. Controllale.',
     unsaved: 'Impossibile salvare su questo dispositivo. Libera spazio e riprova.',
   },
+  files: {
+    title: 'Dati su questo dispositivo',
+    register: 'Registro degli scioperi del ministero',
+    none: 'Non caricato',
+    changed: 'Versione vista per la prima volta: {{date}}',
+    received: 'Ultima voce: {{date}}',
+  },
   privacy: {
     title: 'Privacy',
     kept: 'Niente account, pubblicità o statistiche. Luoghi, mezzi, viaggi e promemoria restano su questo dispositivo e sono esclusi dai backup nel cloud.',
+    widget:
+      'Il testo del widget può citare le tue linee. Su iOS finisce nei backup di iCloud, e su Android altre app possono leggerlo.',
     contacted:
-      'L’app scarica il calendario pubblico da GitHub e le mappe da Apple o Google. Come i siti di cui apri i link, vedono il tuo indirizzo IP, ma nessuna delle tue impostazioni.',
+      'L’app scarica il calendario pubblico e il registro del ministero da GitHub e le mappe da Apple o Google. Come i siti di cui apri i link, vedono il tuo indirizzo IP, ma nessuna delle tue impostazioni.',
   },
 }

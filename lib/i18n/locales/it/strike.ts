@@ -23,11 +23,15 @@ export const strike = {
   detail: {
     start: 'Inizio',
     end: 'Fine',
+    who: 'Chi sciopera',
+    announcedOn: 'Data di proclamazione',
     unions: 'Sindacati',
     hours: 'Quando il servizio è a rischio',
     revokedHours: 'Orari che erano previsti',
     revokedNote: 'Questo sciopero è stato revocato o differito.',
     stillOn: 'Un altro sciopero ferma comunque questo servizio.',
+    spared: 'Esclusi da questo sciopero',
+    struckAnyway: 'Un altro sciopero lo stesso giorno',
     excluded: 'Esclusioni',
     text: 'Il testo dell’avviso',
     openNotice: 'Apri l’avviso ufficiale',
@@ -42,6 +46,13 @@ export const strike = {
     unfollow: 'Non seguire più {{name}}',
     following: 'Segui {{name}}: il suo stato è in Oggi.',
     mute: 'Non è il mio mezzo',
+  },
+  register: {
+    words: 'Il testo del ministero',
+    onlySource:
+      'Dal registro degli scioperi del ministero dei Trasporti. Per ora il calendario ufficiale non ha un avviso.',
+    disputed:
+      'Per il ministero questo sciopero è revocato, ma per il calendario ufficiale no. Verifica con il tuo operatore.',
   },
   timeline: {
     risk: 'servizio a rischio',

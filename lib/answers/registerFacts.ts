@@ -1,0 +1,39 @@
+// What the ministry's register adds to a stoppage's screen.
+import { groupBy, unique } from '@/lib/lists'
+import type { MinistryRecord, Strike } from '@/lib/strikes/model'
+import { isRecordId } from '@/lib/strikes/notices'
+import { allNotices, isScheduled, type Stoppage } from '@/lib/travel/stoppages'
+
+export type RegisterFacts = {
+  /** The live ones first. */
+  records: MinistryRecord[]
+  /** Who strikes, in the ministry's words. */
+  who: string[]
+  order: Strike['order']
+  orderQuotes: string[]
+  /** The calendar has no notice of it. */
+  isOnlySource: boolean
+  /** The ministry lists it as called off, and the calendar does not. */
+  isDisputed: boolean
+}
+
+/** `lead` is the notice that gives the user's hours. Another union's postponement says nothing of it. */
+export function registerFacts(stoppage: Stoppage, lead: Strike): RegisterFacts {
+  const all = allNotices(stoppage)
+  const records = groupBy(
+    all.flatMap((notice) => notice.records ?? []),
+    ({ id }) => id,
+  ).map(([record]) => record)
+  const live = records.filter(({ isRevoked }) => !isRevoked)
+  const order = lead.order ?? stoppage.notices.find((notice) => notice.order === 'shortens')?.order
+  return {
+    records: [...live, ...records.filter(({ isRevoked }) => isRevoked)],
+    who: lead.sector === 'general' ? [] : unique((live.length > 0 ? live : records).map(({ who }) => who)),
+    order,
+    orderQuotes: unique(live.flatMap((record) => (record.order === order ? record.note! : []))),
+    isOnlySource: all.every(({ id, noticeUrl }) => isRecordId(id) && !noticeUrl),
+    isDisputed:
+      isScheduled(stoppage) &&
+      stoppage.notices.every((notice) => notice.records?.every(({ isRevoked }) => isRevoked)),
+  }
+}
