@@ -6,7 +6,7 @@ import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { HAIRLINE, colours, radius, space, tones } from '@/constants/theme'
-import { barOf, isSafe, unnamedOperatorOf, type Alert } from '@/lib/answers/alerts'
+import { barOf, isSafe, unnamedOperatorsOf, type Alert } from '@/lib/answers/alerts'
 import { useLive } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import { leaveForPage } from '@/lib/platform/links'
@@ -17,7 +17,7 @@ export function BannerPanel({ alerts }: { alerts: Alert[] }) {
   const wording = useWording()
   const lines = useLive(useCallback((now) => furtherLines(wording, alerts, now), [wording, alerts]))
   const bar = barOf(alerts[0]!)
-  const unnamed = unnamedOperatorOf(alerts[0]!)
+  const unnamed = unnamedOperatorsOf(alerts)[0]
   if (!bar && lines.length === 0) return null
   return (
     <View style={styles.panel} testID="today-rides">

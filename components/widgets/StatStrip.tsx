@@ -9,7 +9,7 @@ import type { Tile } from '@/lib/answers/tiles'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
 
-function StatTile({ mode, state, tone, noticeId }: Tile) {
+function StatTile({ mode, isVaporetto, state, tone, noticeId }: Tile) {
   const { t } = useWording()
   const { solid } = tones[tone]
   const frame = { style: [styles.tile, { borderTopColor: solid }], testID: `stat-${mode}` }
@@ -18,7 +18,7 @@ function StatTile({ mode, state, tone, noticeId }: Tile) {
       <Icon name={mode} colour={solid} />
       <Text variant="cardTitle">{t(`modeState.${state === 'alongside' ? 'strike' : state}`)}</Text>
       <Text variant="overline" muted>
-        {t(`mode.${mode}`)}
+        {t(`mode.${isVaporetto ? 'vaporetto' : mode}`)}
       </Text>
     </>
   )

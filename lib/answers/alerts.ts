@@ -1,6 +1,6 @@
 // What there is to say about the user's rides, the worst first. Today, notifications and the widget share this order.
 import { operatorWithId, type Operator } from '@/constants/operators'
-import { groupBy, sortedBy } from '@/lib/lists'
+import { groupBy, intersects, sortedBy, unique } from '@/lib/lists'
 import type { Strike } from '@/lib/strikes/model'
 import { isStopped, urgencyOf } from '@/lib/strikes/outlook'
 import { shapeOf, type Segment } from '@/lib/strikes/timeline'
@@ -26,6 +26,8 @@ export const noticeBehind = (alert: Alert) =>
 
 export const isSafe = (alert: Alert): boolean => alert.kind === 'departure' && !mayNotRun(alert.trip)
 
+export const isFollowed = ({ status }: Alert): boolean => ['line', 'operator'].includes(status.ride.kind)
+
 /** Its departures of the day, to mark on a bar. */
 export const marksOf = ({ departures, day }: Pick<RideStatus, 'departures' | 'day'>): Instant[] =>
   departures.flatMap((one) => (one.day === day && one.departure) || [])
@@ -40,13 +42,16 @@ export function barOf(alert: Alert): { day: Day; segments: Segment[]; marks: Ins
   return isHit ? { day, segments: (own || services[0]!).segments, marks: marksOf(alert.status) } : null
 }
 
-/** The operator that a general strike may stop, though it does not name it. */
-export function unnamedOperatorOf(alert: Alert): Operator | undefined {
-  const { ride, isHit, services } = alert.status
-  const service = alert.kind === 'service' ? alert.cause : services[0]
-  if (!isHit || !service?.notNamed) return undefined
-  return ride.operator ?? operatorWithId(service.covers[0].companies[0]?.operatorId)
-}
+/** The operators that a sector's strike may stop, though it does not name them: the answer's, and those followed. */
+export const unnamedOperatorsOf = (alerts: Alert[]): Operator[] =>
+  unique(
+    alerts.flatMap((alert, index) => {
+      const { ride, isHit, services } = alert.status
+      const service = alert.kind === 'service' ? alert.cause : services[0]
+      if (!isHit || !service?.notNamed || (index > 0 && !isFollowed(alert))) return []
+      return ride.operator ?? operatorWithId(service.covers[0].companies[0]?.operatorId) ?? []
+    }),
+  )
 
 const ORDER = [
   'departureAtRisk',
@@ -58,8 +63,8 @@ const ORDER = [
   // The rest do not turn Today red.
   'departureInDoubt',
   'eve',
-  'limited',
   'delays',
+  'limited',
   'lastNight',
   'ended',
   'departureUntouched',
@@ -82,7 +87,16 @@ export const warns = (alert: Alert): boolean => ORDER.indexOf(placeOf(alert)) < 
 
 const KINDS: Ride['kind'][] = ['trip', 'line', 'operator', 'type']
 
-const rankOf = (alert: Alert) => [
+/** During a stay, its rides and the day's trips come before those at home, though not before a departure at risk. */
+function tierOf(alert: Alert, isAway: boolean): number {
+  const { isHit, isHere, ride } = alert.status
+  if (placeOf(alert) === 'departureAtRisk') return 0
+  if (!isHit || (alert.kind !== 'service' && alert.kind !== 'departure')) return 3
+  return isHere || (isAway && ride.kind === 'trip') ? 1 : 2
+}
+
+const rankOf = (alert: Alert, isAway: boolean) => [
+  tierOf(alert, isAway),
   ORDER.indexOf(placeOf(alert)),
   alert.kind === 'service' ? urgencyOf(alert.cause.outlook) : -1,
   alert.kind === 'departure' ? (alert.trip.departure ?? 0) : 0,
@@ -95,12 +109,17 @@ function alertsAbout(status: RideStatus): Alert[] {
   // Departures speak for their ride, but safe ones must not hide that it is stopped now.
   const isWorthSaying = (service: ServiceStatus) =>
     departures.length === 0 ? !hasEnded(service) : isStopped(service.outlook) && !departures.some(mayNotRun)
-  const isFarOff = status.delays !== null && isDownTheLine(status.delays.notice, status.ride)
-  const cautions = { ...status, delays: isFarOff ? null : status.delays }
+  const isNoNews = ({ notice, covers }: Cause) =>
+    isDownTheLine(notice, status.ride) ||
+    (isHit && services.some((one) => !hasEnded(one) && intersects(one.covers[0].modes, covers[0].modes)))
+  const cautions = { ...status, delays: status.delays && !isNoNews(status.delays) ? status.delays : null }
   const kind = isHit ? 'service' : companyOnly ? 'limited' : 'ended'
   return [
     ...departures.map((trip): Alert => ({ status, kind: 'departure', trip })),
-    ...(isHit ? services.filter(isWorthSaying) : services.slice(0, 1)).map((cause): Alert => ({
+    ...(isHit
+      ? services.filter(isWorthSaying)
+      : services.slice(0, companyOnly && status.mayBeStopped ? 0 : 1)
+    ).map((cause): Alert => ({
       status,
       kind,
       cause,
@@ -121,7 +140,8 @@ function likeness(alert: Alert): string | null {
 }
 
 export function alertsOf(statuses: RideStatus[]): Alert[] {
-  const all = sortedBy(statuses.flatMap(alertsAbout), rankOf)
+  const isAway = statuses.some(({ isHere }) => isHere)
+  const all = sortedBy(statuses.flatMap(alertsAbout), (alert) => rankOf(alert, isAway))
   // On a quiet day, a commute is no news.
   const isQuiet = all.every((alert) => ['departureUntouched', 'ended'].includes(placeOf(alert)))
   const said = isQuiet ? all.filter(({ kind }) => kind === 'ended') : all

@@ -1,12 +1,13 @@
 // The day's answer, which Today and the widget show.
-import { sortedBy } from '@/lib/lists'
+import { intersects, sortedBy } from '@/lib/lists'
 import type { Tone } from '@/constants/theme'
 import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
-import { concernsOn } from '@/lib/travel/concern'
+import { concernsOn, hidesStrike } from '@/lib/travel/concern'
 import type { Travel } from '@/lib/travel/model'
-import { statusesAt, type RideStatus } from '@/lib/travel/status'
+import { ridesOf } from '@/lib/travel/rides'
+import { statusOf, statusesAt, type RideStatus } from '@/lib/travel/status'
 import { stoppageKey } from '@/lib/travel/stoppages'
 import { alertsOf, noticeBehind, warns, type Alert } from './alerts'
 import { cardOf, type StrikeCard } from './cards'
@@ -23,6 +24,8 @@ export type BannerAnswer = {
   cards: StrikeCard[]
   doubt: Doubt | null
   unwatched: Unwatched[]
+  /** What an all-clear is confined to, where a plain one would say too much. */
+  only: 'trips' | 'transport' | null
   /** When any of it next changes, the data's age aside. */
   changesAt: Instant
 }
@@ -44,23 +47,37 @@ export function answerBanner(
 ): BannerAnswer {
   const day = romeDay(now)
   const statuses = statusesAt(strikes, travel, now)
-  const alerts = alertsOf(statuses)
+  const unwatched = unwatchedIn(travel, day)
+  // With no place chosen, a national strike of a ticked type is the answer, ride or not.
+  const isUnplaced = unwatched.includes('noRegion') && !statuses.some(({ isHit }) => isHit)
+  const national = isUnplaced
+    ? ridesOf(travel).around.map((ride) => statusOf(strikes, ride, travel, now))
+    : []
+  const isNational = (alert: Alert) =>
+    (alert.kind === 'service' || alert.kind === 'delays') &&
+    alert.cause.covers.some(({ modes }) => intersects(modes, travel.sectors))
+  const alerts = alertsOf([...statuses, ...national]).filter(
+    (alert) => !alert.status.ride.isAround || isNational(alert),
+  )
+  const hasTripsOnly =
+    travel.regionCodes.length + unwatched.length === 0 && statuses.every(({ ride }) => ride.kind === 'trip')
   const keys = alerts.flatMap((alert) => noticeBehind(alert) ?? []).map(stoppageKey)
   const cards = sortedBy(
     concernsOn(strikes, travel, day, now).map((concern) => cardOf(concern, day, now)),
     ({ status, key }) => [STATUSES.indexOf(status), keys.includes(key) ? keys.indexOf(key) : keys.length],
   )
   const changes = cards.flatMap(({ services }) => services.map(({ segments }) => segments.at(-1)!.end))
-  const answer = {
+  const answer: Omit<BannerAnswer, 'tone'> = {
     day,
     statuses,
     alerts,
     cards,
     doubt: doubtOn(trust, day),
-    unwatched: unwatchedIn(travel, day),
+    unwatched,
+    only: hasTripsOnly ? 'trips' : hidesStrike(strikes, travel, day, now) ? 'transport' : null,
     changesAt: Math.min(
       romeInstant(day + 1),
-      ...statuses.map(({ changesAt }) => changesAt),
+      ...[...statuses, ...national].map(({ changesAt }) => changesAt),
       ...changes.filter((at) => at > now),
     ),
   }

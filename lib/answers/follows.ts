@@ -5,11 +5,10 @@ import { lanesExtent, nextDayOf } from '@/lib/strikes/laneDays'
 import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
-import type { Concern } from '@/lib/travel/concern'
-import { exceptionsOf, impactOn, impactsOn, noticesNear, type Impact } from '@/lib/travel/impact'
+import { concernOfRide } from '@/lib/travel/concern'
+import { impactOn, noticesNear } from '@/lib/travel/impact'
 import type { Travel } from '@/lib/travel/model'
 import { followRide, type Follow, type Ride } from '@/lib/travel/rides'
-import { inLeadOrder } from '@/lib/travel/serviceOrder'
 import { statusOf, type RideStatus } from '@/lib/travel/status'
 import { isScheduled, stoppagesBetween } from '@/lib/travel/stoppages'
 import { cardOf, type StrikeCard } from './cards'
@@ -77,19 +76,10 @@ export function comingStrikes(
   const today = romeDay(now)
   return stoppagesBetween(strikes, today, today + FOLLOW_DAYS, now)
     .flatMap((stoppage) => {
-      const impacts = impactsOn(stoppage.notices, followRide(follow, travel)!)
-      const lanes = impacts.flatMap((impact) => impact.lanes)
+      const concern = concernOfRide(stoppage, followRide(follow, travel)!, travel)
+      const lanes = concern?.lanes ?? []
       const day = nextDayOf(lanes, today)
-      if (day === Infinity) return []
-      const has = (effect: Impact['effect']) => impacts.some((impact) => impact.effect === effect)
-      const concern: Concern = {
-        stoppage,
-        level: has('stops') ? 'yours' : 'nearby',
-        miss: has('stops') ? null : has('delays') ? 'delays' : 'limited',
-        lanes: inLeadOrder(lanes, travel),
-        exceptions: exceptionsOf(impacts),
-        isFollowed: true,
-      }
+      if (!concern || day === Infinity) return []
       return { card: cardOf(concern, day, now), lastDay: romeDay(lanesExtent(lanes).end - 1) }
     })
     .sort((a, b) => a.card.day - b.card.day)

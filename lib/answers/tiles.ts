@@ -1,9 +1,12 @@
 // Today's state for each transport type that the user has ticked.
+import { VENICE } from '@/constants/cityNetworks'
 import type { Tone } from '@/constants/theme'
 import { sortedBy } from '@/lib/lists'
+import { memoByObject } from '@/lib/memo'
 import { LOCAL_MODES, MODES, type Mode, type Strike } from '@/lib/strikes/model'
 import type { Instant } from '@/lib/time/days'
 import type { Travel } from '@/lib/travel/model'
+import { areVaporetti } from '@/lib/travel/networks'
 import { existsFor, ridesOf } from '@/lib/travel/rides'
 import { hasEnded, statusOf, type Cause } from '@/lib/travel/status'
 import { stoppageKey } from '@/lib/travel/stoppages'
@@ -21,11 +24,22 @@ const TONES = {
 } as const
 const STATES = Object.keys(TONES) as Tile['state'][]
 
-export type Tile = { mode: Mode; state: keyof typeof TONES; tone: Tone; noticeId: string | null }
+export type Tile = {
+  mode: Mode
+  isVaporetto: boolean
+  state: keyof typeof TONES
+  tone: Tone
+  noticeId: string | null
+}
 
 /** A metro line that is a railway is still the metro to those who ride it. */
 const isAbout = ({ covers }: Cause, mode: Mode) =>
   covers.some(({ modes, lineIds }) => modes.includes(mode) || (mode === 'metro' && lineIds.length > 0))
+
+/** A muted company still strikes, so its type is not OK. */
+const unmuted = memoByObject((travel: Travel): Travel =>
+  travel.mutedCompanies.length > 0 ? { ...travel, mutedCompanies: [] } : travel,
+)
 
 export function tilesOf(
   strikes: readonly Strike[],
@@ -35,19 +49,28 @@ export function tilesOf(
 ): Tile[] {
   const { statuses, cards, doubt, unwatched } = banner
   const levelOf = ({ notice }: Cause) => cards.find(({ key }) => key === stoppageKey(notice))?.level
-  const all = [...statuses, ...ridesOf(travel).around.map((ride) => statusOf(strikes, ride, travel, now))]
+  const all = [
+    ...statuses,
+    ...ridesOf(unmuted(travel)).around.map((ride) => statusOf(strikes, ride, travel, now)),
+  ]
   const services = all.flatMap((status) => status.services)
   const causes: Record<Tile['state'], Cause[]> = {
     strike: statuses
       .flatMap((status) => (status.isHit ? status.services : []))
       .filter((one) => !hasEnded(one)),
     alongside: services.filter((one) => !hasEnded(one) && levelOf(one) === 'yours'),
-    other: services.filter((one) => !hasEnded(one)),
+    other: sortedBy(
+      services.filter((one) => !hasEnded(one)),
+      (one) => [Number(levelOf(one) === 'elsewhere')],
+    ),
     delays: all.flatMap(({ delays }) => delays ?? []),
     unsure: all.flatMap(({ mayBeStopped, lastNight, eve }) => (mayBeStopped && (lastNight ?? eve)) || []),
     ended: statuses.flatMap((status) => status.services),
     clear: [],
   }
+  const isStaying = statuses.some(({ ride }) => ride.isStay)
+  const isInVenice =
+    travel.towns.length > 0 && travel.towns.every(({ provinceCode }) => provinceCode === VENICE)
   const tiles = MODES.filter((mode) => travel.sectors.includes(mode)).flatMap((mode): Tile[] => {
     for (const state of STATES) {
       const cause = causes[state].find((one) => isAbout(one, mode))
@@ -55,6 +78,7 @@ export function tilesOf(
       return [
         {
           mode,
+          isVaporetto: mode === 'ferry' && areVaporetti(cause.covers),
           state,
           tone: levelOf(cause) === 'elsewhere' ? 'grey' : TONES[state],
           noticeId: cause.notice.id,
@@ -62,11 +86,11 @@ export function tilesOf(
       ]
     }
     const isUnplaced =
-      mode === 'taxi'
-        ? travel.regionCodes.length === 0
-        : LOCAL_MODES.includes(mode) && unwatched.includes('noRegion')
+      travel.regionCodes.length === 0 && (mode === 'taxi' || (LOCAL_MODES.includes(mode) && !isStaying))
+    // Someone who only has trips is not told daily what is not watched.
+    if (!existsFor(mode, travel) || (isUnplaced && !unwatched.includes('noRegion'))) return []
     const state = doubt || isUnplaced ? 'unsure' : 'clear'
-    return existsFor(mode, travel) ? [{ mode, state, tone: TONES[state], noticeId: null }] : []
+    return [{ mode, isVaporetto: mode === 'ferry' && isInVenice, state, tone: TONES[state], noticeId: null }]
   })
   // The strip scrolls, so whatever is disrupted comes first.
   return sortedBy(tiles, ({ state, noticeId }) => [noticeId ? STATES.indexOf(state) : STATES.length])

@@ -157,6 +157,31 @@ describe('the worst comes first', () => {
     expect(textOf([GENERAL], { ...EVERYDAY, ...inTown('Pozzuoli') }, '07:00').headline).toMatch(/^(EAV|ANM)/)
   })
 
+  test.each(['03:00', '07:00', '10:00'])('in Venice the vaporetti lead, at %s', (time) => {
+    const venice = { regionCodes: ['05'], towns: [TOWNS.venice] }
+    expect(textOf([GENERAL], venice, time).headline).toBe('ACTV vaporetti may be stopped all day')
+    expect(answer([GENERAL], venice, time).tiles.filter(({ isVaporetto }) => isVaporetto)).toHaveLength(1)
+  })
+
+  test('Padua’s trams have the city’s usual windows', () => {
+    const padua = { ...EVERYDAY, regionCodes: ['05'], towns: [{ name: 'Padova', provinceCode: '028' }] }
+    expect(said([GENERAL], padua, '07:00')).toMatch(/^Busitalia Veneto buses and trams .*may stop at 08:29/)
+  })
+
+  test('a stay’s town leads once the trip there has left', () => {
+    const leg = { mode: 'flight', time: '09:30', places: [TOWNS.venice] }
+    const trips = [
+      { ...leg, id: 'in', date: '2027-03-12', isInbound: true },
+      { ...leg, id: 'out', date: '2027-03-14' },
+    ]
+    const actv = { company: 'ACTV', area: 'VENEZIA', text: 'dalle 15 alle 19' }
+    const headline = (time) => textOf([ATAC, actv], { ...METRO_B, trips }, time).headline
+    expect([headline('09:00'), headline('10:00')]).toEqual([
+      'Metro B is at risk until 17:00',
+      'ACTV vaporetti, buses and trams run until 15:00',
+    ])
+  })
+
   test('a stay is a place, for the tiles as for the banner', () => {
     const leg = { mode: 'flight', places: [TOWNS.rome] }
     const trips = [
@@ -166,7 +191,7 @@ describe('the worst comes first', () => {
     const { tone, tiles } = answer([{ ...ATAC, first: FRIDAY + 9 }], { regionCodes: [], trips })
     expect([tone, tiles.filter(({ state }) => state === 'unsure').map(({ mode }) => mode)]).toEqual([
       'green',
-      ['taxi'],
+      [],
     ])
   })
 
@@ -319,6 +344,38 @@ describe('colour', () => {
     ],
   ])('%s', (_name, sample, text) => expect(banner([sample], METRO_B)).toBe(text))
 
+  test('with no place chosen, a national strike of a ticked type is the answer', () => {
+    const enav = { ...AIR, company: 'ENAV', text: 'dalle 9 alle 13' }
+    const nowhere = { ...EVERYDAY, regionCodes: [] }
+    expect(banner([enav], nowhere)).toMatch(/^amber .* Flights are at risk until 13:00$/)
+    expect(textOf([enav], nowhere).warnings).toEqual([
+      'No region is chosen, so local strikes are not watched.',
+    ])
+  })
+
+  test('a strike of a type that is not ticked leaves no flat all-clear', () => {
+    const noTrains = { sectors: ['metro', 'bus'] }
+    expect([banner([RAIL], noTrains), banner([ATAC], noTrains)]).toEqual([
+      `${QUIET} on your transport`,
+      QUIET,
+    ])
+  })
+
+  test('a muted company’s type is not OK', () => {
+    const { tone, tiles } = answer([{ ...RAIL, company: 'ITALO' }], {
+      sectors: ['train'],
+      mutedCompanies: ['Italo'],
+    })
+    expect([tone, tiles[0].state, tiles[0].tone]).toEqual(['green', 'other', 'grey'])
+  })
+
+  test('a firm of another municipality goes by its town', () => {
+    const rome = { ...EVERYDAY, regionCodes: ['12'], towns: [TOWNS.rome] }
+    expect(banner([{ company: 'ESEMPIO SRL', area: 'TIVOLI' }], rome)).toBe(
+      'amber | Strike today · Tivoli buses | No strike on your rides',
+    )
+  })
+
   test('support staff may delay a ride', () => {
     expect(banner([{ ...AIR, company: 'ESEMPIO HANDLING' }], {})).toMatch(
       /^amber .* Delays possible on flights$/,
@@ -326,11 +383,9 @@ describe('colour', () => {
   })
 
   test('is never green, and reassures nobody, on what is not watched or not known', () => {
-    expect(banner([AIR, ATAC], { ...EVERYDAY, regionCodes: [] })).toMatch(
-      /^grey .* Local strikes are not watched$/,
-    )
+    expect(banner([ATAC], { ...EVERYDAY, regionCodes: [] })).toBe('grey | No strike today')
     expect(banner([AIR], PICKED)).toMatch(/^grey .* No ride is watched$/)
-    expect(banner([{}], { sectors: [] })).toBe('grey | No strike today')
+    expect(banner([{}], { sectors: [] })).toBe('grey | No strike today on your transport')
     expect(banner([AIR], M1, '10:00', FRIDAY, { ...FRESH, doubt: 'notRefreshed' })).toMatch(
       /^grey .* Today is not known$/,
     )

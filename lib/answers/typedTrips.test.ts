@@ -165,7 +165,7 @@ test.each([
   ['Interbus', 'bus 12:00 Catania > Taormina: Interbus', 'At risk'],
   ['Interbus', 'bus 12:00 Catania > Taormina', 'At risk if it is with Interbus'],
   ['Interbus', 'bus 12:00 Palermo', 'Clear'],
-  ['an unknown coach firm', 'bus 12:00 Rome: Esempio', 'At risk if it is with ESEMPIO TOUR SRL'],
+  ['an unknown coach firm', 'bus 12:00 Rome: Esempio', 'At risk if it is with ESEMPIO TOUR'],
   ['ACTV', 'ferry 12:00 Venice > Burano', 'At risk if it is with ACTV'],
   ['ACTV', 'ferry 12:00 Marco Polo > Venice: Alilaguna', 'Clear'],
   ['GNV', 'ferry 12:00 Venice', 'Clear'],

@@ -11,7 +11,7 @@ import { departureName, departureReason, departureText } from '@/lib/wording/dep
 import { dayHoursText, endTime, hoursText } from '@/lib/wording/hours'
 import { rideName, subjectOf } from '@/lib/wording/rideNames'
 import { turnOf, turnText } from '@/lib/wording/serviceText'
-import { exceptText, placeText } from '@/lib/wording/titles'
+import { exceptText, isSupport, placeText, sectorStrikeText } from '@/lib/wording/titles'
 import { tripName } from '@/lib/wording/tripText'
 import { capitalised, labelled, listText, shortList, type Wording } from '@/lib/wording/wording'
 import { isCoveredBy, noticesBehind, type Topic } from './topics'
@@ -61,11 +61,7 @@ export function strikesText(wording: Wording, notices: Strike[]): string {
   )
   const firms = unique(named.flatMap(({ companies }) => companies.map(companyName)))
   const name = firms.length > MOST_COMPANIES_NAMED ? shortList(firms, 2) : listText(wording, firms)
-  const sectors = without(notices, named).map(({ sector }) =>
-    sector === 'general'
-      ? t('answer.general')
-      : t(`strikeOf.${sector === 'metro' || sector === 'tram' ? 'bus' : sector}`),
-  )
+  const sectors = without(notices, named).map((notice) => sectorStrikeText(wording, notice))
   return unique([...(name ? [t('strikeOf.company', { name })] : []), ...sectors]).join(', ')
 }
 
@@ -99,7 +95,7 @@ function serviceHeading(topic: ServiceTopic, telling: Telling): Heading {
   const { kind, service, ride, day, exceptions } = topic
   const { notice, covers, segments } = service
   const firms = unique(covers.flatMap(({ companies }) => companies.map(companyName)))
-  const brief = ride?.operator ? [ride.operator.name] : notice.indirect ? [] : firms
+  const brief = ride?.operator ? [ride.operator.name] : isSupport(notice) ? [] : firms
   const subjects = [
     subjectOf(wording, service, ride),
     { text: shortList(brief, 1), isPlural: brief.length > 1 },

@@ -1,5 +1,6 @@
 // What a notification speaks of: Today's alerts, in Today's order, for the days of its reminders and news.
 import { alertsOf, type Alert } from '@/lib/answers/alerts'
+import { cardOf } from '@/lib/answers/cards'
 import { groupBy, intersects, sortedBy, unique } from '@/lib/lists'
 import { memoByKey, memoByObject } from '@/lib/memo'
 import type { Strike, Target } from '@/lib/strikes/model'
@@ -8,11 +9,10 @@ import { isWindow, shapeOf } from '@/lib/strikes/timeline'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import { concernOf, isYours } from '@/lib/travel/concern'
-import { impactOn } from '@/lib/travel/impact'
 import type { Travel } from '@/lib/travel/model'
 import { keptOnBy } from '@/lib/travel/overlaps'
-import { ridesBetween, tripRide, type Ride } from '@/lib/travel/rides'
-import { hasEnded, serviceStatuses, statusesAt, type ServiceStatus } from '@/lib/travel/status'
+import { tripRide, type Ride } from '@/lib/travel/rides'
+import { hasEnded, statusesAt, type ServiceStatus } from '@/lib/travel/status'
 import { mainDay, stoppageKey, stoppagesOf, type Stoppage } from '@/lib/travel/stoppages'
 import { mayNotRun, type TripStatus } from '@/lib/travel/trips'
 import type { News } from './news'
@@ -99,12 +99,13 @@ function rideTopics(day: Day, at: Instant, { strikes, preferences }: Situation):
 
 /** A stoppage by itself, for one that stops no ride. */
 function stoppageTopics({ day, concern }: StrikeDay, at: Instant): Topic[] {
-  const { lanes, miss, exceptions, stoppage } = concern
+  const { miss, exceptions, stoppage } = concern
   const keys = [stoppage.key]
-  if (lanes.length === 0) return [{ kind: 'noTransport', day, keys }]
   const { first, main } = momentsOn(day, at)
-  const left = serviceStatuses(lanes, day, main).filter((service) => !hasEnded(service))
-  return (left.length > 0 ? left : serviceStatuses(lanes, day, first)).map((service) => ({
+  const { services } = cardOf(concern, day, first)
+  if (services.length === 0) return [{ kind: 'noTransport', day, keys }]
+  const left = cardOf(concern, day, main).services.filter((service) => !hasEnded(service))
+  return (left.length > 0 ? left : services).map((service) => ({
     kind: miss === 'delays' || service.notice.indirect ? 'delays' : 'service',
     day,
     keys,
@@ -137,9 +138,7 @@ function daysTold(news: News, at: Instant, situation: Situation): StrikeDay[] {
 function offTopics(news: News, { preferences }: Situation): Topic[] {
   if (news.kind !== 'calledOff' && news.kind !== 'spared') return []
   const { kind, stoppage } = news
-  const rides = ridesBetween(preferences, stoppage.firstDay, stoppage.lastDay).filter((ride) =>
-    stoppage.notices.some((notice) => impactOn(notice, ride).effect === 'stops'),
-  )
+  const rides = concernOf(stoppage, preferences)?.rides ?? []
   return [{ kind, day: mainDay(stoppage), keys: [stoppage.key], stoppage, rides }]
 }
 

@@ -1,14 +1,15 @@
 import { operatorWithId, type Operator } from '@/constants/operators'
 import { memoByKey, memoByObject } from '@/lib/memo'
 import type { Strike } from './model'
-import { spellingKey } from './operatorCalled'
+import { LEGAL_FORM, spellingKey } from './operatorCalled'
 
 export type Company = Strike['companies'][number]
 
 export const asCompany = ({ id, name }: Operator): Company => ({ name, operatorId: id })
 
 /** The table's name for a company that it has, since the calendar spells each in many ways. */
-export const companyName = ({ name, operatorId }: Company): string => operatorWithId(operatorId)?.name ?? name
+export const companyName = ({ name, operatorId }: Company): string =>
+  operatorWithId(operatorId)?.name ?? name.replace(LEGAL_FORM, '')
 
 /** Equal for two spellings of one name. */
 export const nameKey = memoByKey(spellingKey)

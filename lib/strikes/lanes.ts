@@ -6,6 +6,7 @@ import {
   type Operator,
   type UsualWindows,
 } from '@/constants/operators'
+import { TRAM_PROVINCES } from '@/constants/regions'
 import { common, intersects, unique, without } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { HOUR } from '@/lib/time/days'
@@ -130,9 +131,8 @@ export function operatorLanes(strike: Strike, service: Service, modes: Mode[], o
     const own = lanes.filter(
       ({ covers }) => covers.modes.includes(one) && covers.network === (service.network ?? covers.network),
     )
-    return (
-      own.length === 0 || !provinces.every((code) => own.some(({ covers }) => holdsProvince(covers, code)))
-    )
+    const served = one === 'tram' ? common(provinces, TRAM_PROVINCES) : provinces
+    return own.length === 0 || !served.every((code) => own.some(({ covers }) => holdsProvince(covers, code)))
   })
   return rest.length > 0 ? [...lanes, plain(rest)] : lanes
 }

@@ -3,7 +3,7 @@ import type { Mode } from '@/constants/modes'
 import { unique } from '@/lib/lists'
 import { memoByKey } from '@/lib/memo'
 
-const LEGAL_FORM = /[\s,]+(?:s\.?p\.?a|s\.?r\.?l|s\.?c\.?a\.?r\.?l|ltd|limited)\.?\s*$/
+export const LEGAL_FORM = /[\s,]+(?:s\.?p\.?a|s\.?r\.?l|s\.?c\.?a\.?r\.?l|ltd|limited)\.?\s*$/i
 
 /** A name with no case, accents, spacing or legal form: "Easy Jet" is "easyJet Ltd". */
 export const spellingKey = (name: string): string =>

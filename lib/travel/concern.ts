@@ -40,6 +40,8 @@ export type Concern = {
   exceptions: Target[]
   /** It stops a trip, a line or an operator of theirs. */
   isFollowed: boolean
+  /** The rides that it stops, if it is the user's own. */
+  rides?: Ride[]
 }
 
 export const lanesIn = ({ notices }: Stoppage): Lane[] =>
@@ -65,7 +67,8 @@ type Touched = { ride: Ride; impacts: Impact[] }
 
 const impactsIn = (among: Touched[]) => among.flatMap(({ impacts }) => impacts)
 
-function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Concern | null {
+/** With `only`, that ride is all that the user takes, and no other strike is visible. */
+function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null, only?: Ride): Concern | null {
   const { notices, firstDay, lastDay } = stoppage
   const strike = (lanes: Lane[]) => (day === null ? lanes : lanesOn(lanes, day)).length > 0
   const touched = (rides: Ride[]): Touched[] =>
@@ -80,7 +83,8 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Conce
       ...inLeadOrder(lanesWith(effect, impactsIn(among.filter(({ ride }) => ride.kind === 'type'))), travel),
     ])
 
-  const rides = touched(ridesBetween(travel, day ?? firstDay, day ?? lastDay))
+  const rides = touched(only ? [only] : ridesBetween(travel, day ?? firstDay, day ?? lastDay))
+  const stoppedRides = rides.flatMap(({ ride, impacts }) => (strike(lanesWith('stops', impacts)) ? ride : []))
   const own = impactsIn(rides)
   const concern = (level: Level, miss: Miss | null, lanes: Lane[]): Concern => ({
     stoppage,
@@ -88,20 +92,27 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Conce
     miss,
     lanes,
     exceptions: exceptionsOf(own),
-    isFollowed: rides.some(
-      ({ ride, impacts }) => ride.kind !== 'type' && strike(lanesWith('stops', impacts)),
-    ),
+    isFollowed: stoppedRides.some(({ kind }) => kind !== 'type'),
+    rides: stoppedRides,
   })
   const stopped = lanesOfRides('stops', rides)
   if (strike(stopped)) return concern('yours', null, stopped)
   // A strike far down a followed railway shows on that railway's card alone, unless a trip is made on it.
-  const delayed = lanesOfRides('delays', [
-    ...touched(tripsBetween(travel, day ?? firstDay, day ?? lastDay).map((trip) => tripRide(trip, travel))),
-    ...rides.filter(({ ride }) => !isDownTheLine(notices[0], ride)),
-  ])
+  const delayed = lanesOfRides(
+    'delays',
+    only
+      ? rides
+      : [
+          ...touched(
+            tripsBetween(travel, day ?? firstDay, day ?? lastDay).map((trip) => tripRide(trip, travel)),
+          ),
+          ...rides.filter(({ ride }) => !isDownTheLine(notices[0], ride)),
+        ],
+  )
   if (strike(delayed)) return concern('nearby', 'delays', delayed)
   const whole = (level: Level, miss: Miss) => concern(level, miss, inLeadOrder(lanesIn(stoppage), travel))
   if (strike(lanesWith('companyOnly', own))) return whole('nearby', 'limited')
+  if (only) return null
 
   const isShown = notices.some((notice) => passesFilters(notice, travel))
   if (!isShown && !notices.some((notice) => servesIslands(notice, travel))) return null
@@ -113,7 +124,8 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null): Conce
   const around = touched(ridesOf(travel).around)
   const near = [...lanesOfRides('stops', around), ...lanesOfRides('delays', around)]
   const isNearby = (lane: Lane) =>
-    lane.strike.indirect ? intersects(lane.covers.modes, LOCAL_MODES) : isEveryday(lane)
+    (travel.regionCodes.length === 0 && intersects(lane.covers.modes, travel.sectors)) ||
+    (lane.strike.indirect ? intersects(lane.covers.modes, LOCAL_MODES) : isEveryday(lane))
   if (strike(near)) return concern(strike(near.filter(isNearby)) ? 'nearby' : 'elsewhere', 'notARide', near)
   if (impactsIn(around).some(({ exceptions }) => exceptions.length > 0)) return whole('elsewhere', 'excluded')
   return whole('elsewhere', isInRegions(notices[0], travel) ? 'otherTown' : 'otherRegion')
@@ -126,6 +138,16 @@ const concerns = memoByObject((travel: Travel) =>
 /** What a stoppage means on one of its days, or as a whole. Null when the user's filters hide it. */
 export const concernOf = (stoppage: Stoppage, travel: Travel, day: Day | null = null): Concern | null =>
   concerns(travel)(stoppage)(stoppage.firstDay === stoppage.lastDay && day === stoppage.firstDay ? null : day)
+
+/** What a stoppage means for one line or operator, followed or not. */
+export const concernOfRide = (stoppage: Stoppage, ride: Ride, travel: Travel): Concern | null =>
+  readConcern(stoppage, travel, null, ride)
+
+/** Whether a strike of a type that is not ticked is on in the user's regions. */
+export const hidesStrike = (strikes: readonly Strike[], travel: Travel, day: Day, now: Instant): boolean =>
+  stoppagesBetween(strikes, day, day, now).some(
+    (one) => isScheduled(one) && isInRegions(one.notices[0], travel) && !concernOf(one, travel),
+  )
 
 /** A scheduled strike that stops a ride: one that turns the banner red. */
 export const isYours = (concern: Concern | null): boolean =>

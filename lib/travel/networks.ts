@@ -1,9 +1,10 @@
 // Only some provinces have trams or a metro, and a city's trams have one operator.
 import { TRAM_OPERATORS } from '@/constants/cityNetworks'
 import { CITIES } from '@/constants/metroLines'
+import { operatorWithId } from '@/constants/operators'
 import { TRAM_PROVINCES } from '@/constants/regions'
 import { holdsProvince } from '@/lib/strikes/area'
-import { narrowed, type Lane } from '@/lib/strikes/lanes'
+import { narrowed, type Coverage, type Lane } from '@/lib/strikes/lanes'
 import type { Mode } from '@/lib/strikes/model'
 
 const PROVINCES_WITH: Partial<Record<Mode, readonly string[]>> = {
@@ -19,6 +20,13 @@ const isAmong = (places: Places, code: string) =>
 /** No places stand for all Italy. */
 export const existsIn = (mode: Mode, places: Places): boolean =>
   PROVINCES_WITH[mode]?.some((code) => isAmong(places, code)) ?? true
+
+export const sailsLagoon = ({ companies }: Coverage): boolean =>
+  companies.some(({ operatorId }) => operatorWithId(operatorId)?.waters?.includes('lagoon'))
+
+/** Whether the boats among some services are Venice's. */
+export const areVaporetti = (covers: readonly Coverage[]): boolean =>
+  covers.some((one) => one.modes.includes('ferry') && sailsLagoon(one))
 
 function mayStop({ covers, strike }: Lane, mode: Mode, provinceCode: string): boolean {
   const runBy = mode === 'tram' && covers.companies.length > 0 && TRAM_OPERATORS[provinceCode]

@@ -1,5 +1,5 @@
 // Which of a strike's services speaks for it.
-import { CITY_OPERATORS, FUNICULAR_ONLY } from '@/constants/cityNetworks'
+import { CITY_OPERATORS, FUNICULAR_ONLY, VENICE } from '@/constants/cityNetworks'
 import { isMainCity } from '@/constants/knownTowns'
 import type { Operator } from '@/constants/operators'
 import { intersects, sortedBy } from '@/lib/lists'
@@ -9,6 +9,7 @@ import { LOCAL_MODES, MODES, type Strike } from '@/lib/strikes/model'
 import { isIslandTown } from './boats'
 import { holdsSpot, localOperatorsIn } from './freed'
 import type { Place, Travel } from './model'
+import { sailsLagoon } from './networks'
 import type { Ride } from './rides'
 
 /** The operators of a town's own network. A smaller town may depend on any of its province's. */
@@ -32,6 +33,10 @@ export function isMainService({ covers, strike, service }: Lane, travel: Travel,
   if (!ride?.operator && towns.length > 0 && towns.every(isOnSmallIsland))
     return covers.modes.includes('ferry')
   if (isNational) return true
+  const goesByBoat =
+    towns.some((town) => town.provinceCode === VENICE && isMainCity(town)) &&
+    (ride?.modes ?? travel.sectors).includes('ferry')
+  if (goesByBoat && sailsLagoon(covers) && !covers.modes.includes('ferry')) return false
   const isSingledOut =
     service.provinceCodes.length > 0 && strike.services.some((one) => one.regionCodes.length === 0)
   if (isSingledOut || covers.townNames) return towns.some((town) => holdsSpot(covers, town))
@@ -47,7 +52,8 @@ export function isMainService({ covers, strike, service }: Lane, travel: Travel,
 export const inLeadOrder = (lanes: Lane[], travel: Travel, ride?: Ride): Lane[] =>
   sortedBy(lanes, (lane) => {
     const { modes, lineIds, companies } = lane.covers
-    const isLocalOperator = companies.length > 0 && intersects(modes, LOCAL_MODES)
+    const isLocalOperator =
+      companies.length > 0 && (intersects(modes, LOCAL_MODES) || sailsLagoon(lane.covers))
     return [
       Number(!isMainService(lane, travel, ride)),
       Number(lane.strike.sector !== 'general'),

@@ -12,8 +12,9 @@ import { MINUTE, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import type { Travel } from './model'
 import { eveStart, nightEnd, rideDay, type RideDay } from './rideDay'
-import { ridesBetween, tripRide, type Ride } from './rides'
+import { ridesBetween, stayRides, tripRide, type Ride } from './rides'
 import { inLeadOrder, isMainService } from './serviceOrder'
+import { staysBetween } from './stays'
 import { isListed, stoppageKey } from './stoppages'
 import { tripsBetween } from './tripDays'
 import { departureOn, mayNotRun, tripStatus, type TripStatus } from './trips'
@@ -76,6 +77,8 @@ export type RideStatus = {
   state: 'runs' | 'strike' | 'guaranteed' | 'revoked'
   /** A strike of its own has yet to end today. */
   isHit: boolean
+  /** It is in the place of the stay that the user has reached. */
+  isHere: boolean
   /** Its services that strike today, the one that speaks for it first. */
   services: ServiceStatus[]
   /** Those services are another part of its company. */
@@ -144,9 +147,13 @@ export function statusOf(strikes: readonly Strike[], ride: Ride, travel: Travel,
   const delays = standing(ofDay.delays).find((one) => !hasEnded(one))
   const lastNight = now < nightEnd(day) ? causeOf(lanes.lastNight) : null
   const eve = causeOf(lanes.eve)
-  const left = tripsLeft(travel, now)
-    .filter((one) => one.ride.key === ride.key)
-    .sort((a, b) => a.at - b.at)
+  const allLeft = tripsLeft(travel, now)
+  const left = allLeft.filter((one) => one.ride.key === ride.key).sort((a, b) => a.at - b.at)
+  const stay =
+    ride.isStay &&
+    staysBetween(travel, day)
+      .filter(({ tripId }) => allLeft.every(({ trip }) => trip.id !== tripId))
+      .at(-1)
   // Just after midnight, a night commute is due twice: that it is safe now says nothing of tonight.
   const judged = left.map((one) => tripStatus(strikes, one.trip, one.day, travel))
   const isCalledOff = !lastNight && lanes.calledOff.some((stoppage) => isListed(stoppage, now))
@@ -161,6 +168,7 @@ export function statusOf(strikes: readonly Strike[], ride: Ride, travel: Travel,
     day,
     state: services[0] ? STATES[services[0].outlook.phase] : isCalledOff ? 'revoked' : 'runs',
     isHit,
+    isHere: stay ? stayRides(stay, travel).some(({ key }) => key === ride.key) : false,
     services,
     companyOnly: ofCompany.length > 0,
     departures: groupBy(judged, ({ trip }) => trip.id).flatMap((same) =>

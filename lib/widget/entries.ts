@@ -2,6 +2,7 @@
 import { answerBanner } from '@/lib/answers/banner'
 import { markOf } from '@/lib/answers/dayMarks'
 import { DAYS_PUBLISHED_AHEAD, FRESH, trustChangesAt, trustOf, type FeedFacts } from '@/lib/answers/doubt'
+import { strikesIn } from '@/lib/answers/joined'
 import { range } from '@/lib/lists'
 import { mapInSteps, type Steps } from '@/lib/steps'
 import type { Instant } from '@/lib/time/days'
@@ -27,17 +28,19 @@ function* facesFrom(
   now: Instant,
   isWholeDay: boolean,
 ): Steps<(at: Instant) => Shown | null> {
-  if (!feed?.snapshot || !travel) return () => null
-  const { strikes } = feed.snapshot
+  if (!feed || !travel) return () => null
   const today = romeDay(now)
   const lastDay = today + DAYS_PUBLISHED_AHEAD
   const rides = { ...travel, trips: [] }
-  const marks = yield* mapInSteps(range(today + 1, lastDay), (day) => markOf(strikes, rides, FRESH, day, now))
+  const marks = yield* mapInSteps(range(today + 1, lastDay), (day) =>
+    markOf(strikesIn(feed, now), rides, FRESH, day, now),
+  )
 
   return (at) => {
     const day = romeDay(at)
     const trust = trustOf(feed, travel, at)
     if (!trust || day > lastDay) return null
+    const strikes = strikesIn(feed, at)
     const own = answerBanner(strikes, travel, trust, at)
     const tripless = travel.trips.length > 0 ? answerBanner(strikes, rides, trust, at) : own
     const nextStrike = marks.find((mark) => mark.day > day && mark.state === 'yours')?.day

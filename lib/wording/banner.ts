@@ -40,7 +40,7 @@ function reassurance(wording: Wording, { statuses }: BannerAnswer): Statement {
 
 function statementOf(wording: Wording, answer: BannerAnswer, isStrikeDay: boolean, now: Instant): Statement {
   const { t } = wording
-  const { alerts, doubt, unwatched } = answer
+  const { alerts, doubt, unwatched, only } = answer
   const [lead] = alerts
   if (lead?.kind === 'ended' && answer.cards[0]?.status === 'ended')
     return {
@@ -48,7 +48,9 @@ function statementOf(wording: Wording, answer: BannerAnswer, isStrikeDay: boolea
       details: [],
     }
   if (lead) return alertText(wording, lead, now)
-  if (doubt === 'cannotCover' || (isStrikeDay && doubt)) return { headline: t('banner.unknown'), details: [] }
+  if (doubt === 'cannotCover' || doubt === 'noCalendar' || (isStrikeDay && doubt))
+    return { headline: t('banner.unknown'), details: [] }
+  if (only === 'trips' || (only && !isStrikeDay)) return { headline: t(`banner.${only}Only`), details: [] }
   if (!isStrikeDay) return { headline: t('banner.none'), details: [] }
   return unwatched[0]
     ? { headline: t(`banner.${unwatched[0] === 'noRegion' ? 'noRegion' : 'noRide'}`), details: [] }
@@ -96,7 +98,7 @@ export function bannerText(wording: Wording, answer: BannerAnswer, now: Instant)
     overline: striker
       ? `${t('banner.strike')} · ${strikerText(wording, striker)}`
       : lead && !doubt
-        ? t('banner.none')
+        ? t(answer.only ? `banner.${answer.only}Only` : 'banner.none')
         : null,
     remarks: [...remarks, order].flatMap((remark) => (remark && !details.includes(remark) ? remark : [])),
     warnings: [...(doubt ? [t(`doubt.${doubt}`)] : []), ...unwatched.map((what) => t(`caution.${what}`))],

@@ -58,6 +58,7 @@ export function departureReason(wording: Wording, status: TripStatus, now: Insta
   const { verdict, basis, departure, segments } = status
   if (verdict === 'mayStop') return t(basis === 'eve' ? 'caution.trainsOnEve' : 'caution.lastNight')
   if (basis === 'unknown') return `${t('answer.unknown')}.`
+  if (basis === 'takeOff') return t('tripReason.takeOff')
   if (verdict !== 'atRisk' || departure === null) return null
   const { before, after } = safeAround(segments, departure)
   const earlier = before && before.at > now && departure - before.at <= WORTH_WAITING ? before : null

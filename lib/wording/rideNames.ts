@@ -1,14 +1,24 @@
 // What rides and their services are called in a sentence.
 import { linesWithIds } from '@/constants/metroLines'
 import type { StrikeCard } from '@/lib/answers/cards'
-import { common, groupBy, unique, without, type Group } from '@/lib/lists'
+import { groupBy, sortedBy, unique, without, type Group } from '@/lib/lists'
 import { companyKey, companyName, stopsOthers } from '@/lib/strikes/companyKeys'
-import type { Coverage } from '@/lib/strikes/lanes'
-import { MODES } from '@/lib/strikes/model'
+import { modesOf, type Coverage } from '@/lib/strikes/lanes'
+import { townsStruck } from '@/lib/travel/localFirms'
+import { sailsLagoon } from '@/lib/travel/networks'
 import type { Ride } from '@/lib/travel/rides'
 import type { Cause, ServiceStatus } from '@/lib/travel/status'
-import { distinctions, isSupport, linesText, placeText, strikeGloss } from './titles'
-import { listText, shortList, type Wording } from './wording'
+import {
+  distinctions,
+  isSupport,
+  linesText,
+  modeName,
+  placeText,
+  modeWords,
+  strikeGloss,
+  supportName,
+} from './titles'
+import { shortList, type Wording } from './wording'
 
 export type SentenceSubject = { text: string; isPlural: boolean }
 
@@ -16,14 +26,13 @@ export type SentenceSubject = { text: string; isPlural: boolean }
 function typeWords(wording: Wording, covers: Coverage[], isRegional = false): string {
   const { t } = wording
   const rest = covers.filter(({ network }) => network !== 'funicular')
-  const modes = common(
-    MODES,
-    rest.flatMap((one) => one.modes),
-  )
   if (rest.length === 0) return t('modeWord.funicular')
-  return listText(
+  const names = modesOf(rest.map((one) => ({ covers: one }))).map((mode) =>
+    mode === 'train' && isRegional ? 'regionalTrain' : modeName(mode, rest),
+  )
+  return modeWords(
     wording,
-    modes.map((mode) => t(mode === 'train' && isRegional ? 'modeWord.regionalTrain' : `modeWord.${mode}`)),
+    sortedBy(names, (name) => [Number(name !== 'vaporetto')]),
   )
 }
 
@@ -48,7 +57,7 @@ function partName(
   const isWhole = ride?.operator
     ? without(ride.operator.modes, modes).length === 0 &&
       (!isRegional || ride.operator.regionCodes.length > 0)
-    : company !== '' && modes.length > MOST_TYPES_NAMED
+    : company !== '' && modes.length > MOST_TYPES_NAMED && !sailsLagoon(first)
   const name = isWhole ? company : company ? wording.t('answer.companyTypes', { company, types }) : types
   const marks = distinctions(wording, covers).filter((mark) => mark !== wording.t('network.urban'))
   return {
@@ -81,22 +90,24 @@ export const rideName = (wording: Wording, { line, operator, modes }: Ride): str
     ? linesText(wording, [line])
     : (operator?.name ?? modes.map((mode) => wording.t(`modeWord.${mode}`)).join(', '))
 
-/** Who strikes, to follow "Strike today": "ATAC", "Italo trains", "general strike". */
-export function strikerText(wording: Wording, { notice, level, miss, modes }: StrikeCard): string {
+/** Who strikes, to follow "Strike today": "ATAC", "Italo trains", "Civitavecchia buses", "general strike". */
+export function strikerText(wording: Wording, { notice, level, miss, modes, services }: StrikeCard): string {
   const { t } = wording
-  const company = shortList(notice.companies.map(companyName), 1)
-  const types = listText(
-    wording,
-    (notice.sectorWide ? notice.modes : modes).map((mode) => t(`modeWord.${mode}`)),
-  )
-  const isBackstage = isSupport(notice) || notice.companies.some(stopsOthers)
+  const company = shortList(unique(notice.companies.map(companyName)), 1)
+  const covers = services.flatMap((service) => service.covers)
+  const types = covers.length > 0 ? typeWords(wording, covers) : ''
+  const isInOtherTown = level !== 'yours' && townsStruck(notice).length > 0
+  const place = placeText(wording, notice, 1)
+  if (isInOtherTown && types && !notice.indirect) return t('answer.companyTypes', { company: place, types })
   const named = () => {
-    if (notice.sectorWide || !company) return isSupport(notice) ? t('answer.supportStaff', { types }) : types
-    if (isBackstage) return `${company} (${strikeGloss(wording, notice) ?? types})`
+    if (notice.sector === 'general') return t('answer.general')
+    if (notice.sectorWide || !company) return modeWords(wording, notice.modes)
+    if (isSupport(notice) || notice.companies.some(stopsOthers))
+      return `${company} (${strikeGloss(wording, notice) ?? types})`
     const isWhole =
       notice.modes.length > MOST_TYPES_NAMED && (level === 'yours' || modes.length > MOST_TYPES_NAMED)
     return isWhole || !types ? company : t('answer.companyTypes', { company, types })
   }
-  const who = notice.sector === 'general' ? t('answer.general') : named()
-  return miss === 'otherTown' || miss === 'otherRegion' ? `${who}, ${placeText(wording, notice, 1)}` : who
+  const who = supportName(wording, notice) ?? named()
+  return miss === 'otherTown' || miss === 'otherRegion' ? `${who}, ${place}` : who
 }

@@ -10,17 +10,47 @@ import { MODES, type Mode, type Strike, type Target } from '@/lib/strikes/model'
 import { holdsServices } from '@/lib/strikes/services'
 import { freesWholeCompany } from '@/lib/travel/freed'
 import type { Travel } from '@/lib/travel/model'
+import { areVaporetti } from '@/lib/travel/networks'
 import { operatorGloss } from './glosses'
 import { airportName, airportsFiledAs, provinceName, publishedPlaceName, townName } from './placeText'
-import { listText, shortList, type Wording } from './wording'
+import { capitalised, listText, shortList, type Wording } from './wording'
 
 /** A strike that is postponed by order is indirect too, but its staff are no support staff. */
 export const isSupport = ({ indirect, order }: Strike): boolean => indirect && order !== 'postpones'
 
-/** The company as published. A phrase for a whole sector is no name, and is translated. */
-export function strikeName({ t }: Wording, strike: Strike): string {
-  if (!strike.companyIsPhrase) return strike.companyName
-  return t(strike.sector === 'general' ? 'strike.general' : 'strike.sectorWide')
+/** "buses and trams" */
+export const modeWords = (wording: Wording, names: (Mode | 'vaporetto' | 'regionalTrain')[]): string =>
+  listText(
+    wording,
+    names.map((name) => wording.t(`modeWord.${name}`)),
+  )
+
+/** "rail strike" */
+export const sectorStrikeText = ({ t }: Wording, { sector }: Strike): string =>
+  sector === 'general'
+    ? t('answer.general')
+    : t(`strikeOf.${sector === 'metro' || sector === 'tram' ? 'bus' : sector}`)
+
+/** "support staff (flights)", for a whole sector's, and for firms that no rider has heard of. */
+export function supportName(wording: Wording, strike: Strike): string | null {
+  if (!isSupport(strike) || strike.companies.some(({ operatorId }) => operatorId)) return null
+  return wording.t('answer.supportStaff', { types: modeWords(wording, strike.modes) })
+}
+
+/** Who strikes, in words that a rider knows. A plain name stays as published, as does one in the spec's own shape. */
+export function strikeName(wording: Wording, strike: Strike): string {
+  const { companyIsPhrase, companies, noticeText, scope, sector } = strike
+  const support = supportName(wording, strike)
+  if (support) return capitalised(support)
+  if (!companyIsPhrase) {
+    const known = shortList(unique(companies.map(companyName)), 2)
+    const isPlain = known.toLowerCase() === strike.companyName.toLowerCase()
+    return !known || isPlain || (noticeText === '' && companies.length < 2) ? strike.companyName : known
+  }
+  const name = sectorStrikeText(wording, strike)
+  return capitalised(
+    scope === 'national' && sector !== 'general' ? wording.t('strikeOf.national', { name }) : name,
+  )
 }
 
 /** What its company does, where it names one alone and the table knows it. */
@@ -36,15 +66,19 @@ export const modesText = ({ t }: Wording, modes: readonly Mode[]): string =>
         .map((mode) => t(`mode.${mode}`))
         .join(', ')
 
+/** Venice's boats are called vaporetti. */
+export const modeName = (mode: Mode, covers: readonly Coverage[]): Mode | 'vaporetto' =>
+  mode === 'ferry' && areVaporetti(covers) ? 'vaporetto' : mode
+
 /** Funiculars have no transport type of their own, and count as buses everywhere but in name. */
 export function coveredModesText(wording: Wording, covers: readonly Coverage[]): string {
   const rest = covers.filter(({ network }) => network !== 'funicular')
-  return rest.length === 0 && covers.length > 0
-    ? wording.t('network.funicular')
-    : modesText(
-        wording,
-        rest.flatMap(({ modes }) => modes),
-      )
+  if (rest.length === 0 && covers.length > 0) return wording.t('network.funicular')
+  const text = modesText(
+    wording,
+    rest.flatMap(({ modes }) => modes),
+  )
+  return text.replace(wording.t('mode.ferry'), wording.t(`mode.${modeName('ferry', rest)}`))
 }
 
 const regionNames = ({ t }: Wording, codes: readonly string[]): string[] =>

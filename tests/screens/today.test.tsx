@@ -17,7 +17,7 @@ test('it turns to the new day at midnight in Rome', async () => {
   calendar.answer = freshFeedOf({})
   await launch(at('23:58', FRIDAY - 1))
   expect(banner()).toHaveTextContent(/^No strike today/)
-  expect(screen.getByText(/^Strike tomorrow · ATM Milano: all day/)).toBeOnTheScreen()
+  expect(screen.getByText(/^Strike tomorrow · ATM Milano at risk: all day/)).toBeOnTheScreen()
   await settle(2 * 60_000)
   expect(banner()).toHaveTextContent(/^Strike today/)
 })

@@ -63,6 +63,7 @@ export const answers = {
     flight: 'Flüge',
     ferry: 'Fähren',
     taxi: 'Taxis',
+    vaporetto: 'Vaporetti',
   },
   list: {
     and: '{{most}} und {{last}}',

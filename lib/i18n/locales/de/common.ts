@@ -31,6 +31,7 @@ export const common = {
     ferry: 'Fähren',
     taxi: 'Taxis',
     all: 'Alle Verkehrsmittel',
+    vaporetto: 'Vaporetti',
   },
   network: {
     urban: 'Stadtverkehr',

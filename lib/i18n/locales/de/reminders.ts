@@ -66,5 +66,6 @@ export const reminders = {
     ferry: 'Fährstreik',
     taxi: 'Taxistreik',
     other: 'Streik',
+    national: 'landesweiter {{name}}',
   },
 }

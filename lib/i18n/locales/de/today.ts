@@ -7,9 +7,11 @@ export const today = {
     places: 'Ihre Orte: {{places}}',
     spared: 'Kein Streik bei {{rides}}',
     sparedAll: 'Kein Streik auf Ihren Wegen',
-    noRegion: 'Lokale Streiks werden nicht geprüft',
     noRide: 'Keine Fahrt wird geprüft',
     tomorrow: 'Morgen Streik',
+    tripsOnly: 'Heute kein Streik auf Ihren Reisen',
+    transportOnly: 'Heute kein Streik auf Ihren Wegen',
+    noRegion: 'Kein landesweiter Streik auf Ihren Wegen',
   },
   miss: {
     indirect: 'Nur Servicepersonal: Verspätungen möglich.',

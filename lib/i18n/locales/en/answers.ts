@@ -63,6 +63,7 @@ export const answers = {
     flight: 'flights',
     ferry: 'ferries',
     taxi: 'taxis',
+    vaporetto: 'vaporetti',
   },
   list: {
     and: '{{most}} and {{last}}',

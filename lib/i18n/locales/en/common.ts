@@ -31,6 +31,7 @@ export const common = {
     ferry: 'Ferries',
     taxi: 'Taxis',
     all: 'All transport',
+    vaporetto: 'Vaporetti',
   },
   network: {
     urban: 'urban',

@@ -66,5 +66,6 @@ export const reminders = {
     ferry: 'ferry strike',
     taxi: 'taxi strike',
     other: 'strike',
+    national: 'national {{name}}',
   },
 }

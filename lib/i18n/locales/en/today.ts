@@ -7,9 +7,11 @@ export const today = {
     places: 'Your places: {{places}}',
     spared: 'No strike on {{rides}}',
     sparedAll: 'No strike on your rides',
-    noRegion: 'Local strikes are not watched',
     noRide: 'No ride is watched',
     tomorrow: 'Strike tomorrow',
+    tripsOnly: 'No strike today on your trips',
+    transportOnly: 'No strike today on your transport',
+    noRegion: 'No national strike on your transport',
   },
   miss: {
     indirect: 'Support staff only: may cause delays.',

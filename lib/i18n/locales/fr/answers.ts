@@ -63,6 +63,7 @@ export const answers = {
     flight: 'vols',
     ferry: 'ferries',
     taxi: 'taxis',
+    vaporetto: 'vaporetti',
   },
   list: {
     and: '{{most}} et {{last}}',

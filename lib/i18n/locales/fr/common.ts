@@ -31,6 +31,7 @@ export const common = {
     ferry: 'Ferries',
     taxi: 'Taxis',
     all: 'Tous les transports',
+    vaporetto: 'Vaporetti',
   },
   network: {
     urban: 'urbain',

@@ -66,5 +66,6 @@ export const reminders = {
     ferry: 'grève des ferries',
     taxi: 'grève des taxis',
     other: 'grève',
+    national: '{{name}} à l’échelle nationale',
   },
 }

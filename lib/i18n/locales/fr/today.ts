@@ -7,9 +7,11 @@ export const today = {
     places: 'Vos lieux : {{places}}',
     spared: '{{rides}} : pas de grève',
     sparedAll: 'Pas de grève sur vos transports',
-    noRegion: 'Grèves locales non suivies',
     noRide: 'Aucun transport suivi',
     tomorrow: 'Grève demain',
+    tripsOnly: 'Pas de grève aujourd’hui sur vos voyages',
+    transportOnly: 'Pas de grève aujourd’hui sur vos transports',
+    noRegion: 'Pas de grève nationale sur vos transports',
   },
   miss: {
     indirect: 'Personnel d’appui seulement : retards possibles.',

@@ -63,6 +63,7 @@ export const answers = {
     flight: 'voli',
     ferry: 'traghetti',
     taxi: 'taxi',
+    vaporetto: 'vaporetti',
   },
   list: {
     and: '{{most}} e {{last}}',

@@ -31,6 +31,7 @@ export const common = {
     ferry: 'Traghetti',
     taxi: 'Taxi',
     all: 'Tutti i trasporti',
+    vaporetto: 'Vaporetti',
   },
   network: {
     urban: 'urbano',

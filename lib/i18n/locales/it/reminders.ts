@@ -66,5 +66,6 @@ export const reminders = {
     ferry: 'sciopero dei traghetti',
     taxi: 'sciopero dei taxi',
     other: 'sciopero',
+    national: '{{name}} a livello nazionale',
   },
 }

@@ -7,9 +7,11 @@ export const today = {
     places: 'I tuoi luoghi: {{places}}',
     spared: 'Nessuno sciopero su {{rides}}',
     sparedAll: 'Nessuno sciopero sui tuoi mezzi',
-    noRegion: 'Scioperi locali non controllati',
     noRide: 'Nessun mezzo controllato',
     tomorrow: 'Sciopero domani',
+    tripsOnly: 'Oggi nessuno sciopero sui tuoi viaggi',
+    transportOnly: 'Oggi nessuno sciopero sui tuoi mezzi',
+    noRegion: 'Nessuno sciopero nazionale sui tuoi mezzi',
   },
   miss: {
     indirect: 'Solo personale di supporto: possibili ritardi.',

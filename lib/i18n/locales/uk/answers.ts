@@ -63,6 +63,7 @@ export const answers = {
     flight: 'авіарейси',
     ferry: 'пороми',
     taxi: 'таксі',
+    vaporetto: 'вапорето',
   },
   list: {
     and: '{{most}} і {{last}}',

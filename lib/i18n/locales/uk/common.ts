@@ -31,6 +31,7 @@ export const common = {
     ferry: 'Пороми',
     taxi: 'Таксі',
     all: 'Увесь транспорт',
+    vaporetto: 'Вапорето',
   },
   network: {
     urban: 'міські',

@@ -66,5 +66,6 @@ export const reminders = {
     ferry: 'страйк на поромах',
     taxi: 'страйк таксистів',
     other: 'страйк',
+    national: 'загальнонаціональний {{name}}',
   },
 }
