@@ -58,6 +58,16 @@ describe('with no strike', () => {
     expect(said([{ area: 'LECCE', company: 'ESEMPIO' }], { day: FRIDAY + days }).state).toBe(state)
   })
 
+  test.each([
+    [28, 'clearSoFar'],
+    [29, 'noneYet'],
+    [60, 'noneYet'],
+    [61, 'unpublished'],
+  ])('with a current register, %i days ahead is %s', (days, state) => {
+    const trust = { ...TRUST, announcedUntil: FRIDAY + 60 }
+    expect(said([{ area: 'LECCE', company: 'ESEMPIO' }], { day: FRIDAY + days }, { trust }).state).toBe(state)
+  })
+
   test('it is never clear on doubtful data, or on none', () => {
     const morning = [{ text: 'dalle 9.00 alle 13.00' }]
     const doubted = said(morning, { time: '15:00' }, { trust: { ...TRUST, doubt: 'notRefreshed' } })
@@ -98,6 +108,15 @@ test('a usual window is called usual, and far ahead it may still get worse', () 
     remarks: ['More strikes may still be announced.'],
   })
   expect(said([WITH_WINDOW], { time: '16:00' }).state).toBe('guaranteed')
+})
+
+test('a flight from abroad that lands after its airline’s strike is told why it is at risk, and offered no hours', () => {
+  const flight = { mode: 'flight', places: [rome], isInbound: true, abroad: 'London', time: '18:30' }
+  expect(said([{ ...AIR, text: 'dalle 13.00 alle 17.00' }], flight)).toMatchObject({
+    state: 'atRisk',
+    reason: expect.stringContaining('take off during its airline’s strike'),
+    safe: null,
+  })
 })
 
 test('an exception that leaves it at risk is named', () => {

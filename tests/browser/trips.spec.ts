@@ -136,6 +136,39 @@ test('a holiday of five towns takes at most 50 taps, and its stays are watched u
   await expect(page.getByTestId('today-banner')).not.toContainText('GEST')
 })
 
+test('the flight home from a coast names its airports, and keeps its time when one is picked', async ({
+  page,
+  open,
+  calendar,
+}) => {
+  const [out, home] = [FRIDAY + 2, FRIDAY + 9]
+  calendar.text = freshFeedOf(
+    { ...AIR, company: 'ENAV', area: 'NAPOLI', first: home, text: 'dalle 13.00 alle 17.00' },
+    { company: 'SITA SUD', area: 'SALERNO', first: out + 3 },
+  )
+  await open('/', { preferences: VISITOR })
+  await fillTrip(page, { from: 'Rome', to: 'Amalfi Coast', date: isoDate(out), time: '10:00' })
+  await tap(page.getByTestId('trip-save'))
+  await tap(page.getByTestId('trip-next-leg'))
+  await fillForm(page, { type: 'Flight', to: 'Linate', date: isoDate(home), time: '14:30' })
+  await tap(page.getByTestId('trip-save'))
+  await expect(page.getByTestId('trip-verdict')).toHaveText(/At risk/)
+  await expect(page.getByText('Airports checked: Salerno, Naples')).toBeVisible()
+
+  await tap(page.getByTestId('trip-edit'))
+  await tap(page.getByRole('button', { name: 'Remove: Amalfi Coast' }))
+  await expect(page.getByTestId('trip-add-time')).toContainText('14:30 was the departure')
+  await page.getByTestId('trip-from').fill('Naples')
+  await tap(page.getByTestId('trip-from-result-0'))
+  await expect(page.getByLabel('Departure', { exact: true })).toHaveValue('14:30')
+  await tap(page.getByTestId('trip-save'))
+  await tap(button(page, 'Close'))
+  await expect(tripRow(page, /^Flight Naples – Milan Linate/)).toContainText('14:30')
+  await expect(tripRow(page, /^Train Rome – Amalfi Coast/)).toContainText(
+    'Strike during your stay: Wed 17 Mar',
+  )
+})
+
 test("a visitor's three trips change as the real calendar did", async ({ page, open, calendar }) => {
   test.skip(!existsSync(REAL_FEED), `It needs a copy of the real calendar in ${REAL_FEED}.`)
   const [rows, firstSeen] = ['cgsse_data.jsonl', 'first-seen.txt'].map((name) =>
@@ -160,7 +193,7 @@ test("a visitor's three trips change as the real calendar did", async ({ page, o
   ]) {
     await openOn(date)
     await expect(tripRow(page, /^(Flight Rome Fiumicino|Train Rome – Venice|Ferry Venice)/), date).toHaveText(
-      verdicts.map((verdict) => new RegExp(`${verdict}( if it is with .+)?$`)),
+      verdicts.map((verdict) => new RegExp(`${verdict}( if it is with .+|Strike during your stay.+)?$`)),
     )
   }
   await tap(tripRow(page, /^Train Rome – Venice/))
