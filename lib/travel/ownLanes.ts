@@ -43,12 +43,16 @@ function lanesOfOperator(strike: Strike, operator: Operator, wanted: Mode[]): La
 }
 
 /** A sector's strike names no operator, but those of the user's towns take part with their usual windows. */
-function townLanes(strike: Strike, { kind, homes, modes, longDistance }: Ride): Lane[] {
+function townLanes(strike: Strike, { kind, homes, spots, modes, longDistance }: Ride): Lane[] {
   if (!strike.sectorWide || strike.indirect || longDistance) return []
+  // Where a general strike spares the national railway, only a trip to a smaller town may need a local one.
+  const isSpared = strike.sector === 'general' && !strike.modes.includes('train') && spots.every(isMainCity)
   const operators = unique(homes.flatMap(localOperatorsIn))
   return operators.flatMap((operator) => {
     const goesAllTheWay = kind === 'trip' && homes.every((code) => servedProvinces(operator).includes(code))
-    const own = common(modes, operator.modes).filter((mode) => mode !== 'train' || goesAllTheWay)
+    const own = common(modes, operator.modes).filter(
+      (mode) => mode !== 'train' || (goesAllTheWay && !isSpared),
+    )
     return lanesOfOperator(strike, operator, own)
   })
 }
