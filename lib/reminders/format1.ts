@@ -1,7 +1,7 @@
 // Release 1.0 hung reminders on single notices. The first plan finds their stoppages by those ids.
 import * as z from 'zod'
 import { groupBy } from '@/lib/lists'
-import { SLOTS, savedRemindersSchema, type Choice, type SavedReminders, type Setting } from './model'
+import { SLOTS, savedRemindersSchema, type Choice, type Setting } from './model'
 
 const ofNotice = z.object({ strikeId: z.string() })
 
@@ -27,14 +27,13 @@ const anchorAt = (id: string) => ({ key: '', noticeIds: [id] })
 const choice = (id: string, setting: Setting): Choice => ({ ...anchorAt(id), setting })
 
 /** Throws for a damaged record. */
-export function fromFormat1(data: unknown): SavedReminders {
+export function fromFormat1(data: unknown) {
   const { reminders, choices, removed, seen, outbox } = format1Schema.parse(data)
   const reminded = groupBy(
     reminders.filter(({ enabled }) => enabled),
     ({ strikeId }) => strikeId,
   )
   return {
-    ...savedRemindersSchema.parse({}),
     outbox,
     choices: [
       ...choices.map(({ strikeId, on }) => choice(strikeId, { kind: 'defaults', on })),

@@ -2,13 +2,14 @@
 import { range, unique, without } from '@/lib/lists'
 import type { Instant } from '@/lib/time/days'
 import { romeMinutes } from '@/lib/time/rome'
-import { capitalised, labelled, type Wording } from '@/lib/wording/wording'
+import { capitalised, type Wording } from '@/lib/wording/wording'
 import { fittedBody, fittedTitle } from './fitting'
 import type { Message } from './model'
 import type { News } from './news'
+import { changesFirst, newsLines } from './newsText'
 import type { Due } from './times'
 import { isAtRisk, isEveOf, noticesBehind, topicsOf, type Topic } from './topics'
-import { strikesText, topicText, type Telling, type TopicText } from './topicText'
+import { topicText, type TopicText } from './topicText'
 import type { Situation } from './watches'
 
 /** More than these never fit. */
@@ -43,31 +44,19 @@ function listForms(
 }
 
 /** Strikes that are off. The first is always said. */
-function offForms({ t }: Wording, texts: TopicText[]): string[] {
+function offForms({ t }: Wording, texts: TopicText[], areRevoked: boolean): string[] {
   const withRest = (lines: TopicText['line'][]) => {
     const more = texts.length - lines.length
-    return [...lines, more > 0 ? t('notification.moreOff', { more }) : ''].join('\n')
+    return [
+      ...lines,
+      more > 0 ? t(areRevoked ? 'notification.moreOff' : 'notification.more', { more }) : '',
+    ].join('\n')
   }
   const lines = texts.slice(0, MOST_LINES).map(({ line }) => line)
   return [
     ...lines.map((_, dropped) => lines.slice(0, lines.length - dropped)),
     ...texts.slice(0, 1).map(({ name }) => [name]),
   ].map(withRest)
-}
-
-/** Why it rings now: "Just announced". The strike is named unless the title is about it. */
-function newsLines(news: News[], { wording, topics }: Telling): string[][] {
-  return (['announced', 'affects', 'changed'] as const).flatMap((kind) => {
-    const stoppages = news.flatMap((one) => (one.kind === kind ? one.stoppage : []))
-    if (stoppages.length === 0) return []
-    const name = wording.t(`notification.${kind}`)
-    if (stoppages.every(({ key }) => topics[0]!.keys.includes(key))) return [[name]]
-    const text = strikesText(
-      wording,
-      stoppages.map(({ notices }) => notices[0]),
-    )
-    return [[labelled(wording, name, text), '']]
-  })
 }
 
 /** One notification for some reminders and news, to be read at `at`. */
@@ -79,7 +68,8 @@ export function compose(
 ): Omit<Message, 'id'> {
   const { wording, zone, strikes } = situation
   const { t } = wording
-  const topics = topicsOf(dues, news, at, situation)
+  const worstFirst = topicsOf(dues, news, at, situation)
+  const topics = dues.length > 0 ? worstFirst : changesFirst(worstFirst, news, at)
   const telling = { ...situation, at, topics }
   const lead = topics[0]!
   const { heading, name } = topicText(lead, telling)
@@ -94,11 +84,13 @@ export function compose(
 
   const title = fittedTitle(wording, titles)
   const atRisk = listOf(others(isAtRisk), 'notification.alsoAtRisk')
-  const off = offForms(wording, others(isOff))
+  const isUnlisted = topics.some(({ kind }) => kind === 'unlisted')
+  const off = offForms(wording, others(isOff), !isUnlisted)
   const lines = [
     ...newsLines(news, telling),
     // A new date must follow its own strike.
     ...(isOff(lead) ? [...details(title), off, atRisk] : [off, atRisk, ...details(title)]),
+    isUnlisted ? [t('notification.mayGoAhead'), ''] : [],
     isEveOf(topics, at, situation) ? [t('notification.eve')] : [],
     listOf(
       others((topic) => !isAtRisk(topic) && !isOff(topic)),

@@ -1,4 +1,5 @@
 import * as z from 'zod'
+import { strikeSchema } from '@/lib/strikes/model'
 
 export const MINUTES_BEFORE_START = [15, 30, 60, 120]
 
@@ -51,7 +52,7 @@ export type Risks = z.infer<typeof risksSchema>
 
 const standingSchema = z.object({
   /** `picked` is not the user's own, but has their reminders. `spared` was theirs until an edit. */
-  level: z.enum(['yours', 'picked', 'spared', 'calledOff']),
+  level: z.enum(['yours', 'picked', 'spared', 'calledOff', 'unlisted']),
   risks: z.array(risksSchema),
   end: z.number(),
 })
@@ -63,20 +64,29 @@ const heldSchema = z.object({ fireAt: z.number() })
 const knownStoppageSchema = anchorSchema.extend({
   standing: standingSchema,
   held: heldSchema.extend({ knew: standingSchema.nullable() }).nullable(),
+  /** Whether the user has heard of it. An announcement that an upgrade kept back is `owed`. */
+  told: z.enum(['yes', 'no', 'owed']).optional(),
+  /** When the calendar last changed one of its notices. 0 while it has none. */
+  editedAt: z.number().optional(),
+  /** One with no notice can leave the list, and is then named from these. */
+  records: z.array(strikeSchema).optional().catch(undefined),
 })
 export type KnownStoppage = z.infer<typeof knownStoppageSchema>
 
-/** Release 1.1 resets a record with any other verdict, so "may stop" and an arrival's deadline are saved as a caveat. */
-const verdictSchema = z.enum(['atRisk', 'guaranteed', 'delays', 'clear'])
-const caveatSchema = z.string().default('')
+const outcomeSchema = z.object({
+  verdict: z.enum(['atRisk', 'mayStop', 'guaranteed', 'delays', 'clear']),
+  arriveBy: z.number().nullable(),
+})
+export type Outcome = z.infer<typeof outcomeSchema>
 
 const knownTripSchema = z.object({
   /** A hash of the whole trip, so that an edited one is a new one. */
   trip: z.string(),
-  verdict: verdictSchema,
-  caveat: caveatSchema,
+  outcome: outcomeSchema,
   noticeIds: z.array(z.string()),
-  held: heldSchema.extend({ knew: verdictSchema, caveat: caveatSchema }).nullable(),
+  held: heldSchema.extend({ knew: outcomeSchema }).nullable(),
+  /** An upgrade kept back the news of its outcome. */
+  isOwed: z.boolean().optional(),
 })
 export type KnownTrip = z.infer<typeof knownTripSchema>
 
@@ -98,8 +108,8 @@ export const savedRemindersSchema = z.object({
   trips: z.array(knownTripSchema).default([]),
   /** A hash of the settings behind `stoppages`, since the user's own changes are no news. */
   basis: z.string().nullable().default(null),
-  /** The reader behind `stoppages` and `trips`, since what a new release reads differently is no news either. */
-  readerVersion: z.number().optional(),
+  /** The files and readers behind `stoppages` and `trips`, since what an upgrade finds is not newly announced. */
+  sources: z.string().optional(),
   /** Counts news, so that the same change coming twice has two ids. */
   newsSent: z.int().default(0),
   /** News that is saved before it is shown, so that a kill in between cannot lose it. */

@@ -1,4 +1,5 @@
 // From strikes, preferences, what the user has set and the time to the notifications that should exist.
+import { sortedBy } from '@/lib/lists'
 import { finish, mapInSteps, type Steps } from '@/lib/steps'
 import { MINUTE, parseDay } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
@@ -15,9 +16,11 @@ import {
   type Reminder,
   type SavedReminders,
 } from './model'
-import { basisOf, reviewStoppage, reviewTrip, tripKey, type Review } from './news'
+import { basisOf, reviewStoppage, wasTold, type Review } from './news'
 import { newsMessage, notificationsOf } from './notifications'
+import { isLive } from './standing'
 import { stoppageDues, tripDues, type Due } from './times'
+import { NO_STRIKE, reviewTrip, tripKey } from './tripNews'
 import { datedTrips, tripWatch, watchOf, type Situation } from './watches'
 
 type PlanInput = Situation & { permitted: boolean; wording: Wording }
@@ -44,11 +47,17 @@ function reminderOf(due: Due, notifications: PlannedNotification[], enabled: boo
 
 type Part<Known> = Review<Known> & { dues: Due[] }
 
+/** The ministry merges and renames records, so one that has gone is not called off. A notice that has gone waits. */
+function planMissing(before: KnownStoppage, situation: Situation): Part<KnownStoppage> {
+  const [gone] = stoppagesOf(before.records ?? [])
+  if (!gone) return { dues: [], news: [], known: [before] }
+  return { dues: [], ...reviewStoppage(watchOf(gone, [], situation.preferences), [], before, situation) }
+}
+
 function* planStoppages(choices: Choice[], situation: Situation): Steps<Part<KnownStoppage>[]> {
   const { strikes, preferences, saved, now } = situation
   const chosen = byStoppage(choices, strikes)
   const known = byStoppage(saved.stoppages, strikes)
-  const missing = (known.get(undefined) ?? []).filter(({ standing }) => standing.end > now)
   const current = stoppagesOf(strikes).filter(({ lastDay }) => lastDay >= romeDay(now))
   const watches = yield* mapInSteps(current, (stoppage) => {
     const settings = (chosen.get(stoppage) ?? []).map(({ setting }) => setting)
@@ -57,11 +66,14 @@ function* planStoppages(choices: Choice[], situation: Situation): Steps<Part<Kno
   const parts = yield* mapInSteps(watches, (watch) => {
     const { stoppage } = watch
     const dues = isScheduled(stoppage) ? stoppageDues(watch, situation) : []
-    const entries = known.get(stoppage) ?? []
-    const before = entries.find(({ key }) => key === stoppage.key) ?? entries[0]
+    // Of several that have become one, what the user knows best counts.
+    const [before] = sortedBy(known.get(stoppage) ?? [], (one) =>
+      [isLive(one.standing), wasTold(one, situation), one.key === stoppage.key].map((is) => Number(!is)),
+    )
     return { dues, ...reviewStoppage(watch, dues, before, situation) }
   })
-  return [{ dues: [], news: [], known: missing }, ...parts]
+  const missing = (known.get(undefined) ?? []).filter(({ standing }) => standing.end > now)
+  return [...parts, ...missing.map((before) => planMissing(before, situation))]
 }
 
 function planTrips(situation: Situation): Steps<Part<KnownTrip>[][]> {
@@ -76,7 +88,7 @@ function planTrips(situation: Situation): Steps<Part<KnownTrip>[][]> {
         {
           dues: [],
           news: [],
-          known: [{ trip: tripKey(trip), verdict: 'clear', caveat: '', noticeIds: [], held: null }],
+          known: [{ trip: tripKey(trip), outcome: NO_STRIKE, noticeIds: [], held: null }],
         },
       ]
     const watch = tripWatch(trip, situation)
@@ -104,7 +116,7 @@ export function* planInSteps(input: PlanInput): Steps<Plan> {
       stoppages: stoppages.flatMap((one) => one.known),
       trips: trips.flatMap((one) => one.known),
       basis: basisOf(preferences),
-      readerVersion: input.readerVersion,
+      sources: input.sources,
       newsSent: saved.newsSent + messages.length,
       outbox: permitted ? [...saved.outbox, ...messages] : [],
     },

@@ -50,7 +50,8 @@ async function reconcile(): Promise<void> {
   const reminders = remindersStore.getState()
   // Planning from data that failed to load would cancel reminders that the user still wants.
   if (!strikes || !reflectsStorage(preferences) || !reflectsStorage(reminders)) return
-  if (currentFeed().sync.outdated) throw new Error('the saved strikes could undo what newer ones planned')
+  const { snapshot, register, sync } = currentFeed()
+  if (sync.outdated) throw new Error('the saved strikes could undo what newer ones planned')
 
   const plan = await inSlices(
     planInSteps({
@@ -59,7 +60,7 @@ async function reconcile(): Promise<void> {
       saved: reminders.value,
       permitted: permission === 'granted',
       now: now(),
-      readerVersion: currentFeed().snapshot?.readerVersion,
+      sources: [snapshot, register].map((file) => file?.readerVersion).join(),
       zone: currentZone(),
       wording: currentWording(),
     }),

@@ -131,11 +131,16 @@ export function movedTo(fireAt: Instant, from: Instant, { preferences, zone }: S
 function beforeStartBell(setting: BeforeStart, stoppage: Stoppage, situation: Situation) {
   const start = ownStart(stoppage, situation.preferences)
   const ahead = setting.minutes * MINUTE
-  if (start !== null)
-    return ownBell(start - ahead, start, stoppage, situation).map((bell) => ({
-      ...bell,
-      fireAt: movedTo(bell.fireAt, (setting.start ?? start) - ahead, situation),
-    }))
+  if (start !== null) {
+    const bells = ownBell(start - ahead, start, stoppage, situation)
+    const from = (setting.start ?? start) - ahead
+    // Under a name of its own, since another strike's may stay at the time that it leaves.
+    return bells.map((bell) =>
+      bell.fireAt === from
+        ? bell
+        : { ...bell, name: `moved:${bell.fireAt}`, fireAt: movedTo(bell.fireAt, from, situation) },
+    )
+  }
   const [first] = daysOf(stoppage, situation.preferences, stoppage.firstDay)
   return first ? [{ ...defaultBell('morning', first, situation), day: first.day }].filter(canRing) : []
 }

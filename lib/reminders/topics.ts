@@ -29,7 +29,7 @@ export type Topic = {
   /** With no ride, it is a strike that is not the user's own, but has their reminders. */
   | { kind: 'service' | 'delays'; service: ServiceStatus; exceptions: Target[]; ride?: Ride }
   | { kind: 'noTransport' }
-  | { kind: 'calledOff' | 'spared'; stoppage: Stoppage; rides: Ride[] }
+  | { kind: 'calledOff' | 'spared' | 'unlisted'; stoppage: Stoppage; rides: Ride[] }
 )
 
 export const isAtRisk = (topic: Topic): boolean => topic.kind === 'departure' && mayNotRun(topic.trip)
@@ -125,7 +125,7 @@ function daysTold(news: News, at: Instant, situation: Situation): StrikeDay[] {
   if (news.kind === 'trip') return []
   const { kind, stoppage, knew } = news
   const { strikes, preferences } = situation
-  if (kind === 'calledOff' || kind === 'spared')
+  if (kind === 'calledOff' || kind === 'spared' || kind === 'unlisted')
     return keptOnBy(stoppage, strikes, preferences)
       .filter((other) => knew?.level === 'picked' || isYours(concernOf(other, preferences)))
       .flatMap((other) => daysLeft(other, at, situation))
@@ -136,7 +136,7 @@ function daysTold(news: News, at: Instant, situation: Situation): StrikeDay[] {
 }
 
 function offTopics(news: News, { preferences }: Situation): Topic[] {
-  if (news.kind !== 'calledOff' && news.kind !== 'spared') return []
+  if (news.kind !== 'calledOff' && news.kind !== 'spared' && news.kind !== 'unlisted') return []
   const { kind, stoppage } = news
   const rides = concernOf(stoppage, preferences)?.rides ?? []
   return [{ kind, day: mainDay(stoppage), keys: [stoppage.key], stoppage, rides }]

@@ -13,8 +13,8 @@ import type { Travel, Trip } from '@/lib/travel/model'
 import { serviceStatuses, type ServiceStatus } from '@/lib/travel/status'
 import { staysOf } from '@/lib/travel/stays'
 import { isScheduled, type Stoppage } from '@/lib/travel/stoppages'
-import { mayNotRun, tripStatus, type TripStatus } from '@/lib/travel/trips'
-import type { SavedReminders, Setting } from './model'
+import { tripStatus, type TripStatus } from '@/lib/travel/trips'
+import type { Outcome, SavedReminders, Setting } from './model'
 
 export type Situation = {
   strikes: readonly Strike[]
@@ -22,8 +22,8 @@ export type Situation = {
   saved: SavedReminders
   now: Instant
   zone: DeviceZone
-  /** The version of the reader that gave these strikes. */
-  readerVersion?: number
+  /** Names the files and readers that gave these strikes. An upgrade changes it, and so does the first register. */
+  sources?: string
 }
 
 /** A long strike is planned this many days at a time, which fills the limit on pending notifications. */
@@ -125,7 +125,8 @@ export function watchOf(stoppage: Stoppage, settings: Setting[], preferences: Pr
 }
 
 /** A strike may stop it, before it leaves or on its way. */
-export const needsReminding = (status: TripStatus): boolean => mayNotRun(status) || status.arriveBy !== null
+export const needsReminding = ({ verdict, arriveBy }: Outcome): boolean =>
+  verdict === 'atRisk' || verdict === 'mayStop' || arriveBy !== null
 
 export type TripWatch = { trip: Trip; status: TripStatus; end: Instant }
 

@@ -92,11 +92,13 @@ export const stoppagesOf = memoByObject((strikes: readonly Strike[]): Stoppage[]
 
 export const allNotices = ({ notices, withdrawn }: Stoppage): Strike[] => [...notices, ...withdrawn]
 
+/** Theirs, and those of the records that belong to them. */
+export const idsOf = (notices: Strike[]): string[] =>
+  notices.flatMap(({ id, aliases = [] }) => [id, ...aliases])
+
 const byId = memoByObject((strikes: readonly Strike[]) => {
   const pairs = stoppagesOf(strikes).flatMap((stoppage) =>
-    allNotices(stoppage).flatMap(({ id, aliases = [] }) =>
-      [id, ...aliases].map((one) => ({ id: one, stoppage })),
-    ),
+    idsOf(allNotices(stoppage)).map((id) => ({ id, stoppage })),
   )
   // A record can belong to several stoppages' notices. The map keeps the last, so the first that stands goes there.
   const ranked = sortedBy(pairs, ({ stoppage }) => [Number(isScheduled(stoppage)), -stoppage.firstDay])

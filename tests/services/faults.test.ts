@@ -262,7 +262,7 @@ test('what release 1.0 saved opens whole and offline, with the same reminders, a
     await restart()
   }
   expect(['preferences', 'reminders', 'feed'].map((key) => JSON.parse(phone.disk.get(key)).version)).toEqual([
-    1, 2, 2,
+    1, 3, 2,
   ])
 })
 
@@ -273,7 +273,11 @@ test.each(['saved-format-2', 'saved-1.1', 'saved-1.2'])(
     // It never had a use.
     delete sample.feed.data.snapshot.missingUntil
     expect(currentFeed()).toMatchObject(sample.feed.data)
-    expect(remindersStore.getState().value).toMatchObject(sample.reminders.data)
+    const { trips, readerVersion: _, ...reminders } = sample.reminders.data
+    expect(remindersStore.getState().value).toMatchObject({
+      ...reminders,
+      trips: trips.map(({ trip, verdict, noticeIds }) => ({ trip, noticeIds, outcome: { verdict } })),
+    })
     await refresh()
     expect([firedTitles(), scheduler.pending().map(({ fireAt }) => new Date(fireAt).toISOString())]).toEqual([
       [],
