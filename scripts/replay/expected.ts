@@ -1,4 +1,5 @@
 // What a user should be told, worked out from what Today and Upcoming show them. Nothing here asks the planner.
+import { linesWithIds } from '@/constants/metroLines'
 import { cardOf } from '@/lib/answers/cards'
 import { range } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
@@ -10,19 +11,30 @@ import { romeDay, romeInstant, romeMinutes } from '@/lib/time/rome'
 import { concernOf, isYours } from '@/lib/travel/concern'
 import type { Travel } from '@/lib/travel/model'
 import { staysOf } from '@/lib/travel/stays'
-import { allNotices, mainDay, stoppagesOf, stoppageWithNotice, type Stoppage } from '@/lib/travel/stoppages'
+import {
+  allNotices,
+  idsOf,
+  isScheduled,
+  mainDay,
+  stoppagesOf,
+  stoppageWithNotice,
+  type Stoppage,
+} from '@/lib/travel/stoppages'
 import { tripsBetween } from '@/lib/travel/tripDays'
 import { mayNotRun, tripStatus, type TripStatus } from '@/lib/travel/trips'
 import { MINUTES_BEFORE, type Step } from './phone'
 import type { User } from './users'
 
-export const isSame = (a: Stoppage, b: Stoppage): boolean =>
-  a.key === b.key || a.notices.some(({ id }) => allNotices(b).some((notice) => notice.id === id))
+/** Whether an earlier stoppage lives on in a later one. A revoked one that only shares its key is another. */
+export const isSame = (earlier: Stoppage, later: Stoppage): boolean =>
+  (earlier.key === later.key && isScheduled(later)) ||
+  earlier.notices.some(({ id }) => idsOf(allNotices(later)).includes(id))
 
 /** The stoppage that an earlier one has become. */
 export function successorOf(earlier: Stoppage, { strikes }: Step): Stoppage | undefined {
   const same = stoppagesOf(strikes).filter((stoppage) => isSame(earlier, stoppage))
-  return same.find(({ status }) => status === 'scheduled') ?? same[0]
+  const standing = same.filter(isScheduled)
+  return standing.find(({ key }) => key === earlier.key) ?? standing[0] ?? same[0]
 }
 
 export type RedDay = {
@@ -110,7 +122,7 @@ function outOfNight(fireAt: Instant, was: Instant, { zone }: Step, { eveningTime
 export function carried(set: Step['set'][number], step: Step, travel: Preferences): Step['set'] {
   const same = successorOf(set.stoppage, step)
   const stoppage = same?.newDate ? stoppageWithNotice(step.strikes, same.newDate.noticeId) : same
-  if (!stoppage) return []
+  if (!stoppage) return [{ ...set, isGone: true }]
   const [was, is] = [set.stoppage, stoppage].map(starts(travel))
   const kept = { stoppage, firstStart: set.firstStart ?? was ?? is }
   const isMoved = stoppage.firstDay > set.stoppage.lastDay || stoppage.lastDay < set.stoppage.firstDay
@@ -168,7 +180,7 @@ export function remindersAt(
     })
   const chosen = own.flatMap((set) => {
     const { stoppage } = set
-    if (stoppage.status !== 'scheduled') return []
+    if (set.isGone || !isScheduled(stoppage)) return []
     const days = red.filter((one) => one.stoppage === stoppage)
     const start = starts(preferences)(stoppage)
     const at = (fireAt: Instant, about: Instant) => ({
@@ -184,6 +196,7 @@ export function remindersAt(
         : [
             {
               ...at(start - ahead, start),
+              ...((set.firstStart ?? start) !== start && { name: `moved from ${start}` }),
               fireAt: outOfNight(start - ahead, (set.firstStart ?? start) - ahead, step, preferences),
             },
           ]
@@ -192,17 +205,33 @@ export function remindersAt(
   return [...defaults, ...ofTrips, ...chosen].filter(({ fireAt, stale }) => fireAt < stale)
 }
 
-/** Each service's hours at risk from an instant on. */
-export function hoursAhead(days: RedDay[], now: Instant): { text: string; begins: Instant } {
-  const risks = days.flatMap(({ services }) =>
+const risksIn = (days: RedDay[]) =>
+  days.flatMap(({ services }) =>
     services.flatMap(({ names, segments }) =>
       segments
-        .filter((segment) => !isWindow(segment) && segment.end > now)
-        .flatMap(({ kind, start, end }) =>
-          names.map((name) => ({ name, kind, start: Math.max(start, now), end })),
-        ),
+        .filter((segment) => !isWindow(segment))
+        .flatMap(({ kind, start, end }) => names.map((name) => ({ name, kind, start, end }))),
     ),
   )
+
+/** Each service's hours at risk from an instant on, less those in which `wider` strikes stop it anyway. */
+export function hoursAhead(
+  days: RedDay[],
+  now: Instant,
+  wider: RedDay[] = [],
+): { text: string; begins: Instant } {
+  const anyway = wider.flatMap((one) => {
+    const isWhole = one.stoppage.notices.every(({ sectorWide, scope }) => sectorWide && scope === 'national')
+    return risksIn([one]).filter(
+      ({ kind, name }) => kind === 'risk' && (isWhole || linesWithIds([name]).length > 0),
+    )
+  })
+  const risks = risksIn(days)
+    .filter(
+      ({ name, start, end }) =>
+        !anyway.some((one) => one.name === name && one.start <= start && end <= one.end),
+    )
+    .flatMap((risk) => (risk.end > now ? { ...risk, start: Math.max(risk.start, now) } : []))
   return {
     text: [...new Set(risks.map((risk) => JSON.stringify(risk)))].sort().join(),
     begins: Math.min(...risks.map(({ start }) => start)),

@@ -9,7 +9,7 @@ import { type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant, romeMinutes } from '@/lib/time/rome'
 import { zoneNamed, type DeviceZone } from '@/lib/time/zone'
 import { concernOf, isYours } from '@/lib/travel/concern'
-import { stoppagesOf, type Stoppage } from '@/lib/travel/stoppages'
+import { idsOf, stoppagesOf, type Stoppage } from '@/lib/travel/stoppages'
 import type { Sync } from './history'
 import { wordingOf, type User } from './users'
 
@@ -22,7 +22,7 @@ export type Step = Sync & {
   /** The phone is off until then. */
   isOff: boolean
   /** The stoppages on which the user set their own reminders after this sync. */
-  set: { stoppage: Stoppage; customAt: Instant; firstStart?: Instant | null }[]
+  set: { stoppage: Stoppage; customAt: Instant; firstStart?: Instant | null; isGone?: boolean }[]
   atSync: LocalNotification[]
   afterwards: LocalNotification[]
   pending: number
@@ -79,7 +79,7 @@ export async function play(all: Sync[], { preferences, from = 0, setsOwn, roams 
     const set: Step['set'] = []
     for (const stoppage of setsOwn ? stoppagesOf(strikes) : []) {
       if (!isYours(concernOf(stoppage, preferences))) continue
-      const names = [stoppage.key, ...stoppage.notices.map(({ id }) => id)]
+      const names = [stoppage.key, ...idsOf(stoppage.notices)]
       const fireAt = romeInstant(stoppage.firstDay - 1, 12 * 60 + 10)
       if (fireAt > now && !names.some((name) => met.has(name))) {
         const settings: Setting[] = [

@@ -23,13 +23,13 @@ function names(text: Text, stoppage: Stoppage, { preferences }: User): boolean {
   const [notice] = stoppage.notices
   const stopped = (concernOf(stoppage, preferences)?.lanes ?? []).map(({ covers }) => covers)
   const companies = [notice, ...stopped].flatMap((one) => one.companies.map(companyName))
-  const isWhole = (mode: Mode) =>
+  const isWhole = (mode: Mode | 'regionalTrain') =>
     new RegExp(`(^|[,:] | on | and )${wording.t(`modeWord.${mode}`)}`, 'im').test(
       `${text.title}\n${text.body}`,
     )
   return (
     [strikesText(wording, [notice]), ...companies].some((name) => holds(text, name)) ||
-    stopped.some(({ modes }) => modes.some(isWhole))
+    stopped.some(({ modes }) => modes.some(isWhole) || (modes.includes('train') && isWhole('regionalTrain')))
   )
 }
 

@@ -54,6 +54,7 @@ export const USERS: User[] = [
   },
   { name: 'Milan, M2 and Trenord', preferences: preferencesOf(MILAN), most: 108 },
   { name: 'Milan, with commute times', preferences: { ...preferencesOf(MILAN), trips: MILAN_COMMUTE } },
+  { name: 'Florence, no ride picked', preferences: preferencesOf({ provinceCodes: ['048'] }) },
   { name: 'Rome, with the early notice', preferences: preferencesOf({ ...ROME, earlyNoticeOn: true }) },
   {
     name: 'Naples and EAV, own reminders only',
