@@ -306,6 +306,18 @@ test.each([
   },
 )
 
+test('in a general strike, Venice’s boats are ACTV’s alone, unless a ship may be meant', () => {
+  const companiesOn = (text) => {
+    const travel = travelOf({ trips: [tripOf(draftFrom(text))] })
+    const { lanes } = concernsOn(STRIKES.everyone, travel, FRIDAY, at('00:00'))[0]
+    return lanes
+      .filter(({ covers }) => covers.modes.join() === 'ferry')
+      .map(({ covers }) => covers.companies[0]?.name ?? 'any')
+  }
+  expect(companiesOn('ferry 07:00 Venice > Venice')).toEqual(['ACTV'])
+  expect(companiesOn('ferry 07:00 Venice > Patras')).toEqual(['ACTV', 'any'])
+})
+
 test('a strike that a night train runs into is the traveller’s on the next day', () => {
   const levelAfter = (text) => {
     const travel = travelOf({ trips: [tripOf(draftFrom(text))] })

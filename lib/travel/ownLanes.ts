@@ -12,7 +12,7 @@ import { holdsServices, narrowness } from '@/lib/strikes/services'
 import { hasLocalBoats, hasSeaBoats, runsLocalBoats } from './boats'
 import { holdsSpot, localOperatorsIn } from './freed'
 import { servedProvinces, type Ride, type Spot } from './rides'
-import { existsIn, withRealModes } from './networks'
+import { existsIn, sailsLagoon, withRealModes } from './networks'
 import { namesCompany } from './reach'
 
 /** Boats on lakes and the lagoon strike with local transport, and not with the ships. */
@@ -114,19 +114,19 @@ const closenessToLine = ({ service, usual }: Lane) =>
   (service.label === null ? 2 : 0) +
   (usual ? 1 : 0)
 
-function overrules(lane: Lane, wider: Lane, mode: Mode, spot: Spot | null): boolean {
+function overrules(lane: Lane, wider: Lane, { sailing }: Ride, mode: Mode, spot: Spot | null): boolean {
   // A company's hours do not overrule those for one of its places or networks.
   const isWider =
     (wider.service.regionCodes.length > 0 && lane.service.regionCodes.length === 0) ||
     (wider.service.network && !lane.service.network)
   if (isWider || narrowness(lane) <= narrowness(wider) || !holdsSpot(lane.covers, spot)) return false
-  // The table's operators stand for a main city's buses, trams and metro. A smaller town may have others.
+  // The table's operators stand for a main city's buses, trams, metro and vaporetti. A smaller town may have others.
   const standsForTown =
     spot !== null &&
     isMainCity(spot) &&
     lane.service === wider.service &&
     wider.covers.companies.length === 0 &&
-    LOCAL_MODES.includes(mode)
+    (LOCAL_MODES.includes(mode) || (sailsLagoon(lane.covers) && !sailing?.seaRegionCodes.length))
   return standsForTown || holdsServices(lane.covers, wider.covers, mode)
 }
 
@@ -150,7 +150,7 @@ export function lanesAt(lanes: Lane[], ride: Ride, mode: Mode, spot: Spot | null
   )
   if (ride.line) return here.sort((a, b) => closenessToLine(b) - closenessToLine(a)).slice(0, 1)
   const kept = here.filter(
-    (lane) => !here.some((other) => other !== lane && overrules(other, lane, mode, spot)),
+    (lane) => !here.some((other) => other !== lane && overrules(other, lane, ride, mode, spot)),
   )
   return spot?.name ? asFunicular(kept, FUNICULAR_ONLY[spot.provinceCode], mode) : kept
 }
