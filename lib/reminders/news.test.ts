@@ -199,6 +199,20 @@ describe('the early notice', () => {
     expect(titles(await user.sync([ATAC, off, AIR, off]))).toEqual(['M1 strike on Fri 12 Mar revoked'])
   })
 
+  test('says nothing of a stay that the user adds or removes', async () => {
+    const leg = (id, day, places) => ({ id, mode: 'train', date: isoDate(day), places })
+    const trips = [
+      leg('in', FRIDAY - 1, [TOWNS.milan, TOWNS.rome]),
+      leg('out', FRIDAY + 1, [TOWNS.rome, TOWNS.milan]),
+    ]
+    const user = await userWith([ATAC], { earlyNoticeOn: true })
+    expect([await user.prefer({ trips }), user.times().length, await user.prefer({ trips: [] })]).toEqual([
+      [],
+      2,
+      [],
+    ])
+  })
+
   test('says nothing of the strikes that were known when it was switched on', async () =>
     expect(await (await userWith([NINE], { defaultRemindersOn: false })).prefer(EARLY)).toEqual([]))
 })

@@ -31,7 +31,7 @@ export const basisOf = memoByObject((preferences: Preferences): string => {
   const travel = everydayTravel(preferences)
   const fields = Object.keys(travelSchema.shape).map((field) => travel[field as keyof Travel])
   const { defaultRemindersOn, earlyNoticeOn, onboarded } = preferences
-  return hash(JSON.stringify([fields, defaultRemindersOn, earlyNoticeOn, onboarded]))
+  return hash(JSON.stringify([fields, defaultRemindersOn, earlyNoticeOn, onboarded, ...(travel.stays ?? [])]))
 })
 
 /** Whether some strikes come to light only through a new reader or the first register, and were not just added. */
