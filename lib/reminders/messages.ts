@@ -102,7 +102,7 @@ export function compose(
   return {
     title: capitalised(title),
     body: fittedBody(wording, lines, atRisk),
-    strikeId: noticesBehind(lead, strikes)[0]?.id,
+    strikeId: lead.kind === 'unlisted' ? undefined : noticesBehind(lead, strikes)[0]?.id,
     tripId: lead.kind === 'departure' && lead.trip.trip.date ? lead.trip.trip.id : undefined,
   }
 }

@@ -62,8 +62,10 @@ export function newsLines(news: News[], telling: Telling): string[][] {
   const changed = topics.filter((topic) => hasNewHours(topic, news))
   const names = unique(changed.map((topic) => topicText(topic, telling).name))
   const lifted = news.flatMap((one) => (one.kind === 'changed' ? one.lifted! : []))
+  const spared = news.flatMap((one) => (one.kind === 'spared' ? one.stoppage.notices : []))
   return [
     ...arrivals,
+    spared.some(({ order }) => order === 'postpones') ? [wording.t('byOrder.postpones'), ''] : [],
     line('changed', changed[0] === topics[0], shortList(names, 2)),
     liftedLine(wording, without(lifted, changed.flatMap(servicesIn))),
   ]

@@ -138,12 +138,12 @@ describe('a general strike', () => {
   const POSTPONED = { ...OF_ALL, note: 'DIFFERIMENTO CON ORDINANZA MINISTERIALE N. 1 T' }
 
   test.each([
-    ['an exclusion', EXCLUDED],
-    ['an order', POSTPONED],
-  ])('that %s takes away is news to someone who was told of it', async (_name, record) => {
+    ['an exclusion', EXCLUDED, /no longer affects you\nGeneral strike/],
+    ['an order', POSTPONED, /no longer affects you\nA ministry order postpones/],
+  ])('that %s takes away is news to someone who was told of it', async (_name, record, text) => {
     const [told, untold] = [await riderWith(EARLY), await riderWith()]
     for (const user of [told, untold]) await user.sync([GENERAL], [])
-    expect(await told.sync([GENERAL], [record])).toEqual([expect.stringContaining('no longer affects you')])
+    expect(await told.sync([GENERAL], [record])).toEqual([expect.stringMatching(text)])
     expect([await untold.sync([GENERAL], [record]), untold.times()]).toEqual([[], []])
   })
 
