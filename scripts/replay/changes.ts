@@ -123,4 +123,6 @@ function verdictChanges(before: View, after: View, { preferences }: User): Chang
 }
 
 export const changesBetween = (before: View, after: View, user: User): Change[] =>
-  [editsOf, arrivalsOf, verdictChanges].flatMap((find) => find(before, after, user))
+  before.step.strikes === after.step.strikes
+    ? []
+    : [editsOf, arrivalsOf, verdictChanges].flatMap((find) => find(before, after, user))

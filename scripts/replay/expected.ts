@@ -32,6 +32,7 @@ export const isSame = (earlier: Stoppage, later: Stoppage): boolean =>
 
 /** The stoppage that an earlier one has become. */
 export function successorOf(earlier: Stoppage, { strikes }: Step): Stoppage | undefined {
+  if (stoppagesOf(strikes).includes(earlier)) return earlier
   const same = stoppagesOf(strikes).filter((stoppage) => isSame(earlier, stoppage))
   const standing = same.filter(isScheduled)
   return standing.find(({ key }) => key === earlier.key) ?? standing[0] ?? same[0]
