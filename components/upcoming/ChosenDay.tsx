@@ -46,7 +46,7 @@ export function ChosenDay({ day, scope, onClear }: Props) {
       ) : (
         state && !isQuiet(state) && !isListed && <Note text={t('upcoming.hidden')} />
       )}
-      {state && isQuiet(state) && !(isListed && state === 'noneYet') && (
+      {state && isQuiet(state) && (
         <QuietNote quiet={state}>
           <Footnote>{t('upcoming.showing', { what })}</Footnote>
           <Button

@@ -8,6 +8,7 @@ export const DAY_LOOKS: Record<DayMark['state'], { tone: Tone; icon: IconName }>
   nearby: { tone: 'amber', icon: 'info' },
   eve: { tone: 'amber', icon: 'train' },
   elsewhere: { tone: 'green', icon: 'info' },
+  elsewhereSoFar: { tone: 'grey', icon: 'info' },
   clear: { tone: 'green', icon: 'clear' },
   clearSoFar: { tone: 'grey', icon: 'check' },
   noneYet: { tone: 'grey', icon: 'calendar' },

@@ -25,13 +25,14 @@ export function unwatchedIn(travel: Travel, day: Day): Unwatched[] {
 
 export type DayMark = {
   day: Day
-  state: Level | 'eve' | Quiet
+  /** `elsewhereSoFar` is `elsewhere` past the calendar's horizon. */
+  state: Level | 'eve' | 'elsewhereSoFar' | Quiet
   /** The notice to open, where one stoppage alone gives the day its state. */
   noticeId?: string
 }
 
 export const isQuiet = (state: DayMark['state']): state is Quiet =>
-  !['yours', 'nearby', 'elsewhere', 'eve'].includes(state)
+  !['yours', 'nearby', 'elsewhere', 'elsewhereSoFar', 'eve'].includes(state)
 
 /** Another region's general strike is listed everywhere, but marks only its own. */
 export const concernsMarking = (
@@ -74,7 +75,8 @@ export function markOf(
   if (eve) return { day, state: 'eve', noticeId: eve.id }
   if (level === 'nearby') return marked(level, stoppages)
   const quiet = quietOn(trust, day, romeDay(now))
-  if (quiet === 'noneYet' || quiet === 'unpublished') return { day, state: quiet }
+  if (quiet === 'noneYet' || quiet === 'unpublished')
+    return marked(level ? 'elsewhereSoFar' : quiet, stoppages)
   if (quiet === 'unsure' || unwatchedIn(travel, day).length > 0) return { day, state: 'unsure' }
   return marked(level ?? quiet, stoppages)
 }

@@ -191,7 +191,7 @@ export function answerStoppage(
     unread: unique(notices.flatMap(({ unreadText }) => unreadText ?? [])),
     keptOnBy: isScheduled(stoppage) ? null : (keptOnBy(stoppage, strikes, travel)[0]?.notices[0].id ?? null),
     newDate: stoppage.newDate,
-    advice: isScheduled(stoppage) && !hasEnded ? adviceQuestion(own, notice, travel) : null,
+    advice: isScheduled(stoppage) && !hasEnded && own.length > 0 ? adviceQuestion(own, notice, travel) : null,
     followableIds: operatorsWithIds(unique(notices.flatMap(({ operatorIds }) => operatorIds)))
       .filter(isFollowable)
       .map(({ id }) => id),

@@ -101,6 +101,14 @@ describe("a day's mark", () => {
     },
   )
 
+  test('past the horizon, a strike that is no ride is neither green nor denied', () => {
+    const trust = { doubt: null, knownUntil: FRIDAY + 1, announcedUntil: FRIDAY + 60 }
+    for (const choice of [{}, { modes: ['bus'] }])
+      expect(states({ occasionalSectors: ['flight'] }, choice, trust)).toBe(
+        'yours clear elsewhereSoFar noneYet noneYet noneYet',
+      )
+  })
+
   test('stays when the chips hide its strike', () => {
     expect(states({}, { modes: ['train'] })).toBe(states({}))
     expect(states({}, { area: '12', modes: ['train'] })).toMatch(/^clear nearby /)

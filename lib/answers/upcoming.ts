@@ -66,7 +66,7 @@ export function stateOn(
 ): DayState {
   const { area, travel, shown, unfiltered } = scope
   const own = markOf(strikes, travel, trust, day, now).state
-  const warns = own !== 'elsewhere' && !isQuiet(own)
+  const warns = own === 'yours' || own === 'nearby' || own === 'eve'
   if (shown === travel || (warns && (area === 'mine' || area === 'all'))) return own
   // A strike that the chips hide still marks its day.
   const there = concernsMarking(strikes, unfiltered, day, now)
@@ -74,7 +74,8 @@ export function stateOn(
   // What the user asks to see is never green during a strike, though it is no ride of theirs.
   const { state } = markOf(strikes, area === 'mine' ? shown : unfiltered, trust, day, now)
   if (state === 'yours') return 'nearby'
-  return there.length > 0 && isQuiet(state) && saysNoStrike(state) ? 'elsewhere' : state
+  if (there.length === 0 || !isQuiet(state) || state === 'unsure') return state
+  return saysNoStrike(state) ? 'elsewhere' : 'elsewhereSoFar'
 }
 
 type UpcomingPage = { cards: StrikeCard[]; hasMore: boolean }

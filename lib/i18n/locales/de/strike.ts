@@ -1,8 +1,6 @@
 export const strike = {
   strike: {
     title: 'Streik',
-    general: 'Generalstreik',
-    sectorWide: 'Streik bei allen Unternehmen',
     revoked: 'Abgesagt',
     postponed: 'Verschoben',
     newDate: 'Neuer Termin: {{date}}',

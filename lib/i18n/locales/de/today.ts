@@ -118,6 +118,7 @@ export const today = {
     unpublished: 'Noch nicht veröffentlicht',
     unsure: 'Unklar',
     elsewhere: 'Streik, nicht auf Ihren Wegen',
+    elsewhereSoFar: 'Streik, bisher nicht auf Ihren Wegen',
     eve: 'Züge können ab 21:00 ausfallen',
   },
 }

@@ -1,8 +1,6 @@
 export const strike = {
   strike: {
     title: 'Strike',
-    general: 'General strike',
-    sectorWide: 'Strike at all companies',
     revoked: 'Revoked',
     postponed: 'Postponed',
     newDate: 'New date: {{date}}',

@@ -118,6 +118,7 @@ export const today = {
     unpublished: 'Not published yet',
     unsure: 'Not known',
     elsewhere: 'Strike, not on your rides',
+    elsewhereSoFar: 'Strike, not on your rides so far',
     eve: 'Trains may stop from 21:00',
   },
 }

@@ -1,8 +1,6 @@
 export const strike = {
   strike: {
     title: 'Grève',
-    general: 'Grève générale',
-    sectorWide: 'Grève de toutes les entreprises',
     revoked: 'Annulée',
     postponed: 'Reportée',
     newDate: 'Nouvelle date : {{date}}',

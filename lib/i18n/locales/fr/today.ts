@@ -118,6 +118,7 @@ export const today = {
     unpublished: 'Pas encore publié',
     unsure: 'Inconnu',
     elsewhere: 'Grève, hors de vos transports',
+    elsewhereSoFar: 'Grève, hors de vos transports pour l’instant',
     eve: 'Trains : arrêt possible dès 21:00',
   },
 }

@@ -1,8 +1,6 @@
 export const strike = {
   strike: {
     title: 'Sciopero',
-    general: 'Sciopero generale',
-    sectorWide: 'Sciopero di tutte le aziende',
     revoked: 'Revocato',
     postponed: 'Differito',
     newDate: 'Nuova data: {{date}}',

@@ -118,6 +118,7 @@ export const today = {
     unpublished: 'Non ancora pubblicato',
     unsure: 'Non noto',
     elsewhere: 'Sciopero, non sui tuoi mezzi',
+    elsewhereSoFar: 'Sciopero, per ora non sui tuoi mezzi',
     eve: 'Treni: possibile stop dalle 21:00',
   },
 }

@@ -1,8 +1,6 @@
 export const strike = {
   strike: {
     title: 'Страйк',
-    general: 'Загальний страйк',
-    sectorWide: 'Страйк усіх компаній',
     revoked: 'Скасовано',
     postponed: 'Перенесено',
     newDate: 'Нова дата: {{date}}',
