@@ -112,11 +112,12 @@ function boundsOf(lanes: Lane[], notice: Strike): Pick<StoppageAnswer, 'start' |
   }
 }
 
-function excludedBy({ notices }: Stoppage): StoppageAnswer['excluded'] {
+function excludedBy({ notices }: Stoppage, own: Lane[]): StoppageAnswer['excluded'] {
   const [first] = notices
   const struck = notices.flatMap(({ modes }) => modes)
   const stopping = notices.filter(({ modes }) => modes.length > 0)
-  const modes = first.sector === 'general' ? without(MODES, struck) : []
+  // Where ships are excluded, the user's boats on a lake or the lagoon still strike with local transport.
+  const modes = first.sector === 'general' ? without(MODES, [...struck, ...modesOf(own)]) : []
   const targets = madeByAll(first.exclusions, stopping)
   // The words are quoted only where no other notice takes back some of them.
   const holdsWhole = ({ modes: own, exclusions }: Strike) =>
@@ -166,7 +167,7 @@ export function answerStoppage(
   const { start, end } = boundsOf(own, notice)
   const hasEnded = now >= (end.at ?? romeInstant(end.day + 1))
   const companies = notice.sectorWide ? [] : notices.flatMap((one) => one.companies)
-  const excluded = excludedBy(stoppage)
+  const excluded = excludedBy(stoppage, own)
   const linked = [notice, ...notices].find(({ noticeUrl }) => noticeUrl)
   const [announced] = notices.flatMap(({ announcedAt }) => announcedAt ?? []).sort()
   return {

@@ -65,6 +65,11 @@ test('a general strike says which types it spares, and which of those another st
   expect(screen.getByTestId('notice-browser').props.source.uri).toMatch(/\/1$/)
 })
 
+test('lake boats that strike with local transport are not called unaffected', async () => {
+  await open([GENERAL], [{ ...GENERAL_RECORD, note: 'ESCLUSI I SETTORI AEREO E MARITTIMO' }])
+  shows('Not affected by this strike: Flights')
+})
+
 test('past the calendar, Upcoming has the register’s strikes, and calls no day clear', async () => {
   await open([], [{ ...RECORD, first: FRIDAY + 40 }], `/upcoming?day=${isoDate(FRIDAY + 39)}`)
   shows(/^None announced yet for this day/)
