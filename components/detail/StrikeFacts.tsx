@@ -1,23 +1,19 @@
-import { Card, CardBody } from '@/components/ui/Card'
-import { Quote } from '@/components/ui/Note'
+import { Card } from '@/components/ui/Card'
 import { Row } from '@/components/ui/Row'
-import { Text } from '@/components/ui/Text'
 import type { StoppageAnswer } from '@/lib/answers/stoppage'
 import { useWording } from '@/lib/hooks/useWording'
-import { groupBy, sortedBy, unique } from '@/lib/lists'
+import { groupBy, sortedBy } from '@/lib/lists'
 import { isRecordId } from '@/lib/strikes/notices'
 import { unionKeys } from '@/lib/strikes/unions'
 import type { Stoppage } from '@/lib/travel/stoppages'
 import { dayText } from '@/lib/wording/dateText'
 import { boundText } from '@/lib/wording/hours'
-import { exclusionName, placeText, strikeName } from '@/lib/wording/titles'
-import { capitalised } from '@/lib/wording/wording'
+import { placeText, strikeName } from '@/lib/wording/titles'
 
 export function StrikeFacts({ answer, stoppage }: { answer: StoppageAnswer; stoppage: Stoppage }) {
   const wording = useWording()
   const { t } = wording
-  const { notice, start, end, excluded, announcedOn, register } = answer
-  const spared = unique(excluded.targets.map((target) => capitalised(exclusionName(wording, target))))
+  const { notice, start, end, announcedOn, register } = answer
   // The heading gives the name that riders know.
   const isNamed =
     notice.companyIsPhrase || isRecordId(notice.id) || notice.companyName === strikeName(wording, notice)
@@ -29,33 +25,19 @@ export function StrikeFacts({ answer, stoppage }: { answer: StoppageAnswer; stop
     ([first]) => first,
   )
   return (
-    <>
-      {spared.length + excluded.quotes.length > 0 && (
-        <Card title={t('detail.excluded')} icon="clear">
-          <CardBody>
-            {spared.length > 0 && <Text>{spared.join('\n')}</Text>}
-            {excluded.quotes.length > 0 && <Quote>{excluded.quotes.join('\n')}</Quote>}
-          </CardBody>
-        </Card>
-      )}
-      <Card>
-        <Row icon="clock" title={boundText(wording, start, 'serviceStart')} subtitle={t('detail.start')} />
-        <Row icon="finish" title={boundText(wording, end, 'serviceEnd')} subtitle={t('detail.end')} />
+    <Card>
+      <Row icon="clock" title={boundText(wording, start, 'serviceStart')} subtitle={t('detail.start')} />
+      <Row icon="finish" title={boundText(wording, end, 'serviceEnd')} subtitle={t('detail.end')} />
+      <Row icon="place" title={t(`scope.${notice.scope}`)} subtitle={placeText(wording, notice, Infinity)} />
+      {who.length > 0 && <Row icon="general" title={who.join('\n')} subtitle={t('detail.who')} />}
+      {unions.length > 0 && <Row icon="people" title={unions.join(', ')} subtitle={t('detail.unions')} />}
+      {announcedOn !== null && (
         <Row
-          icon="place"
-          title={t(`scope.${notice.scope}`)}
-          subtitle={placeText(wording, notice, Infinity)}
+          icon="calendar"
+          title={dayText(wording, announcedOn, 'full')}
+          subtitle={t('detail.announcedOn')}
         />
-        {who.length > 0 && <Row icon="general" title={who.join('\n')} subtitle={t('detail.who')} />}
-        {unions.length > 0 && <Row icon="people" title={unions.join(', ')} subtitle={t('detail.unions')} />}
-        {announcedOn !== null && (
-          <Row
-            icon="calendar"
-            title={dayText(wording, announcedOn, 'full')}
-            subtitle={t('detail.announcedOn')}
-          />
-        )}
-      </Card>
-    </>
+      )}
+    </Card>
   )
 }

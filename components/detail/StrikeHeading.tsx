@@ -9,11 +9,12 @@ import { LEVEL_TONES, strikeIcon } from '@/components/widgets/StrikeRow'
 import { colours } from '@/constants/theme'
 import type { StoppageAnswer } from '@/lib/answers/stoppage'
 import { useWording } from '@/lib/hooks/useWording'
+import { unique } from '@/lib/lists'
 import { openStrike } from '@/lib/navigation'
 import { openNotice } from '@/lib/platform/links'
 import { isRecordId } from '@/lib/strikes/notices'
 import { limitSentence, missText, newDateText, orderText } from '@/lib/wording/cardText'
-import { modesText, placeText, strikeGloss, strikeName } from '@/lib/wording/titles'
+import { exclusionName, modesText, placeText, strikeGloss, strikeName } from '@/lib/wording/titles'
 import { capitalised, labelled } from '@/lib/wording/wording'
 
 export function StrikeHeading({ answer }: { answer: StoppageAnswer }) {
@@ -27,7 +28,11 @@ export function StrikeHeading({ answer }: { answer: StoppageAnswer }) {
   const limit = limitSentence(wording, limited)
   const { link, register, excluded, struckAnyway } = answer
   const order = isOff ? null : orderText(wording, register)
-  const spared = isOff || modes.length === 0 ? null : modesText(wording, excluded.modes) || null
+  const names = [
+    modesText(wording, excluded.modes),
+    ...excluded.targets.map((one) => exclusionName(wording, one)),
+  ]
+  const spared = isOff || modes.length === 0 ? null : unique(names.filter(Boolean)).join('; ') || null
   return (
     <>
       <View style={layout.wrap}>

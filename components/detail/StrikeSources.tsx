@@ -2,7 +2,7 @@ import { View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Card, CardBody } from '@/components/ui/Card'
 import { layout } from '@/components/ui/layout'
-import { Quote } from '@/components/ui/Note'
+import { Footnote, Quote } from '@/components/ui/Note'
 import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
 import { operatorsWithIds } from '@/constants/operators'
@@ -12,7 +12,6 @@ import type { MinistryRecord, Strike } from '@/lib/strikes/model'
 import { isRecordId } from '@/lib/strikes/notices'
 import { allNotices, type Stoppage } from '@/lib/travel/stoppages'
 import { labelled } from '@/lib/wording/wording'
-import { MinistryWords } from './MinistryWords'
 import { OperatorLink } from './OperatorLink'
 
 function Notice({ notice, isOneOfMany }: { notice: Strike; isOneOfMany: boolean }) {
@@ -57,7 +56,16 @@ export function StrikeSources({ stoppage, records }: { stoppage: Stoppage; recor
           ))}
         </Card>
       )}
-      <MinistryWords records={records} />
+      {records.length > 0 && (
+        <Card title={t('register.words')} icon="notice">
+          {records.map(({ id, who, hours, note, isRevoked }) => (
+            <CardBody key={id}>
+              {isRevoked && <Footnote>{t('strike.revoked')}</Footnote>}
+              <Quote>{[who, hours, note].filter(Boolean).join('\n')}</Quote>
+            </CardBody>
+          ))}
+        </Card>
+      )}
       {operatorsWithIds(stoppage.notices[0].operatorIds).map((operator) => (
         <OperatorLink key={operator.id} operator={operator} />
       ))}

@@ -1,24 +1,11 @@
 // What the ministry's register adds to a stoppage's screen.
 import { groupBy, unique } from '@/lib/lists'
-import type { MinistryRecord, Strike } from '@/lib/strikes/model'
+import type { Strike } from '@/lib/strikes/model'
 import { isRecordId } from '@/lib/strikes/notices'
 import { allNotices, isScheduled, type Stoppage } from '@/lib/travel/stoppages'
 
-export type RegisterFacts = {
-  /** The live ones first. */
-  records: MinistryRecord[]
-  /** Who strikes, in the ministry's words. */
-  who: string[]
-  order: Strike['order']
-  orderQuotes: string[]
-  /** The calendar has no notice of it. */
-  isOnlySource: boolean
-  /** The ministry lists it as called off, and the calendar does not. */
-  isDisputed: boolean
-}
-
 /** `lead` is the notice that gives the user's hours. Another union's postponement says nothing of it. */
-export function registerFacts(stoppage: Stoppage, lead: Strike): RegisterFacts {
+export function registerFacts(stoppage: Stoppage, lead: Strike) {
   const all = allNotices(stoppage)
   const records = groupBy(
     all.flatMap((notice) => notice.records ?? []),
@@ -32,6 +19,7 @@ export function registerFacts(stoppage: Stoppage, lead: Strike): RegisterFacts {
     order,
     orderQuotes: unique(live.flatMap((record) => (record.order === order ? record.note! : []))),
     isOnlySource: all.every(({ id, noticeUrl }) => isRecordId(id) && !noticeUrl),
+    /** The ministry lists it as called off, and the calendar does not. */
     isDisputed:
       isScheduled(stoppage) &&
       stoppage.notices.every((notice) => notice.records?.every(({ isRevoked }) => isRevoked)),

@@ -13,14 +13,14 @@ import { holdsServices } from '@/lib/strikes/services'
 import { lastEnd } from '@/lib/strikes/spans'
 import { parseDay, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
-import { concernOf, isYours, lanesIn, type Level, type Miss } from '@/lib/travel/concern'
+import { concernOf, isYours, lanesIn } from '@/lib/travel/concern'
 import { madeByAll } from '@/lib/travel/freed'
 import type { Travel } from '@/lib/travel/model'
 import { keptOnBy } from '@/lib/travel/overlaps'
 import { inLeadOrder } from '@/lib/travel/serviceOrder'
 import { isScheduled, limitedNotice, stoppagesBetween, type Stoppage } from '@/lib/travel/stoppages'
 import type { AdviceQuestion } from './advice'
-import { registerFacts, type RegisterFacts } from './registerFacts'
+import { registerFacts } from './registerFacts'
 import { windowNotesOf, type WindowNote } from './windowNotes'
 
 export type Timeline = { modes: Mode[]; runs: DayRun[]; goesOnUntil: Day | null; notes: WindowNote[] }
@@ -28,42 +28,7 @@ export type Timeline = { modes: Mode[]; runs: DayRun[]; goesOnUntil: Day | null;
 /** An edge of a strike. Hours that nobody published have no time. */
 export type Bound = { day: Day; at: Instant | null; inWords: boolean }
 
-export type StoppageAnswer = {
-  /** The notice that gives its name and place. */
-  notice: Strike
-  status: Strike['status'] | 'ended'
-  hasBegun: boolean
-  level: Level
-  miss: Miss | null
-  modes: Mode[]
-  /** It stops a trip or something followed. */
-  isFollowed: boolean
-  /** The notice whose official page opens, if any has one. */
-  link: { id: string; noticeUrl: string } | null
-  announcedOn: Day | null
-  isShortNotice: boolean
-  register: RegisterFacts
-  limited: Strike | null
-  /** The user's own services, or all of them where it has none of theirs. */
-  own: Timeline
-  others: Timeline | null
-  start: Bound
-  end: Bound
-  /** What every notice excludes. */
-  excluded: { modes: Mode[]; targets: Target[]; quotes: string[] }
-  /** The types that a general strike excludes, and that another strike stops on its days. */
-  struckAnyway: Mode[]
-  /** The notices' words that were not understood. */
-  unread: string[]
-  /** A notice of another strike that stops the same service, when this one is called off. */
-  keptOnBy: string | null
-  newDate: Stoppage['newDate']
-  /** What to ask for advice on: the user's own types, while the strike is still to come or under way. */
-  advice: AdviceQuestion | null
-  followableIds: string[]
-  /** The names that "Not my transport" mutes. None for a general or sector-wide strike. */
-  mutableNames: string[]
-}
+export type StoppageAnswer = ReturnType<typeof answerStoppage>
 
 function timelineOf(lanes: Lane[], today: Day): Timeline {
   const { runs, goesOnUntil } = dayRuns(lanes, today)
@@ -85,7 +50,7 @@ const besides = (all: Lane[], own: Lane[]) =>
     return modes.length > 0 ? narrowed(lane, { modes }) : []
   })
 
-function boundsOf(lanes: Lane[], notice: Strike): Pick<StoppageAnswer, 'start' | 'end'> {
+function boundsOf(lanes: Lane[], notice: Strike): { start: Bound; end: Bound } {
   const spans = lanes.flatMap(({ service }) => service.spans)
   const { start, end } =
     spans.length > 0
@@ -112,21 +77,16 @@ function boundsOf(lanes: Lane[], notice: Strike): Pick<StoppageAnswer, 'start' |
   }
 }
 
-function excludedBy({ notices }: Stoppage, own: Lane[]): StoppageAnswer['excluded'] {
+/** What every notice excludes. */
+function excludedBy({ notices }: Stoppage, own: Lane[]): { modes: Mode[]; targets: Target[] } {
   const [first] = notices
-  const struck = notices.flatMap(({ modes }) => modes)
-  const stopping = notices.filter(({ modes }) => modes.length > 0)
   // Where ships are excluded, the user's boats on a lake or the lagoon still strike with local transport.
-  const modes = first.sector === 'general' ? without(MODES, [...struck, ...modesOf(own)]) : []
-  const targets = madeByAll(first.exclusions, stopping)
-  // The words are quoted only where no other notice takes back some of them.
-  const holdsWhole = ({ modes: own, exclusions }: Strike) =>
-    struck.every((mode) => own.includes(mode)) && exclusions.length === targets.length
-  // The types of a general strike are already said in a line of their own.
-  const isQuoted =
-    notices.every(({ exclusionText }) => exclusionText) && (modes.length === 0 || targets.length > 0)
-  const quotes = isQuoted ? notices.filter(holdsWhole) : []
-  return { modes, targets, quotes: unique(quotes.map(({ exclusionText }) => exclusionText!)) }
+  const struck = [...notices.flatMap(({ modes }) => modes), ...modesOf(own)]
+  const stopping = notices.filter(({ modes }) => modes.length > 0)
+  return {
+    modes: first.sector === 'general' ? without(MODES, struck) : [],
+    targets: madeByAll(first.exclusions, stopping),
+  }
 }
 
 const isStruck = (mode: Mode, during: Stoppage, strikes: readonly Strike[], travel: Travel, now: Instant) =>
@@ -151,12 +111,7 @@ function adviceQuestion(own: Lane[], notice: Strike, { regionCodes }: Travel): A
   }
 }
 
-export function answerStoppage(
-  stoppage: Stoppage,
-  strikes: readonly Strike[],
-  travel: Travel,
-  now: Instant,
-): StoppageAnswer {
+export function answerStoppage(stoppage: Stoppage, strikes: readonly Strike[], travel: Travel, now: Instant) {
   const { notices } = stoppage
   const today = romeDay(now)
   const concern = concernOf(stoppage, travel)
@@ -171,11 +126,12 @@ export function answerStoppage(
   const linked = [notice, ...notices].find(({ noticeUrl }) => noticeUrl)
   const [announced] = notices.flatMap(({ announcedAt }) => announcedAt ?? []).sort()
   return {
+    /** The notice that gives its name and place. */
     notice,
-    status: isScheduled(stoppage) && hasEnded ? 'ended' : stoppage.status,
+    status: isScheduled(stoppage) && hasEnded ? ('ended' as const) : stoppage.status,
     hasBegun: now >= (start.at ?? romeInstant(start.day)),
     level: concern?.level ?? 'elsewhere',
-    miss: concern ? concern.miss : 'notARide',
+    miss: concern ? concern.miss : ('notARide' as const),
     modes: modesOf([...own, ...all]),
     isFollowed: concern?.isFollowed ?? false,
     link: linked ? { id: linked.id, noticeUrl: linked.noticeUrl! } : null,
@@ -183,19 +139,23 @@ export function answerStoppage(
     isShortNotice: notices.every(isShortNotice),
     register: registerFacts(stoppage, notice),
     limited: limitedNotice(stoppage),
+    /** The user's own services, or all of them where it has none of theirs. */
     own: timelineOf(own, today),
     others: rest.length > 0 ? timelineOf(rest, today) : null,
     start,
     end,
     excluded,
+    /** The excluded types that another strike stops on its days. */
     struckAnyway: excluded.modes.filter((mode) => isStruck(mode, stoppage, strikes, travel, now)),
     unread: unique(notices.flatMap(({ unreadText }) => unreadText ?? [])),
+    /** A notice of another strike that stops the same service, when this one is called off. */
     keptOnBy: isScheduled(stoppage) ? null : (keptOnBy(stoppage, strikes, travel)[0]?.notices[0].id ?? null),
     newDate: stoppage.newDate,
     advice: isScheduled(stoppage) && !hasEnded && own.length > 0 ? adviceQuestion(own, notice, travel) : null,
     followableIds: operatorsWithIds(unique(notices.flatMap(({ operatorIds }) => operatorIds)))
       .filter(isFollowable)
       .map(({ id }) => id),
+    /** The names that "Not my transport" mutes. None for a general or sector-wide strike. */
     mutableNames: unique(companies.map(companyName)),
   }
 }

@@ -23,7 +23,7 @@ describe('a strike', () => {
       'National',
       'Sindacato Esempio',
       'Fri 12 March, 09:00',
-      'Sicily',
+      'Not affected by this strike: Sicily',
       text,
       'Website of Trenitalia',
     )
@@ -70,7 +70,7 @@ describe('a strike', () => {
       '11:00–17:00 service at risk',
       'Fri 12 March, 17:00',
     )
-    expect(screen.queryByText('Not affected')).toBeNull()
+    expect(screen.queryByText(/^Not affected/)).toBeNull()
   })
 
   test('has the user’s own services first, and the others folded', async () => {
@@ -84,7 +84,7 @@ describe('a strike', () => {
   test('says what it did not understand, and does not call that unaffected', async () => {
     await open(freshFeedOf({ text: 'dalle 9 alle 13, escluse le navette dello stadio' }))
     shows(/^Part of the notice was not understood/, '09:00–13:00 service at risk')
-    expect(screen.queryByText('Not affected')).toBeNull()
+    expect(screen.queryByText(/^Not affected/)).toBeNull()
   })
 
   test('announced late and with no link has the tag, and no notice button', async () => {

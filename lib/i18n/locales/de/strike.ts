@@ -30,7 +30,6 @@ export const strike = {
     stillOn: 'Ein anderer Streik betrifft diesen Betrieb weiterhin.',
     spared: 'Von diesem Streik nicht betroffen',
     struckAnyway: 'Ein anderer Streik am selben Tag',
-    excluded: 'Nicht betroffen',
     text: 'Wortlaut der Meldung',
     openNotice: 'Amtliche Meldung öffnen',
     operatorSite: 'Website von {{operator}}',

@@ -30,7 +30,6 @@ export const strike = {
     stillOn: 'Another strike still stops this service.',
     spared: 'Not affected by this strike',
     struckAnyway: 'Another strike on the same day',
-    excluded: 'Not affected',
     text: 'The notice’s own words',
     openNotice: 'Open official notice',
     operatorSite: 'Website of {{operator}}',

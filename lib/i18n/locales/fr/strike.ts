@@ -30,7 +30,6 @@ export const strike = {
     stillOn: 'Une autre grève touche toujours ce service.',
     spared: 'Non concernés par cette grève',
     struckAnyway: 'Une autre grève le même jour',
-    excluded: 'Non concernés',
     text: 'Le texte du préavis',
     openNotice: 'Ouvrir le préavis officiel',
     operatorSite: 'Site web : {{operator}}',

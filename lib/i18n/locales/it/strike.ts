@@ -30,7 +30,6 @@ export const strike = {
     stillOn: 'Un altro sciopero ferma comunque questo servizio.',
     spared: 'Esclusi da questo sciopero',
     struckAnyway: 'Un altro sciopero lo stesso giorno',
-    excluded: 'Esclusioni',
     text: 'Il testo dell’avviso',
     openNotice: 'Apri l’avviso ufficiale',
     operatorSite: 'Sito di {{operator}}',

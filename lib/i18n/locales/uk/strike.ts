@@ -30,7 +30,6 @@ export const strike = {
     stillOn: 'Інший страйк однаково зупиняє цей транспорт.',
     spared: 'Цей страйк не стосується',
     struckAnyway: 'Інший страйк у той самий день',
-    excluded: 'Не стосується',
     text: 'Текст повідомлення',
     openNotice: 'Відкрити офіційне повідомлення',
     operatorSite: 'Сайт {{operator}}',
