@@ -1,3 +1,4 @@
+import { useCallback } from 'react'
 import { FlatList, View } from 'react-native'
 import { NextTrips } from '@/components/trips/NextTrips'
 import { SectionLabel } from '@/components/ui/Card'
@@ -15,41 +16,39 @@ import { RingingNote } from '@/components/widgets/RingingNote'
 import { StatStrip } from '@/components/widgets/StatStrip'
 import { StrikeRow } from '@/components/widgets/StrikeRow'
 import { WeekStrip } from '@/components/widgets/WeekStrip'
-import type { StrikeCard } from '@/lib/answers/cards'
 import { answerToday } from '@/lib/answers/today'
 import { useAnswer, type Facts } from '@/lib/hooks/useAnswer'
+import { useLive } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
-import { without } from '@/lib/lists'
+import { belowText, topText } from '@/lib/wording/today'
 
 const today = ({ strikes, travel, trust, now }: Facts) => trust && answerToday(strikes, travel, trust, now)
 
-const renderCard = ({ item }: { item: StrikeCard }) => <StrikeRow card={item} withTimeline />
-
 export default function TodayScreen() {
-  const { t } = useWording()
+  const wording = useWording()
   const answer = useAnswer(today)
+  const top = useLive(useCallback((now) => answer && topText(wording, answer, now), [wording, answer]))
   // The banner is the answer, so nothing below it holds it up.
   const hasOpened = useHasOpened()
-  const cards = answer?.cards.filter(({ level }) => level !== 'elsewhere') ?? []
+  const below = hasOpened && answer && top ? belowText(wording, answer, top) : null
   const header = (
     <View style={layout.cards}>
       {answer && <StatStrip tiles={answer.tiles} />}
-      {answer && <Banner answer={answer} />}
+      {answer && top && <Banner answer={answer} text={top} />}
       {hasOpened && (
         <>
           <ItalianTimeNote />
           <StorageNote />
           <SkippedNote />
-          {answer ? <FollowsCard follows={answer.follows} /> : <NoData />}
+          {below ? <FollowsCard rows={below.rows} /> : <NoData />}
           <RingingNote />
-          {cards.length > 0 && <SectionLabel>{t('today.strikes')}</SectionLabel>}
         </>
       )}
     </View>
   )
   const footer = (
     <View style={layout.cards}>
-      {answer && <OtherStrikes cards={without(answer.cards, cards)} />}
+      {below && <OtherStrikes cards={below.others} />}
       {answer && <WeekStrip week={answer.week} />}
       <NextTrips />
       {answer && <Invitations />}
@@ -59,9 +58,18 @@ export default function TodayScreen() {
     <TabFrame>
       <FlatList
         testID="today"
-        data={hasOpened ? cards : null}
-        keyExtractor={(card) => card.key}
-        renderItem={renderCard}
+        data={below?.cards}
+        keyExtractor={({ card }) => card.key}
+        renderItem={({ item, index }) => (
+          <View style={layout.cards}>
+            {below?.cards[index - 1]?.card.level !== item.card.level && (
+              <SectionLabel>
+                {wording.t(item.card.level === 'yours' ? 'today.strikes' : 'today.nearby')}
+              </SectionLabel>
+            )}
+            <StrikeRow {...item} />
+          </View>
+        )}
         initialNumToRender={4}
         maxToRenderPerBatch={4}
         ListHeaderComponent={header}

@@ -23,7 +23,7 @@ import { useWording } from '@/lib/hooks/useWording'
 import { setListed } from '@/lib/storage/preferences'
 import { followRide, type Follow } from '@/lib/travel/rides'
 import { dayName } from '@/lib/wording/dateText'
-import { operatorOf } from '@/lib/wording/followText'
+import { departureLines, followNotes, notNamedText, operatorOf, phaseText } from '@/lib/wording/followText'
 import { operatorGloss } from '@/lib/wording/glosses'
 import { coverageTitle, linesText } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
@@ -61,13 +61,19 @@ function ComingStrikes({ card: { follow, day } }: { card: FollowCard }) {
 
 function StatusNow({ card }: { card: FollowCard }) {
   const wording = useWording()
-  const { follow, day, services } = card
+  const { follow, day, services, isHit } = card
+  const caveat = isHit && services[0]!.notNamed ? [notNamedText(wording, [operatorOf(follow)])] : []
   return (
     <CardBody>
       <View style={layout.wrap}>
         <StatusTag card={card} />
       </View>
-      <StatusReason card={card} />
+      <StatusReason
+        card={card}
+        phase={phaseText(wording, card)}
+        departures={departureLines(wording, card)}
+        notes={[...followNotes(wording, card), ...caveat]}
+      />
       {services.map(({ covers, segments }, index) => (
         <View key={index} style={layout.stack}>
           {services.length > 1 && (

@@ -10,10 +10,11 @@ import type { FollowCard } from '@/lib/answers/follows'
 import { useFollowCard } from '@/lib/hooks/useAnswer'
 import { useLive } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
+import { unbroken } from '@/lib/platform/unbroken'
 import type { Follow } from '@/lib/travel/rides'
-import { mayNotRun } from '@/lib/travel/trips'
-import { departureLines, followNotes, phaseText } from '@/lib/wording/followText'
+import { followLimit } from '@/lib/wording/followText'
 import { timeLeftText } from '@/lib/wording/hours'
+import type { FollowRowText } from '@/lib/wording/today'
 
 const LOOKS: Record<FollowCard['state'], { tone: Tone; icon: IconName }> = {
   runs: { tone: 'green', icon: 'clear' },
@@ -37,14 +38,24 @@ export function StatusTag({ card, testID }: { card: FollowCard; testID?: string 
   )
 }
 
-/** The live status of any line or operator, followed or not. */
-export function FollowStatusTag({ testID, ...follow }: Follow & { testID?: string }) {
+/** The live status of any line or operator, followed or not, with what its strike is limited to. */
+export function FollowStatusTag(follow: Follow) {
+  const wording = useWording()
   const card = useFollowCard(follow)
-  return card && <StatusTag card={card} testID={testID} />
+  if (!card) return null
+  const limit = followLimit(wording, card)
+  return (
+    <>
+      <StatusTag card={card} />
+      {limit && <Footnote>{limit}</Footnote>}
+    </>
+  )
 }
 
+type ReasonProps = { card: FollowCard } & Pick<FollowRowText, 'phase' | 'departures' | 'notes'>
+
 /** The second line with its countdown, and whatever qualifies it. */
-export function StatusReason({ card }: { card: FollowCard }) {
+export function StatusReason({ card, phase, departures, notes }: ReasonProps) {
   const wording = useWording()
   const { mayBeStopped, isHit, delays, next, day } = card
   const outlook = card.services[0]?.outlook ?? null
@@ -54,23 +65,26 @@ export function StatusReason({ card }: { card: FollowCard }) {
   const timeLeft = useLive(
     useCallback((now) => countsDownTo && timeLeftText(wording, countsDownTo, now), [wording, countsDownTo]),
   )
-  const warns = !outlook && (mayBeStopped || delays || (card.state !== 'revoked' && next?.day === day + 1))
-  const notes = followNotes(wording, card)
+  const isWary = !outlook && (mayBeStopped || delays || (card.state !== 'revoked' && next?.day === day + 1))
   return (
     <View style={layout.lines}>
       <Text
-        variant={isActive || warns ? 'row' : 'body'}
+        variant={isActive || isWary ? 'row' : 'body'}
         muted={!isActive}
-        colour={warns ? tones.amber.text : undefined}
+        colour={isWary ? tones.amber.text : undefined}
       >
-        {[phaseText(wording, card), timeLeft].filter(Boolean).join(' · ')}
+        {unbroken([phase, timeLeft].filter(Boolean).join(' · '))}
       </Text>
-      {departureLines(wording, card).map(({ text, trip }) => (
-        <Text key={text} colour={mayNotRun(trip) ? tones.red.text : undefined}>
+      {departures.map(({ text, warns }) => (
+        <Text key={text} colour={warns ? tones.red.text : undefined}>
           {text}
         </Text>
       ))}
-      {notes.length > 0 && <Footnote>{notes.join(' ')}</Footnote>}
+      {notes.length > 0 && (
+        <Text variant="caption" muted>
+          {unbroken(notes.join(' '))}
+        </Text>
+      )}
     </View>
   )
 }

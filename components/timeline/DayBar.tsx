@@ -79,7 +79,7 @@ export const DayBar = memo(function DayBar({ day, segments, marks = [], compact,
     1,
   ]
   return (
-    <View aria-hidden style={styles.bar} testID="day-bar">
+    <View aria-hidden style={[styles.bar, compact && styles.compact]} testID="day-bar">
       {!compact && <Labels marks={labels(edges)} {...sizes} />}
       <View>
         <Svg width="100%" height={height + 4}>
@@ -129,6 +129,7 @@ export const DayBar = memo(function DayBar({ day, segments, marks = [], compact,
 
 const styles = StyleSheet.create({
   bar: { gap: space.hair },
+  compact: { marginTop: space.tight },
   label: { position: 'absolute' },
   first: { left: 0 },
   last: { right: 0 },

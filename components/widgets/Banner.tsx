@@ -1,5 +1,4 @@
 import { LinearGradient } from 'expo-linear-gradient'
-import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Deferred } from '@/components/ui/Deferred'
 import { Icon } from '@/components/ui/Icon'
@@ -10,10 +9,10 @@ import { Touchable } from '@/components/ui/Touchable'
 import { colours, radius, scenery, space, tones } from '@/constants/theme'
 import { noticeBehind, type Alert } from '@/lib/answers/alerts'
 import type { TodayAnswer } from '@/lib/answers/today'
-import { useLive } from '@/lib/hooks/useLive'
-import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
-import { bannerText, ribbonText, type BannerText } from '@/lib/wording/banner'
+import { unbroken } from '@/lib/platform/unbroken'
+import type { TopText } from '@/lib/wording/today'
+import { sentencesText } from '@/lib/wording/wording'
 import { BannerPanel } from './BannerPanel'
 import { OfflineBadge } from './DataNotes'
 import { FreshnessPill } from './FreshnessPill'
@@ -25,24 +24,25 @@ const ICONS = { red: 'warning', amber: 'info', green: 'clear', grey: 'unknown' }
 const iconOf = ({ tone, alerts }: TodayAnswer): IconName =>
   tone === 'grey' && alerts[0]?.kind === 'ended' ? 'finish' : ICONS[tone]
 
-function Ribbon({ alerts }: { alerts: Alert[] }) {
-  const wording = useWording()
+function Ribbon({ text, lead }: { text: string; lead: Alert }) {
   return (
     <Touchable
-      onPress={() => openStrike(noticeBehind(alerts[0]!)!.id)}
+      onPress={() => openStrike(noticeBehind(lead)!.id)}
       style={[layout.row, styles.ribbon]}
       testID="tomorrow-ribbon"
     >
       <Icon name="warning" size={16} colour={colours.background} />
       <Text variant="pill" colour={colours.background} style={layout.fill}>
-        {ribbonText(wording, alerts)}
+        {unbroken(text)}
       </Text>
       <Icon name="forward" size={16} colour={colours.background} />
     </Touchable>
   )
 }
 
-function Words({ text, answer }: { text: BannerText; answer: TodayAnswer }) {
+type Props = { text: TopText; answer: TodayAnswer }
+
+function Words({ text, answer }: Props) {
   return (
     <View testID="today-banner" aria-live="polite" style={styles.statement}>
       <View style={layout.row}>
@@ -62,13 +62,13 @@ function Words({ text, answer }: { text: BannerText; answer: TodayAnswer }) {
       >
         {text.headline}
       </Text>
-      {text.detail && (
+      {text.details.length > 0 && (
         <Text
           variant={answer.tone === 'red' ? 'answer' : 'lead'}
           colour={colours.white}
           style={layout.centred}
         >
-          {text.detail}
+          {unbroken(sentencesText(text.details))}
         </Text>
       )}
       {text.remarks.length > 0 && <Text style={layout.centred}>{text.remarks.join(' ')}</Text>}
@@ -81,9 +81,7 @@ function Words({ text, answer }: { text: BannerText; answer: TodayAnswer }) {
   )
 }
 
-export function Banner({ answer }: { answer: TodayAnswer }) {
-  const wording = useWording()
-  const text = useLive(useCallback((now) => bannerText(wording, answer, now), [wording, answer]))
+export function Banner({ text, answer }: Props) {
   const { tone, tomorrow, alerts, cards } = answer
   const [lead] = alerts
   const noticeId = ((lead && noticeBehind(lead)) ?? (text.overline ? cards[0]?.notice : null))?.id
@@ -92,18 +90,18 @@ export function Banner({ answer }: { answer: TodayAnswer }) {
     <View style={layout.bleed}>
       <LinearGradient colors={tones[tone].sky} style={styles.sky}>
         <View style={[layout.row, styles.top]}>
-          <PlacesPill />
+          <PlacesPill day={answer.day} />
           <OfflineBadge />
           <FreshnessPill />
         </View>
-        {tomorrow.length > 0 && <Ribbon alerts={tomorrow} />}
+        {text.ribbon && <Ribbon text={text.ribbon} lead={tomorrow[0]!} />}
         {noticeId ? <Touchable onPress={() => openStrike(noticeId)}>{words}</Touchable> : words}
       </LinearGradient>
       <View style={[styles.ground, { backgroundColor: scenery[tone].trees }]}>
         <Deferred>
           <Landscape tone={tone} />
         </Deferred>
-        {lead && <BannerPanel alerts={alerts} />}
+        <BannerPanel {...text} />
       </View>
     </View>
   )

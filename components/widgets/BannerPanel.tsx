@@ -1,4 +1,3 @@
-import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { DayBar } from '@/components/timeline/DayBar'
 import { Icon } from '@/components/ui/Icon'
@@ -6,41 +5,38 @@ import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { HAIRLINE, colours, radius, space, tones } from '@/constants/theme'
-import { barOf, isSafe, unnamedOperatorsOf, type Alert } from '@/lib/answers/alerts'
-import { useLive } from '@/lib/hooks/useLive'
-import { useWording } from '@/lib/hooks/useWording'
+import { isSafe } from '@/lib/answers/alerts'
 import { leaveForPage } from '@/lib/platform/links'
-import { furtherLines } from '@/lib/wording/banner'
+import { unbroken } from '@/lib/platform/unbroken'
+import type { TopText } from '@/lib/wording/today'
+import { sentencesText } from '@/lib/wording/wording'
 
-/** The frosted panel under the answer: its day's bar, and a line for each further departure or ride. */
-export function BannerPanel({ alerts }: { alerts: Alert[] }) {
-  const wording = useWording()
-  const lines = useLive(useCallback((now) => furtherLines(wording, alerts, now), [wording, alerts]))
-  const bar = barOf(alerts[0]!)
-  const unnamed = unnamedOperatorsOf(alerts)[0]
+/** The frosted panel under the answer: its day's bar, and at most three lines. */
+export function BannerPanel({ bar, lines, caveat }: TopText) {
   if (!bar && lines.length === 0) return null
   return (
     <View style={styles.panel} testID="today-rides">
       {bar && <DayBar {...bar} />}
-      {lines.map(({ text, alert }) => (
-        <View key={text} style={layout.row}>
-          <Icon
-            name={isSafe(alert) ? 'clear' : 'warning'}
-            size={16}
-            colour={tones[isSafe(alert) ? 'green' : 'red'].text}
-          />
-          <Text style={layout.fill}>{text}</Text>
-        </View>
-      ))}
-      {unnamed?.website && (
+      {lines.map(({ sentences, alert }) => {
+        const [icon, tone] =
+          alert && isSafe(alert) ? (['clear', 'green'] as const) : (['warning', 'red'] as const)
+        return (
+          <View key={sentences[0]} style={layout.row}>
+            <Icon name={icon} size={16} colour={tones[tone].text} />
+            <Text style={layout.fill}>{unbroken(sentencesText(sentences))}</Text>
+          </View>
+        )
+      })}
+      {caveat && (
         <Touchable
           role="link"
-          onPress={() => leaveForPage(unnamed.website!)}
+          disabled={!caveat.url}
+          onPress={() => leaveForPage(caveat.url!)}
           style={[layout.row, styles.link]}
         >
-          <Icon name="link" size={16} />
+          <Icon name={caveat.url ? 'link' : 'info'} size={16} />
           <Text variant="caption" colour={colours.accent} style={layout.fill}>
-            {wording.t('line.notNamed', { operator: unnamed.name })}
+            {caveat.text}
           </Text>
         </Touchable>
       )}
@@ -58,5 +54,5 @@ const styles = StyleSheet.create({
     borderColor: colours.frostEdge,
     borderRadius: radius.card,
   },
-  link: { marginVertical: -space.small },
+  link: { marginTop: -space.small, marginBottom: -space.gap },
 })

@@ -6,14 +6,22 @@ import { Touchable } from '@/components/ui/Touchable'
 import { colours } from '@/constants/theme'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
+import { unique } from '@/lib/lists'
+import type { Day } from '@/lib/time/days'
+import { staysBetween } from '@/lib/travel/stays'
+import { townName } from '@/lib/wording/placeText'
 import { travelPlaces } from '@/lib/wording/titles'
 import { shortList } from '@/lib/wording/wording'
 
 /** Where the answer is for. It opens the filters. */
-export function PlacesPill() {
+export function PlacesPill({ day }: { day: Day }) {
   const wording = useWording()
   const { t } = wording
-  const places = shortList(travelPlaces(wording, usePreferences()), 1)
+  const travel = usePreferences()
+  const away = staysBetween(travel, day).flatMap((stay) =>
+    stay.places.map((place) => townName(wording, place)),
+  )
+  const places = shortList(unique([...away, ...travelPlaces(wording, travel)]), 1)
   return (
     <Touchable
       onPress={() => router.push('/filters')}
@@ -23,7 +31,7 @@ export function PlacesPill() {
     >
       <Icon name="place" size={16} colour={colours.text} />
       <Text variant="row" style={layout.shrink}>
-        {places || t('today.addRegions')}
+        {places || t(travel.trips.some(({ date }) => date) ? 'trip.list' : 'today.addRegions')}
       </Text>
       <Icon name="unfold" size={14} colour={colours.text} />
     </Touchable>

@@ -1,6 +1,6 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { DayBar } from '@/components/timeline/DayBar'
+import { Card } from '@/components/ui/Card'
 import { Icon } from '@/components/ui/Icon'
 import type { IconName } from '@/components/ui/icons'
 import { layout } from '@/components/ui/layout'
@@ -13,10 +13,12 @@ import { colours, space, tones } from '@/constants/theme'
 import type { StrikeCard } from '@/lib/answers/cards'
 import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
+import { unbroken } from '@/lib/platform/unbroken'
+import { isSupport } from '@/lib/strikes/companyKeys'
 import type { Mode, Strike } from '@/lib/strikes/model'
 import { cardHours, cardRemarks, cardScope } from '@/lib/wording/cardText'
 import { strikeGloss, strikeName } from '@/lib/wording/titles'
-import { capitalised, labelled } from '@/lib/wording/wording'
+import { capitalised } from '@/lib/wording/wording'
 
 /** The icon of what is stopped, which for one part of a company is not always its sector's. */
 export function strikeIcon({ sector }: Strike, modes: Mode[]): IconName {
@@ -26,55 +28,79 @@ export function strikeIcon({ sector }: Strike, modes: Mode[]): IconName {
 
 export const LEVEL_TONES = { yours: 'red', nearby: 'amber', elsewhere: 'grey' } as const
 
-type Props = { card: StrikeCard; date?: string; withTimeline?: boolean; onOpen?(id: string): void }
+type Props = {
+  card: StrikeCard
+  date?: string
+  /** In place of all its small print. */
+  remarks?: string[]
+  /** The stoppages that share its card. Each keeps a way to its own screen. */
+  alike?: StrikeCard[]
+  onOpen?(id: string): void
+}
 
-export const StrikeRow = memo(function StrikeRow({ card, date, withTimeline, onOpen = openStrike }: Props) {
+export const StrikeRow = memo(function StrikeRow({
+  card,
+  date,
+  alike = [],
+  onOpen = openStrike,
+  ...given
+}: Props) {
   const wording = useWording()
-  const { notice, status, level, modes, services, day } = card
+  const { notice, status, level, modes } = card
   const isOff = status === 'revoked' || status === 'postponed'
   const isOn = status === 'scheduled'
-  const hasBar = withTimeline && isOn && level === 'yours'
   const hours = cardHours(wording, card)
-  const remarks = cardRemarks(wording, card)
+  const remarks = given.remarks ?? cardRemarks(wording, card)
   // A local operator's gloss would only repeat its types and town.
   const gloss =
-    (notice.indirect || notice.scope === 'national' || notice.sector === 'flight') &&
+    (isSupport(notice) || notice.scope === 'national' || notice.sector === 'flight') &&
     strikeGloss(wording, notice)
   return (
-    <Touchable
-      onPress={() => onOpen(notice.id)}
-      style={[layout.card, styles.row]}
-      testID={`strike-${notice.id}`}
-    >
-      {date && <Text variant="row">{date}</Text>}
-      <View style={layout.wideRow}>
-        <IconTile name={strikeIcon(notice, modes)} colour={tones[isOn ? LEVEL_TONES[level] : 'grey'].solid} />
-        <View style={[layout.fill, layout.lines]}>
-          <Text variant="cardTitle" numberOfLines={3} struck={isOff} muted={isOff}>
-            {strikeName(wording, notice)}
-          </Text>
-          {gloss && <Footnote>{capitalised(gloss)}</Footnote>}
-          <Text variant="caption" colour={isOff ? colours.muted : colours.accent}>
-            {cardScope(wording, card)}
-          </Text>
-          {hours && (
-            <Text struck={isOff} muted={!isOn}>
-              {hours.title && (hours.differ || hasBar)
-                ? labelled(wording, hours.title, hours.hours)
-                : capitalised(hours.hours)}
+    <Card>
+      <Touchable onPress={() => onOpen(notice.id)} style={styles.row} testID={`strike-${notice.id}`}>
+        {date && <Text variant="row">{date}</Text>}
+        <View style={layout.wideRow}>
+          <IconTile
+            name={strikeIcon(notice, modes)}
+            colour={tones[isOn ? LEVEL_TONES[level] : 'grey'].solid}
+          />
+          <View style={[layout.fill, layout.lines]}>
+            <Text variant="cardTitle" numberOfLines={3} struck={isOff} muted={isOff}>
+              {strikeName(wording, notice)}
             </Text>
-          )}
+            {gloss && <Footnote>{capitalised(gloss)}</Footnote>}
+            <Text variant="caption" colour={isOff ? colours.muted : colours.accent}>
+              {cardScope(wording, card)}
+            </Text>
+            {hours && (
+              <Text struck={isOff} muted={!isOn}>
+                {unbroken(hours)}
+              </Text>
+            )}
+          </View>
+          <Icon name="forward" colour={colours.muted} />
         </View>
-        <Icon name="forward" colour={colours.muted} />
-      </View>
-      {!isOn && (
-        <View style={layout.wrap}>
-          <Tag label={wording.t(`strike.${status}`)} tone="grey" icon={isOff ? 'revoked' : 'finish'} />
-        </View>
-      )}
-      {hasBar && services[0] && <DayBar day={day} segments={services[0].segments} compact />}
-      {remarks.length > 0 && <Footnote>{remarks.join('\n')}</Footnote>}
-    </Touchable>
+        {!isOn && (
+          <View style={layout.wrap}>
+            <Tag label={wording.t(`strike.${status}`)} tone="grey" icon={isOff ? 'revoked' : 'finish'} />
+          </View>
+        )}
+        {remarks.length > 0 && <Footnote>{remarks.join('\n')}</Footnote>}
+      </Touchable>
+      {alike.map(({ notice: other }) => (
+        <Touchable
+          key={other.id}
+          onPress={() => onOpen(other.id)}
+          style={[layout.row, styles.row]}
+          testID={`strike-${other.id}`}
+        >
+          <Text variant="caption" muted style={layout.fill}>
+            {wording.t('today.alike', { name: strikeName(wording, other) })}
+          </Text>
+          <Icon name="forward" colour={colours.muted} />
+        </Touchable>
+      ))}
+    </Card>
   )
 })
 

@@ -7,7 +7,10 @@ import { MODES } from '@/lib/strikes/model'
 import { MINUTE, formatMinutes, isoDate } from '@/lib/time/days'
 import { LEVELS, concernsOn } from '@/lib/travel/concern'
 import { stoppageKey, stoppagesOf } from '@/lib/travel/stoppages'
-import { bannerText, furtherLines } from '@/lib/wording/banner'
+import { bannerText } from '@/lib/wording/banner'
+import { cardHours, cardScope } from '@/lib/wording/cardText'
+import { belowText, topText } from '@/lib/wording/today'
+import { sentencesText } from '@/lib/wording/wording'
 import {
   AIR,
   ALL_LOCAL,
@@ -19,9 +22,11 @@ import {
   TOWNS,
   WITH_WINDOW,
   at,
+  drawn,
   strikesOf,
   travelOf,
 } from '@/tests/support/notices'
+import { userWith } from '@/tests/support/reminders'
 import { answerStoppage } from './stoppage'
 import { answerToday } from './today'
 import { answerTrip } from './trip'
@@ -87,7 +92,7 @@ const ALL_TOWNS = [
 ]
 
 const few = (items) => fc.subarray([...items], { maxLength: 2 })
-const feeds = fc
+const samples = fc
   .array(
     fc.record({
       who: fc.constantFrom(...WHO),
@@ -97,7 +102,8 @@ const feeds = fc
     }),
     { minLength: 1, maxLength: 5 },
   )
-  .map((samples) => strikesOf(...samples.map(({ who, ...rest }) => ({ ...who, ...rest }))))
+  .map((all) => all.map(({ who, ...rest }) => ({ ...who, ...rest })))
+const feeds = samples.map((all) => strikesOf(...all))
 const withRegionsOfTowns = (travel) =>
   travelOf({
     ...travel,
@@ -232,9 +238,8 @@ test('Today says what a trip’s screen says, the worst first, and no reassuranc
   fc.assert(
     fc.property(feeds, travellers, moments, (strikes, travel, now) => {
       const answer = answerToday(strikes, travel, FRESH, now)
-      const { overline, headline, detail } = bannerText(wording, answer, now)
-      const lines = furtherLines(wording, answer.alerts, now)
-      const text = [overline, headline, detail, ...lines.map((line) => line.text)].join('\n')
+      const { overline, headline, details, lines } = topText(wording, answer, now)
+      const text = [overline, headline, ...details, ...lines.flatMap(({ sentences }) => sentences)].join('\n')
       expect(text).toMatch(/Strike today|No strike today/)
       expect(text).not.toMatch(/undefined|NaN|{{/)
       for (const trip of travel.trips) {
@@ -244,7 +249,11 @@ test('Today says what a trip’s screen says, the worst first, and no reassuranc
         if (state !== 'atRisk' && state !== 'mayStop') continue
         expect(answer.tone).toMatch(/red|amber/)
         expect(headline).toMatch(/^Your .*(is at risk|may not run)/)
-        expect(text).toMatch(new RegExp(`Your ${trip.time} .*(is at risk|may not run)`))
+        expect(text).toMatch(
+          new RegExp(
+            `Your ${trip.time} .*(is at risk|may not run)|Also affected: .*(your ${trip.time}|\\+\\d)`,
+          ),
+        )
       }
       for (const { isHit, ride } of answer.follows) {
         if (isHit && !/\+\d/.test(text)) expect(text).toMatch(ride.line ? /M\d|etro/ : ride.operator.name)
@@ -253,6 +262,53 @@ test('Today says what a trip’s screen says, the worst first, and no reassuranc
     RUNS,
   )
 })
+
+test('Today says no sentence twice, draws no bar twice, and has at most three lines under its bar', () => {
+  fc.assert(
+    fc.property(feeds, travellers, moments, (strikes, travel, now) => {
+      const answer = answerToday(strikes, travel, FRESH, now)
+      const top = topText(wording, answer, now)
+      const { rows, cards } = belowText(wording, answer, top)
+      const sentences = [
+        ...[top.ribbon, top.overline, top.headline, top.caveat?.text],
+        ...[...top.details, ...top.remarks, ...top.warnings],
+        ...top.lines.flatMap((line) => line.sentences),
+        ...rows.flatMap((row) => row.notes),
+        ...cards.flatMap(({ remarks }) => remarks),
+        // A row's own lines have their subject above them, and so do a card's hours.
+        ...rows.flatMap(({ cards: [{ ride }], phase, departures }) =>
+          [phase, ...departures.map(({ text }) => text)].map((text) => `${ride.key} ${text}`),
+        ),
+        ...cards.map(({ card }) => [card.key, cardScope(wording, card), cardHours(wording, card)].join()),
+      ].flatMap((sentence) => sentencesText([sentence]) || [])
+      expect(sentences).toEqual(unique(sentences))
+      const bars = [top, ...rows].flatMap(({ bar }) => (bar ? drawn(bar.segments) : []))
+      expect(bars).toEqual(unique(bars))
+      expect(top.lines.length + (top.caveat ? 1 : 0)).toBeLessThanOrEqual(3)
+      expect(rows.flatMap((row) => row.cards)).toHaveLength(answer.follows.length)
+    }),
+    RUNS,
+  )
+})
+
+test('the banner and that morning’s notification have the same verb and time', () =>
+  fc.assert(
+    fc.asyncProperty(samples, travels, async (notices, travel) => {
+      const { state, scheduler } = await userWith(notices, travel)
+      const now = at('07:00')
+      const reminder = scheduler.pending().find(({ fireAt }) => fireAt === now)
+      const answer = answerToday(state.strikes, state.preferences, FRESH, now)
+      if (!reminder || answer.alerts[0].kind !== 'service') return
+      const turnIn = (text) =>
+        /(runs?|stops?|at risk|may stop|may be stopped) (until|at|from|all) .*/
+          .exec(text)[0]
+          .replace(/^(run|stop)s/, '$1')
+      expect(turnIn(reminder.title).replace(/ today$/, '')).toBe(
+        turnIn(bannerText(wording, answer, now).headline),
+      )
+    }),
+    { ...RUNS, numRuns: 150 },
+  ))
 
 test('nothing on the banner changes before it says so', () => {
   fc.assert(

@@ -1,6 +1,6 @@
 // One topic in words. Each list of wordings has the fullest first.
 import { unique, without } from '@/lib/lists'
-import { companyName } from '@/lib/strikes/companyKeys'
+import { companyName, isSupport } from '@/lib/strikes/companyKeys'
 import type { Strike } from '@/lib/strikes/model'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
@@ -11,7 +11,7 @@ import { departureName, departureReason, departureText } from '@/lib/wording/dep
 import { dayHoursText, endTime, hoursText } from '@/lib/wording/hours'
 import { rideName, subjectOf } from '@/lib/wording/rideNames'
 import { turnOf, turnText } from '@/lib/wording/serviceText'
-import { exceptText, isSupport, placeText, sectorStrikeText } from '@/lib/wording/titles'
+import { exceptText, placeText, sectorStrikeText } from '@/lib/wording/titles'
 import { tripName } from '@/lib/wording/tripText'
 import { capitalised, labelled, listText, shortList, type Wording } from '@/lib/wording/wording'
 import { isCoveredBy, noticesBehind, type Topic } from './topics'

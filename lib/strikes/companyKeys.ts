@@ -21,3 +21,6 @@ export function stopsOthers({ operatorId }: Company): boolean {
   const role = operatorWithId(operatorId)?.role
   return role === 'track' || role === 'airControl'
 }
+
+/** A strike that is postponed by order is indirect too, but its staff are no support staff. */
+export const isSupport = ({ indirect, order }: Strike): boolean => indirect && order !== 'postpones'

@@ -2,6 +2,7 @@
 import { operatorWithId } from '@/constants/operators'
 import { intersects, sortedBy, unique } from '@/lib/lists'
 import { memoByKey, memoByObject } from '@/lib/memo'
+import { isSupport } from '@/lib/strikes/companyKeys'
 import { namesRegion, provincesOfRegion } from '@/lib/strikes/area'
 import { lanesOn } from '@/lib/strikes/laneDays'
 import { lanesOf, type Lane } from '@/lib/strikes/lanes'
@@ -125,7 +126,7 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null, only?:
   const near = [...lanesOfRides('stops', around), ...lanesOfRides('delays', around)]
   const isNearby = (lane: Lane) =>
     (travel.regionCodes.length === 0 && intersects(lane.covers.modes, travel.sectors)) ||
-    (lane.strike.indirect ? intersects(lane.covers.modes, LOCAL_MODES) : isEveryday(lane))
+    (isSupport(lane.strike) ? intersects(lane.covers.modes, LOCAL_MODES) : isEveryday(lane))
   if (strike(near)) return concern(strike(near.filter(isNearby)) ? 'nearby' : 'elsewhere', 'notARide', near)
   if (impactsIn(around).some(({ exceptions }) => exceptions.length > 0)) return whole('elsewhere', 'excluded')
   return whole('elsewhere', isInRegions(notices[0], travel) ? 'otherTown' : 'otherRegion')
@@ -162,5 +163,6 @@ export const concernsOn = (strikes: readonly Strike[], travel: Travel, day: Day,
       LEVELS.indexOf(level),
       isFollowed || miss === 'delays' || miss === 'limited' ? 0 : miss === 'notARide' ? 1 : 2,
       Number(stoppage.notices[0].indirect),
+      Number(level === 'elsewhere' || stoppage.notices[0].sector !== 'general'),
     ],
   )

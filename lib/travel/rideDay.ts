@@ -37,6 +37,7 @@ const mayStartOnEve = ({ strike, service, covers }: Lane) =>
   strike.sector === 'general' &&
   strike.scope === 'national' &&
   !strike.eveIsKnown &&
+  service.modes.includes('train') &&
   covers.modes.includes('train') &&
   service.label === null &&
   service.spans.every(isWholeDays) &&

@@ -34,12 +34,12 @@ function sentencesOf(wording: Wording, { at, own, tripless, isWholeDay }: Moment
   if (!lead) return own.doubt ? [] : [bannerText(wording, own, at).headline]
 
   const [first, ...rest] = tripless.alerts
-  const { headline, detail } = bannerText(wording, tripless, at)
+  const { headline, details } = bannerText(wording, tripless, at)
   const said = !first
     ? []
     : isWholeDay && first.kind === 'service'
       ? [wholeDayText(wording, first)]
-      : [headline, detail]
+      : [headline, ...details]
   if (!isOnlyAboutTrip(lead, tripless)) return [...said, alsoAffectedText(wording, rest)]
   const trip = lead.kind === 'ended' ? 'tripEnded' : own.tone === 'red' ? 'trip' : 'tripMaybe'
   return [t(`widget.${trip}`), ...said.slice(0, 1)]

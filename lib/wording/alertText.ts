@@ -1,18 +1,18 @@
 // Each alert in words, for Today, notifications and the widget alike.
-import type { Alert } from '@/lib/answers/alerts'
+import { isFollowed, type Alert } from '@/lib/answers/alerts'
 import { unique } from '@/lib/lists'
-import { companyName } from '@/lib/strikes/companyKeys'
 import type { Strike } from '@/lib/strikes/model'
 import { roundedUp } from '@/lib/strikes/timeline'
 import type { Instant } from '@/lib/time/days'
 import { romeTime } from '@/lib/time/rome'
 import { eveStart } from '@/lib/travel/rideDay'
+import type { RideStatus } from '@/lib/travel/status'
 import { mayNotRun } from '@/lib/travel/trips'
 import { orderText } from './cardText'
 import { departureName, departureReason, departureText } from './departures'
 import { dayHoursText, endTime, hoursText } from './hours'
 import { limitText } from './limitText'
-import { subjectOf } from './rideNames'
+import { rideName, subjectOf } from './rideNames'
 import { afterTurn, turnOf, turnText } from './serviceText'
 import { placeText } from './titles'
 import { tripName } from './tripText'
@@ -21,11 +21,10 @@ import { capitalised, shortList, type Wording } from './wording'
 export type Statement = { headline: string; details: string[] }
 
 /** "Only metro C is on strike" */
-export function limitHeadline(wording: Wording, notice: Strike, operator: string): string {
+function limitedText(wording: Wording, notice: Strike): string[] {
   const part = limitText(wording, notice)
-  if (!part) return wording.t('answer.otherPart', { operator })
   const isOneLine = notice.services.flatMap(({ lineIds }) => lineIds).length === 1
-  return wording.t(isOneLine ? 'answer.onlyLine' : 'answer.onlyPart', { part })
+  return part ? [wording.t(isOneLine ? 'answer.onlyLine' : 'answer.onlyPart', { part })] : []
 }
 
 export const delaysReason = (wording: Wording, notice: Strike): string =>
@@ -61,8 +60,8 @@ export function alertText(wording: Wording, alert: Alert, now: Instant): Stateme
       )
     case 'limited':
       return say(
-        limitHeadline(wording, notice, ride.operator!.name),
-        capitalised(hoursText(wording, alert.cause.segments)),
+        turnText(wording, subject, { verb: 'runs', when: t('notification.today') }),
+        ...limitedText(wording, notice),
       )
     case 'ended':
       return say(t('answer.ended', { name, time: endTime(roundedUp(alert.cause.outlook.until.at)) }))
@@ -77,29 +76,28 @@ export function alertText(wording: Wording, alert: Alert, now: Instant): Stateme
   }
 }
 
-/** "Also affected: Trenord, 18:20 on M2". Null when none of them is at risk. */
+/** "Also affected: Trenord, your 18:20 on M2". A safe departure stands for its ride, if that is hit. */
 export function alsoAffectedText(wording: Wording, alerts: Alert[]): string | null {
+  const isWhole = ({ services }: RideStatus) =>
+    alerts.some((alert) => alert.kind === 'service' && alert.cause.segments === services[0]?.segments)
   const names = alerts.flatMap((alert) => {
-    const { ride, day } = alert.status
-    if (alert.kind === 'service') {
-      const { notice, covers, isMain } = alert.cause
-      const firms = covers.flatMap(({ companies, network }) =>
-        network === 'funicular' ? [] : companies.map(companyName),
-      )
-      const isOtherFirm = !isMain && !ride.operator && notice.sectorWide && firms.length > 0
-      return isOtherFirm ? firms : subjectOf(wording, { notice, covers }, ride).text
-    }
-    return alert.kind === 'departure' && mayNotRun(alert.trip)
-      ? departureName(wording, alert.trip, day, ride)
-      : []
+    const { ride, day, isHit } = alert.status
+    if (alert.kind === 'ended' || alert.kind === 'limited') return []
+    if (alert.kind === 'service' && ride.kind === 'operator' && isWhole(alert.status))
+      return rideName(wording, ride)
+    if (alert.kind !== 'departure')
+      return subjectOf(wording, { notice: alert.cause.notice, covers: alert.cause.covers }, ride).text
+    if (mayNotRun(alert.trip)) return departureName(wording, alert.trip, day, ride)
+    return isHit && isFollowed(alert) ? rideName(wording, ride) : []
   })
   return names.length > 0 ? wording.t('answer.also', { names: shortList(unique(names), 3) }) : null
 }
 
 /** An alert for its whole day, with no "now": "Metro B at risk: 08:30–17:00, 20:00–end of service". */
-export function wholeDayText(wording: Wording, alert: Alert): string {
+export function wholeDayText(wording: Wording, alert: Alert, hasWindows = true): string {
   if (alert.kind !== 'service') return alertText(wording, alert, 0).headline
   const { notice, covers, segments } = alert.cause
   const name = subjectOf(wording, { notice, covers }, alert.status.ride).text
-  return capitalised(wording.t('notification.hours', { name, hours: dayHoursText(wording, segments) }))
+  const hours = (hasWindows ? dayHoursText : hoursText)(wording, segments)
+  return capitalised(wording.t('notification.hours', { name, hours }))
 }

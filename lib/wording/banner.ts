@@ -1,20 +1,21 @@
 // Today's banner in words.
-import type { Alert } from '@/lib/answers/alerts'
+import { CITY_OPERATORS } from '@/constants/cityNetworks'
+import { isSafe, type Alert } from '@/lib/answers/alerts'
 import type { BannerAnswer } from '@/lib/answers/banner'
-import { unique } from '@/lib/lists'
+import { intersects, unique } from '@/lib/lists'
 import { roundedUp } from '@/lib/strikes/timeline'
 import type { Instant } from '@/lib/time/days'
+import { townsStruck } from '@/lib/travel/localFirms'
 import { existsIn } from '@/lib/travel/networks'
 import { alertText, alsoAffectedText, wholeDayText, type Statement } from './alertText'
 import { limitSentence, orderText } from './cardText'
 import { endTime } from './hours'
 import { rideName, strikerText } from './rideNames'
-import { exceptText } from './titles'
-import { capitalised, listText, sentencesText, type Wording } from './wording'
+import { townName } from './placeText'
+import { exceptText, strikeGloss } from './titles'
+import { capitalised, labelled, listText, sentencesText, shortList, type Wording } from './wording'
 
-export type BannerText = {
-  headline: string
-  detail: string | null
+export type BannerText = Statement & {
   /** "Strike today · ATAC", where the large text says something else. */
   overline: string | null
   /** What qualifies the answer. */
@@ -24,7 +25,7 @@ export type BannerText = {
 
 const MOST_RIDES_NAMED = 2
 
-function reassurance(wording: Wording, { statuses }: BannerAnswer): Statement {
+function reassurance(wording: Wording, { statuses, cards }: BannerAnswer): Statement {
   const rides = statuses.map(({ ride }) => ride)
   const names = unique(
     rides.flatMap((ride) =>
@@ -33,9 +34,18 @@ function reassurance(wording: Wording, { statuses }: BannerAnswer): Statement {
         : ride.modes.flatMap((mode) => (existsIn(mode, ride.spots) ? wording.t(`modeWord.${mode}`) : [])),
     ),
   )
+  const types = listText(wording, names)
+  // Another municipality's buses are on strike, so it must say whose are not.
+  const towns =
+    townsStruck(cards[0]!.notice).length > 0
+      ? rides.flatMap(({ spots }) =>
+          spots.flatMap(({ name, provinceCode }) => (name ? townName(wording, { name, provinceCode }) : [])),
+        )
+      : []
+  const covered = towns.length > 0 ? labelled(wording, shortList(unique(towns), 2), types) : types
   return names.length <= MOST_RIDES_NAMED && rides.every(({ kind }) => kind === 'line' || kind === 'operator')
     ? { headline: wording.t('banner.spared', { rides: listText(wording, names, 'or') }), details: [] }
-    : { headline: wording.t('banner.sparedAll'), details: [capitalised(listText(wording, names))] }
+    : { headline: wording.t('banner.sparedAll'), details: [capitalised(covered)] }
 }
 
 function statementOf(wording: Wording, answer: BannerAnswer, isStrikeDay: boolean, now: Instant): Statement {
@@ -57,27 +67,12 @@ function statementOf(wording: Wording, answer: BannerAnswer, isStrikeDay: boolea
     : reassurance(wording, answer)
 }
 
-/** What follows the answer. Departures and main networks get a line each. Other firms and municipalities share one. */
-export function furtherLines(
-  wording: Wording,
-  alerts: Alert[],
-  now: Instant,
-): { text: string; alert: Alert }[] {
-  const said = new Set<string>()
-  const isSide = (alert: Alert) => alert !== alerts[0] && alert.kind === 'service' && !alert.cause.isMain
-  const lines = alerts.flatMap((alert) => {
-    const { headline, details } = alertText(wording, alert, now)
-    if (said.has(headline) || (alert !== alerts[0] && alert.kind === 'ended')) return []
-    said.add(headline)
-    return { alert, text: sentencesText([headline, ...(alert.kind === 'service' ? details : [])]) }
-  })
-  const sides = lines.map(({ alert }) => alert).filter(isSide)
-  const also = alsoAffectedText(wording, sides)
-  return [
-    ...lines.slice(1).filter(({ alert }) => !isSide(alert)),
-    ...(also ? [{ text: also, alert: sides[0]! }] : []),
-  ]
-}
+/** A town's own operator needs no introduction, and neither does one that is followed. */
+const isOtherFirm = (alert: Alert): alert is Alert & { kind: 'service' } =>
+  alert.kind === 'service' &&
+  !alert.cause.isMain &&
+  !alert.status.ride.operator &&
+  !intersects(alert.cause.notice.operatorIds, Object.values(CITY_OPERATORS).flat())
 
 export function bannerText(wording: Wording, answer: BannerAnswer, now: Instant): BannerText {
   const { t } = wording
@@ -88,13 +83,14 @@ export function bannerText(wording: Wording, answer: BannerAnswer, now: Instant)
     ? [
         lead.kind === 'service' && lead.cause.isLimited && limitSentence(wording, lead.cause.notice),
         exceptText(wording, lead.status.exceptions),
+        isOtherFirm(lead) && capitalised(strikeGloss(wording, lead.cause.notice) ?? ''),
       ]
     : []
   const { headline, details } = statementOf(wording, answer, Boolean(striker), now)
   const order = striker && orderText(wording, striker)
   return {
     headline,
-    detail: sentencesText(details) || null,
+    details,
     overline: striker
       ? `${t('banner.strike')} · ${strikerText(wording, striker)}`
       : lead && !doubt
@@ -105,14 +101,16 @@ export function bannerText(wording: Wording, answer: BannerAnswer, now: Instant)
   }
 }
 
-/** "Strike tomorrow · Your 08:55 on M2 is at risk", and what else is. */
-export const ribbonText = (wording: Wording, [lead, ...rest]: Alert[]): string =>
-  [
-    `${wording.t('banner.tomorrow')} · ${wholeDayText(wording, lead!)}`,
-    alsoAffectedText(
-      wording,
-      rest.filter((alert) => alert.kind !== 'service' || alert.cause.isMain),
-    ),
-  ]
-    .filter(Boolean)
-    .join('. ')
+/** "Strike tomorrow · Your 08:55 on M2 is at risk", and what else is. Today's answer may have given its windows. */
+export function ribbonText(wording: Wording, [lead, ...rest]: Alert[], today?: Alert): string {
+  const hasWindows = !(
+    today?.kind === 'service' &&
+    today.status.ride === lead!.status.ride &&
+    today.cause.outlook.nextDay.length > 0
+  )
+  const main = rest.filter((alert) => (alert.kind === 'service' ? alert.cause.isMain : !isSafe(alert)))
+  return sentencesText([
+    `${wording.t('banner.tomorrow')} · ${wholeDayText(wording, lead!, hasWindows)}`,
+    alsoAffectedText(wording, main),
+  ])
+}

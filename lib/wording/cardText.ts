@@ -1,11 +1,13 @@
 // A stoppage's card in words.
 import type { StrikeCard } from '@/lib/answers/cards'
+import { unique } from '@/lib/lists'
+import { isSupport } from '@/lib/strikes/companyKeys'
 import type { Strike } from '@/lib/strikes/model'
 import { dayText } from './dateText'
 import { hoursText } from './hours'
 import { limitText } from './limitText'
-import { companiesNamed, coverageTitle, coveredModesText, exceptText, isSupport, placeText } from './titles'
-import { capitalised, type Wording } from './wording'
+import { companiesNamed, coverageTitle, coveredModesText, exceptText, placeText, supportName } from './titles'
+import { capitalised, labelled, type Wording } from './wording'
 
 /** "Buses, Trams · Milan" */
 export const cardScope = (wording: Wording, { services, notice }: StrikeCard): string =>
@@ -21,21 +23,24 @@ export const cardScope = (wording: Wording, { services, notice }: StrikeCard): s
       .join(' · '),
   )
 
-/** The lead service's hours, under its title where the others' differ. */
-export function cardHours(
-  wording: Wording,
-  { services, notice, runsOnUntil }: StrikeCard,
-): { title: string | null; hours: string; differ: boolean } | null {
-  const [lead] = services
+const hoursDiffer = (wording: Wording, { services }: StrikeCard) =>
+  unique(services.map(({ segments }) => hoursText(wording, segments))).length > 1
+
+/** "Strike: 08:45–15:00". They are the lead service's, which is named where the others' differ. */
+export function cardHours(wording: Wording, card: StrikeCard): string | null {
+  const {
+    services: [lead],
+    notice,
+    runsOnUntil,
+  } = card
   if (!lead) return null
-  const differ = services.some(
-    ({ segments }) => hoursText(wording, segments) !== hoursText(wording, lead.segments),
+  const what = wording.t(notice.indirect ? 'verdict.delays' : 'strike.title')
+  const service = hoursDiffer(wording, card) && coverageTitle(wording, lead.covers, companiesNamed(notice))
+  return labelled(
+    wording,
+    service ? `${what} (${service})` : what,
+    hoursText(wording, lead.segments, runsOnUntil),
   )
-  return {
-    title: services.length > 1 ? coverageTitle(wording, lead.covers, companiesNamed(notice)) : null,
-    hours: hoursText(wording, lead.segments, runsOnUntil),
-    differ,
-  }
 }
 
 /** "Limited to the Magliana depot." Words that were not understood are quoted. */
@@ -63,14 +68,17 @@ export const newDateText = (wording: Wording, { newDate }: Pick<StrikeCard, 'new
 
 /** The small print of a card. */
 export function cardRemarks(wording: Wording, card: StrikeCard): string[] {
-  const { status, miss, limited, exceptions } = card
+  const { status, miss, limited, exceptions, notice } = card
   if (status === 'revoked' || status === 'postponed') return card.newDate ? [newDateText(wording, card)!] : []
   const except = exceptText(wording, exceptions)
   return [
-    cardHours(wording, card)?.differ && wording.t('strike.hoursDiffer'),
+    hoursDiffer(wording, card) && wording.t('strike.hoursDiffer'),
     orderText(wording, card),
     limitSentence(wording, limited),
-    !(miss === 'limited' && limited) && !(miss === 'excluded' && except) && missText(wording, card),
+    // Its hours already speak of delays, and its title may name the staff.
+    notice.indirect
+      ? isSupport(notice) && !supportName(wording, notice) && wording.t('answer.supportOnly')
+      : !(miss === 'limited' && limited) && !(miss === 'excluded' && except) && missText(wording, card),
     except,
   ].flatMap((remark) => remark || [])
 }

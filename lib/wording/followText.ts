@@ -8,33 +8,52 @@ import { roundedDown, roundedUp } from '@/lib/strikes/timeline'
 import type { Day } from '@/lib/time/days'
 import type { Follow } from '@/lib/travel/rides'
 import type { ServiceStatus } from '@/lib/travel/status'
-import type { TripStatus } from '@/lib/travel/trips'
-import { delaysReason, limitHeadline } from './alertText'
+import { mayNotRun, type TripStatus } from '@/lib/travel/trips'
+import { delaysReason } from './alertText'
 import { limitSentence } from './cardText'
 import { dayText } from './dateText'
 import { departureName, departureText } from './departures'
 import { dayHoursText, endTime, undrawnText, untilText } from './hours'
 import { afterTurn } from './serviceText'
-import { exceptText } from './titles'
-import { labelled, type Wording } from './wording'
+import { coverageTitle, exceptText } from './titles'
+import { labelled, listText, sentencesText, type Wording } from './wording'
 
 export const operatorOf = ({ kind, id }: Follow): Operator =>
   operatorWithId(kind === 'line' ? linesWithIds([id])[0]!.operatorId : id)!
 
-function nextStrikeText(wording: Wording, { next, day }: FollowCard): string | null {
+/** Tomorrow's hours are given unless Today's `ribbon` has them. */
+function nextStrikeText(wording: Wording, { next, day }: FollowCard, ribbon: string): string | null {
   if (!next) return null
-  return next.day === day + 1
-    ? wording.t('line.tomorrow', { hours: dayHoursText(wording, next.services[0]!.segments) })
+  const hours = next.day === day + 1 && dayHoursText(wording, next.services[0]!.segments)
+  return hours && !ribbon.includes(hours)
+    ? wording.t('line.tomorrow', { hours })
     : wording.t('today.next', { day: dayText(wording, next.day) })
 }
 
+/** What its strike is confined to. It goes wherever the status does. */
+export function followLimit(
+  wording: Wording,
+  { services: [lead], companyOnly, isHit, ride }: FollowCard,
+): string | null {
+  const limit = lead?.isLimited && (isHit || companyOnly) ? limitSentence(wording, lead.notice) : null
+  return limit ?? (companyOnly ? wording.t('answer.otherPart', { operator: ride.operator!.name }) : null)
+}
+
+export const notNamedText = (wording: Wording, operators: Operator[]): string =>
+  wording.t(operators.length > 1 ? 'line.noneNamed' : 'line.notNamed', {
+    operator: listText(
+      wording,
+      operators.map(({ name }) => name),
+    ),
+  })
+
 /** The second line: why it has its status, and until when. */
-export function phaseText(wording: Wording, card: FollowCard): string {
+export function phaseText(wording: Wording, card: FollowCard, ribbon = ''): string {
   const { t } = wording
   const { state, lastNight, isDoubtful, day, delays } = card
   const outlook = card.services[0]?.outlook
   if (card.mayBeStopped && !card.isHit) return t(lastNight ? 'line.lastNight' : 'line.eve')
-  if (card.companyOnly) return limitHeadline(wording, card.services[0]!.notice, card.ride.operator!.name)
+  if (card.companyOnly) return sentencesText([followLimit(wording, card)])
   if (outlook?.phase === 'ended') return t('line.ended', { time: endTime(roundedUp(outlook.until.at)) })
   if (outlook?.phase === 'hoursUnknown' && outlook.ahead.length === 0) return t('line.noHours')
   if (outlook) {
@@ -43,46 +62,55 @@ export function phaseText(wording: Wording, card: FollowCard): string {
   }
   if (delays) return t('verdict.delays')
   if (state === 'revoked') return t('line.calledOff')
-  return nextStrikeText(wording, card) ?? t(isDoubtful ? 'line.stale' : 'line.quiet')
+  return nextStrikeText(wording, card, ribbon) ?? t(isDoubtful ? 'line.stale' : 'line.quiet')
 }
 
-/** What qualifies the status: what comes next, and how sure it is that this service takes part. */
-export function followNotes(wording: Wording, card: FollowCard): string[] {
+/** What qualifies the status: what comes next, and which of an operator's services it speaks of. */
+export function followNotes(wording: Wording, card: FollowCard, ribbon = ''): string[] {
   const { t } = wording
   const { ride, next, day, lastNight } = card
-  const [lead] = card.services
-  const operator = ride.operator!.name
+  const [lead, other] = card.services
   const during = (service: ServiceStatus) => [
     lastNight && t('line.lastNight'),
     ...afterTurn(wording, service, day),
-    service.notNamed && t('line.notNamed', { operator }),
-    service.isLimited && limitSentence(wording, service.notice),
+    other && t('line.hoursOf', { service: coverageTitle(wording, service.covers, [ride.operator!.name]) }),
+    followLimit(wording, card),
     exceptText(wording, card.exceptions),
     ...service.undrawn.map((usual) => undrawnText(wording, usual)),
   ]
   const notes = [
     ...(lead && card.isHit ? during(lead) : []),
-    next?.day === day + 1 && nextStrikeText(wording, card),
+    next?.day === day + 1 && !lead?.outlook.nextDay.length && nextStrikeText(wording, card, ribbon),
     card.delays && !lead && delaysReason(wording, card.delays.notice),
     card.eve && t('caution.trainsOnEve'),
   ]
-  const said = phaseText(wording, card)
+  const said = phaseText(wording, card, ribbon)
   return unique(notes).flatMap((note) => (note && note !== said ? note.replace(/\.?$/, '.') : []))
 }
 
-/** Each departure that is left today, then tomorrow's, on days when a strike touches the ride. */
-export function departureLines(wording: Wording, card: FollowCard): { text: string; trip: TripStatus }[] {
-  const { day, departures, next } = card
-  const line = (trip: TripStatus, on: Day) => departureText(wording, trip, departureName(wording, trip, on))
+/** Each departure that is left today and not yet `judged`, then tomorrow's, on days when a strike touches the ride. */
+export function departureLines(
+  wording: Wording,
+  card: FollowCard,
+  judged: TripStatus[] = [],
+  namesRide = false,
+) {
+  const { day, departures, next, ride } = card
   const today = departures.some(({ notices }) => notices.length > 0) ? departures : []
   const tomorrow = (next?.day === day + 1 ? next.departures : []).filter(
     ({ departure }) => !today.some((other) => other.departure === departure),
   )
+  const line = (trip: TripStatus, on: Day) => {
+    const text = departureText(wording, trip, departureName(wording, trip, on, namesRide ? ride : undefined))
+    return {
+      text: on > day ? labelled(wording, wording.t('date.tomorrow'), text) : text,
+      warns: mayNotRun(trip),
+    }
+  }
+  const isJudged = ({ trip, departure }: TripStatus) =>
+    judged.some((one) => one.trip.id === trip.id && one.departure === departure)
   return [
-    ...today.map((trip) => ({ trip, text: line(trip, day) })),
-    ...tomorrow.map((trip) => ({
-      trip,
-      text: labelled(wording, wording.t('date.tomorrow'), line(trip, day + 1)),
-    })),
+    ...today.flatMap((trip) => (isJudged(trip) ? [] : line(trip, day))),
+    ...tomorrow.map((trip) => line(trip, day + 1)),
   ]
 }

@@ -2,22 +2,13 @@
 import { linesWithIds } from '@/constants/metroLines'
 import type { StrikeCard } from '@/lib/answers/cards'
 import { groupBy, sortedBy, unique, without, type Group } from '@/lib/lists'
-import { companyKey, companyName, stopsOthers } from '@/lib/strikes/companyKeys'
+import { companyKey, companyName, isSupport, stopsOthers } from '@/lib/strikes/companyKeys'
 import { modesOf, type Coverage } from '@/lib/strikes/lanes'
 import { townsStruck } from '@/lib/travel/localFirms'
 import { sailsLagoon } from '@/lib/travel/networks'
 import type { Ride } from '@/lib/travel/rides'
 import type { Cause, ServiceStatus } from '@/lib/travel/status'
-import {
-  distinctions,
-  isSupport,
-  linesText,
-  modeName,
-  placeText,
-  modeWords,
-  strikeGloss,
-  supportName,
-} from './titles'
+import { distinctions, linesText, modeName, placeText, modeWords, strikeGloss, supportName } from './titles'
 import { shortList, type Wording } from './wording'
 
 export type SentenceSubject = { text: string; isPlural: boolean }
@@ -59,7 +50,13 @@ function partName(
       (!isRegional || ride.operator.regionCodes.length > 0)
     : company !== '' && modes.length > MOST_TYPES_NAMED && !sailsLagoon(first)
   const name = isWhole ? company : company ? wording.t('answer.companyTypes', { company, types }) : types
-  const marks = distinctions(wording, covers).filter((mark) => mark !== wording.t('network.urban'))
+  // Someone with one town need not be told that it is that town's.
+  const isHome = ({ provinceCodes, townNames }: Coverage) =>
+    !townNames && ride?.homes.join() === provinceCodes.join()
+  const placed = covers.map((one) =>
+    isHome(one) && one.provinceCodes.length > 0 ? { ...one, regionCodes: [] } : one,
+  )
+  const marks = distinctions(wording, placed).filter((mark) => mark !== wording.t('network.urban'))
   return {
     text: marks.length > 0 ? `${name} (${marks.join(', ')})` : name,
     isPlural: isWhole ? !ride?.operator && carriers.length > 1 : modes.join() !== 'metro',
@@ -109,5 +106,6 @@ export function strikerText(wording: Wording, { notice, level, miss, modes, serv
     return isWhole || !types ? company : t('answer.companyTypes', { company, types })
   }
   const who = supportName(wording, notice) ?? named()
-  return miss === 'otherTown' || miss === 'otherRegion' ? `${who}, ${place}` : who
+  const isAway = (miss === 'otherTown' || miss === 'otherRegion') && notice.scope !== 'national'
+  return isAway ? `${who}, ${place}` : who
 }

@@ -60,11 +60,11 @@ function windowText(wording: Wording, window: Segment, { end }: Outlook): string
     : rangeText(wording, widened(window))
 }
 
-/** "Runs again 17:00–20:00". A railway's usual windows are for regional trains only. */
+/** "Runs again 17:00–20:00". A railway's usual windows are for regional trains only, which inside one the subject says. */
 function againText(wording: Wording, service: ServiceStatus, windows: Segment[], day: Day): string {
   const { notice, covers, outlook } = service
   const { kind, start } = windows[0]!
-  const isRegional = notice.mainline && covers[0].modes.join() === 'train'
+  const isRegional = notice.mainline && covers[0].modes.join() === 'train' && outlook.phase !== 'usual'
   const times = windows.map((window) => windowText(wording, window, outlook)).join(', ')
   const hours = romeDay(start) > day ? `${dayText(wording, romeDay(start), 'weekday')} ${times}` : times
   return wording.t(`answer.again${kind !== 'usual' ? '' : isRegional ? 'Regional' : 'Usually'}`, { hours })

@@ -1,18 +1,11 @@
 // A stoppage as text to pass on, or to keep in a calendar.
 import type { StoppageAnswer, Timeline } from '@/lib/answers/stoppage'
+import { isSupport } from '@/lib/strikes/companyKeys'
 import type { DayRun } from '@/lib/strikes/dayRuns'
 import { limitSentence, orderText } from './cardText'
 import { dayText } from './dateText'
 import { segmentSentence } from './hours'
-import {
-  companiesNamed,
-  coverageTitle,
-  exceptText,
-  isSupport,
-  modesText,
-  placeText,
-  strikeName,
-} from './titles'
+import { companiesNamed, coverageTitle, exceptText, modesText, placeText, strikeName } from './titles'
 import { capitalised, labelled, type Wording } from './wording'
 
 export function runTitle(wording: Wording, { first, last }: DayRun): string {

@@ -4,7 +4,7 @@ import { operatorsWithIds } from '@/constants/operators'
 import { isRegionCode } from '@/constants/regions'
 import { common, groupBy, unique, without } from '@/lib/lists'
 import { provincesIn, regionOf } from '@/lib/strikes/area'
-import { companyName } from '@/lib/strikes/companyKeys'
+import { companyName, isSupport } from '@/lib/strikes/companyKeys'
 import type { Coverage } from '@/lib/strikes/lanes'
 import { MODES, type Mode, type Strike, type Target } from '@/lib/strikes/model'
 import { holdsServices } from '@/lib/strikes/services'
@@ -14,9 +14,6 @@ import { areVaporetti } from '@/lib/travel/networks'
 import { operatorGloss } from './glosses'
 import { airportName, airportsFiledAs, provinceName, publishedPlaceName, townName } from './placeText'
 import { capitalised, listText, shortList, type Wording } from './wording'
-
-/** A strike that is postponed by order is indirect too, but its staff are no support staff. */
-export const isSupport = ({ indirect, order }: Strike): boolean => indirect && order !== 'postpones'
 
 /** "buses and trams" */
 export const modeWords = (wording: Wording, names: (Mode | 'vaporetto' | 'regionalTrain')[]): string =>

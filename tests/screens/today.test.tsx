@@ -4,7 +4,7 @@ import * as sentences from '@/lib/wording/cardText'
 import * as titles from '@/lib/wording/titles'
 import { flip, launch, press, relaunch, returnToApp, settle, waitUntil } from '../support/app'
 import { calendar, savePreferences, saved } from '../support/device'
-import { AIR, FRIDAY, WITH_WINDOW, at, feedOf, freshFeedOf } from '../support/notices'
+import { AIR, FRIDAY, GENERAL, RAIL, WITH_WINDOW, at, feedOf, freshFeedOf } from '../support/notices'
 import { phone, setOnline } from '../support/phone'
 
 const M1 = { followedLineIds: ['milan-m1'] }
@@ -87,6 +87,41 @@ test('notices of one stoppage share a card and a screen, and each is one tap fro
   expect(screen).toHavePathname('/notice/2')
 })
 
+test('a shared card leads to each of its stoppages', async () => {
+  savePreferences()
+  calendar.answer = freshFeedOf(RAIL, { ...RAIL, company: 'AZIENDE DEL SETTORE' })
+  await launch()
+  expect(screen.getByTestId('strike-2')).toHaveTextContent(/^National rail strike/)
+  await press('Separate notice: TRENITALIA')
+  expect(screen).toHavePathname('/strike/1')
+})
+
+test('lines that share a row keep their own status, and their own screen has the caveat and the timeline', async () => {
+  savePreferences({
+    followedLineIds: ['milan-m1', 'milan-m2'],
+    sectors: ['metro'],
+    occasionalSectors: ['metro'],
+  })
+  calendar.answer = freshFeedOf(GENERAL)
+  await launch(at('10:00'))
+  expect(screen.getAllByTestId(/^line-status-/).map(({ props }) => props.children)).toEqual([
+    'Strike',
+    'Strike',
+  ])
+  expect(screen.getAllByTestId('day-bar', { includeHiddenElements: true })).toHaveLength(1)
+  expect(screen.getAllByText(/is not named/)).toHaveLength(1)
+  await press(screen.getByTestId('line-card-milan-m1'))
+  expect(screen.getByText(/^Usually runs again .* ATM Milano is not named/)).toBeOnTheScreen()
+  expect(screen.getByText('15:00–18:00 usually guaranteed')).toBeOnTheScreen()
+})
+
+test('on the Metro tab, a line’s status comes with its strike’s limit', async () => {
+  savePreferences()
+  calendar.answer = freshFeedOf({ text: 'dalle 15 alle 19 rimessa di Sarca' })
+  await launch(at('10:00'), '/metro')
+  expect(screen.getByTestId('line-milan-m1')).toHaveTextContent(/StrikeLimited to the Sarca depot\.$/)
+})
+
 test.each([
   ['the banner', 'today-banner', '/strike/1'],
   ['a tile', 'stat-bus', '/strike/1'],
@@ -116,7 +151,7 @@ test('a followed operator has a card and a screen like a line’s', async () => 
   savePreferences({ followedOperatorIds: ['tper'] })
   calendar.answer = freshFeedOf({ company: 'TPER', area: 'BOLOGNA' })
   await launch(at('07:30'))
-  expect(banner()).toHaveTextContent(/TPER may stop at 08:30Usually runs again 16:30–19:30/)
+  expect(banner()).toHaveTextContent(/TPER may stop at 08:30Usually runs again 16:30–\u206019:30/)
   expect(screen.getByTestId('operator-status-tper')).toHaveTextContent('Guaranteed window now')
   await press(screen.getByTestId('operator-card-tper'))
   expect(screen.getByText('Until 08:30, 16:30–19:30')).toBeOnTheScreen()

@@ -237,8 +237,7 @@ describe('a commute', () => {
     await setCommute('07:40', '18:10')
     await relaunch(at('06:30'))
     expect(byId('today-banner')).toHaveTextContent(/Your 18:10 on M1 is at risk/)
-    const card = within(byId('line-card-milan-m1'))
-    expect(card.getAllByTestId('departure-mark', { includeHiddenElements: true })).toHaveLength(2)
+    expect(screen.getAllByTestId('departure-mark', { includeHiddenElements: true })).toHaveLength(2)
     expect(screen.queryByTestId('commute-milan-m1')).toBeNull()
   })
 

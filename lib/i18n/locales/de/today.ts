@@ -48,6 +48,8 @@ export const today = {
     addTowns: 'Ihren Ort hinzufügen',
     addTownsHint: 'Busstreiks anderswo in Ihrer Region färben Heute dann nicht mehr rot.',
     others: 'Weitere Streiks heute',
+    alike: 'Eigene Meldung: {{name}}',
+    nearby: 'Streiks in der Nähe',
   },
   lineStatus: {
     runs: 'Fährt',
@@ -58,7 +60,6 @@ export const today = {
   },
   line: {
     metro: 'Metro {{city}}',
-    cardTitle: 'Ihre Linien und Betriebe',
     invite: 'Einer Linie oder einem Betrieb folgen',
     inviteHint: 'Sehen Sie sofort, was fährt und bis wann.',
     follow: '{{line}} folgen',
@@ -86,6 +87,8 @@ export const today = {
     noHours: 'Genaue Zeiten unbekannt: Ausfälle möglich',
     named: 'Metro {{codes}}',
     eve: 'Züge können schon ausfallen',
+    noneNamed: '{{operator}} sind nicht genannt und streiken vielleicht nicht mit.',
+    hoursOf: 'Diese Zeiten gelten für: {{service}}',
   },
   beforeRisk: {
     guaranteed: 'der Betrieb ist bis {{time}} garantiert',

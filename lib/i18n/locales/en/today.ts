@@ -48,6 +48,8 @@ export const today = {
     addTowns: 'Add your town',
     addTownsHint: 'Buses striking elsewhere in your region then no longer turn Today red.',
     others: 'Other strikes today',
+    alike: 'Separate notice: {{name}}',
+    nearby: 'Strikes nearby',
   },
   lineStatus: {
     runs: 'Runs',
@@ -58,7 +60,6 @@ export const today = {
   },
   line: {
     metro: '{{city}} metro',
-    cardTitle: 'Your lines and operators',
     invite: 'Follow a line or operator',
     inviteHint: 'See at a glance whether it runs, and until when.',
     follow: 'Follow {{line}}',
@@ -86,6 +87,8 @@ export const today = {
     noHours: 'Exact hours unknown: may be at risk',
     named: 'Metro {{codes}}',
     eve: 'Trains may already have stopped',
+    noneNamed: '{{operator}} are not named and may not take part.',
+    hoursOf: 'These hours are for: {{service}}',
   },
   beforeRisk: {
     guaranteed: 'service is guaranteed until {{time}}',

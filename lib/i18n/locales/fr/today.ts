@@ -48,6 +48,8 @@ export const today = {
     addTowns: 'Ajoutez votre ville',
     addTownsHint: 'Les bus en grève ailleurs dans la région ne mettront plus Aujourd’hui en rouge.',
     others: 'Autres grèves du jour',
+    alike: 'Préavis distinct : {{name}}',
+    nearby: 'Grèves à proximité',
   },
   lineStatus: {
     runs: 'Circule',
@@ -58,7 +60,6 @@ export const today = {
   },
   line: {
     metro: 'Métro de {{city}}',
-    cardTitle: 'Vos lignes et opérateurs',
     invite: 'Suivez une ligne ou un opérateur',
     inviteHint: 'Voyez d’un coup d’œil si le service circule, et jusqu’à quand.',
     follow: 'Suivre {{line}}',
@@ -86,6 +87,8 @@ export const today = {
     noHours: 'Horaires exacts inconnus : perturbations possibles',
     named: 'Métro {{codes}}',
     eve: 'Les trains sont peut-être déjà arrêtés',
+    noneNamed: 'Le préavis ne nomme pas {{operator}}, qui pourraient ne pas participer.',
+    hoursOf: 'Ces horaires valent pour : {{service}}',
   },
   beforeRisk: {
     guaranteed: 'le service est garanti jusqu’à {{time}}',

@@ -48,6 +48,8 @@ export const today = {
     addTowns: 'Aggiungi il tuo comune',
     addTownsHint: 'Così i bus in sciopero altrove nella regione non rendono più rosso Oggi.',
     others: 'Altri scioperi di oggi',
+    alike: 'Avviso a parte: {{name}}',
+    nearby: 'Scioperi nei dintorni',
   },
   lineStatus: {
     runs: 'In servizio',
@@ -58,7 +60,6 @@ export const today = {
   },
   line: {
     metro: 'Metro {{city}}',
-    cardTitle: 'Le tue linee e aziende',
     invite: 'Segui una linea o un’azienda',
     inviteHint: 'Vedi subito se è in servizio, e fino a quando.',
     follow: 'Segui {{line}}',
@@ -86,6 +87,8 @@ export const today = {
     noHours: 'Orari esatti non noti: possibili disagi',
     named: 'Metro {{codes}}',
     eve: 'I treni potrebbero essere già fermi',
+    noneNamed: 'L’avviso non nomina {{operator}}, che potrebbero non aderire.',
+    hoursOf: 'Questi orari valgono per: {{service}}',
   },
   beforeRisk: {
     guaranteed: 'il servizio è garantito fino alle {{time}}',

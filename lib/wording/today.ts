@@ -1,0 +1,145 @@
+// What Today says around its answer. Each thing is said once, by the first of the banner, the rows and the cards.
+import { barOf, isFollowed, isSafe, marksOf, unnamedOperatorsOf, type Alert } from '@/lib/answers/alerts'
+import type { StrikeCard } from '@/lib/answers/cards'
+import type { FollowCard } from '@/lib/answers/follows'
+import type { TodayAnswer } from '@/lib/answers/today'
+import { groupBy, sortedBy, without, type Group } from '@/lib/lists'
+import { shapeOf } from '@/lib/strikes/timeline'
+import type { Instant } from '@/lib/time/days'
+import { alertText, alsoAffectedText } from './alertText'
+import { bannerText, ribbonText } from './banner'
+import { cardHours, cardRemarks, cardScope } from './cardText'
+import { departureLines, followNotes, notNamedText, phaseText } from './followText'
+import { sentencesText, type Wording } from './wording'
+
+const MOST_LINES = 3
+
+/** A filter that lets each sentence through once, less those already `said`. */
+function once(said: (string | null)[]): (sentence: string) => boolean {
+  const keyOf = (text: string) => sentencesText([text])
+  const seen = new Set(said.flatMap((text) => (text ? keyOf(text) : [])))
+  return (sentence) => !seen.has(keyOf(sentence)) && Boolean(seen.add(keyOf(sentence)))
+}
+
+const hoursOf = (alert: Alert) => shapeOf(barOf(alert)?.segments ?? [])
+
+/** A line for each further alert while there is room, and one that names the rest. */
+function furtherLines(wording: Wording, alerts: Alert[], room: number, now: Instant) {
+  const [lead, ...rest] = groupBy(
+    alerts.map((alert) => ({ alert, ...alertText(wording, alert, now) })),
+    ({ headline }) => headline,
+  ).map(([first]) => first)
+  if (!lead) return []
+  const told = rest.filter(({ alert }) => alert.kind !== 'ended')
+  // A followed ride's row judges its safe departures.
+  const worthALine = told.filter(({ alert }) =>
+    alert.kind === 'service'
+      ? hoursOf(alert) !== hoursOf(lead.alert) || lead.alert.kind !== 'service'
+      : !(isSafe(alert) && isFollowed(alert)),
+  )
+  const alsoAfter = (lines: typeof told) => {
+    const spokenOf = [lead, ...lines].map(({ alert }) => alert.status)
+    const left = without(told, lines).map(({ alert }) => alert)
+    return alsoAffectedText(
+      wording,
+      left.filter((alert) => !isSafe(alert) || !spokenOf.includes(alert.status)),
+    )
+  }
+  const fitsAll = worthALine.length + (alsoAfter(worthALine) ? 1 : 0) <= room
+  const lines = fitsAll ? worthALine : worthALine.slice(0, room - 1)
+  const also = alsoAfter(lines)
+  const isNew = once(lead.details)
+  return [
+    ...lines.map(({ alert, headline, details }) => {
+      const isDetailed = alert.kind === 'service' && !isFollowed(alert)
+      return { alert, sentences: [headline, ...(isDetailed ? details.filter(isNew) : [])] }
+    }),
+    ...(also ? [{ alert: null, sentences: [also] }] : []),
+  ]
+}
+
+/** The whole banner. `caveat` is the last of the lines under its bar. */
+export function topText(wording: Wording, answer: TodayAnswer, now: Instant) {
+  const { alerts, tomorrow } = answer
+  const unnamed = unnamedOperatorsOf(alerts)
+  const caveat = unnamed[0] ? { text: notNamedText(wording, unnamed), url: unnamed[0].website } : null
+  return {
+    ...bannerText(wording, answer, now),
+    ribbon: tomorrow.length > 0 ? ribbonText(wording, tomorrow, alerts[0]) : null,
+    bar: alerts[0] ? barOf(alerts[0]) : null,
+    lines: furtherLines(wording, alerts, MOST_LINES - (caveat ? 1 : 0), now),
+    caveat,
+  }
+}
+
+export type TopText = ReturnType<typeof topText>
+
+const barShape = ({ isHit, services }: FollowCard) => (isHit ? shapeOf(services[0]!.segments) : '')
+
+/** Followed rides of which the same is true share a row. Those that are hit come first. */
+function followRows(wording: Wording, answer: TodayAnswer, top: TopText, isNew: (text: string) => boolean) {
+  const ribbon = top.ribbon ?? ''
+  const judged = [answer.alerts[0], ...top.lines.map(({ alert }) => alert)].flatMap((alert) =>
+    alert?.kind === 'departure' ? alert.trip : [],
+  )
+  const isDrawn = once([shapeOf(top.bar?.segments ?? [])])
+  // "Runs again 15:00–18:00" adds nothing to "Service is guaranteed 15:00–18:00".
+  const ranges = top.details.join().match(/\d\d:\d\d–\d\d:\d\d/g) ?? []
+  const rows = answer.follows.map((card) => ({
+    card,
+    phase: phaseText(wording, card, ribbon),
+    notes: followNotes(wording, card, ribbon),
+  }))
+  return groupBy(
+    sortedBy(rows, ({ card }) => [Number(!card.isHit)]),
+    ({ card, phase, notes }) => [card.state, barShape(card), phase, ...notes].join(),
+  ).map((group) => {
+    const [{ card, phase, notes }] = group
+    const cards = group.map((row) => row.card) as Group<FollowCard>
+    const isNewShape = card.isHit && isDrawn(barShape(card))
+    // The status always has its reason, which no card need then repeat.
+    isNew(phase)
+    return {
+      cards,
+      phase,
+      departures: cards.flatMap((one) => departureLines(wording, one, judged, cards.length > 1)),
+      notes: notes.filter(
+        (note) => (isNewShape || !ranges.some((range) => note.includes(range))) && isNew(note),
+      ),
+      bar: isNewShape
+        ? { day: card.day, segments: card.services[0]!.segments, marks: cards.flatMap(marksOf) }
+        : null,
+    }
+  })
+}
+
+/** Stoppages with the same type, area and hours share the card of the widest. Their heading says whose they are. */
+function sharedCards(wording: Wording, cards: StrikeCard[], isNew: (text: string) => boolean) {
+  const remarksOf = (card: StrikeCard) =>
+    cardRemarks(wording, card.miss === 'notARide' ? { ...card, miss: null } : card)
+  return groupBy(
+    sortedBy(cards, ({ level }) => [Number(level !== 'yours')]),
+    (card) => [card.status, cardScope(wording, card), cardHours(wording, card), ...remarksOf(card)].join(),
+  ).map((group) => {
+    const [widest, ...alike] = sortedBy(group, ({ notice }) => [Number(!notice.sectorWide)])
+    return { card: { ...widest!, level: group[0].level }, alike, remarks: remarksOf(widest!).filter(isNew) }
+  })
+}
+
+/** What is below the banner. Strikes that are elsewhere are folded away, and keep their cards whole. */
+export function belowText(wording: Wording, answer: TodayAnswer, top: TopText) {
+  const isNew = once([
+    top.headline,
+    ...top.details,
+    ...top.remarks,
+    ...top.lines.flatMap(({ sentences }) => sentences),
+  ])
+  const others = answer.cards.filter(({ level }) => level === 'elsewhere')
+  return {
+    rows: followRows(wording, answer, top, isNew),
+    cards: sharedCards(wording, without(answer.cards, others), isNew),
+    others,
+  }
+}
+
+export type FollowRowText = ReturnType<typeof followRows>[number]
