@@ -76,6 +76,25 @@ test('any text gives a strike that can be saved and loaded', () => {
   })
 })
 
+const datesIn = (text) => text.match(/\d ?\/ ?\d|(?:del|dal|il) \d|marzo|sabato|successivo/g)?.length
+
+test('whatever the text, a day of the row is freed only by dates that were understood', () => {
+  fc.assert(
+    fc.property(notice, (drawn) => {
+      // A week on, since a strike may fall wholly in the hour that the clocks skip.
+      const sample = { ...drawn, first: drawn.first + 7, last: drawn.last + 7 }
+      const strike = strikeOf(sample)
+      fc.pre(strike !== undefined && strike.modes.length > 0)
+      fc.pre(datesIn(strike.unreadText ?? '') === datesIn(sample.text))
+      const days = range(sample.first, sample.last)
+      const isFree = (day) => segmentsOn(lanesOf(strike), day).length === 0
+      const endsAsItOpens = (day) => Date.parse(strike.endAt) === romeInstant(day, 0)
+      expect(days.filter((day) => isFree(day) && !endsAsItOpens(day))).toEqual([])
+    }),
+    SEEDED,
+  )
+})
+
 test('spans and segments are ordered and disjoint', () => {
   forAnyStrike((strike) => {
     const whole = dayInterval(strike.firstDay, strike.lastDay)

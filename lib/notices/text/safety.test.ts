@@ -29,6 +29,21 @@ const NOTICES = [
   { ...GENERAL, text: 'intera giornata; vigili del fuoco dalle 9 alle 13; ferrovie dalle 9.15 alle 17.15' },
   { ...GENERAL, text: 'intera giornata con esclusione del trasporto aereo e della scuola' },
   { ...GENERAL, text: 'intera giornata, escluse le ferrovie e il trasporto marittimo della Sardegna' },
+  { ...RAIL, ...TWO_DAYS, text: 'dalle ore 21.15 del 12/3 alle ore 20.15 del 13/3' },
+  { ...RAIL, last: FRIDAY + 2, text: '48 ORE: 15.15 DEL 12/3 - 15.15 DEL 14/3' },
+  { ...ATAC, text: 'settore automobilistico 15.15/19.15, metropolitana 17.15/21.15, tranvia 10.15/14.15' },
+  { company: 'GEST', area: 'FIRENZE', text: 'dalle 6.30 alle 9.30 e dalle 17.00 alle 20.00' },
+  {
+    ...GENERAL,
+    text: 'intera giornata esclusi il trasporto aereo, il trasporto merci e varie aziende del tpl',
+  },
+  { ...GENERAL, text: "24 ORE - FERROV.: DALLE 21.15 DELL'11/3 ALLE 20.15 DEL 12/3; TPL: VARIE MODALITA'" },
+  {
+    ...GENERAL,
+    sector: 'Plurisettoriale nazionale',
+    company: 'AZIENDE DEI COMPARTI',
+    text: 'intera giornata. riguarda scuola, ferrovie e marittimi. per le ferrovie dalle 10.15 alle 13.15',
+  },
 ]
 
 const REMARKS = [
@@ -89,6 +104,38 @@ const neverClearer = (change) =>
     SEEDED,
   )
 
+/** Changes the text at one of the places where a pattern matches, if there is one. */
+const changedAt = (pattern, change) =>
+  fc.tuple(fc.noBias(fc.nat(9999)), change).map(([place, edit]) => (text) => {
+    const matches = [...text.matchAll(pattern)]
+    const index = matches[place % matches.length]?.index
+    return index === undefined ? text : text.slice(0, index) + edit(text.slice(index))
+  })
+
+const inserting = (...texts) => fc.constantFrom(...texts).map((text) => (rest) => text + rest)
+const dropping = fc.constant((rest) => rest.slice(1))
+
+test('a stray comma', () => neverClearer(changedAt(/ /g, inserting(','))))
+
+test('a lost comma', () => neverClearer(changedAt(/, /g, dropping)))
+
+test('a lost space', () => neverClearer(changedAt(/ /g, dropping)))
+
+test('a remark after a subject', () =>
+  neverClearer(
+    changedAt(
+      /(?<=metropolitana|superficie|urbano|viaggiante|ferrovie|automobilistico|tranvia) (?=dalle|\d)/g,
+      inserting(
+        ' (come da accordo)',
+        ' (salvo revoca)',
+        ' (uffici compresi)',
+        ' (vedi nota)',
+        ' in appalto',
+        ', come comunicato,',
+      ),
+    ),
+  ))
+
 const EDITS = [
   (rest) => rest.slice(1),
   (rest, letter) => letter + rest,
@@ -98,13 +145,14 @@ const EDITS = [
 
 test('one typo', () =>
   neverClearer(
-    fc
-      .tuple(fc.noBias(fc.nat(9999)), fc.constantFrom(...EDITS), fc.constantFrom(...'abcdefghilmnopqrstuvz'))
-      .map(([place, edit, letter]) => (text) => {
-        const pairs = [...text.matchAll(/(?=[a-z]{2})/gi)]
-        const { index } = pairs[place % pairs.length]
-        return text.slice(0, index) + edit(text.slice(index), letter)
-      }),
+    changedAt(
+      /(?=[a-z]{2})/gi,
+      fc.tuple(fc.constantFrom(...EDITS), fc.constantFrom(...'abcdefghilmnopqrstuvz')).map(
+        ([edit, letter]) =>
+          (rest) =>
+            edit(rest, letter),
+      ),
+    ),
   ))
 
 const added = (words) =>

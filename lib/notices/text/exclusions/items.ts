@@ -47,6 +47,7 @@ const isDashedList = (previous: Token[], rest: Token[]) =>
 function carriesOn(rest: Token[], previous: Token[]): boolean {
   const first = firstWord(rest)
   if (first && NARROWING.includes(first.kind)) return true
+  if (rest[0]!.kind === 'comma' && has(previous, 'some') && !has(previous, 'mode')) return true
   if (/^,[ (]*(?:di|presso) /i.test(quote(rest))) return true
   const isFor = first?.kind === 'for' && rest[0]!.kind !== 'and'
   if (isFor && has(rest.slice(0, 4), 'firms')) return true
@@ -179,7 +180,8 @@ export const ITEM_RULES: ItemRule[] = [
       if (namesPlaceOrCompany(named)) return false
       const isPlural = has(words, 'firms') || named.modeWords.some((entry) => entry.countable)
       return (
-        has(words, ...QUALIFIERS) || (isPlural && has(words, 'national', 'remark', 'linked', 'to', 'strike'))
+        has(words, ...QUALIFIERS) ||
+        (isPlural && has(words, 'national', 'remark', 'linked', 'to', 'strike', 'arrangement'))
       )
     },
     examples: { '24 ore esclusi i bus in partenza': 'unread', '24 ore esclusi i bus per le isole': 'unread' },

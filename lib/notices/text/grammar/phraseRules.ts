@@ -130,6 +130,12 @@ export const PHRASE_RULES: GrammarRule[] = [
     examples: { 'dalle 9 alle 12 e (garantiti gli scuolabus) dalle 15 alle 18': 'remark' },
   },
   {
+    name: 'a stop between a subject and its hours',
+    pattern: 'stop (?=[colon range]) (?<=[wholeDay dayLength] [COMMA STOP colon]+ [IDLE WHO]* [WHO] stop)',
+    read: as('colon'),
+    examples: { '24 ore - metro. dalle 9 alle 13': 'colon' },
+  },
+  {
     name: 'an aside on which staff are included',
     pattern: 'open (?=[^close]* include) [neutral staff offices operating include and]+ close',
     read: as('remark'),
@@ -144,7 +150,7 @@ export const PHRASE_RULES: GrammarRule[] = [
   },
   {
     name: 'a ban on overtime',
-    pattern: `overtime ([IDLE overtime turn]* (and? overtime | and? [date period] | (?<=[date period stray]) [COMMA] [date period stray] | range))*`,
+    pattern: `overtime ([IDLE overtime turn]* (and? overtime | for [dayLength wholeDay] | and? [date period] | (?<=[date period stray]) [COMMA] [date period stray] | range))*`,
     // Undated hours may be the strike's own.
     read: (parts) =>
       meaningsOf(parts, 'range').every(({ from, to }) => from?.date && to?.date) ? { kind: 'remark' } : null,

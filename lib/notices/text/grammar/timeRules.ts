@@ -137,7 +137,8 @@ function intoAnotherDay(parts: Token[]): Meaning | null {
 
 const TIME = '[FIGURE EDGE]'
 const SLIPS = '[hour comma stop colon]'
-const DATE = '((comma (?=ofThe))? [ofThe day FROM TO open]{0,3} date close?)'
+const DATE =
+  '((comma (?=ofThe | date ($ | [STOP until])))? [ofThe day FROM TO open neutral]{0,3} date close?)'
 const ASIDE = '[unknown neutral chatter onwards comma stop semicolon and with]{0,2}'
 const END = `(${ASIDE} dash? until | stop? [dash slash] [clock number])`
 /** "Dalle 9 dalle 13" is a slip for "alle", unless the second one opens a range of its own. */
@@ -190,7 +191,7 @@ export const TIME_RULES: GrammarRule[] = [
   },
   {
     name: 'a length',
-    pattern: `${NOT_A_CLOCK} (number hour (and? number minutes | and partOfHour | and number (?![hour dash slash TO]) | number (?=colon)) | [number decimal] hour | number minutes | number day (?!date))`,
+    pattern: `${NOT_A_CLOCK} (number hour (and? number minutes | and partOfHour | and number (?![hour dash slash TO]) | number (?=[colon from])) | [number decimal] hour | number minutes | number day (?!date))`,
     read: lengthOf,
     examples: {
       '4 ore': '240 minutes',

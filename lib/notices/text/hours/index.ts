@@ -161,7 +161,10 @@ function emptyDays(plans: HoursPlan[], skipped: Day[], { days, unread }: Notice)
     unread.length > 0 ? { start, end } : wholeDays({ first: dayOf(start), last: dayOf(end - 1) }, false)
   return [
     ...(dayOf(start) > days.first && !skipped.includes(days.first) ? [{ ...row, end: touched.start }] : []),
-    ...(dayOf(end) < days.last && !skipped.includes(days.last) ? [{ ...row, start: touched.end }] : []),
+    // Hours that end at midnight account for the day that it opens.
+    ...(dayOf(unread.length > 0 ? end - 1 : end) < days.last && !skipped.includes(days.last)
+      ? [{ ...row, start: touched.end }]
+      : []),
   ]
 }
 

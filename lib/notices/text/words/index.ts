@@ -83,7 +83,8 @@ const readPiece = memoByKey((text: string): Piece => {
 
 const isLetter = (character = '') => /[a-zà-ÿ]/i.test(character)
 
-const wholeOf = (word: string) => (readPiece(word).isKnown ? undefined : unclipped(word))
+const wholeOf = (word: string) =>
+  /[aeiou]$/.test(word) && readPiece(word).isKnown ? undefined : unclipped(word)
 
 /** The stop of "serv.", the hyphen of "sud-est" and the comma of "del, 19/1" part nothing. */
 function isInsideWording(source: string, at: number, previous: string): boolean {
@@ -115,7 +116,8 @@ function piecesOf(source: string): Placed[] {
     const start = source.indexOf(text, end)
     const lower = text.toLowerCase()
     end = start + text.length
-    const whole = source[end] === '.' && wholeOf(lower)
+    // An Italian word ends in a vowel, so a long one that does not is clipped even with no stop.
+    const whole = (source[end] === '.' || /^[a-z]{4,}[^aeiou]$/.test(lower)) && wholeOf(lower)
     if (whole) placed.push({ piece: { ...readPiece(whole), key: lower }, start, end })
     else if (!isFiller(lower, source[end]) && !isInsideWording(source, start, previous))
       placed.push(...unglued(lower, start))

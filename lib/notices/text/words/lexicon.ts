@@ -45,7 +45,8 @@ const grammar = lazily(() => {
     add(name, { kind: 'number', whole, digits: 2 })
   for (const [name, minutes] of Object.entries(vocabulary.PARTS_OF_AN_HOUR))
     add(name, { kind: 'partOfHour', minutes })
-  const words = [...spellings.keys(), ...fillers]
+  const acronyms = setOf(vocabulary.ACRONYMS)
+  const words = [...spellings.keys(), ...fillers].filter((word) => !acronyms.has(word))
   // Names are matched as spelt, so these come after the words that a typo may stand for.
   add(vocabulary.UNION_NAMES, { kind: 'union' })
   add(vocabulary.TRENITALIA_DIVISIONS, { kind: 'operator', operatorIds: ['trenitalia'] })

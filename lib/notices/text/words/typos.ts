@@ -46,11 +46,11 @@ function isNear(typed: string, stem: string, meant: string): boolean {
     return typed.length === meant.length && isSwap(typed, meant)
   if (isOneEditAway(typed, meant)) return true
   if (typed.length < SHORTEST_INFLECTED) return false
+  if (typed.length >= SHORTEST_UNMISTAKABLE && isOneEditAway(typed, meant.slice(0, -1) + typed.at(-1)))
+    return true
   const other = stemOf(meant)
   if (undoubled(stem) === undoubled(other)) return true
-  return other.length === stem.length && typed.length < SHORTEST_UNMISTAKABLE
-    ? isSwap(stem, other)
-    : isOneEditAway(stem, other)
+  return other.length === stem.length ? isSwap(stem, other) : isOneEditAway(stem, other)
 }
 
 /** One edit leaves one of a word's first two letters among the first two. */
@@ -66,7 +66,9 @@ const wordsNear = memoByKey((typed: string): string[] => {
     (meant) => Math.abs(typed.length - meant.length) < 2 && isNear(typed, stem, meant),
   )
   if (near.length === 0 || provincesWithMunicipality(typed).length > 0) return []
-  return [...near.filter((meant) => isSwap(typed, meant)), ...near]
+  return [isSwap, isOneEditAway]
+    .flatMap((isClose) => near.filter((meant) => isClose(typed, meant)))
+    .concat(near)
 })
 
 /** A short first word is too often a mere prefix, and two modes together are a name: "Trambus". */
@@ -78,7 +80,7 @@ function areTwoWords(first: string, second: string): boolean {
     fillers.has(second) ||
     ofThe.has(second) ||
     Boolean(placePhrases().next?.get(second)?.value)
-  return isSecond && !(kindOfWord(first) === 'mode' && kindOfWord(second) === 'mode')
+  return isSecond && (first === 'trasporto' || kindOfWord(first) !== 'mode' || kindOfWord(second) !== 'mode')
 }
 
 /** Where a space is missing from a grammar word and the word or place after it, or -1. A typo is the likelier slip. */

@@ -17,20 +17,23 @@ export const LEADING = `il lo la gli le di nel nella presso della dello delle de
   alle per con`
 
 /** A comma after one of these is a slip if the word after it makes a phrase: "trasporto, aereo". */
-export const PHRASE_OPENERS = 'trasporto appalti inizio fine termine intera fasce alto'
+export const PHRASE_OPENERS = 'trasporto trasp appalti inizio fine termine intera fasce giorno alto'
 
 /** A full stop after one of these ends no sentence. */
 export const ABBREVIATIONS = `vv ff serv lav fer coop art artt min pers soc socc dip div prov az dir reg sett op
   ex ecc etc ca co gg oo ss nr prot ord amm extraurb urb org sind lun mar mer gio ven sab dom sist adr f g l m n p r s t v`
 
-/** Words that a full stop cuts short, anywhere from the bar on: "ferr.", "ferrov.", "ferroviar.". */
-export const CLIPPED = `ferr|oviario marit|timo aerop|ortuale autostr|adale autofer|rotranvieri autom|obilistico tras|porto
+/** Words that get cut short, anywhere from the bar on: "ferr.", "ferrov.", "ferroviar.". */
+export const CLIPPED = `ferr|oviario marit|timo aer|eo aerop|ortuale autostr|adale autofer|rotranvieri autom|obilistico tras|porto
   pub|blico loc|ale app|alti circ|olazione sic|urezza strad|ale port|uale elic|otteri logis|tica rot|aia mod|alita
   terr|itoriale viag|giante navig|ante man|utenzione infr|astruttura ammin|istrativo imp|ianti escl|uso giorn|ata
   prest|azione cons|ultazioni prec|edentemente naz|ionale magg|iori metrop|olitana`
 
 /** Words that differ from another only in their ending, and mean something else. */
 export const UNSTEMMED = 'sciopera sciopererà salve salvi prima dalle giorni mezzi metre'
+
+/** No typo is read as one of these. */
+export const ACRONYMS = 'dta dtf pdm pdb pv apt ncc dr'
 
 export const MONTHS =
   'gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre'
@@ -197,7 +200,7 @@ export const TRENITALIA_DIVISIONS =
 
 /** Words for who strikes, other than modes and names. */
 export const GROUPS = {
-  otherTrade: `vvf, vv f, vv ff, vvff, vigili fuoco, corpo nazionale, autostrade, autostradale, autostr, sanità, sanitario, ssn,
+  otherTrade: `vvf, vv f, vv ff, vvff, vigili fuoco, corpo nazionale, autostrade, autostradale, sanità, sanitario, ssn,
     medici, infermieri, ospedali, farmacie, scuola, istruzione, università, ricerca, igiene ambientale, igiene urbana,
     rifiuti, ministeri, funzioni centrali, funzioni locali, pubblico impiego, pubblica amministrazione, elicotteri, merci,
     trasporto merci, merci rotaia, merci gomma, trasporto merci rotaia, trasporto merci gomma, autotrasporto, cargo,
@@ -280,7 +283,7 @@ export const LIMIT_WORDS = [
   { kind: 'offices', words: 'officine, manutenzione, manutentivo', limit: staff('maintenance') },
   {
     kind: 'offices',
-    words: 'uffici, amministrativo, amministrazione, impiegatizio',
+    words: 'uffici, amministrativo, amm vo, amm vi, amministrazione, impiegatizio',
     limit: staff('offices'),
   },
   { kind: 'unit', words: 'deposito, residenza', limit: { kind: 'depot', names: [] } },
@@ -372,7 +375,7 @@ export const MODE_WORDS: ModeWords[] = [
   {
     modes: ['train'],
     words: `ferroviario, ferrovie, trasporto ferroviario, circolazione ferroviaria, tpl ferroviario,
-      ferroviarie tpl, ferroviarie trasporto pubblico locale, ferrovieri, ferrov, dtf`,
+      ferroviarie tpl, ferroviarie trasporto pubblico locale, ferrovieri, ff ss, dtf`,
   },
   { modes: ['train'], countable: true, words: 'treni, convogli' },
   railway('Circumvesuviana', 'linee vesuviane, circumvesuviana'),
@@ -394,7 +397,7 @@ export const MODE_WORDS: ModeWords[] = [
   { modes: ['flight'], vague: true, partial: true, words: 'aeroporto, aeroportuale, scalo, apt' },
   {
     modes: ['ferry'],
-    words: 'marittimo, trasporto marittimo, navigazione, navale, mare, via mare, maritt',
+    words: 'marittimo, trasporto marittimo, navigazione, navale, mare, via mare',
   },
   { modes: ['ferry'], countable: true, words: 'traghetto, vaporetti, navi, aliscafi, battelli' },
   { modes: ['ferry'], vague: true, partial: true, words: 'isole minori, isole maggiori' },
