@@ -85,7 +85,8 @@ export async function loadFile(key: FileKey): Promise<void> {
   const hasNewer = savedFile(key).snapshot !== null
   // Only the saved copy knows what changed when, so the next download is read against that.
   if (value) hold(key, value)
-  if (hasNewer ? value : cause) doubt(key)
+  const isLost = !value && status !== 'absent'
+  if (hasNewer ? value : isLost) doubt(key)
   if (status !== 'unreadable') noteOnDisk(key, value ?? NOT_SYNCED)
 }
 

@@ -157,6 +157,7 @@ describe('a fault of the disk', () => {
 
   test.each([
     ['is damaged', () => phone.disk.set('register', '{')],
+    ['is a newer release’s', () => phone.disk.set('register', '{"version":99,"data":7}')],
     ['cannot be read', () => (storage.getItem = (key) => (key === 'register' ? fail() : getItem(key)))],
   ])('cancels no reminder offline when the register %s', async (_name, spoil) => {
     await refresh()
