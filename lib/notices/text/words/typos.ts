@@ -46,8 +46,8 @@ function isNear(typed: string, stem: string, meant: string): boolean {
     return typed.length === meant.length && isSwap(typed, meant)
   if (isOneEditAway(typed, meant)) return true
   if (typed.length < SHORTEST_INFLECTED) return false
-  if (typed.length >= SHORTEST_UNMISTAKABLE && isOneEditAway(typed, meant.slice(0, -1) + typed.at(-1)))
-    return true
+  const ending = typed.length >= SHORTEST_UNMISTAKABLE && /[aeio]$/.exec(typed)
+  if (ending && isOneEditAway(typed, meant.slice(0, -1) + ending[0])) return true
   const other = stemOf(meant)
   if (undoubled(stem) === undoubled(other)) return true
   return other.length === stem.length ? isSwap(stem, other) : isOneEditAway(stem, other)
