@@ -5,13 +5,9 @@ import * as z from 'zod'
 /** From one version of a record's data to the next. A record with N of them is at version N + 1. */
 export type Migration = (data: unknown) => unknown
 
-export type Read<Value> = {
-  cause?: unknown
-  /** The data before the schema dropped what it does not know. */
-  stored?: unknown
-} & (
+export type Read<Value> = { cause?: unknown } & (
   | { status: 'ok'; value: Value }
-  /** Written by a later release. Its value is here if this one understands it. */
+  /** Written by a later release. Its value is here if this one understands it, since defaults would miss strikes. */
   | { status: 'newer'; value?: Value }
   | { status: 'absent' | 'damaged' | 'unreadable'; value?: undefined }
 )
@@ -34,7 +30,7 @@ export async function readRecord<Value>(
     const { version, data } = envelopeSchema.parse(JSON.parse(text))
     if (version > migrations.length + 1) return { status: 'newer', value: schema.safeParse(data).data }
     const migrated = migrations.slice(version - 1).reduce((older, migrate) => migrate(older), data)
-    return { status: 'ok', value: schema.parse(migrated), stored: migrated }
+    return { status: 'ok', value: schema.parse(migrated) }
   } catch (cause) {
     return { status: 'damaged', cause }
   }

@@ -5,7 +5,6 @@ import { serial } from '@/lib/serial'
 import { logFault } from './faultLog'
 import { onChangeElsewhere } from './otherWindows'
 import { readRecord, writeRecord, type Migration, type Read } from './records'
-import { withUnknownFields } from './unknownFields'
 
 type StorageProblem = 'unreadable' | 'newer' | 'damaged' | 'unsaved'
 
@@ -34,7 +33,6 @@ export function createUserStore<Value>(
     problem: null,
   }))
   let changesBeforeLoad: ((value: Value) => Value)[] = []
-  let stored: unknown
 
   const isRead = () => store.getState().loaded && store.getState().problem !== 'unreadable'
 
@@ -42,9 +40,8 @@ export function createUserStore<Value>(
     if (!reflectsStorage(store.getState())) return
     const { value, problem } = store.getState()
     try {
-      const data = (stored = withUnknownFields(stored, schema.safeParse(stored).data, value))
-      await writeRecord(key, data, migrations)
-      await writeRecord(copyKey, data, migrations)
+      await writeRecord(key, value, migrations)
+      await writeRecord(copyKey, value, migrations)
       if (problem === 'unsaved') store.setState({ problem: null })
     } catch (error) {
       store.setState({ problem: 'unsaved' })
@@ -62,9 +59,7 @@ export function createUserStore<Value>(
 
   const load = serial(async () => {
     if (!isRead()) {
-      const read = await readEither()
-      const { status, value = schema.parse({}) } = read
-      stored = read.stored
+      const { status, value = schema.parse({}) } = await readEither()
       const problem = status === 'ok' || status === 'absent' ? null : status
       store.setState({
         value: changesBeforeLoad.reduce((changed, change) => change(changed), value),
@@ -87,9 +82,7 @@ export function createUserStore<Value>(
   onChangeElsewhere(key, async () => {
     const read = await readRecord(key, schema, migrations)
     if (read.status === 'newer') store.setState({ problem: read.status })
-    if (read.status !== 'ok' || !isRead()) return
-    stored = read.stored
-    store.setState({ value: read.value, problem: null })
+    if (read.status === 'ok' && isRead()) store.setState({ value: read.value, problem: null })
   })
 
   return { ...store, load, update }
