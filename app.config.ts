@@ -1,5 +1,15 @@
+import { copyFileSync, existsSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
 import type { ExpoConfig } from 'expo/config'
-import { withAppDelegate, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins'
+import {
+  AndroidConfig,
+  IOSConfig,
+  withAppDelegate,
+  withEntitlementsPlist,
+  withGradleProperties,
+  withXcodeProject,
+  type ConfigPlugin,
+} from 'expo/config-plugins'
 import { version } from './package.json'
 
 const NAME = 'Italy Strike Calendar'
@@ -10,6 +20,27 @@ const CALENDAR_PURPOSE =
 const mapKey = process.env.GOOGLE_MAPS_ANDROID_KEY
 /** Adds what a free Apple ID cannot sign, or not simply. */
 const hasPaidAccount = process.env.APPLE_PAID_ACCOUNT === '1'
+
+// Gradle reads this file again at each build, but only prebuild writes the key into the manifest.
+// With no manifest the app can run only in Expo Go.
+const ANDROID_MANIFEST = join(__dirname, 'android/app/src/main/AndroidManifest.xml')
+const hasMapKey = existsSync(ANDROID_MANIFEST)
+  ? readFileSync(ANDROID_MANIFEST, 'utf8').includes('com.google.android.geo.API_KEY')
+  : Boolean(mapKey)
+
+// The app and the widget share their entries through the App Group's defaults (1C8F.1).
+// The other reasons are React Native's, which both link. `pod install` adds those to the app alone.
+const PRIVACY_REASONS = {
+  UserDefaults: ['1C8F.1', 'CA92.1'],
+  FileTimestamp: ['C617.1'],
+  SystemBootTime: ['35F9.1'],
+}
+const PRIVACY_MANIFEST = {
+  NSPrivacyAccessedAPITypes: Object.entries(PRIVACY_REASONS).map(([category, reasons]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
+}
 
 const WIDGET_NAME = 'StrikeToday'
 const IOS_WIDGET = {
@@ -52,6 +83,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
     entitlements: hasPaidAccount ? { 'com.apple.developer.usernotifications.time-sensitive': true } : {},
+    privacyManifests: hasPaidAccount ? PRIVACY_MANIFEST : undefined,
   },
   android: {
     package: APP_ID,
@@ -84,7 +116,7 @@ const config: ExpoConfig = {
     ['react-native-android-widget', { widgets: [ANDROID_WIDGET] }],
   ],
   experiments: { typedRoutes: true },
-  extra: { hasMapKey: Boolean(mapKey) },
+  extra: { hasMapKey },
 }
 
 if (hasPaidAccount) config.plugins?.push(['expo-widgets', IOS_WIDGET])
@@ -118,4 +150,43 @@ const withJavaScriptAtLaunch: ConfigPlugin = (base) =>
     return mod
   })
 
-export default withoutPush(withJavaScriptAtLaunch(config))
+const WIDGET_TARGET = 'ExpoWidgetsTarget'
+const PRIVACY_FILE = 'PrivacyInfo.xcprivacy'
+
+// The App Store wants a privacy manifest in each target, and expo-widgets gives its own none. It gets the app's.
+const withWidgetPrivacyManifest: ConfigPlugin = (base) =>
+  withXcodeProject(base, (mod) => {
+    const { modResults: project, modRequest } = mod
+    copyFileSync(
+      join(IOSConfig.Paths.getSourceRoot(modRequest.projectRoot), PRIVACY_FILE),
+      join(modRequest.platformProjectRoot, WIDGET_TARGET, PRIVACY_FILE),
+    )
+    const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, WIDGET_TARGET)
+    if (project.buildPhase('Resources', targetUuid)) return mod
+    // Without a phase of the widget's own, the file would land in the app's.
+    project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid)
+    IOSConfig.XcodeUtils.addResourceFileToGroup({
+      project,
+      targetUuid,
+      groupName: WIDGET_TARGET,
+      filepath: PRIVACY_FILE,
+      isBuildFile: true,
+    })
+    return mod
+  })
+
+// A release build's lint can run out of the template's 512 MB of metaspace.
+const withGradleMemory: ConfigPlugin = (base) =>
+  withGradleProperties(base, (mod) => {
+    mod.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'org.gradle.jvmargs',
+      '-Xmx4096m -XX:MaxMetaspaceSize=1024m',
+    )
+    return mod
+  })
+
+const mods = [withoutPush, withJavaScriptAtLaunch, withGradleMemory]
+if (hasPaidAccount) mods.push(withWidgetPrivacyManifest)
+
+export default mods.reduce((base, withMod) => withMod(base), config)

@@ -1,7 +1,8 @@
-import { spawn } from 'node:child_process'
+import { execFileSync, spawn } from 'node:child_process'
 import { existsSync, readdirSync, statSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { join } from 'node:path'
+import type { ExpoConfig } from 'expo/config'
 
 const CLI = createRequire(__filename).resolve('expo/bin/cli')
 
@@ -18,6 +19,13 @@ export function expo(args: string[], env: Record<string, string> = {}, cwd?: str
   return new Promise((resolve, reject) =>
     child.on('exit', (code) => (code ? reject(new Error(`expo ${args[0]} failed`)) : resolve())),
   )
+}
+
+/** The config that a phone's build would embed, if it ran now in that folder. */
+export function embeddedConfig(env: Record<string, string>, cwd: string): ExpoConfig {
+  const args = [CLI, 'config', '--type', 'public', '--json']
+  const options = { cwd, env: { EXPO_OFFLINE: '1', ...process.env, EXPO_NO_TELEMETRY: '1', ...env } }
+  return JSON.parse(String(execFileSync(process.execPath, args, options)))
 }
 
 const SOURCES =
@@ -38,6 +46,9 @@ export function isStale(folder: string, sources = SOURCES): boolean {
   return !existsSync(marker) || sources.some((source) => lastChange(source) > statSync(marker).mtimeMs)
 }
 
+let isCacheCleared = false
+
+/** All the exports of one run must have the same `env`. */
 export function exportBundle(
   platform: string,
   folder: string,
@@ -46,8 +57,10 @@ export function exportBundle(
   // Hermes has no compiler for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []
   const native = platform === 'web' ? [] : ['--source-maps', ...bytecode]
-  // Metro caches EXPO_PUBLIC_ values, so without --clear the demo's feed address would reach the next build.
-  return expo(['export', '--platform', platform, '--output-dir', folder, '--clear', ...native], env)
+  // Metro caches EXPO_PUBLIC_ values, so without --clear the demo's addresses would reach the next run's build.
+  const clear = isCacheCleared ? [] : ['--clear']
+  isCacheCleared = true
+  return expo(['export', '--platform', platform, '--output-dir', folder, ...clear, ...native], env)
 }
 
 /** Exports to dist/<platform> if the sources have changed, and returns that folder. */
@@ -64,3 +77,8 @@ export function bundleFiles(platform: string): string[] {
     .filter((name) => !name.endsWith('.map'))
     .map((name) => join(folder, name))
 }
+
+export const MAX_BUNDLE_MB = 6.5
+
+export const bundleMegabytes = (platform: string): number =>
+  bundleFiles(platform).reduce((sum, file) => sum + statSync(file).size, 0) / 1e6

@@ -1,26 +1,28 @@
 // Checks the native projects that `expo prebuild` writes.
 import assert from 'node:assert/strict'
 import { cpSync, readFileSync, rmSync } from 'node:fs'
+import { posix, resolve } from 'node:path'
+import { IOSConfig } from 'expo/config-plugins'
 import { WIDGET_NAME } from '@/lib/widget/face'
-import { expo } from './expo'
+import { embeddedConfig, expo } from './expo'
 
 const SCRATCH = 'dist/prebuild'
 const IOS_APP = 'ios/ItalyStrikeCalendar'
 const ANDROID_APP = 'android/app/src/main'
+const ANDROID_MANIFEST = `${ANDROID_APP}/AndroidManifest.xml`
+const MAP_KEY = 'not-a-real-key'
 
 const read = (path: string) => readFileSync(`${SCRATCH}/${path}`, 'utf8')
 
-/** Prebuild edits package.json, so it runs on a copy. */
-async function prebuild(platform: 'all' | 'ios', isPaid: boolean): Promise<void> {
-  rmSync(SCRATCH, { recursive: true, force: true })
-  for (const name of ['app.config.ts', 'package.json', 'assets'])
-    cpSync(name, `${SCRATCH}/${name}`, { recursive: true })
-  const env = { EXPO_NO_GIT_STATUS: '1', APPLE_PAID_ACCOUNT: isPaid ? '1' : '' }
-  await expo(['prebuild', '--no-install', '--platform', platform], env, SCRATCH)
+function checkMapKey(key: string): void {
+  const inManifest = read(ANDROID_MANIFEST).match(/geo\.API_KEY" android:value="([^"]*)"/)?.[1]
+  assert.equal(inManifest, key || undefined)
+  const { extra } = embeddedConfig({ GOOGLE_MAPS_ANDROID_KEY: key ? '' : MAP_KEY }, SCRATCH)
+  assert.equal(extra?.hasMapKey, Boolean(key), 'the map follows a key that changed after prebuild')
 }
 
 function checkAndroid(): void {
-  const manifest = read(`${ANDROID_APP}/AndroidManifest.xml`)
+  const manifest = read(ANDROID_MANIFEST)
   const permissions = [...manifest.matchAll(/<uses-permission [^>]*?permission\.(\w+)[^>]*>/g)]
     .filter(([tag]) => !tag.includes('tools:node="remove"'))
     .map(([, name]) => name)
@@ -29,6 +31,9 @@ function checkAndroid(): void {
   assert.match(manifest, new RegExp(`<receiver android:name="\\.widget\\.${WIDGET_NAME}"`))
   const widget = read(`${ANDROID_APP}/res/xml/widgetprovider_${WIDGET_NAME.toLowerCase()}.xml`)
   assert.match(widget, /resizeMode="horizontal\|vertical"[^]*updatePeriodMillis="1800000"/)
+  assert.deepEqual(read('android/gradle.properties').match(/(?<=^org\.gradle\.jvmargs=).*/gm), [
+    '-Xmx4096m -XX:MaxMetaspaceSize=1024m',
+  ])
 }
 
 function checkIos(isPaid: boolean): void {
@@ -66,11 +71,52 @@ function checkIos(isPaid: boolean): void {
     )
 }
 
+type Link = { value: string }
+type Group = { path?: string; children?: Link[] }
+
+/** The privacy manifests that Xcode copies into a target, as paths under ios/. */
+function privacyManifestsOf(targetName: string): string[] {
+  const project = IOSConfig.XcodeUtils.getPbxproj(resolve(SCRATCH))
+  const { PBXResourcesBuildPhase, PBXBuildFile, PBXFileReference, PBXGroup } = project.hash.project.objects
+  const [, target] = IOSConfig.Target.findNativeTargetByName(project, targetName)
+  const phases: Link[] = target.buildPhases
+  return phases
+    .flatMap(({ value }): Link[] => PBXResourcesBuildPhase[value]?.files ?? [])
+    .map(({ value }) => {
+      const { fileRef } = PBXBuildFile[value]
+      const group = Object.values<Group>(PBXGroup).find(({ children }) =>
+        children?.some((child) => child.value === fileRef),
+      )
+      return posix.join(group?.path ?? '', PBXFileReference[fileRef].path).replaceAll('"', '')
+    })
+    .filter((path) => path.endsWith('.xcprivacy'))
+}
+
+/** The app writes the widget's entries to their shared defaults, and the widget reads them. */
+function checkPrivacyManifests(): void {
+  for (const target of ['ItalyStrikeCalendar', 'ExpoWidgetsTarget']) {
+    const file = `${target}/PrivacyInfo.xcprivacy`
+    assert.deepEqual(privacyManifestsOf(target), [file])
+    assert.match(read(`ios/${file}`), /CategoryUserDefaults(?:(?!<\/dict>)[^])*<string>1C8F\.1</)
+  }
+}
+
+/** Each setting changes only one platform's project, so two prebuilds show every case. */
 export async function checkNativeProjects(): Promise<void> {
-  await prebuild('all', false)
-  checkAndroid()
-  checkIos(false)
-  await prebuild('ios', true)
-  checkIos(true)
+  // Prebuild edits package.json, so it runs on a copy.
+  rmSync(SCRATCH, { recursive: true, force: true })
+  for (const name of ['app.config.ts', 'package.json', 'assets'])
+    cpSync(name, `${SCRATCH}/${name}`, { recursive: true })
+  for (const { isPaid, key } of [
+    { isPaid: false, key: '' },
+    { isPaid: true, key: MAP_KEY },
+  ]) {
+    const settings = { APPLE_PAID_ACCOUNT: isPaid ? '1' : '', GOOGLE_MAPS_ANDROID_KEY: key }
+    await expo(['prebuild', '--no-install', '--clean'], { ...settings, EXPO_NO_GIT_STATUS: '1' }, SCRATCH)
+    checkAndroid()
+    checkMapKey(key)
+    checkIos(isPaid)
+    if (isPaid) checkPrivacyManifests()
+  }
   rmSync(SCRATCH, { recursive: true })
 }
