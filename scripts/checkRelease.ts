@@ -3,10 +3,23 @@ import assert from 'node:assert/strict'
 import { readFileSync } from 'node:fs'
 import { WIDGET_NAME } from '@/lib/widget/face'
 import { runCommand } from './lib/command'
-import { bundleFiles } from './lib/expo'
+import { MAX_BUNDLE_MB, bundleFiles, bundleMegabytes } from './lib/expo'
 import { checkNativeProjects } from './lib/nativeProjects'
 
-const NOT_FOR_RELEASE = ['ESEMPIO', 'Sample notices', '/feed.jsonl', '127.0.0.1', 'example.org/calendario']
+/** A build that is given another address for a file drops the provider's as dead code. */
+const PROVIDER_ADDRESSES = [
+  'ondata/liberiamoli-tutti/main/scioperi/data',
+  '/cgsse/cgsse_data.jsonl',
+  '/mit/mit_data.jsonl',
+]
+const NOT_FOR_RELEASE = [
+  'ESEMPIO',
+  'Sample notices',
+  '/feed.jsonl',
+  '/register.jsonl',
+  '127.0.0.1',
+  'example.org/calendario',
+]
 
 const codeOf = (platform: string) =>
   bundleFiles(platform)
@@ -15,12 +28,15 @@ const codeOf = (platform: string) =>
 
 function checkBundle(platform: string): void {
   const code = codeOf(platform)
-  assert(
-    code.includes('ondata/liberiamoli-tutti/main/scioperi'),
-    `the ${platform} bundle lacks the calendar's address`,
-  )
+  for (const text of PROVIDER_ADDRESSES) assert(code.includes(text), `the ${platform} bundle lacks "${text}"`)
   assert.equal(code.includes(WIDGET_NAME), platform !== 'web', `the widget's code in the ${platform} bundle`)
   for (const text of NOT_FOR_RELEASE) assert(!code.includes(text), `the ${platform} bundle holds "${text}"`)
+}
+
+function checkSize(platform: string): void {
+  const size = bundleMegabytes(platform)
+  console.log(`The ${platform} bundle is ${size.toFixed(2)} MB.`)
+  assert(size <= MAX_BUNDLE_MB, `the ${platform} bundle is over ${MAX_BUNDLE_MB} MB`)
 }
 
 /** A text that each part holds, and Today does not. */
@@ -48,6 +64,7 @@ function checkFirstLoad(): void {
 
 runCommand(async () => {
   for (const platform of ['web', 'ios', 'android']) checkBundle(platform)
+  for (const platform of ['ios', 'android']) checkSize(platform)
   checkFirstLoad()
   await checkNativeProjects()
   console.log(
