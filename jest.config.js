@@ -1,12 +1,26 @@
+const { readFileSync, readdirSync } = require('node:fs')
+
 // The phone is in Italy unless a test says otherwise.
 process.env.TZ = 'Europe/Rome'
 
 const alias = { '^@/(.*)$': '<rootDir>/$1' }
 
-const phone = (platform) => ({
+const testsIn = (folder) =>
+  readdirSync(`${__dirname}/tests/${folder}`)
+    .filter((name) => /\.test\.tsx?$/.test(name))
+    .map((name) => `tests/${folder}/${name}`)
+
+const ALL = ['phone', 'screens', 'services'].flatMap(testsIn)
+
+/** Android repeats what differs there, and the acceptance checks. The rest is the same code on both. */
+const runsOnAndroid = (file) =>
+  /\/phone\/|\/acceptance\./.test(file) ||
+  readFileSync(`${__dirname}/${file}`, 'utf8').includes('Platform.OS')
+
+const phone = (platform, files) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/tests/{phone,screens,services}/*.test.ts?(x)'],
+  testMatch: files.map((file) => `<rootDir>/${file}`),
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.tsx'],
   // Node's build of axios, so that sync can be tested against a real server.
   moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs', ...alias },
@@ -24,7 +38,7 @@ module.exports = {
         '\\.ts$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'ios' } }],
       },
     },
-    phone('ios'),
-    phone('android'),
+    phone('ios', ALL),
+    phone('android', ALL.filter(runsOnAndroid)),
   ],
 }
