@@ -5,9 +5,10 @@ import { Platform } from 'react-native'
 import { scheduler } from '@/lib/reminders/scheduler'
 import { remindersStore } from '@/lib/reminders/store'
 import { flip, launch, pendingTimes, press, relaunch, returnToApp, settle } from '../support/app'
-import { calendar, savePreferences, saved } from '../support/device'
+import { calendar, register, savePreferences, saved } from '../support/device'
 import { ATAC, BUSES, FRIDAY, GENERAL, RAIL, WITH_WINDOW, at, freshFeedOf } from '../support/notices'
-import { phone } from '../support/phone'
+import { phone, storage } from '../support/phone'
+import { recordStrikeOf, registerFileOf } from '../support/records'
 
 const MONDAY = at('10:00', FRIDAY - 4)
 const NINE = { text: 'dalle 9 alle 13' }
@@ -166,6 +167,32 @@ test('a postponed strike leads to its new date, where the user’s reminder now 
   await press('Show that strike')
   shows('30 min before start')
   expect(pendingTimes()).toEqual(['2027-03-18T20:00', '2027-03-19T07:00', '2027-03-19T08:30'])
+})
+
+test('a postponement is followed though the saved strikes could not be read when it came', async () => {
+  await open(freshFeedOf(NINE), '/strike/1')
+  await press('30 min')
+  calendar.answer = freshFeedOf({ ...NINE, revoked: true }, { ...NINE, first: FRIDAY + 7 })
+  const { getItem } = storage
+  storage.getItem = (key) => (key === 'feed' ? Promise.reject(new Error('disk fault')) : getItem(key))
+  await relaunch(at('11:00', FRIDAY - 4), '/strike/1').finally(() => (storage.getItem = getItem))
+  await relaunch(at('12:00', FRIDAY - 4), '/strike/1')
+  shows('New date: Fri 19 Mar')
+  expect(firedTitles()).toEqual(['ATM Milano strike on Fri 12 Mar revoked'])
+  expect(pendingTimes()).toEqual(['2027-03-18T20:00', '2027-03-19T07:00', '2027-03-19T08:30'])
+})
+
+test('a record’s address and reminder pass to its notice', async () => {
+  const record = { hours: '4 ORE: DALLE 09.00 ALLE 13.00', announced: FRIDAY - 5 }
+  const address = `/strike/${recordStrikeOf(record).id}`
+  register.answer = registerFileOf(record)
+  await open(freshFeedOf(ATAC), address)
+  await press('30 min')
+  calendar.answer = freshFeedOf(ATAC, NINE)
+  await relaunch(at('11:00', FRIDAY - 4), address)
+  shows('30 min before start', 'Open official notice')
+  expect([firedTitles(), pendingTimes()]).toEqual([[], ['2027-03-11T20:00', '2027-03-12T07:00', '2027-03-12T08:30']])
+  expect(scheduler.pending().map(({ strikeId }) => strikeId)).toEqual(['2', '2', '2'])
 })
 
 describe('after an upgrade from release 1.0', () => {
