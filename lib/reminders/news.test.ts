@@ -126,13 +126,15 @@ describe('an edit', () => {
     test('that frees them says so, and calls no hours changed', async () =>
       expect(
         (await newsOf([GENERAL], [general('escluso il trasporto ferroviario')], BOTH)).map(textOf),
-      ).toEqual([expect.stringMatching(/^M1 .*\nNo longer in this strike: trains\.\nGeneral strike/)]))
+      ).toEqual([
+        expect.stringMatching(/^M1 .*\nGeneral strike no longer affects: trains\.\nGeneral strike/),
+      ]))
 
     test('that leaves them to another strike gives that one’s hours', async () => {
       const own = { ...RAIL, company: 'TRENORD', text: 'dalle 11 alle 14' }
       const news = await newsOf([GENERAL, own], [general('escluso il trasporto ferroviario'), own], BOTH)
       expect(news.map(textOf)).toEqual([
-        expect.stringMatching(/^Trenord stops at 11:00 .*\nHours changed\.\n/),
+        expect.stringMatching(/^Trenord stops at 11:00 .*\nHours changed\.\nGeneral strike no longer/),
       ])
     })
   })

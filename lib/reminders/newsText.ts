@@ -1,8 +1,9 @@
 // Why a notification rings now, and which of the user's rides that is about.
 import { linesWithIds } from '@/constants/metroLines'
-import { common, intersects, sortedBy, unique, without } from '@/lib/lists'
+import { common, intersects, sortedBy, unique } from '@/lib/lists'
 import { MODES, type Mode } from '@/lib/strikes/model'
 import type { Instant } from '@/lib/time/days'
+import { stoppageKey } from '@/lib/travel/stoppages'
 import { linesText } from '@/lib/wording/titles'
 import { labelled, shortList, type Wording } from '@/lib/wording/wording'
 import type { News } from './news'
@@ -32,12 +33,14 @@ export function changesFirst(topics: Topic[], news: News[], at: Instant): Topic[
   return sortedBy(topics, (topic) => [hasNewHours(topic, news) ? Number(isAsKnown(topic)) : 2])
 }
 
-/** The lines and types that a strike no longer stops, though it still stops others. */
-function liftedLine(wording: Wording, services: string[]): string[] {
-  const lines = linesWithIds(services)
-  const modes = common(MODES, services as Mode[]).map((mode) => wording.t(`modeWord.${mode}`))
+/** "General strike no longer affects: M2, trains", for one that still stops other rides. */
+function liftedLine(wording: Wording, news: News): string[] {
+  if (news.kind !== 'changed' || news.lifted!.length === 0) return []
+  const lines = linesWithIds(news.lifted!)
+  const modes = common(MODES, news.lifted as Mode[]).map((mode) => wording.t(`modeWord.${mode}`))
   const names = [...(lines.length > 0 ? [linesText(wording, lines)] : []), ...modes].join(', ')
-  return names ? [wording.t('notification.lifted', { names }), ''] : []
+  const strike = strikesText(wording, [news.stoppage.notices[0]])
+  return [wording.t('notification.lifted', { strike, names }), '']
 }
 
 /** "Just announced", "Hours changed". What it is about is named, unless the title is about that. */
@@ -48,25 +51,17 @@ export function newsLines(news: News[], telling: Telling): string[][] {
     return !names ? [] : isTitled ? [label] : [labelled(wording, label, names), '']
   }
   const arrivals = (['announced', 'affects'] as const).map((kind) => {
-    const stoppages = news.flatMap((one) => (one.kind === kind ? one.stoppage : []))
-    const isTitled = stoppages.every(({ key }) => topics[0]!.keys.includes(key))
-    return line(
-      kind,
-      isTitled,
-      strikesText(
-        wording,
-        stoppages.map(({ notices }) => notices[0]),
-      ),
-    )
+    const notices = news.flatMap((one) => (one.kind === kind ? one.stoppage.notices[0] : []))
+    const isTitled = notices.every((notice) => topics[0]!.keys.includes(stoppageKey(notice)))
+    return line(kind, isTitled, strikesText(wording, notices))
   })
   const changed = topics.filter((topic) => hasNewHours(topic, news))
   const names = unique(changed.map((topic) => topicText(topic, telling).name))
-  const lifted = news.flatMap((one) => (one.kind === 'changed' ? one.lifted! : []))
   const spared = news.flatMap((one) => (one.kind === 'spared' ? one.stoppage.notices : []))
   return [
     ...arrivals,
     spared.some(({ order }) => order === 'postpones') ? [wording.t('byOrder.postpones'), ''] : [],
     line('changed', changed[0] === topics[0], shortList(names, 2)),
-    liftedLine(wording, without(lifted, changed.flatMap(servicesIn))),
+    ...news.map((one) => liftedLine(wording, one)),
   ]
 }

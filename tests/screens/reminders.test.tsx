@@ -191,7 +191,10 @@ test('a record’s address and reminder pass to its notice', async () => {
   calendar.answer = freshFeedOf(ATAC, NINE)
   await relaunch(at('11:00', FRIDAY - 4), address)
   shows('30 min before start', 'Open official notice')
-  expect([firedTitles(), pendingTimes()]).toEqual([[], ['2027-03-11T20:00', '2027-03-12T07:00', '2027-03-12T08:30']])
+  expect([firedTitles(), pendingTimes()]).toEqual([
+    [],
+    ['2027-03-11T20:00', '2027-03-12T07:00', '2027-03-12T08:30'],
+  ])
   expect(scheduler.pending().map(({ strikeId }) => strikeId)).toEqual(['2', '2', '2'])
 })
 

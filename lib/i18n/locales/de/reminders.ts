@@ -56,7 +56,7 @@ export const reminders = {
     spared: '{{strike}} am {{date}} betrifft Sie nicht mehr',
     unlisted: '{{strike}} am {{date}} nicht mehr gelistet',
     mayGoAhead: 'Er kann trotzdem stattfinden: Fragen Sie Ihr Verkehrsunternehmen',
-    lifted: 'Nicht mehr Teil dieses Streiks: {{names}}',
+    lifted: '{{strike}} betrifft nicht mehr: {{names}}',
     italianTime: 'Italienische Zeit',
     moreOff: 'Weitere Absagen: +{{more}}',
     more: '+{{more}} weitere',

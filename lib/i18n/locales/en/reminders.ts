@@ -56,7 +56,7 @@ export const reminders = {
     spared: '{{strike}} on {{date}} no longer affects you',
     unlisted: '{{strike}} on {{date}} no longer listed',
     mayGoAhead: 'It may still go ahead: check with your operator',
-    lifted: 'No longer in this strike: {{names}}',
+    lifted: '{{strike}} no longer affects: {{names}}',
     italianTime: 'Italian time',
     moreOff: 'Also called off: +{{more}}',
     more: '+{{more}} more',

@@ -56,7 +56,7 @@ export const reminders = {
     spared: 'la {{strike}} du {{date}} ne vous concerne plus',
     unlisted: 'la {{strike}} du {{date}} n’est plus répertoriée',
     mayGoAhead: 'Elle peut tout de même avoir lieu : renseignez-vous auprès de votre opérateur',
-    lifted: 'Cette grève ne touche plus : {{names}}',
+    lifted: 'la {{strike}} ne touche plus : {{names}}',
     italianTime: 'Heure italienne',
     moreOff: 'Autres annulations : +{{more}}',
     more: '+{{more}} dans l’app',

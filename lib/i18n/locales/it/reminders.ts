@@ -56,7 +56,7 @@ export const reminders = {
     spared: '{{strike}} di {{date}}: non ti riguarda più',
     unlisted: '{{strike}} di {{date}} non più in elenco',
     mayGoAhead: 'Potrebbe svolgersi comunque: verifica con il tuo operatore',
-    lifted: 'Non più in questo sciopero: {{names}}',
+    lifted: '{{strike}} non riguarda più: {{names}}',
     italianTime: 'Ora italiana',
     moreOff: 'Altre revoche: +{{more}}',
     more: '+{{more}} nell’app',

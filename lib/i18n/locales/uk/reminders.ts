@@ -56,7 +56,7 @@ export const reminders = {
     spared: '{{strike}} ({{date}}) вас більше не стосується',
     unlisted: '{{strike}} ({{date}}) більше немає в переліку',
     mayGoAhead: 'Він усе одно може відбутися: уточніть у перевізника',
-    lifted: 'Цей страйк більше не стосується: {{names}}',
+    lifted: '{{strike}} більше не стосується: {{names}}',
     italianTime: 'Час італійський',
     moreOff: 'Також скасовано: +{{more}}',
     more: 'ще +{{more}}',
