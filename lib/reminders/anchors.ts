@@ -1,5 +1,4 @@
 // What is saved about a stoppage follows it through revocations, reissues and edits.
-import { memoByObject } from '@/lib/memo'
 import type { Strike } from '@/lib/strikes/model'
 import { isScheduled, stoppagesOf, stoppageWithNotice, type Stoppage } from '@/lib/travel/stoppages'
 import type { Anchor } from './model'
@@ -9,19 +8,10 @@ export const anchorOf = ({ key, notices }: Stoppage): Anchor => ({
   noticeIds: notices.map(({ id }) => id),
 })
 
-const byKey = memoByObject(
-  (strikes: readonly Strike[]) =>
-    new Map(
-      stoppagesOf(strikes)
-        .filter(isScheduled)
-        .map((one) => [one.key, one]),
-    ),
-)
-
 /** Only its own notices can call it off: a revoked one that merely shares its key says nothing of it. */
 export function stoppageAt({ key, noticeIds }: Anchor, strikes: readonly Strike[]): Stoppage | undefined {
   const found = noticeIds.flatMap((id) => stoppageWithNotice(strikes, id) ?? [])
-  return byKey(strikes).get(key) ?? found.find(isScheduled) ?? found[0]
+  return [...stoppagesOf(strikes).filter((one) => one.key === key), ...found].find(isScheduled) ?? found[0]
 }
 
 /** Saved items by their stoppage. Those whose stoppage is not in the feed are under `undefined`. */

@@ -1,6 +1,5 @@
 // What has changed for a dated trip since the last plan.
 import hash from '@emotion/hash'
-import { memoByObject } from '@/lib/memo'
 import { isRecordId } from '@/lib/strikes/notices'
 import { romeInstant } from '@/lib/time/rome'
 import type { Trip } from '@/lib/travel/model'
@@ -12,7 +11,7 @@ import { needsReminding, type Situation, type TripWatch } from './watches'
 
 export const NO_STRIKE: Outcome = { verdict: 'clear', arriveBy: null }
 
-export const tripKey = memoByObject((trip: Trip): string => hash(JSON.stringify(trip)))
+export const tripKey = (trip: Trip): string => hash(JSON.stringify(trip))
 
 /** A trip that has just been saved or edited has no `before`, and so no news. */
 export function reviewTrip(

@@ -73,7 +73,8 @@ export function daysOf(stoppage: Stoppage, travel: Travel, today: Day): StrikeDa
   })
 }
 
-function readStart(stoppage: Stoppage, travel: Travel): Instant | null {
+/** When the user's lead service is first stopped. Null where nobody published that. */
+export function ownStart(stoppage: Stoppage, travel: Travel): Instant | null {
   const { lanes } = partIn(stoppage, travel)!
   const isLead = ({ covers }: ServiceStatus) => covers[0].modes.includes(lanes[0]!.covers.modes[0]!)
   for (const day of daysPlanned(stoppage, stoppage.firstDay)) {
@@ -86,13 +87,6 @@ function readStart(stoppage: Stoppage, travel: Travel): Instant | null {
   }
   return null
 }
-
-const starts = memoByObject((travel: Travel) =>
-  memoByObject((stoppage: Stoppage) => readStart(stoppage, travel)),
-)
-
-/** When the user's lead service is first stopped. Null where nobody published that. */
-export const ownStart = (stoppage: Stoppage, travel: Travel): Instant | null => starts(travel)(stoppage)
 
 export type Watch = {
   stoppage: Stoppage
@@ -130,17 +124,10 @@ export const needsReminding = ({ verdict, arriveBy }: Outcome): boolean =>
 
 export type TripWatch = { trip: Trip; status: TripStatus; end: Instant }
 
-const tripWatches = memoByObject((strikes: readonly Strike[]) =>
-  memoByObject((travel: Travel) =>
-    memoByObject((trip: Trip): TripWatch => {
-      const status = tripStatus(strikes, trip, parseDay(trip.date!), travel)
-      return { trip, status, end: status.departure ?? romeInstant(status.day + 1) }
-    }),
-  ),
-)
-
-export const tripWatch = (trip: Trip, { strikes, preferences }: Situation): TripWatch =>
-  tripWatches(strikes)(preferences)(trip)
+export function tripWatch(trip: Trip, { strikes, preferences }: Situation): TripWatch {
+  const status = tripStatus(strikes, trip, parseDay(trip.date!), preferences)
+  return { trip, status, end: status.departure ?? romeInstant(status.day + 1) }
+}
 
 export const datedTrips = ({ trips }: Travel, first: Day, last = Infinity): Trip[] =>
   trips.filter(({ date }) => date !== null && first <= parseDay(date) && parseDay(date) <= last)
