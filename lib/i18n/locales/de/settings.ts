@@ -43,7 +43,7 @@ export const settings = {
     linesTitle: 'Womit fahren Sie oft?',
     linesHint: 'Nur ein Streik auf dieser Auswahl färbt „Heute“ rot und löst Erinnerungen aus.',
     remindersTitle: 'Rechtzeitig erinnert werden',
-    remindersHint: 'Sie brauchen kein Konto. Alles bleibt auf diesem Gerät.',
+    remindersHint: 'Sie brauchen kein Konto. Erinnerungen entstehen auf diesem Gerät.',
   },
   settings: {
     travel: 'Ihre Wege',

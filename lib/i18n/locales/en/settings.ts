@@ -42,7 +42,7 @@ export const settings = {
     linesTitle: 'What do you take?',
     linesHint: 'Only a strike on one of these rides turns Today red and reminds you.',
     remindersTitle: 'Get a reminder in time',
-    remindersHint: 'No account is needed. Everything stays on this device.',
+    remindersHint: 'No account is needed. Reminders are made on this device.',
   },
   settings: {
     travel: 'Your travel',

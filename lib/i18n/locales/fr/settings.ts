@@ -43,7 +43,7 @@ export const settings = {
     linesTitle: 'Que prenez-vous ?',
     linesHint: 'Seule une grève sur ces transports met « Aujourd’hui » en rouge et vous alerte.',
     remindersTitle: 'Recevez un rappel à temps',
-    remindersHint: 'Aucun compte n’est nécessaire. Tout reste sur cet appareil.',
+    remindersHint: 'Aucun compte n’est nécessaire. Les rappels sont créés sur cet appareil.',
   },
   settings: {
     travel: 'Vos déplacements',

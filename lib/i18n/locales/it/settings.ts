@@ -43,7 +43,7 @@ export const settings = {
     linesTitle: 'Che cosa prendi?',
     linesHint: 'Solo uno sciopero su questi mezzi fa diventare rosso «Oggi» e ti avvisa.',
     remindersTitle: 'Ricevi un promemoria in tempo',
-    remindersHint: 'Non serve un account. Tutto resta su questo dispositivo.',
+    remindersHint: 'Non serve un account. I promemoria sono creati su questo dispositivo.',
   },
   settings: {
     travel: 'I tuoi spostamenti',
