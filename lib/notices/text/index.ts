@@ -14,7 +14,6 @@ import { readPlans } from './hours'
 import { quoteRuns } from './quoting'
 import { modesOnStrike, modesWithText, readServices } from './services'
 import { readStatements } from './subjects/statements'
-import { daysNamedIn } from './hours/stretches'
 import { EVERYONE, unreadIn, type ClauseSubject } from './subjects'
 import { has, isStop, lastIndexWhere, meaningsOf, splitAt, type RuleStep, type Token } from './tokens'
 import { readWords } from './words'
@@ -106,7 +105,6 @@ export function readText(parsed: ParsedText, row: Omit<Notice, 'steps' | 'unread
     deniesWindows: has(tokens, 'denied'),
     isOneClause: clauses.length === 1,
     hasExceptions,
-    namedDays: row.days.last > row.days.first ? daysNamedIn(tokens, row.days) : [],
   }
   const plans = readPlans(statements, text, notice)
   const mentionsOthers = loose.some(mayNameOthers)

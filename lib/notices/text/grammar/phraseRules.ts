@@ -25,11 +25,6 @@ function namedUnit(parts: Token[]): NamedLimit | undefined {
   return limit && limit.kind !== 'staff' && names.length > 0 ? { kind: limit.kind, names } : limit
 }
 
-const garageOf = (parts: Token[]): Meaning => ({
-  kind: 'mode',
-  entry: { ...SURFACE_ROUTES, limit: namedUnit(parts) },
-})
-
 /** "Tpl su gomma" is buses alone, "trasporto pubblico marittimo" every ferry, and "tpl marittimo" some ferries. */
 function kindOfLocalTransport(parts: Token[]): Meaning | null {
   const [sector, kind] = meaningsOf(parts, 'mode').map(({ entry }) => entry)
@@ -153,14 +148,10 @@ export const PHRASE_RULES: GrammarRule[] = [
     pattern: `overtime ([IDLE overtime turn]* (and? overtime | for [dayLength wholeDay] | and? [date period] | (?<=[date period stray]) [COMMA] [date period stray] | range))*`,
     // Undated hours may be the strike's own.
     read: (parts) =>
-      meaningsOf(parts, 'range').every(({ from, to }) => from?.date && to?.date) ? { kind: 'remark' } : null,
+      meaningsOf(parts, 'range').every(({ from, to }) => from?.date && to?.date)
+        ? { kind: 'remark' }
+        : { kind: 'stray' },
     examples: { 'dalle 9 alle 13; blocco dello straordinario dal 2/3 al 31/3': 'remark' },
-  },
-  {
-    name: 'overtime with hours that may be anyone’s',
-    pattern: 'overtime',
-    read: as('shift'),
-    examples: { 'dalle 9 alle 13 e straordinario dalle 18 alle 20': 'shift' },
   },
   {
     name: 'the usual formula',
@@ -227,15 +218,9 @@ export const PHRASE_RULES: GrammarRule[] = [
     examples: { 'deposito di Tor Sapienza': 'unit' },
   },
   {
-    name: 'garages with their names',
-    pattern: `garage ${NAME} ([comma and] ${NAME})+ (?=$ | [STOP colon HOURS])`,
-    read: (parts) => (parts[0]!.key === 'rimesse' ? garageOf(parts) : null),
-    examples: { 'rimesse di Acilia, Tor Vergata e Magliana: 24 ore': 'mode' },
-  },
-  {
     name: 'a garage with its name',
-    pattern: `garage (${NAME})?`,
-    read: garageOf,
-    examples: { 'capolinea di via Esempio': 'mode' },
+    pattern: `garage (${NAME} (([comma and] ${NAME}){2,} (?=$ | [STOP colon HOURS]))?)?`,
+    read: (parts) => ({ kind: 'mode', entry: { ...SURFACE_ROUTES, limit: namedUnit(parts) } }),
+    examples: { 'capolinea di via Esempio': 'mode', 'rimesse di Acilia, Tor Vergata e Magliana': 'mode' },
   },
 ]

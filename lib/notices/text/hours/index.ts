@@ -1,7 +1,7 @@
 // Each statement's hours, and those of whatever no statement singles out. Nothing narrows unless it is understood.
 import { FLIGHT_WINDOWS, operatorsWithIds } from '@/constants/operators'
 import { without } from '@/lib/lists'
-import type { Day } from '@/lib/time/days'
+import { MINUTES_PER_DAY } from '@/lib/time/days'
 import { isGeneralNotice, type Notice } from '../notice'
 import { areTwoShort, startsEarly } from './roles'
 import { asUnknown, covers, daysPlan, readPlan, together, type HoursPlan } from './schedule'
@@ -14,9 +14,9 @@ import {
   spellsOut,
   type HoursStatement,
 } from '../subjects/statements'
-import { dayOf, daysNamedIn, lastEndOf, wholeDays, type Stretch } from './stretches'
+import { dayOf, lastEndOf, wholeDays, type Stretch } from './stretches'
 import { EVERYONE, isWide, type ClauseSubject } from '../subjects'
-import { isDate, isRange, isTold, rangesOf, tokensOf, type Timing } from '../clauses/timings'
+import { isDate, isRange, isTold, rangesOf, tokensOf, type Range, type Timing } from '../clauses/timings'
 import { has, isIdle, isSeparator, tokenOf } from '../tokens'
 
 export type Planned = { subject: ClauseSubject; leads: boolean; plan: HoursPlan }
@@ -36,8 +36,6 @@ type TextFacts = {
   isOneClause: boolean
   /** The text has exclusions or other trades' hours, which presuppose a whole day for the rest. */
   hasExceptions: boolean
-  /** The days that its dates name, in any clause. */
-  namedDays: Day[]
 }
 
 /** An exception that gives only its start ends with the rest of the strike. */
@@ -149,22 +147,22 @@ function onRowDays(plan: HoursPlan, { days }: Notice): HoursPlan {
 }
 
 /**
- * A day at either end of the row that no hours touch has unknown hours, unless the text's dates skip it. If some
- * words were not understood, so has the night that leads to it.
+ * A day at either end of the row that no hours touch has unknown hours. If some words were not understood,
+ * so has the night that leads to it.
  */
-function emptyDays(plans: HoursPlan[], skipped: Day[], { days, unread }: Notice): Stretch[] {
+function emptyDays(plans: HoursPlan[], ranges: Range[], { days, unread }: Notice): Stretch[] {
   const stretches = plans.flatMap((plan) => plan.stretches)
   const start = Math.min(...stretches.map((stretch) => stretch.start))
   const end = Math.max(...stretches.map(lastEndOf))
   const row = wholeDays(days, false)
   const touched =
     unread.length > 0 ? { start, end } : wholeDays({ first: dayOf(start), last: dayOf(end - 1) }, false)
+  // Midnight accounts for both its days: "dalle 24 del 12/3", "dalle 21 alle 24".
+  const slack = (isSaid: boolean) => Number(isSaid && unread.length === 0)
+  const startsAt24 = ranges.some(({ from }) => from?.minutes === MINUTES_PER_DAY)
   return [
-    ...(dayOf(start) > days.first && !skipped.includes(days.first) ? [{ ...row, end: touched.start }] : []),
-    // Hours that end at midnight account for the day that it opens.
-    ...(dayOf(unread.length > 0 ? end - 1 : end) < days.last && !skipped.includes(days.last)
-      ? [{ ...row, start: touched.end }]
-      : []),
+    ...(dayOf(start - slack(startsAt24)) > days.first ? [{ ...row, end: touched.start }] : []),
+    ...(dayOf(end - 1 + slack(true)) < days.last ? [{ ...row, start: touched.end }] : []),
   ]
 }
 
@@ -238,11 +236,8 @@ export function readPlans(statements: HoursStatement[], text: TextFacts, notice:
   const parts = hasMain ? own.flatMap((part) => addedTo(general, part, notice)) : own
 
   const all = [...(hasMain || parts.length === 0 ? [general] : []), ...parts.map((part) => part.plan)]
-  // Only a date that closes a range, or is somebody else's, says that a day is free.
-  const dates = statements.flatMap(({ hours }) => tokensOf(hours.filter(isDate)))
-  const skipped = notice.unread.length > 0 ? [] : without(text.namedDays, daysNamedIn(dates, notice.days))
   const unknown = [
-    ...emptyDays(all, skipped, notice),
+    ...emptyDays(all, rangesOf(statements.flatMap(({ hours }) => hours)), notice),
     ...remarks.flatMap((one) => asUnknown(plan(one).stretches, notice.days)),
   ]
   const finished = (some: HoursPlan, isCrossed: boolean): HoursPlan => ({

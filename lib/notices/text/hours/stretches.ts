@@ -5,7 +5,7 @@ import { romeInstant } from '@/lib/time/rome'
 import { momentAt } from '../grammar/timeRules'
 import type { RowDays } from '../notice'
 import type { Range } from '../clauses/timings'
-import type { Moment, Token, WrittenDate } from '../tokens'
+import type { Moment, WrittenDate } from '../tokens'
 
 export type Dating = RowDays & {
   /** One mode of a general strike, which may start on the eve of the row's first day. */
@@ -57,15 +57,6 @@ export function resolve(written: WrittenDate, row: RowDays, base = row.first): D
   if ('daysAfter' in written) return base + written.daysAfter
   const distance = (day: Day) => Math.max(row.first - day, day - row.last, 0)
   return daysMeant(written, row.first).reduce((best, day) => (distance(day) < distance(best) ? day : best))
-}
-
-/** The days that some dates, and the ends of some ranges, name. */
-export function daysNamedIn(tokens: Token[], row: RowDays): Day[] {
-  const dates = tokens.flatMap(({ meaning }) => {
-    if (meaning.kind === 'range') return [meaning.from?.date, meaning.to?.date]
-    return meaning.kind === 'date' ? meaning.date : []
-  })
-  return dates.flatMap((date) => (date && !('daysAfter' in date) ? resolve(date, row) : []))
 }
 
 function stretchOf({ from, to, known }: Whole, startDay: Day, endDay: Day, days = 1): Stretch {

@@ -3,20 +3,10 @@ import { memoByKey } from '@/lib/memo'
 import { fold } from '../../names'
 import { namesIn } from '../../operatorNames'
 import { longestPhrase } from '../../phrases'
-import {
-  fillers,
-  grammarPhrases,
-  isGrammar,
-  isSpelt,
-  ofThe,
-  placePhrases,
-  setOf,
-  stemOf,
-  unclipped,
-} from './lexicon'
+import { fillers, grammarPhrases, isGrammar, isSpelt, ofThe, placePhrases, setOf, stemOf } from './lexicon'
 import type { Punctuation, Meaning, MeaningOf, RuleStep, Token } from '../tokens'
 import { meantAt, missingSpaceIn } from './typos'
-import { ABBREVIATIONS, LEADING, PHRASE_OPENERS } from './vocabulary'
+import { ABBREVIATIONS, CLIPPED, LEADING, PHRASE_OPENERS } from './vocabulary'
 
 // Figures that are no time: a list (10,11,12), an ordinal that is not the first of a month, or an aircraft.
 const LABEL =
@@ -49,6 +39,7 @@ const MARKS: Record<string, Punctuation> = {
 
 const UNKNOWN: Meaning = { kind: 'unknown' }
 const abbreviations = setOf(ABBREVIATIONS)
+const clipped = [...setOf(CLIPPED)].map((entry) => entry.split('|'))
 const leading = setOf(LEADING)
 const phraseOpeners = setOf(PHRASE_OPENERS)
 
@@ -83,8 +74,11 @@ const readPiece = memoByKey((text: string): Piece => {
 
 const isLetter = (character = '') => /[a-zà-ÿ]/i.test(character)
 
-const wholeOf = (word: string) =>
-  /[aeiou]$/.test(word) && readPiece(word).isKnown ? undefined : unclipped(word)
+/** The word that some letters are short for. */
+function wholeOf(word: string): string | undefined {
+  if (/[aeiou]$/.test(word) && readPiece(word).isKnown) return undefined
+  return clipped.find(([head, tail]) => word.startsWith(head!) && (head! + tail).startsWith(word))?.join('')
+}
 
 /** The stop of "serv.", the hyphen of "sud-est" and the comma of "del, 19/1" part nothing. */
 function isInsideWording(source: string, at: number, previous: string): boolean {

@@ -65,12 +65,6 @@ export const kindOfWord = (word: string): Kind =>
 export const isSpelt = (word: string): boolean => grammar().isSpelt(word)
 export const isGrammar = (stem: string): boolean => grammar().stems.has(stem)
 
-const clipped = [...setOf(vocabulary.CLIPPED)].map((entry) => entry.split('|') as [string, string])
-
-/** The word that some letters are short for. */
-export const unclipped = (word: string): string | undefined =>
-  clipped.find(([head, tail]) => word.startsWith(head) && (head + tail).startsWith(word))?.join('')
-
 /** Regions, provinces and airports, by their words as spelt. */
 export const placePhrases = lazily(() => {
   const phrases = noPhrases<MeaningOf<'name'>>()
