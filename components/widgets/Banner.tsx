@@ -101,7 +101,7 @@ export function Banner({ text, answer }: Props) {
         <Deferred>
           <Landscape tone={tone} />
         </Deferred>
-        <BannerPanel {...text} />
+        <BannerPanel {...text} tone={tone} />
       </View>
     </View>
   )

@@ -4,29 +4,24 @@ import { Icon } from '@/components/ui/Icon'
 import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
-import { HAIRLINE, colours, radius, space, tones } from '@/constants/theme'
-import { isSafe } from '@/lib/answers/alerts'
+import { HAIRLINE, colours, radius, space, tones, type Tone } from '@/constants/theme'
 import { leaveForPage } from '@/lib/platform/links'
 import { unbroken } from '@/lib/platform/unbroken'
 import type { TopText } from '@/lib/wording/today'
 import { sentencesText } from '@/lib/wording/wording'
 
 /** The frosted panel under the answer: its day's bar, and at most three lines. */
-export function BannerPanel({ bar, lines, caveat }: TopText) {
+export function BannerPanel({ bar, lines, caveat, tone }: TopText & { tone: Tone }) {
   if (!bar && lines.length === 0) return null
   return (
     <View style={styles.panel} testID="today-rides">
       {bar && <DayBar {...bar} />}
-      {lines.map(({ sentences, alert }) => {
-        const [icon, tone] =
-          alert && isSafe(alert) ? (['clear', 'green'] as const) : (['warning', 'red'] as const)
-        return (
-          <View key={sentences[0]} style={layout.row}>
-            <Icon name={icon} size={16} colour={tones[tone].text} />
-            <Text style={layout.fill}>{unbroken(sentencesText(sentences))}</Text>
-          </View>
-        )
-      })}
+      {lines.map(({ sentences, isSafe }) => (
+        <View key={sentences[0]} style={layout.row}>
+          <Icon name={isSafe ? 'clear' : 'warning'} size={16} colour={tones[isSafe ? 'green' : tone].text} />
+          <Text style={layout.fill}>{unbroken(sentencesText(sentences))}</Text>
+        </View>
+      ))}
       {caveat && (
         <Touchable
           role="link"

@@ -8,9 +8,9 @@ import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { setListed } from '@/lib/storage/preferences'
 
-type Props = { name?: 'towns' | 'follow'; icon: IconName; title: string; hint: string; href: Href }
+type Props = { name: 'towns' | 'follow'; icon: IconName; title: string; hint: string; href: Href }
 
-/** One with a name can be dismissed, for good. */
+/** It can be dismissed, for good. */
 function Invitation({ name, icon, title, hint, href }: Props) {
   const { t } = useWording()
   return (
@@ -18,13 +18,11 @@ function Invitation({ name, icon, title, hint, href }: Props) {
       <View style={layout.fill}>
         <Row icon={icon} title={title} subtitle={hint} onPress={() => router.navigate(href)} />
       </View>
-      {name && (
-        <IconButton
-          icon="close"
-          label={t('today.dismiss', { what: title })}
-          onPress={() => setListed('dismissed', name, true)}
-        />
-      )}
+      <IconButton
+        icon="close"
+        label={t('today.dismiss', { what: title })}
+        onPress={() => setListed('dismissed', name, true)}
+      />
     </View>
   )
 }
@@ -36,14 +34,6 @@ export function Invitations() {
   const followsNothing = followedLineIds.length + followedOperatorIds.length === 0
   return (
     <>
-      {regionCodes.length === 0 && (
-        <Invitation
-          icon="place"
-          title={t('today.addRegions')}
-          hint={t('today.addRegionsHint')}
-          href="/filters"
-        />
-      )}
       {regionCodes.length > 0 && towns.length === 0 && !dismissed.includes('towns') && (
         <Invitation
           name="towns"

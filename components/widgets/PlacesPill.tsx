@@ -31,7 +31,7 @@ export function PlacesPill({ day }: { day: Day }) {
     >
       <Icon name="place" size={16} colour={colours.text} />
       <Text variant="row" style={layout.shrink}>
-        {places || t(travel.trips.some(({ date }) => date) ? 'trip.list' : 'today.addRegions')}
+        {places || t('today.addRegions')}
       </Text>
       <Icon name="unfold" size={14} colour={colours.text} />
     </Touchable>

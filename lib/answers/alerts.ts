@@ -1,6 +1,7 @@
 // What there is to say about the user's rides, the worst first. Today, notifications and the widget share this order.
 import { operatorWithId, type Operator } from '@/constants/operators'
-import { groupBy, intersects, sortedBy, unique } from '@/lib/lists'
+import { groupBy, sortedBy, unique, without } from '@/lib/lists'
+import { modesIn } from '@/lib/strikes/lanes'
 import type { Strike } from '@/lib/strikes/model'
 import { isStopped, urgencyOf } from '@/lib/strikes/outlook'
 import { shapeOf, type Segment } from '@/lib/strikes/timeline'
@@ -24,7 +25,8 @@ export const noticeBehind = (alert: Alert) =>
     ? (alert.trip.notices[0] ?? alert.status.services[0]?.notice)
     : alert.cause.notice
 
-export const isSafe = (alert: Alert): boolean => alert.kind === 'departure' && !mayNotRun(alert.trip)
+export const isSafe = (alert: Alert): boolean =>
+  alert.kind === 'departure' && ['clear', 'guaranteed'].includes(alert.trip.verdict)
 
 export const isFollowed = ({ status }: Alert): boolean => ['line', 'operator'].includes(status.ride.kind)
 
@@ -75,7 +77,7 @@ function placeOf(alert: Alert): (typeof ORDER)[number] {
   if (alert.kind === 'departure') {
     if (mayNotRun(alert.trip)) return 'departureAtRisk'
     if (isHit) return 'rideWithSafeDepartures'
-    return alert.trip.verdict === 'clear' && !alert.trip.arriveBy ? 'departureUntouched' : 'departureInDoubt'
+    return isSafe(alert) && !alert.trip.arriveBy ? 'departureUntouched' : 'departureInDoubt'
   }
   if (alert.kind !== 'service') return alert.kind
   if (ride.kind === 'type') return alert.cause.isMain ? 'type' : 'partOfType'
@@ -111,7 +113,9 @@ function alertsAbout(status: RideStatus): Alert[] {
     departures.length === 0 ? !hasEnded(service) : isStopped(service.outlook) && !departures.some(mayNotRun)
   const isNoNews = ({ notice, covers }: Cause) =>
     isDownTheLine(notice, status.ride) ||
-    (isHit && services.some((one) => !hasEnded(one) && intersects(one.covers[0].modes, covers[0].modes)))
+    (isHit &&
+      without(modesIn(covers), modesIn(services.flatMap((one) => (hasEnded(one) ? [] : one.covers))))
+        .length === 0)
   const cautions = { ...status, delays: status.delays && !isNoNews(status.delays) ? status.delays : null }
   const kind = isHit ? 'service' : companyOnly ? 'limited' : 'ended'
   return [

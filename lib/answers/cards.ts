@@ -1,5 +1,5 @@
 // A stoppage on one day, as every list shows it.
-import { modesOf } from '@/lib/strikes/lanes'
+import { modesIn } from '@/lib/strikes/lanes'
 import type { Mode, Strike, Target } from '@/lib/strikes/model'
 import type { Edge } from '@/lib/strikes/outlook'
 import type { Day, Instant } from '@/lib/time/days'
@@ -44,7 +44,7 @@ export function cardOf(
     status: status === 'scheduled' && lead && hasEnded(lead) ? 'ended' : status,
     level,
     miss,
-    modes: modesOf(services.flatMap(({ covers }) => covers.map((one) => ({ covers: one })))),
+    modes: modesIn(services.flatMap(({ covers }) => covers)),
     services,
     runsOnUntil: lead?.segments.at(-1)?.runsOn ? lead.outlook.end : null,
     exceptions,

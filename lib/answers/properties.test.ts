@@ -273,11 +273,11 @@ test('Today says no sentence twice, draws no bar twice, and has at most three li
         ...[top.ribbon, top.overline, top.headline, top.caveat?.text],
         ...[...top.details, ...top.remarks, ...top.warnings],
         ...top.lines.flatMap((line) => line.sentences),
-        ...rows.flatMap((row) => row.notes),
+        ...rows.flatMap(({ phase, notes }) => [phase, ...notes]),
         ...cards.flatMap(({ remarks }) => remarks),
-        // A row's own lines have their subject above them, and so do a card's hours.
-        ...rows.flatMap(({ cards: [{ ride }], phase, departures }) =>
-          [phase, ...departures.map(({ text }) => text)].map((text) => `${ride.key} ${text}`),
+        // A departure has its ride above it, and a card's hours their strike.
+        ...rows.flatMap(({ cards: [{ ride }], departures }) =>
+          departures.map(({ text }) => `${ride.key} ${text}`),
         ),
         ...cards.map(({ card }) => [card.key, cardScope(wording, card), cardHours(wording, card)].join()),
       ].flatMap((sentence) => sentencesText([sentence]) || [])

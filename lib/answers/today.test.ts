@@ -104,6 +104,11 @@ describe('the answer follows a ride through its day', () => {
     ],
   ])('%j', (sample, text) => expect(said([sample], {})).toBe(text))
 
+  test('companies with the same hours share their type’s name', () => {
+    const samples = ['EASYJET', 'VOLOTEA'].map((company) => ({ ...AIR, company, text: 'dalle 10 alle 13' }))
+    expect(said(samples, {})).toBe('easyJet and Volotea flights are at risk until 13:00')
+  })
+
   test('a window that has yet to begin is given by both its ends', () => {
     expect(said([WITH_WINDOW], { ...M1, trips: onM1('18:20') }, '12:00')).toBe(
       'Your 18:20 on M1 is at risk | Service is guaranteed 15:00–18:00',

@@ -174,5 +174,7 @@ export const lanesOf = memoByObject((strike: Strike): Lane[] =>
   strike.services.flatMap((service) => serviceLanes(strike, service)),
 )
 
-export const modesOf = (lanes: readonly { covers: Coverage }[]): Mode[] =>
-  MODES.filter((mode) => lanes.some(({ covers }) => covers.modes.includes(mode)))
+export const modesIn = (covers: readonly Coverage[]): Mode[] =>
+  MODES.filter((mode) => covers.some(({ modes }) => modes.includes(mode)))
+
+export const modesOf = (lanes: readonly Lane[]): Mode[] => modesIn(lanes.map(({ covers }) => covers))

@@ -2,7 +2,7 @@
 import { common, intersects, unique } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { holdsProvince } from '@/lib/strikes/area'
-import { companyKey, nameKey } from '@/lib/strikes/companyKeys'
+import { isSupport, companyKey, nameKey } from '@/lib/strikes/companyKeys'
 import { narrowed, operatorLanes, type Lane } from '@/lib/strikes/lanes'
 import { LOCAL_MODES, type Mode, type Strike, type Target } from '@/lib/strikes/model'
 import { frees, madeByAll, touches } from './freed'
@@ -39,7 +39,7 @@ function isExcluded(strike: Strike, ride: Ride, { lane, mode, spot }: Hit): bool
   const isFreed = (at: Spot | null) =>
     strike.exclusions.some((exclusion) => frees(exclusion, ride, lane.covers, mode, at))
   // An airline or air traffic control spares the flights to and from an airport, whatever their other end.
-  const ends = strike.sectorWide || strike.indirect ? [] : (ride.ends ?? [])
+  const ends = strike.sectorWide || isSupport(strike) ? [] : (ride.ends ?? [])
   return isFreed(spot) || ends.some((end) => end.every(isFreed))
 }
 
@@ -137,7 +137,7 @@ export function isMuted({ sectorWide, companies }: Strike, names: string[] = [])
 }
 
 function readImpact(strike: Strike, ride: Ride): Impact {
-  if ((strike.indirect || (!strike.sectorWide && !ride.operator)) && !intersects(strike.modes, ride.modes))
+  if ((isSupport(strike) || (!strike.sectorWide && !ride.operator)) && !intersects(strike.modes, ride.modes))
     return NO_IMPACT
   if (isMuted(strike, ride.muted)) return NO_IMPACT
   const isAboutIt = reachesCompany(strike, ride)

@@ -5,7 +5,7 @@ import { isMainCity } from '@/constants/knownTowns'
 import { WITHOUT_WINDOWS } from '@/constants/serviceKinds'
 import { common, intersects, toggled, unique } from '@/lib/lists'
 import { holdsProvince } from '@/lib/strikes/area'
-import type { Company } from '@/lib/strikes/companyKeys'
+import { isSupport, type Company } from '@/lib/strikes/companyKeys'
 import { lanesOf, narrowed, operatorLanes, type Lane } from '@/lib/strikes/lanes'
 import { LOCAL_MODES, type Mode, type Service, type Strike } from '@/lib/strikes/model'
 import { holdsServices, narrowness } from '@/lib/strikes/services'
@@ -44,7 +44,7 @@ function lanesOfOperator(strike: Strike, operator: Operator, wanted: Mode[]): La
 
 /** A sector's strike names no operator, but those of the user's towns take part with their usual windows. */
 function townLanes(strike: Strike, { kind, homes, spots, modes, longDistance }: Ride): Lane[] {
-  if (!strike.sectorWide || strike.indirect || longDistance) return []
+  if (!strike.sectorWide || isSupport(strike) || longDistance) return []
   // Where a general strike spares the national railway, only a trip to a smaller town may need a local one.
   const isSpared = strike.sector === 'general' && !strike.modes.includes('train') && spots.every(isMainCity)
   const operators = unique(homes.flatMap(localOperatorsIn))
@@ -73,7 +73,7 @@ function noticeLanes(strike: Strike, { sailing }: Ride): Lane[] {
 /** The lanes of a notice that a ride can be on, under its own operator's windows. */
 export function lanesFor(strike: Strike, ride: Ride): Lane[] {
   const { kind, operator, line, modes, longDistance } = ride
-  if (!operator || strike.indirect) {
+  if (!operator || isSupport(strike)) {
     const lanes = [...townLanes(strike, ride), ...noticeLanes(strike, ride)]
     return longDistance ? lanes.map(withoutWindows) : lanes
   }

@@ -7,7 +7,7 @@ import { REGION_CODES } from '@/constants/regions'
 import { intersects, unique } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { holdsProvince, namesRegion, regionOf } from '@/lib/strikes/area'
-import { nameKey } from '@/lib/strikes/companyKeys'
+import { isSupport, nameKey } from '@/lib/strikes/companyKeys'
 import type { Mode, Strike } from '@/lib/strikes/model'
 import { hasSeaBoats, localWatersOf, namesLocalWater, strikesOn, type Sailing } from './boats'
 import { isOtherTown } from './localFirms'
@@ -33,7 +33,7 @@ function namesAsTyped(strike: Strike, typed: string): boolean {
 }
 
 export function namesCompany(strike: Strike, { operator, company }: Ride): boolean {
-  if (strike.indirect || strike.sectorWide) return false
+  if (isSupport(strike) || strike.sectorWide) return false
   if (operator && namedOperators(strike).includes(operator)) return true
   // A notice may name a service as a firm of its own. A local operator's initials are other firms' too.
   const typed = operator?.coaches
@@ -56,7 +56,7 @@ export function reachesCompany(strike: Strike, ride: Ride): boolean {
   // Italo runs no regional trains.
   if (!operator) return !(isRegional && namesOnlyKnown(strike) && strike.operatorIds.join() === 'italo')
   // Support firms work for whoever uses their airport, port or station.
-  if (strike.indirect)
+  if (isSupport(strike))
     return kind !== 'line' && (operator.mainline || ride.modes[0] === 'flight' || ride.modes[0] === 'ferry')
   if (strike.sectorWide) return !operator?.mainline || strike.mainline
   return namesCompany(strike, ride) || hasRole(strike, 'airControl') || stopsTrackOf(strike, operator)
@@ -67,7 +67,7 @@ const isNationwide = (strike: Strike) => strike.scope === 'national' || strike.u
 /** The airports at which a strike is called. "FIUMICINO" is not Ciampino, but "ROMA" may be either. */
 export const airportsOf = memoByObject((strike: Strike): Airport[] => {
   const firms = namedOperators(strike)
-  const isGround = strike.indirect || firms.some(({ role }) => role)
+  const isGround = isSupport(strike) || firms.some(({ role }) => role)
   const inArea = AIRPORTS.filter(
     ({ provinceCode, filedUnder = [], cityProvinceCode }) =>
       isNationwide(strike) ||
@@ -122,15 +122,15 @@ function reachesProvince(strike: Strike, mode: Mode, provinceCode: string): bool
 
 /** A boat company counts where it sails. Undefined where only the notice's area can tell. */
 function reachesWaters(strike: Strike, { kind, operator }: Ride, sailing: Sailing): boolean | undefined {
-  const firms = strike.indirect ? [] : namedOperators(strike).filter((one) => one === (operator ?? one))
+  const firms = isSupport(strike) ? [] : namedOperators(strike).filter((one) => one === (operator ?? one))
   // A whole type's seagoing ships go by region, as the filters do.
   const own = kind === 'type' ? { ...sailing, seaRegionCodes: [] } : sailing
   if (firms.some((firm) => strikesOn(strike, firm, own))) return true
   if (firms.some((firm) => strikesOn(strike, firm, sailing))) return undefined
   if (namesOnlyKnown(strike) && firms.length > 0 && firms.every(({ waters }) => waters)) return false
-  const crossesLake = !isNationwide(strike) && !strike.indirect && !(strike.sectorWide && kind === 'type')
+  const crossesLake = !isNationwide(strike) && !isSupport(strike) && !(strike.sectorWide && kind === 'type')
   if (crossesLake && intersects(localWatersOf(strike), sailing.crossings)) return true
-  const isAtSea = strike.sector === 'ferry' && (strike.indirect || !namesLocalWater(strike))
+  const isAtSea = strike.sector === 'ferry' && (isSupport(strike) || !namesLocalWater(strike))
   return isAtSea && strike.scope === 'national' && !hasSeaBoats(sailing) ? false : undefined
 }
 

@@ -144,7 +144,7 @@ export function statusOf(strikes: readonly Strike[], ride: Ride, travel: Travel,
   // A bus depot's hours are the line's only while no strike of its own is left today.
   const ofCompany = isHit ? [] : standing(ofDay.companyOnly).filter((one) => !hasEnded(one))
   const services = ofCompany.length > 0 ? ofCompany : own
-  const delays = standing(ofDay.delays).find((one) => !hasEnded(one))
+  const delayed = standing(ofDay.delays).filter((one) => !hasEnded(one))
   const lastNight = now < nightEnd(day) ? causeOf(lanes.lastNight) : null
   const eve = causeOf(lanes.eve)
   const allLeft = tripsLeft(travel, now)
@@ -158,7 +158,7 @@ export function statusOf(strikes: readonly Strike[], ride: Ride, travel: Travel,
   const judged = left.map((one) => tripStatus(strikes, one.trip, one.day, travel))
   const isCalledOff = !lastNight && lanes.calledOff.some((stoppage) => isListed(stoppage, now))
   const changes = [
-    ...[...services, ...(delays ? [delays] : [])].map(({ outlook }) => outlook.until.at),
+    ...[...services, ...delayed].map(({ outlook }) => outlook.until.at),
     ...left.map(({ at }) => at + MINUTE),
     lastNight ? nightEnd(day) : now,
     eve ? eveStart(day) : now,
@@ -174,7 +174,9 @@ export function statusOf(strikes: readonly Strike[], ride: Ride, travel: Travel,
     departures: groupBy(judged, ({ trip }) => trip.id).flatMap((same) =>
       same.some(mayNotRun) ? same.filter(mayNotRun) : same[0],
     ),
-    delays: delays ?? null,
+    delays: delayed[0]
+      ? { notice: delayed[0].notice, covers: delayed.flatMap(({ covers }) => covers) as Group<Coverage> }
+      : null,
     lastNight,
     eve,
     mayBeStopped: lastNight !== null || (eve !== null && now >= eveStart(day)),

@@ -28,11 +28,10 @@ function limitedText(wording: Wording, notice: Strike): string[] {
 }
 
 export const delaysReason = (wording: Wording, notice: Strike): string =>
-  notice.order === 'postpones'
-    ? orderText(wording, notice)!
-    : notice.indirect
-      ? wording.t('answer.supportOnly')
-      : wording.t('answer.strikeIn', { place: placeText(wording, notice, 2) })
+  (notice.order === 'postpones' && orderText(wording, notice)) ||
+  wording.t(notice.indirect ? 'answer.supportOnly' : 'answer.strikeIn', {
+    place: placeText(wording, notice, 2),
+  })
 
 export function alertText(wording: Wording, alert: Alert, now: Instant): Statement {
   const { t } = wording

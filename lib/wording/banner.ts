@@ -1,5 +1,5 @@
 // Today's banner in words.
-import { CITY_OPERATORS } from '@/constants/cityNetworks'
+import { CITY_OPERATORS, VENICE } from '@/constants/cityNetworks'
 import { isSafe, type Alert } from '@/lib/answers/alerts'
 import type { BannerAnswer } from '@/lib/answers/banner'
 import { intersects, unique } from '@/lib/lists'
@@ -10,8 +10,8 @@ import { existsIn } from '@/lib/travel/networks'
 import { alertText, alsoAffectedText, wholeDayText, type Statement } from './alertText'
 import { limitSentence, orderText } from './cardText'
 import { endTime } from './hours'
-import { rideName, strikerText } from './rideNames'
 import { townName } from './placeText'
+import { rideName, strikerText } from './rideNames'
 import { exceptText, strikeGloss } from './titles'
 import { capitalised, labelled, listText, sentencesText, shortList, type Wording } from './wording'
 
@@ -31,40 +31,39 @@ function reassurance(wording: Wording, { statuses, cards }: BannerAnswer): State
     rides.flatMap((ride) =>
       ride.operator
         ? rideName(wording, ride)
-        : ride.modes.flatMap((mode) => (existsIn(mode, ride.spots) ? wording.t(`modeWord.${mode}`) : [])),
+        : ride.modes.flatMap((mode) =>
+            existsIn(mode, ride.spots)
+              ? wording.t(`modeWord.${mode === 'ferry' && ride.homes.join() === VENICE ? 'vaporetto' : mode}`)
+              : [],
+          ),
     ),
   )
   const types = listText(wording, names)
   // Another municipality's buses are on strike, so it must say whose are not.
-  const towns =
-    townsStruck(cards[0]!.notice).length > 0
-      ? rides.flatMap(({ spots }) =>
-          spots.flatMap(({ name, provinceCode }) => (name ? townName(wording, { name, provinceCode }) : [])),
-        )
-      : []
+  const spots = townsStruck(cards[0]!.notice).length > 0 ? rides.flatMap((ride) => ride.spots) : []
+  const towns = spots.flatMap(({ name, ...spot }) => (name ? townName(wording, { name, ...spot }) : []))
   const covered = towns.length > 0 ? labelled(wording, shortList(unique(towns), 2), types) : types
   return names.length <= MOST_RIDES_NAMED && rides.every(({ kind }) => kind === 'line' || kind === 'operator')
     ? { headline: wording.t('banner.spared', { rides: listText(wording, names, 'or') }), details: [] }
     : { headline: wording.t('banner.sparedAll'), details: [capitalised(covered)] }
 }
 
+const noStrikeText = ({ t }: Wording, { only }: BannerAnswer) =>
+  t(only ? `banner.${only}Only` : 'banner.none')
+
 function statementOf(wording: Wording, answer: BannerAnswer, isStrikeDay: boolean, now: Instant): Statement {
   const { t } = wording
   const { alerts, doubt, unwatched, only } = answer
   const [lead] = alerts
+  const say = (headline: string) => ({ headline, details: [] })
   if (lead?.kind === 'ended' && answer.cards[0]?.status === 'ended')
-    return {
-      headline: t('banner.ended', { time: endTime(roundedUp(lead.cause.outlook.until.at)) }),
-      details: [],
-    }
+    return say(t('banner.ended', { time: endTime(roundedUp(lead.cause.outlook.until.at)) }))
   if (lead) return alertText(wording, lead, now)
   if (doubt === 'cannotCover' || doubt === 'noCalendar' || (isStrikeDay && doubt))
-    return { headline: t('banner.unknown'), details: [] }
-  if (only === 'trips' || (only && !isStrikeDay)) return { headline: t(`banner.${only}Only`), details: [] }
-  if (!isStrikeDay) return { headline: t('banner.none'), details: [] }
-  return unwatched[0]
-    ? { headline: t(`banner.${unwatched[0] === 'noRegion' ? 'noRegion' : 'noRide'}`), details: [] }
-    : reassurance(wording, answer)
+    return say(t('banner.unknown'))
+  if (!isStrikeDay || only === 'trips') return say(noStrikeText(wording, answer))
+  if (!unwatched[0]) return reassurance(wording, answer)
+  return say(t(unwatched[0] === 'noRegion' ? 'banner.noRegion' : 'banner.noRide'))
 }
 
 /** A town's own operator needs no introduction, and neither does one that is followed. */
@@ -87,17 +86,19 @@ export function bannerText(wording: Wording, answer: BannerAnswer, now: Instant)
       ]
     : []
   const { headline, details } = statementOf(wording, answer, Boolean(striker), now)
-  const order = striker && orderText(wording, striker)
+  const reason =
+    striker?.miss === 'noTransport' ? t('miss.noTransport') : striker && orderText(wording, striker)
+  const cautions = unwatched.filter((what) => what !== 'noRide' || headline !== t('banner.noRide'))
   return {
     headline,
     details,
     overline: striker
       ? `${t('banner.strike')} · ${strikerText(wording, striker)}`
       : lead && !doubt
-        ? t(answer.only ? `banner.${answer.only}Only` : 'banner.none')
+        ? noStrikeText(wording, answer)
         : null,
-    remarks: [...remarks, order].flatMap((remark) => (remark && !details.includes(remark) ? remark : [])),
-    warnings: [...(doubt ? [t(`doubt.${doubt}`)] : []), ...unwatched.map((what) => t(`caution.${what}`))],
+    remarks: [...remarks, reason].flatMap((remark) => (remark && !details.includes(remark) ? remark : [])),
+    warnings: [...(doubt ? [t(`doubt.${doubt}`)] : []), ...cautions.map((what) => t(`caution.${what}`))],
   }
 }
 

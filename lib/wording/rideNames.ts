@@ -3,13 +3,13 @@ import { linesWithIds } from '@/constants/metroLines'
 import type { StrikeCard } from '@/lib/answers/cards'
 import { groupBy, sortedBy, unique, without, type Group } from '@/lib/lists'
 import { companyKey, companyName, isSupport, stopsOthers } from '@/lib/strikes/companyKeys'
-import { modesOf, type Coverage } from '@/lib/strikes/lanes'
+import { modesIn, type Coverage } from '@/lib/strikes/lanes'
 import { townsStruck } from '@/lib/travel/localFirms'
 import { sailsLagoon } from '@/lib/travel/networks'
 import type { Ride } from '@/lib/travel/rides'
 import type { Cause, ServiceStatus } from '@/lib/travel/status'
 import { distinctions, linesText, modeName, placeText, modeWords, strikeGloss, supportName } from './titles'
-import { shortList, type Wording } from './wording'
+import { listText, shortList, type Wording } from './wording'
 
 export type SentenceSubject = { text: string; isPlural: boolean }
 
@@ -18,7 +18,7 @@ function typeWords(wording: Wording, covers: Coverage[], isRegional = false): st
   const { t } = wording
   const rest = covers.filter(({ network }) => network !== 'funicular')
   if (rest.length === 0) return t('modeWord.funicular')
-  const names = modesOf(rest.map((one) => ({ covers: one }))).map((mode) =>
+  const names = modesIn(rest).map((mode) =>
     mode === 'train' && isRegional ? 'regionalTrain' : modeName(mode, rest),
   )
   return modeWords(
@@ -29,7 +29,7 @@ function typeWords(wording: Wording, covers: Coverage[], isRegional = false): st
 
 const MOST_TYPES_NAMED = 2
 
-/** One company's part, or the whole sector's: "ATVO buses", "ATAC", "trains". */
+/** Some companies' part, or the whole sector's: "ATVO buses", "ATAC", "trains". */
 function partName(
   wording: Wording,
   covers: Group<Coverage>,
@@ -37,8 +37,10 @@ function partName(
   ride?: Ride,
 ): SentenceSubject {
   const [first] = covers
-  const carriers = first.companies.some(stopsOthers) ? [] : first.companies.map(companyName)
-  const company = ride?.operator?.name ?? shortList(carriers, 1)
+  const companies = covers.flatMap((one) => one.companies)
+  const carriers = companies.some(stopsOthers) ? [] : unique(companies.map(companyName))
+  const company =
+    ride?.operator?.name ?? (carriers.length > 2 ? shortList(carriers, 1) : listText(wording, carriers))
   const modes = unique(covers.flatMap((one) => one.modes))
   if (covers.every(({ lineIds }) => lineIds.length > 0)) {
     const lines = linesWithIds(covers.flatMap(({ lineIds }) => lineIds))
@@ -70,13 +72,16 @@ export function subjectOf(wording: Wording, cause: Cause | ServiceStatus, ride?:
     const lines = linesWithIds([ride.line.id, ...cause.covers.flatMap(({ lineIds }) => lineIds)])
     return { text: linesText(wording, lines), isPlural: lines.length > 1 }
   }
+  if (notice.indirect && notice.sectorWide && !ride?.operator)
+    return { text: typeWords(wording, cause.covers), isPlural: true }
   // A railway's windows are for regional trains only.
   const isRegional = notice.mainline && 'outlook' in cause && cause.outlook.phase === 'usual'
   const covers = cause.covers.map((one) => (isSupport(notice) ? { ...one, companies: [] } : one))
   const everyones = covers.flatMap(({ companies, modes }) => (companies.length === 0 ? modes : []))
+  const isOneType = modesIn(covers).length === 1
   const parts = groupBy(
     covers.filter(({ companies, modes }) => companies.length === 0 || without(modes, everyones).length > 0),
-    ({ companies }) => companies.map(companyKey).join(),
+    ({ companies }) => (isOneType ? 0 : companies.map(companyKey).join()),
   ).map((part) => partName(wording, part, isRegional && part[0].modes.join() === 'train', ride))
   const texts = unique(parts.map(({ text }) => text))
   return { text: shortList(texts, 2), isPlural: texts.length > 1 || parts[0]!.isPlural }

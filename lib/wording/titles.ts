@@ -5,7 +5,7 @@ import { isRegionCode } from '@/constants/regions'
 import { common, groupBy, unique, without } from '@/lib/lists'
 import { provincesIn, regionOf } from '@/lib/strikes/area'
 import { companyName, isSupport } from '@/lib/strikes/companyKeys'
-import type { Coverage } from '@/lib/strikes/lanes'
+import { modesIn, type Coverage } from '@/lib/strikes/lanes'
 import { MODES, type Mode, type Strike, type Target } from '@/lib/strikes/model'
 import { holdsServices } from '@/lib/strikes/services'
 import { freesWholeCompany } from '@/lib/travel/freed'
@@ -71,11 +71,10 @@ export const modeName = (mode: Mode, covers: readonly Coverage[]): Mode | 'vapor
 export function coveredModesText(wording: Wording, covers: readonly Coverage[]): string {
   const rest = covers.filter(({ network }) => network !== 'funicular')
   if (rest.length === 0 && covers.length > 0) return wording.t('network.funicular')
-  const text = modesText(
-    wording,
-    rest.flatMap(({ modes }) => modes),
+  return modesText(wording, modesIn(rest)).replace(
+    wording.t('mode.ferry'),
+    wording.t(`mode.${modeName('ferry', rest)}`),
   )
-  return text.replace(wording.t('mode.ferry'), wording.t(`mode.${modeName('ferry', rest)}`))
 }
 
 const regionNames = ({ t }: Wording, codes: readonly string[]): string[] =>

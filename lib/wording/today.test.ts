@@ -44,6 +44,17 @@ test('a ride with other hours has its own bar, and shares the one caveat', () =>
   ])
 })
 
+test('rides that share a row name whose each note is', () => {
+  const strikes = strikesOf(
+    { revoked: true },
+    { ...RAIL, company: 'TRENORD', revoked: true },
+    { first: FRIDAY + 1, text: 'dalle 9 alle 13' },
+  )
+  expect(todayOf(strikes, MILAN).rows).toMatchObject([
+    { phase: 'Strike called off', notes: ['M1: Strike tomorrow: 09:00–13:00.'] },
+  ])
+})
+
 test('a row judges the departures that the banner does not', () => {
   const trips = ['07:30', '18:20'].map((time) => ({
     id: time,
@@ -83,6 +94,21 @@ test('another firm’s buses are introduced', () => {
   ])
 })
 
+test('a postponed general strike delays every type, and its worst departure leads', () => {
+  const strikes = strikesOf(GENERAL).map((strike) => ({ ...strike, order: 'postpones', indirect: true }))
+  const trips = ['07:30', '10:00'].map((time) => ({
+    id: time,
+    time,
+    weekdays: [5],
+    mode: 'metro',
+    lineId: 'milan-m1',
+  }))
+  expect(todayOf(strikes, { ...MILAN, trips }).headline).toBe('Your 10:00 on M1 may be delayed')
+  expect(todayOf(strikes, { towns: [TOWNS.milan], sectors: ['train', 'bus'] }).headline).toBe(
+    'Delays possible on trains and buses',
+  )
+})
+
 test('someone with only trips is answered for those', () => {
   const trips = [{ id: 't', mode: 'train', date: '2027-03-20', places: [TOWNS.rome] }]
   const visitor = { ...PICKED, regionCodes: [], trips }
@@ -91,23 +117,23 @@ test('someone with only trips is answered for those', () => {
   expect(todayOf(strikesOf(RAIL), visitor)).toMatchObject({ ...said, tone: 'amber' })
 })
 
-test.each([[{ order: 'shortens' }, 'red', 'Metro A and B may stop at 08:30']])(
-  'an order is said once, and never as a strike of support staff: %j',
-  (byOrder, tone, headline) => {
-    const today = todayOf(
-      strikesOf(ATAC).map((strike) => ({ ...strike, ...byOrder })),
-      ROME,
-    )
-    expect(today).toMatchObject({
-      tone,
-      headline,
-      overline: expect.stringMatching(/^Strike today · ATAC( metro)?$/),
-    })
-    const { details, remarks, rows, cards } = today
-    expect(
-      [...details, ...remarks, ...rows[0].notes, ...cards[0].remarks].filter((text) =>
-        /order|staff/.test(text),
-      ),
-    ).toEqual([`A ministry order ${byOrder.order} this strike, unless a court lifts it.`])
-  },
-)
+test.each([
+  [{ order: 'shortens' }, 'red', 'Metro A and B may stop at 08:30'],
+  [{ order: 'postpones', indirect: true }, 'amber', 'Delays possible on Metro A and B'],
+])('an order is said once, and never as a strike of support staff: %j', (byOrder, tone, headline) => {
+  const today = todayOf(
+    strikesOf(ATAC).map((strike) => ({ ...strike, ...byOrder })),
+    ROME,
+  )
+  expect(today).toMatchObject({
+    tone,
+    headline,
+    overline: expect.stringMatching(/^Strike today · ATAC( metro)?$/),
+  })
+  const { details, remarks, rows, cards } = today
+  expect(
+    [...details, ...remarks, ...rows[0].notes, ...cards[0].remarks].filter((text) =>
+      /order|staff/.test(text),
+    ),
+  ).toEqual([`A ministry order ${byOrder.order} this strike, unless a court lifts it.`])
+})

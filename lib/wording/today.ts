@@ -3,21 +3,22 @@ import { barOf, isFollowed, isSafe, marksOf, unnamedOperatorsOf, type Alert } fr
 import type { StrikeCard } from '@/lib/answers/cards'
 import type { FollowCard } from '@/lib/answers/follows'
 import type { TodayAnswer } from '@/lib/answers/today'
-import { groupBy, sortedBy, without, type Group } from '@/lib/lists'
+import { groupBy, sortedBy, unique, without } from '@/lib/lists'
 import { shapeOf } from '@/lib/strikes/timeline'
 import type { Instant } from '@/lib/time/days'
 import { alertText, alsoAffectedText } from './alertText'
 import { bannerText, ribbonText } from './banner'
 import { cardHours, cardRemarks, cardScope } from './cardText'
 import { departureLines, followNotes, notNamedText, phaseText } from './followText'
-import { sentencesText, type Wording } from './wording'
+import { rideName } from './rideNames'
+import { labelled, listText, sentencesText, type Wording } from './wording'
 
 const MOST_LINES = 3
 
 /** A filter that lets each sentence through once, less those already `said`. */
-function once(said: (string | null)[]): (sentence: string) => boolean {
+function once(said: string[]): (sentence: string) => boolean {
   const keyOf = (text: string) => sentencesText([text])
-  const seen = new Set(said.flatMap((text) => (text ? keyOf(text) : [])))
+  const seen = new Set(said.map(keyOf))
   return (sentence) => !seen.has(keyOf(sentence)) && Boolean(seen.add(keyOf(sentence)))
 }
 
@@ -31,7 +32,7 @@ function furtherLines(wording: Wording, alerts: Alert[], room: number, now: Inst
   ).map(([first]) => first)
   if (!lead) return []
   const told = rest.filter(({ alert }) => alert.kind !== 'ended')
-  // A followed ride's row judges its safe departures.
+  // A ride with the answer's hours is only named, and a followed one's row judges its safe departures.
   const worthALine = told.filter(({ alert }) =>
     alert.kind === 'service'
       ? hoursOf(alert) !== hoursOf(lead.alert) || lead.alert.kind !== 'service'
@@ -40,10 +41,8 @@ function furtherLines(wording: Wording, alerts: Alert[], room: number, now: Inst
   const alsoAfter = (lines: typeof told) => {
     const spokenOf = [lead, ...lines].map(({ alert }) => alert.status)
     const left = without(told, lines).map(({ alert }) => alert)
-    return alsoAffectedText(
-      wording,
-      left.filter((alert) => !isSafe(alert) || !spokenOf.includes(alert.status)),
-    )
+    const unsaid = left.filter((alert) => !isSafe(alert) || !spokenOf.includes(alert.status))
+    return alsoAffectedText(wording, unsaid)
   }
   const fitsAll = worthALine.length + (alsoAfter(worthALine) ? 1 : 0) <= room
   const lines = fitsAll ? worthALine : worthALine.slice(0, room - 1)
@@ -52,9 +51,13 @@ function furtherLines(wording: Wording, alerts: Alert[], room: number, now: Inst
   return [
     ...lines.map(({ alert, headline, details }) => {
       const isDetailed = alert.kind === 'service' && !isFollowed(alert)
-      return { alert, sentences: [headline, ...(isDetailed ? details.filter(isNew) : [])] }
+      return {
+        alert,
+        isSafe: isSafe(alert),
+        sentences: [headline, ...(isDetailed ? details.filter(isNew) : [])],
+      }
     }),
-    ...(also ? [{ alert: null, sentences: [also] }] : []),
+    ...(also ? [{ alert: null, isSafe: false, sentences: [also] }] : []),
   ]
 }
 
@@ -76,40 +79,36 @@ export type TopText = ReturnType<typeof topText>
 
 const barShape = ({ isHit, services }: FollowCard) => (isHit ? shapeOf(services[0]!.segments) : '')
 
-/** Followed rides of which the same is true share a row. Those that are hit come first. */
+/** Followed rides with the same status, until the same time, share a row. Those that are hit come first. */
 function followRows(wording: Wording, answer: TodayAnswer, top: TopText, isNew: (text: string) => boolean) {
   const ribbon = top.ribbon ?? ''
   const judged = [answer.alerts[0], ...top.lines.map(({ alert }) => alert)].flatMap((alert) =>
     alert?.kind === 'departure' ? alert.trip : [],
   )
-  const isDrawn = once([shapeOf(top.bar?.segments ?? [])])
+  const isUndrawn = once([shapeOf(top.bar?.segments ?? [])])
   // "Runs again 15:00–18:00" adds nothing to "Service is guaranteed 15:00–18:00".
   const ranges = top.details.join().match(/\d\d:\d\d–\d\d:\d\d/g) ?? []
-  const rows = answer.follows.map((card) => ({
-    card,
-    phase: phaseText(wording, card, ribbon),
-    notes: followNotes(wording, card, ribbon),
-  }))
-  return groupBy(
-    sortedBy(rows, ({ card }) => [Number(!card.isHit)]),
-    ({ card, phase, notes }) => [card.state, barShape(card), phase, ...notes].join(),
-  ).map((group) => {
-    const [{ card, phase, notes }] = group
-    const cards = group.map((row) => row.card) as Group<FollowCard>
-    const isNewShape = card.isHit && isDrawn(barShape(card))
+  const notesOf = (card: FollowCard) => followNotes(wording, card, ribbon)
+  const phaseOf = (card: FollowCard) => phaseText(wording, card, ribbon)
+  const follows = sortedBy(answer.follows, ({ isHit }) => [Number(!isHit)])
+  return groupBy(follows, (card) => card.state + phaseOf(card)).map((cards) => {
+    const [first] = cards
+    const { day, isHit, services } = first
+    const phase = phaseOf(first)
+    const hasBar = isHit && unique(cards.map(barShape)).length === 1 && isUndrawn(barShape(first))
+    const notes = unique(cards.flatMap(notesOf)).flatMap((note) => {
+      const rides = cards.flatMap((card) =>
+        notesOf(card).includes(note) ? rideName(wording, card.ride) : [],
+      )
+      if ((!hasBar && ranges.some((range) => note.includes(range))) || !isNew(note)) return []
+      const needsName = rides.length < cards.length || follows.some((card) => `${phaseOf(card)}.` === note)
+      return needsName ? labelled(wording, listText(wording, rides), note) : note
+    })
     // The status always has its reason, which no card need then repeat.
     isNew(phase)
-    return {
-      cards,
-      phase,
-      departures: cards.flatMap((one) => departureLines(wording, one, judged, cards.length > 1)),
-      notes: notes.filter(
-        (note) => (isNewShape || !ranges.some((range) => note.includes(range))) && isNew(note),
-      ),
-      bar: isNewShape
-        ? { day: card.day, segments: card.services[0]!.segments, marks: cards.flatMap(marksOf) }
-        : null,
-    }
+    const departures = cards.flatMap((card) => departureLines(wording, card, judged, cards.length > 1))
+    const bar = hasBar ? { day, segments: services[0]!.segments, marks: cards.flatMap(marksOf) } : null
+    return { cards, phase, departures, notes, bar }
   })
 }
 
@@ -128,12 +127,7 @@ function sharedCards(wording: Wording, cards: StrikeCard[], isNew: (text: string
 
 /** What is below the banner. Strikes that are elsewhere are folded away, and keep their cards whole. */
 export function belowText(wording: Wording, answer: TodayAnswer, top: TopText) {
-  const isNew = once([
-    top.headline,
-    ...top.details,
-    ...top.remarks,
-    ...top.lines.flatMap(({ sentences }) => sentences),
-  ])
+  const isNew = once([...top.details, ...top.remarks, ...top.lines.flatMap(({ sentences }) => sentences)])
   const others = answer.cards.filter(({ level }) => level === 'elsewhere')
   return {
     rows: followRows(wording, answer, top, isNew),

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { Share } from 'react-native'
 import { DateField, TimeField } from '@/components/pickers/WallFields'

@@ -42,7 +42,6 @@ export const today = {
     strikes: 'Heutige Streiks',
     next: 'Nächster Streik: {{day}}',
     addRegions: 'Regionen hinzufügen',
-    addRegionsHint: 'Ohne sie sehen Sie nur landesweite Streiks und Generalstreiks.',
     week: 'Nächste 7 Tage',
     dismiss: 'Ausblenden: {{what}}',
     addTowns: 'Ihren Ort hinzufügen',

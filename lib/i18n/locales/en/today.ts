@@ -42,7 +42,6 @@ export const today = {
     strikes: 'Today’s strikes',
     next: 'Next strike: {{day}}',
     addRegions: 'Add your regions',
-    addRegionsHint: 'Without them you see only national and general strikes.',
     week: 'Next 7 days',
     dismiss: 'Dismiss: {{what}}',
     addTowns: 'Add your town',

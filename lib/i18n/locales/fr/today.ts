@@ -42,7 +42,6 @@ export const today = {
     strikes: 'Grèves du jour',
     next: 'Prochaine grève : {{day}}',
     addRegions: 'Ajoutez vos régions',
-    addRegionsHint: 'Sans elles, vous ne voyez que les grèves nationales et générales.',
     week: '7 prochains jours',
     dismiss: 'Masquer : {{what}}',
     addTowns: 'Ajoutez votre ville',

@@ -42,7 +42,6 @@ export const today = {
     strikes: 'Scioperi di oggi',
     next: 'Prossimo sciopero: {{day}}',
     addRegions: 'Aggiungi le tue regioni',
-    addRegionsHint: 'Senza, vedi solo gli scioperi nazionali e generali.',
     week: 'Prossimi 7 giorni',
     dismiss: 'Nascondi: {{what}}',
     addTowns: 'Aggiungi il tuo comune',
