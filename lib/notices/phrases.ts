@@ -7,10 +7,10 @@ export const noPhrases = <Value>(): Phrases<Value> => ({ value: undefined, next:
 /** The node for a sequence of words, made if it is new. */
 export function phraseNode<Value>(root: Phrases<Value>, words: readonly string[]): Phrases<Value> {
   let node = root
-  for (const word of words) {
+  for (let at = 0; at < words.length; at++) {
     const next = (node.next ??= new Map<string, Phrases<Value>>())
-    let child = next.get(word)
-    if (!child) next.set(word, (child = noPhrases<Value>()))
+    let child = next.get(words[at]!)
+    if (!child) next.set(words[at]!, (child = noPhrases<Value>()))
     node = child
   }
   return node

@@ -98,7 +98,7 @@ function planOf(
       mayBeWindows,
       deniesWindows: text.deniesWindows,
       isAlone: text.isOneClause,
-      usualHours: usualHoursOf(statement.subject, notice),
+      usualHours: hours.length > 1 ? usualHoursOf(statement.subject, notice) : [],
     },
     notice,
   )

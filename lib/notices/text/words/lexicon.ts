@@ -16,10 +16,11 @@ const unstemmed = setOf(fold(vocabulary.UNSTEMMED))
 export const ofThe = new Set(vocabulary.TIME_WORDS.ofThe.split(', '))
 
 /** Italian marks gender and number in the last vowels. The dash keeps a stem apart from a short word. */
-export const stemOf = (word: string): string =>
-  word.length < 5 || unstemmed.has(word)
-    ? word
-    : `${word.slice(0, 3)}${word.slice(3).replace(/i?[aeiou]$/, '')}-`
+export function stemOf(word: string): string {
+  if (word.length < 5 || unstemmed.has(word)) return word
+  const vowels = 'aeiou'.includes(word[word.length - 1]!) ? (word[word.length - 2] === 'i' ? 2 : 1) : 0
+  return `${word.slice(0, word.length - vowels)}-`
+}
 
 /** `spellings` holds each word of the vocabulary in its order, with its stem. */
 const grammar = lazily(() => {
@@ -28,7 +29,7 @@ const grammar = lazily(() => {
   const spelt = (word: string) => spellings.get(word) ?? spellings.set(word, stemOf(word)).get(word)!
   const add = (list: string, meaning: Meaning) => {
     for (const phrase of fold(list).split(',')) {
-      const words = phrase.trim().replace('/', ' / ').split(' ')
+      const words = phrase.trim().split(' ')
       phraseNode(phrases, words.filter((word) => !fillers.has(word)).map(spelt)).value ??= meaning
     }
   }
@@ -46,7 +47,9 @@ const grammar = lazily(() => {
   for (const [name, minutes] of Object.entries(vocabulary.PARTS_OF_AN_HOUR))
     add(name, { kind: 'partOfHour', minutes })
   const acronyms = setOf(vocabulary.ACRONYMS)
-  const words = [...spellings.keys(), ...fillers].filter((word) => !acronyms.has(word))
+  const words = Array.from(spellings.keys())
+    .concat(Array.from(fillers))
+    .filter((word) => !acronyms.has(word))
   // Names are matched as spelt, so these come after the words that a typo may stand for.
   add(vocabulary.UNION_NAMES, { kind: 'union' })
   add(vocabulary.TRENITALIA_DIVISIONS, { kind: 'operator', operatorIds: ['trenitalia'] })

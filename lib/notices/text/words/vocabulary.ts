@@ -419,7 +419,7 @@ export const MODE_WORDS: ModeWords[] = [
 ]
 
 /** "To and from" a place. */
-export const ROUTE_WORDS = `da e per, da e verso, da o per, da o verso, da/per, da/verso, verso, partenza e arrivo,
+export const ROUTE_WORDS = `da e per, da e verso, da o per, da o verso, da / per, da / verso, verso, partenza e arrivo,
   arrivo e partenza, partenza o arrivo, arrivo o partenza, diretti`
 
 /** Names that are everyday words too. They count only in their own notice, or after a word such as "province". */
