@@ -70,6 +70,15 @@ describe('a record', () => {
     expect(strikes).toMatchObject([{ firstDay: FRIDAY, modes: expect.arrayContaining(['train']) }])
   })
 
+  test.each([
+    ['DALLE 21.00 DEL 11/3', '?00:00-24:00'],
+    ['DALLE 3.00 ALLE 2.00 DEL 13/3', '03:00-06:00 ~06:00-09:00 09:00-18:00 ~18:00-21:00 21:00-24:00'],
+  ])('keeps trains on its day when they strike %s', (hours, expected) => {
+    const { strikes } = registerOf([{ ...OF_ALL, hours: `24 ORE - FERROVIARIO: ${hours}` }])
+    const general = strikes.find(({ isGeneral }) => isGeneral)
+    expect(hoursOf(general, 'train')).toBe(expected)
+  })
+
   test('is read when its hours and unions have changed places', () => {
     const strike = recordStrikeOf({ hours: 'OSR USB', unions: '4 ORE: DALLE 9.00 ALLE 13.00' })
     expect([strike.unions, hoursOf(strike)]).toEqual(['USB', '09:00-13:00'])

@@ -14,7 +14,8 @@ import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { withSavedIds } from './identity'
 import type { Register } from './model'
-import { strikesOfRecord, type RegisterRow } from './records'
+import { strikesOfRecord } from './records'
+import type { RegisterRow } from './rows'
 
 /** `note` may be null throughout. */
 const JUDGED_FROM = {
