@@ -89,12 +89,12 @@ export const warns = (alert: Alert): boolean => ORDER.indexOf(placeOf(alert)) < 
 
 const KINDS: Ride['kind'][] = ['trip', 'line', 'operator', 'type']
 
-/** During a stay, its rides and the day's trips come before those at home, though not before a departure at risk. */
+/** During a stay, its rides and the trips still to leave come before those at home, though not before a departure at risk. */
 function tierOf(alert: Alert, isAway: boolean): number {
   const { isHit, isHere, ride } = alert.status
   if (placeOf(alert) === 'departureAtRisk') return 0
   if (!isHit || (alert.kind !== 'service' && alert.kind !== 'departure')) return 3
-  return isHere || (isAway && ride.kind === 'trip') ? 1 : 2
+  return isHere || (isAway && ride.kind === 'trip' && alert.kind === 'departure') ? 1 : 2
 }
 
 const rankOf = (alert: Alert, isAway: boolean) => [

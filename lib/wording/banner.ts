@@ -7,6 +7,7 @@ import { roundedUp } from '@/lib/strikes/timeline'
 import type { Instant } from '@/lib/time/days'
 import { townsStruck } from '@/lib/travel/localFirms'
 import { existsIn } from '@/lib/travel/networks'
+import type { RideStatus } from '@/lib/travel/status'
 import { alertText, alsoAffectedText, wholeDayText, type Statement } from './alertText'
 import { limitSentence, orderText } from './cardText'
 import { endTime } from './hours'
@@ -102,12 +103,14 @@ export function bannerText(wording: Wording, answer: BannerAnswer, now: Instant)
   }
 }
 
-/** "Strike tomorrow · Your 08:55 on M2 is at risk", and what else is. Today's answer may have given its windows. */
-export function ribbonText(wording: Wording, [lead, ...rest]: Alert[], today?: Alert): string {
-  const hasWindows = !(
-    today?.kind === 'service' &&
-    today.status.ride === lead!.status.ride &&
-    today.cause.outlook.nextDay.length > 0
+/** "Strike tomorrow · Your 08:55 on M2 is at risk", and what else is. Rides that are `told` of give their own windows. */
+export function ribbonText(
+  wording: Wording,
+  [lead, ...rest]: Alert[],
+  told: Pick<RideStatus, 'ride' | 'services'>[] = [],
+): string {
+  const hasWindows = !told.some(
+    ({ ride, services }) => ride === lead!.status.ride && services.some(({ outlook }) => outlook.nextDay[0]),
   )
   const main = rest.filter((alert) => (alert.kind === 'service' ? alert.cause.isMain : !isSafe(alert)))
   return sentencesText([

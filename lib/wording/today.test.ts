@@ -76,6 +76,19 @@ test('a row leaves tomorrow’s hours to the ribbon', () => {
   ])
 })
 
+test('an overnight strike gives the next day’s windows once', () => {
+  const { ribbon, details, rows } = todayOf(
+    strikesOf({ ...RAIL, company: 'TRENORD', last: FRIDAY + 1, text: 'dalle 21 alle 21' }),
+    MILAN,
+    '20:00',
+  )
+  expect([ribbon, details, rows[0].notes]).toEqual([
+    'Strike tomorrow · Trenord at risk: until 21:00',
+    ['Regional trains usually run Sat 06:00–09:00, from 18:00'],
+    [],
+  ])
+})
+
 test('stoppages with the same type, area and hours share the widest one’s card', () => {
   const hours = { ...RAIL, text: 'dalle 9 alle 17' }
   const { cards } = todayOf(

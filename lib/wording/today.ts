@@ -66,11 +66,15 @@ export function topText(wording: Wording, answer: TodayAnswer, now: Instant) {
   const { alerts, tomorrow } = answer
   const unnamed = unnamedOperatorsOf(alerts)
   const caveat = unnamed[0] ? { text: notNamedText(wording, unnamed), url: unnamed[0].website } : null
+  const lines = furtherLines(wording, alerts, MOST_LINES - (caveat ? 1 : 0), now)
+  const told = [alerts[0], ...lines.map(({ alert }) => alert)].flatMap((alert) =>
+    alert?.kind === 'service' ? alert.status : [],
+  )
   return {
     ...bannerText(wording, answer, now),
-    ribbon: tomorrow.length > 0 ? ribbonText(wording, tomorrow, alerts[0]) : null,
+    ribbon: tomorrow.length > 0 ? ribbonText(wording, tomorrow, [...told, ...answer.follows]) : null,
     bar: alerts[0] ? barOf(alerts[0]) : null,
-    lines: furtherLines(wording, alerts, MOST_LINES - (caveat ? 1 : 0), now),
+    lines,
     caveat,
   }
 }

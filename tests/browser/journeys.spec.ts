@@ -1,5 +1,5 @@
 import { MILAN_COMMUTER } from '@/scripts/lib/appPage'
-import { FRIDAY, WITH_WINDOW, at, freshFeedOf } from '../support/notices'
+import { FRIDAY, GENERAL, WITH_WINDOW, at, freshFeedOf } from '../support/notices'
 import { ROUTES, expect, test } from './app'
 
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' })
@@ -92,6 +92,25 @@ for (const language of ['en', 'de', 'uk']) {
     expect(bar.y + bar.height).toBeLessThan((await page.getByTestId('tab-today').boundingBox()).y)
   })
 }
+
+test('the answer and every followed ride are on the first screen, and no range is broken', async ({
+  page,
+  open,
+  calendar,
+}) => {
+  calendar.text = freshFeedOf(GENERAL)
+  await page.setViewportSize({ width: 390, height: 844 })
+  const rides = {
+    followedLineIds: ['milan-m1', 'milan-m2'],
+    followedOperatorIds: ['trenord'],
+    sectors: ['metro'],
+    occasionalSectors: ['metro'],
+  }
+  await open('/', { now: at('07:00'), preferences: { ...MILAN_COMMUTER, ...rides } })
+  const last = await page.getByTestId('operator-card-trenord').boundingBox()
+  expect(last.y + last.height).toBeLessThan((await page.getByTestId('tab-today').boundingBox()).y)
+  await expect(page.getByText('15:00–18:00', { exact: true })).toHaveCSS('white-space', 'nowrap')
+})
 
 test('every route opens by its address', async ({ page, open }) => {
   const marks = [
