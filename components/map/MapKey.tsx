@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native'
+import { Footnote } from '@/components/ui/Note'
 import { Strip } from '@/components/ui/Strip'
 import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
@@ -27,9 +28,7 @@ export function MapKey({ regions, quiet, onSelect }: Omit<RegionMapProps, 'selec
   return (
     <>
       <View style={layout.wrap} accessible>
-        <Text variant="caption" muted>
-          {t('map.legend')}
-        </Text>
+        <Footnote>{t('map.legend')}</Footnote>
         {mapShades.map((shade, count) => (
           <View key={shade} style={layout.row}>
             <Swatch count={count} />

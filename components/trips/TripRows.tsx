@@ -1,13 +1,8 @@
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { Icon } from '@/components/ui/Icon'
+import { View } from 'react-native'
 import { layout } from '@/components/ui/layout'
-import { Footnote } from '@/components/ui/Note'
-import { IconTile, Row } from '@/components/ui/Row'
+import { Row } from '@/components/ui/Row'
 import { Tag } from '@/components/ui/Tag'
-import { Text } from '@/components/ui/Text'
-import { Touchable } from '@/components/ui/Touchable'
-import { colours, space } from '@/constants/theme'
 import type { Commute } from '@/lib/answers/tripList'
 import { useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
@@ -24,28 +19,24 @@ export const TripRow = memo(function TripRow({ trip }: { trip: Trip }) {
   const answer = useTripAnswer(trip)
   const [during] = useStayStrikes(trip.id)
   return (
-    <Touchable
+    <Row
+      icon={trip.mode}
+      title={tripName(wording, trip)}
+      subtitle={tripFacts(wording, answer, useToday())}
       onPress={() => openTrip(trip.id)}
-      style={[layout.wideRow, styles.row]}
       testID={`trip-${trip.id}`}
     >
-      <IconTile name={trip.mode} />
-      <View style={[layout.fill, styles.lines]}>
-        <Text variant="row">{tripName(wording, trip)}</Text>
-        <Footnote>{tripFacts(wording, answer, useToday())}</Footnote>
-        <View style={layout.wrap}>
-          <VerdictTag answer={answer} />
-          {during && (
-            <Tag
-              label={wording.t('trip.stayStrike', { day: dayText(wording, during.day, 'short') })}
-              tone="red"
-              icon="warning"
-            />
-          )}
-        </View>
+      <View style={layout.wrap}>
+        <VerdictTag answer={answer} />
+        {during && (
+          <Tag
+            label={wording.t('trip.stayStrike', { day: dayText(wording, during.day, 'short') })}
+            tone="red"
+            icon="warning"
+          />
+        )}
       </View>
-      <Icon name="forward" colour={colours.muted} />
-    </Touchable>
+    </Row>
   )
 })
 
@@ -76,8 +67,3 @@ export function CheckTripRow({ withHint }: { withHint: boolean }) {
     />
   )
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.gutter, paddingVertical: space.gap, justifyContent: 'flex-start' },
-  lines: { gap: space.tight },
-})

@@ -4,6 +4,7 @@ import { colours, radius, space } from '@/constants/theme'
 import { Icon } from './Icon'
 import type { IconName } from './icons'
 import { layout } from './layout'
+import { Footnote } from './Note'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -20,6 +21,8 @@ type Props = {
   action?: IconName
   expanded?: boolean
   testID?: string
+  /** What goes under its subtitle. */
+  children?: ReactNode
 }
 
 export function IconTile({ name, colour }: { name: IconName; colour?: string }) {
@@ -30,17 +33,15 @@ export function IconTile({ name, colour }: { name: IconName; colour?: string }) 
   )
 }
 
-export function Row({ title, subtitle, icon, control, onPress, external, action, expanded, testID }: Props) {
+export function Row(props: Props) {
+  const { title, subtitle, icon, control, onPress, external, action, expanded, testID, children } = props
   const content = (
     <>
       {icon && <IconTile name={icon} />}
       <View style={[layout.fill, layout.lines]}>
         <Text variant="row">{title}</Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" muted>
-            {subtitle}
-          </Text>
-        )}
+        {subtitle ? <Footnote>{subtitle}</Footnote> : null}
+        {children}
       </View>
       {onPress ? <Icon name={action ?? (external ? 'link' : 'forward')} colour={colours.muted} /> : control}
     </>
@@ -88,11 +89,7 @@ export function ChoiceRow({ label, detail, checked, onPress, role = 'checkbox', 
       {icon && <Icon name={icon} size={20} />}
       <View style={layout.fill}>
         <Text variant="lead">{label}</Text>
-        {Boolean(detail) && (
-          <Text variant="caption" muted>
-            {detail}
-          </Text>
-        )}
+        {detail ? <Footnote>{detail}</Footnote> : null}
       </View>
       <Tick checked={checked} round={role === 'radio'} />
     </Touchable>
