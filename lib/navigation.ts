@@ -1,11 +1,15 @@
 import { router } from 'expo-router'
 import { isoDate, type Day } from '@/lib/time/days'
+import type { Follow } from '@/lib/travel/rides'
 
 export const openStrike = (id: string): void => router.push({ pathname: '/strike/[id]', params: { id } })
 
 export const openLine = (id: string): void => router.push({ pathname: '/line/[id]', params: { id } })
 
 export const openOperator = (id: string): void => router.push({ pathname: '/operator/[id]', params: { id } })
+
+export const openFollow = ({ kind, id }: Follow): void =>
+  router.push({ pathname: `/${kind}/[id]`, params: { id } })
 
 export const openTrip = (id: string): void => router.push({ pathname: '/trip/[id]', params: { id } })
 

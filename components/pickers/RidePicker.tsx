@@ -15,7 +15,7 @@ import { everydayTypes } from '@/lib/travel/wholeTypes'
 import { searchRides } from '@/lib/wording/rideSearch'
 import { lineCity } from '@/lib/wording/titles'
 import { shortList } from '@/lib/wording/wording'
-import { LineRow, OperatorRow } from './FollowRows'
+import { FollowRow } from './FollowRow'
 import { WholeTypes } from './WholeTypes'
 
 /** The list of rides, the nearest first, or what a search finds. With `withStatus` it has only lines and operators, which lead to their screens. */
@@ -30,14 +30,14 @@ export function RidePicker({ withStatus }: { withStatus?: boolean }) {
 
   const cityCard = (lines: Group<MetroLine>) => (
     <Card key={lines[0].city} title={lineCity(wording, lines[0])} icon="metro">
-      {lines.map((line) => (
-        <LineRow key={line.id} line={line} withStatus={withStatus} />
+      {lines.map(({ id }) => (
+        <FollowRow key={id} kind="line" id={id} withStatus={withStatus} />
       ))}
     </Card>
   )
   const operatorRows = (operators: Operator[], inLongList = false) =>
-    operators.map((operator) => (
-      <OperatorRow key={operator.id} operator={operator} withStatus={withStatus} inLongList={inLongList} />
+    operators.map(({ id }) => (
+      <FollowRow key={id} kind="operator" id={id} withStatus={withStatus} inLongList={inLongList} />
     ))
   const followedAmong = (operators: Operator[]) => {
     const names = operators.flatMap(({ id, name }) => (travel.followedOperatorIds.includes(id) ? name : []))

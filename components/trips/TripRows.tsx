@@ -6,7 +6,7 @@ import { Tag } from '@/components/ui/Tag'
 import type { Commute } from '@/lib/answers/tripList'
 import { useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
-import { openLine, openOperator, openTrip, openTripCheck } from '@/lib/navigation'
+import { openFollow, openTrip, openTripCheck } from '@/lib/navigation'
 import type { Trip } from '@/lib/travel/model'
 import { dayText } from '@/lib/wording/dateText'
 import { commuteFacts, commuteName, tripFacts, tripName } from '@/lib/wording/tripText'
@@ -42,15 +42,14 @@ export const TripRow = memo(function TripRow({ trip }: { trip: Trip }) {
 
 export function CommuteRow({ commute }: { commute: Commute }) {
   const wording = useWording()
-  const { kind, id } = commute.follow
   const facts = commuteFacts(wording, commute)
   return (
     <Row
       icon="commute"
       title={commuteName(wording, commute)}
       subtitle={commute.isFollowed ? facts : `${facts}\n${wording.t('commute.unfollowed')}`}
-      onPress={() => (kind === 'line' ? openLine : openOperator)(id)}
-      testID={`commute-${id}`}
+      onPress={() => openFollow(commute.follow)}
+      testID={`commute-${commute.follow.id}`}
     />
   )
 }

@@ -36,6 +36,8 @@ export const removeTown = (town: Place): Promise<void> =>
 const listed = <Item>(items: Item[], item: Item, isListed: boolean) =>
   isListed ? unique([...items, item]) : without(items, [item])
 
+export const FOLLOW_LISTS = { line: 'followedLineIds', operator: 'followedOperatorIds' } as const
+
 type List =
   'regionCodes' | 'sectors' | 'followedLineIds' | 'followedOperatorIds' | 'mutedCompanies' | 'dismissed'
 

@@ -13,7 +13,7 @@ import { formatMinutes } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { followRide, type Follow } from '@/lib/travel/rides'
 import type { Travel, Trip } from '@/lib/travel/model'
-import { changePreferences, preferencesStore } from './preferences'
+import { changePreferences, FOLLOW_LISTS, preferencesStore } from './preferences'
 
 export const newTripId = (): string => `${now().toString(36)}-${Math.random().toString(36).slice(2, 8)}`
 
@@ -54,7 +54,7 @@ function legsOf(follow: Follow, times: CommuteTimes, travel: Travel): Trip[] {
 /** Setting times follows the line or operator. */
 export const saveCommute = (follow: Follow, times: CommuteTimes): Promise<void> =>
   changePreferences((saved) => {
-    const list = follow.kind === 'line' ? 'followedLineIds' : 'followedOperatorIds'
+    const list = FOLLOW_LISTS[follow.kind]
     return {
       [list]: unique([...saved[list], follow.id]),
       trips: [...offCommute(saved, follow), ...legsOf(follow, times, saved)],

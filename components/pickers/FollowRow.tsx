@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { FollowStatusTag } from '@/components/follows/FollowStatus'
@@ -10,50 +10,46 @@ import { Text } from '@/components/ui/Text'
 import { Toggle } from '@/components/ui/Toggle'
 import { Touchable } from '@/components/ui/Touchable'
 import { LineBadge } from '@/components/widgets/LineBadge'
-import type { MetroLine } from '@/constants/metroLines'
-import { operatorWithId, type Operator } from '@/constants/operators'
+import { linesWithIds } from '@/constants/metroLines'
 import { space } from '@/constants/theme'
 import { useWording } from '@/lib/hooks/useWording'
-import { openLine, openOperator } from '@/lib/navigation'
-import { preferencesStore, setListed } from '@/lib/storage/preferences'
+import { openFollow } from '@/lib/navigation'
+import { FOLLOW_LISTS, preferencesStore, setListed } from '@/lib/storage/preferences'
+import type { Follow } from '@/lib/travel/rides'
+import { operatorOf } from '@/lib/wording/followText'
 import { operatorGloss } from '@/lib/wording/glosses'
 import { lineCity, lineTitle } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
 
-const KINDS = {
-  line: { list: 'followedLineIds', open: openLine },
-  operator: { list: 'followedOperatorIds', open: openOperator },
-} as const
-
-type Props = {
-  kind: keyof typeof KINDS
-  id: string
-  badge: ReactNode
-  title: string
-  detail: string
-  spokenName: string
+type Props = Follow & {
   /** The row shows its status and opens its screen. Otherwise a tap on it follows it. */
   withStatus?: boolean
   /** In a long list only a followed row has a status, since every status is worked out again at each change. */
   inLongList?: boolean
 }
 
-function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus, inLongList }: Props) {
-  const { t } = useWording()
-  const { list, open } = KINDS[kind]
+export const FollowRow = memo(function FollowRow({ kind, id, withStatus, inLongList }: Props) {
+  const wording = useWording()
+  const [line] = linesWithIds([id])
+  const operator = operatorOf({ kind, id })
+  const list = FOLLOW_LISTS[kind]
   const isFollowed = useStore(preferencesStore, ({ value }) => value[list].includes(id))
+  const name = line ? `${lineCity(wording, line)} ${line.code}` : operator.name
+  const detail = line
+    ? `${operator.name} · ${line.termini.join(' – ')}`
+    : capitalised(operatorGloss(wording, operator))
   return (
     <>
       <View style={[layout.wideRow, styles.row]}>
         <Touchable
-          onPress={() => (withStatus ? open(id) : setListed(list, id, !isFollowed))}
+          onPress={() => (withStatus ? openFollow({ kind, id }) : setListed(list, id, !isFollowed))}
           style={[layout.wideRow, layout.fill, styles.summary]}
           testID={`${kind}-${id}`}
           {...(!withStatus && { role: 'checkbox', 'aria-checked': isFollowed })}
         >
-          {badge}
+          {line ? <LineBadge line={line} /> : <IconTile name={operator.modes[0]!} />}
           <View style={[layout.fill, styles.texts]}>
-            <Text variant="row">{title}</Text>
+            <Text variant="row">{line ? lineTitle(wording, line) : name}</Text>
             <Footnote>{detail}</Footnote>
             {withStatus && (isFollowed || !inLongList) && (
               <View style={layout.wrap}>
@@ -63,7 +59,7 @@ function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus, inL
           </View>
         </Touchable>
         <Toggle
-          label={t('picker.follow', { name: spokenName })}
+          label={wording.t('picker.follow', { name })}
           value={isFollowed}
           onChange={(isOn) => setListed(list, id, isOn)}
           testID={`${kind}-toggle-${id}`}
@@ -75,43 +71,6 @@ function FollowRow({ kind, id, badge, title, detail, spokenName, withStatus, inL
         </View>
       )}
     </>
-  )
-}
-
-export const LineRow = memo(function LineRow({
-  line,
-  withStatus,
-}: {
-  line: MetroLine
-  withStatus?: boolean
-}) {
-  const wording = useWording()
-  return (
-    <FollowRow
-      kind="line"
-      id={line.id}
-      badge={<LineBadge line={line} />}
-      title={lineTitle(wording, line)}
-      detail={`${operatorWithId(line.operatorId)!.name} · ${line.termini.join(' – ')}`}
-      spokenName={`${lineCity(wording, line)} ${line.code}`}
-      withStatus={withStatus}
-    />
-  )
-})
-
-type OperatorProps = { operator: Operator } & Pick<Props, 'withStatus' | 'inLongList'>
-
-export const OperatorRow = memo(function OperatorRow({ operator, ...options }: OperatorProps) {
-  return (
-    <FollowRow
-      kind="operator"
-      id={operator.id}
-      badge={<IconTile name={operator.modes[0]!} />}
-      title={operator.name}
-      detail={capitalised(operatorGloss(useWording(), operator))}
-      spokenName={operator.name}
-      {...options}
-    />
   )
 })
 
