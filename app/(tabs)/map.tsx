@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { DayChips } from '@/components/map/DayChips'
 import { MapKey } from '@/components/map/MapKey'
 import { MapTypes } from '@/components/map/MapTypes'
-import { OpenRegion } from '@/components/map/OpenRegion'
 import { RegionMap } from '@/components/map/RegionMap'
+import { RegionSheet } from '@/components/map/RegionSheet'
 import { onceShown } from '@/components/shell/onceShown'
 import { Deferred } from '@/components/ui/Deferred'
 import { layout } from '@/components/ui/layout'
@@ -64,7 +64,7 @@ function MapScreen() {
         </Deferred>
       </ScrollView>
       {region && (
-        <OpenRegion
+        <RegionSheet
           region={region}
           day={day}
           modes={modes}

@@ -1,36 +1,67 @@
-import type { ComponentType, ReactElement } from 'react'
+import { useCallback, type ComponentType } from 'react'
 import { StyleSheet, View, type FlatListProps } from 'react-native'
-import { IconButton } from '@/components/ui/Button'
+import { Button, IconButton } from '@/components/ui/Button'
 import { layout } from '@/components/ui/layout'
+import { Note } from '@/components/ui/Note'
 import { useContentStyle } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
+import { QuietNote } from '@/components/upcoming/QuietNote'
 import { StrikeRow } from '@/components/widgets/StrikeRow'
+import type { Mode } from '@/constants/modes'
 import { space } from '@/constants/theme'
+import type { Quiet } from '@/lib/answers/doubt'
+import { blankReason, regionCards, type RegionDay } from '@/lib/answers/map'
+import { useAnswer, type Facts } from '@/lib/hooks/useAnswer'
+import { useToday } from '@/lib/hooks/useLive'
 import { useWording } from '@/lib/hooks/useWording'
 import type { StrikeCard } from '@/lib/answers/cards'
+import type { Day } from '@/lib/time/days'
+import { typesText } from '@/lib/wording/calendar'
+import { dayName } from '@/lib/wording/dateText'
 
 export type SheetProps = {
-  title: string
-  subtitle: string
-  cards: StrikeCard[]
-  /** What goes above the cards, or in their place. */
-  notes: ReactElement | null
+  region: RegionDay
+  day: Day
+  modes: readonly Mode[]
+  quiet: Quiet
+  onShowAll(): void
   onClose(): void
 }
 
 type Props = SheetProps & { List: ComponentType<FlatListProps<StrikeCard>>; onOpen?(id: string): void }
 
-/** What the region sheet holds. */
-export function RegionStrikes({ title, subtitle, cards, notes, onClose, onOpen, List }: Props) {
-  const { t } = useWording()
+/** What the sheet of a tapped region holds. Only its cards are worked out. */
+export function RegionStrikes({ region, day, modes, quiet, onShowAll, onClose, onOpen, List }: Props) {
+  const wording = useWording()
+  const { t } = wording
+  const today = useToday()
+  const { code, hidden, isEve } = region
+  const cards = useAnswer(
+    useCallback(
+      ({ strikes, travel, now }: Facts) => regionCards(strikes, travel, { code, modes, day }, now),
+      [code, modes, day],
+    ),
+  )
+  const reason = blankReason(region, quiet)
+  const notes = (reason || hidden > 0 || isEve) && (
+    <View style={layout.cards}>
+      {isEve && <Note text={t('caution.trainsOnEve')} />}
+      {hidden > 0 && (
+        <Note text={t('map.hidden', { count: hidden })}>
+          <Button label={t('map.showAll')} onPress={onShowAll} />
+        </Note>
+      )}
+      {reason && <QuietNote quiet={reason} />}
+    </View>
+  )
   return (
     <>
       <View style={[layout.row, layout.column, styles.header]}>
         <View style={layout.fill}>
           <Text variant="title" heading={2}>
-            {title}
+            {t(`region.${code}`)}
           </Text>
-          <Text muted>{subtitle}</Text>
+          <Text muted>{`${dayName(wording, day, today, 'long')} · ${typesText(wording, modes)}`}</Text>
         </View>
         <IconButton icon="close" label={t('action.close')} onPress={onClose} />
       </View>
@@ -39,7 +70,7 @@ export function RegionStrikes({ title, subtitle, cards, notes, onClose, onOpen, 
         data={cards}
         keyExtractor={(card) => card.key}
         renderItem={({ item }) => <StrikeRow card={item} onOpen={onOpen} />}
-        ListHeaderComponent={notes}
+        ListHeaderComponent={notes || null}
         contentContainerStyle={useContentStyle(true)}
         initialNumToRender={5}
       />
