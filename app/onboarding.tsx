@@ -1,20 +1,19 @@
 import { Redirect, router } from 'expo-router'
 import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { PlaceSearchHandle } from '@/components/pickers/PlaceSearch'
 import { PlacesPicker } from '@/components/pickers/PlacesPicker'
 import { ReminderSettings } from '@/components/pickers/ReminderSettings'
 import { RidePicker } from '@/components/pickers/RidePicker'
 import { TransportPicker } from '@/components/pickers/TransportPicker'
 import { StepHeader } from '@/components/shell/StepHeader'
+import { BottomBar } from '@/components/ui/BottomBar'
 import { Button } from '@/components/ui/Button'
 import { KeyboardScroll } from '@/components/ui/KeyboardScroll'
 import { layout } from '@/components/ui/layout'
 import { Title } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import { StorageNote } from '@/components/widgets/DataNotes'
-import { colours, space } from '@/constants/theme'
 import { useBackButton } from '@/lib/hooks/useBackButton'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
@@ -35,7 +34,6 @@ export default function OnboardingScreen() {
   const wording = useWording()
   const { t } = wording
   const preferences = usePreferences()
-  const { bottom } = useSafeAreaInsets()
   const [step, setStep] = useState(0)
   const { name, Picker } = STEPS[step]!
   const isLast = step === STEPS.length - 1
@@ -75,13 +73,13 @@ export default function OnboardingScreen() {
           <Picker />
         )}
       </KeyboardScroll>
-      <View style={[layout.divided, styles.bar, { paddingBottom: bottom + space.gap }]}>
+      <BottomBar>
         {typesOff && (
-          <Text variant="caption" role="alert" style={layout.column}>
+          <Text variant="caption" role="alert">
             {typesOff}
           </Text>
         )}
-        <View style={[layout.wrap, layout.column]}>
+        <View style={layout.wrap}>
           <Button
             label={t('action.skip')}
             onPress={() => advance(true)}
@@ -97,17 +95,9 @@ export default function OnboardingScreen() {
             />
           </View>
         </View>
-      </View>
+      </BottomBar>
     </View>
   )
 }
 
-const styles = StyleSheet.create({
-  bar: {
-    paddingHorizontal: space.gutter,
-    paddingTop: space.gap,
-    gap: space.gap,
-    backgroundColor: colours.bars,
-  },
-  main: { flexGrow: 1 },
-})
+const styles = StyleSheet.create({ main: { flexGrow: 1 } })

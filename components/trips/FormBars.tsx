@@ -1,7 +1,6 @@
 // What stays under the trip's form while that scrolls.
-import type { ReactNode } from 'react'
 import { StyleSheet, View, useWindowDimensions } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { BottomBar } from '@/components/ui/BottomBar'
 import { Button } from '@/components/ui/Button'
 import { layout } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
@@ -14,17 +13,6 @@ import { VerdictTag } from './VerdictTag'
 const LEAST_TEXT_WIDTH = 140
 /** With larger text the reason would cover the form, and it is on the page too. */
 const LARGEST_SCALE_WITH_REASON = 1.3
-
-function Bar({ children }: { children: ReactNode }) {
-  const { bottom } = useSafeAreaInsets()
-  return (
-    <View style={[styles.bar, layout.divided, { paddingBottom: bottom }]}>
-      <View style={[layout.column, styles.content]} testID="trip-bar">
-        {children}
-      </View>
-    </View>
-  )
-}
 
 function ShortVerdict({ trip }: { trip: Trip }) {
   const answer = useTripAnswer(trip)
@@ -47,7 +35,7 @@ export function SaveBar({ trip, problem, isRefused, onSave }: SaveProps) {
   const { t } = useWording()
   const minWidth = LEAST_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, 2)
   return (
-    <Bar>
+    <BottomBar testID="trip-bar">
       <View style={layout.wrap}>
         <View style={[layout.fill, styles.verdict, { minWidth }]} aria-live="polite">
           {problem ? (
@@ -60,23 +48,19 @@ export function SaveBar({ trip, problem, isRefused, onSave }: SaveProps) {
         </View>
         <Button label={t('trip.save')} onPress={onSave} primary={!problem} testID="trip-save" />
       </View>
-    </Bar>
+    </BottomBar>
   )
 }
 
 export function LeavingBar({ onStay, onLeave }: { onStay(): void; onLeave(): void }) {
   const { t } = useWording()
   return (
-    <Bar>
+    <BottomBar testID="trip-bar">
       <Text role="alert">{t('trip.unsaved')}</Text>
       <Button label={t('trip.keepEditing')} onPress={onStay} primary />
       <Button label={t('trip.discard')} onPress={onLeave} />
-    </Bar>
+    </BottomBar>
   )
 }
 
-const styles = StyleSheet.create({
-  bar: { backgroundColor: colours.bars },
-  content: { paddingHorizontal: space.gutter, paddingVertical: space.gap, gap: space.small },
-  verdict: { gap: space.tight },
-})
+const styles = StyleSheet.create({ verdict: { gap: space.tight } })

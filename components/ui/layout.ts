@@ -5,6 +5,7 @@ export const layout = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colours.background },
   column: { width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
   content: { padding: space.gutter, gap: space.gap },
+  padded: { paddingHorizontal: space.gutter, paddingVertical: space.gap },
   card: {
     backgroundColor: colours.card,
     borderRadius: radius.card,
