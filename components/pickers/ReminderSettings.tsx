@@ -2,7 +2,6 @@ import { DeliveryNote } from '@/components/reminders/DeliveryNote'
 import { SwitchRow } from '@/components/reminders/SwitchRow'
 import { Card } from '@/components/ui/Card'
 import { Footnote, Note } from '@/components/ui/Note'
-import { Row } from '@/components/ui/Row'
 import { ExactAlarmsButton } from '@/components/widgets/RingingNote'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
@@ -26,21 +25,16 @@ export function ReminderSettings() {
           onChange={(defaultRemindersOn) => setPreferences({ defaultRemindersOn })}
         />
         {SLOTS.map((slot) => (
-          <Row
+          <TimeField
             key={slot}
-            title={t(`reminders.${slot}`)}
-            subtitle={
+            label={t(`reminders.${slot}`)}
+            hint={
               slot === 'evening' && isAfterMidnight(preferences.eveningTime)
                 ? t('reminders.afterMidnight')
                 : undefined
             }
-            control={
-              <TimeField
-                label={t(`reminders.${slot}`)}
-                value={parseMinutes(preferences[`${slot}Time`])}
-                onChange={(minutes) => setPreferences({ [`${slot}Time`]: formatMinutes(minutes) })}
-              />
-            }
+            value={parseMinutes(preferences[`${slot}Time`])}
+            onChange={(minutes) => setPreferences({ [`${slot}Time`]: formatMinutes(minutes) })}
           />
         ))}
         <SwitchRow

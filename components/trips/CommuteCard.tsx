@@ -14,7 +14,6 @@ import { askPermission } from '@/lib/reminders/actions'
 import { removeCommute, saveCommute } from '@/lib/storage/tripChanges'
 import type { Follow } from '@/lib/travel/rides'
 import { weekdayText } from '@/lib/wording/tripText'
-import { FieldRow } from './FieldRow'
 import { useTripList } from './useTrips'
 
 const OFFICE_HOURS: CommuteTimes = { weekdays: range(1, 5), out: 8 * 60, back: 18 * 60 }
@@ -73,17 +72,14 @@ export function CommuteCard({ follow }: { follow: Follow }) {
         {wouldHaveNoDay && <Note text={t('commute.noDays')} tone="red" />}
       </CardBody>
       {(['out', 'back'] as const).map((way) => (
-        <FieldRow
+        <TimeField
           key={way}
           label={t(`commute.${way}`)}
           hint={t(way === 'back' && returnsNextDay(commute) ? 'commute.nextDay' : 'tripField.italianTime')}
-        >
-          <TimeField
-            label={t(`commute.${way}`)}
-            value={commute[way]}
-            onChange={(minutes) => change({ [way]: minutes })}
-          />
-        </FieldRow>
+
+          value={commute[way]}
+          onChange={(minutes) => change({ [way]: minutes })}
+        />
       ))}
       <Row title={t('commute.remove')} action="remove" onPress={remove} testID="commute-remove" />
     </Card>

@@ -17,7 +17,6 @@ import { isLongDistance } from '@/lib/travel/railways'
 import { linesText } from '@/lib/wording/titles'
 import { CompanyField } from './CompanyField'
 import { EndField } from './EndField'
-import { FieldRow } from './FieldRow'
 
 type Props = { draft: TripDraft; onChange(changes: Partial<TripDraft>): void }
 
@@ -36,9 +35,7 @@ function When({
   const time = t(isArrival ? 'tripField.arrival' : 'tripField.time')
   return (
     <Card>
-      <FieldRow label={date}>
-        <DateField label={date} value={day} onChange={(day) => onChange({ day })} />
-      </FieldRow>
+      <DateField label={date} value={day} onChange={(day) => onChange({ day })} />
       {minutes === null ? (
         <Row
           title={t(isArrival ? 'tripField.addArrival' : 'tripField.addTime')}
@@ -54,14 +51,18 @@ function When({
           testID="trip-add-time"
         />
       ) : (
-        <FieldRow label={time} hint={t('tripField.italianTime')}>
-          <TimeField label={time} value={minutes} onChange={(minutes) => onChange({ minutes })} />
+        <TimeField
+          label={time}
+          hint={t('tripField.italianTime')}
+          value={minutes}
+          onChange={(minutes) => onChange({ minutes })}
+        >
           <IconButton
             icon="close"
             label={t('tripField.remove', { what: time })}
             onPress={() => onChange({ minutes: null })}
           />
-        </FieldRow>
+        </TimeField>
       )}
     </Card>
   )
