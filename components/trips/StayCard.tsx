@@ -5,8 +5,8 @@ import { useWording } from '@/lib/hooks/useWording'
 import { openStrike } from '@/lib/navigation'
 import type { Stay } from '@/lib/travel/model'
 import { dayText } from '@/lib/wording/dateText'
-import { townName } from '@/lib/wording/placeText'
 import { strikeName } from '@/lib/wording/titles'
+import { stayName } from '@/lib/wording/tripText'
 import { capitalised } from '@/lib/wording/wording'
 import { useStayStrikes } from './useTrips'
 
@@ -19,7 +19,7 @@ export function StayCard({ stay }: { stay: Stay }) {
     <Card>
       <Row
         icon="place"
-        title={t('trip.stay', { town: stay.places.map((place) => townName(wording, place)).join(', ') })}
+        title={stayName(wording, stay)}
         subtitle={t('trip.stayHint', { day: dayText(wording, stay.last, 'short') })}
         testID="trip-stay"
       />

@@ -5,11 +5,13 @@ import { Row } from '@/components/ui/Row'
 import { Tag } from '@/components/ui/Tag'
 import type { Commute } from '@/lib/answers/tripList'
 import { useToday } from '@/lib/hooks/useLive'
+import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { openFollow, openTrip, openTripCheck } from '@/lib/navigation'
 import type { Trip } from '@/lib/travel/model'
+import { stayAfter } from '@/lib/travel/stays'
 import { dayText } from '@/lib/wording/dateText'
-import { commuteFacts, commuteName, tripFacts, tripName } from '@/lib/wording/tripText'
+import { commuteFacts, commuteName, stayName, tripFacts, tripName } from '@/lib/wording/tripText'
 import { useStayStrikes, useTripAnswer } from './useTrips'
 import { VerdictTag } from './VerdictTag'
 
@@ -17,17 +19,24 @@ import { VerdictTag } from './VerdictTag'
 export const TripRow = memo(function TripRow({ trip }: { trip: Trip }) {
   const wording = useWording()
   const answer = useTripAnswer(trip)
+  const today = useToday()
+  const stay = stayAfter(trip, usePreferences())
+  const isStaying = stay && answer.state === 'past' && today <= stay.last
   const [during] = useStayStrikes(trip.id)
   return (
     <Row
       icon={trip.mode}
       title={tripName(wording, trip)}
-      subtitle={tripFacts(wording, answer, useToday())}
+      subtitle={tripFacts(wording, answer, today)}
       onPress={() => openTrip(trip.id)}
       testID={`trip-${trip.id}`}
     >
       <View style={layout.wrap}>
-        <VerdictTag answer={answer} />
+        {isStaying ? (
+          <Tag label={stayName(wording, stay)} tone="grey" icon="place" />
+        ) : (
+          <VerdictTag answer={answer} />
+        )}
         {during && (
           <Tag
             label={wording.t('trip.stayStrike', { day: dayText(wording, during.day, 'short') })}

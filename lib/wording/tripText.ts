@@ -6,7 +6,7 @@ import type { Commute } from '@/lib/answers/tripList'
 import { unique } from '@/lib/lists'
 import { dayFrom, formatMinutes, partsOf, type Day, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
-import type { Trip } from '@/lib/travel/model'
+import type { Stay, Trip } from '@/lib/travel/model'
 import { isTimedByArrival, provinceParts } from '@/lib/travel/places'
 import { isLongDistance, regionalRailwaysOf } from '@/lib/travel/railways'
 import { airportsFor } from '@/lib/travel/rides'
@@ -32,6 +32,9 @@ export function tripName(wording: Wording, trip: Trip): string {
     .join(' – ')
   return places ? `${type} ${places}` : carrierOf(wording, trip) || type
 }
+
+export const stayName = (wording: Wording, { places }: Stay): string =>
+  wording.t('trip.stay', { town: places.map((place) => townName(wording, place)).join(', ') })
 
 /** Whose strikes count, where the company field does not say just that. */
 export function companyNote(wording: Wording, trip: Trip): string | null {

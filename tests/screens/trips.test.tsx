@@ -204,6 +204,15 @@ test('a trip goes a week after its day', async () => {
   expect(screen.getByText(/This trip is no longer saved/)).toBeOnTheScreen()
 })
 
+test('a trip whose stay is under way is not called past', async () => {
+  const back = { ...TRAIN, id: 'b', date: isoDate(MONDAY + 3), places: [TOWNS.florence, TOWNS.rome] }
+  savePreferences({ trips: [TRAIN, back] })
+  await launch(at('10:00', MONDAY + 3), '/trips')
+  expect(byId('trip-a')).toHaveTextContent(/Your stay: Florence$/)
+  await relaunch(at('10:00', MONDAY + 4), '/trips')
+  expect(byId('trip-a')).toHaveTextContent(/Past$/)
+})
+
 test('Today works out only the trips that it shows, and one over the limit is refused', async () => {
   const trips = range(1, MAX_TRIPS).map((days) => ({ ...TRAIN, id: `${days}`, date: isoDate(FRIDAY + days) }))
   savePreferences({ trips: trips.reverse() })
