@@ -1,11 +1,8 @@
-import { useState } from 'react'
-import { View } from 'react-native'
 import { Card } from '@/components/ui/Card'
+import { Fold } from '@/components/ui/Fold'
 import type { IconName } from '@/components/ui/icons'
-import { layout } from '@/components/ui/layout'
-import { Row } from '@/components/ui/Row'
 import type { AdviceTopicId } from '@/constants/adviceFacts'
-import { adviceFor, type AdviceQuestion, type AdviceSection } from '@/lib/answers/advice'
+import { adviceFor, type AdviceQuestion } from '@/lib/answers/advice'
 import { useWording } from '@/lib/hooks/useWording'
 import { AdviceItem } from './AdviceItem'
 
@@ -22,31 +19,6 @@ const ICONS: Record<AdviceTopicId, IconName> = {
 /** With more facts than this in all, each topic starts folded. */
 const MOST_UNFOLDED = 3
 
-function Topic({ topic, facts, startsOpen }: AdviceSection & { startsOpen: boolean }) {
-  const { t } = useWording()
-  const [chosen, setChosen] = useState<boolean>()
-  const isOpen = chosen ?? startsOpen
-  return (
-    <>
-      <Row
-        title={t(`adviceTopic.${topic}`)}
-        subtitle={t(`adviceHint.${topic}`)}
-        icon={ICONS[topic]}
-        action={isOpen ? 'fold' : 'unfold'}
-        expanded={isOpen}
-        onPress={() => setChosen(!isOpen)}
-        testID={`advice-${topic}`}
-      />
-      {isOpen &&
-        facts.map((fact) => (
-          <View key={fact.id} style={layout.divided}>
-            <AdviceItem fact={fact} />
-          </View>
-        ))}
-    </>
-  )
-}
-
 export function WhatToDo(question: AdviceQuestion) {
   const { t } = useWording()
   const sections = adviceFor(question)
@@ -54,8 +26,19 @@ export function WhatToDo(question: AdviceQuestion) {
   const isShort = sections.flatMap(({ facts }) => facts).length <= MOST_UNFOLDED
   return (
     <Card title={t('whatToDo.title')} icon="advice">
-      {sections.map((section) => (
-        <Topic key={section.topic} {...section} startsOpen={isShort} />
+      {sections.map(({ topic, facts }) => (
+        <Fold
+          key={topic}
+          title={t(`adviceTopic.${topic}`)}
+          subtitle={t(`adviceHint.${topic}`)}
+          icon={ICONS[topic]}
+          startsOpen={isShort}
+          testID={`advice-${topic}`}
+        >
+          {facts.map((fact) => (
+            <AdviceItem key={fact.id} fact={fact} />
+          ))}
+        </Fold>
       ))}
     </Card>
   )

@@ -6,7 +6,7 @@ import { Row } from './Row'
 type Props = {
   title: string
   subtitle?: string
-  icon: IconName
+  icon?: IconName
   startsOpen?: boolean
   testID?: string
   children: ReactNode
@@ -14,7 +14,8 @@ type Props = {
 
 /** A card that draws its rows only once it is opened. */
 export function Fold({ startsOpen = false, children, ...heading }: Props) {
-  const [isOpen, setOpen] = useState(startsOpen)
+  const [chosen, setChosen] = useState<boolean>()
+  const isOpen = chosen ?? startsOpen
   // A long list is drawn in slices, after the chevron has turned.
   const showsRows = useDeferredValue(isOpen)
   return (
@@ -23,7 +24,7 @@ export function Fold({ startsOpen = false, children, ...heading }: Props) {
         {...heading}
         action={isOpen ? 'fold' : 'unfold'}
         expanded={isOpen}
-        onPress={() => setOpen(!isOpen)}
+        onPress={() => setChosen(!isOpen)}
       />
       {showsRows && children}
     </Card>
