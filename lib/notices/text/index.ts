@@ -109,11 +109,8 @@ export function readText(parsed: ParsedText, row: Omit<Notice, 'steps' | 'unread
   const plans = readPlans(statements, text, notice)
   const mentionsOthers = loose.some(mayNameOthers)
   const services = readServices(plans, modes, mentionsOthers, notice)
-  const unread = [
-    ...notice.unread,
-    ...droppedWindows(services, notice),
-    ...(row.trade.needsText ? [] : loose.flatMap(unappliedIn)),
-  ]
+  const unapplied = row.trade.needsText ? [] : loose.flatMap(unappliedIn)
+  const unread = [...notice.unread, ...droppedWindows(services, notice), ...unapplied]
   return {
     modes,
     services,

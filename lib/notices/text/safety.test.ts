@@ -32,6 +32,11 @@ const NOTICES = [
   { ...RAIL, ...TWO_DAYS, text: 'dalle ore 21.15 del 12/3 alle ore 20.15 del 13/3' },
   { ...RAIL, last: FRIDAY + 2, text: '48 ORE: 15.15 DEL 12/3 - 15.15 DEL 14/3' },
   { ...ATAC, text: 'settore automobilistico 15.15/19.15, metropolitana 17.15/21.15, tranvia 10.15/14.15' },
+  {
+    company: 'ARST',
+    area: 'CAGLIARI',
+    text: 'settore ferroviario dalle 9.15 alle 12.15, bus dalle 14.15 alle 18.15',
+  },
   { company: 'GEST', area: 'FIRENZE', text: 'dalle 6.30 alle 9.30 e dalle 17.00 alle 20.00' },
   {
     ...GENERAL,
@@ -124,7 +129,7 @@ test('a lost space', () => neverClearer(changedAt(/ /g, dropping)))
 test('a remark after a subject', () =>
   neverClearer(
     changedAt(
-      /(?<=metropolitana|superficie|urbano|viaggiante|ferrovie|automobilistico|tranvia) (?=dalle|\d)/g,
+      /(?<=metropolitana|superficie|ferroviario|urbano|viaggiante|ferrovie|automobilistico|tranvia) (?=dalle|\d)/g,
       inserting(
         ' (come da accordo)',
         ' (salvo revoca)',

@@ -162,8 +162,10 @@ function preambleOf(lead: Token[]): number {
     if (isStop(word)) return earlier.some(namesSomeone)
     if (!isPause(word)) return false
     const part = splitAt(earlier, isPause).at(-1) ?? []
+    // A remark after a subject does not part it from its hours.
+    if (isPreamble(part)) return !has(splitAt(earlier.slice(0, -part.length), isStop).at(-1) ?? [], 'mode')
     // "Treni garantiti, personale viaggiante dalle…": the hours are the second subject's alone.
-    return isPreamble(part) || (has(part, 'guarantee') && part.some(saysWho) && lead.slice(at).some(saysWho))
+    return has(part, 'guarantee') && part.some(saysWho) && lead.slice(at).some(saysWho)
   }
   return Math.max(lastIndexWhere(lead, closes), 0)
 }

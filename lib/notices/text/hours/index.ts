@@ -68,13 +68,10 @@ function hoursOf(statement: HoursStatement, main: HoursStatement | undefined, no
 
 function usualHoursOf({ operatorIds }: ClauseSubject, { trade }: Notice): string[][] {
   const own = operatorIds.length > 0 ? operatorIds : trade.operatorIds
-  const usual = operatorsWithIds(trade.mainline ? ['trenitalia', ...own] : own).flatMap(
-    (one) => one.usualWindows,
-  )
-  return [...usual, ...(trade.modes.includes('flight') ? [FLIGHT_WINDOWS] : [])].flatMap((one) => [
-    one.hours,
-    one.holidayHours ?? [],
-  ])
+  const operators = operatorsWithIds(trade.mainline ? ['trenitalia', ...own] : own)
+  const usual = operators.flatMap((one) => one.usualWindows)
+  if (trade.modes.includes('flight')) usual.push(FLIGHT_WINDOWS)
+  return usual.flatMap((one) => [one.hours, one.holidayHours ?? []])
 }
 
 function planOf(

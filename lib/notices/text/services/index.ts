@@ -114,12 +114,13 @@ function restOf(
   { hasMain }: Plans,
   notice: Notice,
 ): { subject: ClauseSubject; modes: Mode[] } {
+  // In a list by mode, a subject that was widened out of doubt speaks only for the modes that it names.
+  const kept = drafts.some(({ subject }) => singlesOutModes(subject)) ? common<Mode> : narrowed
   const parts = drafts
     .filter(({ subject }) => subject.isExact || !hasMain)
-    // A subject that was widened out of doubt speaks only for the modes that it names.
     .map(({ subject, modes: own }) => ({
       ...subject,
-      modes: subject.modes.length > 0 || subject.isExact ? own : narrowed(own, modesMeant(subject.modeWords)),
+      modes: isWide(subject) && !subject.isExact ? kept(own, modesMeant(subject.modeWords)) : own,
     }))
   const gaps = modes
     .map((mode) => ({ mode, left: uncovered(mode, parts, hasMain, notice) }))

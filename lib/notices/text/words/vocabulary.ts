@@ -14,7 +14,7 @@ export const IN_PLACE = 'in nel nell nella nello nei nelle negli'
 
 /** Nothing ends on one of these, so a comma after it is a slip. */
 export const LEADING = `il lo la gli le di nel nella presso della dello delle degli del dell dei dal dall dalle da al all
-  alle per con`
+  alle per con reparto`
 
 /** A comma after one of these is a slip if the word after it makes a phrase: "trasporto, aereo". */
 export const PHRASE_OPENERS = 'trasporto trasp appalti inizio fine termine intera fasce giorno alto'
