@@ -1,6 +1,7 @@
 import hash from '@emotion/hash'
 import { OPERATORS } from '@/constants/operators'
 import { strikesOf } from '@/tests/support/notices'
+import { RECORD_WORDINGS, recordStrikeOf } from '@/tests/support/records'
 import { WORDINGS } from '@/tests/wordings'
 import * as companyVocabulary from './companyVocabulary'
 import * as placeVocabulary from './placeVocabulary'
@@ -12,9 +13,10 @@ test('READER_VERSION is the fingerprint of the readings and of the tables behind
   const readings = WORDINGS.flatMap(([, wordings]) =>
     wordings.map(([who, text]) => strikesOf({ ...who, text })),
   )
+  const records = RECORD_WORDINGS.map(([record]) => recordStrikeOf(record))
   const operators = OPERATORS.map((operator) => ({ ...operator, website: null }))
   const reader = JSON.stringify(
-    [readings, operators, vocabulary, companyVocabulary, placeVocabulary, GRAMMAR],
+    [readings, records, operators, vocabulary, companyVocabulary, placeVocabulary, GRAMMAR],
     (_, value) => (value instanceof RegExp ? value.source : value),
   )
   expect(READER_VERSION).toBe(parseInt(hash(reader), 36))
