@@ -56,24 +56,17 @@ function boundsOf(lanes: Lane[], notice: Strike): { start: Bound; end: Bound } {
     spans.length > 0
       ? lanesExtent(lanes)
       : { start: Date.parse(notice.startAt), end: Date.parse(notice.endAt) }
-  const bound = (day: Day, at: Instant, atEdge: Span[], inWords: (span: Span) => boolean): Bound => ({
-    day,
-    at: atEdge.length === 0 || atEdge.some(({ known }) => known) ? at : null,
-    inWords: atEdge.some(inWords),
-  })
+  const first = spans.filter((span) => span.start === start)
+  const last = spans.filter((span) => lastEnd(span) === end)
+  const published = (at: Instant, atEdge: Span[]) =>
+    atEdge.length === 0 || atEdge.some(({ known }) => known) ? at : null
   return {
-    start: bound(
-      romeDay(start),
-      start,
-      spans.filter((span) => span.start === start),
-      (span) => span.fromServiceStart,
-    ),
-    end: bound(
-      romeDay(end - 1),
-      end,
-      spans.filter((span) => lastEnd(span) === end),
-      (span) => span.toServiceEnd,
-    ),
+    start: {
+      day: romeDay(start),
+      at: published(start, first),
+      inWords: first.some((one) => one.fromServiceStart),
+    },
+    end: { day: romeDay(end - 1), at: published(end, last), inWords: last.some((one) => one.toServiceEnd) },
   }
 }
 
