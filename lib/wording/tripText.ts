@@ -18,9 +18,7 @@ import { airportName, townName } from './placeText'
 import { exceptText, linesText, placeText, strikeName } from './titles'
 import { capitalised, listText, type Wording } from './wording'
 
-type Carried = Pick<Trip, 'lineId' | 'operatorId' | 'company'>
-
-const carrierOf = (wording: Wording, { lineId, operatorId, company }: Carried): string =>
+const carrierOf = (wording: Wording, { lineId, operatorId, company }: Trip): string =>
   linesText(wording, linesWithIds([lineId ?? ''])) || (company ?? operatorWithId(operatorId)?.name ?? '')
 
 /** "Flight Rome Fiumicino – Naples". A commute names no place, and goes by its line or operator. */
@@ -151,12 +149,8 @@ const A_SUNDAY = dayFrom(2025, 1, 5)
 export const weekdayText = (wording: Wording, weekday: number): string =>
   capitalised(dayText(wording, A_SUNDAY + weekday, 'weekday'))
 
-export const commuteName = (wording: Wording, { follow: { kind, id } }: Commute): string =>
-  carrierOf(wording, {
-    lineId: kind === 'line' ? id : null,
-    operatorId: kind === 'operator' ? id : null,
-    company: null,
-  })
+export const commuteName = (wording: Wording, { follow: { id } }: Commute): string =>
+  operatorWithId(id)?.name ?? linesText(wording, linesWithIds([id]))
 
 /** "Mon–Fri · 07:40, 18:10" */
 export function commuteFacts(wording: Wording, { weekdays, out, back }: Commute): string {
