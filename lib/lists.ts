@@ -29,6 +29,10 @@ export function groupBy<T>(items: readonly T[], keyOf: (item: T) => string | num
   return [...groups.values()]
 }
 
+/** The first item with each key. */
+export const uniqueBy = <T>(items: readonly T[], keyOf: (item: T) => string | number): T[] =>
+  groupBy(items, keyOf).map(([first]) => first)
+
 /** The whole numbers from `first` to `last`, both included. */
 export function range(first: number, last: number): number[] {
   const numbers = []

@@ -2,7 +2,7 @@ import { Card } from '@/components/ui/Card'
 import { Row } from '@/components/ui/Row'
 import type { StoppageAnswer } from '@/lib/answers/stoppage'
 import { useWording } from '@/lib/hooks/useWording'
-import { groupBy, sortedBy } from '@/lib/lists'
+import { sortedBy, uniqueBy } from '@/lib/lists'
 import { isRecordId } from '@/lib/strikes/notices'
 import { unionKeys } from '@/lib/strikes/unions'
 import type { Stoppage } from '@/lib/travel/stoppages'
@@ -21,9 +21,7 @@ export function StrikeFacts({ answer, stoppage }: { answer: StoppageAnswer; stop
   const spellings = sortedBy(stoppage.notices, ({ id }) => [Number(isRecordId(id))]).flatMap((one) =>
     one.unions.split(',').map((union) => union.trim()),
   )
-  const unions = groupBy(spellings.filter(Boolean), (union) => unionKeys(union).join() || union).map(
-    ([first]) => first,
-  )
+  const unions = uniqueBy(spellings.filter(Boolean), (union) => unionKeys(union).join() || union)
   return (
     <Card>
       <Row icon="clock" title={boundText(wording, start, 'serviceStart')} subtitle={t('detail.start')} />

@@ -1,5 +1,5 @@
 // What the app says about one trip: the rule's verdict, weighed against how far ahead the calendar is known.
-import { groupBy, range } from '@/lib/lists'
+import { range, uniqueBy } from '@/lib/lists'
 import { lanesOn } from '@/lib/strikes/laneDays'
 import type { Strike } from '@/lib/strikes/model'
 import { safeAround, type SafeEdge } from '@/lib/strikes/safeHours'
@@ -72,5 +72,5 @@ export function strikesDuring(
       .flatMap((ride) => lanesOn(rideDay(strikes, ride, day).stops, day))
       .map(({ strike }) => ({ notice: strike, day })),
   )
-  return groupBy(found, ({ notice }) => stoppageKey(notice)).map(([first]) => first)
+  return uniqueBy(found, ({ notice }) => stoppageKey(notice))
 }

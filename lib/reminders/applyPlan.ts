@@ -1,4 +1,4 @@
-import { groupBy } from '@/lib/lists'
+import { uniqueBy } from '@/lib/lists'
 import { DAY, MINUTE, type Instant } from '@/lib/time/days'
 import type { DeliveryLog, LogEntry } from './deliveryLog'
 import type { Notification, NotificationScheduler } from './localScheduler'
@@ -83,7 +83,7 @@ export async function matchPending(
   // Only the log stops a lost one from being shown at every run.
   const late = missed.filter(({ id }) => isLogged || pending.has(id))
   // They all speak of now, so two can say the same.
-  for (const [one] of groupBy(late, ({ title, body }) => title + body)) await showNow(scheduler, one)
+  for (const one of uniqueBy(late, ({ title, body }) => title + body)) await showNow(scheduler, one)
   for (const one of coming) {
     // Android lists alarms that a forced stop has cleared, and keeps inexact ones after exact ones are allowed.
     const needsSetting = !pending.has(one.id) || (uptime !== null && !isGoingOff(one))

@@ -1,4 +1,5 @@
 // What a stoppage's screen shows of its reminders. It asks the planner's own rules, so it lists only what rings.
+import { uniqueBy } from '@/lib/lists'
 import { HOUR, MINUTE, type Day, type Instant } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
 import { allNotices, isScheduled, mainDay, type Stoppage } from '@/lib/travel/stoppages'
@@ -53,14 +54,13 @@ export function controlsOf(stoppage: Stoppage, situation: Situation): Controls |
     .filter(({ status }) => allNotices(stoppage).some((notice) => status.notices.includes(notice)))
     .flatMap((trip) => tripDues(trip, situation))
     .filter(isComing)
-    .filter((due, index, all) => all.findIndex(({ name }) => name === due.name) === index)
+
+  const own = [...dues.filter(({ setting }) => setting), ...uniqueBy(ofTrips, ({ name }) => name)]
   const lateMorning = slots.find((due) => due.kind === 'morning' && !canRing(due) && !isRemoved(watch, due))
   const start = ownStart(stoppage, preferences)
   return {
     defaults: defaults.length > 0 ? 'on' : slots.some(canRing) ? 'off' : 'passed',
-    listed: [...defaults.slice(0, DEFAULTS_LISTED), ...dues.filter(({ setting }) => setting), ...ofTrips]
-      .map(listedAs)
-      .sort((a, b) => a.fireAt - b.fireAt),
+    listed: [...defaults.slice(0, DEFAULTS_LISTED), ...own].map(listedAs).sort((a, b) => a.fireAt - b.fireAt),
     noMorningOn: watch.hasDefaults && lateMorning ? lateMorning.day : null,
     start,
     offsets: MINUTES_BEFORE_START.filter((minutes) => start !== null && start - minutes * MINUTE > now),

@@ -1,5 +1,5 @@
 // When each reminder rings.
-import { groupBy } from '@/lib/lists'
+import { uniqueBy } from '@/lib/lists'
 import type { Mode } from '@/lib/strikes/model'
 import { HOUR, MINUTE, parseMinutes, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeMinutes } from '@/lib/time/rome'
@@ -154,16 +154,15 @@ function ownBell(fireAt: Instant, about: Instant, stoppage: Stoppage, situation:
 function ownDues(watch: Watch, situation: Situation): Due[] {
   const { stoppage, settings } = watch
   // Two stoppages that have become one can each bring the same reminder.
-  return groupBy(settings, (setting) => JSON.stringify({ ...setting, start: null })).flatMap(
-    ([setting]): Due[] => {
-      if (setting.kind !== 'custom' && setting.kind !== 'beforeStart') return []
-      const bells =
-        setting.kind === 'custom'
-          ? ownBell(setting.fireAt, setting.fireAt, stoppage, situation)
-          : beforeStartBell(setting, stoppage, situation)
-      return bells.map((bell) => ({ ...bell, kind: setting.kind, setting, watch }))
-    },
-  )
+  const distinct = uniqueBy(settings, (setting) => JSON.stringify({ ...setting, start: null }))
+  return distinct.flatMap((setting): Due[] => {
+    if (setting.kind !== 'custom' && setting.kind !== 'beforeStart') return []
+    const bells =
+      setting.kind === 'custom'
+        ? ownBell(setting.fireAt, setting.fireAt, stoppage, situation)
+        : beforeStartBell(setting, stoppage, situation)
+    return bells.map((bell) => ({ ...bell, kind: setting.kind, setting, watch }))
+  })
 }
 
 /** Every reminder of a scheduled stoppage that has rung today or can still ring. */

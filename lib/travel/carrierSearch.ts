@@ -1,7 +1,7 @@
 // The companies and services that someone may mean while typing a name.
 import { distance } from 'fastest-levenshtein'
 import type { Operator } from '@/constants/operators'
-import { groupBy } from '@/lib/lists'
+import { uniqueBy } from '@/lib/lists'
 import type { Mode } from '@/lib/strikes/model'
 import { carrierNames, carriersWithKey, carrierWords, runsAt, type CarrierName } from './carrierNames'
 import type { Place } from './model'
@@ -48,7 +48,5 @@ export function searchCarriers(typed: string, mode: Mode, places: Place[]): Carr
           }
         : [],
     )
-  return groupBy(offers, ({ name }) => name)
-    .slice(0, MOST_RESULTS)
-    .map(([first]) => first)
+  return uniqueBy(offers, ({ name }) => name).slice(0, MOST_RESULTS)
 }

@@ -1,9 +1,9 @@
 // The places to offer while someone types. It loads the municipalities, so import it on demand.
 import { distance } from 'fastest-levenshtein'
+import { uniqueBy } from '@/lib/lists'
 import type { Place } from './model'
 import { municipalityIndex, unlinked, wellKnownIndex, wordsOf, type Found, type Known } from './placeIndex'
 import { placeNamed, placesMentioned, type AirportOrder } from './placeNamed'
-import { isSamePlace } from './towns'
 
 export { placeNamed }
 
@@ -60,14 +60,11 @@ function nearMisses(entries: Known[], { key }: Query): Found[] {
   return key.length > 4 ? entries.filter(({ keys }) => keys.some(isNear)).map(({ found }) => found) : []
 }
 
-function firstFew(all: Found[]): Found[] {
-  const few: Found[] = []
-  for (const found of all) {
-    if (few.length < MOST_RESULTS && !few.some(({ place }) => isSamePlace(place, found.place)))
-      few.push(found)
-  }
-  return few
-}
+const firstFew = (all: Found[]): Found[] =>
+  uniqueBy(all, ({ place }) => [place.name, place.provinceCode, place.airportCode].join()).slice(
+    0,
+    MOST_RESULTS,
+  )
 
 /** The best few matches, big cities first. */
 export function searchPlaces(typed: string, airportOrder: AirportOrder = 'last'): Found[] {
