@@ -12,7 +12,7 @@ import { hasEnded, statusOf, type Cause } from '@/lib/travel/status'
 import { stoppageKey } from '@/lib/travel/stoppages'
 import type { BannerAnswer } from './banner'
 
-/** `alongside` is a type that the user's own strike stops too, and `other` one that somebody else's does. */
+/** `alongside` is a type that the strike behind the answer stops too, and `other` one that somebody else's does. */
 const TONES = {
   strike: 'red',
   alongside: 'amber',
@@ -58,7 +58,9 @@ export function tilesOf(
     strike: statuses
       .flatMap((status) => (status.isHit ? status.services : []))
       .filter((one) => !hasEnded(one)),
-    alongside: services.filter((one) => !hasEnded(one) && levelOf(one) === 'yours'),
+    alongside: services.filter(
+      (one) => !hasEnded(one) && (levelOf(one) === 'yours' || unwatched.includes('noRegion')),
+    ),
     other: sortedBy(
       services.filter((one) => !hasEnded(one)),
       (one) => [Number(levelOf(one) === 'elsewhere')],

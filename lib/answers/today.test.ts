@@ -263,6 +263,11 @@ describe('hours are joined by service', () => {
     ])
   })
 
+  test('a card names its lead service by type, where that tells it from the rest', () => {
+    const [card] = answer([{ text: 'metro dalle 9 alle 13, bus e tram dalle 14 alle 18' }], MILAN).cards
+    expect(cardHours(wording, card)).toBe('Strike (Metro): 09:00–13:00')
+  })
+
   test('unknown hours stay unknown beside known ones', () => {
     const [card] = answer(
       [
@@ -354,6 +359,7 @@ describe('colour', () => {
     const enav = { ...AIR, company: 'ENAV', text: 'dalle 9 alle 13' }
     const nowhere = { ...EVERYDAY, regionCodes: [] }
     expect(banner([enav], nowhere)).toMatch(/^amber .* Flights are at risk until 13:00$/)
+    expect(tiles([enav], nowhere)[0]).toBe('flight alongside')
     expect(textOf([enav], nowhere).warnings).toEqual([
       'No region is chosen, so local strikes are not watched.',
     ])

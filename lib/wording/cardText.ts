@@ -1,7 +1,8 @@
 // A stoppage's card in words.
 import type { StrikeCard } from '@/lib/answers/cards'
-import { unique } from '@/lib/lists'
+import { intersects } from '@/lib/lists'
 import { isSupport } from '@/lib/strikes/companyKeys'
+import { modesIn } from '@/lib/strikes/lanes'
 import type { Strike } from '@/lib/strikes/model'
 import { dayText } from './dateText'
 import { hoursText } from './hours'
@@ -23,24 +24,24 @@ export const cardScope = (wording: Wording, { services, notice }: StrikeCard): s
       .join(' · '),
   )
 
-const hoursDiffer = (wording: Wording, { services }: StrikeCard) =>
-  unique(services.map(({ segments }) => hoursText(wording, segments))).length > 1
+/** The types whose hours are not the lead service's. */
+const typesApart = (wording: Wording, { services }: StrikeCard) =>
+  services
+    .filter(({ segments }) => hoursText(wording, segments) !== hoursText(wording, services[0]!.segments))
+    .flatMap(({ covers }) => modesIn(covers))
 
 /** "Strike: 08:45–15:00". They are the lead service's, which is named where the others' differ. */
 export function cardHours(wording: Wording, card: StrikeCard): string | null {
-  const {
-    services: [lead],
-    notice,
-    runsOnUntil,
-  } = card
+  const { services, notice, runsOnUntil } = card
+  const [lead] = services
   if (!lead) return null
+  const apart = typesApart(wording, card)
   const what = wording.t(notice.indirect ? 'verdict.delays' : 'strike.title')
-  const service = hoursDiffer(wording, card) && coverageTitle(wording, lead.covers, companiesNamed(notice))
-  return labelled(
-    wording,
-    service ? `${what} (${service})` : what,
-    hoursText(wording, lead.segments, runsOnUntil),
-  )
+  const service = intersects(modesIn(lead.covers), apart)
+    ? coverageTitle(wording, lead.covers, companiesNamed(notice))
+    : coveredModesText(wording, lead.covers)
+  const hours = hoursText(wording, lead.segments, runsOnUntil)
+  return labelled(wording, apart.length > 0 ? `${what} (${service})` : what, hours)
 }
 
 /** "Limited to the Magliana depot." Words that were not understood are quoted. */
@@ -72,7 +73,7 @@ export function cardRemarks(wording: Wording, card: StrikeCard): string[] {
   if (status === 'revoked' || status === 'postponed') return card.newDate ? [newDateText(wording, card)!] : []
   const except = exceptText(wording, exceptions)
   return [
-    hoursDiffer(wording, card) && wording.t('strike.hoursDiffer'),
+    typesApart(wording, card).length > 0 && wording.t('strike.hoursDiffer'),
     orderText(wording, card),
     limitSentence(wording, limited),
     // Its hours already speak of delays, and its title may name the staff.
