@@ -15,7 +15,7 @@ import { quoteRuns } from './quoting'
 import { modesOnStrike, modesWithText, readServices } from './services'
 import { readStatements } from './subjects/statements'
 import { EVERYONE, unreadIn, type ClauseSubject } from './subjects'
-import { has, isStop, lastIndexWhere, meaningsOf, splitAt, type RuleStep, type Token } from './tokens'
+import { has, isStop, meaningsOf, splitAt, type RuleStep, type Token } from './tokens'
 import { readWords } from './words'
 
 export const MAX_TEXT_LENGTH = 2000
@@ -45,17 +45,14 @@ const between = (tokens: Token[], start: number, end: number) =>
 
 /** What follows a joining union, to the end of its sentence, is that union's alone. */
 function isJoiners(tokens: Token[], { start }: Token): boolean {
-  const earlier = between(tokens, 0, start)
-  return (
-    earlier[lastIndexWhere(earlier, ({ kind }) => kind === 'joiner' || kind === 'stop' || kind === 'close')]
-      ?.kind === 'joiner'
-  )
+  const mark = between(tokens, 0, start).findLast((token) => has([token], 'joiner', 'stop', 'close'))
+  return mark?.kind === 'joiner'
 }
 
 function placedExclusions({ exclusions, clauses, tokens }: ParsedText, subjects: ClauseSubject[]): Placed[] {
   return exclusions.map((exclusion) => {
     const { start } = exclusion.token
-    const at = lastIndexWhere(clauses, ({ hours }) => hours[0]!.token.start < start)
+    const at = clauses.findLastIndex(({ hours }) => hours[0]!.token.start < start)
     const isInside = at >= 0 && !between(tokens, clauses[at]!.hours.at(-1)!.token.end, start).some(isStop)
     const scope = isInside ? subjects[at]! : EVERYONE
     return {

@@ -1,7 +1,7 @@
 import { fillers, ofThe } from './words/lexicon'
-import { has, isSeparator, lastIndexWhere, quote, splitAt, type Token } from './tokens'
+import { has, isSeparator, quote, splitAt, type Token } from './tokens'
 
-const isMark = (word: Token) => isSeparator(word) || has([word], 'colon', 'open', 'close', 'ofThe')
+const isWord = (word: Token) => !isSeparator(word) && !has([word], 'colon', 'open', 'close', 'ofThe')
 
 /** Whether only fillers and marks lie between two words. */
 function areNeighbours(first: Token, second: Token): boolean {
@@ -13,14 +13,7 @@ function areNeighbours(first: Token, second: Token): boolean {
   return skipped.every((word) => fillers.has(word) || ofThe.has(word))
 }
 
-const trimmed = (run: Token[]) =>
-  run.slice(
-    Math.max(
-      run.findIndex((word) => !isMark(word)),
-      0,
-    ),
-    lastIndexWhere(run, (word) => !isMark(word)) + 1,
-  )
+const trimmed = (run: Token[]) => run.slice(run.findIndex(isWord), run.findLastIndex(isWord) + 1)
 
 /** Several runs of words in the text's order, and nothing of what lies between them. */
 export function quoteRuns(runs: readonly Token[][], joint = '; '): string {

@@ -73,12 +73,6 @@ export function has(tokens: readonly Token[], ...kinds: Kind[]): boolean {
   return false
 }
 
-export function lastIndexWhere<T>(items: readonly T[], test: (item: T, at: number) => boolean): number {
-  let at = items.length - 1
-  while (at >= 0 && !test(items[at]!, at)) at--
-  return at
-}
-
 /** Splits before each token that `opens` a part. */
 export function splitAt(tokens: readonly Token[], opens: (token: Token, at: number) => boolean): Token[][] {
   const parts: Token[][] = []

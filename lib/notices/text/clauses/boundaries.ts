@@ -1,5 +1,5 @@
 // Where the words between two sets of hours stop belonging to the first and start to introduce the second.
-import { has, isComma, isStop, lastIndexWhere, saysWho, type Rule, type Token } from '../tokens'
+import { has, isComma, isStop, saysWho, type Rule, type Token } from '../tokens'
 
 export type Gap = {
   words: Token[]
@@ -23,14 +23,14 @@ export const opensBracket = (words: Token[]): boolean =>
   has(words.slice(0, words.findIndex(saysWho)), 'open') && !has(words, 'close')
 
 function lastInside({ words, firstWho, lastWho }: Gap, test: (word: Token, at: number) => boolean) {
-  const found = lastIndexWhere(words, (word, at) => at > firstWho && at < lastWho && test(word, at))
+  const found = words.findLastIndex((word, at) => at > firstWho && at < lastWho && test(word, at))
   return found < 0 ? null : found
 }
 
 export const BOUNDARY_RULES: BoundaryRule[] = [
   {
     name: 'a new sentence',
-    split: ({ words }) => (words.some(isStop) ? lastIndexWhere(words, isStop) : null),
+    split: ({ words }) => (words.some(isStop) ? words.findLastIndex(isStop) : null),
     examples: { 'dalle 9 alle 13 (metro); bus dalle 14 alle 18': '"(metro)" | "; bus"' },
   },
   {

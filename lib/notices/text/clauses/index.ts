@@ -10,7 +10,6 @@ import {
   isPause,
   isSeparator,
   isStop,
-  lastIndexWhere,
   quote,
   saysWho,
   splitAt,
@@ -44,7 +43,7 @@ function takeExclusions(tokens: Token[], exclusions: ExclusionClause[]): Token[]
       kept.push(token)
       continue
     }
-    const edge = lastIndexWhere(kept, (one) => isHours(one) || isStop(one) || isPause(one))
+    const edge = kept.findLastIndex((one) => isHours(one) || isStop(one) || isPause(one))
     const isItsOwn = !isHours(kept[edge]) && kept.some(isHours) && kept.at(-1)!.kind !== 'open'
     exclusions.push({ token, before: isItsOwn ? kept.splice(edge + 1) : kept.slice(edge + 1) })
     kept.push({ ...tokenOf([token], { kind: 'comma' }), end: token.start })
@@ -68,7 +67,7 @@ function boundaryOf(
   const gap: Gap = {
     words,
     firstWho: words.findIndex(namesSomeone),
-    lastWho: lastIndexWhere(words, namesSomeone),
+    lastWho: words.findLastIndex(namesSomeone),
     firstHasSubject: first.lead.some(saysWho),
     firstAwaitsSubject: !first.lead.some(saysWho) && first.hours.some(isRange),
     secondIsFollowed:
@@ -114,7 +113,7 @@ function parted(run: Run, steps: RuleStep[]): Run[] {
 
 /** "24 ore, ridotto a 4 ore" and "dalle 13 alle 17 anziché dalle 10" keep the newer hours alone. */
 function latest(hours: Timing[]): Timing[] {
-  const reduction = lastIndexWhere(hours, (timing) => timing.cue === 'reduced' && !isDate(timing))
+  const reduction = hours.findLastIndex((timing) => timing.cue === 'reduced' && !isDate(timing))
   const kept =
     reduction > 0 ? [...hours.slice(0, reduction).filter(isDate), ...hours.slice(reduction)] : hours
   const withdrawn = kept.findIndex(({ cue }, at) => at > 0 && cue === 'insteadOf')
@@ -167,7 +166,7 @@ function preambleOf(lead: Token[]): number {
     // "Treni garantiti, personale viaggiante dalle…": the hours are the second subject's alone.
     return has(part, 'guarantee') && part.some(saysWho) && lead.slice(at).some(saysWho)
   }
-  return Math.max(lastIndexWhere(lead, closes), 0)
+  return Math.max(lead.findLastIndex(closes), 0)
 }
 
 export function readClauses(tokens: Token[], steps: RuleStep[]): Clauses {

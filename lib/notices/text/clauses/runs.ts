@@ -1,5 +1,5 @@
 // Hours that follow each other with nobody named between them form a run, which later becomes a clause.
-import { has, isHours, isPause, isSeparator, isStop, lastIndexWhere, saysWho, type Token } from '../tokens'
+import { has, isHours, isPause, isSeparator, isStop, saysWho, type Token } from '../tokens'
 import { opensBracket } from './boundaries'
 import { runsNoService, type Run } from './seams'
 import { cueIn, isRange, isTold, rangesOf, type Timing } from './timings'
@@ -12,10 +12,7 @@ export const isDateWord = (token?: Token) => token?.kind === 'date' || token?.ki
 /** In "… - 11/3 tpl intera giornata", the date is part of the next subject. */
 function isHeading(tokens: Token[], at: number): boolean {
   if (!isDateWord(tokens[at])) return false
-  const previous =
-    tokens[
-      lastIndexWhere(tokens, (token, index) => index < at && token.kind !== 'day' && token.kind !== 'for')
-    ]
+  const previous = tokens.slice(0, at).findLast(({ kind }) => kind !== 'day' && kind !== 'for')
   const rest = tokens.slice(at + 1)
   const words = rest.slice(0, Math.max(rest.findIndex(isHours), 0))
   return (
@@ -43,7 +40,7 @@ function timingOf(token: Token, before: Token[], previous?: Timing): Timing {
 
 /** "(metro compresa)," adds nobody to hours that are everyone's. */
 function onlyIncludes(words: Token[], { lead }: Run): boolean {
-  const last = lastIndexWhere(words, saysWho)
+  const last = words.findLastIndex(saysWho)
   const isOneItem = !words.slice(words.findIndex(saysWho), last).some(isPause) && !words.some(isStop)
   const isClosed = words[last + 1]?.kind === 'include' && words.slice(last).some(isSeparator)
   return last >= 0 && isOneItem && isClosed && !lead.some(saysWho)

@@ -1,6 +1,6 @@
 // Hours that follow each other are one clause's, unless a subject is meant for only some of them.
 import { addsUp, isDate, isRange, isTold, lengthOf, rangesOf, type Timing } from './timings'
-import { has, isPause, isSeparator, isStop, lastIndexWhere, saysWho, type Rule, type Token } from '../tokens'
+import { has, isPause, isSeparator, isStop, saysWho, type Rule, type Token } from '../tokens'
 
 export type Run = { lead: Token[]; hours: Timing[]; tail: Token[] }
 
@@ -8,7 +8,7 @@ export type Run = { lead: Token[]; hours: Timing[]; tail: Token[] }
 type SeamRule = Rule & { seam: (run: Run) => number }
 
 const lastSeam = (hours: Timing[], isMark: (word: Token) => boolean) =>
-  lastIndexWhere(hours, ({ before }, at) => at > 0 && before.some(isMark))
+  hours.findLastIndex(({ before }, at) => at > 0 && before.some(isMark))
 
 function isUnlike(hours: Timing[], at: number): boolean {
   const earlier = hours.slice(0, at).filter((timing) => !isDate(timing))

@@ -5,7 +5,6 @@ import {
   isIdle,
   isSeparator,
   isStop,
-  lastIndexWhere,
   type Kind,
   type MeaningOf,
   type Moment,
@@ -34,7 +33,7 @@ const CUES: Partial<Record<Kind, Cue>> = {
 
 /** What some words make of the hours after them. */
 export function cueIn(words: Token[]): Cue {
-  const at = lastIndexWhere(words, ({ kind }) => kind in CUES)
+  const at = words.findLastIndex(({ kind }) => kind in CUES)
   const cue = at < 0 ? null : CUES[words[at]!.kind]!
   const after = words.slice(at + 1)
   const saysStrike = after.some(({ kind }) => kind === 'strike')

@@ -11,7 +11,6 @@ import {
   isComma,
   isIdle,
   isSeparator,
-  lastIndexWhere,
   meaningsOf,
   quote,
   saysWho,
@@ -82,8 +81,7 @@ function reasonNamesSomeone(item: Token[]): boolean {
 /** A reason may hold a list of its own, which is no part of this one. */
 function itemsIn(list: Token[]): Token[][] {
   const isInBrackets = (at: number) =>
-    list[lastIndexWhere(list, (word, index) => index < at && (word.kind === 'open' || word.kind === 'close'))]
-      ?.kind === 'open'
+    list.slice(0, at).findLast(({ kind }) => kind === 'open' || kind === 'close')?.kind === 'open'
   const opens = (word: Token, at: number) =>
     !isInBrackets(at) &&
     (isComma(word) || word.kind === 'semicolon') &&

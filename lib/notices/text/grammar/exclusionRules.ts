@@ -1,5 +1,5 @@
 // Where an exclusion starts and ends. What it frees is for `../exclusions`.
-import { lastIndexWhere, saysWho, type Kind, type Meaning, type Token } from '../tokens'
+import { saysWho, type Kind, type Meaning, type Token } from '../tokens'
 import { CLOCK, CUE } from './listRules'
 import { as, type GrammarRule } from './rewrite'
 
@@ -11,7 +11,7 @@ function exclusionOf(parts: Token[]): Meaning | null {
   if (!parts.some(saysWho)) return null
   const words = parts.filter((part) => !isCue(part))
   const tells = (word: Token) => !OPENERS.includes(word.kind)
-  const list = words.slice(words.findIndex(tells), lastIndexWhere(words, tells) + 1)
+  const list = words.slice(words.findIndex(tells), words.findLastIndex(tells) + 1)
   return { kind: 'exclusion', list, takesBack: parts[0]!.kind === 'except' }
 }
 

@@ -12,17 +12,7 @@ import {
   placesIn,
   type Named,
 } from './targets'
-import {
-  has,
-  isComma,
-  isSeparator,
-  lastIndexWhere,
-  meaningsOf,
-  saysWho,
-  splitAt,
-  type Kind,
-  type Token,
-} from '../tokens'
+import { has, isComma, isSeparator, meaningsOf, saysWho, splitAt, type Kind, type Token } from '../tokens'
 
 export type ClauseSubject = Named & {
   words: Token[]
@@ -62,7 +52,7 @@ function labelOf(words: Token[]): string | null {
   const tells = (word: Token) => saysWho(word) || word.kind === 'joiner'
   let start = words.findIndex(tells)
   if (start < 0) return null
-  const end = lastIndexWhere(words, tells)
+  const end = words.findLastIndex(tells)
   while (start > 0 && LABEL_LEAD.includes(words[start - 1]!.kind)) start--
   while (words[start]!.kind === 'ofThe') start++
   // A subject on both sides of its hours is quoted in two parts.
