@@ -17,7 +17,7 @@ export type Punctuation = 'comma' | 'stop' | 'semicolon' | 'colon' | 'dash' | 's
 type MadeKind =
   'unknown' | 'misfit' | 'garbled' | 'route' | 'remark' | 'joiner' | 'denied' | 'setLocally' | 'otherCompany'
 
-export type BareKind = PlainKind | Punctuation | MadeKind
+export type BareKind = PlainKind | Punctuation | MadeKind | 'metroLine'
 
 export type Meaning =
   | { kind: BareKind; limit?: NamedLimit }
@@ -35,7 +35,6 @@ export type Meaning =
   /** `dayLength` is 24 hours or more. */
   | { kind: 'length' | 'dayLength'; minutes: number }
   | { kind: 'mode'; entry: ModeWords }
-  | { kind: 'metroLine'; code: string }
   | { kind: 'lines'; codes: string[]; ofMetro: boolean }
   | { kind: 'reason'; namesSomeone: boolean }
   | { kind: 'exclusion'; list: Token[]; takesBack: boolean }

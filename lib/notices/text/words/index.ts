@@ -58,14 +58,13 @@ type Piece = { key: string; stem: string; meaning: Meaning; isKnown: boolean }
 
 const readPiece = memoByKey((text: string): Piece => {
   const folded = fold(text)
-  if (LABEL.test(text)) return { key: folded, stem: folded, meaning: { kind: 'chatter' }, isKnown: true }
-  if (/^\d/.test(folded)) return { key: folded, stem: folded, meaning: figureMeaning(folded), isKnown: true }
-  if (/^m\d$/.test(folded))
-    return { key: folded, stem: folded, meaning: { kind: 'metroLine', code: folded }, isKnown: true }
-  const mark = MARKS[folded]
-  if (mark) return { key: folded, stem: folded, meaning: { kind: mark }, isKnown: true }
-  if (fillers.has(text)) return { key: folded, stem: '', meaning: { kind: 'neutral' }, isKnown: true }
-  if (ofThe.has(folded)) return { key: folded, stem: '', meaning: { kind: 'ofThe' }, isKnown: true }
+  const known = (meaning: Meaning, stem = folded): Piece => ({ key: folded, stem, meaning, isKnown: true })
+  if (LABEL.test(text)) return known({ kind: 'chatter' })
+  if (/^\d/.test(folded)) return known(figureMeaning(folded))
+  if (/^m\d$/.test(folded)) return known({ kind: 'metroLine' })
+  if (MARKS[folded]) return known({ kind: MARKS[folded] })
+  if (fillers.has(text)) return known({ kind: 'neutral' }, '')
+  if (ofThe.has(folded)) return known({ kind: 'ofThe' }, '')
   const initials = folded.replace(/\.$/, '')
   const key = isGrammar(initials) ? initials : initials.replace(/\./g, '')
   const stem = stemOf(key)

@@ -19,19 +19,11 @@ import { TIME_WORDS } from './vocabulary'
 
 type Spelt = { key: string; stem: string }
 
-/** The words in and around a time, which a number beside them gives away however short they are. */
+/** The words in and around a time, which a number beside them gives away however short they are. The first is the hour's. */
 const linkWords = lazily(() => {
   const { hour, from, to, ofThe: of } = TIME_WORDS
   return [hour, from, to, of].flatMap((list) => list.split(', ')).filter((word) => /^\w{3,5}$/.test(word))
 })
-
-const linkWordNear = (typed: string): string | undefined =>
-  linkWords().find((meant) => isOneEditAway(typed, meant))
-
-const hourWordNear = (typed: string): string | undefined =>
-  linkWords()
-    .slice(0, 1)
-    .find((meant) => isOneEditAway(typed, meant))
 
 const SHORTEST_WITH_TYPO = 4
 const SHORTEST_INFLECTED = 6
@@ -120,10 +112,10 @@ function isPlainSlip(typed: string, meant: string): boolean {
 /** Of several words that a typo is near, the one that makes a phrase with a neighbour, or else the first. */
 export function meantAt(pieces: Spelt[], at: number): string | undefined {
   const [before, { key }, after] = [pieces[at - 1], pieces[at]!, pieces[at + 1]]
-  const link = (isFigure(after) || isHourWord(after)) && linkWordNear(key)
+  const link = (isFigure(after) || isHourWord(after)) && linkWords().find((word) => isOneEditAway(key, word))
   if (link) return link
-  const unit = isFigure(before) && hourWordNear(key)
-  if (unit) return unit
+  const unit = linkWords()[0]!
+  if (isFigure(before) && isOneEditAway(key, unit)) return unit
   const isBesideFigure = pieces.slice(Math.max(at - 2, 0), at + 2).some(isFigure)
   const near = wordsNear(key)
   const follows = (first = '', second = '') => grammarPhrases().next?.get(first)?.next?.has(second)
