@@ -1,5 +1,5 @@
 // Who strikes, from a row's sector tags and company field.
-import { common, groupBy, intersects, unique } from '@/lib/lists'
+import { common, intersects, unique, uniqueBy } from '@/lib/lists'
 import { memoByKey } from '@/lib/memo'
 import { MODES, type Mode, type Strike } from '@/lib/strikes/model'
 import { spellingKey } from '@/lib/strikes/operatorCalled'
@@ -105,7 +105,7 @@ function listed(companies: Striker[]): Strike['companies'] {
     if (operators.length === 0) return isNameless ? [] : [{ name, operatorId: null }]
     return operators.map((one) => ({ name: operators.length > 1 ? one.name : name, operatorId: one.id }))
   })
-  return groupBy(entries, ({ name, operatorId }) => operatorId ?? spellingKey(name)).map(([first]) => first)
+  return uniqueBy(entries, ({ name, operatorId }) => operatorId ?? spellingKey(name))
 }
 
 /** An unknown company with the rail tag is taken for part of the national railway. */

@@ -18,13 +18,10 @@ type Whole = { from: Moment; to: Moment; known: boolean }
 
 export const dayOf = (minutes: number) => Math.floor(minutes / MINUTES_PER_DAY)
 const instantOf = (minutes: number) => romeInstant(0, minutes)
-export const toSpan = ({ start, end, days, known, fromServiceStart, toServiceEnd }: Stretch): Span => ({
-  start: instantOf(start),
-  end: instantOf(end),
-  days,
-  known,
-  fromServiceStart,
-  toServiceEnd,
+export const toSpan = (stretch: Stretch): Span => ({
+  ...stretch,
+  start: instantOf(stretch.start),
+  end: instantOf(stretch.end),
 })
 
 export function plain(start: number, end: number, known = true, days = 1): Stretch {

@@ -4,21 +4,11 @@ import type { Mode } from '@/constants/modes'
 import { operatorsWithIds } from '@/constants/operators'
 import { PROVINCES, TRAM_PROVINCES } from '@/constants/regions'
 import { holdsProvince } from '@/lib/strikes/area'
-import type { Service } from '@/lib/strikes/model'
+import type { Service, Target } from '@/lib/strikes/model'
 import type { Notice } from '../notice'
 import { namesPlace } from '../subjects/targets'
 
-export type Part = Pick<
-  Service,
-  | 'modes'
-  | 'operatorIds'
-  | 'lineIds'
-  | 'network'
-  | 'regionCodes'
-  | 'provinceCodes'
-  | 'airportCodes'
-  | 'townNames'
->
+export type Part = Target & Pick<Service, 'network'>
 
 export const METRO_PROVINCES = Object.values(CITIES).map(({ provinceCode }) => provinceCode)
 

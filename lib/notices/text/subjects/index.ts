@@ -167,11 +167,8 @@ export function readSubject(words: Token[], notice: Notice): ClauseSubject {
   const isUnread = counted.flat().some(isUnreadWord) || words.some(namesSomeoneAside)
   const isPart = has(words, 'joiner') || namesOnlyPart(counted, named, notice)
   return {
-    ...placesIn(target),
+    ...target,
     modes: isEveryNetwork(target) && !isGeneralNotice(notice) ? [] : target.modes,
-    operatorIds: target.operatorIds,
-    lineIds: target.lineIds,
-    modeWords: target.modeWords,
     words,
     label: labelOf(words),
     network: target.modes.length > 0 ? networkOf(target) : null,
