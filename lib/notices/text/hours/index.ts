@@ -110,17 +110,10 @@ function planOf(
   }
 }
 
-const looksLikeGroup = ({ words }: ClauseSubject) =>
-  has(
-    words.slice(
-      0,
-      words.findIndex((word) => !isIdle(word) && !isSeparator(word)),
-    ),
-    'staff',
-    'neutral',
-    'firms',
-    'placeWord',
-  )
+function looksLikeGroup({ words }: ClauseSubject): boolean {
+  const firstTelling = words.findIndex((word) => !isIdle(word) && !isSeparator(word))
+  return has(words.slice(0, firstTelling), 'staff', 'neutral', 'firms', 'placeWord')
+}
 
 /** Unread words with hours are a remark on the whole strike, unless they look like one more of its groups. */
 function isUnreadRemark(statement: HoursStatement, hasMain: boolean, notice: Notice): boolean {

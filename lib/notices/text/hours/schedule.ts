@@ -110,19 +110,14 @@ export const covers = (outer: HoursPlan, inner: HoursPlan): boolean =>
       .some(
         (other) =>
           other.start <= one.start &&
-          (other.days === 1
-            ? other.end >= one.end + (one.days - 1) * MINUTES_PER_DAY
-            : other.end >= one.end && other.days >= one.days),
+          (other.days === 1 ? other.end >= lastEndOf(one) : other.end >= one.end && other.days >= one.days),
       ),
   )
 
 /** 00:01 to 23:59 is a whole day, and a whole day that recurs is one stretch. */
 function roundedToWholeDays(stretch: Stretch): Stretch {
-  const startsAtMidnight = stretch.start - dayOf(stretch.start) * MINUTES_PER_DAY <= 1
-  const endsAtMidnight = (dayOf(stretch.end - 1) + 1) * MINUTES_PER_DAY - stretch.end <= 1
-  const start = startsAtMidnight && endsAtMidnight ? dayOf(stretch.start) * MINUTES_PER_DAY : stretch.start
-  const end =
-    startsAtMidnight && endsAtMidnight ? (dayOf(stretch.end - 1) + 1) * MINUTES_PER_DAY : stretch.end
+  const days = wholeDays({ first: dayOf(stretch.start), last: dayOf(stretch.end - 1) }, true)
+  const { start, end } = stretch.start - days.start <= 1 && days.end - stretch.end <= 1 ? days : stretch
   if (end - start < MINUTES_PER_DAY) return stretch
   return { ...stretch, start, end: end + (stretch.days - 1) * MINUTES_PER_DAY, days: 1 }
 }

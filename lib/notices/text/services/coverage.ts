@@ -49,14 +49,8 @@ export function uncovered(mode: Mode, all: Part[], isStrict: boolean, notice: No
   const provinces = provincesWith(mode, notice)
   if (provinces.length === 0 && !isStrict && all.some(namesPlace)) return false
   if (!coversNetworks(parts, mode, isStrict) || !coversCompanies(parts, mode, notice)) return true
-  if (
-    coversNetworks(
-      parts.filter((part) => !namesPlace(part)),
-      mode,
-      isStrict,
-    )
-  )
-    return false
+  const unplaced = parts.filter((part) => !namesPlace(part))
+  if (coversNetworks(unplaced, mode, isStrict)) return false
   // Trams are named by their city, so hours in another province that leave its trams out do not stop them.
   const speaking = mode === 'tram' && !isStrict && !notice.trade.sectorWide ? all : parts
   const left = provinces.filter(
