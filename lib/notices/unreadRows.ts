@@ -1,11 +1,12 @@
 // What can still be told of a row that is invalid, or not even JSON.
+import type { Days } from '@/lib/strikes/hours'
 import { dayFrom, type Day } from '@/lib/time/days'
 import { flagIn, idIn, withPlainKeys } from './rowFields'
 import { isFilled, type Fields } from './shape'
 import { mayConcernPassengers } from './trade'
 
 /** An invalid row that may be a passenger strike, and the days that it may be on. */
-export type UnreadRow = { id: string; days: { first: Day; last: Day }[] }
+export type UnreadRow = { id: string; days: Days[] }
 
 /** Dates further apart than this are a mistyped year, and say nothing of the days between them. */
 const LONGEST_RUN = 62
@@ -27,8 +28,8 @@ const daysIn = (text: string): Day[] =>
     return match[1] ? dayFrom(part(1), part(2), part(3)) : dayFrom(2000 + part(6), part(5), part(4))
   })
 
-function runsOf(days: Day[]): UnreadRow['days'] {
-  const runs: UnreadRow['days'] = []
+function runsOf(days: Day[]): Days[] {
+  const runs: Days[] = []
   for (const day of days.sort((a, b) => a - b)) {
     const run = runs.at(-1)
     if (run && day - run.last <= LONGEST_RUN) run.last = day

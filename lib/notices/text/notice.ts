@@ -1,16 +1,14 @@
 // What a text is read against, and what is noted while it is read.
+import type { Days } from '@/lib/strikes/hours'
 import type { Span } from '@/lib/strikes/model'
-import type { Day } from '@/lib/time/days'
 import type { NoticeArea } from '../places'
 import type { Trade } from '../trade'
 import type { RuleStep, Token } from './tokens'
 
-export type RowDays = { first: Day; last: Day }
-
 export type Notice = {
   trade: Trade
   area: NoticeArea
-  days: RowDays
+  days: Days
   /** What each rule made of the text. */
   steps: RuleStep[]
   /** The runs of words that were not understood, and so narrowed nothing. */

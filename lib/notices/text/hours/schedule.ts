@@ -1,8 +1,9 @@
 // A statement's hours are placed on the calendar.
 import { without } from '@/lib/lists'
+import type { Days } from '@/lib/strikes/hours'
 import type { Span } from '@/lib/strikes/model'
 import { MINUTES_PER_DAY } from '@/lib/time/days'
-import type { Notice, RowDays } from '../notice'
+import type { Notice } from '../notice'
 import { readRoles, type Surroundings } from './roles'
 import { daysIn, sectionsOf, type Section } from './sections'
 import {
@@ -22,20 +23,20 @@ import { readWindows } from './statedWindows'
 /** `isDoubtful` says that some of the hours were not understood, and so may cross the usual windows. */
 export type HoursPlan = { stretches: Stretch[]; windows: Span[]; isDoubtful: boolean }
 
-export const daysPlan = (days: RowDays, known: boolean, isDoubtful = false): HoursPlan => ({
+export const daysPlan = (days: Days, known: boolean, isDoubtful = false): HoursPlan => ({
   stretches: [wholeDays(days, known)],
   windows: [],
   isDoubtful,
 })
 
 /** The row's days, and whatever some stretches add to them on the eve or in the night, with unknown hours. */
-export const asUnknown = (stretches: Stretch[], row: RowDays): Stretch[] => [
+export const asUnknown = (stretches: Stretch[], row: Days): Stretch[] => [
   wholeDays(row, false),
   ...stretches.filter(({ days }) => days === 1).map((one) => ({ ...one, known: false })),
 ]
 
 /** Whether hours with no clock times cover some days whole. Windows alone mean that they do. */
-function coverWhole(hours: Timing[], { first, last }: RowDays, hasWindows: boolean): boolean {
+function coverWhole(hours: Timing[], { first, last }: Days, hasWindows: boolean): boolean {
   const length = lengthOf(hours)
   if (length !== null) return length === (last - first + 1) * MINUTES_PER_DAY
   return has(tokensOf(hours), 'wholeDay') || (hasWindows && hours.length === 0)
@@ -150,7 +151,7 @@ function joined(stretches: Stretch[]): { spans: Stretch[]; gaps: Stretch[] } {
   return { spans, gaps }
 }
 
-export function scheduleOf({ stretches, windows, isDoubtful }: HoursPlan, row: RowDays) {
+export function scheduleOf({ stretches, windows, isDoubtful }: HoursPlan, row: Days) {
   const { spans, gaps } = joined(stretches)
   const placed = spans.map(toSpan).filter(hasLength)
   // Hours that recur, and together last more than a day, would overlap themselves: the text cannot mean that.

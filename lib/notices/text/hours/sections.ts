@@ -1,5 +1,5 @@
 // A clause may give different days different hours.
-import type { RowDays } from '../notice'
+import type { Days } from '@/lib/strikes/hours'
 import { resolve, type Dating } from './stretches'
 import { isDate, isRange, type Range, type Timing } from '../clauses/timings'
 
@@ -23,7 +23,7 @@ export function sectionsOf(timings: Timing[]): Section[] {
   return sections
 }
 
-function daysOf({ token: { meaning } }: Timing, row: RowDays): RowDays {
+function daysOf({ token: { meaning } }: Timing, row: Days): Days {
   if (meaning.kind === 'period')
     return { first: resolve(meaning.first, row), last: resolve(meaning.last, row) }
   const day = meaning.kind === 'date' ? resolve(meaning.date, row) : row.first
@@ -42,7 +42,7 @@ export function daysIn({ dates, hours, datesClose }: Section, row: Dating): Dati
   const isWeekly =
     row.last - row.first >= 7 &&
     dates.some(({ token: { meaning } }) => meaning.kind === 'date' && 'weekday' in meaning.date)
-  const fits = ({ first, last }: RowDays) => first >= earliest && first <= last && last <= row.last
+  const fits = ({ first, last }: Days) => first >= earliest && first <= last && last <= row.last
   if (named.length === 0 || isWeekly || !named.every(fits)) return null
   // "dalle 21 alle 21 del 13/3" ends on that day, unless the row starts on it.
   const endsThen =

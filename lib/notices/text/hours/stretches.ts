@@ -1,13 +1,13 @@
 // Ranges of clock times are placed on a row's days.
+import type { Days } from '@/lib/strikes/hours'
 import type { Span } from '@/lib/strikes/model'
 import { MINUTES_PER_DAY, dayFrom, partsOf, type Day } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
 import { momentAt } from '../grammar/timeRules'
-import type { RowDays } from '../notice'
 import type { Range } from '../clauses/timings'
 import type { Moment, WrittenDate } from '../tokens'
 
-export type Dating = RowDays & {
+export type Dating = Days & {
   /** One mode of a general strike, which may start on the eve of the row's first day. */
   mayStartOnEve: boolean
 }
@@ -30,7 +30,7 @@ export function plain(start: number, end: number, known = true, days = 1): Stret
 
 export const lastEndOf = ({ end, days }: Stretch): number => end + (days - 1) * MINUTES_PER_DAY
 
-export const wholeDays = ({ first, last }: RowDays, known: boolean): Stretch =>
+export const wholeDays = ({ first, last }: Days, known: boolean): Stretch =>
   plain(first * MINUTES_PER_DAY, (last + 1) * MINUTES_PER_DAY, known)
 
 /** 1970 began on a Thursday. */
@@ -50,7 +50,7 @@ function daysMeant(written: Exclude<WrittenDate, { daysAfter: number }>, near: D
 }
 
 /** The day nearest to the row that a written date can mean. The year is not trusted: it is often a slip. */
-export function resolve(written: WrittenDate, row: RowDays, base = row.first): Day {
+export function resolve(written: WrittenDate, row: Days, base = row.first): Day {
   if ('daysAfter' in written) return base + written.daysAfter
   const distance = (day: Day) => Math.max(row.first - day, day - row.last, 0)
   return daysMeant(written, row.first).reduce((best, day) => (distance(day) < distance(best) ? day : best))
@@ -78,7 +78,7 @@ function placeUndated(range: Whole, setting: Dating): Stretch {
   return stretchOf(range, first, first + 1, Math.max(last - first, 1))
 }
 
-function writtenDays(range: Whole, row: RowDays): [start: Day, end: Day] {
+function writtenDays(range: Whole, row: Days): [start: Day, end: Day] {
   const { from, to } = range
   const night = isOvernight(range) ? 1 : 0
   const start = from.date ? resolve(from.date, row) : isRelative(to.date) ? row.first : null
@@ -111,19 +111,14 @@ function lasting(from: Moment, length: number): Whole {
 }
 
 /** From where the range before it ends, if that is earlier, or else from the day's start. */
-function earliestStart({ from, to }: Range, previous: Range | undefined, row: RowDays): Moment {
+function earliestStart({ from, to }: Range, previous: Range | undefined, row: Days): Moment {
   const minutes = (from ?? to)?.minutes ?? 0
   if (previous) return on(previous.to && previous.to.minutes <= minutes ? previous.to.minutes : 0, null)
   return from ?? on(0, to?.date ? partsOf(row.first) : null)
 }
 
 /** Half a range is unknown as far as its neighbours, or the ends of the row. */
-function unknownAround(
-  range: Range,
-  previous: Range | undefined,
-  next: Range | undefined,
-  row: RowDays,
-): Whole {
+function unknownAround(range: Range, previous: Range | undefined, next: Range | undefined, row: Days): Whole {
   const from = earliestStart(range, previous, row)
   const minutes = (range.from ?? range.to)?.minutes ?? MINUTES_PER_DAY
   if (next?.from && next.from.minutes > minutes) return { from, to: next.from, known: false }
@@ -134,7 +129,7 @@ function unknownAround(
   }
 }
 
-function completed(ranges: Range[], at: number, length: number | null, row: RowDays): Whole {
+function completed(ranges: Range[], at: number, length: number | null, row: Days): Whole {
   const range = ranges[at]!
   const { from, to } = range
   if (from && to) {
