@@ -1,11 +1,10 @@
 import { DeliveryNote } from '@/components/reminders/DeliveryNote'
 import { SwitchRow } from '@/components/reminders/SwitchRow'
 import { Card } from '@/components/ui/Card'
-import { Footnote, Note } from '@/components/ui/Note'
-import { ExactAlarmsButton } from '@/components/widgets/RingingNote'
+import { Footnote } from '@/components/ui/Note'
+import { ExactAlarmsNote } from '@/components/widgets/RingingNote'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { exactAlarmsStartDenied } from '@/lib/platform/exactAlarms'
 import { SLOTS } from '@/lib/reminders/model'
 import { isAfterMidnight } from '@/lib/reminders/times'
 import { setPreferences } from '@/lib/storage/preferences'
@@ -44,11 +43,7 @@ export function ReminderSettings() {
         />
       </Card>
       <Footnote>{t('reminders.phoneTime')}</Footnote>
-      {exactAlarmsStartDenied() && (
-        <Note text={t('ringing.late')} tone="grey">
-          <ExactAlarmsButton />
-        </Note>
-      )}
+      <ExactAlarmsNote tone="grey" />
     </>
   )
 }

@@ -1,12 +1,12 @@
 import { useStore } from 'zustand'
+import { DeliveryNote } from '@/components/reminders/DeliveryNote'
 import { Button } from '@/components/ui/Button'
 import { Note } from '@/components/ui/Note'
+import type { Tone } from '@/constants/theme'
 import { usePreference } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { exactAlarmsStartDenied, requestExactAlarms } from '@/lib/platform/exactAlarms'
-import { openSystemSettings } from '@/lib/platform/links'
-import { askPermission } from '@/lib/reminders/actions'
-import { deliveryStore, reconcileReminders } from '@/lib/reminders/reconcile'
+import { deliveryStore } from '@/lib/reminders/reconcile'
 import { scheduler } from '@/lib/reminders/scheduler'
 import { remindersStore } from '@/lib/reminders/store'
 import { setListed } from '@/lib/storage/preferences'
@@ -20,14 +20,18 @@ async function allowExactAlarms() {
 }
 
 /** For Settings too, since the grant can be withdrawn without the app knowing. */
-export function ExactAlarmsButton() {
+export function ExactAlarmsNote({ tone }: { tone?: Tone }) {
   const { t } = useWording()
-  return <Button label={t('ringing.allowAlarms')} onPress={allowExactAlarms} />
+  if (!exactAlarmsStartDenied()) return null
+  return (
+    <Note text={t('ringing.late')} tone={tone}>
+      <Button label={t('ringing.allowAlarms')} onPress={allowExactAlarms} />
+    </Note>
+  )
 }
 
 /** Says why reminders that are on cannot ring, or not on time, with the way to fix it. */
 export function RingingNote() {
-  const { t } = useWording()
   const { permission, failed } = useStore(deliveryStore)
   const hasDefaults = usePreference('defaultRemindersOn')
   const hasEarlyNotice = usePreference('earlyNoticeOn')
@@ -35,28 +39,6 @@ export function RingingNote() {
   const dismissed = usePreference('dismissed')
   if (!scheduler.rings || permission === null || !(hasDefaults || hasEarlyNotice || hasAny)) return null
 
-  if (permission !== 'granted') {
-    return (
-      <Note text={t('ringing.blocked')}>
-        {permission === 'denied' ? (
-          <Button label={t('reminders.openSettings')} onPress={openSystemSettings} />
-        ) : (
-          <Button label={t('reminders.allow')} onPress={askPermission} />
-        )}
-      </Note>
-    )
-  }
-  if (failed) {
-    return (
-      <Note text={t('reminders.failed')}>
-        <Button label={t('action.retry')} onPress={reconcileReminders} />
-      </Note>
-    )
-  }
-  if (!exactAlarmsStartDenied() || dismissed.includes(EXACT_ALARMS)) return null
-  return (
-    <Note text={t('ringing.late')}>
-      <ExactAlarmsButton />
-    </Note>
-  )
+  if (permission !== 'granted' || failed) return <DeliveryNote />
+  return dismissed.includes(EXACT_ALARMS) ? null : <ExactAlarmsNote />
 }

@@ -5,7 +5,6 @@ export const notice = {
     failed: 'Die Meldung konnte nicht geladen werden.',
   },
   ringing: {
-    blocked: 'Erinnerungen sind eingeschaltet, kommen aber erst an, wenn Sie Mitteilungen erlauben.',
     late: 'Erinnerungen können bis zu einer Stunde zu spät kommen, wenn „Wecker und Erinnerungen“ nicht erlaubt ist.',
     allowAlarms: 'Wecker erlauben',
   },

@@ -5,7 +5,6 @@ export const notice = {
     failed: 'The notice could not be loaded.',
   },
   ringing: {
-    blocked: 'Reminders are on, but cannot ring until you allow notifications.',
     late: 'Reminders can be up to an hour late unless you allow “Alarms & reminders”.',
     allowAlarms: 'Allow alarms',
   },

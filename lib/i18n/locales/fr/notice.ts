@@ -5,8 +5,6 @@ export const notice = {
     failed: 'Le préavis n’a pas pu être chargé.',
   },
   ringing: {
-    blocked:
-      'Les rappels sont activés, mais ne peuvent pas sonner tant que les notifications ne sont pas autorisées.',
     late: 'Les rappels peuvent avoir jusqu’à une heure de retard si « Alarmes et rappels » n’est pas autorisé.',
     allowAlarms: 'Autoriser les alarmes',
   },

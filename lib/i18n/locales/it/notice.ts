@@ -5,7 +5,6 @@ export const notice = {
     failed: 'Impossibile caricare l’avviso.',
   },
   ringing: {
-    blocked: 'I promemoria sono attivi, ma non possono suonare finché non consenti le notifiche.',
     late: 'I promemoria possono tardare fino a un’ora se non consenti «Sveglie e promemoria».',
     allowAlarms: 'Consenti le sveglie',
   },
