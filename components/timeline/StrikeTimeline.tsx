@@ -1,13 +1,11 @@
-import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { Card, CardBody } from '@/components/ui/Card'
-import { Icon } from '@/components/ui/Icon'
+import { Fold } from '@/components/ui/Fold'
 import { layout } from '@/components/ui/layout'
 import { Footnote } from '@/components/ui/Note'
 import { Text } from '@/components/ui/Text'
-import { Touchable } from '@/components/ui/Touchable'
 import { ItalianTimeNote } from '@/components/widgets/DataNotes'
-import { colours, space } from '@/constants/theme'
+import { colours } from '@/constants/theme'
 import type { StoppageAnswer, Timeline } from '@/lib/answers/stoppage'
 import { useWording } from '@/lib/hooks/useWording'
 import { unique } from '@/lib/lists'
@@ -59,42 +57,27 @@ function Days({ timeline: { runs, goesOnUntil, notes }, implied, faded }: DaysPr
   )
 }
 
-function OtherServices(props: DaysProps) {
-  const wording = useWording()
-  const [isOpen, setOpen] = useState(false)
-  return (
-    <>
-      <Touchable
-        onPress={() => setOpen(!isOpen)}
-        aria-expanded={isOpen}
-        style={[layout.row, styles.fold]}
-        testID="other-services"
-      >
-        <View style={[layout.fill, layout.lines]}>
-          <Text variant="row">{wording.t('detail.otherServices')}</Text>
-          <Footnote>{modesText(wording, props.timeline.modes)}</Footnote>
-        </View>
-        <Icon name={isOpen ? 'fold' : 'unfold'} colour={colours.muted} />
-      </Touchable>
-      {isOpen && <Days {...props} />}
-    </>
-  )
-}
-
 /** A stoppage's joined hours: the user's own services first, and the others folded. */
 export function StrikeTimeline({ answer: { notice, status, own, others } }: { answer: StoppageAnswer }) {
-  const { t } = useWording()
+  const wording = useWording()
+  const { t } = wording
   if (own.runs.length === 0) return null
   const shared = { implied: companiesNamed(notice), faded: status === 'revoked' || status === 'postponed' }
   return (
     <>
       <Card title={t(shared.faded ? 'detail.revokedHours' : 'detail.hours')} icon="clock">
         <Days timeline={own} {...shared} />
-        {others && <OtherServices timeline={others} {...shared} />}
+        {others && (
+          <Fold
+            title={t('detail.otherServices')}
+            subtitle={modesText(wording, others.modes)}
+            testID="other-services"
+          >
+            <Days timeline={others} {...shared} />
+          </Fold>
+        )}
       </Card>
       <ItalianTimeNote />
     </>
   )
 }
-
-const styles = StyleSheet.create({ fold: { paddingHorizontal: space.gutter, paddingVertical: space.gap } })
