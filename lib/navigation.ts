@@ -4,10 +4,6 @@ import type { Follow } from '@/lib/travel/rides'
 
 export const openStrike = (id: string): void => router.push({ pathname: '/strike/[id]', params: { id } })
 
-export const openLine = (id: string): void => router.push({ pathname: '/line/[id]', params: { id } })
-
-export const openOperator = (id: string): void => router.push({ pathname: '/operator/[id]', params: { id } })
-
 export const openFollow = ({ kind, id }: Follow): void =>
   router.push({ pathname: `/${kind}/[id]`, params: { id } })
 

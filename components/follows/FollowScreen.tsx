@@ -20,12 +20,13 @@ import { comingStrikes, usualWindowsOf, type FollowCard } from '@/lib/answers/fo
 import { useAnswer, useFollowCard } from '@/lib/hooks/useAnswer'
 import { usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
-import { setListed } from '@/lib/storage/preferences'
+import { FOLLOW_LISTS, setListed } from '@/lib/storage/preferences'
 import { followRide, type Follow } from '@/lib/travel/rides'
 import { dayName } from '@/lib/wording/dateText'
 import { departureLines, followNotes, notNamedText, operatorOf, phaseText } from '@/lib/wording/followText'
 import { operatorGloss } from '@/lib/wording/glosses'
-import { coverageTitle, linesText } from '@/lib/wording/titles'
+import { rideName } from '@/lib/wording/rideNames'
+import { coverageTitle } from '@/lib/wording/titles'
 import { capitalised } from '@/lib/wording/wording'
 import { FollowName } from './FollowName'
 import { StatusReason, StatusTag } from './FollowStatus'
@@ -99,7 +100,7 @@ export function FollowScreen(follow: Follow) {
   if (!card || !ride) return <NotFound text={t('line.notFound')} />
   const { line } = ride
   const operator = operatorOf(follow)
-  const list = line ? 'followedLineIds' : 'followedOperatorIds'
+  const list = FOLLOW_LISTS[follow.kind]
   return (
     <ModalScreen>
       <FollowName follow={follow} large />
@@ -110,7 +111,7 @@ export function FollowScreen(follow: Follow) {
           title={t('line.following')}
           control={
             <Toggle
-              label={t('line.follow', { line: line ? linesText(wording, [line]) : operator.name })}
+              label={t('line.follow', { line: rideName(wording, ride) })}
               value={preferences[list].includes(follow.id)}
               onChange={(isOn) => setListed(list, follow.id, isOn)}
               testID={`${follow.kind}-toggle-${follow.id}`}

@@ -80,11 +80,7 @@ export function StatusReason({ card, phase, departures, notes }: ReasonProps) {
           {text}
         </Text>
       ))}
-      {notes.length > 0 && (
-        <Text variant="caption" muted>
-          {unbroken(notes.join(' '))}
-        </Text>
-      )}
+      {notes.length > 0 && <Footnote>{unbroken(notes.join(' '))}</Footnote>}
     </View>
   )
 }

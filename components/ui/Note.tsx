@@ -31,7 +31,7 @@ export function Note({
   )
 }
 
-export function Footnote({ children }: { children: string }) {
+export function Footnote({ children }: { children: ReactNode }) {
   return (
     <Text variant="caption" muted>
       {children}

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card'
 import { layout } from '@/components/ui/layout'
 import { Touchable } from '@/components/ui/Touchable'
 import { space } from '@/constants/theme'
-import { openLine, openOperator } from '@/lib/navigation'
+import { openFollow } from '@/lib/navigation'
 import type { FollowRowText } from '@/lib/wording/today'
 
 /** Each ride has its name and status, and opens its own screen. What they share stands under the last. */
@@ -16,7 +16,7 @@ function FollowRow({ cards, bar, ...text }: FollowRowText) {
     return (
       <Touchable
         key={card.ride.key}
-        onPress={() => (kind === 'line' ? openLine : openOperator)(id)}
+        onPress={() => openFollow(card.follow)}
         style={styles.ride}
         testID={`${kind}-card-${id}`}
       >
