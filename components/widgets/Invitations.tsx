@@ -1,26 +1,30 @@
-import { router, type Href } from 'expo-router'
+import { router } from 'expo-router'
 import { View } from 'react-native'
 import { IconButton } from '@/components/ui/Button'
-import type { IconName } from '@/components/ui/icons'
 import { layout } from '@/components/ui/layout'
 import { Row } from '@/components/ui/Row'
-import { usePreferences } from '@/lib/hooks/usePreferences'
+import { usePreference, usePreferences } from '@/lib/hooks/usePreferences'
 import { useWording } from '@/lib/hooks/useWording'
 import { setListed } from '@/lib/storage/preferences'
 
-type Props = { name: 'towns' | 'follow'; icon: IconName; title: string; hint: string; href: Href }
+const INVITATIONS = {
+  towns: { icon: 'place', title: 'today.addTowns', hint: 'today.addTownsHint', href: '/filters' },
+  follow: { icon: 'metro', title: 'line.invite', hint: 'line.inviteHint', href: '/metro' },
+} as const
 
 /** It can be dismissed, for good. */
-function Invitation({ name, icon, title, hint, href }: Props) {
+function Invitation({ name }: { name: keyof typeof INVITATIONS }) {
   const { t } = useWording()
+  const { icon, title, hint, href } = INVITATIONS[name]
+  if (usePreference('dismissed').includes(name)) return null
   return (
     <View style={[layout.card, layout.row, { gap: 0 }]}>
       <View style={layout.fill}>
-        <Row icon={icon} title={title} subtitle={hint} onPress={() => router.navigate(href)} />
+        <Row icon={icon} title={t(title)} subtitle={t(hint)} onPress={() => router.navigate(href)} />
       </View>
       <IconButton
         icon="close"
-        label={t('today.dismiss', { what: title })}
+        label={t('today.dismiss', { what: t(title) })}
         onPress={() => setListed('dismissed', name, true)}
       />
     </View>
@@ -29,29 +33,12 @@ function Invitation({ name, icon, title, hint, href }: Props) {
 
 /** What would make the answer more the user's own. */
 export function Invitations() {
-  const { t } = useWording()
-  const { regionCodes, towns, followedLineIds, followedOperatorIds, dismissed } = usePreferences()
+  const { regionCodes, towns, followedLineIds, followedOperatorIds } = usePreferences()
   const followsNothing = followedLineIds.length + followedOperatorIds.length === 0
   return (
     <>
-      {regionCodes.length > 0 && towns.length === 0 && !dismissed.includes('towns') && (
-        <Invitation
-          name="towns"
-          icon="place"
-          title={t('today.addTowns')}
-          hint={t('today.addTownsHint')}
-          href="/filters"
-        />
-      )}
-      {followsNothing && !dismissed.includes('follow') && (
-        <Invitation
-          name="follow"
-          icon="metro"
-          title={t('line.invite')}
-          hint={t('line.inviteHint')}
-          href="/metro"
-        />
-      )}
+      {regionCodes.length > 0 && towns.length === 0 && <Invitation name="towns" />}
+      {followsNothing && <Invitation name="follow" />}
     </>
   )
 }
