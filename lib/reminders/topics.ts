@@ -1,7 +1,7 @@
 // What a notification speaks of: Today's alerts, in Today's order, for the days of its reminders and news.
 import { alertsOf, type Alert } from '@/lib/answers/alerts'
 import { cardOf } from '@/lib/answers/cards'
-import { groupBy, intersects, sortedBy, unique } from '@/lib/lists'
+import { intersects, sortedBy, unique, uniqueBy } from '@/lib/lists'
 import { memoByKey, memoByObject } from '@/lib/memo'
 import type { Strike, Target } from '@/lib/strikes/model'
 import { isStopped } from '@/lib/strikes/outlook'
@@ -154,7 +154,7 @@ function distinctTopics(topics: Topic[]): Topic[] {
     if (topic.kind === 'departure') return `${topic.trip.trip.id}/${topic.day}`
     return 'stoppage' in topic ? topic.stoppage.key : topics.indexOf(topic)
   }
-  return groupBy(unique(topics), identityOf).map(([topic]) => topic)
+  return uniqueBy(topics, identityOf)
 }
 
 /** The first gives the title. The day's other rides that are hit always follow, so no good news stands alone. */

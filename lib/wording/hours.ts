@@ -43,14 +43,9 @@ function strikeRanges(segments: Segment[]): Segment[] {
     )
     if (segment.kind !== 'risk' && (segment.kind !== 'usual' || isBesideUnknown)) return
     const last = ranges.at(-1)
-    if (last?.end === segment.start)
-      ranges[ranges.length - 1] = {
-        ...segment,
-        start: last.start,
-        fromServiceStart: last.fromServiceStart,
-        ranIn: last.ranIn,
-      }
-    else ranges.push(segment)
+    const { end, toServiceEnd, runsOn } = segment
+    if (last?.end === segment.start) Object.assign(last, { end, toServiceEnd, runsOn })
+    else ranges.push({ ...segment })
   })
   return ranges
 }

@@ -3,7 +3,7 @@ import { barOf, isFollowed, isSafe, marksOf, unnamedOperatorsOf, type Alert } fr
 import type { StrikeCard } from '@/lib/answers/cards'
 import type { FollowCard } from '@/lib/answers/follows'
 import type { TodayAnswer } from '@/lib/answers/today'
-import { groupBy, sortedBy, unique, without } from '@/lib/lists'
+import { groupBy, sortedBy, unique, uniqueBy, without } from '@/lib/lists'
 import { shapeOf } from '@/lib/strikes/timeline'
 import type { Instant } from '@/lib/time/days'
 import { alertText, alsoAffectedText } from './alertText'
@@ -26,10 +26,10 @@ const hoursOf = (alert: Alert) => shapeOf(barOf(alert)?.segments ?? [])
 
 /** A line for each further alert while there is room, and one that names the rest. */
 function furtherLines(wording: Wording, alerts: Alert[], room: number, now: Instant) {
-  const [lead, ...rest] = groupBy(
+  const [lead, ...rest] = uniqueBy(
     alerts.map((alert) => ({ alert, ...alertText(wording, alert, now) })),
     ({ headline }) => headline,
-  ).map(([first]) => first)
+  )
   if (!lead) return []
   const told = rest.filter(({ alert }) => alert.kind !== 'ended')
   // A ride with the answer's hours is only named, and a followed one's row judges its safe departures.
