@@ -31,13 +31,18 @@ function orderIn(note: string, modes: Mode[]): MinistryRecord['order'] {
 /** The reader's input for a record: its rows, and the texts that are read apart from its hours. */
 export function inputOf(record: RegisterRow) {
   const who = splitCategoria(record.categoria)
-  const exclusions = [who.exclusion, ...remarksIn(record.note)]
-    .map((text) => text.replace(/^[\s(*,-]+|\*/g, ''))
-    .filter((text) => /^(?:CON |AD? )?(?:ESCLUS|ECCE[TZ]|TRANNE)/i.test(text))
+  const remarks = [who.exclusion, ...remarksIn(record.note)].map((text) => text.replace(/^[\s(*,-]+|\*/g, ''))
+  const joining = remarks.filter((text) => /^ADE[SR]I/i.test(text))
+  const exclusions = without(remarks, joining).filter((text) => /ESCLUS|ECCE[TZ]|TRANNE|\bNON\b/i.test(text))
+  // A union may join for the very type that the caller spares.
+  const joinedFor = joining.flatMap((text) =>
+    typesIn(/ PER (.*)/i.exec(text.replace(/ESCLUS.*/i, ''))?.[1] ?? ''),
+  )
   const limit = limitOf(who)
   return {
     ...rowsOf(record, who),
     who,
+    kept: joinedFor.flatMap(({ modes }) => modes),
     limit: limit && `solo ${limit}: intera giornata`,
     exclusion: exclusions.length > 0 ? `intera giornata. ${exclusions.join('. ')}` : '',
   }
@@ -49,7 +54,7 @@ export function strikesOfRecord(
   readAt: string,
   parse: typeof parseText,
 ): RecordStrike[] {
-  const { rows, moved, who, limit, exclusion } = inputOf(record)
+  const { rows, moved, who, kept, limit, exclusion } = inputOf(record)
   return rows.flatMap((row, index) => {
     const read = (modalita: string) => readRow({ ...row, last: row.first, modalita }, parse)
     const wide = rowToStrike(row, readAt, parse)
@@ -63,7 +68,7 @@ export function strikesOfRecord(
       exclusions: [],
       exclusionText: null,
       ...freed?.text,
-      excludedModes: [...without(allModes, freed?.text.modes ?? allModes), ...ownDay],
+      excludedModes: [...without(allModes, [...(freed?.text.modes ?? allModes), ...kept]), ...ownDay],
     })
     const { id, modes, companies } = strike
     const order = orderIn(record.note, modes)

@@ -84,4 +84,9 @@ export const RECORD_WORDINGS = [
     { ...OF_ALL, note: 'ADESIONE OS ESEMPIO CON ESCLUSIONE DEL TPL' },
     'all: train metro bus tram flight ferry taxi in Italy',
   ],
+  [{ ...OF_ALL, note: 'SETTORE TRASPORTI ESCLUSO' }, 'all: nothing in Italy'],
+  [
+    { ...OF_ALL, note: 'ESCLUSO IL SETTORE TRASPORTI - ADESIONE OS ESEMPIO PER IL TPL' },
+    'all: metro bus tram in Italy',
+  ],
 ]
