@@ -37,13 +37,13 @@ export type Trade = Pick<
   needsText?: true
 }
 
-const tagsOfSector = memoByKey((sector: string): SectorTag[] => {
+function tagsOfSector(sector: string): SectorTag[] {
   const text = fold(sector).replace(/\s+/g, ' ')
   const tags = Object.entries(SECTOR_TAGS).flatMap(([tag, words]) =>
     words.test(text) ? (tag as SectorTag) : [],
   )
   return tags.length > 0 || OTHER_SECTOR_TAGS.test(text) ? tags : ['unknown']
-})
+}
 
 const tagsOf = memoByKey((sectors: string): SectorTag[] => unique(sectors.split(',').flatMap(tagsOfSector)))
 
@@ -51,9 +51,8 @@ export const hasTransportTag = (sectors: string): boolean =>
   intersects(tagsOf(sectors), [...SECTOR_TRAITS, 'general', 'multi'])
 
 /** A quick test that spares the rows of other trades any further reading. */
-export const mayConcernPassengers = memoByKey(
-  (sectors: string): boolean => hasTransportTag(sectors) || tagsOf(sectors).includes('unknown'),
-)
+export const mayConcernPassengers = (sectors: string): boolean =>
+  hasTransportTag(sectors) || tagsOf(sectors).includes('unknown')
 
 const GENERAL: Trade = {
   sector: 'general',

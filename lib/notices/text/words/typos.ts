@@ -30,7 +30,7 @@ const SHORTEST_INFLECTED = 6
 const SHORTEST_UNMISTAKABLE = 8
 
 /** Doubling the wrong consonant is one slip: "marritimo". */
-const undoubled = memoByKey((word: string) => word.replace(/(.)\1/g, '$1'))
+const undoubled = (word: string) => word.replace(/(.)\1/g, '$1')
 
 /** A word with another ending than the vocabulary's may have a letter missing, extra or swapped, or if long, wrong. */
 function isNear(typed: string, stem: string, meant: string): boolean {
@@ -51,7 +51,7 @@ const startingNear = memoByKey((letter: string) =>
 )
 
 /** The grammar words that an unknown word is one edit away from. A municipality's name is no typo. */
-const wordsNear = memoByKey((typed: string): string[] => {
+function wordsNear(typed: string): string[] {
   if (typed.length < 3) return []
   const stem = stemOf(typed)
   const near = unique([...startingNear(typed[0]!), ...startingNear(typed[1]!)]).filter(
@@ -61,7 +61,7 @@ const wordsNear = memoByKey((typed: string): string[] => {
   return [isSwap, isOneEditAway]
     .flatMap((isClose) => near.filter((meant) => isClose(typed, meant)))
     .concat(near)
-})
+}
 
 /** A short first word is too often a mere prefix, and two modes together are a name: "Trambus". */
 function areTwoWords(first: string, second: string): boolean {
@@ -76,11 +76,11 @@ function areTwoWords(first: string, second: string): boolean {
 }
 
 /** Where a space is missing from a grammar word and the word or place after it, or -1. A typo is the likelier slip. */
-export const missingSpaceIn = memoByKey((typed: string): number => {
+export function missingSpaceIn(typed: string): number {
   for (let at = 3; at < typed.length - 1; at++)
     if (areTwoWords(typed.slice(0, at), typed.slice(at))) return wordsNear(typed).length > 0 ? -1 : at
   return -1
-})
+}
 
 const isFigure = (piece?: Spelt) => piece !== undefined && /^\d/.test(piece.key)
 const isHourWord = (piece?: Spelt) =>
