@@ -1,6 +1,5 @@
 // Which changes to a stoppage this user should hear of, and when.
 import hash from '@emotion/hash'
-import { memoByObject } from '@/lib/memo'
 import type { Preferences } from '@/lib/storage/preferencesSchema'
 import type { Strike } from '@/lib/strikes/model'
 import { isRecordId } from '@/lib/strikes/notices'
@@ -27,12 +26,12 @@ export const NEWS_KEEPS = DAY
 
 export const ONE_SYNC = 10 * MINUTE
 
-export const basisOf = memoByObject((preferences: Preferences): string => {
+export function basisOf(preferences: Preferences): string {
   const travel = everydayTravel(preferences)
   const fields = Object.keys(travelSchema.shape).map((field) => travel[field as keyof Travel])
   const { defaultRemindersOn, earlyNoticeOn, onboarded } = preferences
   return hash(JSON.stringify([fields, defaultRemindersOn, earlyNoticeOn, onboarded, ...(travel.stays ?? [])]))
-})
+}
 
 /** Whether some strikes come to light only through a new reader or the first register, and were not just added. */
 export const isFoundByUpgrade = (notices: Strike[], { saved, sources, now }: Situation): boolean =>

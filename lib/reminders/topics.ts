@@ -163,10 +163,11 @@ export function topicsOf(dues: Due[], news: News[], at: Instant, situation: Situ
   const today = romeDay(at)
   const onDay = memoByKey((day: Day) => rideTopics(day, at, situation))
   const trips = [...dues, ...news].flatMap((one) => ('trip' in one && one.trip?.status) || [])
-  const strikeDays = unique([
+  const told = [
     ...dues.flatMap(({ watch, day }) => (watch ? daysOf(watch.stoppage, preferences, day).slice(0, 1) : [])),
     ...news.flatMap((one) => daysTold(one, at, situation)),
-  ])
+  ]
+  const strikeDays = uniqueBy(told, ({ concern, day }) => concern.stoppage.key + day)
   const keys = strikeDays.map(({ concern }) => concern.stoppage.key)
   const days = unique([...strikeDays, ...trips].map(({ day }) => day)).sort((a, b) => a - b)
 

@@ -51,10 +51,6 @@ function partIn(stoppage: Stoppage, travel: Travel, day: Day | null = null): Con
 
 export type StrikeDay = { day: Day; concern: Concern; services: ServiceStatus[]; end: Instant }
 
-const strikeDays = memoByObject((_travel: Travel) =>
-  memoByObject((_stoppage: Stoppage) => new Map<Day, StrikeDay[]>()),
-)
-
 function strikeDay(stoppage: Stoppage, travel: Travel, day: Day): StrikeDay[] {
   const concern = partIn(stoppage, travel, day)
   if (!concern) return []
@@ -65,13 +61,8 @@ function strikeDay(stoppage: Stoppage, travel: Travel, day: Day): StrikeDay[] {
 }
 
 /** The days from `today` on which a stoppage disrupts some travel. */
-export function daysOf(stoppage: Stoppage, travel: Travel, today: Day): StrikeDay[] {
-  const byDay = strikeDays(travel)(stoppage)
-  return daysPlanned(stoppage, Math.max(stoppage.firstDay, today)).flatMap((day) => {
-    if (!byDay.has(day)) byDay.set(day, strikeDay(stoppage, travel, day))
-    return byDay.get(day)!
-  })
-}
+export const daysOf = (stoppage: Stoppage, travel: Travel, today: Day): StrikeDay[] =>
+  daysPlanned(stoppage, Math.max(stoppage.firstDay, today)).flatMap((day) => strikeDay(stoppage, travel, day))
 
 /** When the user's lead service is first stopped. Null where nobody published that. */
 export function ownStart(stoppage: Stoppage, travel: Travel): Instant | null {
