@@ -101,7 +101,6 @@ export function LastUpdated() {
           {t('data.lastUpdated', { when: deviceTimeText(wording, Date.parse(lastSuccessAt), deviceZone) })}
         </Footnote>
       )}
-      <ItalianTimeNote />
     </View>
   )
 }
