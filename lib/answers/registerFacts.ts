@@ -1,5 +1,5 @@
 // What the ministry's register adds to a stoppage's screen.
-import { groupBy, unique } from '@/lib/lists'
+import { unique, uniqueBy } from '@/lib/lists'
 import type { Strike } from '@/lib/strikes/model'
 import { isRecordId } from '@/lib/strikes/notices'
 import { allNotices, isScheduled, type Stoppage } from '@/lib/travel/stoppages'
@@ -7,10 +7,10 @@ import { allNotices, isScheduled, type Stoppage } from '@/lib/travel/stoppages'
 /** `lead` is the notice that gives the user's hours. Another union's postponement says nothing of it. */
 export function registerFacts(stoppage: Stoppage, lead: Strike) {
   const all = allNotices(stoppage)
-  const records = groupBy(
+  const records = uniqueBy(
     all.flatMap((notice) => notice.records ?? []),
     ({ id }) => id,
-  ).map(([record]) => record)
+  )
   const live = records.filter(({ isRevoked }) => !isRevoked)
   const order = lead.order ?? stoppage.notices.find((notice) => notice.order === 'shortens')?.order
   return {

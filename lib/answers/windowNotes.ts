@@ -1,6 +1,6 @@
 // What a reader must know about the windows of a timeline, drawn or not.
 import { operatorsWithIds } from '@/constants/operators'
-import { groupBy, intersects } from '@/lib/lists'
+import { intersects, uniqueBy } from '@/lib/lists'
 import type { DayRun } from '@/lib/strikes/dayRuns'
 import { operatorLanes, type Lane } from '@/lib/strikes/lanes'
 
@@ -39,5 +39,5 @@ export function windowNotesOf(lanes: Lane[], runs: DayRun[]): WindowNote[] {
     services.some(({ segments }) => segments.some(({ kind }) => kind === 'usual')),
   )
   const notes = [...(drawsUsual ? [{ kind: 'usualNote' } as const] : []), ...lanes.flatMap(notesOf)]
-  return groupBy(notes, (note) => JSON.stringify(note)).map(([first]) => first)
+  return uniqueBy(notes, (note) => JSON.stringify(note))
 }

@@ -1,5 +1,4 @@
 // Where things go on a day's bar, as fractions of its width.
-import { memoByKey } from '@/lib/memo'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeInstant, romeTime } from '@/lib/time/rome'
 import { dayInterval } from './spans'
@@ -12,12 +11,11 @@ export function fractionOf(instant: Instant, day: Day): number {
   return (instant - start) / (end - start)
 }
 
-export const hourTicks = memoByKey((day: Day): BarMark[] =>
+export const hourTicks = (day: Day): BarMark[] =>
   [0, 6, 12, 18, 24].map((hour) => ({
     at: fractionOf(romeInstant(day, hour * 60), day),
     text: String(hour),
-  })),
-)
+  }))
 
 /** How far a label may move aside and still be read as its edge's. */
 const MAX_NUDGE = 0.3

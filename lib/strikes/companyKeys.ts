@@ -1,5 +1,5 @@
 import { operatorWithId, type Operator } from '@/constants/operators'
-import { memoByKey, memoByObject } from '@/lib/memo'
+import { memoByKey } from '@/lib/memo'
 import type { Strike } from './model'
 import { LEGAL_FORM, spellingKey } from './operatorCalled'
 
@@ -14,7 +14,7 @@ export const companyName = ({ name, operatorId }: Company): string =>
 /** Equal for two spellings of one name. */
 export const nameKey = memoByKey(spellingKey)
 
-export const companyKey = memoByObject((company: Company): string => nameKey(companyName(company)))
+export const companyKey = (company: Company): string => nameKey(companyName(company))
 
 /** Track staff and air traffic control stop every company that depends on them. */
 export function stopsOthers({ operatorId }: Company): boolean {

@@ -1,13 +1,10 @@
 // A lane's guaranteed windows: those that its notice states, or else the usual ones.
 import type { UsualWindows } from '@/constants/operators'
-import { memoByKey } from '@/lib/memo'
 import { parseMinutes, partsOf, type Day } from '@/lib/time/days'
 import { isSundayOrHoliday } from '@/lib/time/holidays'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import type { Lane } from './lanes'
 import { occurrences, type Interval } from './spans'
-
-const minutesOf = memoByKey((hours: string) => [parseMinutes(hours), parseMinutes(hours.slice(6))] as const)
 
 /** The "HH:mm-HH:mm" windows that can be relied on for a day. */
 function usualHoursOn(usual: UsualWindows, day: Day): string[] {
@@ -19,10 +16,11 @@ export function windowsOf({ service, usual }: Lane, within: Interval): Interval[
   if (!usual) return occurrences(service.windows, within)
   const windows = []
   for (let day = romeDay(within.start), last = romeDay(within.end - 1); day <= last; day++) {
-    for (const hours of usualHoursOn(usual, day)) {
-      const minutes = minutesOf(hours)
-      windows.push({ start: romeInstant(day, minutes[0]), end: romeInstant(day, minutes[1]) })
-    }
+    for (const hours of usualHoursOn(usual, day))
+      windows.push({
+        start: romeInstant(day, parseMinutes(hours)),
+        end: romeInstant(day, parseMinutes(hours.slice(6))),
+      })
   }
   return windows
 }

@@ -13,7 +13,7 @@ export type Instant = number
 export const dayFrom = (year: number, month: number, date: number): Day =>
   Date.UTC(year, month - 1, date) / DAY
 
-export const isoDate = memoByKey((day: Day) => new Date(day * DAY).toISOString().slice(0, 10))
+export const isoDate = (day: Day) => new Date(day * DAY).toISOString().slice(0, 10)
 
 /** The day of a `YYYY-MM-DD` date, or NaN if there is no such date. */
 export const parseDay = memoByKey((text: string): Day => {

@@ -1,4 +1,3 @@
-import { memoByKey } from '@/lib/memo'
 import { DAY, dayFrom, isoDate, partsOf, type Day } from './days'
 
 const FIXED_HOLIDAYS = '01-01 01-06 04-25 05-01 06-02 08-15 11-01 12-08 12-25 12-26'.split(' ')
@@ -18,7 +17,7 @@ function easter(year: number): Day {
   return fullMoon + 7 - weekday(fullMoon)
 }
 
-export const isSundayOrHoliday = memoByKey((day: Day): boolean => {
+export function isSundayOrHoliday(day: Day): boolean {
   const { year } = partsOf(day)
   const monthAndDate = isoDate(day).slice(5)
   return (
@@ -27,4 +26,4 @@ export const isSundayOrHoliday = memoByKey((day: Day): boolean => {
     (monthAndDate === '10-04' && year >= SAINT_FRANCIS_FROM) ||
     day === easter(year) + 1
   )
-})
+}

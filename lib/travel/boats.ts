@@ -73,9 +73,8 @@ export const sails = (
 
 const LOCAL_WATERS = SHORT_CROSSINGS.filter(isLocal)
 
-const lakesNamedBy = memoByObject(({ companyName }: Strike) =>
-  LOCAL_WATERS.filter((id) => companyName.toLowerCase().includes(id)),
-)
+const lakesNamedBy = ({ companyName }: Strike) =>
+  LOCAL_WATERS.filter((id) => companyName.toLowerCase().includes(id))
 
 export const namesLocalWater = (strike: Strike): boolean => lakesNamedBy(strike).length > 0
 

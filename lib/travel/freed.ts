@@ -1,6 +1,6 @@
 // Whom a notice's exclusions free.
 import { LAND_OPERATORS, operatorsWithIds, operatorWithId, type Operator } from '@/constants/operators'
-import { groupBy, intersects } from '@/lib/lists'
+import { intersects, uniqueBy } from '@/lib/lists'
 import { memoByKey } from '@/lib/memo'
 import { holdsProvince, regionOf } from '@/lib/strikes/area'
 import { nameKey } from '@/lib/strikes/companyKeys'
@@ -90,9 +90,7 @@ export function touches(exclusion: Target, { modes, spots, operator, line }: Rid
 /** The exclusions that all of some notices make. One union's exclusion frees nothing while another strikes. */
 export function madeByAll(exclusions: Target[], notices: readonly Strike[]): Target[] {
   const keyOf = (target: Target) => JSON.stringify(target)
-  return groupBy(exclusions, keyOf)
-    .map(([first]) => first)
-    .filter((one) =>
-      notices.every((notice) => notice.exclusions.some((other) => keyOf(other) === keyOf(one))),
-    )
+  return uniqueBy(exclusions, keyOf).filter((one) =>
+    notices.every((notice) => notice.exclusions.some((other) => keyOf(other) === keyOf(one))),
+  )
 }

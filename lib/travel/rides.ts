@@ -3,7 +3,7 @@ import { AIRPORTS, AIRPORTS_NEAR, type Airport } from '@/constants/airports'
 import { CITIES, METRO_LINES, linesWithIds, type MetroLine } from '@/constants/metroLines'
 import { isFollowable, operatorWithId, type Operator } from '@/constants/operators'
 import { REGION_CODES } from '@/constants/regions'
-import { common, groupBy, unique, without } from '@/lib/lists'
+import { common, unique, uniqueBy, without } from '@/lib/lists'
 import { memoByKey, memoByObject } from '@/lib/memo'
 import { provincesOfRegion, regionOf } from '@/lib/strikes/area'
 import { LOCAL_MODES, MODES, type Mode } from '@/lib/strikes/model'
@@ -133,9 +133,8 @@ export const lineRide = memoByObject((line: MetroLine): Ride => {
   }
 })
 
-export const servedProvinces = memoByObject(
-  (operator: Operator): string[] => operator.provinceCodes ?? operator.regionCodes.flatMap(provincesOfRegion),
-)
+export const servedProvinces = (operator: Operator): string[] =>
+  operator.provinceCodes ?? operator.regionCodes.flatMap(provincesOfRegion)
 
 function regionsOn(operator: Operator, { regionCodes }: Travel): string[] {
   const served = servedProvinces(operator).map(regionOf)
@@ -258,7 +257,7 @@ function readRidesBetween(travel: Travel, first: Day, last: Day): Ride[] {
   )
   const trips = [...overnight, ...tripsBetween(travel, first, last)].map((trip) => tripRide(trip, travel))
   const stays = staysBetween(travel, first, last).flatMap((stay) => stayRides(stay, travel))
-  return groupBy([...trips, ...followed, ...stays, ...wholeTypes], ({ key }) => key).map(([ride]) => ride)
+  return uniqueBy([...trips, ...followed, ...stays, ...wholeTypes], ({ key }) => key)
 }
 
 const ridesByDay = memoByObject((travel: Travel) =>

@@ -1,6 +1,6 @@
 // The verdict on one leg of a journey.
 import { operatorsWithIds, operatorWithId } from '@/constants/operators'
-import { groupBy } from '@/lib/lists'
+import { groupBy, uniqueBy } from '@/lib/lists'
 import { asCompany, companyKey, stopsOthers, type Company } from '@/lib/strikes/companyKeys'
 import { lanesOn } from '@/lib/strikes/laneDays'
 import type { Lane } from '@/lib/strikes/lanes'
@@ -103,7 +103,7 @@ function carriersBehind(lanes: Lane[], { operator }: Ride): Company[] {
   const stopsAnyway =
     lanes.some(({ strike, covers }) => strike.sectorWide || covers.companies.length === 0) ||
     carriers.some((company) => stopsOthers(company) || company.operatorId === operator?.id)
-  return stopsAnyway ? [] : groupBy(carriers, companyKey).map(([company]) => company)
+  return stopsAnyway ? [] : uniqueBy(carriers, companyKey)
 }
 
 /** `travel` places a commute, which names only its line or operator. */
@@ -141,7 +141,10 @@ export function tripStatus(strikes: readonly Strike[], trip: Trip, day: Day, tra
     onlyWith: verdict === 'atRisk' ? carriersBehind(behind, ride) : [],
     segments: segmentsOn(stops, day),
     delays: segmentsOn(delays, day),
-    notices: groupBy(reaching, ({ strike }) => stoppageKey(strike)).map(([{ strike }]) => strike),
+    notices: uniqueBy(
+      reaching.map(({ strike }) => strike),
+      stoppageKey,
+    ),
     exceptions,
   }
 }
