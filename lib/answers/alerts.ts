@@ -107,7 +107,8 @@ const rankOf = (alert: Alert, isAway: boolean) => [
 ]
 
 function alertsAbout(status: RideStatus): Alert[] {
-  const { services, departures, isHit, companyOnly } = status
+  const { services, departures, isHit, companyOnly, eve, delays, lastNight } = status
+  if (services.length + departures.length === 0 && !(eve ?? delays ?? lastNight)) return []
   // Departures speak for their ride, but safe ones must not hide that it is stopped now.
   const isWorthSaying = (service: ServiceStatus) =>
     departures.length === 0 ? !hasEnded(service) : isStopped(service.outlook) && !departures.some(mayNotRun)
@@ -116,7 +117,7 @@ function alertsAbout(status: RideStatus): Alert[] {
     (isHit &&
       without(modesIn(covers), modesIn(services.flatMap((one) => (hasEnded(one) ? [] : one.covers))))
         .length === 0)
-  const cautions = { ...status, delays: status.delays && !isNoNews(status.delays) ? status.delays : null }
+  const cautions = { eve, lastNight, delays: delays && !isNoNews(delays) ? delays : null }
   const kind = isHit ? 'service' : companyOnly ? 'limited' : 'ended'
   return [
     ...departures.map((trip): Alert => ({ status, kind: 'departure', trip })),

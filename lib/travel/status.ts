@@ -130,15 +130,23 @@ const servicesOf = memoByObject((travel: Travel) =>
   }),
 )
 
-export function statusOf(strikes: readonly Strike[], ride: Ride, travel: Travel, now: Instant): RideStatus {
+export function statusOf(
+  strikes: readonly Strike[],
+  ride: Ride,
+  travel: Travel,
+  now: Instant,
+  allLeft = tripsLeft(travel, now),
+): RideStatus {
   const day = romeDay(now)
   const lanes = rideDay(strikes, ride, day)
   const ofDay = servicesOf(travel)(lanes)
   const standing = (among: ServiceDay[]) =>
-    sortedBy(
-      servicesAt(among, day, now, (lane) => isMainService(lane, travel, ride)),
-      (one) => (hasEnded(one) ? [2, 0] : [Number(!one.isMain), urgencyOf(one.outlook)]),
-    )
+    among.length === 0
+      ? []
+      : sortedBy(
+          servicesAt(among, day, now, (lane) => isMainService(lane, travel, ride)),
+          (one) => (hasEnded(one) ? [2, 0] : [Number(!one.isMain), urgencyOf(one.outlook)]),
+        )
   const own = standing(ofDay.stops)
   const isHit = !own.every(hasEnded)
   // A bus depot's hours are the line's only while no strike of its own is left today.
@@ -147,7 +155,6 @@ export function statusOf(strikes: readonly Strike[], ride: Ride, travel: Travel,
   const delayed = standing(ofDay.delays).filter((one) => !hasEnded(one))
   const lastNight = now < nightEnd(day) ? causeOf(lanes.lastNight) : null
   const eve = causeOf(lanes.eve)
-  const allLeft = tripsLeft(travel, now)
   const left = allLeft.filter((one) => one.ride.key === ride.key).sort((a, b) => a.at - b.at)
   const stay =
     ride.isStay &&
@@ -188,8 +195,9 @@ export function statusOf(strikes: readonly Strike[], ride: Ride, travel: Travel,
 /** The status of each of the user's rides. A trip in the small hours of tomorrow brings only its departure. */
 export function statusesAt(strikes: readonly Strike[], travel: Travel, now: Instant): RideStatus[] {
   const day = romeDay(now)
-  const statuses = ridesBetween(travel, day).map((ride) => statusOf(strikes, ride, travel, now))
-  for (const { ride } of tripsLeft(travel, now)) {
+  const left = tripsLeft(travel, now)
+  const statuses = ridesBetween(travel, day).map((ride) => statusOf(strikes, ride, travel, now, left))
+  for (const { ride } of left) {
     if (statuses.some((status) => status.ride.key === ride.key)) continue
     const { departures } = statusOf(strikes, ride, travel, now)
     statuses.push({ ...statusOf([], ride, travel, now), departures })

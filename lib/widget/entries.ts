@@ -1,5 +1,5 @@
 // Today's answer over time. The widget has no rule of its own about strikes.
-import { answerBanner } from '@/lib/answers/banner'
+import { answerBanner, type BannerAnswer } from '@/lib/answers/banner'
 import { markOf } from '@/lib/answers/dayMarks'
 import { DAYS_PUBLISHED_AHEAD, FRESH, trustChangesAt, trustOf, type FeedFacts } from '@/lib/answers/doubt'
 import { strikesIn } from '@/lib/answers/joined'
@@ -35,6 +35,9 @@ function* facesFrom(
   const marks = yield* mapInSteps(range(today + 1, lastDay), (day) =>
     markOf(strikesIn(feed, now), rides, FRESH, day, now),
   )
+  // Most changes are a trip leaving, which leaves this as it was.
+  let tripless: BannerAnswer | undefined
+  let triplessUntil = now
 
   return (at) => {
     const day = romeDay(at)
@@ -42,11 +45,14 @@ function* facesFrom(
     if (!trust || day > lastDay) return null
     const strikes = strikesIn(feed, at)
     const own = answerBanner(strikes, travel, trust, at)
-    const tripless = travel.trips.length > 0 ? answerBanner(strikes, rides, trust, at) : own
+    if (!tripless || at >= triplessUntil) {
+      tripless = travel.trips.length > 0 ? answerBanner(strikes, rides, trust, at) : own
+      triplessUntil = Math.min(tripless.changesAt, trustChangesAt(feed, at))
+    }
     const nextStrike = marks.find((mark) => mark.day > day && mark.state === 'yours')?.day
     return {
       face: answerFace(wording, { own, tripless, nextStrike, at, isWholeDay }),
-      until: Math.min(own.changesAt, tripless.changesAt, trustChangesAt(feed, at)),
+      until: Math.min(own.changesAt, triplessUntil),
     }
   }
 }

@@ -4,7 +4,7 @@ import type { BannerAnswer } from '@/lib/answers/banner'
 import type { Day, Instant } from '@/lib/time/days'
 import { mayNotRun } from '@/lib/travel/trips'
 import { alsoAffectedText, wholeDayText } from '@/lib/wording/alertText'
-import { bannerText } from '@/lib/wording/banner'
+import { overlineText, statementOf } from '@/lib/wording/banner'
 import { dayText } from '@/lib/wording/dateText'
 import { capitalised, sentencesText, type Wording } from '@/lib/wording/wording'
 import { faceOf, type WidgetFace } from './face'
@@ -31,15 +31,14 @@ function isOnlyAboutTrip(lead: Alert, { alerts }: BannerAnswer): boolean {
 function sentencesOf(wording: Wording, { at, own, tripless, isWholeDay }: Moment): (string | null)[] {
   const { t } = wording
   const [lead] = own.alerts
-  if (!lead) return own.doubt ? [] : [bannerText(wording, own, at).headline]
+  if (!lead) return own.doubt ? [] : [statementOf(wording, own, at).headline]
 
   const [first, ...rest] = tripless.alerts
-  const { headline, details } = bannerText(wording, tripless, at)
-  const said = !first
-    ? []
-    : isWholeDay && first.kind === 'service'
-      ? [wholeDayText(wording, first)]
-      : [headline, ...details]
+  const statement =
+    isWholeDay && first?.kind === 'service'
+      ? { headline: wholeDayText(wording, first), details: [] }
+      : first && statementOf(wording, tripless, at)
+  const said = statement ? [statement.headline, ...statement.details] : []
   if (!isOnlyAboutTrip(lead, tripless)) return [...said, alsoAffectedText(wording, rest)]
   const trip = lead.kind === 'ended' ? 'tripEnded' : own.tone === 'red' ? 'trip' : 'tripMaybe'
   return [t(`widget.${trip}`), ...said.slice(0, 1)]
@@ -47,13 +46,13 @@ function sentencesOf(wording: Wording, { at, own, tripless, isWholeDay }: Moment
 
 export function answerFace(wording: Wording, moment: Moment): WidgetFace {
   const { t } = wording
-  const { at, own, tripless, nextStrike } = moment
+  const { own, tripless, nextStrike } = moment
   const [answer, ...details] = [...sentencesOf(wording, moment), own.doubt && t('widget.openApp')]
   // Who strikes could tell where a trip goes.
   const isSameStriker =
     own.cards[0]?.key === tripless.cards[0]?.key &&
     !(own.alerts[0] && isOnlyAboutTrip(own.alerts[0], tripless))
-  const overline = bannerText(wording, own, at).overline ?? ''
+  const overline = overlineText(wording, own) ?? ''
   const text = {
     date: capitalised(dayText(wording, own.day, 'short')),
     status: !isSameStriker && overline.startsWith(t('banner.strike')) ? t('banner.strike') : overline,

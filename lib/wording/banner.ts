@@ -3,10 +3,12 @@ import { CITY_OPERATORS, VENICE } from '@/constants/cityNetworks'
 import { isSafe, type Alert } from '@/lib/answers/alerts'
 import type { BannerAnswer } from '@/lib/answers/banner'
 import { intersects, unique } from '@/lib/lists'
+import type { Mode } from '@/lib/strikes/model'
 import { roundedUp } from '@/lib/strikes/timeline'
 import type { Instant } from '@/lib/time/days'
 import { townsStruck } from '@/lib/travel/localFirms'
 import { existsIn } from '@/lib/travel/networks'
+import type { Ride } from '@/lib/travel/rides'
 import type { RideStatus } from '@/lib/travel/status'
 import { alertText, alsoAffectedText, wholeDayText, type Statement } from './alertText'
 import { limitSentence, orderText } from './cardText'
@@ -17,7 +19,6 @@ import { exceptText, strikeGloss } from './titles'
 import { capitalised, labelled, listText, sentencesText, shortList, type Wording } from './wording'
 
 export type BannerText = Statement & {
-  /** "Strike today · ATAC", where the large text says something else. */
   overline: string | null
   /** What qualifies the answer. */
   remarks: string[]
@@ -28,15 +29,16 @@ const MOST_RIDES_NAMED = 2
 
 function reassurance(wording: Wording, { statuses, cards }: BannerAnswer): Statement {
   const rides = statuses.map(({ ride }) => ride)
+  const kinds = rides.flatMap<Ride | Mode | 'vaporetto'>((ride) =>
+    ride.operator
+      ? ride
+      : ride.modes
+          .filter((mode) => existsIn(mode, ride.spots))
+          .map((mode) => (mode === 'ferry' && ride.homes.join() === VENICE ? 'vaporetto' : mode)),
+  )
   const names = unique(
-    rides.flatMap((ride) =>
-      ride.operator
-        ? rideName(wording, ride)
-        : ride.modes.flatMap((mode) =>
-            existsIn(mode, ride.spots)
-              ? wording.t(`modeWord.${mode === 'ferry' && ride.homes.join() === VENICE ? 'vaporetto' : mode}`)
-              : [],
-          ),
+    unique(kinds).map((one) =>
+      typeof one === 'string' ? wording.t(`modeWord.${one}`) : rideName(wording, one),
     ),
   )
   const types = listText(wording, names)
@@ -52,7 +54,11 @@ function reassurance(wording: Wording, { statuses, cards }: BannerAnswer): State
 const noStrikeText = ({ t }: Wording, { only }: BannerAnswer) =>
   t(only ? `banner.${only}Only` : 'banner.none')
 
-function statementOf(wording: Wording, answer: BannerAnswer, isStrikeDay: boolean, now: Instant): Statement {
+const strikerIn = ({ cards }: BannerAnswer) =>
+  cards.find(({ status }) => status === 'scheduled' || status === 'ended')
+
+export function statementOf(wording: Wording, answer: BannerAnswer, now: Instant): Statement {
+  const isStrikeDay = Boolean(strikerIn(answer))
   const { t } = wording
   const { alerts, doubt, unwatched, only } = answer
   const [lead] = alerts
@@ -74,11 +80,18 @@ const isOtherFirm = (alert: Alert): alert is Alert & { kind: 'service' } =>
   !alert.status.ride.operator &&
   !intersects(alert.cause.notice.operatorIds, Object.values(CITY_OPERATORS).flat())
 
+/** "Strike today · ATAC", where the large text says something else. */
+export function overlineText(wording: Wording, answer: BannerAnswer): string | null {
+  const striker = strikerIn(answer)
+  if (striker) return `${wording.t('banner.strike')} · ${strikerText(wording, striker)}`
+  return answer.alerts[0] && !answer.doubt ? noStrikeText(wording, answer) : null
+}
+
 export function bannerText(wording: Wording, answer: BannerAnswer, now: Instant): BannerText {
   const { t } = wording
-  const { alerts, cards, doubt, unwatched } = answer
+  const { alerts, doubt, unwatched } = answer
   const [lead] = alerts
-  const striker = cards.find(({ status }) => status === 'scheduled' || status === 'ended')
+  const striker = strikerIn(answer)
   const remarks = lead?.status.isHit
     ? [
         lead.kind === 'service' && lead.cause.isLimited && limitSentence(wording, lead.cause.notice),
@@ -86,18 +99,14 @@ export function bannerText(wording: Wording, answer: BannerAnswer, now: Instant)
         isOtherFirm(lead) && capitalised(strikeGloss(wording, lead.cause.notice) ?? ''),
       ]
     : []
-  const { headline, details } = statementOf(wording, answer, Boolean(striker), now)
+  const { headline, details } = statementOf(wording, answer, now)
   const reason =
     striker?.miss === 'noTransport' ? t('miss.noTransport') : striker && orderText(wording, striker)
   const cautions = unwatched.filter((what) => what !== 'noRide' || headline !== t('banner.noRide'))
   return {
     headline,
     details,
-    overline: striker
-      ? `${t('banner.strike')} · ${strikerText(wording, striker)}`
-      : lead && !doubt
-        ? noStrikeText(wording, answer)
-        : null,
+    overline: overlineText(wording, answer),
     remarks: [...remarks, reason].flatMap((remark) => (remark && !details.includes(remark) ? remark : [])),
     warnings: [...(doubt ? [t(`doubt.${doubt}`)] : []), ...cautions.map((what) => t(`caution.${what}`))],
   }
