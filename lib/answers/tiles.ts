@@ -1,7 +1,7 @@
 // Today's state for each transport type that the user has ticked.
 import { VENICE } from '@/constants/cityNetworks'
 import type { Tone } from '@/constants/theme'
-import { sortedBy } from '@/lib/lists'
+import { intersects, sortedBy } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { LOCAL_MODES, MODES, type Mode, type Strike } from '@/lib/strikes/model'
 import type { Instant } from '@/lib/time/days'
@@ -49,15 +49,15 @@ export function tilesOf(
 ): Tile[] {
   const { statuses, cards, doubt, unwatched } = banner
   const levelOf = ({ notice }: Cause) => cards.find(({ key }) => key === stoppageKey(notice))?.level
-  const all = [
-    ...statuses,
-    ...ridesOf(unmuted(travel)).around.map((ride) => statusOf(strikes, ride, travel, now)),
-  ]
+  const strike = statuses
+    .flatMap(({ isHit, services }) => (isHit ? services : []))
+    .filter((one) => !hasEnded(one))
+  const unsettled = travel.sectors.filter((mode) => !strike.some((one) => isAbout(one, mode)))
+  const around = ridesOf(unmuted(travel)).around.filter(({ modes }) => intersects(modes, unsettled))
+  const all = [...statuses, ...around.map((ride) => statusOf(strikes, ride, travel, now))]
   const services = all.flatMap((status) => status.services)
   const causes: Record<Tile['state'], Cause[]> = {
-    strike: statuses
-      .flatMap((status) => (status.isHit ? status.services : []))
-      .filter((one) => !hasEnded(one)),
+    strike,
     alongside: services.filter(
       (one) => !hasEnded(one) && (levelOf(one) === 'yours' || unwatched.includes('noRegion')),
     ),

@@ -24,24 +24,17 @@ const holdsAll = (outer: string[] = [], inner: string[] = []) =>
   outer.length === 0 || (inner.length > 0 && inner.every((item) => outer.includes(item)))
 
 const keysOf = memoByObject((companies: Company[]) => companies.map(companyKey))
-const standForAll = memoByObject(
-  (companies: Company[]) => companies.length === 0 || companies.some(stopsOthers),
-)
 
-function holdsCompanies({ companies: outer }: Coverage, { companies: inner }: Coverage): boolean {
-  if (standForAll(outer)) return true
-  const keys = keysOf(outer)
-  for (let at = 0; at < inner.length; at++) if (!keys.includes(companyKey(inner[at]!))) return false
-  return inner.length > 0
-}
+const holdsCompanies = ({ companies: outer }: Coverage, { companies: inner }: Coverage) =>
+  outer.length === 0 || holdsAll(keysOf(outer), keysOf(inner)) || outer.some(stopsOthers)
 
 /** Whether some hours are for all the companies, lines and networks of others, wherever they are. */
 export function holdsServices(outer: Coverage, inner: Coverage, mode: Mode): boolean {
   const network = inner.network ?? (mode === 'metro' ? 'urban' : null)
   return (
-    holdsCompanies(outer, inner) &&
     holdsAll(outer.lineIds, inner.lineIds) &&
-    (outer.network ?? network) === network
+    (outer.network ?? network) === network &&
+    holdsCompanies(outer, inner)
   )
 }
 
@@ -64,6 +57,11 @@ export const narrowness = ({ service, covers }: Lane): number =>
   (covers.network || covers.lineIds.length > 0 ? 0.5 : 0)
 
 const noticeOf = ({ strike }: Lane) => strike.id
+
+const mayJoin = ({ strike, covers }: Lane, lane: Lane) =>
+  strike !== lane.strike &&
+  holdsAll(covers.lineIds, lane.covers.lineIds) &&
+  intersects(covers.modes, lane.covers.modes)
 
 /** A lane, and what each other notice says about all of it. */
 function joined(lane: Lane, mode: Mode, wider: Lane[]): Lane[] {
@@ -117,9 +115,7 @@ export function servicesOn(lanes: readonly Lane[], day: Day, context = lanes): S
     laneParts(
       lane,
       day,
-      byNotice.filter(
-        (other) => other.strike !== lane.strike && intersects(other.covers.modes, lane.covers.modes),
-      ),
+      byNotice.filter((other) => mayJoin(other, lane)),
     ),
   )
   return groupBy(parts, ({ shape }) => shape).map((group) => ({

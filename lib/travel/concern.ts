@@ -14,7 +14,7 @@ import { withRealModes } from './networks'
 import { isAtPortOf, isDownTheLine } from './reach'
 import { ridesBetween, ridesOf, tripRide, type Ride } from './rides'
 import { inLeadOrder } from './serviceOrder'
-import { isScheduled, stoppagesBetween, type Stoppage } from './stoppages'
+import { isScheduled, noticesToJudge, stoppagesBetween, type Stoppage } from './stoppages'
 import { tripsBetween } from './tripDays'
 
 export const LEVELS = ['yours', 'nearby', 'elsewhere'] as const
@@ -45,8 +45,8 @@ export type Concern = {
   rides?: Ride[]
 }
 
-export const lanesIn = ({ notices }: Stoppage): Lane[] =>
-  notices.flatMap((one) => withRealModes(lanesOf(one)))
+export const lanesIn = (stoppage: Stoppage): Lane[] =>
+  noticesToJudge(stoppage).flatMap((one) => withRealModes(lanesOf(one)))
 
 const isInRegions = (strike: Strike, { regionCodes }: Travel) =>
   strike.scope === 'national' || regionCodes.some((code) => namesRegion(strike, code))
@@ -70,7 +70,8 @@ const impactsIn = (among: Touched[]) => among.flatMap(({ impacts }) => impacts)
 
 /** With `only`, that ride is all that the user takes, and no other strike is visible. */
 function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null, only?: Ride): Concern | null {
-  const { notices, firstDay, lastDay } = stoppage
+  const { firstDay, lastDay } = stoppage
+  const notices = noticesToJudge(stoppage)
   const strike = (lanes: Lane[]) => (day === null ? lanes : lanesOn(lanes, day)).length > 0
   const touched = (rides: Ride[]): Touched[] =>
     rides
@@ -107,7 +108,7 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null, only?:
           ...touched(
             tripsBetween(travel, day ?? firstDay, day ?? lastDay).map((trip) => tripRide(trip, travel)),
           ),
-          ...rides.filter(({ ride }) => !isDownTheLine(notices[0], ride)),
+          ...rides.filter(({ ride }) => !isDownTheLine(stoppage.notices[0], ride)),
         ],
   )
   if (strike(delayed)) return concern('nearby', 'delays', delayed)
@@ -129,7 +130,7 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null, only?:
     (isSupport(lane.strike) ? intersects(lane.covers.modes, LOCAL_MODES) : isEveryday(lane))
   if (strike(near)) return concern(strike(near.filter(isNearby)) ? 'nearby' : 'elsewhere', 'notARide', near)
   if (impactsIn(around).some(({ exceptions }) => exceptions.length > 0)) return whole('elsewhere', 'excluded')
-  return whole('elsewhere', isInRegions(notices[0], travel) ? 'otherTown' : 'otherRegion')
+  return whole('elsewhere', isInRegions(stoppage.notices[0], travel) ? 'otherTown' : 'otherRegion')
 }
 
 const concerns = memoByObject((travel: Travel) =>

@@ -9,7 +9,7 @@ import { MINUTE, type Day, type Instant } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
 import { exceptionsOf, impactsOn, lanesWith, type Impact } from './impact'
 import type { Ride } from './rides'
-import { isScheduled, stoppagesOf, type Stoppage } from './stoppages'
+import { isScheduled, noticesToJudge, stoppagesOf, type Stoppage } from './stoppages'
 
 /** The last services of the day before run until about now. */
 export const nightEnd = (day: Day): Instant => romeInstant(day, 3 * 60)
@@ -49,7 +49,7 @@ const calendarAround = memoByObject((strikes: readonly Strike[]) =>
       ({ firstDay, lastDay }) => firstDay <= day + 1 && lastDay >= day - 1,
     )
     return {
-      scheduled: near.filter(isScheduled).flatMap(({ notices }) => notices),
+      scheduled: near.filter(isScheduled).flatMap(noticesToJudge),
       revoked: near.filter(
         ({ status, firstDay, lastDay }) => status === 'revoked' && firstDay <= day && day <= lastDay,
       ),

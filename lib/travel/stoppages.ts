@@ -90,6 +90,26 @@ export const stoppagesOf = memoByObject((strikes: readonly Strike[]): Stoppage[]
   )
 })
 
+/** What tells two notices apart without changing what they stop. */
+const NO_PAPERWORK = Object.fromEntries(
+  'id aliases unions noticeUrl records announcedAt receivedAt addedAt sourceUpdatedAt'
+    .split(' ')
+    .map((key) => [key, undefined]),
+)
+
+const substanceOf = (notice: Strike) =>
+  JSON.stringify({ ...notice, ...NO_PAPERWORK, noticeText: !notice.noticeText })
+
+/** Unions often repeat each other. A second such notice joins its lanes with the first's, and a third adds nothing. */
+export const noticesToJudge = memoByObject(({ notices }: Stoppage): Strike[] =>
+  notices.length < 3
+    ? notices
+    : without(
+        notices,
+        groupBy(notices, substanceOf).flatMap((alike) => alike.slice(2)),
+      ),
+)
+
 export const allNotices = ({ notices, withdrawn }: Stoppage): Strike[] => [...notices, ...withdrawn]
 
 /** Theirs, and those of the records that belong to them. */
