@@ -1,7 +1,9 @@
 // One record becomes the reader's input, and so a strike.
 import { without } from '@/lib/lists'
+import { readArea } from '@/lib/notices/places'
 import { readRow, rowToStrike } from '@/lib/notices/strikes'
 import type { parseText } from '@/lib/notices/text'
+import { readTrade } from '@/lib/notices/trade'
 import { stopsOthers } from '@/lib/strikes/companyKeys'
 import type { MinistryRecord, Mode } from '@/lib/strikes/model'
 import { isoDate } from '@/lib/time/days'
@@ -62,8 +64,9 @@ export function strikesOfRecord(
     if (!wide || (ownDay.length > 0 && without(wide.modes, ownDay).length === 0)) return []
     const isGeneral = row.settore === GENERAL.settore
     const part = limit && !isGeneral ? read(limit) : null
-    const freed = read(exclusion)
-    const allModes = freed?.trade.modes ?? wide.modes
+    const freed = exclusion ? read(exclusion) : null
+    const trade = readTrade(row.settore, row.azienda, readArea(row.ambito_geografico))
+    const allModes = trade && (freed || !trade.needsText) ? trade.modes : wide.modes
     const strike = excluding(part ? limited(wide, part.text) : wide, {
       exclusions: [],
       exclusionText: null,
