@@ -153,7 +153,7 @@ export function statusOf(
   const ofCompany = isHit ? [] : standing(ofDay.companyOnly).filter((one) => !hasEnded(one))
   const services = ofCompany.length > 0 ? ofCompany : own
   const delayed = standing(ofDay.delays).filter((one) => !hasEnded(one))
-  const lastNight = now < nightEnd(day) ? causeOf(lanes.lastNight) : null
+  const lastNight = lanes.lastNight.length > 0 && now < nightEnd(day) ? causeOf(lanes.lastNight) : null
   const eve = causeOf(lanes.eve)
   const left = allLeft.filter((one) => one.ride.key === ride.key).sort((a, b) => a.at - b.at)
   const stay =

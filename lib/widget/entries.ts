@@ -1,5 +1,5 @@
 // Today's answer over time. The widget has no rule of its own about strikes.
-import { answerBanner, type BannerAnswer } from '@/lib/answers/banner'
+import { answerBanner } from '@/lib/answers/banner'
 import { markOf } from '@/lib/answers/dayMarks'
 import { DAYS_PUBLISHED_AHEAD, FRESH, trustChangesAt, trustOf, type FeedFacts } from '@/lib/answers/doubt'
 import { strikesIn } from '@/lib/answers/joined'
@@ -10,7 +10,7 @@ import { romeDay } from '@/lib/time/rome'
 import type { Travel } from '@/lib/travel/model'
 import type { Wording } from '@/lib/wording/wording'
 import type { WidgetFace } from './face'
-import { answerFace, openAppFace } from './text'
+import { answerFace, openAppFace, withWords, type Tripless } from './text'
 
 /** `travel` is null before first run. */
 export type WidgetFacts = { feed: FeedFacts | undefined; travel: Travel | null; wording: Wording }
@@ -36,7 +36,7 @@ function* facesFrom(
     markOf(strikesIn(feed, now), rides, FRESH, day, now),
   )
   // Most changes are a trip leaving, which leaves this as it was.
-  let tripless: BannerAnswer | undefined
+  let tripless: Tripless | undefined
   let triplessUntil = now
 
   return (at) => {
@@ -46,13 +46,16 @@ function* facesFrom(
     const strikes = strikesIn(feed, at)
     const own = answerBanner(strikes, travel, trust, at)
     if (!tripless || at >= triplessUntil) {
-      tripless = travel.trips.length > 0 ? answerBanner(strikes, rides, trust, at) : own
+      const answer = travel.trips.length > 0 ? answerBanner(strikes, rides, trust, at) : own
+      tripless = withWords(wording, answer, at, isWholeDay)
       triplessUntil = Math.min(tripless.changesAt, trustChangesAt(feed, at))
     }
     const nextStrike = marks.find((mark) => mark.day > day && mark.state === 'yours')?.day
+    // On a day with no strike in sight, a trip that leaves changes nothing.
+    const changesAt = own.alerts.length + own.cards.length === 0 ? Infinity : own.changesAt
     return {
-      face: answerFace(wording, { own, tripless, nextStrike, at, isWholeDay }),
-      until: Math.min(own.changesAt, triplessUntil),
+      face: answerFace(wording, { own, tripless, nextStrike, at }),
+      until: Math.min(changesAt, triplessUntil),
     }
   }
 }

@@ -9,14 +9,10 @@ import { dayText } from '@/lib/wording/dateText'
 import { capitalised, sentencesText, type Wording } from '@/lib/wording/wording'
 import { faceOf, type WidgetFace } from './face'
 
-type Moment = {
-  at: Instant
-  own: BannerAnswer
-  /** The answer for the same user with no trips. Its words cannot give a trip away. */
-  tripless: BannerAnswer
-  nextStrike: Day | undefined
-  isWholeDay: boolean
-}
+/** The answer for the same user with no trips, and its words, which cannot give a trip away. */
+export type Tripless = BannerAnswer & { said: string[]; also: string | null }
+
+type Moment = { at: Instant; own: BannerAnswer; tripless: Tripless; nextStrike: Day | undefined }
 
 /** It has no date, since it may stay for good. */
 export const openAppFace = ({ t }: Wording): WidgetFace =>
@@ -27,21 +23,27 @@ function isOnlyAboutTrip(lead: Alert, { alerts }: BannerAnswer): boolean {
   return !alerts.some(({ status }) => status.ride.key === lead.status.ride.key)
 }
 
+export function withWords(
+  wording: Wording,
+  answer: BannerAnswer,
+  at: Instant,
+  isWholeDay: boolean,
+): Tripless {
+  const [first, ...rest] = answer.alerts
+  const also = alsoAffectedText(wording, rest)
+  if (isWholeDay && first?.kind === 'service')
+    return { ...answer, also, said: [wholeDayText(wording, first)] }
+  const statement = first && statementOf(wording, answer, at)
+  return { ...answer, also, said: statement ? [statement.headline, ...statement.details] : [] }
+}
+
 /** The answer first. */
-function sentencesOf(wording: Wording, { at, own, tripless, isWholeDay }: Moment): (string | null)[] {
-  const { t } = wording
+function sentencesOf(wording: Wording, { at, own, tripless }: Moment): (string | null)[] {
   const [lead] = own.alerts
   if (!lead) return own.doubt ? [] : [statementOf(wording, own, at).headline]
-
-  const [first, ...rest] = tripless.alerts
-  const statement =
-    isWholeDay && first?.kind === 'service'
-      ? { headline: wholeDayText(wording, first), details: [] }
-      : first && statementOf(wording, tripless, at)
-  const said = statement ? [statement.headline, ...statement.details] : []
-  if (!isOnlyAboutTrip(lead, tripless)) return [...said, alsoAffectedText(wording, rest)]
+  if (!isOnlyAboutTrip(lead, tripless)) return [...tripless.said, tripless.also]
   const trip = lead.kind === 'ended' ? 'tripEnded' : own.tone === 'red' ? 'trip' : 'tripMaybe'
-  return [t(`widget.${trip}`), ...said.slice(0, 1)]
+  return [wording.t(`widget.${trip}`), ...tripless.said.slice(0, 1)]
 }
 
 export function answerFace(wording: Wording, moment: Moment): WidgetFace {
