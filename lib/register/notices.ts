@@ -32,16 +32,13 @@ export function noticeFinder(notices: readonly Strike[]): (record: RecordStrike)
     for (const clue of unique(clues)) byClue.get(clue)?.push(notice) ?? byClue.set(clue, [notice])
   }
   return (record) => {
+    const isOnItsDay = (notice: Strike) => sharesDay(record, notice) && intersects(record.modes, notice.modes)
     const near = (clues: string[]) =>
-      unique(clues.flatMap((clue) => byClue.get(clue) ?? [])).filter(
-        (notice) =>
-          sharesDay(record, notice) && intersects(record.modes, notice.modes) && isInSameArea(record, notice),
-      )
+      unique(unique(clues).flatMap((clue) => byClue.get(clue)?.filter(isOnItsDay) ?? []))
     const ofModes = (sectorWide: boolean) => record.modes.map((mode) => `${sectorWide} ${mode}`)
     const alike = near([...companyClues(record), ...ofModes(true)])
-    const named = alike.filter((notice) => sharesCompany(record, notice))
-    const isOwn = (notice: Strike) => sharesUnion(record, notice)
-    const own = named.filter(isOwn)
+    const isOwn = (notice: Strike) => sharesUnion(record, notice) && isInSameArea(record, notice)
+    const own = alike.filter((notice) => isOwn(notice) && sharesCompany(record, notice))
     // A union may call two groups of a company's staff out on one day, each for its own hours.
     const hasItsHours = (notice: Strike) => isWithin(record, notice) && isWithin(notice, record)
     if (own.some(hasItsHours)) return own.filter((notice) => hasItsHours(notice) || !notice.hoursKnown)
@@ -51,7 +48,10 @@ export function noticeFinder(notices: readonly Strike[]): (record: RecordStrike)
       (notice) =>
         notice.sectorWide !== record.sectorWide && notice.indirect === record.indirect && isOwn(notice),
     )
-    return ofSector.length > 0 ? ofSector : named.filter((notice) => addsNothing(record, notice))
+    if (ofSector.length > 0) return ofSector
+    return alike.filter(
+      (one) => sharesCompany(record, one) && addsNothing(record, one) && isInSameArea(record, one),
+    )
   }
 }
 
