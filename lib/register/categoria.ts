@@ -152,8 +152,8 @@ const FIRST_PLACE =
 
 /** The words that confine the strike to some staff, depots or lines, less the places that the area already has. */
 export const limitOf = ({ staff, rest }: Categoria): string =>
-  `${staff.replace(/^\S*SONALE?\b|^LAVORATORI|\bDIPENDENT[EI]\b|\b(?:DELL[AE]|DEL|DALL[AE]) $/g, '')}${cutAt(rest, FIRST_PLACE)[0]}`
-    .replace(/ DI ([\w']+)(?: \(\w+\))?(?= |$)/g, (words, name: string) =>
+  `${staff.replace(/^\S*SONALE?\b|^LAVORATORI|\bDIPENDENT[EI]\b|\b(?:DELL[AE]|DEL|DALL[AE]) $/g, '')}${cutAt(rest.replace(/^ DI [^(]+\(\w+\)/, ''), FIRST_PLACE)[0]}`
+    .replace(/ DI ([\w']+)(?= |$)/g, (words, name: string) =>
       placesIn(name, false).length > 0 ? '' : words,
     )
     .replace(/^[\s-]+|[\s-]+$|\s(?=\s)/g, '')

@@ -10,7 +10,7 @@ import { parseText } from '@/lib/notices/text'
 import { mayConcernPassengers } from '@/lib/notices/trade'
 import { toUnread } from '@/lib/notices/unreadRows'
 import { finish, mapInSteps, type Steps } from '@/lib/steps'
-import type { Day, Instant } from '@/lib/time/days'
+import { dayFrom, type Day, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { withSavedIds } from './identity'
 import type { Register } from './model'
@@ -29,8 +29,10 @@ const JUDGED_FROM = {
 const OPTIONAL = ['modalita', 'note', 'sindacati', 'provincia']
 
 /** The register writes the day first. */
-const italianDay = (field: unknown): Day =>
-  dayIn(String(field).replace(/^\s*(\d\d)\D(\d\d)\D(\d{4}).*/, '$3-$2-$1'))
+function italianDay(field: unknown): Day {
+  const parts = /(\d\d?)\D(\d\d?)\D(\d{4})/.exec(String(field))
+  return parts ? dayFrom(Number(parts[3]), Number(parts[2]), Number(parts[1])) : dayIn(field)
+}
 
 type Checked = { fields: Fields; first: Day; last: Day }
 

@@ -63,7 +63,9 @@ export function strikesOfRecord(
     const ownDay = index === 0 ? moved : []
     if (!wide || (ownDay.length > 0 && without(wide.modes, ownDay).length === 0)) return []
     const isGeneral = row.settore === GENERAL.settore
-    const part = limit && !isGeneral ? read(limit) : null
+    // Whichever of them strike, track staff and air traffic control may stop everything.
+    const stopsAll = isGeneral || wide.companies.some(stopsOthers)
+    const part = limit && !stopsAll ? read(limit) : null
     const freed = exclusion ? read(exclusion) : null
     const trade = readTrade(row.settore, row.azienda, readArea(row.ambito_geografico))
     const allModes = trade && (freed || !trade.needsText) ? trade.modes : wide.modes
@@ -73,9 +75,9 @@ export function strikesOfRecord(
       ...freed?.text,
       excludedModes: [...without(allModes, [...(freed?.text.modes ?? allModes), ...kept]), ...ownDay],
     })
-    const { id, modes, companies } = strike
+    const { id, modes } = strike
     const order = orderIn(record.note, modes)
-    const isAside = movesNoVehicle(who) && !companies.some(stopsOthers)
+    const isAside = !stopsAll && movesNoVehicle(who)
     const { categoria, modalita: hours, note, isRevoked, announcedOn, receivedAt } = record
     return {
       ...strike,
