@@ -1,12 +1,12 @@
 // A record's `categoria` says in one breath who strikes, for which company, and where.
-import { AIRPORTS } from '@/constants/airports'
-import { PROVINCES } from '@/constants/regions'
+import type { Airport } from '@/constants/airports'
+import { PROVINCES, REGION_NAMES, type RegionCode } from '@/constants/regions'
 import { intersects, unique } from '@/lib/lists'
-import { lazily } from '@/lib/memo'
 import { readCompanyWords } from '@/lib/notices/companyWords'
 import { nameWords } from '@/lib/notices/names'
-import { longestPhrase, noPhrases, phraseNode } from '@/lib/notices/phrases'
-import { namedPlaces, readArea } from '@/lib/notices/places'
+import { longestPhrase } from '@/lib/notices/phrases'
+import { readArea, type RegionOrProvince } from '@/lib/notices/places'
+import { placePhrases } from '@/lib/notices/text/words/lexicon'
 import { holdsArea } from '@/lib/strikes/area'
 
 const anyOf = (words: string) => `(?:${words.trim().split(/,\s*/).join('|')})`
@@ -84,28 +84,24 @@ export function splitCategoria(published: string): Categoria {
   }
 }
 
-type Place = { name: string; isAirport: boolean }
+const areaName = ({ regionCode, provinceCode }: RegionOrProvince) =>
+  provinceCode ? PROVINCES[provinceCode]!.name : REGION_NAMES[regionCode as RegionCode]
 
-const places = lazily(() => {
-  const phrases = noPhrases<Place>()
-  for (const [name] of namedPlaces()) phraseNode(phrases, nameWords(name)).value = { name, isAirport: false }
-  for (const { names, provinceCode } of AIRPORTS) {
-    const isItsOwn = (one: string) => readArea(one).provinceCodes.join() === provinceCode
-    const name = isItsOwn(names[0]!) ? names[0]! : PROVINCES[provinceCode]!.name
-    for (const one of names) phraseNode(phrases, nameWords(one)).value ??= { name, isAirport: true }
-  }
-  return phrases
-})
+/** The calendar files an airport under its own name where that is a place, and else under its province. */
+const airportName = ({ names: [name], provinceCode }: Airport) =>
+  readArea(name!).provinceCodes.join() === provinceCode ? name! : PROVINCES[provinceCode]!.name
 
 function placesIn(text: string, isByAir: boolean): string[] {
   const words = nameWords(text)
   const names = []
   for (let at = 0; at < words.length;) {
-    const found = longestPhrase(places(), words, at)
-    if (found && (isByAir || !found.value.isAirport)) names.push(found.value.name.toUpperCase())
+    const found = longestPhrase(placePhrases(), words, at)
+    const { place, airports } = found?.value ?? {}
+    if (place) names.push(areaName(place))
+    else if (isByAir && airports) names.push(...airports.map(airportName))
     at = found?.end ?? at + 1
   }
-  return unique(names)
+  return unique(names).map((name) => name.toUpperCase())
 }
 
 const LIST = /(?:PROVINC|BACIN|COMUN)\w+ DI (.+)/
@@ -153,9 +149,7 @@ const FIRST_PLACE =
 /** The words that confine the strike to some staff, depots or lines, less the places that the area already has. */
 export const limitOf = ({ staff, rest }: Categoria): string =>
   `${staff.replace(/^\S*SONALE?\b|^LAVORATORI|\bDIPENDENT[EI]\b|\b(?:DELL[AE]|DEL|DALL[AE]) $/g, '')}${cutAt(rest.replace(/^ DI [^(]+\(\w+\)/, ''), FIRST_PLACE)[0]}`
-    .replace(/ DI ([\w']+)(?= |$)/g, (words, name: string) =>
-      placesIn(name, false).length > 0 ? '' : words,
-    )
+    .replace(/ DI ([\w']+)(?= |$)/g, (words, name: string) => (placesIn(name, false).length > 0 ? '' : words))
     .replace(/^[\s-]+|[\s-]+$|\s(?=\s)/g, '')
 
 /** Whether every group that is named sells, assists, cleans or repairs. */
