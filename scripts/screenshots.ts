@@ -1,4 +1,4 @@
-// Regenerates the README's screenshots from the web build, on sample notices.
+// Regenerates the README's screenshots from the web build, on sample notices and records.
 import { chromium } from '@playwright/test'
 import { isoDate, parseDay } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
@@ -6,7 +6,7 @@ import { redirectFeed, seedPreferences } from './lib/appPage'
 import { launchOptions } from './lib/chromium'
 import { runCommand } from './lib/command'
 import { ensureBuild } from './lib/expo'
-import { sampleNotices, toFeed } from './lib/samples'
+import { sampleNotices, sampleRecords, toFeed, toRegister } from './lib/samples'
 import { listen, sendFeed, staticFiles } from './lib/servers'
 import { preferencesOf } from './lib/user'
 
@@ -30,7 +30,11 @@ const USER = preferencesOf({
 runCommand(async () => {
   const app = await listen(staticFiles(await ensureBuild('web')))
   const calendar = await listen((request, response) =>
-    sendFeed(request, response, toFeed(sampleNotices(DAY))),
+    sendFeed(
+      request,
+      response,
+      request.url === '/register' ? toRegister(sampleRecords(DAY)) : toFeed(sampleNotices(DAY)),
+    ),
   )
   const browser = await chromium.launch(launchOptions)
   const context = await browser.newContext({
@@ -39,7 +43,7 @@ runCommand(async () => {
     locale: 'en-GB',
     timezoneId: 'Europe/Rome',
   })
-  await redirectFeed(context, calendar.url)
+  await redirectFeed(context, calendar.url, `${calendar.url}/register`)
   await seedPreferences(context, USER)
   await context.clock.setFixedTime(romeInstant(DAY, 7 * 60 + 35))
   const page = await context.newPage()
