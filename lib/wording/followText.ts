@@ -30,13 +30,18 @@ function nextStrikeText(wording: Wording, { next, day }: FollowCard, ribbon: str
     : wording.t('today.next', { day: dayText(wording, next.day) })
 }
 
+export const otherPartText = ({ t }: Wording, { ride }: FollowCard): string =>
+  t('answer.otherPart', { operator: ride.operator!.name })
+
 /** What its strike is confined to. It goes wherever the status does. */
-export function followLimit(
-  wording: Wording,
-  { services: [lead], companyOnly, isHit, ride }: FollowCard,
-): string | null {
+export function followLimit(wording: Wording, card: FollowCard): string | null {
+  const {
+    services: [lead],
+    companyOnly,
+    isHit,
+  } = card
   const limit = lead?.isLimited && (isHit || companyOnly) ? limitSentence(wording, lead.notice) : null
-  return limit ?? (companyOnly ? wording.t('answer.otherPart', { operator: ride.operator!.name }) : null)
+  return limit ?? (companyOnly ? otherPartText(wording, card) : null)
 }
 
 export const notNamedText = (wording: Wording, operators: Operator[]): string =>

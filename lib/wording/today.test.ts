@@ -35,6 +35,16 @@ test('lines with the same hours share a row, which repeats neither the bar nor t
   ])
 })
 
+test('a limit that the banner gives is on no row and no card', () => {
+  const strikes = strikesOf({ company: 'ATAC', area: 'ROMA', text: 'dalle 9 alle 13 rimessa di Magliana' })
+  const { details, rows, cards } = todayOf(strikes, ROME)
+  expect([details, rows.map(({ phase }) => phase), cards.map(({ remarks }) => remarks)]).toEqual([
+    ['Strike limited to the Magliana depot'],
+    ['Strike at another part of ATAC'],
+    [[]],
+  ])
+})
+
 test('a ride with other hours has its own bar, and shares the one caveat', () => {
   const { rows, caveat } = todayOf(strikesOf(GENERAL), MILAN)
   expect(caveat.text).toBe('ATM Milano and Trenord are not named and may not take part.')

@@ -9,7 +9,7 @@ import type { Instant } from '@/lib/time/days'
 import { alertText, alsoAffectedText } from './alertText'
 import { bannerText, ribbonText } from './banner'
 import { cardHours, cardRemarks, cardScope } from './cardText'
-import { departureLines, followNotes, notNamedText, phaseText } from './followText'
+import { departureLines, followNotes, notNamedText, otherPartText, phaseText } from './followText'
 import { rideName } from './rideNames'
 import { labelled, listText, sentencesText, type Wording } from './wording'
 
@@ -93,7 +93,12 @@ function followRows(wording: Wording, answer: TodayAnswer, top: TopText, isNew: 
   // "Runs again 15:00–18:00" adds nothing to "Service is guaranteed 15:00–18:00".
   const ranges = top.details.join().match(/\d\d:\d\d–\d\d:\d\d/g) ?? []
   const notesOf = (card: FollowCard) => followNotes(wording, card, ribbon)
-  const phaseOf = (card: FollowCard) => phaseText(wording, card, ribbon)
+  const [lead] = answer.alerts
+  const limited = lead?.kind === 'limited' && top.details.length > 0 ? lead.cause.notice : null
+  const phaseOf = (card: FollowCard) =>
+    card.companyOnly && card.services[0]?.notice === limited
+      ? otherPartText(wording, card)
+      : phaseText(wording, card, ribbon)
   const follows = sortedBy(answer.follows, ({ isHit }) => [Number(!isHit)])
   return groupBy(follows, (card) => card.state + phaseOf(card)).map((cards) => {
     const [first] = cards
@@ -109,7 +114,7 @@ function followRows(wording: Wording, answer: TodayAnswer, top: TopText, isNew: 
       return needsName ? labelled(wording, listText(wording, rides), note) : note
     })
     // The status always has its reason, which no card need then repeat.
-    isNew(phase)
+    isNew(phaseText(wording, first, ribbon))
     const departures = cards.flatMap((card) => departureLines(wording, card, judged, cards.length > 1))
     const bar = hasBar ? { day, segments: services[0]!.segments, marks: cards.flatMap(marksOf) } : null
     return { cards, phase, departures, notes, bar }
