@@ -128,3 +128,12 @@ test("a company's name stays text", async () => {
   await user.sync([{ ...named, company: 'BUS $t(reminders.title)' }])
   expect(user.texts()[0]).not.toContain('Reminders')
 })
+
+test('the body names the firms that the title only counts', async () => {
+  const firms = ['INTERBUS', 'SEGESTA', 'ETNA TRASPORTI', 'SAIS']
+  const samples = firms.map((company) => ({ company, area: 'SICILIA', text: 'dalle 9 alle 13' }))
+  const [text] = (
+    await userWith(samples, { regionCodes: ['19'], followedLineIds: [], occasionalSectors: [] })
+  ).texts()
+  expect(text).toMatch(/^Interbus \+3 buses stop at 09:00 tomorrow\nInterbus, Segesta, Etna Trasporti, SAIS/)
+})

@@ -106,11 +106,13 @@ function serviceHeading(topic: ServiceTopic, telling: Telling): Heading {
     kind === 'delays' ? delaysText(subject.text, topic, telling) : turnText(wording, subject, { verb, when }),
   )
   const end = laterEnd(topic, telling)
+  // The body names the firms that the title only counts.
+  const counted = /\+\d/.test(subjects[0]!.text) ? [firms.join(', '), subjects[0]!.text, ''] : []
   return {
     titles: [...titles, withDay(t('strikeOf.other'), topic, telling)],
     details: (title) => [
       title === titles[0]
-        ? []
+        ? counted
         : [...subjects.map(({ text }) => text).filter((text) => !title.includes(text)), ''],
       whoAndWhen(topic, [dayHoursText(wording, segments, end), hoursText(wording, segments, end)], telling),
     ],
