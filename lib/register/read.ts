@@ -26,6 +26,7 @@ const JUDGED_FROM = {
   modalita: MANY_ROWS,
   sindacati: MANY_ROWS,
 }
+const REQUIRED = ['stato', 'settore', 'categoria', 'regione']
 const OPTIONAL = ['modalita', 'note', 'sindacati', 'provincia']
 
 /** The register writes the day first. */
@@ -41,7 +42,7 @@ function check(fields: Fields): Checked | string {
   const last = dayIn(fields.fine_iso)
   if (Number.isNaN(first + last)) return 'inizio_iso or fine_iso'
   return (
-    ['stato', 'settore', 'categoria', 'regione'].find((name) => !isFilled(fields[name])) ??
+    REQUIRED.find((name) => !isFilled(fields[name])) ??
     OPTIONAL.find((name) => !isOptionalText(fields[name])) ?? { fields, first, last: Math.max(first, last) }
   )
 }
@@ -50,14 +51,15 @@ const SAYS_HOURS = /\bORE\b|GIORNATA/i
 
 function rowOf({ fields, first, last }: Checked): RegisterRow {
   const text = (name: string) => bounded(String(fields[name] ?? ''))
-  const isSwapped = SAYS_HOURS.test(text('sindacati')) && !SAYS_HOURS.test(text('modalita'))
+  const [modalita, sindacati] = [text('modalita'), text('sindacati')]
+  const isSwapped = SAYS_HOURS.test(sindacati) && !SAYS_HOURS.test(modalita)
   return {
     first,
     last,
     settore: text('settore'),
     categoria: text('categoria'),
-    modalita: text(isSwapped ? 'sindacati' : 'modalita'),
-    sindacati: text(isSwapped ? 'modalita' : 'sindacati'),
+    modalita: isSwapped ? sindacati : modalita,
+    sindacati: isSwapped ? modalita : sindacati,
     note: text('note'),
     place:
       [text('provincia'), text('regione')]

@@ -1,9 +1,7 @@
 // One record becomes the reader's input, and so a strike.
 import { without } from '@/lib/lists'
-import { readArea } from '@/lib/notices/places'
 import { readRow, rowToStrike } from '@/lib/notices/strikes'
 import type { parseText } from '@/lib/notices/text'
-import { readTrade } from '@/lib/notices/trade'
 import { stopsOthers } from '@/lib/strikes/companyKeys'
 import type { MinistryRecord, Mode } from '@/lib/strikes/model'
 import { isoDate } from '@/lib/time/days'
@@ -66,9 +64,8 @@ export function strikesOfRecord(
     // Whichever of them strike, track staff and air traffic control may stop everything.
     const stopsAll = isGeneral || wide.companies.some(stopsOthers)
     const part = limit && !stopsAll ? read(limit) : null
-    const freed = exclusion ? read(exclusion) : null
-    const trade = readTrade(row.settore, row.azienda, readArea(row.ambito_geografico))
-    const allModes = trade && (freed || !trade.needsText) ? trade.modes : wide.modes
+    const freed = exclusion || wide.exclusionText ? read(exclusion) : null
+    const allModes = freed?.trade.modes ?? wide.modes
     const strike = excluding(part ? limited(wide, part.text) : wide, {
       exclusions: [],
       exclusionText: null,
