@@ -5,12 +5,12 @@ import type { Strike } from '@/lib/strikes/model'
 import { sharesKey, unionKeys } from '@/lib/strikes/unions'
 import { isScheduled } from '@/lib/travel/stoppages'
 import { mainDays, withServices } from './bounds'
-import { sharesUnion } from './matching'
+import { sharesDay, sharesUnion } from './matching'
 import type { RecordStrike } from './model'
 
 /** Whether a record is for all of a notice's days and its whole area. */
 export function covers(record: Strike, notice: Strike): boolean {
-  if (record.firstDay > notice.lastDay || record.lastDay < notice.firstDay) return false
+  if (!sharesDay(record, notice)) return false
   const [own, other] = [mainDays(record), mainDays(notice)]
   return own.first <= other.first && other.last <= own.last && !record.unplaced && holdsArea(record, notice)
 }
