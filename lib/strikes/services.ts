@@ -63,13 +63,19 @@ const mayJoin = ({ strike, covers }: Lane, lane: Lane) =>
   holdsAll(covers.lineIds, lane.covers.lineIds) &&
   intersects(covers.modes, lane.covers.modes)
 
+/** Which of a notice's hours are meant for a lane: those for the same service, else the narrowest, then by their words. */
+const closeness = (other: Lane, lane: Lane, mode: Mode) =>
+  (holdsLane(lane, other, mode) ? 64 : 0) +
+  narrowness(other) +
+  (other.covers.label === lane.covers.label ? 0.25 : 0)
+
 /** A lane, and what each other notice says about all of it. */
 function joined(lane: Lane, mode: Mode, wider: Lane[]): Lane[] {
   const holding = wider.filter((other) => holdsLane(other, lane, mode))
   const others = groupBy(holding, noticeOf).flatMap((lanes) => {
     if (lanes.length === 1) return lanes
-    const narrowest = Math.max(...lanes.map(narrowness))
-    return lanes.filter((other) => narrowness(other) === narrowest)
+    const ranks = lanes.map((other) => closeness(other, lane, mode))
+    return lanes.filter((_, at) => ranks[at] === Math.max(...ranks))
   })
   return [lane, ...others]
 }
