@@ -1,7 +1,7 @@
 import { strikesOf } from '@/tests/support/notices'
 import { noticesToJudge, stoppagesOf } from './stoppages'
 
-test('only a third notice that says the same goes unjudged', () => {
+test('only a notice that repeats another goes unjudged', () => {
   const same = ['USB', 'CUB', 'ORSA'].map((unions) => ({ unions, text: 'dalle 9.00 alle 13.00' }))
   const others = [
     { unions: 'UGL', text: 'dalle 9.00 alle 14.00' },
@@ -9,5 +9,5 @@ test('only a third notice that says the same goes unjudged', () => {
   ]
   const [stoppage] = stoppagesOf(strikesOf(...same, ...others))
   const judged = noticesToJudge(stoppage).map(({ unions }) => unions)
-  expect(judged.sort()).toEqual(['CUB', 'SGB', 'UGL', 'USB'])
+  expect(judged.sort()).toEqual(['SGB', 'UGL', 'USB'])
 })

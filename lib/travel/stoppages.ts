@@ -1,5 +1,5 @@
 // One stoppage is often many notices, one for each union. It is what users see and choose.
-import { groupBy, sortedBy, unique, without, type Group } from '@/lib/lists'
+import { groupBy, sortedBy, unique, uniqueBy, without, type Group } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { companyKey } from '@/lib/strikes/companyKeys'
 import { nextDayOf } from '@/lib/strikes/laneDays'
@@ -100,15 +100,8 @@ const NO_PAPERWORK = Object.fromEntries(
 const substanceOf = (notice: Strike) =>
   JSON.stringify({ ...notice, ...NO_PAPERWORK, noticeText: !notice.noticeText })
 
-/** Unions often repeat each other. A second such notice joins its lanes with the first's, and a third adds nothing. */
-export const noticesToJudge = memoByObject(({ notices }: Stoppage): Strike[] =>
-  notices.length < 3
-    ? notices
-    : without(
-        notices,
-        groupBy(notices, substanceOf).flatMap((alike) => alike.slice(2)),
-      ),
-)
+/** Unions often repeat each other, which adds nothing. */
+export const noticesToJudge = memoByObject(({ notices }: Stoppage) => uniqueBy(notices, substanceOf))
 
 export const allNotices = ({ notices, withdrawn }: Stoppage): Strike[] => [...notices, ...withdrawn]
 
