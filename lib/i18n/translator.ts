@@ -1,6 +1,6 @@
 import './pluralRules'
-import { createInstance } from 'i18next'
-import { memoByObject } from '@/lib/memo'
+import { createInstance, type ParseKeys, type TFunction } from 'i18next'
+import { memoByKey, memoByObject } from '@/lib/memo'
 import type { Language, Wording } from '@/lib/wording/wording'
 import type { en } from './locales/en'
 import { packFor, type Pack } from './packs'
@@ -32,7 +32,11 @@ void i18n.init()
 
 const wordingOf = memoByObject(({ language, texts, dateLocale }: Pack): Wording => {
   i18n.addResourceBundle(language, 'translation', texts)
-  return { language, dateLocale, t: i18n.getFixedT(language) }
+  const translate = i18n.getFixedT(language)
+  // A month of reminders or widget entries asks for the same few texts thousands of times.
+  const slotOf = memoByKey((_call: string): { text?: string } => ({}))
+  const t = (...call: [ParseKeys]) => (slotOf(JSON.stringify(call)).text ??= translate(...call))
+  return { language, dateLocale, t: t as TFunction }
 })
 
 export const wordingFor = (language: Language): Wording => wordingOf(packFor(language))
