@@ -4,7 +4,7 @@ import type { Day, Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { concernOf, concernsOn, isYours, type Concern, type Level } from '@/lib/travel/concern'
 import type { Travel, Trip } from '@/lib/travel/model'
-import { rideDay } from '@/lib/travel/rideDay'
+import { leavesEveOpen, rideDay } from '@/lib/travel/rideDay'
 import { ridesBetween } from '@/lib/travel/rides'
 import { staysBetween } from '@/lib/travel/stays'
 import { isScheduled, stoppagesBetween, type Stoppage } from '@/lib/travel/stoppages'
@@ -47,9 +47,9 @@ export const concernsMarking = (
 
 /** Tomorrow's general strike, if it may stop trains tonight. */
 export const eveOf = (strikes: readonly Strike[], travel: Travel, day: Day): Strike | undefined =>
-  ridesBetween(travel, day).flatMap((ride) =>
-    ride.modes.includes('train') ? rideDay(strikes, ride, day).eve : [],
-  )[0]?.strike
+  strikes.some((strike) => leavesEveOpen(strike, day))
+    ? ridesBetween(travel, day).flatMap((ride) => rideDay(strikes, ride, day).eve)[0]?.strike
+    : undefined
 
 export function markOf(
   strikes: readonly Strike[],

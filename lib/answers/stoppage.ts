@@ -6,7 +6,7 @@ import { holdsProvince, regionOf } from '@/lib/strikes/area'
 import { companyName, stopsOthers } from '@/lib/strikes/companyKeys'
 import { dayRuns, type DayRun } from '@/lib/strikes/dayRuns'
 import { lanesExtent } from '@/lib/strikes/laneDays'
-import { modesOf, narrowed, type Lane } from '@/lib/strikes/lanes'
+import { modesOf, withModes, type Lane } from '@/lib/strikes/lanes'
 import { MODES, type Mode, type Span, type Strike, type Target } from '@/lib/strikes/model'
 import { isShortNotice } from '@/lib/strikes/notices'
 import { holdsServices } from '@/lib/strikes/services'
@@ -47,7 +47,7 @@ const besides = (all: Lane[], own: Lane[]) =>
           covers.provinceCodes.join() === lane.covers.provinceCodes.join(),
       )
     const modes = lane.covers.modes.filter((mode) => !isOwn(mode))
-    return modes.length > 0 ? narrowed(lane, { modes }) : []
+    return modes.length > 0 ? withModes(lane, modes) : []
   })
 
 function boundsOf(lanes: Lane[], notice: Strike): { start: Bound; end: Bound } {
@@ -108,7 +108,7 @@ export function answerStoppage(stoppage: Stoppage, strikes: readonly Strike[], t
   const { notices } = stoppage
   const today = romeDay(now)
   const concern = concernOf(stoppage, travel)
-  const all = inLeadOrder(lanesIn(stoppage), { ...travel, regionCodes: [], towns: [] })
+  const all = inLeadOrder(lanesIn(stoppage), { towns: [], modes: [] })
   const own = concern?.lanes ?? all
   const rest = besides(all, own)
   const notice = own[0]?.strike ?? notices[0]

@@ -8,7 +8,7 @@ import {
 } from '@/constants/operators'
 import { TRAM_PROVINCES } from '@/constants/regions'
 import { common, intersects, unique, without } from '@/lib/lists'
-import { memoByObject } from '@/lib/memo'
+import { memoByKey, memoByObject } from '@/lib/memo'
 import { HOUR } from '@/lib/time/days'
 import { holdsProvince, provincesOfArea, regionOf } from './area'
 import { asCompany, type Company } from './companyKeys'
@@ -53,6 +53,16 @@ export const narrowed = (lane: Lane, limits: Partial<Coverage>): Lane => ({
   ...lane,
   covers: { ...lane.covers, ...limits },
 })
+
+const variantsOf = memoByObject((lane: Lane) =>
+  memoByKey((modes: string) => narrowed(lane, { modes: MODES.filter((mode) => modes.includes(mode)) })),
+)
+
+/** Always the same object, so that the regions which meet a national strike alike share what follows from it. */
+export function withModes(lane: Lane, modes: Mode[]): Lane {
+  const key = modes.join()
+  return key === lane.covers.modes.join() ? lane : variantsOf(lane)(key)
+}
 
 const railWindows = (operatorId: string) => operatorWithId(operatorId)!.usualWindows[0]!
 

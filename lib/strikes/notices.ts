@@ -10,8 +10,9 @@ const DAYS_OF_NOTICE = 10
 export const isShortNotice = ({ announcedAt, firstDay }: Strike): boolean =>
   announcedAt !== null && firstDay - parseDay(announcedAt.slice(0, 10)) < DAYS_OF_NOTICE
 
-export const isStillListed = ({ status, revokedAt, endAt }: Strike, now: Instant): boolean =>
-  status !== 'revoked' || now - Date.parse(revokedAt ?? endAt) <= REVOKED_DAYS_SHOWN * DAY
+/** The first instant at which it is no longer listed. */
+export const dropsOutAt = ({ status, revokedAt, endAt }: Strike): Instant =>
+  status === 'revoked' ? Date.parse(revokedAt ?? endAt) + REVOKED_DAYS_SHOWN * DAY + 1 : Infinity
 
 export const RECORD_ID_PREFIX = 'mit-'
 

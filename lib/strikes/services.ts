@@ -86,18 +86,12 @@ const identityOf = memoByObject(({ covers, strike, usual }: Lane) =>
 
 let lanesSeen = 0
 const numberOf = memoByObject((_lane: Lane) => lanesSeen++)
-const keyOf = (lanes: Lane[]) => lanes.map(numberOf).join()
+const keyOf = (lanes: readonly Lane[]) => lanes.map(numberOf).join()
 
-type Part = { covers: Coverage; lanes: Lane[]; segments: Segment[]; shape: string }
-
-const partsKnown = memoByObject((_lane: Lane) => new Map<string, Part[]>())
-
-/** A lane's modes, parted by what joins them. Each region meets a national strike's lanes again, so they are kept. */
-function laneParts(lane: Lane, day: Day, wider: Lane[]): Part[] {
-  const [known, key] = [partsKnown(lane), `${day}/${keyOf(wider)}`]
-  if (known.has(key)) return known.get(key)!
+/** A lane's modes, parted by what joins them. */
+function laneParts(lane: Lane, day: Day, wider: Lane[]) {
   const byMode = lane.covers.modes.map((mode) => ({ mode, lanes: joined(lane, mode, wider) }))
-  const parts = groupBy(byMode, ({ lanes }) => keyOf(lanes)).flatMap((group) => {
+  return groupBy(byMode, ({ lanes }) => keyOf(lanes)).flatMap((group) => {
     const { lanes } = group[0]
     const segments = segmentsOn(lanes, day)
     const covers = { ...lane.covers, modes: group.map(({ mode }) => mode) }
@@ -105,13 +99,9 @@ function laneParts(lane: Lane, day: Day, wider: Lane[]): Part[] {
       ? { covers, lanes, segments, shape: `${shapeOf(segments)}${segments.at(-1)!.runsOn}` }
       : []
   })
-  known.set(key, parts)
-  return parts
 }
 
-/** The services of some lanes on a day, in their order. `context` holds every lane that may add to their hours. */
-export function servicesOn(lanes: readonly Lane[], day: Day, context = lanes): ServiceDay[] {
-  if (lanes.length === 0) return []
+function readServices(lanes: readonly Lane[], day: Day, context: readonly Lane[]): ServiceDay[] {
   const byNotice = groupBy(context, noticeOf).flat()
   // Each union's notice repeats the others' lanes, which need joining only once.
   const distinct = groupBy(lanesOn(lanes, day), identityOf).flatMap((alike) =>
@@ -129,4 +119,15 @@ export function servicesOn(lanes: readonly Lane[], day: Day, context = lanes): S
     lanes: group[0].lanes,
     segments: group[0].segments,
   }))
+}
+
+const servicesKnown = memoByObject((_first: Lane) => new Map<string, ServiceDay[]>())
+
+/** The services of some lanes on a day, in their order. `context` holds every lane that may add to their hours. */
+export function servicesOn(lanes: readonly Lane[], day: Day, context = lanes): ServiceDay[] {
+  if (!lanes[0]) return []
+  // Most regions meet the same lanes of a national strike.
+  const [known, key] = [servicesKnown(lanes[0]), `${day}/${keyOf(lanes)}/${keyOf(context)}`]
+  if (!known.has(key)) known.set(key, readServices(lanes, day, context))
+  return known.get(key)!
 }

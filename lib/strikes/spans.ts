@@ -53,3 +53,19 @@ export function occurrences(spans: readonly Span[], within: Interval): Span[] {
   }
   return found.length > 1 ? disjoint(found) : found
 }
+
+/** Something that changes only at some edges, as a function of time. Each stretch between two is worked out once. */
+export function stepwise<Value>(
+  within: Interval,
+  edges: Instant[],
+  read: (stretch: Interval) => Value,
+): (now: Instant) => Value {
+  const starts = [within.start, ...edges.filter((at) => within.start < at && at < within.end)]
+  const ends = [...starts.sort((a, b) => a - b).slice(1), within.end]
+  const values: Value[] = []
+  return (now) => {
+    let step = 0
+    while (step < starts.length - 1 && ends[step]! <= now) step++
+    return (values[step] ??= read({ start: starts[step]!, end: ends[step]! }))
+  }
+}

@@ -13,7 +13,7 @@ import type { Travel } from './model'
 import { withRealModes } from './networks'
 import { isAtPortOf, isDownTheLine } from './reach'
 import { ridesBetween, ridesOf, tripRide, type Ride } from './rides'
-import { inLeadOrder } from './serviceOrder'
+import { inLeadOrder, riderOf } from './serviceOrder'
 import { isScheduled, noticesToJudge, stoppagesBetween, type Stoppage } from './stoppages'
 import { tripsBetween } from './tripDays'
 
@@ -80,9 +80,12 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null, only?:
   const lanesOfRides = (effect: Impact['effect'], among: Touched[]) =>
     unique([
       ...among.flatMap(({ ride, impacts }) =>
-        ride.kind === 'type' ? [] : inLeadOrder(lanesWith(effect, impacts), travel, ride),
+        ride.kind === 'type' ? [] : inLeadOrder(lanesWith(effect, impacts), ride),
       ),
-      ...inLeadOrder(lanesWith(effect, impactsIn(among.filter(({ ride }) => ride.kind === 'type'))), travel),
+      ...inLeadOrder(
+        lanesWith(effect, impactsIn(among.filter(({ ride }) => ride.kind === 'type'))),
+        riderOf(travel),
+      ),
     ])
 
   const rides = touched(only ? [only] : ridesBetween(travel, day ?? firstDay, day ?? lastDay))
@@ -112,7 +115,8 @@ function readConcern(stoppage: Stoppage, travel: Travel, day: Day | null, only?:
         ],
   )
   if (strike(delayed)) return concern('nearby', 'delays', delayed)
-  const whole = (level: Level, miss: Miss) => concern(level, miss, inLeadOrder(lanesIn(stoppage), travel))
+  const whole = (level: Level, miss: Miss) =>
+    concern(level, miss, inLeadOrder(lanesIn(stoppage), riderOf(travel)))
   if (strike(lanesWith('companyOnly', own))) return whole('nearby', 'limited')
   if (only) return null
 

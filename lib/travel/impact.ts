@@ -3,7 +3,7 @@ import { common, intersects, unique } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { holdsProvince } from '@/lib/strikes/area'
 import { isSupport, companyKey, nameKey } from '@/lib/strikes/companyKeys'
-import { narrowed, operatorLanes, type Lane } from '@/lib/strikes/lanes'
+import { operatorLanes, withModes, type Lane } from '@/lib/strikes/lanes'
 import { LOCAL_MODES, type Mode, type Strike, type Target } from '@/lib/strikes/model'
 import { frees, madeByAll, touches } from './freed'
 import type { Ride, Spot } from './rides'
@@ -88,12 +88,12 @@ function lanesHit(all: Hit[], { kind, homes }: Ride): Lane[] {
   const atHome =
     kind === 'operator' ? all.filter(({ spot }) => spot && homes.includes(spot.provinceCode)) : []
   const hits = atHome.length > 0 ? atHome : all
-  return unique(hits.map(({ lane }) => lane)).map((lane) => {
-    const modes = lane.covers.modes.filter((mode) =>
-      hits.some((hit) => hit.lane === lane && hit.mode === mode),
-    )
-    return modes.length === lane.covers.modes.length ? lane : narrowed(lane, { modes })
-  })
+  return unique(hits.map(({ lane }) => lane)).map((lane) =>
+    withModes(
+      lane,
+      lane.covers.modes.filter((mode) => hits.some((hit) => hit.lane === lane && hit.mode === mode)),
+    ),
+  )
 }
 
 /** As the spec says, a line shows its company's status, unless the notice excludes the line. */

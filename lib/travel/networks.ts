@@ -4,7 +4,7 @@ import { CITIES } from '@/constants/metroLines'
 import { operatorWithId } from '@/constants/operators'
 import { TRAM_PROVINCES } from '@/constants/regions'
 import { holdsProvince } from '@/lib/strikes/area'
-import { narrowed, type Coverage, type Lane } from '@/lib/strikes/lanes'
+import { withModes, type Coverage, type Lane } from '@/lib/strikes/lanes'
 import type { Mode } from '@/lib/strikes/model'
 
 const PROVINCES_WITH: Partial<Record<Mode, readonly string[]>> = {
@@ -42,8 +42,7 @@ export function withRealModes(lanes: Lane[], places: Places = []): Lane[] {
         lane.covers.lineIds.length > 0 ||
         (PROVINCES_WITH[mode]?.some((code) => isAmong(places, code) && mayStop(lane, mode, code)) ?? true),
     )
-    if (modes.length === lane.covers.modes.length) return [lane]
-    return modes.length > 0 ? [narrowed(lane, { modes })] : []
+    return modes.length > 0 ? withModes(lane, modes) : []
   })
   return real.length > 0 ? real : lanes
 }

@@ -6,7 +6,7 @@ import { WITHOUT_WINDOWS } from '@/constants/serviceKinds'
 import { common, intersects, toggled, unique } from '@/lib/lists'
 import { holdsProvince } from '@/lib/strikes/area'
 import { isSupport, type Company } from '@/lib/strikes/companyKeys'
-import { lanesOf, narrowed, operatorLanes, type Lane } from '@/lib/strikes/lanes'
+import { lanesOf, narrowed, operatorLanes, withModes, type Lane } from '@/lib/strikes/lanes'
 import { LOCAL_MODES, type Mode, type Service, type Strike } from '@/lib/strikes/model'
 import { holdsServices, narrowness } from '@/lib/strikes/services'
 import { hasLocalBoats, hasSeaBoats, runsLocalBoats } from './boats'
@@ -66,7 +66,7 @@ function noticeLanes(strike: Strike, { sailing }: Ride): Lane[] {
     const stopsBoats =
       (hasSeaBoats(sailing) && modes.includes('ferry')) ||
       (hasLocalBoats(sailing) && intersects(modes, ['bus', 'ferry']) && stopsLocalBoats(strike, lane.service))
-    return stopsBoats === modes.includes('ferry') ? lane : narrowed(lane, { modes: toggled(modes, 'ferry') })
+    return stopsBoats === modes.includes('ferry') ? lane : withModes(lane, toggled(modes, 'ferry'))
   })
 }
 

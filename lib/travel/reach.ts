@@ -201,7 +201,8 @@ export const isIntercityBusIn = (strike: Strike, { kind, spots }: Ride): boolean
   namedOperators(strike).some(({ intercity }) => intercity)
 
 /** Only boats, and an operator's own network, carry a strike beyond the regions that it names. */
-export const regionsInReach = (strike: Strike): readonly string[] =>
+export const regionsInReach = memoByObject((strike: Strike): readonly string[] =>
   isNationwide(strike) || strike.modes.includes('ferry')
     ? REGION_CODES
-    : unique([...strike.regionCodes, ...namedOperators(strike).flatMap(servedProvinces).map(regionOf)])
+    : unique([...strike.regionCodes, ...namedOperators(strike).flatMap(servedProvinces).map(regionOf)]),
+)

@@ -33,15 +33,20 @@ export type RideDay = {
   calledOff: Stoppage[]
 }
 
-const mayStartOnEve = ({ strike, service, covers }: Lane) =>
+/** It is an all-day general strike that begins after `day`, and nothing tells when its trains stop. */
+export const leavesEveOpen = (strike: Strike, day: Day): boolean =>
+  strike.firstDay === day + 1 &&
   strike.sector === 'general' &&
   strike.scope === 'national' &&
-  !strike.eveIsKnown &&
+  strike.allDay &&
+  !strike.eveIsKnown
+
+const mayStartOnEve = ({ strike, service, covers }: Lane, day: Day) =>
+  leavesEveOpen(strike, day) &&
   service.modes.includes('train') &&
   covers.modes.includes('train') &&
   service.label === null &&
-  service.spans.every(isWholeDays) &&
-  strike.allDay
+  service.spans.every(isWholeDays)
 
 const calendarAround = memoByObject((strikes: readonly Strike[]) =>
   memoByKey((day: Day) => {
@@ -63,7 +68,7 @@ function readRideDay(strikes: readonly Strike[], ride: Ride, day: Day): RideDay 
   const stops = lanesWith('stops', impacts)
   const isToday = ({ lanes }: Impact) => lanes.some((lane) => strikesOnDay(lane, day))
   const isRailway = ride.kind !== 'operator' || ride.modes[0] === 'train'
-  const eve = isRailway ? stops.filter((lane) => lane.strike.firstDay === day + 1 && mayStartOnEve(lane)) : []
+  const eve = isRailway ? stops.filter((lane) => mayStartOnEve(lane, day)) : []
   const isPublished = (lane: Lane) =>
     lane.strike.sectorWide &&
     lane.covers.modes.includes('train') &&

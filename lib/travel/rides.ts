@@ -49,7 +49,7 @@ export type Ride = {
   alternatives?: Ride[]
   /** It is a type in the place of a stay, and not at home. */
   isStay?: true
-  /** The towns of a stay. None where that is in a whole region. */
+  /** The towns whose own networks speak for it: the user's, or a stay's. A line or a trip has no sidelines. */
   towns?: Place[]
   /** It is no ride, but all of a type in the provinces of the user's towns. */
   isAround?: true
@@ -105,6 +105,7 @@ function typeRide(travel: Travel, modes: Mode[], regionCode?: string): Ride {
     spots: regionCode ? spotsIn(regionCode, towns, modes[0] === 'flight') : [],
     regionCode,
     homes: homesOf(towns),
+    towns: travel.towns,
     muted: travel.mutedCompanies,
     sailing: modes.includes('ferry') && regionCode ? sailingOf(regionCode, towns) : undefined,
   }
@@ -165,10 +166,13 @@ const operatorRides = memoByObject((travel: Travel) =>
     modes: operator.modes,
     spots: operatorSpots(operator, travel),
     homes: homesOf(travel.towns),
+    towns: travel.towns,
     regionCodes: regionsOn(operator, travel),
     operator,
   })),
 )
+
+const operatorRide = (operator: Operator, travel: Travel) => operatorRides(withoutTrips(travel))(operator)
 
 function alternativesTo(trip: Trip, travel: Travel): Ride[] {
   const { mode, operatorId, company, longDistance, places } = trip
@@ -187,7 +191,7 @@ function tripRideOf(trip: Trip, travel: Travel): Ride {
   if (line) return lineRide(line)
   const operator = operatorWithId(trip.operatorId)
   // A commute names no place, and is the operator as the user follows it.
-  if (operator && trip.places.length === 0 && trip.date === null) return operatorRides(travel)(operator)
+  if (operator && trip.places.length === 0 && trip.date === null) return operatorRide(operator, travel)
   const everywhere = { ...travel, towns: [], regionCodes: REGION_CODES }
   const ends =
     trip.mode === 'flight' ? trip.places.map((end) => provinceParts(end).flatMap(airportsFor)) : undefined
@@ -224,14 +228,19 @@ const tripRides = memoByObject((travel: Travel) => memoByObject((trip: Trip) => 
 
 export const tripRide = (trip: Trip, travel: Travel): Ride => tripRides(travel)(trip)
 
-export const ridesOf = memoByObject((travel: Travel) => {
-  return {
-    followed: followsOf(travel).flatMap((follow) => followRide(follow, travel) ?? []),
-    wholeTypes: typeRides(travel, without(travel.sectors, travel.occasionalSectors)),
-    /** Every type in the user's places, be it a ride or not. */
-    around: typeRides(travel, [...MODES]).map((ride): Ride => ({ ...ride, isAround: true })),
-  }
-})
+export const withoutTrips = memoByObject((travel: Travel): Travel =>
+  travel.trips.length > 0 ? { ...travel, trips: [] } : travel,
+)
+
+const ridesAtHome = memoByObject((travel: Travel) => ({
+  followed: followsOf(travel).flatMap((follow) => followRide(follow, travel) ?? []),
+  wholeTypes: typeRides(travel, without(travel.sectors, travel.occasionalSectors)),
+  /** Every type in the user's places, be it a ride or not. */
+  around: typeRides(travel, [...MODES]).map((ride): Ride => ({ ...ride, isAround: true })),
+}))
+
+/** The widget answers with and without the trips, and both answers share these. */
+export const ridesOf = (travel: Travel) => ridesAtHome(withoutTrips(travel))
 
 const ridesOfStays = memoByObject((travel: Travel) =>
   memoByObject(({ places }: Stay): Ride[] => {
@@ -279,5 +288,5 @@ export const followsOf = ({ followedLineIds, followedOperatorIds }: Travel): Fol
 export function followRide({ kind, id }: Follow, travel: Travel): Ride | undefined {
   if (kind === 'line') return linesWithIds([id]).map(lineRide)[0]
   const operator = operatorWithId(id)
-  return operator && isFollowable(operator) ? operatorRides(travel)(operator) : undefined
+  return operator && isFollowable(operator) ? operatorRide(operator, travel) : undefined
 }

@@ -25,17 +25,19 @@ function operatorIdsOf({ name, provinceCode }: Place, { sectorWide }: Strike): s
 
 const isOnSmallIsland = (town: Place) => isIslandTown(town) && !isMainCity(town)
 
+/** Whom the order is for: one ride, or the user as a whole. */
+type Rider = Pick<Ride, 'modes' | 'towns' | 'operator'>
+
+export const riderOf = ({ towns, sectors }: Travel): Rider => ({ towns, modes: sectors })
+
 /** Whether a service is a town's own network, and not another firm's, another municipality's or a sideline. */
-export function isMainService({ covers, strike, service }: Lane, travel: Travel, ride?: Ride): boolean {
-  const towns = ride?.towns ?? travel.towns
+export function isMainService({ covers, strike, service }: Lane, { towns, modes, operator }: Rider): boolean {
+  if (!towns) return true
   const isNational = covers.modes.every((mode) => mode === 'flight' || (mode === 'train' && strike.mainline))
-  if (ride?.kind === 'line' || ride?.kind === 'trip') return true
-  if (!ride?.operator && towns.length > 0 && towns.every(isOnSmallIsland))
-    return covers.modes.includes('ferry')
+  if (!operator && towns.length > 0 && towns.every(isOnSmallIsland)) return covers.modes.includes('ferry')
   if (isNational) return true
   const goesByBoat =
-    towns.some((town) => town.provinceCode === VENICE && isMainCity(town)) &&
-    (ride?.modes ?? travel.sectors).includes('ferry')
+    towns.some((town) => town.provinceCode === VENICE && isMainCity(town)) && modes.includes('ferry')
   if (goesByBoat && sailsLagoon(covers) && !covers.modes.includes('ferry')) return false
   const isSingledOut =
     service.provinceCodes.length > 0 && strike.services.some((one) => one.regionCodes.length === 0)
@@ -44,18 +46,18 @@ export function isMainService({ covers, strike, service }: Lane, travel: Travel,
   const own = towns.flatMap((town) =>
     holdsProvince(strike, town.provinceCode) ? operatorIdsOf(town, strike) : [],
   )
-  if (ride?.operator || own.length === 0) return true
+  if (operator || own.length === 0) return true
   return covers.companies.some(({ operatorId }) => own.includes(operatorId ?? ''))
 }
 
 /** Main networks first, then general strikes, whole networks before single lines, and a town's operator before trains. */
-export const inLeadOrder = (lanes: Lane[], travel: Travel, ride?: Ride): Lane[] =>
+export const inLeadOrder = (lanes: Lane[], rider: Rider): Lane[] =>
   sortedBy(lanes, (lane) => {
     const { modes, lineIds, companies } = lane.covers
     const isLocalOperator =
       companies.length > 0 && (intersects(modes, LOCAL_MODES) || sailsLagoon(lane.covers))
     return [
-      Number(!isMainService(lane, travel, ride)),
+      Number(!isMainService(lane, rider)),
       Number(lane.strike.sector !== 'general'),
       Number(lineIds.length > 0),
       Number(!isLocalOperator),

@@ -7,6 +7,7 @@ import type { Coverage, Lane } from '@/lib/strikes/lanes'
 import type { Strike, Target } from '@/lib/strikes/model'
 import { outlookOf, urgencyOf, type Outlook } from '@/lib/strikes/outlook'
 import { servicesOn, type ServiceDay } from '@/lib/strikes/services'
+import { dayInterval, stepwise, type Interval } from '@/lib/strikes/spans'
 import type { Segment } from '@/lib/strikes/timeline'
 import { MINUTE, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
@@ -15,7 +16,7 @@ import { eveStart, nightEnd, rideDay, type RideDay } from './rideDay'
 import { ridesBetween, stayRides, tripRide, type Ride } from './rides'
 import { inLeadOrder, isMainService } from './serviceOrder'
 import { staysBetween } from './stays'
-import { isListed, stoppageKey } from './stoppages'
+import { listingEnd, stoppageKey } from './stoppages'
 import { tripsBetween } from './tripDays'
 import { departureOn, mayNotRun, tripStatus, type TripStatus } from './trips'
 
@@ -108,7 +109,7 @@ const causeOf = ([first, ...rest]: Lane[]): Cause | null =>
 
 function tripsLeft(travel: Travel, now: Instant) {
   const today = romeDay(now)
-  return [today, today + 1].flatMap((day) =>
+  const left = [today, today + 1].flatMap((day) =>
     tripsBetween(travel, day).flatMap((trip) => {
       const at = departureOn(trip, day) ?? romeInstant(day + 1) - MINUTE
       return now < at + MINUTE && at < nightEnd(today + 1)
@@ -116,19 +117,78 @@ function tripsLeft(travel: Travel, now: Instant) {
         : []
     }),
   )
+  return sortedBy(left, ({ at }) => [at])
 }
 
-/** The part of a status that holds all day. */
-const servicesOf = memoByObject((travel: Travel) =>
-  memoByObject(({ ride, day, stops, delays, companyOnly }: RideDay) => {
-    const joined = (lanes: Lane[]) => {
-      const ordered = inLeadOrder(lanes, travel, ride)
-      const parts = groupBy(lanesOn(ordered, day), (lane) => Number(isMainService(lane, travel, ride)))
-      return parts.flatMap((part) => servicesOn(part, day, ordered))
-    }
-    return { stops: joined(stops), delays: joined(delays), companyOnly: joined(companyOnly) }
-  }),
-)
+type DayServices = Record<'stops' | 'delays' | 'companyOnly', ServiceDay[]>
+
+function dayServices({ ride, day, stops, delays, companyOnly }: RideDay): DayServices {
+  const joined = (lanes: Lane[]) => {
+    const ordered = inLeadOrder(lanes, ride)
+    const parts = groupBy(lanesOn(ordered, day), (lane) => Number(isMainService(lane, ride)))
+    return parts.flatMap((part) => servicesOn(part, day, ordered))
+  }
+  return { stops: joined(stops), delays: joined(delays), companyOnly: joined(companyOnly) }
+}
+
+/** The instants of a day at which a ride's status can change, its departures aside. */
+function edgesOf({ day, lastNight, eve, calledOff }: RideDay, services: DayServices): Instant[] {
+  const segments = Object.values(services).flatMap((all) => all.flatMap((service) => service.segments))
+  return [
+    ...segments.flatMap(({ start, end }) => [start, end]),
+    ...calledOff.map(listingEnd),
+    ...(lastNight.length > 0 ? [nightEnd(day)] : []),
+    ...(eve.length > 0 ? [eveStart(day)] : []),
+  ]
+}
+
+function readStatus(
+  lanes: RideDay,
+  ofDay: DayServices,
+  { start: now, end: changesAt }: Interval,
+): RideStatus {
+  const { ride, day } = lanes
+  const standing = (among: ServiceDay[]) =>
+    sortedBy(
+      servicesAt(among, day, now, (lane) => isMainService(lane, ride)),
+      (one) => (hasEnded(one) ? [2, 0] : [Number(!one.isMain), urgencyOf(one.outlook)]),
+    )
+  const own = standing(ofDay.stops)
+  const isHit = !own.every(hasEnded)
+  // A bus depot's hours are the line's only while no strike of its own is left today.
+  const ofCompany = isHit ? [] : standing(ofDay.companyOnly).filter((one) => !hasEnded(one))
+  const services = ofCompany.length > 0 ? ofCompany : own
+  const delayed = standing(ofDay.delays).filter((one) => !hasEnded(one))
+  const lastNight = now < nightEnd(day) ? causeOf(lanes.lastNight) : null
+  const eve = causeOf(lanes.eve)
+  const isCalledOff = !lastNight && lanes.calledOff.some((stoppage) => now < listingEnd(stoppage))
+  return {
+    ride,
+    day,
+    state: services[0] ? STATES[services[0].outlook.phase] : isCalledOff ? 'revoked' : 'runs',
+    isHit,
+    isHere: false,
+    services,
+    companyOnly: ofCompany.length > 0,
+    departures: [],
+    delays: delayed[0]
+      ? { notice: delayed[0].notice, covers: delayed.flatMap(({ covers }) => covers) as Group<Coverage> }
+      : null,
+    lastNight,
+    eve,
+    mayBeStopped: lastNight !== null || (eve !== null && now >= eveStart(day)),
+    exceptions: lanes.exceptions,
+    changesAt,
+  }
+}
+
+/** A ride's status through a day, before its trips are counted in. */
+const statusThrough = memoByObject((lanes: RideDay) => {
+  const services = dayServices(lanes)
+  return stepwise(dayInterval(lanes.day), edgesOf(lanes, services), (within) =>
+    readStatus(lanes, services, within),
+  )
+})
 
 export function statusOf(
   strikes: readonly Strike[],
@@ -138,57 +198,21 @@ export function statusOf(
   allLeft = tripsLeft(travel, now),
 ): RideStatus {
   const day = romeDay(now)
-  const lanes = rideDay(strikes, ride, day)
-  const ofDay = servicesOf(travel)(lanes)
-  const standing = (among: ServiceDay[]) =>
-    among.length === 0
-      ? []
-      : sortedBy(
-          servicesAt(among, day, now, (lane) => isMainService(lane, travel, ride)),
-          (one) => (hasEnded(one) ? [2, 0] : [Number(!one.isMain), urgencyOf(one.outlook)]),
-        )
-  const own = standing(ofDay.stops)
-  const isHit = !own.every(hasEnded)
-  // A bus depot's hours are the line's only while no strike of its own is left today.
-  const ofCompany = isHit ? [] : standing(ofDay.companyOnly).filter((one) => !hasEnded(one))
-  const services = ofCompany.length > 0 ? ofCompany : own
-  const delayed = standing(ofDay.delays).filter((one) => !hasEnded(one))
-  const lastNight = lanes.lastNight.length > 0 && now < nightEnd(day) ? causeOf(lanes.lastNight) : null
-  const eve = causeOf(lanes.eve)
-  const left = allLeft.filter((one) => one.ride.key === ride.key).sort((a, b) => a.at - b.at)
-  const stay =
-    ride.isStay &&
-    staysBetween(travel, day)
-      .filter(({ tripId }) => allLeft.every(({ trip }) => trip.id !== tripId))
-      .at(-1)
-  // Just after midnight, a night commute is due twice: that it is safe now says nothing of tonight.
+  const status = statusThrough(rideDay(strikes, ride, day))(now)
+  const left = allLeft.filter((one) => one.ride.key === ride.key)
+  if (left.length === 0 && !ride.isStay) return status
+  const stay = staysBetween(travel, day)
+    .filter(({ tripId }) => allLeft.every(({ trip }) => trip.id !== tripId))
+    .at(-1)
   const judged = left.map((one) => tripStatus(strikes, one.trip, one.day, travel))
-  const isCalledOff = !lastNight && lanes.calledOff.some((stoppage) => isListed(stoppage, now))
-  const changes = [
-    ...[...services, ...delayed].map(({ outlook }) => outlook.until.at),
-    ...left.map(({ at }) => at + MINUTE),
-    lastNight ? nightEnd(day) : now,
-    eve ? eveStart(day) : now,
-  ]
   return {
-    ride,
-    day,
-    state: services[0] ? STATES[services[0].outlook.phase] : isCalledOff ? 'revoked' : 'runs',
-    isHit,
+    ...status,
     isHere: stay ? stayRides(stay, travel).some(({ key }) => key === ride.key) : false,
-    services,
-    companyOnly: ofCompany.length > 0,
+    // Just after midnight, a night commute is due twice: that it is safe now says nothing of tonight.
     departures: groupBy(judged, ({ trip }) => trip.id).flatMap((same) =>
       same.some(mayNotRun) ? same.filter(mayNotRun) : same[0],
     ),
-    delays: delayed[0]
-      ? { notice: delayed[0].notice, covers: delayed.flatMap(({ covers }) => covers) as Group<Coverage> }
-      : null,
-    lastNight,
-    eve,
-    mayBeStopped: lastNight !== null || (eve !== null && now >= eveStart(day)),
-    exceptions: lanes.exceptions,
-    changesAt: Math.min(romeInstant(day + 1), ...changes.filter((at) => at > now)),
+    changesAt: Math.min(status.changesAt, ...left.map(({ at }) => at + MINUTE)),
   }
 }
 

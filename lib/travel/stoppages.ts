@@ -5,7 +5,7 @@ import { companyKey } from '@/lib/strikes/companyKeys'
 import { nextDayOf } from '@/lib/strikes/laneDays'
 import { lanesOf } from '@/lib/strikes/lanes'
 import type { Strike } from '@/lib/strikes/model'
-import { isStillListed } from '@/lib/strikes/notices'
+import { dropsOutAt } from '@/lib/strikes/notices'
 import type { Day, Instant } from '@/lib/time/days'
 import { cameWithRevocation } from './postponement'
 
@@ -125,8 +125,7 @@ export const stoppageWithNotice = (strikes: readonly Strike[], id: string): Stop
 export const isScheduled = ({ status }: Pick<Stoppage, 'status'>): boolean => status === 'scheduled'
 
 /** A revoked stoppage drops out a few days after its last notice went. */
-export const isListed = (stoppage: Stoppage, now: Instant): boolean =>
-  allNotices(stoppage).some((notice) => isStillListed(notice, now))
+export const listingEnd = (stoppage: Stoppage): Instant => Math.max(...allNotices(stoppage).map(dropsOutAt))
 
 /** The listed stoppages that touch some days. */
 export const stoppagesBetween = (
@@ -135,7 +134,7 @@ export const stoppagesBetween = (
   last: Day,
   now: Instant,
 ): Stoppage[] =>
-  stoppagesOf(strikes).filter((one) => one.firstDay <= last && first <= one.lastDay && isListed(one, now))
+  stoppagesOf(strikes).filter((one) => one.firstDay <= last && first <= one.lastDay && now < listingEnd(one))
 
 /** A notice that says what the stoppage is confined to, if all of its notices are confined. */
 export const limitedNotice = ({ notices }: Pick<Stoppage, 'notices'>): Strike | null =>

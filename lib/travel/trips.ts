@@ -45,10 +45,10 @@ export const departureOn = ({ time }: Trip, day: Day): Instant | null =>
   time === null ? null : romeInstant(day, parseMinutes(time))
 
 /** A commute is on its operator's main network, where a notice gives that hours of its own. */
-const commuteLanes = (lanes: Lane[], travel: Travel, ride: Ride) =>
+const commuteLanes = (lanes: Lane[], ride: Ride) =>
   groupBy(lanes, ({ strike }) => strike.id).flatMap((ofNotice) => {
     const isApart = (lane: Lane) =>
-      (lane.covers.townNames || lane.covers.network === 'funicular') && !isMainService(lane, travel, ride)
+      (lane.covers.townNames || lane.covers.network === 'funicular') && !isMainService(lane, ride)
     return ofNotice.every(isApart) ? ofNotice : ofNotice.filter((lane) => !isApart(lane))
   })
 
@@ -110,7 +110,7 @@ function carriersBehind(lanes: Lane[], { operator }: Ride): Company[] {
 export function tripStatus(strikes: readonly Strike[], trip: Trip, day: Day, travel: Travel): TripStatus {
   const ride = tripRide(trip, travel)
   const { delays, lastNight, eve, exceptions, ...lanes } = rideDay(strikes, ride, day)
-  const stops = ride.kind === 'operator' ? commuteLanes(lanes.stops, travel, ride) : lanes.stops
+  const stops = ride.kind === 'operator' ? commuteLanes(lanes.stops, ride) : lanes.stops
   const departure = departureOn(trip, day)
   const when = departure === null ? dayInterval(day) : { start: departure, end: departure + MINUTE }
   const risking = (among: Lane[], within = when) => among.filter((lane) => riskIn([lane], within))

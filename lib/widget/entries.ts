@@ -8,6 +8,7 @@ import { mapInSteps, type Steps } from '@/lib/steps'
 import type { Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import type { Travel } from '@/lib/travel/model'
+import { withoutTrips } from '@/lib/travel/rides'
 import type { Wording } from '@/lib/wording/wording'
 import type { WidgetFace } from './face'
 import { answerFace, openAppFace, withWords, type Tripless } from './text'
@@ -31,7 +32,7 @@ function* facesFrom(
   if (!feed || !travel) return () => null
   const today = romeDay(now)
   const lastDay = today + DAYS_PUBLISHED_AHEAD
-  const rides = { ...travel, trips: [] }
+  const rides = withoutTrips(travel)
   const marks = yield* mapInSteps(range(today + 1, lastDay), (day) =>
     markOf(strikesIn(feed, now), rides, FRESH, day, now),
   )
