@@ -17,9 +17,9 @@ export const toggled = <T>(items: readonly T[], item: T): T[] =>
 export type Group<T> = [T, ...T[]]
 
 /** Groups in order of first appearance. Hermes has no Map.groupBy. */
-export function groupBy<T>(items: readonly T[], keyOf: (item: T) => string | number): Group<T>[] {
+export function groupBy<T>(items: readonly T[], keyOf: (item: T) => unknown): Group<T>[] {
   if (items.length < 2) return items.map((item) => [item])
-  const groups = new Map<string | number, Group<T>>()
+  const groups = new Map<unknown, Group<T>>()
   for (const item of items) {
     const key = keyOf(item)
     const group = groups.get(key)
@@ -30,7 +30,7 @@ export function groupBy<T>(items: readonly T[], keyOf: (item: T) => string | num
 }
 
 /** The first item with each key. */
-export const uniqueBy = <T>(items: readonly T[], keyOf: (item: T) => string | number): T[] =>
+export const uniqueBy = <T>(items: readonly T[], keyOf: (item: T) => unknown): T[] =>
   groupBy(items, keyOf).map(([first]) => first)
 
 /** The whole numbers from `first` to `last`, both included. */
@@ -40,11 +40,16 @@ export function range(first: number, last: number): number[] {
   return numbers
 }
 
+function compareRanks(first: number[], second: number[]): number {
+  for (let at = 0; at < first.length; at++) if (first[at] !== second[at]) return first[at]! - second[at]!
+  return 0
+}
+
 /** A copy in the order of each item's ranks, the first rank counting most. Equals keep their order, on Hermes too. */
 export function sortedBy<T>(items: readonly T[], ranksOf: (item: T) => number[]): T[] {
   if (items.length < 2) return [...items]
   return items
     .map((item, index) => ({ item, index, ranks: ranksOf(item) }))
-    .sort((a, b) => a.ranks.reduce((order, rank, at) => order || rank - b.ranks[at]!, 0) || a.index - b.index)
+    .sort((a, b) => compareRanks(a.ranks, b.ranks) || a.index - b.index)
     .map(({ item }) => item)
 }

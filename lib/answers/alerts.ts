@@ -150,8 +150,8 @@ export function alertsOf(statuses: RideStatus[]): Alert[] {
   // On a quiet day, a commute is no news.
   const isQuiet = all.every((alert) => ['departureUntouched', 'ended'].includes(placeOf(alert)))
   const said = isQuiet ? all.filter(({ kind }) => kind === 'ended') : all
-  return groupBy(said, (alert) => likeness(alert) ?? said.indexOf(alert)).map(([first, ...alike]) => {
-    if (first.kind === 'departure') return first
+  return groupBy(said, (alert) => likeness(alert) ?? alert).map(([first, ...alike]) => {
+    if (first.kind === 'departure' || alike.length === 0) return first
     const covers = [first, ...alike].flatMap((alert) =>
       alert.kind === 'departure' ? [] : alert.cause.covers,
     )

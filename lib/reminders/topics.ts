@@ -152,7 +152,7 @@ function isStillToCome(topic: Topic): boolean {
 function distinctTopics(topics: Topic[]): Topic[] {
   const identityOf = (topic: Topic) => {
     if (topic.kind === 'departure') return `${topic.trip.trip.id}/${topic.day}`
-    return 'stoppage' in topic ? topic.stoppage.key : topics.indexOf(topic)
+    return 'stoppage' in topic ? topic.stoppage.key : topic
   }
   return uniqueBy(topics, identityOf)
 }

@@ -16,8 +16,8 @@ import {
   mayDelayAllFlights,
   mayDelayTrain,
   namesCompany,
+  reachOn,
   reachesCompany,
-  reachesSpot,
   regionsInReach,
 } from './reach'
 
@@ -44,13 +44,14 @@ function isExcluded(strike: Strike, ride: Ride, { lane, mode, spot }: Hit): bool
 }
 
 /** Where a strike meets a ride, less its exclusions. Null if it meets it nowhere. */
-function hitsOn(strike: Strike, ride: Ride, reaches: typeof reachesSpot): Hit[] | null {
+function hitsOn(strike: Strike, ride: Ride, reach = reachOn): Hit[] | null {
   const all = lanesFor(strike, ride)
   const spots = ride.spots.length > 0 ? ride.spots : [null]
   let hits: Hit[] | null = null
   const modes = unique(all.flatMap(({ covers }) => covers.modes))
   for (const mode of ride.kind === 'operator' ? modes : common(ride.modes, modes)) {
     const lanes = all.filter(({ covers }) => covers.modes.includes(mode))
+    const reaches = reach(strike, ride, mode)
     let unhit = lanes
     let isMet = false
     const meet = (spot: Spot | null, here: Lane[]) =>
@@ -64,7 +65,7 @@ function hitsOn(strike: Strike, ride: Ride, reaches: typeof reachesSpot): Hit[] 
       })
     // Once every lane is hit, more places add nothing.
     const reached = spots.filter((spot) => {
-      if (unhit.length === 0 || !reaches(strike, ride, mode, spot)) return false
+      if (unhit.length === 0 || !reaches(spot)) return false
       meet(spot, lanesAt(lanes, ride, mode, spot))
       return true
     })
@@ -110,24 +111,30 @@ function companyImpact(strike: Strike, ride: Ride, exceptions: Target[]): Impact
     exceptions.length === 0 &&
     namesCompany(strike, ride) &&
     intersects(strike.modes, LOCAL_MODES) &&
-    reachesSpot(strike, ride, 'metro', spots[0]!)
+    reachOn(strike, ride, 'metro')(spots[0]!)
   if (!counts) return { ...NO_IMPACT, exceptions }
   const lanes = operatorLanes(strike, { ...service, lineIds: [line.id], network: null }, modes, operator)
   // A record in the spec's own shape has one sector, and stands for all of its company.
   return { effect: strike.noticeText === '' ? 'stops' : 'companyOnly', lanes: lanes.slice(0, 1), exceptions }
 }
 
+const everywhere = () => () => true
+
 /** What may delay a ride without stopping it: track staff or a control centre far away, ground staff, intercity buses. */
 function sideHits(strike: Strike, ride: Ride): Hit[] | null {
   if (isDownTheLine(strike, ride) || mayDelayTrain(strike, ride))
-    return hitsOn(strike, { ...ride, spots: [] }, () => true)
+    return hitsOn(strike, { ...ride, spots: [] }, everywhere)
   if (isIntercityBusIn(strike, ride))
-    return hitsOn(strike, { ...ride, spots: [] }, (...[, , mode]) => mode === 'bus')
+    return hitsOn(
+      strike,
+      { ...ride, spots: [] },
+      (...[, , mode]) =>
+        () =>
+          mode === 'bus',
+    )
   if (ride.kind !== 'trip' || ride.modes[0] !== 'flight') return null
-  if (mayDelayAllFlights(strike)) return hitsOn(strike, ride, () => true)
-  return hasGroundStaff(strike)
-    ? hitsOn(strike, { ...ride, operator: undefined, company: undefined }, reachesSpot)
-    : null
+  if (mayDelayAllFlights(strike)) return hitsOn(strike, ride, everywhere)
+  return hasGroundStaff(strike) ? hitsOn(strike, { ...ride, operator: undefined, company: undefined }) : null
 }
 
 export function isMuted({ sectorWide, companies }: Strike, names: string[] = []): boolean {
@@ -142,7 +149,7 @@ function readImpact(strike: Strike, ride: Ride): Impact {
   if (isMuted(strike, ride.muted)) return NO_IMPACT
   const isAboutIt = reachesCompany(strike, ride)
   if (ride.line && !isAboutIt) return NO_IMPACT
-  const reached = isAboutIt && !isDownTheLine(strike, ride) ? hitsOn(strike, ride, reachesSpot) : null
+  const reached = isAboutIt && !isDownTheLine(strike, ride) ? hitsOn(strike, ride) : null
   const hits = reached ?? sideHits(strike, ride)
   if (!hits && !ride.line) return NO_IMPACT
   const exceptions = strike.exclusions.filter((one) => touches(one, ride))

@@ -141,13 +141,8 @@ const reachesBetweenTowns = (strike: Strike, { kind, operator, homes }: Ride, pr
   namesRegion(strike, regionOf(provinceCode)) &&
   namedOperators(strike).some((one) => one.intercity && servedProvinces(one).includes(provinceCode))
 
-/** Whether a strike is called at one of a ride's places. */
-export function reachesSpot(strike: Strike, ride: Ride, mode: Mode, spot: Spot | null): boolean {
-  const isNamed = namesCompany(strike, ride)
-  if (!spot) return isNamed || strike.scope === 'national'
+function reachesByArea(strike: Strike, ride: Ride, mode: Mode, spot: Spot, isNamed: boolean): boolean {
   const { provinceCode, airportCode } = spot
-  const onWaters = mode === 'ferry' && ride.sailing ? reachesWaters(strike, ride, ride.sailing) : undefined
-  if (onWaters !== undefined) return onWaters
   if (!isNamed && !ride.isAround && isOtherTown(strike, spot)) return false
   if (ride.kind === 'type') {
     // Only local transport is limited to the user's towns, and only once they have said which these are.
@@ -161,6 +156,16 @@ export function reachesSpot(strike: Strike, ride: Ride, mode: Mode, spot: Spot |
   if (isNamed && !ride.operator?.byDistrict) return true
   if (mode === 'flight' && airportCode) return airportsOf(strike).some(({ code }) => code === airportCode)
   return reachesProvince(strike, mode, provinceCode) || reachesBetweenTowns(strike, ride, provinceCode)
+}
+
+/** Tells at which of a ride's places a strike is called. */
+export function reachOn(strike: Strike, ride: Ride, mode: Mode): (spot: Spot | null) => boolean {
+  const isNamed = namesCompany(strike, ride)
+  const onWaters = mode === 'ferry' && ride.sailing ? reachesWaters(strike, ride, ride.sailing) : undefined
+  return (spot) =>
+    spot
+      ? (onWaters ?? reachesByArea(strike, ride, mode, spot, isNamed))
+      : isNamed || strike.scope === 'national'
 }
 
 /** ENAV in some cities may be an area control centre, which flights elsewhere pass through. */
