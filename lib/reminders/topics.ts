@@ -2,14 +2,13 @@
 import { alertsOf, type Alert } from '@/lib/answers/alerts'
 import { cardOf } from '@/lib/answers/cards'
 import { intersects, sortedBy, unique, uniqueBy } from '@/lib/lists'
-import { memoByKey, memoByObject } from '@/lib/memo'
+import { memoByKey } from '@/lib/memo'
 import type { Strike, Target } from '@/lib/strikes/model'
 import { isStopped } from '@/lib/strikes/outlook'
 import { isWindow, shapeOf } from '@/lib/strikes/timeline'
 import type { Day, Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import { concernOf, isYours } from '@/lib/travel/concern'
-import type { Travel } from '@/lib/travel/model'
 import { keptOnBy } from '@/lib/travel/overlaps'
 import { tripRide, type Ride } from '@/lib/travel/rides'
 import { hasEnded, statusesAt, type ServiceStatus } from '@/lib/travel/status'
@@ -77,17 +76,13 @@ function alertTopics(alert: Alert): Topic[] {
   return [{ kind: 'service', day, keys: alert.cause.stoppageKeys, service: alert.cause, exceptions, ride }]
 }
 
-const statuses = memoByObject((strikes: readonly Strike[]) =>
-  memoByObject((travel: Travel) => memoByKey((at: Instant) => statusesAt(strikes, travel, at))),
-)
-
 /** What strikes do to the user's rides in what is left of a day. */
 function rideTopics(day: Day, at: Instant, { strikes, preferences }: Situation): Topic[] {
   const { first, main } = momentsOn(day, at)
-  const read = statuses(strikes)(preferences)
-  const early = read(first)
+  const early = statusesAt(strikes, preferences, first)
+  const later = statusesAt(strikes, preferences, main)
   const byDay = early.map((status) => ({
-    ...(read(main).find(({ ride }) => ride.key === status.ride.key) ?? status),
+    ...(later.find(({ ride }) => ride.key === status.ride.key) ?? status),
     // Departures speak for their ride, so one that the day's strikes do not reach must not.
     departures: status.departures.filter(
       (one) => mayNotRun(one) || (one.day === day && one.notices.length > 0),
@@ -195,4 +190,4 @@ export function topicsOf(dues: Due[], news: News[], at: Instant, situation: Situ
 /** Whether tomorrow's strike may stop the user's trains tonight. */
 export const isEveOf = (topics: Topic[], at: Instant, { strikes, preferences }: Situation): boolean =>
   topics.some(({ day }) => day === romeDay(at) + 1) &&
-  statuses(strikes)(preferences)(at).some(({ eve }) => eve)
+  statusesAt(strikes, preferences, at).some(({ eve }) => eve)
