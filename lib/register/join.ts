@@ -6,7 +6,7 @@ import type { Day } from '@/lib/time/days'
 import { isScheduled } from '@/lib/travel/stoppages'
 import { besideNotices, covers, spokenFor } from './general'
 import { sharesUnion } from './matching'
-import type { RecordStrike, Register } from './model'
+import { isOnUnreadDay, type RecordStrike, type Register } from './model'
 import { completed, noticeFinder } from './notices'
 
 /** How the two files stand. */
@@ -24,17 +24,19 @@ const isGeneralNotice = ({ sector }: Strike) => sector === 'general'
 const earliest = (records: Strike[]) =>
   records.flatMap(({ announcedAt }) => announcedAt ?? []).sort()[0] ?? null
 
+/** Even a register that has stopped gives a notice its date and its other ids. */
+const tiedTo = (notice: Strike, records: RecordStrike[]): Strike => ({
+  ...notice,
+  announcedAt: notice.announcedAt ?? earliest(records),
+  aliases: records.flatMap(({ id, aliases = [] }) => [id, ...aliases]),
+})
+
 /** A revocation that the calendar lacks is only quoted, unless the calendar has stopped. */
-function withRecords(notice: Strike, records: RecordStrike[], standing: Standing): Strike {
-  const strike = {
-    ...notice,
-    announcedAt: notice.announcedAt ?? earliest(records),
-    aliases: records.flatMap(({ id, aliases = [] }) => [id, ...aliases]),
-  }
-  if (!standing.isCurrent || records.length === 0) return strike
-  const isRevoked = standing.calendarIsStalled && isScheduled(notice) && !records.some(isScheduled)
+function quoting(notice: Strike, records: RecordStrike[], { calendarIsStalled }: Standing): Strike {
+  if (records.length === 0) return notice
+  const isRevoked = calendarIsStalled && isScheduled(notice) && !records.some(isScheduled)
   return {
-    ...strike,
+    ...notice,
     records: records.flatMap((record) => record.records!),
     ...(isRevoked && { status: 'revoked', revokedAt: records[0]!.revokedAt }),
   }
@@ -60,15 +62,16 @@ export function joinRegister(notices: readonly Strike[], register: Register, sta
   const recordsOf = new Map(
     groupBy(pairs, ({ notice }) => notice.id).map((own) => [own[0].notice, own.map(({ record }) => record)]),
   )
-  // An invalid record may be the one that would have kept a strike wide.
-  const mayNarrow = ({ firstDay, lastDay }: Strike) =>
-    !register.unreadDays.some(({ first, last }) => first <= lastDay && firstDay <= last)
+  const mayNarrow = (notice: Strike) => !isOnUnreadDay(register, notice)
 
   function joinedGeneral(notice: Strike): Strike {
     const records = recordsOf.get(notice) ?? []
-    const live = isCurrent ? generalRecords.filter((one) => isScheduled(one) && covers(one, notice)) : []
+    const tied = tiedTo(notice, records)
+    if (!isCurrent) return tied
+    const live = generalRecords.filter((one) => isScheduled(one) && covers(one, notice))
     const own = live.filter((record) => sharesUnion(record, notice))
-    const strike = withRecords(notice, records, own.length > 0 ? { ...standing, isCurrent: false } : standing)
+    // Its union's revoked record says nothing once that union has called the strike again.
+    const strike = own.length > 0 ? tied : quoting(tied, records, standing)
     if (live.length === 0) return strike
     const dated = { ...strike, announcedAt: earliest([strike, ...own]) ?? earliest(live) }
     // The register may be behind a notice that came after it.
@@ -80,7 +83,8 @@ export function joinRegister(notices: readonly Strike[], register: Register, sta
     if (isGeneralNotice(notice)) return joinedGeneral(notice)
     const records = recordsOf.get(notice)
     if (!records) return notice
-    return withRecords(isCurrent ? completed(notice, records, mayNarrow(notice)) : notice, records, standing)
+    const tied = tiedTo(notice, records)
+    return isCurrent ? quoting(completed(tied, records, mayNarrow(notice)), records, standing) : tied
   }
 
   const alone = homes

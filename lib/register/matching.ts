@@ -6,6 +6,7 @@ import { holdsArea, holdsProvince, provincesOfArea } from '@/lib/strikes/area'
 import { stopsOthers, type Company } from '@/lib/strikes/companyKeys'
 import type { Strike } from '@/lib/strikes/model'
 import { sharesKey, unionKeys } from '@/lib/strikes/unions'
+import { fallsOn } from '@/lib/time/days'
 import { airportsOf } from '@/lib/travel/reach'
 
 /** Words that many firms have in their names, or that only one of the files writes. */
@@ -41,8 +42,7 @@ export const namesAllOf = (records: Strike[], notice: Strike): boolean =>
       records.some(({ companies }) => companies.some((named) => isSameCompany(company, named))),
     ))
 
-export const sharesDay = (one: Strike, other: Strike): boolean =>
-  one.firstDay <= other.lastDay && other.firstDay <= one.lastDay
+export const sharesDay = (one: Strike, other: Strike): boolean => fallsOn(one, other.firstDay, other.lastDay)
 
 export const sharesUnion = (one: Strike, other: Strike): boolean =>
   sharesKey(unionKeys(one.unions), unionKeys(other.unions))

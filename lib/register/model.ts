@@ -1,7 +1,7 @@
 // The ministry's register as it is saved. Opening it needs none of the reader.
 import * as z from 'zod'
-import { modeSchema, strikeSchema } from '@/lib/strikes/model'
-import type { Instant } from '@/lib/time/days'
+import { modeSchema, strikeSchema, type Strike } from '@/lib/strikes/model'
+import { fallsOn, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 
 /** While it runs, the register gains a record at least this often. */
@@ -26,6 +26,10 @@ export const registerSchema = z.object({
   unreadDays: z.array(z.object({ first: z.number(), last: z.number() })),
 })
 export type Register = z.infer<typeof registerSchema>
+
+/** An invalid record on its days may be the one that would have kept it, or kept it wide. */
+export const isOnUnreadDay = ({ unreadDays }: Pick<Register, 'unreadDays'>, strike: Strike): boolean =>
+  unreadDays.some(({ first, last }) => fallsOn(strike, first, last))
 
 /** It has stopped for months before, and then says nothing of what has changed since. */
 export const isCurrent = ({ lastReceivedOn }: Register, now: Instant): boolean =>

@@ -13,7 +13,7 @@ import { finish, mapInSteps, type Steps } from '@/lib/steps'
 import { dayFrom, type Day, type Instant } from '@/lib/time/days'
 import { romeDay } from '@/lib/time/rome'
 import { withSavedIds } from './identity'
-import type { Register } from './model'
+import { isOnUnreadDay, type Register } from './model'
 import { strikesOfRecord } from './records'
 import type { RegisterRow } from './rows'
 
@@ -116,10 +116,7 @@ export function* readRegisterInSteps(
   const saved = previous?.strikes.filter(({ lastDay }) => lastDay >= from) ?? []
   const strikes = withSavedIds(records, saved)
   const ids = new Set(strikes.flatMap(({ id, aliases = [] }) => [id, ...aliases]))
-  const standing = saved.filter(
-    ({ id, firstDay, lastDay }) =>
-      !ids.has(id) && facts.unreadDays.some(({ first, last }) => first <= lastDay && firstDay <= last),
-  )
+  const standing = saved.filter((one) => !ids.has(one.id) && isOnUnreadDay(facts, one))
   return { ...facts, strikes: [...strikes, ...standing].sort(byStart) }
 }
 

@@ -1,5 +1,5 @@
 // What the user set on a stoppage follows it through edits and postponements.
-import { HOUR, type Day, type Instant } from '@/lib/time/days'
+import { HOUR, fallsOn, type Day, type Instant } from '@/lib/time/days'
 import type { DeviceZone } from '@/lib/time/zone'
 import { isScheduled, mainDay, stoppageWithNotice, type Stoppage } from '@/lib/travel/stoppages'
 import { anchorOf, stoppageAt } from './anchors'
@@ -11,8 +11,7 @@ import { isMutedFor, ownStart, type Situation } from './watches'
 const MAX_ORPHANS = 100
 
 /** A strike that only gains or loses its eve has not changed day. */
-const daysMoved = (from: Day, stoppage: Stoppage) =>
-  stoppage.firstDay <= from && from <= stoppage.lastDay ? 0 : mainDay(stoppage) - from
+const daysMoved = (from: Day, stoppage: Stoppage) => (fallsOn(stoppage, from) ? 0 : mainDay(stoppage) - from)
 
 const daysLater = (fireAt: Instant, days: number, zone: DeviceZone) =>
   days === 0 ? fireAt : zone.instantAt(zone.dayAt(fireAt) + days, zone.minutesAt(fireAt))

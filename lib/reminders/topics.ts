@@ -6,7 +6,7 @@ import { memoByKey } from '@/lib/memo'
 import type { Strike, Target } from '@/lib/strikes/model'
 import { isStopped } from '@/lib/strikes/outlook'
 import { isWindow, shapeOf } from '@/lib/strikes/timeline'
-import type { Day, Instant } from '@/lib/time/days'
+import { fallsOn, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import { concernOf, isYours } from '@/lib/travel/concern'
 import { keptOnBy } from '@/lib/travel/overlaps'
@@ -124,7 +124,7 @@ function daysTold(news: News, at: Instant, situation: Situation): StrikeDay[] {
     return keptOnBy(stoppage, strikes, preferences)
       .filter((other) => knew?.level === 'picked' || isYours(concernOf(other, preferences)))
       .flatMap((other) => daysLeft(other, at, situation))
-      .filter(({ day }) => stoppage.firstDay <= day && day <= stoppage.lastDay)
+      .filter(({ day }) => fallsOn(stoppage, day))
   const days = daysLeft(stoppage, at, situation)
   const changed = days.findIndex(({ services }) => addsTo(knew?.risks ?? [], services.flatMap(risksOf), at))
   return days.slice(Math.max(changed, 0)).slice(0, DAYS_TOLD)

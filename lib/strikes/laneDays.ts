@@ -1,12 +1,11 @@
 // The days on which lanes strike.
-import type { Day } from '@/lib/time/days'
+import { fallsOn, type Day } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import type { Lane } from './lanes'
 import { dayInterval, extentOf, lastEnd, occurrences, type Interval } from './spans'
 
 export const strikesOnDay = ({ strike, service }: Lane, day: Day): boolean =>
-  strike.firstDay <= day &&
-  day <= strike.lastDay &&
+  fallsOn(strike, day) &&
   (strike.firstDay === strike.lastDay || occurrences(service.spans, dayInterval(day)).length > 0)
 
 export const lanesOn = (lanes: readonly Lane[], day: Day): Lane[] =>

@@ -10,6 +10,10 @@ export type Day = number
 /** Milliseconds from the Unix epoch. */
 export type Instant = number
 
+/** Whether something falls on any of the days from `first` to `last`. */
+export const fallsOn = (one: { firstDay: Day; lastDay: Day }, first: Day, last = first): boolean =>
+  one.firstDay <= last && first <= one.lastDay
+
 export const dayFrom = (year: number, month: number, date: number): Day =>
   Date.UTC(year, month - 1, date) / DAY
 

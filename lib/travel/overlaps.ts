@@ -3,6 +3,7 @@ import { intersects } from '@/lib/lists'
 import { lanesOf, type Lane } from '@/lib/strikes/lanes'
 import type { Strike } from '@/lib/strikes/model'
 import { holdsLane } from '@/lib/strikes/services'
+import { fallsOn } from '@/lib/time/days'
 import { concernOf, isYours } from './concern'
 import type { Travel } from './model'
 import { isScheduled, stoppagesOf, type Stoppage } from './stoppages'
@@ -22,8 +23,7 @@ export function keptOnBy(stoppage: Stoppage, strikes: readonly Strike[], travel:
     (other) =>
       other !== stoppage &&
       isScheduled(other) &&
-      other.firstDay <= stoppage.lastDay &&
-      stoppage.firstDay <= other.lastDay &&
+      fallsOn(other, stoppage.firstDay, stoppage.lastDay) &&
       // A sector's strike overlaps many others, and only the user's own are worth naming.
       (!stoppage.notices[0].sectorWide || isYours(concernOf(other, travel))) &&
       other.notices.flatMap(lanesOf).some((lane) => lanes.some((own) => sharesService(own, lane))),

@@ -5,7 +5,7 @@ import type { Lane } from '@/lib/strikes/lanes'
 import type { Strike, Target } from '@/lib/strikes/model'
 import { isWholeDays } from '@/lib/strikes/spans'
 import { segmentAt, segmentsOn } from '@/lib/strikes/timeline'
-import { MINUTE, type Day, type Instant } from '@/lib/time/days'
+import { MINUTE, fallsOn, type Day, type Instant } from '@/lib/time/days'
 import { romeInstant } from '@/lib/time/rome'
 import { exceptionsOf, impactsOn, lanesWith, type Impact } from './impact'
 import type { Ride } from './rides'
@@ -50,14 +50,10 @@ const mayStartOnEve = ({ strike, service, covers }: Lane, day: Day) =>
 
 const calendarAround = memoByObject((strikes: readonly Strike[]) =>
   memoByKey((day: Day) => {
-    const near = stoppagesOf(strikes).filter(
-      ({ firstDay, lastDay }) => firstDay <= day + 1 && lastDay >= day - 1,
-    )
+    const near = stoppagesOf(strikes).filter((one) => fallsOn(one, day - 1, day + 1))
     return {
       scheduled: near.filter(isScheduled).flatMap(noticesToJudge),
-      revoked: near.filter(
-        ({ status, firstDay, lastDay }) => status === 'revoked' && firstDay <= day && day <= lastDay,
-      ),
+      revoked: near.filter((one) => one.status === 'revoked' && fallsOn(one, day)),
     }
   }),
 )

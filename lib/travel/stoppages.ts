@@ -6,7 +6,7 @@ import { nextDayOf } from '@/lib/strikes/laneDays'
 import { lanesOf } from '@/lib/strikes/lanes'
 import type { Strike } from '@/lib/strikes/model'
 import { dropsOutAt } from '@/lib/strikes/notices'
-import type { Day, Instant } from '@/lib/time/days'
+import { fallsOn, type Day, type Instant } from '@/lib/time/days'
 import { cameWithRevocation } from './postponement'
 
 export type Stoppage = {
@@ -133,8 +133,7 @@ export const stoppagesBetween = (
   first: Day,
   last: Day,
   now: Instant,
-): Stoppage[] =>
-  stoppagesOf(strikes).filter((one) => one.firstDay <= last && first <= one.lastDay && now < listingEnd(one))
+): Stoppage[] => stoppagesOf(strikes).filter((one) => fallsOn(one, first, last) && now < listingEnd(one))
 
 /** A notice that says what the stoppage is confined to, if all of its notices are confined. */
 export const limitedNotice = ({ notices }: Pick<Stoppage, 'notices'>): Strike | null =>
