@@ -1,7 +1,6 @@
 import { METRO_LINES } from '@/constants/metroLines'
 import { REGION_CODES } from '@/constants/regions'
 import { wordingFor } from '@/lib/i18n/translator'
-import { memoByKey, memoByObject } from '@/lib/memo'
 import type { Preferences } from '@/lib/storage/preferencesSchema'
 import { parseDay, type Day } from '@/lib/time/days'
 import { travelSchema } from '@/lib/travel/model'
@@ -21,15 +20,8 @@ export type User = {
   most?: number
 }
 
-/** Translating is much of a replay's work, and each plan repeats most sentences of the last. */
-export const wordingOf = memoByObject(({ language }: Preferences): Wording => {
-  const wording = wordingFor(isLanguage(language) ? language : 'en')
-  const translate = memoByKey((call: string) => Reflect.apply(wording.t, null, JSON.parse(call)))
-  return {
-    ...wording,
-    t: new Proxy(wording.t, { apply: (_t, _this, call) => translate(JSON.stringify(call)) }),
-  }
-})
+export const wordingOf = ({ language }: Preferences): Wording =>
+  wordingFor(isLanguage(language) ? language : 'en')
 
 const ROME = { provinceCodes: ['058'], picked: ['rome-b'] }
 const MILAN = { provinceCodes: ['015'], picked: ['milan-m2', 'trenord'] }
