@@ -129,6 +129,16 @@ describe('the answer follows a ride through its day', () => {
 })
 
 describe('the worst comes first', () => {
+  test('of two strikes on the same trains, the one that stops them sooner', () => {
+    const tonight = { ...OVERNIGHT, company: 'AZIENDE DEL SETTORE' }
+    const byDay = { ...RAIL, company: 'RFI', area: 'LOMBARDIA', text: 'dalle 9 alle 17' }
+    for (const samples of [
+      [tonight, byDay],
+      [byDay, tonight],
+    ])
+      expect(said(samples, MILAN, '07:00')).toMatch(/^Trains run until 09:00/)
+  })
+
   test('a departure at risk, before an earlier one that is safe', () => {
     expect(said([GENERAL], TWO_LEGS, '07:00').split(' | ')).toEqual([
       'Your 08:55 on M1 is at risk',

@@ -3,12 +3,12 @@ import type { UsualWindows } from '@/constants/operators'
 import { groupBy, sortedBy, unique, type Group } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { lanesOn } from '@/lib/strikes/laneDays'
-import type { Coverage, Lane } from '@/lib/strikes/lanes'
+import { modesIn, type Coverage, type Lane } from '@/lib/strikes/lanes'
 import type { Strike, Target } from '@/lib/strikes/model'
-import { outlookOf, urgencyOf, type Outlook } from '@/lib/strikes/outlook'
+import { isStopped, outlookOf, urgencyOf, type Outlook } from '@/lib/strikes/outlook'
 import { servicesOn, type ServiceDay } from '@/lib/strikes/services'
 import { dayInterval, stepwise, type Interval } from '@/lib/strikes/spans'
-import type { Segment } from '@/lib/strikes/timeline'
+import { isWindow, type Segment } from '@/lib/strikes/timeline'
 import { MINUTE, type Day, type Instant } from '@/lib/time/days'
 import { romeDay, romeInstant } from '@/lib/time/rome'
 import type { Travel } from './model'
@@ -142,6 +142,18 @@ function edgesOf({ day, lastNight, eve, calledOff }: RideDay, services: DayServi
   ]
 }
 
+const nextStop = ({ outlook }: ServiceStatus) =>
+  (!isStopped(outlook) && outlook.ahead.find((segment) => !isWindow(segment))?.start) || 0
+
+/** Of two services of the same types, "trains may stop at 21:00" must not stand above "trains run until 09:00". */
+function worstFirst(services: ServiceStatus[]): ServiceStatus[] {
+  const byTypes = groupBy(services, (one) => (hasEnded(one) ? one : modesIn(one.covers).join()))
+  return sortedBy(
+    byTypes.flatMap((alike) => sortedBy(alike, (one) => [nextStop(one)])),
+    (one) => (hasEnded(one) ? [2, 0] : [Number(!one.isMain), urgencyOf(one.outlook)]),
+  )
+}
+
 function readStatus(
   lanes: RideDay,
   ofDay: DayServices,
@@ -149,10 +161,7 @@ function readStatus(
 ): RideStatus {
   const { ride, day } = lanes
   const standing = (among: ServiceDay[]) =>
-    sortedBy(
-      servicesAt(among, day, now, (lane) => isMainService(lane, ride)),
-      (one) => (hasEnded(one) ? [2, 0] : [Number(!one.isMain), urgencyOf(one.outlook)]),
-    )
+    worstFirst(servicesAt(among, day, now, (lane) => isMainService(lane, ride)))
   const own = standing(ofDay.stops)
   const isHit = !own.every(hasEnded)
   // A bus depot's hours are the line's only while no strike of its own is left today.
