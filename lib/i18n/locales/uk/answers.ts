@@ -63,7 +63,7 @@ export const answers = {
     flight: 'авіарейси',
     ferry: 'пороми',
     taxi: 'таксі',
-    vaporetto: 'вапорето',
+    vaporetto: 'вапоретто',
   },
   list: {
     and: '{{most}} і {{last}}',

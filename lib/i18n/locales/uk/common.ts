@@ -31,7 +31,7 @@ export const common = {
     ferry: 'Пороми',
     taxi: 'Таксі',
     all: 'Увесь транспорт',
-    vaporetto: 'Вапорето',
+    vaporetto: 'Вапоретто',
   },
   network: {
     urban: 'міські',
