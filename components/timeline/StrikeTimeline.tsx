@@ -18,7 +18,8 @@ import { DayTimeline } from './DayTimeline'
 
 function BarTitle({ covers, implied }: { covers: Coverage[]; implied: string[] }) {
   const wording = useWording()
-  const labels = unique(covers.flatMap(({ label }) => label ?? []))
+  // Words for only some of a bar's services would read as said of all.
+  const labels = covers.every(({ label }) => label) ? unique(covers.map(({ label }) => label)) : []
   return (
     <View>
       <Text variant="row">{coverageTitle(wording, covers, implied)}</Text>

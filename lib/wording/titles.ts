@@ -142,6 +142,27 @@ export function distinctions(wording: Wording, covers: readonly Coverage[]): str
   ].filter(Boolean)
 }
 
+/** Companies that strike with the same types. "ACTV, ATVO · Buses, Vaporetti" would give ACTV's buses ATVO's hours. */
+function byCompanyTypes(covers: Coverage[]): Coverage[][] {
+  if (covers.some(({ companies }) => companies.length === 0)) return [covers]
+  const byCompany = groupBy(covers, ({ companies }) => companies.map(companyName).join())
+  return groupBy(byCompany, (own) => modesIn(own).join()).map((alike) => alike.flat())
+}
+
+function partTitle(wording: Wording, covers: Coverage[], implied: readonly string[]): string {
+  const companies = covers.every((one) => one.companies.length > 0)
+    ? unique(covers.flatMap((one) => one.companies.map(companyName)))
+    : []
+  const isImplied = companies.length === implied.length && companies.every((name) => implied.includes(name))
+  return [
+    isImplied ? '' : shortList(companies, 3),
+    coveredModesText(wording, covers),
+    ...distinctions(wording, covers),
+  ]
+    .filter(Boolean)
+    .join(' · ')
+}
+
 /** What a bar covers: "ATM Milano · Metro, Buses". A company is named where it is not simply `implied`. */
 export function coverageTitle(
   wording: Wording,
@@ -154,19 +175,8 @@ export function coverageTitle(
       line.modes.every((mode) => other.modes.includes(mode) && holdsServices(other, line, mode)),
     )
   const lines = linesWithIds(covers.flatMap((one) => (isInRest(one) ? [] : one.lineIds)))
-  if (rest.length === 0) return linesText(wording, lines)
-  const companies = rest.every((one) => one.companies.length > 0)
-    ? unique(rest.flatMap((one) => one.companies.map(companyName)))
-    : []
-  const isImplied = companies.length === implied.length && companies.every((name) => implied.includes(name))
-  return [
-    isImplied ? '' : shortList(companies, 3),
-    coveredModesText(wording, rest),
-    ...distinctions(wording, rest),
-    linesText(wording, lines),
-  ]
-    .filter(Boolean)
-    .join(' · ')
+  const parts = byCompanyTypes(rest).map((part) => partTitle(wording, part, implied))
+  return [...parts, linesText(wording, lines)].filter(Boolean).join('; ')
 }
 
 /** The company that a strike's own name already gives, where it has one alone. */
