@@ -53,6 +53,17 @@ export const LOCAL_OPERATORS: Operator[] = [
     ],
   },
   {
+    id: 'astral',
+    name: 'Astral',
+    modes: ['train'],
+    role: 'track',
+    trackOf: ['cotral'],
+    regionCodes: ['12'],
+    provinceCodes: ['056', '058'],
+    matchNames: ['ASTRAL'],
+    usualWindows: [],
+  },
+  {
     id: 'tper',
     name: 'TPER',
     modes: ['bus'],

@@ -1,5 +1,11 @@
 // Whom a notice's exclusions free.
-import { LAND_OPERATORS, operatorsWithIds, operatorWithId, type Operator } from '@/constants/operators'
+import {
+  LAND_OPERATORS,
+  isFollowable,
+  operatorsWithIds,
+  operatorWithId,
+  type Operator,
+} from '@/constants/operators'
 import { intersects, uniqueBy } from '@/lib/lists'
 import { memoByKey } from '@/lib/memo'
 import { holdsProvince, regionOf } from '@/lib/strikes/area'
@@ -11,7 +17,10 @@ import { servedProvinces, type Ride, type Spot } from './rides'
 
 /** The table's local operators in a province. */
 export const localOperatorsIn = memoByKey((provinceCode: string): Operator[] =>
-  LAND_OPERATORS.filter((operator) => !operator.mainline && servedProvinces(operator).includes(provinceCode)),
+  LAND_OPERATORS.filter(
+    (operator) =>
+      !operator.mainline && isFollowable(operator) && servedProvinces(operator).includes(provinceCode),
+  ),
 )
 
 /** Those who run all of a type in a place: its metro's operators, its region's own railway, or Trenitalia's office there. */
