@@ -20,7 +20,7 @@ function inflected(phrase: string): string[] {
   return endings.flatMap((ending) => inflected(phrase.replace('*', ending).replace('ii', 'i')))
 }
 
-const formsOf = (list: string) => list.split(',').flatMap(inflected).map(nameWords)
+const formsOf = memoByKey((list: string) => list.split(',').flatMap(inflected).map(nameWords))
 
 const vocabulary = lazily(() => {
   const phrases = noPhrases<Trait>()

@@ -1,6 +1,6 @@
 // A grammar word that is one edit away is read as that word. Names are never corrected.
 import { unique } from '@/lib/lists'
-import { lazily, memoByKey } from '@/lib/memo'
+import { lazily } from '@/lib/memo'
 import { isNextKey, isOneEditAway, isSwap } from '../../edits'
 import { provincesWithMunicipality } from '../../municipalities'
 import {
@@ -41,22 +41,26 @@ function isNear(typed: string, stem: string, meant: string): boolean {
   const ending = typed.length >= SHORTEST_UNMISTAKABLE && /[aeio]$/.exec(typed)
   if (ending && isOneEditAway(typed, meant.slice(0, -1) + ending[0])) return true
   const other = stemOf(meant)
-  if (undoubled(stem) === undoubled(other)) return true
+  if (stem[0] === other[0] && undoubled(stem) === undoubled(other)) return true
   return other.length === stem.length ? isSwap(stem, other) : isOneEditAway(stem, other)
 }
 
 /** One edit leaves one of a word's first two letters among the first two. */
-const startingNear = memoByKey((letter: string) =>
-  grammarWords().filter((word) => word[0] === letter || word[1] === letter),
-)
+const byFirstLetters = lazily(() => {
+  const words: Record<string, string[]> = {}
+  for (const word of grammarWords()) {
+    ;(words[word[0]!] ??= []).push(word)
+    if (word[1] && word[1] !== word[0]) (words[word[1]] ??= []).push(word)
+  }
+  return words
+})
 
 /** The grammar words that an unknown word is one edit away from. A municipality's name is no typo. */
 function wordsNear(typed: string): string[] {
   if (typed.length < 3) return []
   const stem = stemOf(typed)
-  const near = unique([...startingNear(typed[0]!), ...startingNear(typed[1]!)]).filter(
-    (meant) => Math.abs(typed.length - meant.length) < 2 && isNear(typed, stem, meant),
-  )
+  const isMeant = (meant: string) => Math.abs(typed.length - meant.length) < 2 && isNear(typed, stem, meant)
+  const near = unique([0, 1].flatMap((at) => byFirstLetters()[typed[at]!]?.filter(isMeant) ?? []))
   if (near.length === 0 || provincesWithMunicipality(typed).length > 0) return []
   return [isSwap, isOneEditAway]
     .flatMap((isClose) => near.filter((meant) => isClose(typed, meant)))
