@@ -13,7 +13,7 @@ export type AdviceQuestion = {
   longDistance: boolean | null
 }
 
-export type AdviceSection = { topic: AdviceTopicId; facts: AdviceFact[] }
+type AdviceSection = { topic: AdviceTopicId; facts: AdviceFact[] }
 
 /** A local railway keeps its operator's hours, as a bus does, and not the national railway's. */
 function withLocalRailways(modes: Mode[], operators: Operator[]): Mode[] {

@@ -10,7 +10,8 @@ import { romeInstant } from '@/lib/time/rome'
 import type { Travel } from '@/lib/travel/model'
 import { isDownTheLine } from '@/lib/travel/reach'
 import type { Ride } from '@/lib/travel/rides'
-import { hasEnded, statusesAt, type Cause, type RideStatus, type ServiceStatus } from '@/lib/travel/status'
+import { hasEnded, type Cause, type ServiceStatus } from '@/lib/travel/serviceStatus'
+import { statusesAt, type RideStatus } from '@/lib/travel/status'
 import { mayNotRun, type TripStatus } from '@/lib/travel/trips'
 
 export type Alert = { status: RideStatus } & (

@@ -5,7 +5,7 @@ import type { Edge } from '@/lib/strikes/outlook'
 import type { Day, Instant } from '@/lib/time/days'
 import type { Concern, Level, Miss } from '@/lib/travel/concern'
 import { limitedNotice, type Stoppage } from '@/lib/travel/stoppages'
-import { hasEnded, serviceStatuses, type ServiceStatus } from '@/lib/travel/status'
+import { hasEnded, serviceStatuses, type ServiceStatus } from '@/lib/travel/serviceStatus'
 
 export type StrikeCard = {
   key: string

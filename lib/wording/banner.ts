@@ -18,7 +18,7 @@ import { rideName, strikerText } from './rideNames'
 import { exceptText, strikeGloss } from './titles'
 import { capitalised, labelled, listText, sentencesText, shortList, type Wording } from './wording'
 
-export type BannerText = Statement & {
+type BannerText = Statement & {
   overline: string | null
   /** What qualifies the answer. */
   remarks: string[]

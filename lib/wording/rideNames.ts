@@ -7,7 +7,7 @@ import { modesIn, type Coverage } from '@/lib/strikes/lanes'
 import { townsStruck } from '@/lib/travel/localFirms'
 import { sailsLagoon } from '@/lib/travel/networks'
 import type { Ride } from '@/lib/travel/rides'
-import type { Cause, ServiceStatus } from '@/lib/travel/status'
+import type { Cause, ServiceStatus } from '@/lib/travel/serviceStatus'
 import { distinctions, linesText, modeName, placeText, modeWords, strikeGloss, supportName } from './titles'
 import { listText, shortList, type Wording } from './wording'
 
