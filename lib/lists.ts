@@ -29,6 +29,19 @@ export function groupBy<T>(items: readonly T[], keyOf: (item: T) => unknown): Gr
   return [...groups.values()]
 }
 
+/** The items under each of their keys, in their order, and once under each. */
+export function indexBy<T>(items: readonly T[], keysOf: (item: T) => readonly string[]): Map<string, T[]> {
+  const index = new Map<string, T[]>()
+  for (const item of items) {
+    for (const key of keysOf(item)) {
+      const under = index.get(key)
+      if (!under) index.set(key, [item])
+      else if (under[under.length - 1] !== item) under.push(item)
+    }
+  }
+  return index
+}
+
 /** The first item with each key. */
 export const uniqueBy = <T>(items: readonly T[], keyOf: (item: T) => unknown): T[] =>
   groupBy(items, keyOf).map(([first]) => first)

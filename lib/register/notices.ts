@@ -1,5 +1,5 @@
 // A company's or a sector's notice, and what its records add to it.
-import { common, intersects, sortedBy, unique } from '@/lib/lists'
+import { common, indexBy, intersects, sortedBy, unique } from '@/lib/lists'
 import { holdsArea } from '@/lib/strikes/area'
 import { daysOf, wholeSpan } from '@/lib/strikes/hours'
 import type { Service, Span, Strike } from '@/lib/strikes/model'
@@ -26,11 +26,10 @@ const addsNothing = (record: Strike, notice: Strike) =>
 
 /** Finds the notices that a record belongs to. */
 export function noticeFinder(notices: readonly Strike[]): (record: RecordStrike) => Strike[] {
-  const byClue = new Map<string, Strike[]>()
-  for (const notice of notices) {
-    const clues = [...companyClues(notice), ...notice.modes.map((mode) => `${notice.sectorWide} ${mode}`)]
-    for (const clue of unique(clues)) byClue.get(clue)?.push(notice) ?? byClue.set(clue, [notice])
-  }
+  const byClue = indexBy(notices, (notice) => [
+    ...companyClues(notice),
+    ...notice.modes.map((mode) => `${notice.sectorWide} ${mode}`),
+  ])
   return (record) => {
     const isOnItsDay = (notice: Strike) => sharesDay(record, notice) && intersects(record.modes, notice.modes)
     const near = (clues: string[]) =>

@@ -1,6 +1,6 @@
 import { OPERATORS, type Operator } from '@/constants/operators'
 import type { Mode } from '@/constants/modes'
-import { unique } from '@/lib/lists'
+import { indexBy } from '@/lib/lists'
 import { memoByKey } from '@/lib/memo'
 
 export const LEGAL_FORM = /[\s,]+(?:s\.?p\.?a|s\.?r\.?l|s\.?c\.?a\.?r\.?l|ltd|limited)\.?\s*$/i
@@ -14,16 +14,12 @@ export const spellingKey = (name: string): string =>
     .normalize('NFD')
     .replace(/[\u0300-\u036f\s.,&'’"()/-]/g, '')
 
-const operatorsByKey = memoByKey((mode: Mode) => {
-  const byKey = new Map<string, Operator[]>()
-  for (const operator of OPERATORS.filter(({ modes }) => modes.includes(mode))) {
-    const { name, matchNames, sharedNames = [] } = operator
-    for (const key of unique([name, ...matchNames, ...sharedNames].map(spellingKey))) {
-      byKey.set(key, [...(byKey.get(key) ?? []), operator])
-    }
-  }
-  return byKey
-})
+const operatorsByKey = memoByKey((mode: Mode) =>
+  indexBy(
+    OPERATORS.filter(({ modes }) => modes.includes(mode)),
+    ({ name, matchNames, sharedNames = [] }) => [name, ...matchNames, ...sharedNames].map(spellingKey),
+  ),
+)
 
 /** The operator that a whole name stands for. None if it is unknown, or if several of that mode share it. */
 export function operatorCalled(name: string, mode: Mode): Operator | undefined {

@@ -1,5 +1,5 @@
 // The one rule: what a notice means for one ride, service by service.
-import { common, intersects, unique } from '@/lib/lists'
+import { common, indexBy, intersects, unique } from '@/lib/lists'
 import { memoByObject } from '@/lib/memo'
 import { holdsProvince } from '@/lib/strikes/area'
 import { isSupport, companyKey, nameKey } from '@/lib/strikes/companyKeys'
@@ -170,15 +170,11 @@ const impacts = memoByObject((ride: Ride) => memoByObject((strike: Strike) => wo
 
 export const impactOn = (strike: Strike, ride: Ride): Impact => impacts(ride)(strike)
 
-const byRegion = memoByObject((notices: readonly Strike[]) => {
-  const near: Record<string, Strike[]> = {}
-  notices.forEach((notice) => regionsInReach(notice).forEach((code) => (near[code] ??= []).push(notice)))
-  return near
-})
+const byRegion = memoByObject((notices: readonly Strike[]) => indexBy(notices, regionsInReach))
 
 /** Those of some notices that are worth judging for a ride. */
 export const noticesNear = (notices: readonly Strike[], { regionCode }: Ride): readonly Strike[] =>
-  regionCode ? (byRegion(notices)[regionCode] ?? []) : notices
+  regionCode ? (byRegion(notices).get(regionCode) ?? []) : notices
 
 /** The impacts of those of some notices that mean anything for a ride. */
 export function impactsOn(notices: readonly Strike[], ride: Ride): Impact[] {

@@ -1,5 +1,5 @@
 // A grammar word that is one edit away is read as that word. Names are never corrected.
-import { unique } from '@/lib/lists'
+import { indexBy, unique } from '@/lib/lists'
 import { lazily } from '@/lib/memo'
 import { isNextKey, isOneEditAway, isSwap } from '../../edits'
 import { provincesWithMunicipality } from '../../municipalities'
@@ -46,21 +46,14 @@ function isNear(typed: string, stem: string, meant: string): boolean {
 }
 
 /** One edit leaves one of a word's first two letters among the first two. */
-const byFirstLetters = lazily(() => {
-  const words: Record<string, string[]> = {}
-  for (const word of grammarWords()) {
-    ;(words[word[0]!] ??= []).push(word)
-    if (word[1] && word[1] !== word[0]) (words[word[1]] ??= []).push(word)
-  }
-  return words
-})
+const byFirstLetters = lazily(() => indexBy(grammarWords(), (word) => word.slice(0, 2).split('')))
 
 /** The grammar words that an unknown word is one edit away from. A municipality's name is no typo. */
 function wordsNear(typed: string): string[] {
   if (typed.length < 3) return []
   const stem = stemOf(typed)
   const isMeant = (meant: string) => Math.abs(typed.length - meant.length) < 2 && isNear(typed, stem, meant)
-  const near = unique([0, 1].flatMap((at) => byFirstLetters()[typed[at]!]?.filter(isMeant) ?? []))
+  const near = unique([0, 1].flatMap((at) => byFirstLetters().get(typed[at]!)?.filter(isMeant) ?? []))
   if (near.length === 0 || provincesWithMunicipality(typed).length > 0) return []
   return [isSwap, isOneEditAway]
     .flatMap((isClose) => near.filter((meant) => isClose(typed, meant)))
