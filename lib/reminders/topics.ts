@@ -81,7 +81,7 @@ function alertTopics(alert: Alert): Topic[] {
 function rideTopics(day: Day, at: Instant, { strikes, preferences }: Situation): Topic[] {
   const { first, main } = momentsOn(day, at)
   const early = statusesAt(strikes, preferences, first)
-  const later = statusesAt(strikes, preferences, main)
+  const later = main === first ? early : statusesAt(strikes, preferences, main)
   const byDay = early.map((status) => ({
     ...(later.find(({ ride }) => ride.key === status.ride.key) ?? status),
     // Departures speak for their ride, so one that the day's strikes do not reach must not.

@@ -75,7 +75,8 @@ function joined(lane: Lane, mode: Mode, wider: Lane[]): Lane[] {
   const others = groupBy(holding, noticeOf).flatMap((lanes) => {
     if (lanes.length === 1) return lanes
     const ranks = lanes.map((other) => closeness(other, lane, mode))
-    return lanes.filter((_, at) => ranks[at] === Math.max(...ranks))
+    const closest = Math.max(...ranks)
+    return lanes.filter((_, at) => ranks[at] === closest)
   })
   return [lane, ...others]
 }

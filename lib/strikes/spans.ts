@@ -60,12 +60,14 @@ export function stepwise<Value>(
   edges: Instant[],
   read: (stretch: Interval) => Value,
 ): (now: Instant) => Value {
-  const starts = [within.start, ...edges.filter((at) => within.start < at && at < within.end)]
-  const ends = [...starts.sort((a, b) => a - b).slice(1), within.end]
+  const inside = edges.filter((at) => within.start < at && at < within.end).sort((a, b) => a - b)
   const values: Value[] = []
   return (now) => {
     let step = 0
-    while (step < starts.length - 1 && ends[step]! <= now) step++
-    return (values[step] ??= read({ start: starts[step]!, end: ends[step]! }))
+    while (step < inside.length && inside[step]! <= now) step++
+    return (values[step] ??= read({
+      start: inside[step - 1] ?? within.start,
+      end: inside[step] ?? within.end,
+    }))
   }
 }

@@ -4,7 +4,7 @@ import { memoByObject } from '@/lib/memo'
 import { holdsProvince } from '@/lib/strikes/area'
 import { isSupport, companyKey, nameKey } from '@/lib/strikes/companyKeys'
 import { operatorLanes, withModes, type Lane } from '@/lib/strikes/lanes'
-import { LOCAL_MODES, type Mode, type Strike, type Target } from '@/lib/strikes/model'
+import { LOCAL_MODES, MODES, type Mode, type Strike, type Target } from '@/lib/strikes/model'
 import { frees, madeByAll, touches } from './freed'
 import type { Ride, Spot } from './rides'
 import { withRealModes } from './networks'
@@ -43,15 +43,18 @@ function isExcluded(strike: Strike, ride: Ride, { lane, mode, spot }: Hit): bool
   return isFreed(spot) || ends.some((end) => end.every(isFreed))
 }
 
-/** Where a strike meets a ride, less its exclusions. Null if it meets it nowhere. */
-function hitsOn(strike: Strike, ride: Ride, reach = reachOn): Hit[] | null {
+/**
+ * Where a strike meets a ride, less its exclusions. Null if it meets it nowhere.
+ * With `anywhereIn`, it meets those modes whatever the place, and no others.
+ */
+function hitsOn(strike: Strike, ride: Ride, anywhereIn?: readonly Mode[]): Hit[] | null {
   const all = lanesFor(strike, ride)
   const spots = ride.spots.length > 0 ? ride.spots : [null]
   let hits: Hit[] | null = null
   const modes = unique(all.flatMap(({ covers }) => covers.modes))
   for (const mode of ride.kind === 'operator' ? modes : common(ride.modes, modes)) {
     const lanes = all.filter(({ covers }) => covers.modes.includes(mode))
-    const reaches = reach(strike, ride, mode)
+    const reaches = anywhereIn ? () => anywhereIn.includes(mode) : reachOn(strike, ride, mode)
     let unhit = lanes
     let isMet = false
     const meet = (spot: Spot | null, here: Lane[]) =>
@@ -118,22 +121,13 @@ function companyImpact(strike: Strike, ride: Ride, exceptions: Target[]): Impact
   return { effect: strike.noticeText === '' ? 'stops' : 'companyOnly', lanes: lanes.slice(0, 1), exceptions }
 }
 
-const everywhere = () => () => true
-
 /** What may delay a ride without stopping it: track staff or a control centre far away, ground staff, intercity buses. */
 function sideHits(strike: Strike, ride: Ride): Hit[] | null {
   if (isDownTheLine(strike, ride) || mayDelayTrain(strike, ride))
-    return hitsOn(strike, { ...ride, spots: [] }, everywhere)
-  if (isIntercityBusIn(strike, ride))
-    return hitsOn(
-      strike,
-      { ...ride, spots: [] },
-      (...[, , mode]) =>
-        () =>
-          mode === 'bus',
-    )
+    return hitsOn(strike, { ...ride, spots: [] }, MODES)
+  if (isIntercityBusIn(strike, ride)) return hitsOn(strike, { ...ride, spots: [] }, ['bus'])
   if (ride.kind !== 'trip' || ride.modes[0] !== 'flight') return null
-  if (mayDelayAllFlights(strike)) return hitsOn(strike, ride, everywhere)
+  if (mayDelayAllFlights(strike)) return hitsOn(strike, ride, MODES)
   return hasGroundStaff(strike) ? hitsOn(strike, { ...ride, operator: undefined, company: undefined }) : null
 }
 
